@@ -1,0 +1,128 @@
+import js from '@eslint/js';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
+import importX from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import reactNative from 'eslint-plugin-react-native';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+
+/** A layer imports only from itself and the layers after it. */
+const APP_LAYERS = [
+  ['src/navigation'],
+  ['src/features'],
+  ['src/sync'],
+  ['src/components', 'src/store', 'src/database', 'src/i18n', 'src/theme'],
+  ['src/platform'],
+  ['domain'],
+];
+
+const IMPORT_ZONES = [
+  ...APP_LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: APP_LAYERS.slice(0, index + 1).flat(),
+  })),
+  {
+    target: ['src', 'domain', 'server'],
+    from: ['dev', 'test', 'bench', 'scripts'],
+  },
+  {target: ['src', 'domain'], from: 'server'},
+  {target: ['server', 'domain'], from: 'src'},
+  {
+    target: ['src/*.{ts,tsx}', 'src/!(platform)/**', 'src/platform/*.ts'],
+    from: 'src/platform/native',
+  },
+];
+
+const HERMES_MESSAGE = 'Hermes lacks this API.';
+
+export default defineConfig(
+  globalIgnores(['android', 'ios', '.cache', 'server/dist', 'test-results']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: {globals: globals.node},
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'import-x/no-duplicates': 'error',
+      'import-x/order': [
+        'error',
+        {alphabetize: {order: 'asc', caseInsensitive: true}},
+      ],
+      '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_'}],
+    },
+  },
+  {
+    files: ['*.config.js'],
+    rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
+  {
+    files: TEST_FILES,
+    // Playwright reads a fixture's dependencies from its destructuring pattern.
+    rules: {'no-empty-pattern': 'off'},
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        {allowExpressions: true},
+      ],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import-x/no-cycle': ['error', {ignoreExternal: true}],
+      'import-x/no-restricted-paths': ['error', {zones: IMPORT_ZONES}],
+    },
+  },
+  {
+    files: ['{src,dev}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    files: ['{src,domain}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: {'react-native': reactNative},
+    rules: {
+      'react-native/no-raw-text': ['error', {skip: ['AppText']}],
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'TextDecoder',
+          'structuredClone',
+          'Buffer',
+          'window',
+          'document',
+        ].map(name => ({name, message: HERMES_MESSAGE})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          {property: 'toSorted'},
+          ...['Object', 'Map'].map(object => ({object, property: 'groupBy'})),
+          ...['timeout', 'abort', 'any'].map(property => ({
+            object: 'AbortSignal',
+            property,
+          })),
+          {property: 'throwIfAborted'},
+          ...[
+            'RelativeTimeFormat',
+            'ListFormat',
+            'DisplayNames',
+            'Segmenter',
+            'supportedValuesOf',
+          ].map(property => ({object: 'Intl', property})),
+        ].map(restriction => ({...restriction, message: HERMES_MESSAGE})),
+      ],
+    },
+  },
+);
