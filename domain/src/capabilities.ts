@@ -1,0 +1,13 @@
+import {z} from 'zod';
+
+/** The optional services that the server's operator has configured. */
+export const capabilitiesSchema = z.object({
+  music: z.boolean(),
+  weather: z.boolean(),
+  languageModel: z.boolean(),
+  appleSignIn: z.boolean(),
+  googleSignIn: z.boolean(),
+  purchases: z.boolean(),
+});
+
+export type Capabilities = z.infer<typeof capabilitiesSchema>;

@@ -1,0 +1,32 @@
+import type {SyncMetadata} from '../records/recordSchemas';
+import type {Artist, Concert, LineupRole, Venue} from '../records/recordTypes';
+
+export type ArtistSummary = Pick<
+  Artist,
+  'id' | 'name' | 'catalogId' | 'imageUrl'
+>;
+export type VenueSummary = Pick<Venue, 'id'> &
+  Omit<Venue, keyof SyncMetadata | 'mergedIntoId'>;
+
+export interface LineupEntry {
+  artist: ArtistSummary;
+  role: LineupRole;
+  wasSeen: boolean;
+}
+
+/**
+ * A concert as screens show it: merges are followed, `status` is derived from
+ * the clock, and `rating` is 0 unless that status is attended.
+ */
+export interface ResolvedConcert extends Concert {
+  venue: VenueSummary;
+  /** Never empty. Headliners come first. */
+  lineup: LineupEntry[];
+  headliner: ArtistSummary;
+}
+
+export function getConcertTitle(
+  concert: Pick<ResolvedConcert, 'festivalName' | 'headliner'>,
+): string {
+  return concert.festivalName ?? concert.headliner.name;
+}

@@ -1,0 +1,70 @@
+import {pick} from 'es-toolkit';
+import {
+  getFieldGroups,
+  SERVER_OWNED_FIELDS,
+  type FieldGroup,
+} from './fieldGroups';
+import type {SyncedRecord, TableName} from './recordTypes';
+
+/** A total order over field values, with null lowest. */
+function compareValues(left: unknown, right: unknown): number {
+  if (left === right) return 0;
+  if (left === null) return -1;
+  if (right === null) return 1;
+  const leftJson = JSON.stringify(left);
+  const rightJson = JSON.stringify(right);
+  if (leftJson === rightJson) return 0;
+  return leftJson < rightJson ? -1 : 1;
+}
+
+function compareFieldGroups(
+  group: FieldGroup,
+  left: SyncedRecord,
+  right: SyncedRecord,
+): number {
+  const key = group[0];
+  const timestampOrder =
+    (left.fieldTimestamps[key] ?? 0) - (right.fieldTimestamps[key] ?? 0);
+  if (timestampOrder !== 0) return timestampOrder;
+  for (const field of group) {
+    const valueOrder = compareValues(left[field], right[field]);
+    if (valueOrder !== 0) return valueOrder;
+  }
+  return 0;
+}
+
+/**
+ * Merges two versions of one record: each field group takes its last write.
+ * The merge is commutative, associative and idempotent.
+ */
+export function mergeRecords(
+  table: TableName,
+  left: SyncedRecord,
+  right: SyncedRecord,
+): SyncedRecord {
+  const merged: SyncedRecord = {
+    ...left,
+    createdAt: Math.min(left.createdAt, right.createdAt),
+    updatedAt: Math.max(left.updatedAt, right.updatedAt),
+    fieldTimestamps: {},
+  };
+  for (const group of getFieldGroups(table)) {
+    const latest = compareFieldGroups(group, left, right) >= 0 ? left : right;
+    for (const field of group) merged[field] = latest[field];
+    const timestamp = latest.fieldTimestamps[group[0]];
+    if (timestamp) merged.fieldTimestamps[group[0]] = timestamp;
+  }
+  return merged;
+}
+
+/** Merges a device's version with the server's, which decides the server-owned fields. */
+export function mergeWithServerRecord(
+  table: TableName,
+  deviceRecord: SyncedRecord,
+  serverRecord: SyncedRecord,
+): SyncedRecord {
+  return {
+    ...mergeRecords(table, deviceRecord, serverRecord),
+    ...pick(serverRecord, SERVER_OWNED_FIELDS),
+  };
+}

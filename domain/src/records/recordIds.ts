@@ -1,0 +1,12 @@
+import {parse, v4, v5} from 'uuid';
+
+const ID_NAMESPACE = parse('6f1d5c0e-8f4b-4c55-9a43-2b7e0d9c51a7');
+
+export function createRandomId(): string {
+  return v4();
+}
+
+/** Returns the same id on every device for the same `keyParts`. */
+export function deriveId(...keyParts: string[]): string {
+  return v5(JSON.stringify(keyParts), ID_NAMESPACE);
+}

@@ -1,0 +1,63 @@
+import {z} from 'zod';
+import type {SyncedRecord, TableName} from './recordTypes';
+import {TABLE_NAMES} from './tables';
+
+export const MAX_PUSH_RECORD_COUNT = 5_000;
+export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
+
+export type RecordsByTable = Partial<Record<TableName, SyncedRecord[]>>;
+
+export function countRecords(
+  records: Partial<Record<TableName, unknown[]>>,
+): number {
+  return Object.values(records).reduce(
+    (count, tableRecords) => count + tableRecords.length,
+    0,
+  );
+}
+
+const tableNameSchema = z.enum(TABLE_NAMES);
+
+/** Checks only the envelope: a malformed record is rejected by id, not with its request. */
+export const pushRequestSchema = z.object({
+  records: z
+    .partialRecord(tableNameSchema, z.array(z.looseObject({id: z.string()})))
+    .refine(
+      records => countRecords(records) <= MAX_PUSH_RECORD_COUNT,
+      `Must hold at most ${MAX_PUSH_RECORD_COUNT} records`,
+    ),
+});
+
+const recordRejectionSchema = z.object({
+  table: tableNameSchema,
+  id: z.string(),
+  code: z.enum([
+    'invalid_record',
+    'missing_reference',
+    'missing_lineup',
+    'import_limit_exceeded',
+    'attachment_limit_exceeded',
+  ]),
+  message: z.string(),
+});
+
+export const pushResponseSchema = z.object({
+  rejections: z.array(recordRejectionSchema),
+});
+
+export const pullQuerySchema = z.object({
+  since: z.coerce.number().int().nonnegative().default(0),
+});
+
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type RecordRejection = z.infer<typeof recordRejectionSchema>;
+
+export interface PullResponse {
+  records: RecordsByTable;
+  purgedConcertIds: string[];
+  /** The `since` of the next pull. */
+  cursor: number;
+  /** The account's newest version. More pages follow while `cursor` is lower. */
+  latestCursor: number;
+}
