@@ -1,0 +1,109 @@
+import {
+  emailCodeRequestSchema,
+  emailVerifyRequestSchema,
+  sessionSchema,
+} from '@stublight/domain/account/authSchemas';
+import {secondsInHour} from 'date-fns/constants';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {createTransport} from 'nodemailer';
+import {findOrCreateUserId, getAccount} from '../account/accounts';
+import {enforceRateLimit} from '../http/enforceRateLimit';
+import {HttpError} from '../http/HttpError';
+import {hashWithKey} from '../secrets';
+import {buildSignInEmail} from './buildSignInEmail';
+import {createSession} from './sessions';
+import {issueSignInCode, redeemSignInCode} from './signInCodes';
+
+const CODES_PER_ADDRESS_PER_HOUR = 5;
+const SMTP_TIMEOUT_MS = 10_000;
+
+export const emailSignInRoutes: FastifyPluginAsyncZod = async server => {
+  const {config, pool} = server;
+  const mailTransport = createTransport({
+    url: config.SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  server.addHook('onRequest', request =>
+    enforceRateLimit(pool, {
+      key: `sign-in-ip:${hashWithKey(request.ip, config.SECRET_KEY)}`,
+      maxRequestCount: config.SIGN_IN_REQUESTS_PER_IP_PER_HOUR,
+      windowSeconds: secondsInHour,
+    }),
+  );
+
+  server.post(
+    '/auth/email/code',
+    {
+      config: {isPublic: true},
+      schema: {
+        summary: 'Email a one-time sign-in code',
+        body: emailCodeRequestSchema,
+      },
+    },
+    async (request, reply) => {
+      const {email} = request.body;
+      await enforceRateLimit(pool, {
+        key: `sign-in-address:${hashWithKey(email, config.SECRET_KEY)}`,
+        maxRequestCount: CODES_PER_ADDRESS_PER_HOUR,
+        windowSeconds: secondsInHour,
+      });
+      const code = await issueSignInCode(pool, config.SECRET_KEY, email);
+      await mailTransport
+        .sendMail({
+          from: config.MAIL_FROM,
+          to: email,
+          ...buildSignInEmail(code),
+        })
+        .catch((error: NodeJS.ErrnoException) => {
+          request.log.error({code: error.code}, 'SMTP delivery failed');
+          throw new HttpError(
+            502,
+            'email_not_sent',
+            'The SMTP server did not accept the message',
+          );
+        });
+      return reply.status(204).send();
+    },
+  );
+
+  server.post(
+    '/auth/email/verify',
+    {
+      config: {isPublic: true},
+      schema: {
+        summary: 'Exchange an emailed code for a session',
+        body: emailVerifyRequestSchema,
+        response: {200: sessionSchema},
+      },
+    },
+    async request => {
+      const {email, code, deviceName} = request.body;
+      const result = await redeemSignInCode(
+        pool,
+        config.SECRET_KEY,
+        email,
+        code,
+      );
+      if (result === 'incorrect')
+        throw new HttpError(
+          400,
+          'incorrect_code',
+          'code does not match the code sent to email',
+        );
+      if (result === 'expired')
+        throw new HttpError(
+          400,
+          'expired_code',
+          'email has no unused, unexpired code with attempts left',
+        );
+      const userId = await findOrCreateUserId(pool, email);
+      return {
+        token: await createSession(pool, userId, deviceName),
+        account: await getAccount(pool, config, userId),
+      };
+    },
+  );
+};

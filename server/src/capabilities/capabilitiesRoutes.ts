@@ -1,0 +1,28 @@
+import {capabilitiesSchema} from '@stublight/domain/capabilities';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {isLanguageModelConfigured} from '../assistant/assistantConfig';
+import {isMusicConfigured} from '../music/musicConfig';
+import {isWeatherConfigured} from '../weather/weatherConfig';
+
+export const capabilitiesRoutes: FastifyPluginAsyncZod = async server => {
+  const {config} = server;
+
+  server.get(
+    '/capabilities',
+    {
+      config: {isPublic: true},
+      schema: {
+        summary: 'List the optional services that are configured',
+        response: {200: capabilitiesSchema},
+      },
+    },
+    () => ({
+      music: isMusicConfigured(config),
+      weather: isWeatherConfigured(config),
+      languageModel: isLanguageModelConfigured(config),
+      appleSignIn: false,
+      googleSignIn: false,
+      purchases: false,
+    }),
+  );
+};

@@ -1,0 +1,30 @@
+import type {FastifyBaseLogger} from 'fastify';
+import {Pool, TypeOverrides, types, type PoolClient} from 'pg';
+
+export type Queryable = Pool | PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(
+  databaseUrl: string,
+  logger: FastifyBaseLogger,
+): Pool {
+  const typeOverrides = new TypeOverrides();
+  // Every bigint here is a count or epoch milliseconds, far below 2^53.
+  typeOverrides.setTypeParser(types.builtins.INT8, Number);
+  // The default parser would shift a date by the process's timezone.
+  typeOverrides.setTypeParser(types.builtins.DATE, String);
+
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: typeOverrides,
+  });
+  // An error event without a listener would end the process. The pool emits it
+  // for an idle client, and a checked-out client emits its own.
+  const logConnectionError = (error: Error): void =>
+    logger.warn(`PostgreSQL connection lost: ${error.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

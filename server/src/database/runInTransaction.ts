@@ -1,0 +1,22 @@
+import type {Pool, PoolClient} from 'pg';
+
+type IsolationLevel = 'read committed' | 'repeatable read';
+
+export async function runInTransaction<Result>(
+  pool: Pool,
+  runQueries: (client: PoolClient) => Promise<Result>,
+  isolationLevel: IsolationLevel = 'read committed',
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query(`begin isolation level ${isolationLevel}`);
+    const result = await runQueries(client);
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,46 @@
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {HttpError} from './HttpError';
+
+const MAX_MESSAGE_LENGTH = 1_000;
+
+function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new HttpError(
+      413,
+      'body_too_large',
+      `body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
+  if (
+    error.code?.startsWith('FST_') &&
+    error.statusCode !== undefined &&
+    error.statusCode < 500
+  ) {
+    return new HttpError(
+      error.statusCode,
+      'invalid_request',
+      error.message.slice(0, MAX_MESSAGE_LENGTH),
+    );
+  }
+  // The other properties of a PostgreSQL error can quote diary text.
+  request.log.error({code: error.code, stack: error.stack}, 'Unhandled error');
+  return new HttpError(500, 'internal_error', 'Internal server error');
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const {statusCode, code, message} =
+    error instanceof HttpError ? error : toHttpError(error, request);
+  return reply.status(statusCode).send({code, message});
+}
+
+export function handleUnknownRoute(request: FastifyRequest): never {
+  throw new HttpError(
+    404,
+    'not_found',
+    `No route matches ${request.method} ${request.url}`,
+  );
+}

@@ -1,0 +1,9 @@
+import path from 'node:path';
+
+// src/ and the compiled dist/ are both one level below the package root.
+const PACKAGE_DIRECTORY = path.join(__dirname, '..');
+
+export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
+export const DATA_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'data');
+export const TEMPLATES_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'templates');
+export const PUBLIC_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'public');

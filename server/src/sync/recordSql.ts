@@ -1,0 +1,73 @@
+import type {
+  SyncedRecord,
+  TableName,
+} from '@stublight/domain/records/recordTypes';
+import {getFieldNames} from '@stublight/domain/records/tables';
+import {memoize, snakeCase} from 'es-toolkit';
+import type {PoolClient} from 'pg';
+import type {Queryable} from '../database/createPool';
+import {allocateVersions} from './syncVersions';
+
+// Table and column names come from the record schemas, never from a request.
+const getColumns = memoize((table: TableName) =>
+  getFieldNames(table).map(field => ({field, column: snakeCase(field)})),
+);
+
+/** `condition` is SQL whose placeholders start at $2. */
+export async function selectRecords(
+  database: Queryable,
+  userId: string,
+  table: TableName,
+  condition: string,
+  parameters: unknown[],
+): Promise<SyncedRecord[]> {
+  const selectList = getColumns(table).map(
+    ({field, column}) => `${column} as "${field}"`,
+  );
+  const {rows} = await database.query<SyncedRecord>(
+    `select ${selectList.join()} from ${table} where user_id = $1 and ${condition}`,
+    [userId, ...parameters],
+  );
+  return rows;
+}
+
+export async function selectExistingIds(
+  database: Queryable,
+  userId: string,
+  table: TableName | 'purged_concerts',
+  ids: unknown[],
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const {rows} = await database.query<{id: string}>(
+    `select id from ${table} where user_id = $1 and id = any($2)`,
+    [userId, ids],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Writes `records` with new versions, so that the user's devices pull them. */
+export async function upsertRecords(
+  client: PoolClient,
+  userId: string,
+  table: TableName,
+  records: SyncedRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const columns = getColumns(table);
+  const firstVersion = await allocateVersions(client, userId, records.length);
+  const rows = records.map((record, index) => {
+    const row: Record<string, unknown> = {version: firstVersion + index};
+    for (const {field, column} of columns) row[column] = record[field];
+    return row;
+  });
+  const columnNames = ['version', ...columns.map(({column}) => column)];
+  const assignments = columnNames.map(
+    column => `${column} = excluded.${column}`,
+  );
+  await client.query(
+    `insert into ${table} (user_id, ${columnNames.join()})
+     select $1, ${columnNames.join()} from jsonb_populate_recordset(null::${table}, $2)
+     on conflict (user_id, id) do update set ${assignments.join()}, received_at = now()`,
+    [userId, JSON.stringify(rows)],
+  );
+}

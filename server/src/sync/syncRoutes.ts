@@ -1,0 +1,54 @@
+import {
+  MAX_PUSH_BYTES,
+  pullQuerySchema,
+  pushRequestSchema,
+  pushResponseSchema,
+  type PullResponse,
+} from '@stublight/domain/records/syncSchemas';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {pullRecords} from './pullRecords';
+import {pushRecords} from './pushRecords';
+
+export const syncRoutes: FastifyPluginAsyncZod = async server => {
+  server.post(
+    '/sync/push',
+    {
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: 'Merge changed records into the diary',
+        body: pushRequestSchema,
+        response: {200: pushResponseSchema},
+      },
+    },
+    async request => ({
+      rejections: await pushRecords(
+        server.pool,
+        server.config,
+        request.session.userId,
+        request.body.records,
+      ),
+    }),
+  );
+
+  server.get(
+    '/sync/pull',
+    {
+      schema: {
+        summary: 'Get one page of the records that changed after a cursor',
+        querystring: pullQuerySchema,
+      },
+    },
+    async (request): Promise<PullResponse> => {
+      const {userId, syncVersion} = request.session;
+      const {since} = request.query;
+      if (since === syncVersion)
+        return {
+          records: {},
+          purgedConcertIds: [],
+          cursor: since,
+          latestCursor: since,
+        };
+      return pullRecords(server.pool, userId, since);
+    },
+  );
+};

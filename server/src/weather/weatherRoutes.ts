@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+
+export const weatherRoutes: FastifyPluginAsyncZod = async () => {};
