@@ -1,0 +1,30 @@
+import type {ColumnSchema} from '@nozbe/watermelondb';
+import {memoize} from 'es-toolkit';
+import {z} from 'zod';
+import {recordSchemas} from '@stublight/domain/records/recordSchemas';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+
+interface FieldColumn {
+  name: string;
+  type: ColumnSchema['type'] | 'json';
+  isOptional: boolean;
+}
+
+function getColumnType(fieldSchema: z.core.SomeType): FieldColumn['type'] {
+  if (fieldSchema instanceof z.ZodNullable)
+    return getColumnType(fieldSchema.unwrap());
+  if (fieldSchema instanceof z.ZodNumber) return 'number';
+  if (fieldSchema instanceof z.ZodBoolean) return 'boolean';
+  if (fieldSchema instanceof z.ZodArray || fieldSchema instanceof z.ZodRecord)
+    return 'json';
+  return 'string';
+}
+
+/** Returns one column for each record field, under the field's name. */
+export const getFieldColumns = memoize((table: TableName): FieldColumn[] =>
+  Object.entries(recordSchemas[table].shape).map(([name, fieldSchema]) => ({
+    name,
+    type: getColumnType(fieldSchema),
+    isOptional: fieldSchema instanceof z.ZodNullable,
+  })),
+);

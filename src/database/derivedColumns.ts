@@ -1,0 +1,55 @@
+import {compact} from 'es-toolkit';
+import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
+import type {
+  SyncedRecord,
+  TableName,
+  TableRecord,
+} from '@stublight/domain/records/recordTypes';
+import {
+  normalizeName,
+  normalizeText,
+} from '@stublight/domain/text/normalizeText';
+
+type ColumnGetters<Source> = Record<string, (record: Source) => string>;
+
+/** Puts a line break on both sides of each value, so that SQL can match a whole value. */
+export function joinNormalizedValues(values: (string | null)[]): string {
+  return `\n${compact(values).map(normalizeText).join('\n')}\n`;
+}
+
+// These columns stay on the device. Most exist because SQLite folds only ASCII.
+const DERIVED_COLUMNS: {
+  [Table in TableName]?: ColumnGetters<TableRecord<Table>>;
+} = {
+  artists: {
+    normalizedName: artist => normalizeName(artist.name),
+    searchText: artist => normalizeText(artist.name),
+  },
+  venues: {
+    normalizedName: venue => normalizeName(venue.name),
+    normalizedCity: venue => normalizeText(venue.city),
+    normalizedCountry: venue => normalizeText(venue.country),
+    searchText: venue => joinNormalizedValues([venue.name, venue.city]),
+  },
+  concerts: {
+    monthDay: concert =>
+      hasKnownDay(concert) ? concert.localDate.slice(5) : '',
+    normalizedCompanions: concert => joinNormalizedValues(concert.companions),
+    searchText: concert =>
+      joinNormalizedValues([
+        concert.tourName,
+        concert.festivalName,
+        concert.notes,
+        ...concert.companions,
+      ]),
+  },
+  setlist_items: {
+    normalizedTitle: item => normalizeText(item.title),
+  },
+};
+
+export function getDerivedColumns(
+  table: TableName,
+): ColumnGetters<SyncedRecord> {
+  return (DERIVED_COLUMNS[table] ?? {}) as ColumnGetters<SyncedRecord>;
+}

@@ -1,0 +1,82 @@
+import type {Database} from '@nozbe/watermelondb';
+import {ARTIST_SUMMARY_COLUMNS} from '../queries/summaryColumns';
+import {loadNameIndex} from './nameIndex';
+import {
+  planAutomaticEdit,
+  planCreation,
+  type RecordChange,
+} from './recordChanges';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {normalizeName} from '@stublight/domain/text/normalizeText';
+
+/** Returns the artist's canonical id, with the changes that create or complete its record. */
+export type ArtistResolver = (input: ArtistInput) => {
+  artistId: string;
+  changes: RecordChange[];
+};
+
+/** Loads a resolver for `inputs`. Call it inside `writeChanges`, and commit every change that it returns. */
+export async function loadArtistResolver(
+  database: Database,
+  inputs: ArtistInput[],
+): Promise<ArtistResolver> {
+  const index = await loadNameIndex<ArtistSummary>(
+    database,
+    'artists',
+    ARTIST_SUMMARY_COLUMNS,
+    inputs,
+  );
+
+  function findArtist({
+    id,
+    name,
+    catalogId,
+  }: ArtistInput): ArtistSummary | undefined {
+    const namesakes = index.getNamesakes(name);
+    const namesake = catalogId
+      ? (namesakes.find(artist => artist.catalogId === catalogId) ??
+        namesakes.find(artist => artist.catalogId === null))
+      : namesakes[0];
+    const artistId = id ?? namesake?.id;
+    return artistId === undefined
+      ? undefined
+      : index.getCanonicalRecord(artistId);
+  }
+
+  return input => {
+    const catalogFields = {
+      catalogId: input.catalogId ?? null,
+      imageUrl: input.imageUrl ?? null,
+    };
+    const artist = findArtist(input);
+    if (artist) {
+      if (artist.catalogId !== null || !input.catalogId || input.id)
+        return {artistId: artist.id, changes: []};
+      Object.assign(artist, catalogFields);
+      return {
+        artistId: artist.id,
+        changes: [planAutomaticEdit('artists', artist.id, catalogFields)],
+      };
+    }
+
+    const name = input.name.trim();
+    const hasNamesake = index.getNamesakes(name).length > 0;
+    const artistId = index.deriveUnusedId([
+      normalizeName(name),
+      hasNamesake ? (input.catalogId ?? '') : '',
+    ]);
+    index.addRecord({id: artistId, name, ...catalogFields});
+    return {
+      artistId,
+      changes: [
+        planCreation('artists', artistId, {
+          name,
+          ...catalogFields,
+          isDismissed: false,
+          mergedIntoId: null,
+        }),
+      ],
+    };
+  };
+}

@@ -1,0 +1,66 @@
+import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
+import {addConcerts} from '../../../test/builders/addConcerts';
+import {selectConcert} from '../queries/concertQueries';
+import {planUserEdit} from './recordChanges';
+import {writeChanges} from './writeChanges';
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
+
+let database;
+
+beforeEach(async () => {
+  database = await createMemoryDatabase();
+});
+
+async function saveConcert(overrides) {
+  const [concertId] = await addConcerts(database, overrides);
+  return selectConcert(database, concertId, Date.now());
+}
+
+test('resolves two spellings of a name to one artist', async () => {
+  const first = await saveConcert({artists: ['The Nátional']});
+
+  expect((await saveConcert({artists: ['national']})).headliner).toEqual(
+    first.headliner,
+  );
+});
+
+test('gives namesakes with different catalogIds their own records', async () => {
+  const first = await saveConcert({
+    lineup: buildLineup([{name: 'Nirvana', catalogId: '1'}]),
+  });
+  const second = await saveConcert({
+    lineup: buildLineup([{name: 'Nirvana', catalogId: '2'}]),
+  });
+
+  expect(second.headliner.id).not.toBe(first.headliner.id);
+});
+
+test('creates a new artist for the former name of a renamed one', async () => {
+  const {headliner} = await saveConcert({artists: ['Warsaw']});
+  await writeChanges(database, Date.now(), () => [
+    planUserEdit('artists', headliner.id, {name: 'Joy Division'}),
+  ]);
+
+  expect((await saveConcert({artists: ['Warsaw']})).headliner.id).not.toBe(
+    headliner.id,
+  );
+});
+
+test('keeps venues of one name in two cities apart', async () => {
+  await saveConcert({venue: {name: 'O2 Academy', city: 'Leeds'}});
+
+  expect(
+    (await saveConcert({venue: {name: 'O2 Academy', city: 'Bristol'}})).venue
+      .city,
+  ).toBe('Bristol');
+});
+
+test('lists an artist that is entered twice once', async () => {
+  expect((await saveConcert({artists: ['Pulp', 'PULP']})).lineup).toHaveLength(
+    1,
+  );
+});
+
+test('removes characters that the server cannot store', async () => {
+  expect((await saveConcert({notes: 'a\0b🎸\ud83c'})).notes).toBe('ab🎸');
+});

@@ -1,0 +1,73 @@
+import type {Database} from '@nozbe/watermelondb';
+import {compact, uniq} from 'es-toolkit';
+import sql, {raw, type Sql} from 'sql-template-tag';
+import {buildAliasesSql, type MergeableTable} from '../queries/mergeSql';
+import {selectRows, toSqlList} from '../selectRows';
+import {deriveId} from '@stublight/domain/records/recordIds';
+import {normalizeName} from '@stublight/domain/text/normalizeText';
+
+interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+/** The artists or venues that a set of inputs can resolve to, with those planned since. */
+export interface NameIndex<Summary> {
+  /** Returns the record that `id` is merged into, or the record of `id` itself. */
+  getCanonicalRecord(id: string): Summary | undefined;
+  /** Includes merged records, so that an old spelling leads to its canonical record. */
+  getNamesakes(name: string): Summary[];
+  /** Derives an id from `keyParts` that no namesake or renamed record holds. */
+  deriveUnusedId(keyParts: string[]): string;
+  addRecord(record: Summary): void;
+}
+
+export async function loadNameIndex<Summary extends NamedRecord>(
+  database: Database,
+  table: MergeableTable,
+  summaryColumns: Sql,
+  inputs: {id?: string; name: string}[],
+): Promise<NameIndex<Summary>> {
+  const aliases = await selectRows<{id: string; canonicalId: string}>(
+    database,
+    sql`select * from ${buildAliasesSql(table)}`,
+  );
+  const canonicalIds = new Map(
+    aliases.map(alias => [alias.id, alias.canonicalId]),
+  );
+  const ids = uniq([
+    ...compact(inputs.map(input => input.id)),
+    ...canonicalIds.values(),
+  ]);
+  const names = uniq(inputs.map(input => input.name)).map(normalizeName);
+  // A record whose name or city was edited still holds the id of its first key.
+  const records = await selectRows<Summary>(
+    database,
+    sql`select ${summaryColumns} from ${raw(table)}
+        where id in ${toSqlList(ids)} or normalizedName in ${toSqlList(names)}
+          or instr(fieldTimestamps, '"name"') > 0 or instr(fieldTimestamps, '"city"') > 0
+        order by createdAt, id`,
+  );
+
+  const recordsById = new Map<string, Summary>();
+  const recordsByName = new Map<string, Summary[]>();
+
+  function addRecord(record: Summary): void {
+    const name = normalizeName(record.name);
+    recordsById.set(record.id, record);
+    recordsByName.set(name, [...(recordsByName.get(name) ?? []), record]);
+  }
+
+  function deriveUnusedId(keyParts: string[]): string {
+    const id = deriveId(table, ...keyParts);
+    return recordsById.has(id) ? deriveUnusedId([id]) : id;
+  }
+
+  records.forEach(addRecord);
+  return {
+    getCanonicalRecord: id => recordsById.get(canonicalIds.get(id) ?? id),
+    getNamesakes: name => recordsByName.get(normalizeName(name)) ?? [],
+    deriveUnusedId,
+    addRecord,
+  };
+}

@@ -1,0 +1,49 @@
+import type {
+  RecordFields,
+  TableName,
+} from '@stublight/domain/records/recordTypes';
+
+/** One planned write. `writeChanges` stamps and commits it. */
+export interface RecordChange {
+  kind: 'creation' | 'userEdit' | 'automaticEdit';
+  table: TableName;
+  id: string;
+  fields: Record<string, unknown>;
+}
+
+type EditedFields<Table extends TableName> =
+  Partial<RecordFields<Table>> | {deletedAt: number | null};
+
+/** Creates the record or, if `id` exists, restores it and edits it to `fields`. */
+export function planCreation<Table extends TableName>(
+  table: Table,
+  id: string,
+  fields: RecordFields<Table>,
+): RecordChange {
+  return {kind: 'creation', table, id, fields};
+}
+
+export function planUserEdit<Table extends TableName>(
+  table: Table,
+  id: string,
+  fields: EditedFields<Table>,
+): RecordChange {
+  return {kind: 'userEdit', table, id, fields};
+}
+
+/** Plans a write that the user did not ask for, which loses to any concurrent user edit. */
+export function planAutomaticEdit<Table extends TableName>(
+  table: Table,
+  id: string,
+  fields: EditedFields<Table>,
+): RecordChange {
+  return {kind: 'automaticEdit', table, id, fields};
+}
+
+export function planDeletion(
+  table: TableName,
+  id: string,
+  nowMs: number,
+): RecordChange {
+  return planUserEdit(table, id, {deletedAt: nowMs});
+}

@@ -1,0 +1,47 @@
+import {Q, type Database, type Model} from '@nozbe/watermelondb';
+import {toDatabaseRow, type DatabaseRow} from '../rowMapping';
+import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
+
+function prepareRowUpdate(
+  model: Model,
+  {id: _id, ...columnValues}: DatabaseRow,
+): Model {
+  return model.prepareUpdate(() => {
+    for (const [column, value] of Object.entries(columnValues))
+      model._setRaw(column, value);
+  });
+}
+
+/** Stores whole, already stamped records in one batch and queues them for sync. Call it inside `database.write`. */
+export async function storeRecords(
+  database: Database,
+  recordsByTable: RecordsByTable,
+): Promise<void> {
+  const tableWrites = [];
+  for (const table of TABLE_NAMES) {
+    const records = recordsByTable[table] ?? [];
+    if (records.length === 0) continue;
+    const models = await database
+      .get(table)
+      .query(Q.where('id', Q.oneOf(records.map(record => record.id))))
+      .fetch();
+    tableWrites.push({
+      table,
+      records,
+      modelsById: new Map(models.map(model => [model.id, model])),
+    });
+  }
+
+  // WatermelonDB requires a prepared update to reach `batch` synchronously.
+  const preparedModels = tableWrites.flatMap(({table, records, modelsById}) =>
+    records.map(record => {
+      const row = toDatabaseRow(table, record);
+      const model = modelsById.get(record.id);
+      return model
+        ? prepareRowUpdate(model, row)
+        : database.get(table).prepareCreateFromDirtyRaw(row);
+    }),
+  );
+  await database.batch(preparedModels);
+}

@@ -1,0 +1,47 @@
+import {appSchema, tableSchema, type TableSchema} from '@nozbe/watermelondb';
+import {schemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
+import {getFieldColumns} from './columns';
+import {getDerivedColumns} from './derivedColumns';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
+
+const INDEXED_COLUMNS = [
+  'concertId',
+  'artistId',
+  'venueId',
+  'mergedIntoId',
+  'normalizedName',
+  'startAt',
+  'localDate',
+  'monthDay',
+];
+
+function buildTableSchema(table: TableName): TableSchema {
+  const fieldColumns = getFieldColumns(table)
+    .filter(column => column.name !== 'id')
+    .map(
+      column =>
+        ({
+          ...column,
+          type: column.type === 'json' ? 'string' : column.type,
+        }) as const,
+    );
+  const derivedColumns = Object.keys(getDerivedColumns(table)).map(
+    name => ({name, type: 'string'}) as const,
+  );
+  return tableSchema({
+    name: table,
+    columns: [...fieldColumns, ...derivedColumns].map(column => ({
+      ...column,
+      isIndexed: INDEXED_COLUMNS.includes(column.name),
+    })),
+  });
+}
+
+/** A change to a record schema or a derived column needs a new version and a migration. */
+export const schema = appSchema({
+  version: 1,
+  tables: TABLE_NAMES.map(buildTableSchema),
+});
+
+export const migrations = schemaMigrations({migrations: []});

@@ -1,0 +1,48 @@
+import {Q, type Database} from '@nozbe/watermelondb';
+import sql, {raw, type Sql} from 'sql-template-tag';
+import {toRecord, type DatabaseRow} from './rowMapping';
+import type {
+  TableName,
+  TableRecord,
+} from '@stublight/domain/records/recordTypes';
+
+/** Returns `('a', 'b')` as quoted literals, because old SQLite versions bind at most 999 parameters. */
+export function toSqlList(values: readonly string[]): Sql {
+  return raw(
+    `(${values.map(value => `'${value.replaceAll("'", "''").replaceAll('\0', '')}'`).join()})`,
+  );
+}
+
+/** Android's SQLite can be version 3.9: use no window, JSON or FTS5 function. */
+export function selectRows<Row>(
+  database: Database,
+  query: Sql,
+): Promise<Row[]> {
+  // WatermelonDB runs raw SQL only through a collection; any collection serves.
+  return database
+    .get('concerts')
+    .query(Q.unsafeSqlQuery(query.sql, query.values as Q.Value[]))
+    .unsafeFetchRaw();
+}
+
+/** `query` selects one row with a `count` column. */
+export async function selectCount(
+  database: Database,
+  query: Sql,
+): Promise<number> {
+  const [row] = await selectRows<{count: number}>(database, query);
+  return row?.count ?? 0;
+}
+
+/** `condition` follows `where`. Soft-deleted records match unless it excludes them. */
+export async function selectRecords<Table extends TableName>(
+  database: Database,
+  table: Table,
+  condition: Sql,
+): Promise<TableRecord<Table>[]> {
+  const rows = await selectRows<DatabaseRow>(
+    database,
+    sql`select * from ${raw(table)} where ${condition}`,
+  );
+  return rows.map(row => toRecord(table, row));
+}

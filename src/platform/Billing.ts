@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export type Billing = object;

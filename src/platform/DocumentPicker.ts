@@ -1,0 +1,8 @@
+import type {PickedFile} from './PickedFile';
+
+export type DocumentKind = 'pdf' | 'csv' | 'zip';
+
+export interface DocumentPicker {
+  /** Resolves with null when the user cancels. A provider can ignore `kind`, so check the bytes. */
+  pickDocument(kind: DocumentKind): Promise<PickedFile | null>;
+}

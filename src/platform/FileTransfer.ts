@@ -1,0 +1,20 @@
+export interface FileRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileUri: string;
+}
+
+export interface FileResponse {
+  status: number;
+  bodyText: string;
+}
+
+/** Streams between a file and the network. A network failure or timeout rejects. */
+export interface FileTransfer {
+  /** Sends the file's bytes as the request body. */
+  uploadFile(
+    request: FileRequest & {method: 'PUT' | 'POST'},
+  ): Promise<FileResponse>;
+  /** Resolves with the HTTP status. Creates the file only after a complete 200 response. */
+  downloadFile(request: FileRequest): Promise<number>;
+}

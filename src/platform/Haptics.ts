@@ -1,0 +1,4 @@
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+}

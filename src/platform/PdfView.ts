@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export type PdfViewProps = object;

@@ -1,0 +1,51 @@
+import type {ComponentType, PropsWithChildren} from 'react';
+import type {AudioPlayer} from './AudioPlayer';
+import type {Billing} from './Billing';
+import type {CrashReporter} from './CrashReporter';
+import type {DatabaseAdapterFactory} from './DatabaseAdapterFactory';
+import type {DeviceInfo} from './DeviceInfo';
+import type {DocumentPicker} from './DocumentPicker';
+import type {FileStorage} from './FileStorage';
+import type {FileTransfer} from './FileTransfer';
+import type {Haptics} from './Haptics';
+import type {IdentityProvider} from './IdentityProvider';
+import type {ImagePicker} from './ImagePicker';
+import type {ImageResizer} from './ImageResizer';
+import type {MapViewProps} from './MapView';
+import type {Notifier} from './Notifier';
+import type {PdfViewProps} from './PdfView';
+import type {SecureStorage} from './SecureStorage';
+import type {ShareSheet} from './ShareSheet';
+import type {SnapshotPublisher} from './SnapshotPublisher';
+import type {SystemContrast} from './SystemContrast';
+import type {ViewCapture} from './ViewCapture';
+import type {WebViewProps} from './WebView';
+import type {ZipArchiver} from './ZipArchiver';
+
+/** Every device capability that the app uses. An entry point hands them to `App`. */
+export interface PlatformAdapters {
+  createDatabaseAdapter: DatabaseAdapterFactory;
+  hideLaunchScreen(): void;
+  deviceInfo: DeviceInfo;
+  secureStorage: SecureStorage;
+  haptics: Haptics;
+  systemContrast: SystemContrast;
+  fileStorage: FileStorage;
+  fileTransfer: FileTransfer;
+  imagePicker: ImagePicker;
+  documentPicker: DocumentPicker;
+  imageResizer: ImageResizer;
+  shareSheet: ShareSheet;
+  viewCapture: ViewCapture;
+  zipArchiver: ZipArchiver;
+  audioPlayer: AudioPlayer;
+  notifier: Notifier;
+  snapshotPublisher: SnapshotPublisher;
+  billing: Billing;
+  identityProvider: IdentityProvider;
+  crashReporter: CrashReporter;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+  PdfView: ComponentType<PdfViewProps>;
+  WebView: ComponentType<WebViewProps>;
+  MapView: ComponentType<MapViewProps>;
+}

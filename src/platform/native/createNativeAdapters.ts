@@ -1,0 +1,54 @@
+import BootSplash from 'react-native-bootsplash';
+import EncryptedStorage from 'react-native-encrypted-storage';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import type {PlatformAdapters} from '../PlatformAdapters';
+import {createNativeAudioPlayer} from './createNativeAudioPlayer';
+import {createNativeBilling} from './createNativeBilling';
+import {createNativeCrashReporter} from './createNativeCrashReporter';
+import {createNativeDatabaseAdapter} from './createNativeDatabaseAdapter';
+import {createNativeDocumentPicker} from './createNativeDocumentPicker';
+import {createNativeFileStorage} from './createNativeFileStorage';
+import {createNativeFileTransfer} from './createNativeFileTransfer';
+import {createNativeHaptics} from './createNativeHaptics';
+import {createNativeIdentityProvider} from './createNativeIdentityProvider';
+import {createNativeImagePicker} from './createNativeImagePicker';
+import {createNativeImageResizer} from './createNativeImageResizer';
+import {createNativeNotifier} from './createNativeNotifier';
+import {createNativeShareSheet} from './createNativeShareSheet';
+import {createNativeSnapshotPublisher} from './createNativeSnapshotPublisher';
+import {createNativeSystemContrast} from './createNativeSystemContrast';
+import {createNativeViewCapture} from './createNativeViewCapture';
+import {createNativeZipArchiver} from './createNativeZipArchiver';
+import {getNativeDeviceInfo} from './getNativeDeviceInfo';
+import {NativeMapView} from './NativeMapView';
+import {NativePdfView} from './NativePdfView';
+import {NativeWebView} from './NativeWebView';
+
+export function createNativeAdapters(): PlatformAdapters {
+  return {
+    createDatabaseAdapter: createNativeDatabaseAdapter,
+    hideLaunchScreen: () => BootSplash.hide({fade: true}),
+    deviceInfo: getNativeDeviceInfo(),
+    secureStorage: EncryptedStorage,
+    haptics: createNativeHaptics(),
+    systemContrast: createNativeSystemContrast(),
+    fileStorage: createNativeFileStorage(),
+    fileTransfer: createNativeFileTransfer(),
+    imagePicker: createNativeImagePicker(),
+    documentPicker: createNativeDocumentPicker(),
+    imageResizer: createNativeImageResizer(),
+    shareSheet: createNativeShareSheet(),
+    viewCapture: createNativeViewCapture(),
+    zipArchiver: createNativeZipArchiver(),
+    audioPlayer: createNativeAudioPlayer(),
+    notifier: createNativeNotifier(),
+    snapshotPublisher: createNativeSnapshotPublisher(),
+    billing: createNativeBilling(),
+    identityProvider: createNativeIdentityProvider(),
+    crashReporter: createNativeCrashReporter(),
+    SafeAreaProvider,
+    PdfView: NativePdfView,
+    WebView: NativeWebView,
+    MapView: NativeMapView,
+  };
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {AudioPlayer} from '../AudioPlayer';
+
+export function createNativeAudioPlayer(): AudioPlayer {
+  return {} as AudioPlayer;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {Billing} from '../Billing';
+
+export function createNativeBilling(): Billing {
+  return {} as Billing;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {DocumentPicker} from '../DocumentPicker';
+
+export function createNativeDocumentPicker(): DocumentPicker {
+  return {} as DocumentPicker;
+}

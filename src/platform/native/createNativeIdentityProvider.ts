@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {IdentityProvider} from '../IdentityProvider';
+
+export function createNativeIdentityProvider(): IdentityProvider {
+  return {} as IdentityProvider;
+}

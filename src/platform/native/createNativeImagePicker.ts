@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {ImagePicker} from '../ImagePicker';
+
+export function createNativeImagePicker(): ImagePicker {
+  return {} as ImagePicker;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {ImageResizer} from '../ImageResizer';
+
+export function createNativeImageResizer(): ImageResizer {
+  return {} as ImageResizer;
+}

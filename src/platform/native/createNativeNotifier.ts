@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {Notifier} from '../Notifier';
+
+export function createNativeNotifier(): Notifier {
+  return {} as Notifier;
+}

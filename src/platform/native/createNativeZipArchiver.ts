@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {ZipArchiver} from '../ZipArchiver';
+
+export function createNativeZipArchiver(): ZipArchiver {
+  return {} as ZipArchiver;
+}

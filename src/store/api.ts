@@ -1,0 +1,30 @@
+import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {sendApiRequest, type ApiError, type ApiRequest} from './sendApiRequest';
+import {sessionExpired, type SessionState} from './sessionSlice';
+import type {ApiErrorBody} from '@stublight/domain/apiErrors';
+
+const sendSessionRequest: BaseQueryFn<
+  ApiRequest,
+  unknown,
+  ApiErrorBody
+> = async (request, {dispatch, getState, extra}) => {
+  const getToken = (): string | null =>
+    (getState() as {session: SessionState}).session.token;
+  const {apiUrl} = extra as {apiUrl: string};
+  const token = getToken();
+  try {
+    return {data: await sendApiRequest({apiUrl, token}, request)};
+  } catch (error) {
+    const {code, message} = error as ApiError;
+    if (code === 'unauthenticated' && token === getToken())
+      dispatch(sessionExpired());
+    return {error: {code, message}};
+  }
+};
+
+/** Each feature injects its endpoints from its own `<feature>Api.ts`. */
+export const api = createApi({
+  baseQuery: sendSessionRequest,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,41 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {usePlatform} from '../platform/PlatformContext';
+import type {AppDispatch, RootState} from './storeTypes';
+import type {Account} from '@stublight/domain/account/accountSchemas';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export function useAccount(): Account | null {
+  return useAppSelector(state => state.session.account);
+}
+
+/** Reads the cached entitlement, so it works offline. */
+export function useIsPremium(): boolean {
+  return useAppSelector(state => state.session.account?.premium ?? false);
+}
+
+export function useIsOnline(): boolean {
+  return useAppSelector(state => state.sync.isOnline);
+}
+
+/** True while the device is online with a session that the server has not refused. */
+export function useCanReachApi(): boolean {
+  return useAppSelector(
+    ({sync, session}) =>
+      sync.isOnline && session.token !== null && !session.isExpired,
+  );
+}
+
+export function useUnits(): 'metric' | 'imperial' {
+  const {usesMetricSystem} = usePlatform().deviceInfo;
+  return (
+    useAppSelector(state => state.settings.units) ??
+    (usesMetricSystem ? 'metric' : 'imperial')
+  );
+}
+
+export function useDefaultCurrency(): string {
+  const {currency} = usePlatform().deviceInfo;
+  return useAppSelector(state => state.settings.currency) ?? currency;
+}

@@ -1,0 +1,38 @@
+import {getErrorCode} from '../store/getErrorCode';
+import {sessionExpired} from '../store/sessionSlice';
+import type {AppThunk} from '../store/storeTypes';
+import {
+  syncFailed,
+  syncProgressed,
+  syncStarted,
+  syncSucceeded,
+} from '../store/syncSlice';
+import {syncRecords} from './syncRecords';
+import {createSyncTransport} from './syncTransport';
+
+/** Syncs the signed-in account and reports the outcome to the store. */
+export function runRecordSync(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {apiUrl, database}) => {
+    const {token} = getState().session;
+    const isSameSession = (): boolean => getState().session.token === token;
+    const transport = createSyncTransport(() => {
+      // The database can belong to another account by now.
+      if (!isSameSession()) throw new Error('The session changed during sync');
+      return {apiUrl, token};
+    });
+
+    dispatch(syncStarted());
+    try {
+      const rejections = await syncRecords(database, transport, fraction =>
+        dispatch(syncProgressed(fraction)),
+      );
+      dispatch(syncSucceeded({rejections, nowMs: Date.now()}));
+    } catch (error) {
+      if (!isSameSession()) return;
+      const errorCode = getErrorCode(error);
+      dispatch(syncFailed(errorCode));
+      if (errorCode === 'unauthenticated') dispatch(sessionExpired());
+      throw error;
+    }
+  };
+}
