@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {selectConcert} from '../../database/queries/concertQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {RADII} from '../../theme/metrics';
+import {EmptyState} from '../feedback/EmptyState';
+import {ListSkeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {ScrollScreen} from '../layout/Screen';
+import {useCurrentMinute} from '../useCurrentMinute';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+
+interface ConcertLoaderProps {
+  concertId: string;
+  children: (concert: ResolvedConcert) => ReactElement;
+}
+
+/** Renders a screen for a live concert, or its loading or missing state. */
+export function ConcertLoader({
+  concertId,
+  children,
+}: ConcertLoaderProps): ReactElement {
+  const {t} = useTranslation('concertDetail');
+  const concert = useDatabaseQuery(
+    selectConcert,
+    concertId,
+    useCurrentMinute(),
+  );
+  if (concert) return children(concert);
+  return (
+    <ScrollScreen title={t('title')}>
+      {concert === null ? (
+        <EmptyState
+          icon="ticket-outline"
+          tone="neutral"
+          title={t('missing.title')}
+          message={t('missing.message')}
+        />
+      ) : (
+        <ListSkeleton rowCount={2}>
+          <SkeletonBlock height={220} borderRadius={RADII.ticket} />
+        </ListSkeleton>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import {range} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from '../../i18n/useFormatters';
+import {Field} from '../forms/Field';
+import {OptionGrid} from './OptionGrid';
+import {MIN_CONCERT_YEAR} from '@stublight/domain/limits';
+import {getLocalYear} from '@stublight/domain/time/localDates';
+
+const DECADE_LENGTH = 10;
+
+interface PartialDatePickerProps {
+  precision: 'month' | 'year';
+  /** `YYYY`, `YYYY-MM`, `YYYY-MM-DD` or empty. */
+  date: string;
+  today: string;
+  onSelect: (date: string) => void;
+}
+
+/** Picks a past year, or a past year and month. */
+export function PartialDatePicker({
+  precision,
+  date,
+  today,
+  onSelect,
+}: PartialDatePickerProps): ReactElement {
+  const {t} = useTranslation('common', {keyPrefix: 'dates'});
+  const {formatDate} = useFormatters();
+  const currentYear = getLocalYear(today);
+  const [year, setYear] = useState(
+    Math.min(currentYear, getLocalYear(date || today)),
+  );
+  const decade = year - (year % DECADE_LENGTH);
+
+  const decades = range(MIN_CONCERT_YEAR, currentYear + 1, DECADE_LENGTH).map(
+    value => ({value: String(value), label: t('decadeLabel', {decade: value})}),
+  );
+  const years = range(
+    decade,
+    Math.min(decade + DECADE_LENGTH, currentYear + 1),
+  ).map(value => ({value: String(value), label: String(value)}));
+  const months = range(1, 13)
+    .map(month => `${year}-${String(month).padStart(2, '0')}`)
+    .filter(value => value <= today)
+    .map(value => ({value, label: formatDate(`${value}-01`, 'shortMonth')}));
+
+  return (
+    <>
+      <Field label={t('decade')}>
+        <OptionGrid
+          label={t('decade')}
+          columnCount={4}
+          options={decades}
+          selectedValue={String(decade)}
+          onSelect={value => setYear(Number(value))}
+        />
+      </Field>
+      <Field label={t('year')}>
+        <OptionGrid
+          label={t('year')}
+          columnCount={5}
+          options={years}
+          selectedValue={precision === 'year' ? date : String(year)}
+          onSelect={
+            precision === 'year' ? onSelect : value => setYear(Number(value))
+          }
+        />
+      </Field>
+      {precision === 'month' && (
+        <Field label={t('month')}>
+          <OptionGrid
+            label={t('month')}
+            columnCount={6}
+            options={months}
+            selectedValue={date}
+            onSelect={onSelect}
+          />
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {createThemedStyles} from '../../theme/createThemedStyles';
+import {RADII, SCREEN_GUTTER} from '../../theme/metrics';
+import {TYPOGRAPHY} from '../../theme/typography';
+import {AppText} from '../primitives/AppText';
+import {UNDO_TIMEOUT_MS} from '@stublight/domain/limits';
+
+interface Toast {
+  message: string;
+  action?: {label: string; onPress: () => void};
+}
+
+const ShowToastContext = createContext<(toast: Toast) => void>(() => {});
+
+export function useShowToast(): (toast: Toast) => void {
+  return useContext(ShowToastContext);
+}
+
+export function ToastProvider({children}: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const [toast, setToast] = useState<Toast & {id: number}>();
+  const showToast = useCallback((nextToast: Toast) => {
+    setToast(previous => ({...nextToast, id: (previous?.id ?? 0) + 1}));
+    AccessibilityInfo.announceForAccessibility(
+      `${nextToast.message} ${nextToast.action?.label ?? ''}`,
+    );
+  }, []);
+
+  return (
+    <ShowToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.id}
+          visible
+          duration={UNDO_TIMEOUT_MS}
+          action={
+            toast.action && {...toast.action, labelStyle: TYPOGRAPHY.label}
+          }
+          onDismiss={() =>
+            setToast(current => (current === toast ? undefined : current))
+          }
+          wrapperStyle={styles.wrapper}
+          style={styles.toast}>
+          <AppText variant="bodyStrong">{toast.message}</AppText>
+        </Snackbar>
+      )}
+    </ShowToastContext>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  // Clears the tab bar and the action bar.
+  wrapper: {bottom: 76},
+  toast: {
+    minHeight: 52,
+    marginHorizontal: SCREEN_GUTTER,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+}));

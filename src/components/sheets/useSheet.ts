@@ -1,0 +1,15 @@
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import type {SheetState} from './Sheet';
+
+/** Returns the props to spread on a sheet, and the function that opens it. */
+export function useSheet(): [SheetState, () => void] {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return [{isOpen, onClose: () => setIsOpen(false)}, openSheet];
+}

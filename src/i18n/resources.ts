@@ -1,0 +1,68 @@
+import account from './en/account.json';
+import artists from './en/artists.json';
+import attachments from './en/attachments.json';
+import auth from './en/auth.json';
+import bios from './en/bios.json';
+import chat from './en/chat.json';
+import common from './en/common.json';
+import concertDetail from './en/concertDetail.json';
+import concertForm from './en/concertForm.json';
+import csvImport from './en/csvImport.json';
+import diaryExport from './en/diaryExport.json';
+import discover from './en/discover.json';
+import errors from './en/errors.json';
+import extraction from './en/extraction.json';
+import home from './en/home.json';
+import map from './en/map.json';
+import music from './en/music.json';
+import places from './en/places.json';
+import player from './en/player.json';
+import playlists from './en/playlists.json';
+import premium from './en/premium.json';
+import recentlyDeleted from './en/recentlyDeleted.json';
+import reminders from './en/reminders.json';
+import search from './en/search.json';
+import setlists from './en/setlists.json';
+import settings from './en/settings.json';
+import sharing from './en/sharing.json';
+import stats from './en/stats.json';
+import venues from './en/venues.json';
+import weather from './en/weather.json';
+import widgets from './en/widgets.json';
+import wishlist from './en/wishlist.json';
+
+/** One namespace for each feature. */
+export const englishResources = {
+  account,
+  artists,
+  attachments,
+  auth,
+  bios,
+  chat,
+  common,
+  concertDetail,
+  concertForm,
+  csvImport,
+  diaryExport,
+  discover,
+  errors,
+  extraction,
+  home,
+  map,
+  music,
+  places,
+  player,
+  playlists,
+  premium,
+  recentlyDeleted,
+  reminders,
+  search,
+  setlists,
+  settings,
+  sharing,
+  stats,
+  venues,
+  weather,
+  widgets,
+  wishlist,
+};
