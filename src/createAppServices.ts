@@ -1,0 +1,32 @@
+import {createDatabase} from './database/createDatabase';
+import {setDatabaseOwner} from './database/databaseOwner';
+import type {PlatformAdapters} from './platform/PlatformAdapters';
+import {createStore} from './store/createStore';
+import {loadPersistedState, persistStateChanges} from './store/persistence';
+import type {AppStore, ThunkServices} from './store/storeTypes';
+import {trackConnectivity} from './store/trackConnectivity';
+
+export interface AppServices extends ThunkServices {
+  store: AppStore;
+}
+
+export async function createAppServices(
+  platform: PlatformAdapters,
+  apiUrl: string,
+): Promise<AppServices> {
+  const services = {
+    apiUrl,
+    platform,
+    database: createDatabase(platform.createDatabaseAdapter),
+  };
+  const store = createStore(
+    services,
+    await loadPersistedState(platform.secureStorage),
+  );
+  const {account} = store.getState().session;
+  // The iOS keychain outlives a reinstall, so a session can meet a new database.
+  if (account) await setDatabaseOwner(services.database, account.id);
+  persistStateChanges(store, platform.secureStorage);
+  trackConnectivity(store.dispatch);
+  return {...services, store};
+}

@@ -1,0 +1,14 @@
+import {api} from '../../store/api';
+import {accountStorage} from '../../store/keyValueStorage';
+import type {AppThunk} from '../../store/storeTypes';
+import {deleteAttachmentFiles} from '../attachments/deleteAttachmentFiles';
+
+/** Removes the account's records, files and caches. Dispatch it only while signed out. */
+export function clearDeviceData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {database, platform}) => {
+    await database.write(() => database.unsafeResetDatabase());
+    await deleteAttachmentFiles(platform.fileStorage);
+    await accountStorage.clear();
+    dispatch(api.util.resetApiState());
+  };
+}

@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {ConcertLoader} from '../../components/concerts/ConcertLoader';
+import {HeroScreen} from '../../components/layout/HeroScreen';
+import {useSheet} from '../../components/sheets/useSheet';
+import type {ScreenProps} from '../../routes';
+import {AttachmentsSection} from '../attachments/AttachmentsSection';
+import {ConcertCover} from '../attachments/ConcertCover';
+import {VenueMapSection} from '../map/VenueMapSection';
+import {RemindersSection} from '../reminders/RemindersSection';
+import {SetlistSection} from '../setlists/SetlistSection';
+import {SharedNotice} from '../sharing/SharedNotice';
+import {WeatherSection} from '../weather/WeatherSection';
+import {CompanionsSection} from './components/CompanionsSection';
+import {ConcertActionBar} from './components/ConcertActionBar';
+import {ConcertHeadline} from './components/ConcertHeadline';
+import {ConcertMenu} from './components/ConcertMenu';
+import {ConcertTicket} from './components/ConcertTicket';
+import {ConcertToolbarActions} from './components/ConcertToolbarActions';
+import {LineupSection} from './components/LineupSection';
+import {NotesSection} from './components/NotesSection';
+import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+
+export function ConcertDetailScreen({
+  route,
+}: ScreenProps<'ConcertDetail'>): ReactElement {
+  const [menuSheet, openMenuSheet] = useSheet();
+  return (
+    <ConcertLoader concertId={route.params.concertId}>
+      {concert => (
+        <HeroScreen
+          title={getConcertTitle(concert)}
+          artwork={<ConcertCover concert={concert} />}
+          heroContent={<ConcertHeadline concert={concert} />}
+          toolbarActions={
+            <ConcertToolbarActions
+              concert={concert}
+              onOpenMenu={openMenuSheet}
+            />
+          }
+          footer={<ConcertActionBar concert={concert} />}>
+          <ConcertTicket concert={concert} />
+          <SharedNotice concert={concert} />
+          <WeatherSection concert={concert} />
+          <RemindersSection concert={concert} />
+          <SetlistSection concert={concert} />
+          <AttachmentsSection concert={concert} />
+          <NotesSection concert={concert} />
+          <LineupSection concert={concert} />
+          <CompanionsSection companions={concert.companions} />
+          <VenueMapSection venue={concert.venue} />
+          <ConcertMenu {...menuSheet} concert={concert} />
+        </HeroScreen>
+      )}
+    </ConcertLoader>
+  );
+}

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  countDaysUntil,
+  formatDaysUntil,
+} from '../../../components/concerts/formatTimeUntil';
+import {Badge} from '../../../components/primitives/Badge';
+import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import {countConcerts} from '../../../database/queries/concertQueries';
+import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+
+/** The concert's status, or what it meant in the user's history. */
+export function ConcertBadge({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement | null {
+  const {t} = useTranslation(['concertDetail', 'common']);
+  const nowMs = useCurrentMinute();
+  const filter: ConcertFilter = {
+    seenArtistIds: [concert.headliner.id],
+    statuses: ['attended'],
+    maxStartAt: concert.startAt,
+  };
+  const seenCount = useDatabaseQuery(countConcerts, filter, nowMs);
+
+  if (concert.status === 'upcoming')
+    return <Badge label={formatDaysUntil(countDaysUntil(concert, nowMs))} />;
+  if (concert.status !== 'attended')
+    return (
+      <Badge tone="warning" label={t(`common:status.${concert.status}`)} />
+    );
+  if (concert.festivalName || !concert.lineup[0]?.wasSeen)
+    return (
+      <Badge
+        label={t('artistsSeen', {
+          count: concert.lineup.filter(entry => entry.wasSeen).length,
+        })}
+      />
+    );
+  return seenCount ? (
+    <Badge label={t('timeSeen', {count: seenCount, ordinal: true})} />
+  ) : null;
+}

@@ -1,0 +1,89 @@
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
+import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
+import {
+  TicketCard,
+  TicketValues,
+} from '../../../components/concerts/TicketCard';
+import {AppText} from '../../../components/primitives/AppText';
+import {IconTile} from '../../../components/primitives/IconTile';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import {countConcerts} from '../../../database/queries/concertQueries';
+import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useFormatters} from '../../../i18n/useFormatters';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+
+export function ConcertTicket({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement {
+  const {t} = useTranslation('concertDetail');
+  const navigation = useAppNavigation();
+  const {formatConcertDate, formatTime, formatMoney} = useFormatters();
+  const {venue, seat, priceMinorUnits, currency} = concert;
+  const {startTime, endTime} = toScheduleInput(concert);
+  const visitFilter: ConcertFilter = {
+    venueIds: [venue.id],
+    statuses: ['attended'],
+  };
+  const visitCount = useDatabaseQuery(
+    countConcerts,
+    visitFilter,
+    useCurrentMinute(),
+  );
+
+  const values = compact([
+    {label: t('date'), value: formatConcertDate(concert)},
+    startTime && {
+      label: getForeignTimezoneLabel(concert) ?? t('time'),
+      value: compact([startTime, endTime]).map(formatTime).join('–'),
+    },
+    seat && {label: t('seat'), value: seat},
+    priceMinorUnits !== null &&
+      currency && {
+        label: t('price'),
+        value: formatMoney(priceMinorUnits, currency),
+      },
+  ]);
+  const venueCaption = compact([
+    formatVenueLocation(venue),
+    visitCount && t('visits', {count: visitCount}),
+  ]).join(' · ');
+
+  return (
+    <TicketCard
+      top={
+        <View style={styles.values}>
+          <TicketValues values={values} />
+        </View>
+      }>
+      <Touchable
+        onPress={() => navigation.push('Venue', {venueId: venue.id})}
+        style={styles.venue}>
+        <View style={styles.venueText}>
+          <AppText variant="cardTitle">{venue.name}</AppText>
+          {venueCaption !== '' && (
+            <AppText variant="caption" color="textSubtle">
+              {venueCaption}
+            </AppText>
+          )}
+        </View>
+        <IconTile icon="map-marker" size={48} />
+      </Touchable>
+    </TicketCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: {paddingHorizontal: 18, paddingVertical: 15},
+  venue: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  venueText: {flex: 1, gap: 2},
+});

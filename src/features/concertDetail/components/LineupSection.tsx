@@ -1,0 +1,61 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ArtistImage} from '../../../components/artwork/ArtistImage';
+import {Section} from '../../../components/layout/Section';
+import {Button} from '../../../components/primitives/Button';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {buildNextDayDraft} from '../buildNextDayDraft';
+import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+
+const COLLAPSED_ENTRY_COUNT = 6;
+
+export function LineupSection({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement {
+  const {t} = useTranslation(['concertDetail', 'concertForm']);
+  const navigation = useAppNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const entries = isExpanded
+    ? concert.lineup
+    : concert.lineup.slice(0, COLLAPSED_ENTRY_COUNT);
+
+  return (
+    <Section icon="account-music-outline" title={t('lineup')}>
+      <ListCard>
+        {entries.map(({artist, role, wasSeen}) => (
+          <ListRow
+            key={artist.id}
+            title={artist.name}
+            subtitle={wasSeen ? t(`concertForm:role.${role}`) : t('notSeen')}
+            leading={<ArtistImage artist={artist} size={40} isRound />}
+            onPress={() => navigation.push('Artist', {artistId: artist.id})}
+          />
+        ))}
+        {entries.length < concert.lineup.length && (
+          <Button
+            variant="text"
+            label={t('showAllArtists', {count: concert.lineup.length})}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ListCard>
+      {concert.festivalName !== null && hasKnownDay(concert) && (
+        <Button
+          variant="tinted"
+          icon="calendar-plus"
+          label={t('addNextDay')}
+          onPress={() =>
+            navigation.navigate('AddConcert', {
+              draft: buildNextDayDraft(concert),
+            })
+          }
+        />
+      )}
+    </Section>
+  );
+}

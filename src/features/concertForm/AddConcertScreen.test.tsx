@@ -1,0 +1,60 @@
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {createTestServices, renderScreen} from '../../../test/app/renderScreen';
+import {addConcerts} from '../../../test/builders/addConcerts';
+import {buildConcertInput} from '../../../test/builders/buildConcertInput';
+import {AddConcertScreen} from './AddConcertScreen';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+const renderDraft = (draft = {}) =>
+  renderScreen(AddConcertScreen, services, {
+    draft: {values: buildConcertInput(), ...draft},
+  });
+const pressSave = () =>
+  userEvent.press(screen.getByRole('button', {name: 'Save'}));
+
+test('opens Concert Detail after saving', async () => {
+  const {navigationActions} = await renderDraft();
+
+  await pressSave();
+
+  await waitFor(() =>
+    expect(navigationActions).toMatchObject([
+      {type: 'REPLACE', payload: {name: 'ConcertDetail'}},
+    ]),
+  );
+});
+
+test('suggests an artist of the diary, ignoring accents', async () => {
+  await addConcerts(services.database, {artists: ['Sigur Rós']});
+  await renderScreen(AddConcertScreen, services);
+
+  await userEvent.type(screen.getByLabelText('Add artist'), 'ros');
+
+  expect(await screen.findByText('Sigur Rós')).toBeOnTheScreen();
+});
+
+test('keeps the typed text when the save fails', async () => {
+  jest
+    .spyOn(services.database.adapter, 'batch')
+    .mockRejectedValue(new Error('database or disk is full'));
+  await renderDraft();
+  await userEvent.type(screen.getByLabelText('Add artist'), 'Pulp');
+
+  await pressSave();
+  await screen.findByText(/Couldn't save that/);
+
+  expect(screen.getByLabelText('Add artist')).toHaveDisplayValue('Pulp');
+});
+
+test('highlights an uncertain field of a draft', async () => {
+  await renderDraft({uncertainFields: ['date']});
+
+  expect(
+    screen.getByText('Check this date: it was hard to read.'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,77 @@
+import {useDatabase} from '@nozbe/watermelondb/react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../components/feedback/Notice';
+import {useShowToast} from '../../components/feedback/ToastProvider';
+import {createConcert} from '../../database/mutations/createConcert';
+import {planDeletion} from '../../database/mutations/recordChanges';
+import {planSetlistCreation} from '../../database/mutations/setlistChanges';
+import {getErrorMessage} from '../../i18n/getErrorMessage';
+import type {ScreenProps} from '../../routes';
+import {useAppDispatch} from '../../store/hooks';
+import {addAttachment} from '../attachments/addAttachment';
+import {ConcertForm} from './components/ConcertForm';
+import {toSubmittedInput, type ConcertFormValues} from './concertFormValues';
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
+
+export function AddConcertScreen({
+  route,
+  navigation,
+}: ScreenProps<'AddConcert'>): ReactElement {
+  const {
+    values: initialInput = {},
+    source,
+    uncertainFields,
+    ticketImage,
+    wishlistItemId,
+  } = route.params?.draft ?? {};
+  const {t} = useTranslation('concertForm');
+  const database = useDatabase();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+
+  async function saveConcert(
+    values: ConcertFormValues,
+    nowMs: number,
+  ): Promise<void> {
+    const concertId = await createConcert(
+      database,
+      toSubmittedInput(values),
+      nowMs,
+      plan => [
+        ...planSetlistCreation(
+          plan.concertId,
+          plan.artistIds[0],
+          parseSetlistText(values.setlistText),
+        ),
+        ...(wishlistItemId
+          ? [planDeletion('wishlist_items', wishlistItemId, nowMs)]
+          : []),
+      ],
+    );
+    if (ticketImage) {
+      await dispatch(addAttachment(concertId, ticketImage, 'ticket')).catch(
+        error => showToast({message: getErrorMessage(error, 'attachments')}),
+      );
+    }
+    navigation.replace('ConcertDetail', {concertId});
+  }
+
+  return (
+    <ConcertForm
+      initialInput={initialInput}
+      uncertainFields={uncertainFields}
+      hasUnsavedDraft={source !== undefined}
+      onSave={saveConcert}>
+      {source === 'failedExtraction' && (
+        <Notice tone="warning" message={t('source.failedExtraction')} />
+      )}
+      {(source === 'description' || source === 'scan') && (
+        <Notice icon="creation" message={t(`source.${source}`)} />
+      )}
+      {source === 'failedExtraction' && ticketImage && (
+        <Notice tone="neutral" icon="paperclip" message={t('imageKept')} />
+      )}
+    </ConcertForm>
+  );
+}

@@ -1,0 +1,56 @@
+import {useDatabase} from '@nozbe/watermelondb/react';
+import {useState, type ReactElement} from 'react';
+import {ConcertLoader} from '../../components/concerts/ConcertLoader';
+import {useAppNavigation} from '../../components/useAppNavigation';
+import {updateConcert} from '../../database/mutations/updateConcert';
+import type {ScreenProps} from '../../routes';
+import {ConcertForm} from './components/ConcertForm';
+import {toSubmittedInput, type ConcertFormValues} from './concertFormValues';
+import {toConcertInput} from '@stublight/domain/concerts/concertInput';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+
+function EditConcertForm({
+  concert,
+  section,
+}: {
+  concert: ResolvedConcert;
+  section?: 'notes';
+}): ReactElement {
+  const database = useDatabase();
+  const navigation = useAppNavigation();
+  // Sync can change `concert` while the form is open; edits are measured from the opening version.
+  const [initialConcert] = useState(concert);
+
+  async function saveConcert(
+    values: ConcertFormValues,
+    nowMs: number,
+  ): Promise<void> {
+    await updateConcert(
+      database,
+      initialConcert,
+      toSubmittedInput(values),
+      nowMs,
+    );
+    navigation.popTo('ConcertDetail', {concertId: concert.id});
+  }
+
+  return (
+    <ConcertForm
+      concertId={concert.id}
+      initialInput={toConcertInput(initialConcert)}
+      focusedSection={section}
+      onSave={saveConcert}
+    />
+  );
+}
+
+export function EditConcertScreen({
+  route,
+}: ScreenProps<'EditConcert'>): ReactElement {
+  const {concertId, section} = route.params;
+  return (
+    <ConcertLoader concertId={concertId}>
+      {concert => <EditConcertForm concert={concert} section={section} />}
+    </ConcertLoader>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TimeSheet} from '../../../components/dates/TimeSheet';
+import {Field} from '../../../components/forms/Field';
+import {SelectButton} from '../../../components/forms/SelectButton';
+import {useSheet} from '../../../components/sheets/useSheet';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {useFormField} from '../useFormField';
+
+export function EndTimeField(): ReactElement {
+  const {t} = useTranslation('concertForm');
+  const {formatTime} = useFormatters();
+  const startTime = useFormField('startTime').value;
+  const endTime = useFormField('endTime');
+  const [timeSheet, openTimeSheet] = useSheet();
+  const isNextDay =
+    startTime !== null && endTime.value !== null && endTime.value < startTime;
+  return (
+    <Field
+      label={t('sections.endTime')}
+      hint={isNextDay ? t('endsNextDay') : undefined}>
+      <SelectButton
+        icon="clock-end"
+        label={t('sections.endTime')}
+        value={endTime.value && formatTime(endTime.value)}
+        onPress={openTimeSheet}
+      />
+      <TimeSheet
+        {...timeSheet}
+        title={t('sections.endTime')}
+        subtitle={t('venueTime')}
+        time={endTime.value}
+        onChange={endTime.setValue}
+      />
+    </Field>
+  );
+}

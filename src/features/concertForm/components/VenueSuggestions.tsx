@@ -1,0 +1,48 @@
+import {uniqBy} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {selectVenueSuggestions} from '../../../database/queries/suggestionQueries';
+import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {usePlaceSearch} from '../../places/usePlaceSearch';
+import {SuggestionNotice} from './SuggestionNotice';
+import type {VenueInput} from '@stublight/domain/concerts/concertInput';
+import {normalizeName} from '@stublight/domain/text/normalizeText';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+/** The user's own venues, then the places dataset's. */
+export function VenueSuggestions({
+  text,
+  onSelect,
+}: {
+  text: string;
+  onSelect: (venue: VenueInput) => void;
+}): ReactElement {
+  const ownVenues = useDatabaseQuery(selectVenueSuggestions, text) ?? [];
+  const {venues: places, notice} = usePlaceSearch(text);
+  const venues = uniqBy<VenueInput, string>([...ownVenues, ...places], venue =>
+    normalizeName(`${venue.name} ${venue.city}`),
+  ).slice(0, MAX_SUGGESTION_COUNT);
+  return (
+    <>
+      {venues.length > 0 && (
+        <ListCard>
+          {venues.map(venue => (
+            <ListRow
+              key={venue.id ?? venue.placeId}
+              icon={venue.id ? 'history' : 'map-marker-outline'}
+              tone={venue.id ? 'accent' : 'neutral'}
+              title={venue.name}
+              subtitle={formatVenueLocation(venue)}
+              trailing={null}
+              onPress={() => onSelect(venue)}
+            />
+          ))}
+        </ListCard>
+      )}
+      <SuggestionNotice message={notice} />
+    </>
+  );
+}

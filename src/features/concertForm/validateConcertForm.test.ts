@@ -1,0 +1,29 @@
+import {buildConcertInput} from '../../../test/builders/buildConcertInput';
+import {toFormValues} from './concertFormValues';
+import {validateConcertForm} from './validateConcertForm';
+
+const NOW_MS = Date.parse('2027-01-08T12:00Z');
+
+const validateValues = overrides =>
+  validateConcertForm(
+    {...toFormValues(buildConcertInput(), 'GBP'), ...overrides},
+    NOW_MS,
+  );
+
+test('accepts an artist name that is typed but not yet added', () => {
+  expect(validateValues({lineup: [], artistText: 'Pulp'})).toEqual({});
+});
+
+test.each([
+  [{lineup: 'missingArtist'}, {lineup: [], artistText: ' '}],
+  [{venue: 'missingVenue'}, {venue: {name: ' '}}],
+  [{date: 'missingDate'}, {date: ''}],
+  [{date: 'dateOutOfRange'}, {date: '1949'}],
+  [{date: 'dateOutOfRange'}, {date: '2032-02-01'}],
+  [{date: 'partialFutureDate'}, {date: '2027-06'}],
+  [{priceText: 'invalidPrice'}, {priceText: 'forty'}],
+  [{priceText: 'invalidCurrency'}, {priceText: '40', currency: '£'}],
+  [{notes: 'notesTooLong'}, {notes: 'x'.repeat(10_001)}],
+])('reports %j', (expected, overrides) => {
+  expect(validateValues(overrides)).toEqual(expected);
+});

@@ -1,0 +1,98 @@
+import {pickBy} from 'es-toolkit';
+import type {z} from 'zod';
+import type messages from '../../i18n/en/concertForm.json';
+import {
+  appendArtists,
+  appendCompanions,
+  getFormStatus,
+  type ConcertFormValues,
+} from './concertFormValues';
+import {
+  hasKnownDay,
+  isConcertDateInRange,
+  parsePartialDate,
+} from '@stublight/domain/concerts/concertSchedule';
+import {MAX_LINEUP_SIZE} from '@stublight/domain/limits';
+import {parseMinorUnits} from '@stublight/domain/money';
+import {recordSchemas} from '@stublight/domain/records/recordSchemas';
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+
+export type FormErrorCode = keyof typeof messages.errors;
+type FormErrorCodes = Partial<Record<keyof ConcertFormValues, FormErrorCode>>;
+
+const concertFields = recordSchemas.concerts.shape;
+
+function isInvalid(schema: z.ZodType, value: unknown): boolean {
+  return !schema.safeParse(value).success;
+}
+
+function validateLineup({
+  lineup,
+  artistText,
+}: ConcertFormValues): FormErrorCode | undefined {
+  const entries = appendArtists(lineup, [{name: artistText.trim()}]);
+  if (entries.length === 0) return 'missingArtist';
+  if (entries.length > MAX_LINEUP_SIZE) return 'tooManyArtists';
+  return entries.some(({artist}) =>
+    isInvalid(recordSchemas.artists.shape.name, artist.name),
+  )
+    ? 'nameTooLong'
+    : undefined;
+}
+
+function validateDate(
+  values: ConcertFormValues,
+  nowMs: number,
+): FormErrorCode | undefined {
+  if (values.date === '') return 'missingDate';
+  const concertDate = parsePartialDate(values.date);
+  if (!isConcertDateInRange(concertDate.localDate, getDeviceLocalDate(nowMs)))
+    return 'dateOutOfRange';
+  const isUpcoming =
+    getFormStatus({...values, status: 'attended'}, nowMs) === 'upcoming';
+  return isUpcoming && !hasKnownDay(concertDate)
+    ? 'partialFutureDate'
+    : undefined;
+}
+
+function validatePrice({
+  priceText,
+  currency,
+}: ConcertFormValues): FormErrorCode | undefined {
+  if (priceText.trim() === '') return undefined;
+  if (isInvalid(concertFields.currency, currency.toUpperCase()))
+    return 'invalidCurrency';
+  return isInvalid(
+    concertFields.priceMinorUnits.unwrap(),
+    parseMinorUnits(priceText, currency),
+  )
+    ? 'invalidPrice'
+    : undefined;
+}
+
+export function validateConcertForm(
+  values: ConcertFormValues,
+  nowMs: number,
+): FormErrorCodes {
+  const hasLongSongTitle = parseSetlistText(values.setlistText).some(song =>
+    isInvalid(recordSchemas.setlist_items.shape.title, song.title),
+  );
+  const errorCodes: FormErrorCodes = {
+    lineup: validateLineup(values),
+    venue: values.venue.name.trim() === '' ? 'missingVenue' : undefined,
+    date: validateDate(values, nowMs),
+    priceText: validatePrice(values),
+    notes: isInvalid(concertFields.notes, values.notes)
+      ? 'notesTooLong'
+      : undefined,
+    companions: isInvalid(
+      concertFields.companions,
+      appendCompanions(values.companions, values.companionText),
+    )
+      ? 'tooManyCompanions'
+      : undefined,
+    setlistText: hasLongSongTitle ? 'nameTooLong' : undefined,
+  };
+  return pickBy(errorCodes, code => code !== undefined);
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {PropsWithChildren, ReactNode} from 'react';
+
+export function CrashBoundary({children}: PropsWithChildren): ReactNode {
+  return children;
+}

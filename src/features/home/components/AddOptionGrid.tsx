@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AppText} from '../../../components/primitives/AppText';
+import {Card} from '../../../components/primitives/Card';
+import {IconTile} from '../../../components/primitives/IconTile';
+
+const MIN_OPTION_WIDTH = 125;
+
+const ADD_OPTIONS = [
+  {route: 'AddConcert', icon: 'plus', tone: 'accent'},
+  {route: 'Describe', icon: 'text-box-edit-outline', tone: 'neutral'},
+  {route: 'Scan', icon: 'line-scan', tone: 'neutral'},
+  {route: 'Import', icon: 'file-table-outline', tone: 'neutral'},
+] as const;
+
+type AddRoute = (typeof ADD_OPTIONS)[number]['route'];
+
+export function AddOptionGrid({
+  onSelect,
+}: {
+  onSelect: (route: AddRoute) => void;
+}): ReactElement {
+  const {t} = useTranslation('home');
+  const {fontScale} = useWindowDimensions();
+  return (
+    <View style={styles.grid}>
+      {ADD_OPTIONS.map(({route, icon, tone}) => (
+        <Card
+          key={route}
+          tone={tone}
+          onPress={() => onSelect(route)}
+          style={[
+            styles.option,
+            {minWidth: MIN_OPTION_WIDTH * Math.min(fontScale, 2)},
+          ]}>
+          <IconTile icon={icon} tone={tone} size={44} />
+          <AppText variant="cardTitle" style={styles.title}>
+            {t(`addOptions.${route}.title`)}
+          </AppText>
+          <AppText variant="caption" color="textSubtle">
+            {t(`addOptions.${route}.subtitle`)}
+          </AppText>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
+  option: {flexGrow: 1, flexBasis: '40%'},
+  title: {marginTop: 12},
+});

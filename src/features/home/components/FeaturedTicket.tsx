@@ -1,0 +1,92 @@
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
+import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
+import {TicketCard} from '../../../components/concerts/TicketCard';
+import {AppText} from '../../../components/primitives/AppText';
+import {Button} from '../../../components/primitives/Button';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {ConcertCover} from '../../attachments/ConcertCover';
+import {selectTicketAttachmentId} from '../selectTicketAttachmentId';
+import {Countdown} from './Countdown';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
+
+export function FeaturedTicket({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement {
+  const {t} = useTranslation('home');
+  const navigation = useAppNavigation();
+  const {formatConcertDate, formatStartTime} = useFormatters();
+  const concertId = concert.id;
+  const attachmentId = useDatabaseQuery(selectTicketAttachmentId, concertId);
+  const isUnderWay = concert.status !== 'upcoming';
+  const details = compact([
+    concert.venue.name,
+    formatConcertDate(concert, 'upcoming'),
+    formatStartTime(concert),
+    getForeignTimezoneLabel(concert),
+  ]);
+
+  function openTicket(): void {
+    if (attachmentId)
+      navigation.navigate('AttachmentViewer', {concertId, attachmentId});
+    else navigation.navigate('Attachments', {concertId});
+  }
+
+  return (
+    <TicketCard
+      top={
+        <Touchable
+          onPress={() => navigation.navigate('ConcertDetail', {concertId})}>
+          <ArtworkBanner
+            artwork={<ConcertCover concert={concert} />}
+            badge={isUnderWay ? t('onNow') : t('nextShow')}
+            scrimOpacity={0.9}
+            style={styles.banner}>
+            <AppText variant="heading" numberOfLines={2}>
+              {getConcertTitle(concert)}
+            </AppText>
+            <AppText variant="caption">{details.join(' · ')}</AppText>
+          </ArtworkBanner>
+        </Touchable>
+      }>
+      <View style={styles.stub}>
+        {isUnderWay ? (
+          <AppText variant="header" color="emphasis">
+            {t('enjoyShow')}
+          </AppText>
+        ) : (
+          <Countdown concert={concert} />
+        )}
+        <Button
+          isCompact
+          variant="tinted"
+          icon="ticket-confirmation-outline"
+          label={t('ticket')}
+          onPress={openTicket}
+        />
+      </View>
+    </TicketCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {minHeight: 172},
+  stub: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: 10,
+  },
+});

@@ -1,0 +1,88 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConcertRow} from '../../../components/concerts/ConcertRow';
+import {
+  ListSkeleton,
+  SkeletonBlock,
+} from '../../../components/feedback/Skeleton';
+import {Button} from '../../../components/primitives/Button';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {Separator} from '../../../components/primitives/Separator';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useAppSelector} from '../../../store/hooks';
+import {RADII} from '../../../theme/metrics';
+import {selectHomeFeed} from '../selectHomeFeed';
+import {FeaturedTicket} from './FeaturedTicket';
+import {HomeEmptyState} from './HomeEmptyState';
+import {OnThisDayStrip} from './OnThisDayStrip';
+import {RatingPrompt} from './RatingPrompt';
+
+export function HomeContent(): ReactElement {
+  const {t} = useTranslation('home');
+  const navigation = useAppNavigation();
+  const feed = useDatabaseQuery(selectHomeFeed, useCurrentMinute());
+  const isFirstSync = useAppSelector(
+    ({sync}) =>
+      sync.isSyncing && sync.lastSyncedAt === null && sync.errorCode === null,
+  );
+  const isEmpty = !feed?.featured && !feed?.recent.length;
+
+  if (feed === undefined || (isEmpty && isFirstSync)) {
+    return (
+      <ListSkeleton rowCount={3}>
+        <SkeletonBlock height={244} borderRadius={RADII.ticket} />
+      </ListSkeleton>
+    );
+  }
+  if (isEmpty) return <HomeEmptyState />;
+
+  return (
+    <>
+      {feed.awaitingRating && <RatingPrompt concert={feed.awaitingRating} />}
+      {feed.featured ? (
+        <FeaturedTicket concert={feed.featured} />
+      ) : (
+        <ListCard>
+          <ListRow
+            icon="calendar-plus"
+            title={t('nothingPlanned')}
+            subtitle={t('addNextShow')}
+            onPress={() => navigation.navigate('AddConcert')}
+          />
+        </ListCard>
+      )}
+      {feed.upcoming.length > 0 && <Separator label={t('comingUp')} />}
+      {feed.upcoming.map(concert => (
+        <ConcertRow key={concert.id} concert={concert} />
+      ))}
+      {feed.hasMoreUpcoming && (
+        <Button
+          variant="secondary"
+          label={t('seeAllUpcoming')}
+          onPress={() =>
+            navigation.navigate('Search', {filter: {statuses: ['upcoming']}})
+          }
+        />
+      )}
+      {feed.onThisDay.length > 0 && (
+        <OnThisDayStrip concerts={feed.onThisDay} today={feed.today} />
+      )}
+      {feed.recent.length > 0 && (
+        <>
+          <Separator label={t('recent')} />
+          {feed.recent.map(concert => (
+            <ConcertRow key={concert.id} concert={concert} />
+          ))}
+          <Button
+            variant="secondary"
+            label={t('seeAll')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </>
+      )}
+    </>
+  );
+}

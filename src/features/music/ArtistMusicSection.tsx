@@ -1,0 +1,9 @@
+// PLACEHOLDER
+import type {ReactElement} from 'react';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+
+export function ArtistMusicSection(_props: {
+  artist: ArtistSummary;
+}): ReactElement | null {
+  return null;
+}

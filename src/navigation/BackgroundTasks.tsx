@@ -1,0 +1,19 @@
+import {useAccountRefresh} from '../features/account/useAccountRefresh';
+import {useAttachmentTransfers} from '../features/attachments/useAttachmentTransfers';
+import {useArtistImageMatcher} from '../features/music/useArtistImageMatcher';
+import {useVenueLocator} from '../features/places/useVenueLocator';
+import {usePlaybackController} from '../features/player/usePlaybackController';
+import {useNotificationReconciler} from '../features/reminders/useNotificationReconciler';
+import {useSnapshotPublisher} from '../features/widgets/useSnapshotPublisher';
+
+/** The work that belongs to no screen. It stays mounted while signed out, so that it can clean up. */
+export function BackgroundTasks(): null {
+  useAccountRefresh();
+  useAttachmentTransfers();
+  useVenueLocator();
+  useArtistImageMatcher();
+  usePlaybackController();
+  useNotificationReconciler();
+  useSnapshotPublisher();
+  return null;
+}

@@ -1,0 +1,83 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FooterAccessoryContext} from '../components/layout/ScreenFooter';
+import {SignInScreen} from '../features/auth/SignInScreen';
+import {VerifyCodeScreen} from '../features/auth/VerifyCodeScreen';
+import {MusicOnboardingScreen} from '../features/music/MusicOnboardingScreen';
+import {MiniPlayer} from '../features/player/MiniPlayer';
+import {SharedTicketScreen} from '../features/sharing/SharedTicketScreen';
+import {usePlatform} from '../platform/PlatformContext';
+import {useApiUrl} from '../store/ApiUrlContext';
+import {useAppSelector} from '../store/hooks';
+import {useTheme} from '../theme/ThemeContext';
+import {BackgroundTasks} from './BackgroundTasks';
+import {createLinkingOptions} from './linking';
+import {renderDiaryScreens} from './renderDiaryScreens';
+import {RootStack} from './RootStack';
+
+const MINI_PLAYER = <MiniPlayer />;
+
+export function RootNavigator(): ReactElement {
+  const {t} = useTranslation();
+  const {colors, isDark} = useTheme();
+  const {hideLaunchScreen} = usePlatform();
+  const apiUrl = useApiUrl();
+  const isSignedIn = useAppSelector(state => state.session.token !== null);
+  const isOnboarding = useAppSelector(state => state.session.isOnboarding);
+  const linking = useMemo(
+    () => createLinkingOptions(apiUrl, isSignedIn),
+    [apiUrl, isSignedIn],
+  );
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.background,
+        card: colors.sheet,
+        border: colors.outline,
+      },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      onReady={hideLaunchScreen}>
+      <FooterAccessoryContext value={MINI_PLAYER}>
+        <RootStack.Navigator
+          screenOptions={{headerShown: false, title: t('appName')}}>
+          {!isSignedIn && (
+            <>
+              <RootStack.Screen
+                name="SignIn"
+                getComponent={() => SignInScreen}
+              />
+              <RootStack.Screen
+                name="VerifyCode"
+                getComponent={() => VerifyCodeScreen}
+              />
+            </>
+          )}
+          {isSignedIn && isOnboarding && (
+            <RootStack.Screen
+              name="MusicOnboarding"
+              getComponent={() => MusicOnboardingScreen}
+            />
+          )}
+          {isSignedIn && !isOnboarding && renderDiaryScreens()}
+          <RootStack.Screen
+            name="SharedTicket"
+            navigationKey={String(isSignedIn)}
+            getComponent={() => SharedTicketScreen}
+          />
+        </RootStack.Navigator>
+      </FooterAccessoryContext>
+      <BackgroundTasks />
+    </NavigationContainer>
+  );
+}

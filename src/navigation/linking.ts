@@ -1,0 +1,32 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import type {RootStackParamList} from '../routes';
+
+export function createLinkingOptions(
+  apiUrl: string,
+  isSignedIn: boolean,
+): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ['stublight://', apiUrl],
+    config: {
+      initialRouteName: isSignedIn ? 'Tabs' : 'SignIn',
+      screens: {
+        Tabs: {
+          screens: {
+            Home: '',
+            Stats: 'stats',
+            Map: 'map',
+            Discover: 'discover',
+            Settings: 'settings',
+          },
+        },
+        AddConcert: 'add',
+        ConcertDetail: 'concert/:concertId',
+        ConcertLookup: {path: 'open', alias: ['next']},
+        Artist: 'artist/:artistId',
+        Venue: 'venue/:venueId',
+        Search: 'search',
+        SharedTicket: 's/:token',
+      },
+    },
+  };
+}

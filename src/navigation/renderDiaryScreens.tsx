@@ -1,0 +1,187 @@
+import type {ReactElement} from 'react';
+import {AccountSettingsScreen} from '../features/account/AccountSettingsScreen';
+import {DeleteAccountScreen} from '../features/account/DeleteAccountScreen';
+import {DevicesScreen} from '../features/account/DevicesScreen';
+import {ArtistScreen} from '../features/artists/ArtistScreen';
+import {MergeArtistScreen} from '../features/artists/MergeArtistScreen';
+import {AttachmentsScreen} from '../features/attachments/AttachmentsScreen';
+import {AttachmentViewerScreen} from '../features/attachments/AttachmentViewerScreen';
+import {AskHistoryScreen} from '../features/chat/AskHistoryScreen';
+import {ConcertDetailScreen} from '../features/concertDetail/ConcertDetailScreen';
+import {AddConcertScreen} from '../features/concertForm/AddConcertScreen';
+import {EditConcertScreen} from '../features/concertForm/EditConcertScreen';
+import {ConcertLookupScreen} from '../features/deepLinks/ConcertLookupScreen';
+import {ExportScreen} from '../features/export/ExportScreen';
+import {DescribeScreen} from '../features/extraction/DescribeScreen';
+import {ScanScreen} from '../features/extraction/ScanScreen';
+import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
+import {ImportScreen} from '../features/import/ImportScreen';
+import {AlbumScreen} from '../features/music/AlbumScreen';
+import {ArtistMatchScreen} from '../features/music/ArtistMatchScreen';
+import {MusicSettingsScreen} from '../features/music/MusicSettingsScreen';
+import {UnlocatedVenuesScreen} from '../features/places/UnlocatedVenuesScreen';
+import {VenueLocationScreen} from '../features/places/VenueLocationScreen';
+import {PlaylistScreen} from '../features/playlists/PlaylistScreen';
+import {PaywallScreen} from '../features/premium/PaywallScreen';
+import {SubscriptionScreen} from '../features/premium/SubscriptionScreen';
+import {RecentlyDeletedScreen} from '../features/recentlyDeleted/RecentlyDeletedScreen';
+import {ReminderSettingsScreen} from '../features/reminders/ReminderSettingsScreen';
+import {SearchScreen} from '../features/search/SearchScreen';
+import {SetlistEditorScreen} from '../features/setlists/SetlistEditorScreen';
+import {AboutScreen} from '../features/settings/AboutScreen';
+import {AppearanceSettingsScreen} from '../features/settings/AppearanceSettingsScreen';
+import {PrivacyScreen} from '../features/settings/PrivacyScreen';
+import {SyncStatusScreen} from '../features/settings/SyncStatusScreen';
+import {UnitSettingsScreen} from '../features/settings/UnitSettingsScreen';
+import {ShareConcertScreen} from '../features/sharing/ShareConcertScreen';
+import {YearInReviewScreen} from '../features/stats/YearInReviewScreen';
+import {MergeVenueScreen} from '../features/venues/MergeVenueScreen';
+import {VenueScreen} from '../features/venues/VenueScreen';
+import {RootStack} from './RootStack';
+import {TabNavigator} from './TabNavigator';
+
+// These stay ordinary cards: iOS would draw a native modal above the toast.
+const SLIDE_UP_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 280,
+} as const;
+
+/** With Metro's inline requires, `getComponent` loads a screen's modules on first use. */
+export function renderDiaryScreens(): ReactElement {
+  return (
+    <>
+      <RootStack.Screen name="Tabs" component={TabNavigator} />
+      <RootStack.Screen
+        name="AddConcert"
+        getComponent={() => AddConcertScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="EditConcert"
+        getComponent={() => EditConcertScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="ConcertDetail"
+        getComponent={() => ConcertDetailScreen}
+      />
+      <RootStack.Screen
+        name="ConcertLookup"
+        getComponent={() => ConcertLookupScreen}
+        options={{animation: 'none'}}
+      />
+      <RootStack.Screen
+        name="SetlistEditor"
+        getComponent={() => SetlistEditorScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="Attachments"
+        getComponent={() => AttachmentsScreen}
+      />
+      <RootStack.Screen
+        name="AttachmentViewer"
+        getComponent={() => AttachmentViewerScreen}
+        options={{animation: 'fade'}}
+      />
+      <RootStack.Screen
+        name="ShareConcert"
+        getComponent={() => ShareConcertScreen}
+      />
+      <RootStack.Screen name="Playlist" getComponent={() => PlaylistScreen} />
+      <RootStack.Screen name="Search" getComponent={() => SearchScreen} />
+      <RootStack.Screen name="Artist" getComponent={() => ArtistScreen} />
+      <RootStack.Screen
+        name="ArtistMatch"
+        getComponent={() => ArtistMatchScreen}
+      />
+      <RootStack.Screen
+        name="MergeArtist"
+        getComponent={() => MergeArtistScreen}
+      />
+      <RootStack.Screen name="Venue" getComponent={() => VenueScreen} />
+      <RootStack.Screen
+        name="VenueLocation"
+        getComponent={() => VenueLocationScreen}
+      />
+      <RootStack.Screen
+        name="MergeVenue"
+        getComponent={() => MergeVenueScreen}
+      />
+      <RootStack.Screen
+        name="UnlocatedVenues"
+        getComponent={() => UnlocatedVenuesScreen}
+      />
+      <RootStack.Screen
+        name="YearInReview"
+        getComponent={() => YearInReviewScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen name="Album" getComponent={() => AlbumScreen} />
+      <RootStack.Screen
+        name="Describe"
+        getComponent={() => DescribeScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="Scan"
+        getComponent={() => ScanScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="AskHistory"
+        getComponent={() => AskHistoryScreen}
+      />
+      <RootStack.Screen name="Import" getComponent={() => ImportScreen} />
+      <RootStack.Screen
+        name="ImportHistory"
+        getComponent={() => ImportHistoryScreen}
+      />
+      <RootStack.Screen name="Export" getComponent={() => ExportScreen} />
+      <RootStack.Screen
+        name="RecentlyDeleted"
+        getComponent={() => RecentlyDeletedScreen}
+      />
+      <RootStack.Screen
+        name="Paywall"
+        getComponent={() => PaywallScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="Subscription"
+        getComponent={() => SubscriptionScreen}
+      />
+      <RootStack.Screen
+        name="AccountSettings"
+        getComponent={() => AccountSettingsScreen}
+      />
+      <RootStack.Screen name="Devices" getComponent={() => DevicesScreen} />
+      <RootStack.Screen
+        name="DeleteAccount"
+        getComponent={() => DeleteAccountScreen}
+      />
+      <RootStack.Screen
+        name="AppearanceSettings"
+        getComponent={() => AppearanceSettingsScreen}
+      />
+      <RootStack.Screen
+        name="UnitSettings"
+        getComponent={() => UnitSettingsScreen}
+      />
+      <RootStack.Screen
+        name="ReminderSettings"
+        getComponent={() => ReminderSettingsScreen}
+      />
+      <RootStack.Screen
+        name="MusicSettings"
+        getComponent={() => MusicSettingsScreen}
+      />
+      <RootStack.Screen
+        name="SyncStatus"
+        getComponent={() => SyncStatusScreen}
+      />
+      <RootStack.Screen name="About" getComponent={() => AboutScreen} />
+      <RootStack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+    </>
+  );
+}

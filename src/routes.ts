@@ -1,0 +1,84 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PickedFile} from './platform/PickedFile';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
+
+export type PremiumFeature =
+  'extraction' | 'chat' | 'bios' | 'recommendations' | 'yearStats' | 'import';
+
+/** The prefilled values of a concert that is not saved yet. */
+export interface ConcertDraft {
+  values: Partial<ConcertInput>;
+  /** Selects the notice above the form. */
+  source?: 'description' | 'scan' | 'failedExtraction';
+  /** The fields that the form highlights. */
+  uncertainFields?: (keyof ConcertInput)[];
+  /** Becomes a ticket attachment on save. */
+  ticketImage?: PickedFile;
+  /** Leaves the wishlist on save. */
+  wishlistItemId?: string;
+}
+
+export type TabParamList = {
+  Home: undefined;
+  Stats: undefined;
+  Map: undefined;
+  Discover: {segment?: 'recommendations' | 'wishlist'} | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  VerifyCode: {email: string};
+  MusicOnboarding: undefined;
+  SharedTicket: {token: string};
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddConcert: {draft?: ConcertDraft} | undefined;
+  EditConcert: {concertId: string; section?: 'notes'};
+  ConcertDetail: {concertId: string};
+  /** Resolves a deep link: the concert that matches `name`, or the next concert. */
+  ConcertLookup: {name?: string} | undefined;
+  SetlistEditor: {concertId: string; artistId?: string};
+  Attachments: {concertId: string};
+  AttachmentViewer: {concertId: string; attachmentId: string};
+  ShareConcert: {concertId: string};
+  Playlist: {concertId: string};
+
+  /** `filterLabel` names `filter` on its chip, such as "Saturdays in 2026". */
+  Search: {filter?: ConcertFilter; filterLabel?: string} | undefined;
+  Artist: {artistId: string};
+  ArtistMatch: {artistId: string};
+  MergeArtist: {artistId: string};
+  Venue: {venueId: string};
+  VenueLocation: {venueId: string};
+  MergeVenue: {venueId: string};
+  UnlocatedVenues: undefined;
+  YearInReview: {year: number};
+  Album: {albumId: string};
+
+  Describe: undefined;
+  Scan: undefined;
+  AskHistory: undefined;
+  Import: undefined;
+  ImportHistory: undefined;
+  Export: undefined;
+  RecentlyDeleted: undefined;
+
+  Paywall: {feature?: PremiumFeature} | undefined;
+  Subscription: undefined;
+  AccountSettings: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+  AppearanceSettings: undefined;
+  UnitSettings: undefined;
+  ReminderSettings: undefined;
+  MusicSettings: undefined;
+  SyncStatus: undefined;
+  About: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Route extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Route>;
