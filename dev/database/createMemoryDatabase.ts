@@ -1,0 +1,15 @@
+import type {Database} from '@nozbe/watermelondb';
+import initSqlJs from 'sql.js';
+import {createDatabase} from '../../src/database/createDatabase';
+import type {DatabaseAdapterFactory} from '../../src/platform/DatabaseAdapterFactory';
+import {createSqlJsAdapter} from './createSqlJsAdapter';
+
+export async function createMemoryDatabaseAdapterFactory(): Promise<DatabaseAdapterFactory> {
+  const sqlJs = await initSqlJs();
+  return options => createSqlJsAdapter(new sqlJs.Database(), options);
+}
+
+/** Returns the app's database over in-memory SQLite, for scripts and tests. */
+export async function createMemoryDatabase(): Promise<Database> {
+  return createDatabase(await createMemoryDatabaseAdapterFactory());
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function BrowserMapView(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function BrowserPdfView(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {DocumentPicker} from '../../../src/platform/DocumentPicker';
+
+export function createBrowserDocumentPicker(): DocumentPicker {
+  return {} as DocumentPicker;
+}

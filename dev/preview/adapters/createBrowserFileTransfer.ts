@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {FileTransfer} from '../../../src/platform/FileTransfer';
+
+export function createBrowserFileTransfer(): FileTransfer {
+  return {} as FileTransfer;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {ImageResizer} from '../../../src/platform/ImageResizer';
+
+export function createBrowserImageResizer(): ImageResizer {
+  return {} as ImageResizer;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {SnapshotPublisher} from '../../../src/platform/SnapshotPublisher';
+
+export function createBrowserSnapshotPublisher(): SnapshotPublisher {
+  return {} as SnapshotPublisher;
+}

@@ -1,0 +1,55 @@
+import {noop} from 'es-toolkit';
+import type {PlatformAdapters} from '../../src/platform/PlatformAdapters';
+import {BrowserMapView} from './adapters/BrowserMapView';
+import {BrowserPdfView} from './adapters/BrowserPdfView';
+import {BrowserWebView} from './adapters/BrowserWebView';
+import {createBrowserAudioPlayer} from './adapters/createBrowserAudioPlayer';
+import {createBrowserBilling} from './adapters/createBrowserBilling';
+import {createBrowserCrashReporter} from './adapters/createBrowserCrashReporter';
+import {createBrowserDocumentPicker} from './adapters/createBrowserDocumentPicker';
+import {createBrowserFileStorage} from './adapters/createBrowserFileStorage';
+import {createBrowserFileTransfer} from './adapters/createBrowserFileTransfer';
+import {createBrowserIdentityProvider} from './adapters/createBrowserIdentityProvider';
+import {createBrowserImagePicker} from './adapters/createBrowserImagePicker';
+import {createBrowserImageResizer} from './adapters/createBrowserImageResizer';
+import {createBrowserNotifier} from './adapters/createBrowserNotifier';
+import {createBrowserShareSheet} from './adapters/createBrowserShareSheet';
+import {createBrowserSnapshotPublisher} from './adapters/createBrowserSnapshotPublisher';
+import {createBrowserSystemContrast} from './adapters/createBrowserSystemContrast';
+import {createBrowserViewCapture} from './adapters/createBrowserViewCapture';
+import {createBrowserZipArchiver} from './adapters/createBrowserZipArchiver';
+import {getBrowserDeviceInfo} from './adapters/getBrowserDeviceInfo';
+import {loadBrowserDatabase} from './adapters/loadBrowserDatabase';
+import {PhoneSafeAreaProvider} from './adapters/PhoneSafeAreaProvider';
+
+export async function createBrowserAdapters(): Promise<PlatformAdapters> {
+  return {
+    createDatabaseAdapter: await loadBrowserDatabase(),
+    hideLaunchScreen: noop,
+    deviceInfo: getBrowserDeviceInfo(),
+    secureStorage: {
+      getItem: async key => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+    },
+    haptics: {playSelection: noop, playSuccess: noop},
+    systemContrast: createBrowserSystemContrast(),
+    fileStorage: createBrowserFileStorage(),
+    fileTransfer: createBrowserFileTransfer(),
+    imagePicker: createBrowserImagePicker(),
+    documentPicker: createBrowserDocumentPicker(),
+    imageResizer: createBrowserImageResizer(),
+    shareSheet: createBrowserShareSheet(),
+    viewCapture: createBrowserViewCapture(),
+    zipArchiver: createBrowserZipArchiver(),
+    audioPlayer: createBrowserAudioPlayer(),
+    notifier: createBrowserNotifier(),
+    snapshotPublisher: createBrowserSnapshotPublisher(),
+    billing: createBrowserBilling(),
+    identityProvider: createBrowserIdentityProvider(),
+    crashReporter: createBrowserCrashReporter(),
+    SafeAreaProvider: PhoneSafeAreaProvider,
+    PdfView: BrowserPdfView,
+    WebView: BrowserWebView,
+    MapView: BrowserMapView,
+  };
+}

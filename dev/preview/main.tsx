@@ -1,0 +1,15 @@
+import {AppRegistry} from 'react-native';
+import appConfig from '../../app.json';
+import {registerApp} from '../../src/registerApp';
+import {createBrowserAdapters} from './createBrowserAdapters';
+import {installFontScaleEmulation} from './emulateFontScale';
+import './preview.css';
+
+installFontScaleEmulation();
+registerApp({
+  platformAdapters: await createBrowserAdapters(),
+  apiUrl: `${location.origin}/api`,
+});
+AppRegistry.runApplication(appConfig.name, {
+  rootTag: document.getElementById('root'),
+});

@@ -1,0 +1,26 @@
+import {defineConfig} from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  globalSetup: './test/e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 390, height: 844},
+    colorScheme: 'dark',
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    contextOptions: {reducedMotion: 'reduce'},
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+  },
+  projects: [
+    {name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.spec.ts'},
+  ],
+});

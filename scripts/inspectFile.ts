@@ -1,0 +1,41 @@
+import {parseArgs} from 'node:util';
+import {z} from 'zod';
+import {inspectCsv} from './inspect/inspectCsv';
+import {inspectDescriptions} from './inspect/inspectDescriptions';
+import {inspectPlaces} from './inspect/inspectPlaces';
+import {inspectQuestions} from './inspect/inspectQuestions';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+
+const INSPECTORS = new Map([
+  ['csv', inspectCsv],
+  ['description', inspectDescriptions],
+  ['question', inspectQuestions],
+  ['place', inspectPlaces],
+]);
+
+async function inspectFile(): Promise<void> {
+  const {positionals, values} = parseArgs({
+    allowPositionals: true,
+    options: {
+      today: {type: 'string', default: getDeviceLocalDate(Date.now())},
+      diary: {type: 'string'},
+    },
+  });
+  const [kind = '', filePath] = positionals;
+  const runInspector = INSPECTORS.get(kind);
+  if (
+    !runInspector ||
+    !filePath ||
+    !z.iso.date().safeParse(values.today).success
+  ) {
+    throw new Error(
+      `Usage: inspect:file -- <${[...INSPECTORS.keys()].join('|')}> FILE [--today YYYY-MM-DD] [--diary CSV]`,
+    );
+  }
+  await runInspector(filePath, values);
+}
+
+inspectFile().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 2;
+});

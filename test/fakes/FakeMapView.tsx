@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function FakeMapView(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function FakePdfView(): null {
+  return null;
+}

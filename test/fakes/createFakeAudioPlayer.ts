@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function createFakeAudioPlayer() {
+  return {};
+}
