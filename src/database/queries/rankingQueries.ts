@@ -1,0 +1,142 @@
+import type {Database} from '@nozbe/watermelondb';
+import sql, {type Sql} from 'sql-template-tag';
+import {selectRows} from '../selectRows';
+import {buildConcertCondition} from './buildConcertCondition';
+import {LINEUP_SQL} from './lineupSql';
+import {buildAliasesSql} from './mergeSql';
+import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {
+  ArtistSummary,
+  VenueSummary,
+} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  rankCities,
+  rankCountries,
+  rankNames,
+  type Counted,
+  type NameCount,
+  type CityCount,
+} from '@stublight/domain/stats/rankings';
+
+// Each query counts the concerts that match `filter`, most frequent first.
+
+const TOP_COUNT = 10;
+
+export type SongCount = Counted<{
+  title: string;
+  artistId: string;
+  artistName: string;
+}>;
+export type Spending = Counted<{currency: string; totalMinorUnits: number}>;
+
+/** Returns the `from` and `where` clauses of the lineup entries seen at the matching concerts. */
+export function buildSeenLineupSql(filter: ConcertFilter, nowMs: number): Sql {
+  return sql`from ${LINEUP_SQL} lineup join concerts on concerts.id = lineup.concertId
+    where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}`;
+}
+
+/** Returns the ten artists seen most often. */
+export function selectTopArtists(
+  database: Database,
+  filter: ConcertFilter,
+  nowMs: number,
+): Promise<Counted<ArtistSummary>[]> {
+  return selectRows(
+    database,
+    sql`select ${ARTIST_SUMMARY_COLUMNS}, concertCount
+        from (
+          select lineup.artistId as artistId, count(distinct concerts.rowid) as concertCount
+          ${buildSeenLineupSql(filter, nowMs)}
+          group by lineup.artistId
+        ) join artists on artists.id = artistId
+        order by concertCount desc, normalizedName limit ${TOP_COUNT}`,
+  );
+}
+
+/** Returns every venue of the matching concerts. */
+export function selectTopVenues(
+  database: Database,
+  filter: ConcertFilter,
+  nowMs: number,
+): Promise<Counted<VenueSummary>[]> {
+  return selectRows(
+    database,
+    sql`select ${VENUE_SUMMARY_COLUMNS}, sum(visitCount) as concertCount
+        from (
+          select venueId, count(*) as visitCount from concerts
+          where ${buildConcertCondition(filter, nowMs)} group by venueId
+        ) visits
+        left join ${buildAliasesSql('venues')} alias on alias.id = venueId
+        join venues on venues.id = coalesce(alias.canonicalId, venueId)
+        group by venues.id order by concertCount desc, normalizedName`,
+  );
+}
+
+export async function selectTopCities(
+  database: Database,
+  filter: ConcertFilter,
+  nowMs: number,
+): Promise<CityCount[]> {
+  return rankCities(await selectTopVenues(database, filter, nowMs));
+}
+
+export async function selectTopCountries(
+  database: Database,
+  filter: ConcertFilter,
+  nowMs: number,
+): Promise<NameCount[]> {
+  return rankCountries(await selectTopVenues(database, filter, nowMs));
+}
+
+/** Returns the ten songs heard most often. */
+export function selectTopSongs(
+  database: Database,
+  filter: ConcertFilter,
+  nowMs: number,
+): Promise<SongCount[]> {
+  return selectRows(
+    database,
+    sql`select title, artists.id as artistId, artists.name as artistName, concertCount
+        from (
+          select min(title) as title, coalesce(alias.canonicalId, item.artistId) as canonicalId,
+            count(distinct concerts.rowid) as concertCount
+          from setlist_items item join concerts on concerts.id = item.concertId
+          left join ${buildAliasesSql('artists')} alias on alias.id = item.artistId
+          where item.deletedAt is null and ${buildConcertCondition(filter, nowMs)}
+          group by normalizedTitle, 2 order by concertCount desc, normalizedTitle limit ${TOP_COUNT}
+        ) join artists on artists.id = canonicalId
+        order by concertCount desc, title`,
+  );
+}
+
+export async function selectTopCompanions(
+  database: Database,
+  filter: ConcertFilter,
+  nowMs: number,
+): Promise<NameCount[]> {
+  const groups = await selectRows<Counted<{companions: string}>>(
+    database,
+    sql`select companions, count(*) as concertCount from concerts
+        where companions <> '[]' and ${buildConcertCondition(filter, nowMs)} group by companions`,
+  );
+  return rankNames(
+    groups.flatMap(({companions, concertCount}) =>
+      (JSON.parse(companions) as string[]).map(name => ({name, concertCount})),
+    ),
+  );
+}
+
+/** Returns one total for each currency. */
+export function selectSpending(
+  database: Database,
+  filter: ConcertFilter,
+  nowMs: number,
+): Promise<Spending[]> {
+  return selectRows(
+    database,
+    sql`select currency, total(priceMinorUnits) as totalMinorUnits, count(*) as concertCount from concerts
+        where priceMinorUnits is not null and currency is not null and ${buildConcertCondition(filter, nowMs)}
+        group by currency order by concertCount desc, currency`,
+  );
+}
