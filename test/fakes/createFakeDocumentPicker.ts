@@ -1,4 +1,8 @@
-// PLACEHOLDER
+/** Set `pickedFile` to what the user picks next. */
 export function createFakeDocumentPicker() {
-  return {};
+  const picker = {
+    pickedFile: null,
+    pickDocument: async () => picker.pickedFile,
+  };
+  return picker;
 }

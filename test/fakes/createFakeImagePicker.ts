@@ -1,4 +1,10 @@
-// PLACEHOLDER
+/** Set `cameraResult` or `pickedFiles` to what the user does next. */
 export function createFakeImagePicker() {
-  return {};
+  const picker = {
+    cameraResult: {status: 'cancelled'},
+    pickedFiles: [],
+    takePhoto: async () => picker.cameraResult,
+    pickImages: async maxCount => picker.pickedFiles.slice(0, maxCount),
+  };
+  return picker;
 }

@@ -1,4 +1,9 @@
-// PLACEHOLDER
 export function createFakeShareSheet() {
-  return {};
+  const sharedContents = [];
+  return {
+    sharedContents,
+    async shareContent(content) {
+      sharedContents.push(content);
+    },
+  };
 }

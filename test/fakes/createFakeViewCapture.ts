@@ -1,4 +1,3 @@
-// PLACEHOLDER
 export function createFakeViewCapture() {
-  return {};
+  return {captureView: async () => 'file:///temporary/capture.png'};
 }

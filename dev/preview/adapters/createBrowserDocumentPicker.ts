@@ -1,6 +1,22 @@
-// PLACEHOLDER
-import type {DocumentPicker} from '../../../src/platform/DocumentPicker';
+import type {
+  DocumentKind,
+  DocumentPicker,
+} from '../../../src/platform/DocumentPicker';
+import {pickBrowserFiles} from './pickBrowserFiles';
+
+const ACCEPTED_EXTENSIONS: Record<DocumentKind, string> = {
+  pdf: '.pdf',
+  csv: '.csv,.tsv,.txt',
+  zip: '.zip',
+};
 
 export function createBrowserDocumentPicker(): DocumentPicker {
-  return {} as DocumentPicker;
+  return {
+    pickDocument: async kind => {
+      const [file] = await pickBrowserFiles({
+        accept: ACCEPTED_EXTENSIONS[kind],
+      });
+      return file ?? null;
+    },
+  };
 }

@@ -1,6 +1,7 @@
-// PLACEHOLDER
 import type {FileTransfer} from '../../../src/platform/FileTransfer';
+import {createFetchFileTransfer} from '../../createFetchFileTransfer';
+import {readBlob, writeBlob} from './browserFiles';
 
 export function createBrowserFileTransfer(): FileTransfer {
-  return {} as FileTransfer;
+  return createFetchFileTransfer({readBlob, writeBlob});
 }

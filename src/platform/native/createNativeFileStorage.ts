@@ -1,6 +1,60 @@
-// PLACEHOLDER
+import {
+  CachesDirectoryPath,
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  read,
+  readdir,
+  readFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {fromBase64} from '@exodus/bytes/base64.js';
 import type {FileStorage} from '../FileStorage';
+import {
+  convertPathToUri,
+  convertUriToPath,
+  deletePathIfExists,
+  replaceFile,
+  runWithTemporaryPath,
+} from './nativeFiles';
+
+/** A write that fails, as on a full disk, leaves the destination as it was. */
+function writeAtomically(
+  destinationUri: string,
+  writeContent: (path: string) => Promise<void>,
+): Promise<void> {
+  return runWithTemporaryPath(async temporaryPath => {
+    await writeContent(temporaryPath);
+    await replaceFile(temporaryPath, convertUriToPath(destinationUri));
+  });
+}
 
 export function createNativeFileStorage(): FileStorage {
-  return {} as FileStorage;
+  return {
+    getDocumentUri: relativePath =>
+      convertPathToUri(`${DocumentDirectoryPath}/${relativePath}`),
+    getCacheUri: relativePath =>
+      convertPathToUri(`${CachesDirectoryPath}/${relativePath}`),
+    fileExists: uri => exists(convertUriToPath(uri)),
+    readBytes: async (uri, maxByteCount) => {
+      const path = convertUriToPath(uri);
+      return fromBase64(
+        maxByteCount === undefined
+          ? await readFile(path, 'base64')
+          : await read(path, maxByteCount, 0, 'base64'),
+      );
+    },
+    readText: uri => readFile(convertUriToPath(uri), 'utf8'),
+    writeText: (uri, text) =>
+      writeAtomically(uri, path => writeFile(path, text, 'utf8')),
+    copyFile: (sourceUri, destinationUri) =>
+      writeAtomically(destinationUri, path =>
+        copyFile(convertUriToPath(sourceUri), path),
+      ),
+    listFileNames: async directoryUri => {
+      const path = convertUriToPath(directoryUri);
+      return (await exists(path)) ? readdir(path) : [];
+    },
+    deletePath: uri => deletePathIfExists(convertUriToPath(uri)),
+  };
 }

@@ -1,0 +1,25 @@
+import type {FileTransfer} from '../src/platform/FileTransfer';
+
+interface BlobStorage {
+  readBlob(uri: string): Promise<Blob>;
+  writeBlob(uri: string, blob: Blob): Promise<void>;
+}
+
+export function createFetchFileTransfer({
+  readBlob,
+  writeBlob,
+}: BlobStorage): FileTransfer {
+  return {
+    uploadFile: async ({method, url, headers, fileUri}) => {
+      const body = await readBlob(fileUri);
+      const response = await fetch(url, {method, headers, body});
+      return {status: response.status, bodyText: await response.text()};
+    },
+    downloadFile: async ({url, headers, fileUri}) => {
+      const response = await fetch(url, {headers});
+      const blob = await response.blob();
+      if (response.status === 200) await writeBlob(fileUri, blob);
+      return response.status;
+    },
+  };
+}
