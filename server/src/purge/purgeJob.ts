@@ -1,4 +1,17 @@
-// PLACEHOLDER
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {millisecondsInMinute} from 'date-fns/constants';
+import type {FastifyPluginAsync} from 'fastify';
+import {purgeExpiredData} from './purgeExpiredData';
 
-export const purgeJob: FastifyPluginAsyncZod = async () => {};
+const PURGE_INTERVAL_MS = 15 * millisecondsInMinute;
+
+export const purgeJob: FastifyPluginAsync = async server => {
+  const timer = setInterval(
+    () =>
+      purgeExpiredData(server.pool, server.config.FILES_DIRECTORY).catch(
+        (error: Error) =>
+          server.log.error({stack: error.stack}, 'Purge failed'),
+      ),
+    PURGE_INTERVAL_MS,
+  );
+  server.addHook('onClose', async () => clearInterval(timer));
+};

@@ -1,13 +1,126 @@
-// PLACEHOLDER
+import {planCreation} from '../../database/mutations/recordChanges';
+import {writeChanges} from '../../database/mutations/writeChanges';
+import type {FileStorage} from '../../platform/FileStorage';
 import type {PickedFile} from '../../platform/PickedFile';
+import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 import type {AppThunk} from '../../store/storeTypes';
+import {
+  getAttachmentPath,
+  type AttachmentFileKey,
+} from '../../sync/attachmentPaths';
+import {selectAttachments} from './attachmentQueries';
+import {deleteOrphanedFiles} from './deleteAttachmentFiles';
+import {
+  detectFileFormat,
+  FILE_HEADER_BYTE_COUNT,
+  isImage,
+  type FileFormat,
+} from '@stublight/domain/attachments/fileFormats';
+import {THUMBNAIL_PIXELS} from '@stublight/domain/attachments/fileSchemas';
+import {
+  MAX_ATTACHMENT_BYTES,
+  MAX_ATTACHMENTS_PER_CONCERT,
+  MAX_NAME_LENGTH,
+} from '@stublight/domain/limits';
+import {createRandomId} from '@stublight/domain/records/recordIds';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 
-/** Rejects with an error whose `code` is worded in the `attachments` namespace. */
+class AttachmentError extends Error {
+  readonly code: string;
+
+  constructor(code: string, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+async function validateFile(
+  fileStorage: FileStorage,
+  file: PickedFile,
+): Promise<FileFormat> {
+  if (file.byteCount > MAX_ATTACHMENT_BYTES) {
+    throw new AttachmentError(
+      'file_too_large',
+      `byteCount ${file.byteCount} exceeds MAX_ATTACHMENT_BYTES ${MAX_ATTACHMENT_BYTES}`,
+    );
+  }
+  const format = detectFileFormat(
+    await fileStorage.readBytes(file.uri, FILE_HEADER_BYTE_COUNT),
+  );
+  if (format === undefined)
+    throw new AttachmentError(
+      'unsupported_file_type',
+      'file has no image or PDF signature',
+    );
+  return format;
+}
+
+/** A picker can keep the extension of an image that it has converted. */
+function buildFileName(pickedName: string, {extension}: FileFormat): string {
+  const suffix = `.${extension}`;
+  const baseName = pickedName.replace(/\.[a-z]{3,4}$/i, '');
+  return baseName.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+}
+
+async function storeFiles(
+  {fileStorage, imageResizer}: PlatformAdapters,
+  sourceUri: string,
+  fileKey: AttachmentFileKey,
+): Promise<void> {
+  const originalUri = fileStorage.getDocumentUri(getAttachmentPath(fileKey));
+  await fileStorage.copyFile(sourceUri, originalUri);
+  if (!isImage(fileKey)) return;
+
+  const resizedUri = await imageResizer
+    .resizeToJpeg(originalUri, THUMBNAIL_PIXELS)
+    .catch((error: unknown) => {
+      throw new AttachmentError('unreadable_image', String(error));
+    });
+  await fileStorage.copyFile(
+    resizedUri,
+    fileStorage.getDocumentUri(getAttachmentPath(fileKey, 'thumbnail')),
+  );
+  await fileStorage.deletePath(resizedUri);
+}
+
+/**
+ * Copies `file` into app storage, then saves its record. Rejects with an error
+ * whose `code` is worded in the `attachments` namespace.
+ */
 export function addAttachment(
-  _concertId: string,
-  _file: PickedFile,
-  _kind: Attachment['kind'],
+  concertId: string,
+  file: PickedFile,
+  kind: Attachment['kind'],
 ): AppThunk<Promise<void>> {
-  return async () => {};
+  return async (_dispatch, _getState, {database, platform}) => {
+    const format = await validateFile(platform.fileStorage, file);
+    const fileKey = {storageKey: createRandomId(), mime: format.mime};
+    try {
+      await writeChanges(database, Date.now(), async () => {
+        const attachments = await selectAttachments(database, concertId);
+        if (attachments.length >= MAX_ATTACHMENTS_PER_CONCERT) {
+          throw new AttachmentError(
+            'attachment_limit_exceeded',
+            `concertId ${concertId} has MAX_ATTACHMENTS_PER_CONCERT ${MAX_ATTACHMENTS_PER_CONCERT} attachments`,
+          );
+        }
+        await storeFiles(platform, file.uri, fileKey);
+        return [
+          planCreation('attachments', createRandomId(), {
+            ...fileKey,
+            concertId,
+            kind,
+            fileName: buildFileName(file.fileName, format),
+            bytes: file.byteCount,
+            uploadState: 'pending',
+          }),
+        ];
+      });
+    } catch (error) {
+      await deleteOrphanedFiles(database, platform.fileStorage);
+      throw error instanceof AttachmentError
+        ? error
+        : new AttachmentError('storage_failed', String(error));
+    }
+  };
 }

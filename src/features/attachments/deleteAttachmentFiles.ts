@@ -1,6 +1,40 @@
-// PLACEHOLDER
+import type {Database} from '@nozbe/watermelondb';
+import sql from 'sql-template-tag';
+import {selectRows} from '../../database/selectRows';
 import type {FileStorage} from '../../platform/FileStorage';
+import {
+  ATTACHMENTS_DIRECTORY,
+  parseStorageKey,
+} from '../../sync/attachmentPaths';
 
-export async function deleteAttachmentFiles(
-  _fileStorage: FileStorage,
-): Promise<void> {}
+export function deleteAttachmentFiles(fileStorage: FileStorage): Promise<void> {
+  return fileStorage.deletePath(
+    fileStorage.getDocumentUri(ATTACHMENTS_DIRECTORY),
+  );
+}
+
+/**
+ * Deletes the files of deleted attachments and purged concerts. A reader waits
+ * for the active writer, so it never sees a new file without its record.
+ */
+export function deleteOrphanedFiles(
+  database: Database,
+  fileStorage: FileStorage,
+): Promise<void> {
+  return database.read(async () => {
+    const fileNames = await fileStorage.listFileNames(
+      fileStorage.getDocumentUri(ATTACHMENTS_DIRECTORY),
+    );
+    const rows = await selectRows<{storageKey: string}>(
+      database,
+      sql`select storageKey from attachments where deletedAt is null`,
+    );
+    const referencedKeys = new Set(rows.map(row => row.storageKey));
+    for (const fileName of fileNames) {
+      if (referencedKeys.has(parseStorageKey(fileName))) continue;
+      await fileStorage.deletePath(
+        fileStorage.getDocumentUri(`${ATTACHMENTS_DIRECTORY}/${fileName}`),
+      );
+    }
+  });
+}

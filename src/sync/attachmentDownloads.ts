@@ -1,0 +1,63 @@
+import {millisecondsInDay} from 'date-fns/constants';
+import sql from 'sql-template-tag';
+import {selectRecords} from '../database/selectRows';
+import {ApiError} from '../store/sendApiRequest';
+import type {AppThunk} from '../store/storeTypes';
+import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
+import {runTransfers} from './runTransfers';
+import {sendFileRequest} from './sendFileRequest';
+import {isImage} from '@stublight/domain/attachments/fileFormats';
+import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
+
+/** Lets the cover, the viewer and the background task share one download of a file. */
+const activeDownloadsByUri = new Map<string, Promise<number>>();
+
+/**
+ * Resolves with the local URI of the file, after downloading it if the device
+ * lacks it. Rejects with the code `file_not_found` if the server lacks it too.
+ */
+export function ensureAttachmentFile(
+  attachment: AttachmentFileKey,
+  variant: FileVariant = 'original',
+): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, {platform: {fileStorage}}) => {
+    const uri = fileStorage.getDocumentUri(
+      getAttachmentPath(attachment, variant),
+    );
+    if (await fileStorage.fileExists(uri)) return uri;
+
+    const download =
+      activeDownloadsByUri.get(uri) ??
+      dispatch(sendFileRequest('GET', attachment, variant)).finally(() =>
+        activeDownloadsByUri.delete(uri),
+      );
+    activeDownloadsByUri.set(uri, download);
+    const status = await download;
+    if (status === 200) return uri;
+    throw new ApiError(
+      status === 404 ? 'file_not_found' : 'invalid_response',
+      `Download of storageKey ${attachment.storageKey} received status ${status}`,
+    );
+  };
+}
+
+/** Downloads the tickets and documents of concerts that are upcoming or started within the last day. */
+export function downloadUpcomingTickets(
+  nowMs: number,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {database}) => {
+    const attachments = await selectRecords(
+      database,
+      'attachments',
+      sql`kind <> 'photo' and uploadState = 'uploaded' and deletedAt is null and concertId in (
+        select id from concerts where deletedAt is null and startAt > ${nowMs - millisecondsInDay}
+      )`,
+    );
+    await runTransfers(attachments, signal, async attachment => {
+      await dispatch(ensureAttachmentFile(attachment));
+      if (isImage(attachment))
+        await dispatch(ensureAttachmentFile(attachment, 'thumbnail'));
+    });
+  };
+}
