@@ -188,3 +188,21 @@ test('a diary of several pages reaches a second device whole', async () => {
     await countConcerts(tablet.database, {text: 'artist'}, Date.now()),
   ).toBe(600);
 });
+
+test('a device returns the records that a restore from backup lost', async () => {
+  await addSyncedConcert();
+  await api.server.pool.query('delete from venues where user_id = $1', [
+    user.id,
+  ]);
+  await api.server.pool.query('delete from artists where user_id = $1', [
+    user.id,
+  ]);
+  await api.server.pool.query(
+    'update users set sync_version = 1 where id = $1',
+    [user.id],
+  );
+
+  await phone.syncRecords();
+
+  expect((await user.pullRecords()).records.concerts).toHaveLength(1);
+});

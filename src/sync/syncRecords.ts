@@ -3,10 +3,19 @@ import {
   hasUnsyncedChanges,
   synchronize,
   type SyncConflictResolver,
+  type SyncPullArgs,
+  type SyncPullResult,
+  type SyncPushArgs,
+  type SyncPushResult,
 } from '@nozbe/watermelondb/sync';
 import sql, {raw} from 'sql-template-tag';
 import {toDatabaseRow, toRecord} from '../database/rowMapping';
 import {selectRows, toSqlList} from '../database/selectRows';
+import {
+  finishFullSyncRequest,
+  isFullSyncRequested,
+  requestFullSync,
+} from './fullSync';
 import {
   pushQueuedRecords,
   type ChangeSet,
@@ -83,33 +92,39 @@ export async function syncRecords(
   let hasMorePages = true;
   let pushOutcome: PushOutcome | undefined;
 
-  // `synchronize` applies one page, and reads the whole queue whenever it has `pushChanges`.
-  function synchronizePage(shouldPush: boolean): Promise<void> {
-    return synchronize({
-      database,
-      sendCreatedAsUpdated: true,
-      migrationsEnabledAtVersion: 1,
-      conflictResolver: resolveConflict,
-      async pullChanges({lastPulledAt}) {
-        const page = await transport.pullRecords(lastPulledAt ?? 0);
-        hasMorePages = page.cursor < page.latestCursor;
-        if (hasMorePages) onProgress?.(page.cursor / page.latestCursor);
-        return {
-          changes: await toChangeSet(database, page),
-          timestamp: page.cursor,
-        };
-      },
-      pushChanges: shouldPush
-        ? async ({changes}) => {
-            pushOutcome = await pushQueuedRecords(transport, changes);
-            return {experimentalRejectedIds: pushOutcome.queuedIds};
-          }
-        : undefined,
-    });
+  async function pullChanges({
+    lastPulledAt,
+  }: SyncPullArgs): Promise<SyncPullResult> {
+    const since = (await isFullSyncRequested(database))
+      ? 0
+      : (lastPulledAt ?? 0);
+    let page = await transport.pullRecords(since);
+    // The server's cursor goes back only when it is restored from a backup.
+    if (page.latestCursor < since) {
+      await requestFullSync(database);
+      page = await transport.pullRecords(0);
+    }
+    hasMorePages = page.cursor < page.latestCursor;
+    if (hasMorePages) onProgress?.(page.cursor / page.latestCursor);
+    return {changes: await toChangeSet(database, page), timestamp: page.cursor};
   }
 
-  while (hasMorePages) await synchronizePage(false);
-  if (await hasUnsyncedChanges({database})) await synchronizePage(true);
+  async function pushChanges({changes}: SyncPushArgs): Promise<SyncPushResult> {
+    pushOutcome = await pushQueuedRecords(transport, changes);
+    return {experimentalRejectedIds: pushOutcome.queuedIds};
+  }
+
+  const pullOptions = {
+    database,
+    sendCreatedAsUpdated: true,
+    conflictResolver: resolveConflict,
+    pullChanges,
+    onDidPullChanges: () => finishFullSyncRequest(database),
+  };
+  // `synchronize` applies one page, and reads the whole queue if it can push.
+  while (hasMorePages) await synchronize(pullOptions);
+  if (await hasUnsyncedChanges({database}))
+    await synchronize({...pullOptions, pushChanges});
 
   if (pushOutcome?.error !== undefined) throw pushOutcome.error;
   return pushOutcome?.rejections ?? [];

@@ -1,0 +1,35 @@
+import {Q, type Database} from '@nozbe/watermelondb';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
+
+const FULL_SYNC_KEY = 'isFullSyncRequested';
+
+/** Makes the next sync pull and push every record, which repairs a server that has lost some. */
+export function requestFullSync(database: Database): Promise<void> {
+  return database.write(async () => {
+    for (const table of TABLE_NAMES) {
+      const models = await database
+        .get(table)
+        .query(Q.where('_status', 'synced'))
+        .fetch();
+      await database.batch(
+        models.map(model =>
+          model.prepareUpdate(() => {
+            model._raw._status = 'updated';
+          }),
+        ),
+      );
+    }
+    await database.localStorage.set(FULL_SYNC_KEY, true);
+  });
+}
+
+export async function isFullSyncRequested(
+  database: Database,
+): Promise<boolean> {
+  return (await database.localStorage.get(FULL_SYNC_KEY)) === true;
+}
+
+/** Call it once the first page is applied: the stored cursor then leads through the rest. */
+export function finishFullSyncRequest(database: Database): Promise<void> {
+  return database.localStorage.remove(FULL_SYNC_KEY);
+}
