@@ -109,6 +109,9 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
     buildConcert(addLocalDays(today, 7), 'Wolf Alice'),
     buildConcert(addLocalDays(today, 29), 'Little Simz'),
     buildConcert(addLocalDays(today, 60), 'Big Thief'),
+    ...['CMAT', 'Geese', 'Khruangbin', 'Nia Archives'].map((name, index) =>
+      buildConcert(addLocalDays(today, -45 - 70 * index), name),
+    ),
     buildConcert(getAnniversary(8), 'IDLES'),
     buildConcert(getAnniversary(4), 'Bicep'),
     ...[`${currentYear - 1}-08-21`, `${currentYear - 1}-08-22`].map(

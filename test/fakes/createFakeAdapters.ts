@@ -20,6 +20,7 @@ import {FakeWebView} from './FakeWebView';
 
 export async function createFakeAdapters() {
   const secureItems = new Map();
+  const fileStorage = createFakeFileStorage();
   return {
     createDatabaseAdapter: await createMemoryDatabaseAdapterFactory(),
     hideLaunchScreen: jest.fn(),
@@ -37,14 +38,14 @@ export async function createFakeAdapters() {
     },
     haptics: {playSelection: jest.fn(), playSuccess: jest.fn()},
     systemContrast: {subscribe: () => jest.fn()},
-    fileStorage: createFakeFileStorage(),
-    fileTransfer: createFakeFileTransfer(),
+    fileStorage,
+    fileTransfer: createFakeFileTransfer(fileStorage),
     imagePicker: createFakeImagePicker(),
     documentPicker: createFakeDocumentPicker(),
-    imageResizer: createFakeImageResizer(),
+    imageResizer: createFakeImageResizer(fileStorage),
     shareSheet: createFakeShareSheet(),
     viewCapture: createFakeViewCapture(),
-    zipArchiver: createFakeZipArchiver(),
+    zipArchiver: createFakeZipArchiver(fileStorage),
     audioPlayer: createFakeAudioPlayer(),
     notifier: createFakeNotifier(),
     snapshotPublisher: createFakeSnapshotPublisher(),

@@ -12,20 +12,7 @@ import {
   getMaxConcertDate,
   MIN_CONCERT_DATE,
 } from '@stublight/domain/concerts/concertSchedule';
-
-const SUNDAY_FIRST_COUNTRY_CODES = [
-  'BR',
-  'CA',
-  'IL',
-  'IN',
-  'JP',
-  'KR',
-  'MX',
-  'PH',
-  'TW',
-  'US',
-  'ZA',
-];
+import {getFirstWeekday} from '@stublight/domain/time/getFirstWeekday';
 
 const COMPONENTS: CalendarComponents = {
   IconPrev: <Icon name="chevron-left" size={24} />,
@@ -48,7 +35,7 @@ export function Calendar({date, today, onSelect}: CalendarProps): ReactElement {
       date={date === '' ? undefined : parseISO(date)}
       minDate={parseISO(MIN_CONCERT_DATE)}
       maxDate={parseISO(getMaxConcertDate(today))}
-      firstDayOfWeek={SUNDAY_FIRST_COUNTRY_CODES.includes(countryCode) ? 0 : 1}
+      firstDayOfWeek={getFirstWeekday(countryCode)}
       monthsFormat="short"
       monthCaptionFormat="short"
       components={COMPONENTS}

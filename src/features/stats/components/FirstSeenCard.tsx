@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {ArtistImage} from '../../../components/artwork/ArtistImage';
+import {AppText} from '../../../components/primitives/AppText';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {TitledCard} from './TitledCard';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+
+const ITEM_WIDTH = 92;
+
+export function FirstSeenCard({
+  artists,
+}: {
+  artists: ArtistSummary[];
+}): ReactElement | null {
+  const {t} = useTranslation('stats', {keyPrefix: 'firstSeen'});
+  const navigation = useAppNavigation();
+  const width = ITEM_WIDTH * useWindowDimensions().fontScale;
+  if (artists.length === 0) return null;
+  return (
+    <TitledCard
+      title={t('title')}
+      caption={t('count', {count: artists.length})}>
+      <FlatList
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={artists}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        renderItem={({item: artist}) => (
+          <Touchable
+            onPress={() => navigation.navigate('Artist', {artistId: artist.id})}
+            style={[styles.item, {width}]}>
+            <ArtistImage artist={artist} size={60} isRound />
+            <AppText variant="caption" align="center" numberOfLines={2}>
+              {artist.name}
+            </AppText>
+          </Touchable>
+        )}
+      />
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {marginHorizontal: -16},
+  content: {paddingTop: 6},
+  item: {alignItems: 'center', gap: 6, paddingHorizontal: 2},
+});
