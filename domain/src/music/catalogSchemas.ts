@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {MAX_NAME_LENGTH} from '../limits';
 import {createTextSchema} from '../text/storableText';
 
-export const MAX_MATCH_BATCH_SIZE = 20;
+export const MAX_CATALOG_BATCH_SIZE = 20;
 
 /** Becomes a path segment of a provider request, so it cannot be `.` or `..`. */
 export const catalogIdSchema = z.string().regex(/^\w[\w.-]{0,63}$/);
@@ -48,7 +48,7 @@ export const artistMusicSchema = z.object({
 });
 
 export const artistMatchRequestSchema = z.object({
-  names: z.array(catalogNameSchema).max(MAX_MATCH_BATCH_SIZE),
+  names: z.array(catalogNameSchema).max(MAX_CATALOG_BATCH_SIZE),
 });
 
 export type CatalogArtist = z.infer<typeof catalogArtistSchema>;

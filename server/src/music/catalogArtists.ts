@@ -1,0 +1,49 @@
+import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
+import {
+  normalizeName,
+  normalizeText,
+} from '@stublight/domain/text/normalizeText';
+import type {CatalogContext} from './catalogContext';
+import {artistResourceSchema} from './catalogResources';
+import {createPageSchema} from './paging';
+import {searchCatalog} from './searchCatalog';
+
+const SIMILAR_ARTIST_COUNT = 10;
+
+const artistPageSchema = createPageSchema(artistResourceSchema);
+
+export async function searchCatalogArtists(
+  context: CatalogContext,
+  text: string,
+): Promise<CatalogArtist[]> {
+  const {artists} = await searchCatalog(context, 'artists', text);
+  return artists?.data ?? [];
+}
+
+/** Returns the highest-ranked artist with exactly `name`, or failing that with or without a leading "The". */
+export async function findCatalogArtist(
+  context: CatalogContext,
+  name: string,
+): Promise<CatalogArtist | null> {
+  const artists = await searchCatalogArtists(context, name);
+  return (
+    artists.find(
+      artist => normalizeText(artist.name) === normalizeText(name),
+    ) ??
+    artists.find(
+      artist => normalizeName(artist.name) === normalizeName(name),
+    ) ??
+    null
+  );
+}
+
+export async function getSimilarArtists(
+  {client, basePath}: CatalogContext,
+  artistId: string,
+): Promise<CatalogArtist[]> {
+  const page = await client.getCatalogResource(
+    `${basePath}/artists/${artistId}/view/similar-artists?limit=${SIMILAR_ARTIST_COUNT}`,
+    artistPageSchema,
+  );
+  return page?.data ?? [];
+}
