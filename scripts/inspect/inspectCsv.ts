@@ -1,7 +1,23 @@
-// PLACEHOLDER
+import {readFile} from 'node:fs/promises';
+import {describeImportPlan} from './describeImportPlan';
 import type {InspectOptions} from './InspectOptions';
+import {CsvImportError} from '@stublight/domain/csvImport/CsvImportError';
+import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
+import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
 
+/** Prints what a premium account with an empty diary would import under the suggested mapping. */
 export async function inspectCsv(
-  _filePath: string,
-  _options: InspectOptions,
-): Promise<void> {}
+  filePath: string,
+  {today}: InspectOptions,
+): Promise<void> {
+  try {
+    const plan = planSuggestedImport(decodeCsv(await readFile(filePath)), {
+      today,
+    });
+    console.log(JSON.stringify(describeImportPlan(plan), null, 2));
+  } catch (error) {
+    if (!(error instanceof CsvImportError)) throw error;
+    console.log(JSON.stringify({error: error.code, message: error.message}));
+    process.exitCode = 1;
+  }
+}

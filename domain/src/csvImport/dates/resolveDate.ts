@@ -1,0 +1,116 @@
+import {padTwoDigits} from './parseTimes';
+import type {DateToken, TokenizedDate} from './tokenizeDate';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export interface DateContext {
+  order: DateOrder;
+  /** The latest year that two digits can mean. */
+  maxYear: number;
+  /** The row's value in a separate year column. */
+  year?: number;
+}
+
+/** A month or day of 0 is unknown. */
+type DateParts = [year: number | undefined, month: number, day: number];
+
+function orderDayAndMonth(
+  first: DateToken,
+  second: DateToken,
+  order: DateOrder,
+): [month: number, day: number] {
+  const isMonthFirst =
+    first.kind === 'month' || (second.kind !== 'month' && order !== 'dayFirst');
+  return isMonthFirst
+    ? [first.value, second.value]
+    : [second.value, first.value];
+}
+
+function orderTokens(
+  tokens: DateToken[],
+  {order, year}: DateContext,
+): DateParts | null {
+  const [first, second, third] = tokens;
+  if (!first || tokens.length > 3) return null;
+  if (!second) {
+    if (first.kind === 'year') return [first.value, 0, 0];
+    return first.kind === 'month' ? [year, first.value, 0] : null;
+  }
+  if (!third) {
+    if (first.kind === 'year') return [first.value, second.value, 0];
+    if (second.kind === 'year') return [second.value, first.value, 0];
+    return [year, ...orderDayAndMonth(first, second, order)];
+  }
+  if (third.kind === 'month') return null;
+  if (first.kind === 'year') return [first.value, second.value, third.value];
+  if (
+    order === 'yearFirst' &&
+    first.kind === 'number' &&
+    second.kind === 'number'
+  )
+    return [first.value, second.value, third.value];
+  return [third.value, ...orderDayAndMonth(first, second, order)];
+}
+
+function expandYear(year: number, maxYear: number): number {
+  if (year >= 100) return year;
+  return 2000 + year <= maxYear ? 2000 + year : 1900 + year;
+}
+
+function formatDateParts(
+  parts: DateParts | null,
+  maxYear: number,
+): string | null {
+  if (parts?.[0] === undefined) return null;
+  const year = expandYear(parts[0], maxYear);
+  const [, month, day] = parts;
+  if (year < 1000 || year > 9999 || month > 12) return null;
+  if (month === 0) return day === 0 ? String(year) : null;
+  if (day === 0) return `${year}-${padTwoDigits(month)}`;
+  const isInMonth = Date.UTC(year, month - 1, day) < Date.UTC(year, month, 1);
+  return isInMonth
+    ? `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`
+    : null;
+}
+
+/** Completes the start of a range with the month and year that only its end states. */
+function orderRangeStart(
+  {tokens, endTokens}: TokenizedDate,
+  context: DateContext,
+): DateParts | null {
+  // "21–23 June 2019"
+  if (tokens.length === 1)
+    return orderTokens([...tokens, ...endTokens.slice(1)], {
+      ...context,
+      order: 'dayFirst',
+    });
+
+  // "June 21–23, 2019" or "30 Dec – 1 Jan 2020"
+  const yearToken =
+    endTokens[2] ?? endTokens.find(token => token.kind === 'year');
+  if (!yearToken) return orderTokens(tokens, context);
+  const start = orderTokens([...tokens, yearToken], context);
+  const end = endTokens.length === 3 ? orderTokens(endTokens, context) : null;
+  const spansNewYear = start?.[1] === 12 && end?.[1] === 1;
+  return spansNewYear
+    ? [expandYear(yearToken.value, context.maxYear) - 1, start[1], start[2]]
+    : start;
+}
+
+/** Returns `YYYY`, `YYYY-MM` or `YYYY-MM-DD`, or null if the calendar has no such date. A range gives its first day. */
+export function resolveDate(
+  date: TokenizedDate,
+  context: DateContext,
+): string | null {
+  const isComplete =
+    date.endTokens.length === 0 ||
+    date.tokens.length === 3 ||
+    date.tokens.some(token => token.kind === 'year');
+  return formatDateParts(
+    isComplete
+      ? orderTokens(date.tokens, context)
+      : orderRangeStart(date, context),
+    context.maxYear,
+  );
+}

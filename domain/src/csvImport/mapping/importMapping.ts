@@ -1,0 +1,68 @@
+import {CsvImportError} from '../CsvImportError';
+import type {DateOrder} from '../dates/resolveDate';
+import type {Separator} from '../names/separators';
+import type {RatingScale} from '../values/parseRating';
+import type {ImportStatus} from '../values/parseStatus';
+import {
+  REQUIRED_FIELD_SOURCES,
+  REQUIRED_FIELDS,
+  type ImportField,
+} from './importFields';
+
+export interface ColumnMapping {
+  /** Null leaves the column out. */
+  field: ImportField | null;
+  separators: Separator[];
+  /** The placeholders that count as an empty cell. */
+  blankValues: string[];
+}
+
+/** How to read a table. The user can change every part. */
+export interface ImportMapping {
+  columns: ColumnMapping[];
+  /** Null until the user chooses, if no value settles it. */
+  dateOrder: DateOrder | null;
+  ratingScale: RatingScale;
+  /** For prices that name no currency. */
+  currency: string;
+  /** Has every value of the status column. Null marks an unknown one. */
+  statusesByValue: Map<string, ImportStatus | null>;
+  /** Whether rows with the same date and venue become one concert. */
+  shouldGroupRows: boolean;
+  /** Which of a concert's rows has the headliner, if no role column says so. */
+  headlinerRow: 'first' | 'last';
+}
+
+/** Returns the index of the first column that has one of `fields`, or -1. */
+export function findColumnIndex(
+  columns: ColumnMapping[],
+  ...fields: ImportField[]
+): number {
+  return columns.findIndex(
+    ({field}) => field !== null && fields.includes(field),
+  );
+}
+
+/** Returns what the user has to settle before the rows can be read. */
+export function findMappingError({
+  columns,
+  dateOrder,
+}: ImportMapping): CsvImportError | null {
+  const field = REQUIRED_FIELDS.find(
+    requiredField =>
+      findColumnIndex(columns, ...REQUIRED_FIELD_SOURCES[requiredField]) === -1,
+  );
+  if (field)
+    return new CsvImportError(
+      'missing_column',
+      `No column holds the ${field}`,
+      {field},
+    );
+  if (dateOrder === null) {
+    return new CsvImportError(
+      'ambiguous_date_order',
+      `The values of column ${findColumnIndex(columns, 'date') + 1} do not settle whether the day or the month is first`,
+    );
+  }
+  return null;
+}

@@ -1,0 +1,102 @@
+import {maxBy, uniq} from 'es-toolkit';
+import {normalizeText} from '../../text/normalizeText';
+import {isDateText} from '../dates/parseDate';
+import {parseFlag} from '../values/parseFlag';
+import {isRegion} from '../values/parseLocation';
+import {parseRating} from '../values/parseRating';
+import {
+  hasMostly,
+  isCityAndRegion,
+  isNumberText,
+  type ColumnProfile,
+} from './columnProfile';
+import type {ImportField} from './importFields';
+
+const VENUE_WORD_PATTERN =
+  /\b(academy|amphitheat(er|re)|arena|auditorium|ballroom|bar|cent(er|re)|chapel|club|forum|garden|hall|halle|lounge|palace|park|pavilion|sala|salle|stadium|theat(er|re))\b/;
+
+function isRatingColumn(column: ColumnProfile): boolean {
+  const isRowCounter = column.samples.every(
+    (value, index) => Number(value) === index + 1,
+  );
+  return (
+    !isRowCounter && hasMostly(column, value => parseRating(value, 10) !== null)
+  );
+}
+
+export function isDateColumn(column: ColumnProfile): boolean {
+  return (
+    hasMostly(column, isDateText) &&
+    column.samples.some(value => !/^\d+([.,]\d+)?$/.test(value))
+  );
+}
+
+function inferFormattedField(column: ColumnProfile): ImportField | null {
+  if (hasMostly(column, value => /^[$£€¥]\s?\d|\d\s?[$£€¥]$/.test(value)))
+    return 'price';
+  if (hasMostly(column, value => /^\d{1,2}:\d\d/.test(value)))
+    return 'startTime';
+  if (isDateColumn(column)) return 'date';
+  if (hasMostly(column, value => /^(19|20)\d\d$/.test(value))) return 'year';
+  if (hasMostly(column, isCityAndRegion)) return 'location';
+  if (hasMostly(column, value => value.length === 2 && isRegion(value)))
+    return 'region';
+  if (
+    hasMostly(
+      column,
+      value => /^([A-Z]{2}|USA)$/.test(value) && parseFlag(value) === null,
+    )
+  )
+    return 'country';
+  return isRatingColumn(column) ? 'rating' : null;
+}
+
+function isNameText(value: string): boolean {
+  return (
+    !isNumberText(value) &&
+    !isDateText(value) &&
+    parseFlag(value) === null &&
+    !value.startsWith('http')
+  );
+}
+
+function countVenueWords({samples}: ColumnProfile): number {
+  return uniq(samples).filter(value =>
+    VENUE_WORD_PATTERN.test(normalizeText(value)),
+  ).length;
+}
+
+/**
+ * Returns the fields of a file without known headers. The first text columns
+ * are artist, venue and city, unless words such as "Hall" mark another as the venue.
+ */
+export function inferFieldsFromValues(
+  columns: ColumnProfile[],
+): ColumnProfile[] {
+  const formattedColumns = columns.map(column => ({
+    ...column,
+    field: inferFormattedField(column),
+  }));
+  const textColumns = formattedColumns
+    .filter(column => column.field === null && hasMostly(column, isNameText))
+    .slice(0, 3);
+  // `maxBy` keeps the first of equal counts, so the second column is listed first.
+  const venueColumn = maxBy(
+    [...textColumns.slice(1), ...textColumns.slice(0, 1)],
+    countVenueWords,
+  );
+  const [artistColumn, cityColumn] = textColumns.filter(
+    column => column !== venueColumn,
+  );
+  const textFields = new Map<ColumnProfile | undefined, ImportField>([
+    [venueColumn, 'venue'],
+    [artistColumn, 'artist'],
+    [cityColumn, 'city'],
+  ]);
+  if (formattedColumns.some(column => column.field === 'location'))
+    textFields.delete(cityColumn);
+  return formattedColumns.map(column => ({
+    ...column,
+    field: textFields.get(column) ?? column.field,
+  }));
+}

@@ -1,0 +1,230 @@
+import {isDateText} from '../dates/parseDate';
+import {parseTimes} from '../dates/parseTimes';
+import type {CsvTable} from '../table/readCsvTable';
+import {parseCoordinates} from '../values/parseCoordinates';
+import {parseFlag, parseRole} from '../values/parseFlag';
+import {isRegion} from '../values/parseLocation';
+import {parseRating} from '../values/parseRating';
+import {parseStatus} from '../values/parseStatus';
+import {
+  buildColumnProfiles,
+  hasMostly,
+  isCityAndRegion,
+  isNumberText,
+  type ColumnProfile,
+} from './columnProfile';
+import {
+  ARTIST_FIELDS,
+  REPEATABLE_FIELDS,
+  type ImportField,
+} from './importFields';
+import {inferFieldsFromValues, isDateColumn} from './inferFieldsFromValues';
+import {matchExactHeader} from './matchHeader';
+
+const isFlag = (value: string): boolean => parseFlag(value) !== null;
+const isRoleName = (value: string): boolean =>
+  /^(co-?)?(headlin(e|er|ing)|main|support|open(er|ing))( act)?$/i.test(value);
+
+/** Corrects a header's field where the values show that the header means something else. */
+function refineField(column: ColumnProfile): ImportField | null {
+  if (hasMostly(column, isRoleName)) return 'role';
+  const {field, header, samples} = column;
+  switch (field) {
+    case 'artist':
+      if (/head|main|haupt/i.test(header) && hasMostly(column, isFlag))
+        return 'role';
+      return /#|total/i.test(header) && hasMostly(column, isNumberText)
+        ? null
+        : field;
+    case 'support':
+      return samples.length > 0 && samples.every(isFlag)
+        ? 'supportFlag'
+        : field;
+    case 'festival':
+      return samples.length > 0 && samples.every(isFlag)
+        ? 'festivalFlag'
+        : field;
+    case 'role':
+      return hasMostly(column, value => parseRole(value) === null)
+        ? null
+        : field;
+    case 'date':
+      return hasMostly(column, value => /^\d{1,2}$/.test(value))
+        ? 'day'
+        : field;
+    case 'startTime':
+    case 'endTime':
+      return hasMostly(
+        column,
+        value => parseTimes(value) === null && isDateText(value),
+      )
+        ? null
+        : field;
+    // "Note" and "Nota" are a rating in French, German and Spanish.
+    case 'notes':
+      return /^not[ea]\b/i.test(header) &&
+        hasMostly(column, value => parseRating(value, 10) !== null)
+        ? 'rating'
+        : field;
+    // "State" and "Estado" can be a status.
+    case 'region':
+      return hasMostly(
+        column,
+        value => !isRegion(value) && parseStatus(value, header) !== null,
+      )
+        ? 'status'
+        : field;
+    case 'location':
+      return hasMostly(column, value => parseCoordinates(value) !== null)
+        ? 'coordinates'
+        : field;
+    case 'price':
+      return /^tickets?$|#/i.test(header) &&
+        samples.every(value => /^(\d|\D+)$/.test(value))
+        ? null
+        : field;
+    case 'status':
+    case 'eventName':
+    case 'companions':
+      return hasMostly(
+        column,
+        value => isNumberText(value) && !isFlag(value),
+      ) || header.includes('#')
+        ? null
+        : field;
+    default:
+      return field;
+  }
+}
+
+function hasField(columns: ColumnProfile[], ...fields: ImportField[]): boolean {
+  return columns.some(({field}) => field !== null && fields.includes(field));
+}
+
+/** Gives `field` to the first candidate, if no column has it. */
+function fillMissingField(
+  columns: ColumnProfile[],
+  field: ImportField,
+  isCandidate: (column: ColumnProfile) => boolean,
+): ColumnProfile[] {
+  const candidate = hasField(columns, field)
+    ? undefined
+    : columns.find(isCandidate);
+  return columns.map(column =>
+    column === candidate ? {...column, field} : column,
+  );
+}
+
+function fillRequiredFields(columns: ColumnProfile[]): ColumnProfile[] {
+  const withDate = fillMissingField(
+    columns,
+    'date',
+    column =>
+      column.field !== 'year' &&
+      column.field !== 'price' &&
+      isDateColumn(column),
+  );
+  const withArtist = fillMissingField(
+    withDate,
+    'artist',
+    column => column.field === 'eventName',
+  );
+  return fillMissingField(
+    withArtist,
+    'venue',
+    column =>
+      column.field === 'location' &&
+      !/city/i.test(column.header) &&
+      !hasMostly(column, isCityAndRegion),
+  );
+}
+
+/** Corrects the fields whose meaning depends on the other columns. */
+function refineFieldInContext(
+  column: ColumnProfile,
+  columns: ColumnProfile[],
+): ImportField | null {
+  const {field, header} = column;
+  const otherColumns = columns.filter(other => other !== column);
+  switch (field) {
+    case 'venue':
+      return !hasField(columns, 'city', 'location') &&
+        hasMostly(column, value => value.includes(','))
+        ? 'venueWithLocation'
+        : field;
+    case 'month':
+    case 'day':
+      return hasField(columns, 'date') ? null : field;
+    case 'artist':
+      return /^who\b/i.test(header) && hasField(otherColumns, 'artist')
+        ? 'companions'
+        : field;
+    // Without a seat or a section, "Row" numbers the file's rows.
+    case 'seat':
+      return /^row/i.test(header) && !hasField(otherColumns, 'seat')
+        ? null
+        : field;
+    default:
+      return field;
+  }
+}
+
+/** Unnamed columns after an artist column hold more artists. */
+function extendArtistColumn(
+  column: ColumnProfile,
+  columns: ColumnProfile[],
+): ImportField | null {
+  if (column.header !== '' || !hasMostly(column, value => !isNumberText(value)))
+    return column.field;
+  const field = columns
+    .slice(0, columns.indexOf(column))
+    .filter(({header}) => header !== '')
+    .at(-1)?.field;
+  return field && ARTIST_FIELDS.includes(field) ? field : column.field;
+}
+
+/** Among the columns of one field, an exact header beats a keyword, and then the first with values wins. */
+function dropRivalField(
+  column: ColumnProfile,
+  columns: ColumnProfile[],
+): ImportField | null {
+  const {field} = column;
+  if (field === null) return null;
+  const rivals = columns.filter(other => other.field === field);
+  if (REPEATABLE_FIELDS.includes(field) && field !== 'artist') return field;
+  const exactRivals = rivals.filter(
+    ({header}) => header === '' || matchExactHeader(header) !== null,
+  );
+  const finalists = exactRivals.some(({header}) => header !== '')
+    ? exactRivals
+    : rivals;
+  if (field === 'artist') return finalists.includes(column) ? field : null;
+  return column ===
+    (finalists.find(({samples}) => samples.length > 0) ?? finalists[0])
+    ? field
+    : null;
+}
+
+function applyRule(
+  columns: ColumnProfile[],
+  getField: (
+    column: ColumnProfile,
+    columns: ColumnProfile[],
+  ) => ImportField | null,
+): ColumnProfile[] {
+  return columns.map(column => ({...column, field: getField(column, columns)}));
+}
+
+/** Returns each column's field, from its header and its values. */
+export function suggestFields(table: CsvTable): (ImportField | null)[] {
+  if (table.isDiaryExport) return table.headers.map(matchExactHeader);
+  const namedColumns = fillRequiredFields(
+    applyRule(buildColumnProfiles(table), refineField),
+  );
+  const columns = hasField(namedColumns, 'artist', 'venue')
+    ? namedColumns
+    : inferFieldsFromValues(namedColumns);
+  return [refineFieldInContext, extendArtistColumn, dropRivalField]
+    .reduce(applyRule, columns)
+    .map(column => column.field);
+}

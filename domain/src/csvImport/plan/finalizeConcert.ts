@@ -1,0 +1,52 @@
+import {uniqBy} from 'es-toolkit';
+import type {LineupEntryInput} from '../../concerts/concertInput';
+import {
+  MAX_COMPANION_COUNT,
+  MAX_LINEUP_SIZE,
+  MAX_NOTES_LENGTH,
+} from '../../limits';
+import type {RowWarning} from '../rows/parsedRow';
+import {truncateText} from '../values/truncateText';
+import type {NameNormalizer} from './groupRows';
+import type {MergedConcert} from './mergeRows';
+
+function promoteFirstArtist(lineup: LineupEntryInput[]): LineupEntryInput[] {
+  if (lineup[0]?.role === 'headliner') return lineup;
+  return lineup.map((entry, index) =>
+    index === 0 ? {...entry, role: 'headliner'} : entry,
+  );
+}
+
+/** Removes repeated names, and cuts what exceeds a record's limits, with a warning. */
+export function finalizeConcert(
+  {input, warnings}: MergedConcert,
+  normalizeName: NameNormalizer,
+  needsHeadliner: boolean,
+): MergedConcert {
+  const lineup = uniqBy(input.lineup, entry =>
+    normalizeName(entry.artist.name),
+  );
+  const companions = uniqBy(input.companions, name => normalizeName(name));
+  const hasLongNotes = input.notes.length > MAX_NOTES_LENGTH;
+
+  const limitWarnings: RowWarning[] = [];
+  if (lineup.length > MAX_LINEUP_SIZE)
+    limitWarnings.push({code: 'truncated', field: 'artist'});
+  if (companions.length > MAX_COMPANION_COUNT)
+    limitWarnings.push({code: 'truncated', field: 'companions'});
+  if (hasLongNotes) limitWarnings.push({code: 'truncated', field: 'notes'});
+  return {
+    input: {
+      ...input,
+      lineup: (needsHeadliner ? promoteFirstArtist(lineup) : lineup).slice(
+        0,
+        MAX_LINEUP_SIZE,
+      ),
+      companions: companions.slice(0, MAX_COMPANION_COUNT),
+      notes: hasLongNotes
+        ? truncateText(input.notes, MAX_NOTES_LENGTH)
+        : input.notes,
+    },
+    warnings: warnings.concat(limitWarnings),
+  };
+}

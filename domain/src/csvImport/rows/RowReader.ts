@@ -1,0 +1,81 @@
+import {MAX_NAME_LENGTH} from '../../limits';
+import type {ImportField} from '../mapping/importFields';
+import {truncateText} from '../values/truncateText';
+import type {RowWarning} from './parsedRow';
+
+export interface FieldColumn {
+  index: number;
+  header: string;
+  blankValues: Set<string>;
+  splitNames: (cell: string) => string[];
+}
+
+export type ColumnsByField = Partial<Record<ImportField, FieldColumn[]>>;
+
+/** Reads one row's cells by field, and collects warnings about the optional ones. */
+export class RowReader {
+  readonly warnings: RowWarning[] = [];
+
+  constructor(
+    private readonly cells: string[],
+    private readonly columnsByField: ColumnsByField,
+  ) {}
+
+  hasColumn(field: ImportField): boolean {
+    return field in this.columnsByField;
+  }
+
+  /** Returns the cell in the field's first column, or blank text. */
+  getText(field: ImportField): string {
+    const column = this.columnsByField[field]?.[0];
+    return column ? this.getCell(column) : '';
+  }
+
+  /** Joins the cells of all the field's columns. Where there are several columns, `formatCell` labels each cell. */
+  joinTexts(
+    field: ImportField,
+    separator: string,
+    formatCell: (cell: string, header: string) => string = cell => cell,
+  ): string {
+    const columns = this.columnsByField[field];
+    if (!columns || columns.length === 1) return this.getText(field);
+    return columns
+      .filter(column => this.getCell(column) !== '')
+      .map(column => formatCell(this.getCell(column), column.header))
+      .join(separator);
+  }
+
+  getNames(field: ImportField): string[] {
+    let names: string[] = [];
+    for (const column of this.columnsByField[field] ?? []) {
+      const cell = this.getCell(column);
+      if (cell !== '') names = names.concat(column.splitNames(cell));
+    }
+    return names;
+  }
+
+  /** Returns null for a blank cell, and null with a warning for one that `parseText` rejects. */
+  parseOptional<Value>(
+    field: ImportField,
+    parseText: (text: string) => Value | null,
+  ): Value | null {
+    const text = this.getText(field);
+    if (text === '') return null;
+    const value = text.length > MAX_NAME_LENGTH ? null : parseText(text);
+    if (value === null)
+      this.warnings.push({code: 'unreadable', field, value: text});
+    return value;
+  }
+
+  /** Cuts `text` to the length of a name, with a warning. */
+  limitName(field: ImportField, text: string): string {
+    if (text.length <= MAX_NAME_LENGTH) return text;
+    this.warnings.push({code: 'truncated', field});
+    return truncateText(text, MAX_NAME_LENGTH);
+  }
+
+  private getCell({index, blankValues}: FieldColumn): string {
+    const cell = this.cells[index] ?? '';
+    return blankValues.has(cell) ? '' : cell;
+  }
+}

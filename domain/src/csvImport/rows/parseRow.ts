@@ -1,0 +1,156 @@
+import type {ConcertInput, LineupEntryInput} from '../../concerts/concertInput';
+import {parseNameList} from '../../csvExport/nameList';
+import {MAX_NAME_LENGTH} from '../../limits';
+import type {ParsedDate} from '../dates/parseDate';
+import type {CsvRow} from '../table/parseCsvRows';
+import {parseFlag} from '../values/parseFlag';
+import type {ParsedRow, RowError, RowFix} from './parsedRow';
+import {readDateText, readYear} from './readDate';
+import {
+  readPrice,
+  readRating,
+  readSeat,
+  readStatus,
+  readTimes,
+  readTitles,
+} from './readDetails';
+import {readLineup, readRole, removeVenueSuffix} from './readLineup';
+import {readVenue, readVenueName} from './readVenue';
+import type {RowContext} from './rowContext';
+import {RowReader} from './RowReader';
+
+interface RowArtists {
+  lineup: LineupEntryInput[];
+  flaggedFestivalName: string;
+}
+
+function readArtists(
+  reader: RowReader,
+  venueName: string,
+  fixedText?: string,
+): RowArtists {
+  const mainNames =
+    fixedText === undefined
+      ? reader
+          .getNames('artist')
+          .map(name => removeVenueSuffix(name, venueName))
+      : parseNameList(fixedText);
+  const isFestivalCell =
+    reader.parseOptional('festivalFlag', parseFlag) &&
+    reader.getText('festival') === '';
+  if (!isFestivalCell || fixedText !== undefined)
+    return {lineup: readLineup(reader, mainNames), flaggedFestivalName: ''};
+
+  const flaggedFestivalName = reader.getText('artist');
+  const lineup = readLineup(
+    reader,
+    mainNames.filter(name => !flaggedFestivalName.includes(name)),
+  );
+  if (lineup.length > 0) return {lineup, flaggedFestivalName};
+  // A concert needs an artist, so the festival's name serves as one.
+  reader.warnings.push({code: 'festival_without_lineup'});
+  return {lineup: readLineup(reader, mainNames), flaggedFestivalName};
+}
+
+function findNameErrors(
+  lineup: LineupEntryInput[],
+  venueName: string,
+): RowError[] {
+  const errors: RowError[] = [];
+  if (lineup.length === 0)
+    errors.push({reason: 'missing_artist', field: 'artist'});
+  if ((lineup[0]?.artist.name.length ?? 0) > MAX_NAME_LENGTH)
+    errors.push({reason: 'name_too_long', field: 'artist'});
+  if (venueName === '') errors.push({reason: 'missing_venue', field: 'venue'});
+  if (venueName.length > MAX_NAME_LENGTH)
+    errors.push({reason: 'name_too_long', field: 'venue'});
+  return errors;
+}
+
+function readConcertInput(
+  reader: RowReader,
+  {mapping, today, parseLocation}: RowContext,
+  parsedDate: ParsedDate,
+  venueName: string,
+  {lineup, flaggedFestivalName}: RowArtists,
+): ConcertInput {
+  const {startTime, endTime} = readTimes(reader, parsedDate);
+  const {tourName, festivalName} = readTitles(reader, {
+    flaggedFestivalName,
+    firstArtistName: lineup[0]?.artist.name ?? '',
+    isDateRange: parsedDate.isRange,
+  });
+  const status = readStatus(reader, mapping, parsedDate.date > today);
+  const price = readPrice(reader, mapping);
+  for (const {artist} of lineup)
+    artist.name = reader.limitName('support', artist.name);
+  return {
+    date: parsedDate.date,
+    startTime,
+    endTime,
+    lineup,
+    venue: readVenue(reader, venueName, parseLocation),
+    status,
+    rating: readRating(reader, mapping, status),
+    favourite: reader.parseOptional('favourite', parseFlag) ?? false,
+    tourName,
+    festivalName,
+    notes: reader.joinTexts('notes', '\n'),
+    seat: readSeat(reader),
+    priceMinorUnits: price?.priceMinorUnits ?? null,
+    currency: price?.currency ?? null,
+    companions: reader
+      .getNames('companions')
+      .map(name => reader.limitName('companions', name)),
+  };
+}
+
+/** Returns an unmapped cell beyond the header's last, the sign of a stray delimiter. */
+function findExtraCell(
+  cells: string[],
+  {expectedCellCount, mapping}: RowContext,
+): string | undefined {
+  if (cells.length <= expectedCellCount) return undefined;
+  return cells.find(
+    (cell, index) =>
+      index >= expectedCellCount &&
+      cell !== '' &&
+      !mapping.columns[index]?.field,
+  );
+}
+
+export function parseRow(
+  {rowNumber, cells}: CsvRow,
+  context: RowContext,
+  fix: RowFix = {},
+): ParsedRow {
+  const reader = new RowReader(cells, context.columnsByField);
+  const venueName = fix.venue ?? readVenueName(reader);
+  const artists = readArtists(reader, venueName, fix.artist);
+  const dateText = fix.date ?? readDateText(reader);
+  const dateResult = context.parseConcertDate(dateText, readYear(reader));
+
+  const errors = findNameErrors(artists.lineup, venueName);
+  if (typeof dateResult === 'string')
+    errors.push({reason: dateResult, field: 'date'});
+  if (typeof dateResult === 'string' || errors.length > 0) {
+    const artistText = artists.lineup
+      .map(entry => entry.artist.name)
+      .join('; ');
+    return {
+      rowNumber,
+      input: null,
+      errors,
+      texts: {artist: artistText, venue: venueName, date: dateText},
+    };
+  }
+
+  const extraCell = findExtraCell(cells, context);
+  if (extraCell) reader.warnings.push({code: 'extra_cells', value: extraCell});
+  return {
+    rowNumber,
+    input: readConcertInput(reader, context, dateResult, venueName, artists),
+    role: readRole(reader),
+    warnings: reader.warnings,
+  };
+}

@@ -1,0 +1,51 @@
+import type {ConcertInput} from '../../concerts/concertInput';
+import type {LineupRole} from '../../records/recordTypes';
+import type {ImportField, RequiredField} from '../mapping/importFields';
+
+export type RowErrorReason =
+  | 'missing_artist'
+  | 'missing_venue'
+  | 'missing_date'
+  | 'invalid_date'
+  | 'date_out_of_range'
+  | 'name_too_long';
+
+/** A fault in a required value, which keeps the row out until it is fixed. */
+export interface RowError {
+  reason: RowErrorReason;
+  field: RequiredField;
+}
+
+/** A fault that does not cost the row. */
+export interface RowWarning {
+  code:
+    | 'unreadable'
+    | 'truncated'
+    | 'extra_cells'
+    | 'unattended_rating'
+    | 'festival_without_lineup'
+    | 'conflicting_prices';
+  field?: ImportField;
+  value?: string;
+}
+
+/** The text that the user typed in place of a row's required values. */
+export type RowFix = Partial<Record<RequiredField, string>>;
+
+export interface ValidRow {
+  rowNumber: number;
+  input: ConcertInput;
+  /** What a role column says of the row's artist. */
+  role: LineupRole | null;
+  warnings: RowWarning[];
+}
+
+export interface InvalidRow {
+  rowNumber: number;
+  input: null;
+  errors: RowError[];
+  /** The row's artists, venue and date as text, as far as it has them. */
+  texts: Record<RequiredField, string>;
+}
+
+export type ParsedRow = ValidRow | InvalidRow;

@@ -1,0 +1,40 @@
+import type {LineupEntryInput} from '../../concerts/concertInput';
+import type {LineupRole} from '../../records/recordTypes';
+import {normalizeName} from '../../text/normalizeText';
+import {parseFlag, parseRole} from '../values/parseFlag';
+import type {RowReader} from './RowReader';
+
+export function readRole(reader: RowReader): LineupRole | null {
+  if (!reader.hasColumn('supportFlag'))
+    return reader.parseOptional('role', parseRole);
+  return reader.parseOptional('supportFlag', parseFlag) ? 'support' : null;
+}
+
+/** Returns the artist of an event title such as "Nils Frahm @ Funkhaus". */
+export function removeVenueSuffix(title: string, venueName: string): string {
+  const match = / (@|at) (?!.* (@|at) )/.exec(title);
+  if (!match) return title;
+  const suffix = title.slice(match.index + match[0].length);
+  const isVenue = normalizeName(suffix).startsWith(normalizeName(venueName));
+  return isVenue || match[1] === '@' ? title.slice(0, match.index) : title;
+}
+
+/**
+ * Returns the row's lineup in column order, which can repeat an artist. Beside a
+ * support column, all of `mainNames` are headliners. Otherwise only the first is.
+ */
+export function readLineup(
+  reader: RowReader,
+  mainNames: string[],
+): LineupEntryInput[] {
+  const headlinerCount = reader.hasColumn('support') ? mainNames.length : 1;
+  const unseenNames = reader.getNames('unseen');
+  const unseenKeys = new Set(unseenNames.map(normalizeName));
+  return mainNames
+    .concat(reader.getNames('support'), unseenNames)
+    .map((name, index) => ({
+      artist: {name},
+      role: index < headlinerCount ? 'headliner' : 'support',
+      wasSeen: unseenKeys.size === 0 || !unseenKeys.has(normalizeName(name)),
+    }));
+}

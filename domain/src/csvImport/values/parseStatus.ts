@@ -1,0 +1,38 @@
+import {normalizeText} from '../../text/normalizeText';
+import {parseFlag} from './parseFlag';
+
+/** `attended` covers upcoming concerts too, since the date decides between the two. */
+export const IMPORT_STATUSES = ['attended', 'missed', 'cancelled'] as const;
+export type ImportStatus = (typeof IMPORT_STATUSES)[number];
+
+const STATUS_PATTERNS: [ImportStatus, RegExp][] = [
+  [
+    'cancelled',
+    /cancel|postponed|called off|abgesagt|ausgefallen|verschoben|annule|reporte|aplazado|suspendido/,
+  ],
+  [
+    'missed',
+    /miss|skip|sold(?! out)|\b(not|no|nicht|pas)\b|n'?t (go|attend|make)|verpasst|manque|\brate\b|perdido/,
+  ],
+  [
+    'attended',
+    /attend|past|went|seen|saw|done|complete|going|upcoming|future|booked|planned|confirm|besucht|gesehen|geplant|\bvu\b|assiste|a venir|asisti|visto|proximo/,
+  ],
+];
+
+function matchStatus(text: string): ImportStatus | null {
+  const words = normalizeText(text);
+  return (
+    STATUS_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null
+  );
+}
+
+/** Reads a status word, or a yes or no that answers a `header` such as "Attended" or "Cancelled". */
+export function parseStatus(text: string, header: string): ImportStatus | null {
+  if (text === '') return 'attended';
+  const flag = parseFlag(text);
+  if (flag === null) return matchStatus(text);
+  const flaggedStatus = matchStatus(header) ?? 'attended';
+  if (flag) return flaggedStatus;
+  return flaggedStatus === 'attended' ? 'missed' : 'attended';
+}

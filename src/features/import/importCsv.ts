@@ -1,0 +1,21 @@
+import type {Database} from '@nozbe/watermelondb';
+import {commitImport} from './commitImport';
+import {selectDiaryIndex} from './selectDiaryIndex';
+import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
+import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
+import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+
+/** Imports a file under the suggested mapping, without the screens. */
+export async function importCsv(
+  database: Database,
+  bytes: Uint8Array,
+  nowMs: number,
+): Promise<ImportPlan> {
+  const plan = planSuggestedImport(decodeCsv(bytes), {
+    today: getDeviceLocalDate(nowMs),
+    diary: await selectDiaryIndex(database),
+  });
+  await commitImport(database, plan, {fileName: 'concerts.csv', nowMs});
+  return plan;
+}
