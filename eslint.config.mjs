@@ -11,18 +11,18 @@ const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
 /** A layer imports only from itself and the layers after it. */
 const APP_LAYERS = [
-  ['src/navigation'],
-  ['src/features'],
-  ['src/sync'],
-  ['src/components', 'src/store', 'src/database', 'src/i18n', 'src/theme'],
-  ['src/platform'],
-  ['domain'],
+  'src/navigation/**',
+  'src/features/**',
+  'src/sync/**',
+  'src/{components,store,database,i18n,theme}/**',
+  'src/platform/*.ts',
+  'domain/**',
 ];
 
 const IMPORT_ZONES = [
   ...APP_LAYERS.slice(1).map((target, index) => ({
     target,
-    from: APP_LAYERS.slice(0, index + 1).flat(),
+    from: APP_LAYERS.slice(0, index + 1),
   })),
   {
     target: ['src', 'domain', 'server'],

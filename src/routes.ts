@@ -16,8 +16,8 @@ export interface ConcertDraft {
   uncertainFields?: (keyof ConcertInput)[];
   /** Becomes a ticket attachment on save. */
   ticketImage?: PickedFile;
-  /** Leaves the wishlist on save. */
-  wishlistItemId?: string;
+  /** Leave the wishlist on save. */
+  wishlistItemIds?: string[];
 }
 
 export type TabParamList = {

@@ -6,6 +6,8 @@ import type {
   TableRecord,
 } from '@stublight/domain/records/recordTypes';
 
+export const NO_LIMIT = -1;
+
 /** Returns `('a', 'b')` as quoted literals, because old SQLite versions bind at most 999 parameters. */
 export function toSqlList(values: readonly string[]): Sql {
   return raw(

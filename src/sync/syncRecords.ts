@@ -9,6 +9,7 @@ import {
   type SyncPushResult,
 } from '@nozbe/watermelondb/sync';
 import sql, {raw} from 'sql-template-tag';
+import {storePurgedConcertIds} from '../database/purgedConcertIds';
 import {toDatabaseRow, toRecord} from '../database/rowMapping';
 import {selectRows, toSqlList} from '../database/selectRows';
 import {
@@ -104,6 +105,7 @@ export async function syncRecords(
       await requestFullSync(database);
       page = await transport.pullRecords(0);
     }
+    await storePurgedConcertIds(database, page);
     hasMorePages = page.cursor < page.latestCursor;
     if (hasMorePages) onProgress?.(page.cursor / page.latestCursor);
     return {changes: await toChangeSet(database, page), timestamp: page.cursor};

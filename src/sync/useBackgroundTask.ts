@@ -6,7 +6,7 @@ import type {TableName} from '@stublight/domain/records/recordTypes';
 
 interface BackgroundTaskOptions {
   /** A module-level constant: a new array restarts the task. */
-  tables: TableName[];
+  tables?: TableName[];
   isEnabled: boolean;
   intervalMs?: number;
 }
@@ -33,9 +33,9 @@ export function useBackgroundTask(
       if (!signal.aborted) await runCurrentTask(signal);
     }, intervalMs);
     schedulerRef.current = scheduler;
-    const changeSubscription = database
-      .withChangesForTables(tables)
-      .subscribe(scheduler.runSoon);
+    const changeSubscription =
+      tables &&
+      database.withChangesForTables(tables).subscribe(scheduler.runSoon);
     const appStateSubscription = AppState.addEventListener(
       'change',
       state => state === 'active' && scheduler.runNow(),
@@ -43,7 +43,7 @@ export function useBackgroundTask(
     scheduler.runNow();
     return () => {
       scheduler.stop();
-      changeSubscription.unsubscribe();
+      changeSubscription?.unsubscribe();
       appStateSubscription.remove();
     };
   }, [database, tables, isEnabled, intervalMs]);

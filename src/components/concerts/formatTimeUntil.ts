@@ -8,7 +8,7 @@ const DAYS_IN_MONTH = daysInYear / monthsInYear;
 
 /** Counts calendar days at the venue. */
 export function countDaysUntil(
-  {localDate, timezone}: ConcertSchedule,
+  {localDate, timezone}: Pick<ConcertSchedule, 'localDate' | 'timezone'>,
   nowMs: number,
 ): number {
   return countDaysBetween(toWallClock(nowMs, timezone).localDate, localDate);

@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {type Sql} from 'sql-template-tag';
-import {selectCount, selectRecords} from '../selectRows';
+import {NO_LIMIT, selectCount, selectRecords} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {resolveConcerts} from './resolveConcerts';
 import type {
@@ -21,8 +21,6 @@ export interface ConcertQuery {
   limit?: number;
   offset?: number;
 }
-
-const NO_LIMIT = -1;
 
 const ORDER_SQL: Record<ConcertOrder, Sql> = {
   newest: sql`startAt desc, id`,

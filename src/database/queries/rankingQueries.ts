@@ -36,11 +36,11 @@ export function buildSeenLineupSql(filter: ConcertFilter, nowMs: number): Sql {
     where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}`;
 }
 
-/** Returns the ten artists seen most often. */
 export function selectTopArtists(
   database: Database,
   filter: ConcertFilter,
   nowMs: number,
+  limit = TOP_COUNT,
 ): Promise<Counted<ArtistSummary>[]> {
   return selectRows(
     database,
@@ -50,7 +50,7 @@ export function selectTopArtists(
           ${buildSeenLineupSql(filter, nowMs)}
           group by lineup.artistId
         ) join artists on artists.id = artistId
-        order by concertCount desc, normalizedName limit ${TOP_COUNT}`,
+        order by concertCount desc, normalizedName limit ${limit}`,
   );
 }
 
@@ -89,11 +89,11 @@ export async function selectTopCountries(
   return rankCountries(await selectTopVenues(database, filter, nowMs));
 }
 
-/** Returns the ten songs heard most often. */
 export function selectTopSongs(
   database: Database,
   filter: ConcertFilter,
   nowMs: number,
+  limit = TOP_COUNT,
 ): Promise<SongCount[]> {
   return selectRows(
     database,
@@ -104,7 +104,7 @@ export function selectTopSongs(
           from setlist_items item join concerts on concerts.id = item.concertId
           left join ${buildAliasesSql('artists')} alias on alias.id = item.artistId
           where item.deletedAt is null and ${buildConcertCondition(filter, nowMs)}
-          group by normalizedTitle, 2 order by concertCount desc, normalizedTitle limit ${TOP_COUNT}
+          group by normalizedTitle, 2 order by concertCount desc, normalizedTitle limit ${limit}
         ) join artists on artists.id = canonicalId
         order by concertCount desc, title`,
   );

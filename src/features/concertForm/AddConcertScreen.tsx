@@ -23,7 +23,7 @@ export function AddConcertScreen({
     source,
     uncertainFields,
     ticketImage,
-    wishlistItemId,
+    wishlistItemIds = [],
   } = route.params?.draft ?? {};
   const {t} = useTranslation('concertForm');
   const database = useDatabase();
@@ -44,9 +44,7 @@ export function AddConcertScreen({
           plan.artistIds[0],
           parseSetlistText(values.setlistText),
         ),
-        ...(wishlistItemId
-          ? [planDeletion('wishlist_items', wishlistItemId, nowMs)]
-          : []),
+        ...wishlistItemIds.map(id => planDeletion('wishlist_items', id, nowMs)),
       ],
     );
     if (ticketImage) {
