@@ -1,4 +1,5 @@
 import type {LinkingOptions} from '@react-navigation/native';
+import {DEEP_LINK_PREFIX} from '../features/deepLinks/deepLinkUrls';
 import type {RootStackParamList} from '../routes';
 
 export function createLinkingOptions(
@@ -6,7 +7,7 @@ export function createLinkingOptions(
   isSignedIn: boolean,
 ): LinkingOptions<RootStackParamList> {
   return {
-    prefixes: ['stublight://', apiUrl],
+    prefixes: [DEEP_LINK_PREFIX, apiUrl],
     config: {
       initialRouteName: isSignedIn ? 'Tabs' : 'SignIn',
       screens: {

@@ -1,2 +1,27 @@
-// PLACEHOLDER
-export type Notifier = object;
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface NotificationContent {
+  /** A countdown stays on the lock screen, counts to `startAt` and leaves at `expiresAt`. */
+  kind: 'reminder' | 'countdown';
+  concertId: string;
+  title: string;
+  body: string;
+  startAt: number;
+  expiresAt: number;
+}
+
+/** Local notifications and the lock-screen countdown. */
+export interface Notifier {
+  /** Shows `content` at `fireAt`, or at once if `fireAt` has passed. */
+  schedule(id: string, fireAt: number, content: NotificationContent): Promise<void>;
+  /** Removes a pending or a displayed notification. */
+  cancel(id: string): Promise<void>;
+  /** Returns the ids of the pending and the displayed notifications. */
+  listIds(): Promise<string[]>;
+  permission(): Promise<NotificationPermission>;
+  /** Shows the system's prompt, and resolves when the user has answered. */
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  /** A press that precedes the subscription, such as the one that launched the app, is reported too. */
+  subscribeToPresses(listener: (concertId: string) => void): () => void;
+}

@@ -1,4 +1,3 @@
-// PLACEHOLDER
 export function createFakeSnapshotPublisher() {
-  return {};
+  return {publishSnapshot: jest.fn(), enableVoiceLinks: jest.fn()};
 }

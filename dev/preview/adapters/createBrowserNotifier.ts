@@ -1,6 +1,42 @@
-// PLACEHOLDER
-import type {Notifier} from '../../../src/platform/Notifier';
+import {omit} from 'es-toolkit';
+import type {NotificationContent, NotificationPermission, Notifier} from '../../../src/platform/Notifier';
 
+type NotificationsById = Record<string, NotificationContent & {fireAt: number}>;
+
+const NOTIFICATIONS_KEY = 'notifications';
+const PERMISSION_KEY = 'notificationPermission';
+/** A `CustomEvent` on `window` whose `detail` is a concert id. */
+const PRESS_EVENT = 'notificationpress';
+
+function readNotifications(): NotificationsById {
+  return JSON.parse(localStorage.getItem(NOTIFICATIONS_KEY) ?? '{}');
+}
+
+async function writeNotifications(notifications: NotificationsById): Promise<void> {
+  localStorage.setItem(NOTIFICATIONS_KEY, JSON.stringify(notifications));
+}
+
+/** Acts as a user who allows notifications in the system's interface and returns to the app. */
+async function grantPermission(): Promise<void> {
+  localStorage.setItem(PERMISSION_KEY, 'granted');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+/** Displays nothing: the notifications and the permission are entries of `localStorage`. */
 export function createBrowserNotifier(): Notifier {
-  return {} as Notifier;
+  return {
+    schedule: (id, fireAt, content) =>
+      writeNotifications({...readNotifications(), [id]: {...content, fireAt}}),
+    cancel: id => writeNotifications(omit(readNotifications(), [id])),
+    listIds: async () => Object.keys(readNotifications()),
+    permission: async () =>
+      (localStorage.getItem(PERMISSION_KEY) ?? 'granted') as NotificationPermission,
+    requestPermission: grantPermission,
+    openSettings: grantPermission,
+    subscribeToPresses(listener): () => void {
+      const handlePress = (event: Event): void => listener((event as CustomEvent<string>).detail);
+      window.addEventListener(PRESS_EVENT, handlePress);
+      return () => window.removeEventListener(PRESS_EVENT, handlePress);
+    },
+  };
 }

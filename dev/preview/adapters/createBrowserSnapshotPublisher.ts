@@ -1,6 +1,9 @@
-// PLACEHOLDER
+import {noop} from 'es-toolkit';
 import type {SnapshotPublisher} from '../../../src/platform/SnapshotPublisher';
 
 export function createBrowserSnapshotPublisher(): SnapshotPublisher {
-  return {} as SnapshotPublisher;
+  return {
+    publishSnapshot: async snapshot => localStorage.setItem('diarySnapshot', JSON.stringify(snapshot)),
+    enableVoiceLinks: noop,
+  };
 }

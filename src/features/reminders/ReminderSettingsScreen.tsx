@@ -1,7 +1,31 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Section} from '../../components/layout/Section';
+import {AppText} from '../../components/primitives/AppText';
+import {ListCard} from '../../components/primitives/ListCard';
+import {ListRow} from '../../components/primitives/ListRow';
+import {DefaultReminderPicker} from './components/DefaultReminderPicker';
+import {PermissionNotice} from './components/PermissionNotice';
 
 export function ReminderSettingsScreen(): ReactElement {
-  return <ScreenHeader title="ReminderSettings" />;
+  const {t} = useTranslation('reminders');
+  return (
+    <ScrollScreen title={t('title')}>
+      <PermissionNotice />
+      <Section icon="bell-outline" title={t('settings.defaultTitle')}>
+        <DefaultReminderPicker />
+        <AppText variant="caption" color="textSubtle">
+          {t('settings.defaultHint')}
+        </AppText>
+      </Section>
+      <Section icon="cellphone" title={t('settings.elsewhereTitle')}>
+        <ListCard>
+          <ListRow icon="timer-outline" title={t('settings.countdownTitle')} subtitle={t('settings.countdownMessage')} />
+          <ListRow icon="widgets-outline" title={t('settings.widgetTitle')} subtitle={t('settings.widgetMessage')} />
+          <ListRow icon="microphone-outline" title={t('settings.voiceTitle')} subtitle={t('settings.voiceMessage')} />
+        </ListCard>
+      </Section>
+    </ScrollScreen>
+  );
 }

@@ -1,7 +1,13 @@
-// PLACEHOLDER
+import {noop} from 'es-toolkit';
 import type {AppThunk} from '../../store/storeTypes';
+import {reconcileNotifications} from './reconcileNotifications';
 
-/** Called after an upcoming concert is saved; asks for permission the first time. */
+/** Asks for notification permission unless the user has answered before. */
 export function requestReminderPermission(): AppThunk<Promise<void>> {
-  return async () => {};
+  return async (dispatch, _getState, {platform: {notifier}}) => {
+    if ((await notifier.permission()) !== 'undetermined') return;
+    await notifier.requestPermission();
+    // After a failure the next run of `useNotificationReconciler` schedules what is missing.
+    await dispatch(reconcileNotifications()).catch(noop);
+  };
 }

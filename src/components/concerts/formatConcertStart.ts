@@ -1,0 +1,16 @@
+import {compact} from 'es-toolkit';
+import type {Formatters} from '../../i18n/createFormatters';
+import {getForeignTimezoneLabel} from './getForeignTimezoneLabel';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+
+/** Returns "Fri 15 Jan · 19:30 · Paris time", or as much of it as applies. */
+export function formatConcertStart(
+  concert: ResolvedConcert,
+  {formatConcertDate, formatStartTime}: Formatters,
+): string {
+  return compact([
+    formatConcertDate(concert, 'upcoming'),
+    formatStartTime(concert),
+    getForeignTimezoneLabel(concert),
+  ]).join(' · ');
+}

@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionSheet} from '../../../components/sheets/ActionSheet';
+import type {SheetState} from '../../../components/sheets/Sheet';
+import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {useAppDispatch} from '../../../store/hooks';
+import {formatFireAt} from '../formatFireAt';
+import {formatReminderOffset} from '../formatReminderOffset';
+import {addReminder} from '../reminderMutations';
+import {requestReminderPermission} from '../requestReminderPermission';
+import type {ConcertReminder} from '@stublight/domain/reminders/concertReminders';
+
+interface AddReminderSheetProps extends SheetState {
+  concertId: string;
+  options: ConcertReminder[];
+}
+
+export function AddReminderSheet({concertId, options, ...sheetState}: AddReminderSheetProps): ReactElement {
+  const {t} = useTranslation('reminders');
+  const dispatch = useAppDispatch();
+  const formatters = useFormatters();
+  const runMutation = useDatabaseMutation();
+
+  async function saveReminder(offsetMinutes: number): Promise<void> {
+    const isSaved = await runMutation((database, nowMs) =>
+      addReminder(database, {concertId, offsetMinutes}, nowMs),
+    );
+    if (isSaved) await dispatch(requestReminderPermission());
+  }
+
+  return (
+    <ActionSheet
+      {...sheetState}
+      title={t('addReminder')}
+      actions={options.map(({offsetMinutes, fireAt}) => ({
+        title: formatReminderOffset(offsetMinutes),
+        subtitle: formatFireAt(fireAt, formatters),
+        onPress: () => saveReminder(offsetMinutes),
+      }))}
+    />
+  );
+}

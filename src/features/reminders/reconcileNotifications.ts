@@ -1,0 +1,25 @@
+import {difference} from 'es-toolkit';
+import {createFormatters} from '../../i18n/createFormatters';
+import type {AppThunk} from '../../store/storeTypes';
+import {selectExpectedNotifications} from './selectExpectedNotifications';
+
+/** Makes the device's notifications match the diary. While signed out it removes them all. */
+export function reconcileNotifications(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, {database, platform}) => {
+    const {notifier, deviceInfo} = platform;
+    const nowMs = Date.now();
+    const expected = getState().session.account
+      ? await selectExpectedNotifications(database, createFormatters(deviceInfo), nowMs)
+      : [];
+    const existingIds = await notifier.listIds();
+    const obsoleteIds = difference(existingIds, expected.map(({id}) => id));
+    await Promise.all(obsoleteIds.map(id => notifier.cancel(id)));
+
+    const isGranted = (await notifier.permission()) === 'granted';
+    // A countdown may start late, and on iOS it needs no notification permission.
+    const missing = expected
+      .filter(({id}) => !existingIds.includes(id))
+      .filter(({content, fireAt}) => content.kind === 'countdown' || (isGranted && fireAt > nowMs));
+    await Promise.all(missing.map(({id, fireAt, content}) => notifier.schedule(id, fireAt, content)));
+  };
+}

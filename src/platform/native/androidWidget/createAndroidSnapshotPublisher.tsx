@@ -1,0 +1,41 @@
+import {noop} from 'es-toolkit';
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetInfo,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
+import {buildWidgetContent} from '../../../features/widgets/buildWidgetContent';
+import {deviceStorage} from '../../../store/keyValueStorage';
+import type {SnapshotPublisher} from '../../SnapshotPublisher';
+import {NextConcertWidget} from './NextConcertWidget';
+import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
+
+/** The class name of the widget's provider in the Android project. */
+const WIDGET_NAME = 'NextConcertWidget';
+const SNAPSHOT_KEY = 'diarySnapshot';
+
+async function renderWidget({height}: WidgetInfo): Promise<WidgetRepresentation> {
+  const snapshotJson = await deviceStorage.getItem(SNAPSHOT_KEY);
+  const snapshot = snapshotJson === null ? EMPTY_SNAPSHOT : JSON.parse(snapshotJson);
+  const props = {content: buildWidgetContent(snapshot, Date.now()), height};
+  return {
+    light: <NextConcertWidget {...props} colorScheme="light" />,
+    dark: <NextConcertWidget {...props} colorScheme="dark" />,
+  };
+}
+
+/** Also registers the headless task that redraws the widget while the app is closed. */
+export function createAndroidSnapshotPublisher(): SnapshotPublisher {
+  registerWidgetTaskHandler(async task =>
+    task.renderWidget(await renderWidget(task.widgetInfo)),
+  );
+  return {
+    async publishSnapshot(snapshot): Promise<void> {
+      await deviceStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
+      await requestWidgetUpdate({widgetName: WIDGET_NAME, renderWidget});
+    },
+    // App Actions arrive as ordinary deep links.
+    enableVoiceLinks: noop,
+  };
+}

@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+import {useAccount} from '../store/hooks';
+import {useBackgroundTask} from './useBackgroundTask';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+
+/**
+ * A background task that also runs on sign-in and sign-out, since a database
+ * reset emits no change event.
+ */
+export function useSessionTask(
+  runTask: () => Promise<void>,
+  options: {tables: TableName[]; intervalMs?: number},
+): void {
+  const accountId = useAccount()?.id;
+  const runNow = useBackgroundTask(runTask, {...options, isEnabled: true});
+  useEffect(() => {
+    runNow();
+  }, [accountId, runNow]);
+}
