@@ -1,3 +1,3 @@
 export function createFakeSnapshotPublisher() {
-  return {publishSnapshot: jest.fn(), enableVoiceLinks: jest.fn()};
+  return {publishSnapshot: jest.fn(), enableDeepLinks: jest.fn()};
 }

@@ -4,6 +4,6 @@ import type {SnapshotPublisher} from '../../../src/platform/SnapshotPublisher';
 export function createBrowserSnapshotPublisher(): SnapshotPublisher {
   return {
     publishSnapshot: async snapshot => localStorage.setItem('diarySnapshot', JSON.stringify(snapshot)),
-    enableVoiceLinks: noop,
+    enableDeepLinks: noop,
   };
 }

@@ -18,8 +18,7 @@ async function selectConcertIdByName(
 ): Promise<string | null> {
   const candidates = await selectRows<NamedRecord>(
     database,
-    sql`select 'artist' as kind, id, name from artists where id in (select artistId from concert_artists)
-        or id in (select mergedIntoId from artists)
+    sql`select 'artist' as kind, coalesce(mergedIntoId, id) as id, name from artists
         union all
         select 'concert', id, festivalName from concerts where festivalName is not null`,
   );

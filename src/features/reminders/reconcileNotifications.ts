@@ -16,10 +16,13 @@ export function reconcileNotifications(): AppThunk<Promise<void>> {
     await Promise.all(obsoleteIds.map(id => notifier.cancel(id)));
 
     const isGranted = (await notifier.permission()) === 'granted';
-    // A countdown may start late, and on iOS it needs no notification permission.
-    const missing = expected
-      .filter(({id}) => !existingIds.includes(id))
-      .filter(({content, fireAt}) => content.kind === 'countdown' || (isGranted && fireAt > nowMs));
-    await Promise.all(missing.map(({id, fireAt, content}) => notifier.schedule(id, fireAt, content)));
+    const schedulable = expected.filter(({id, fireAt, content}) => {
+      if (content.kind === 'reminder') return isGranted && fireAt > nowMs;
+      // A countdown may start late, and on iOS it needs no notification permission.
+      return fireAt > nowMs || !existingIds.includes(id);
+    });
+    // Pending ids are scheduled again, since Android drops a force-stopped app's
+    // alarms and iOS keeps a trigger's wall-clock time when the timezone changes.
+    await Promise.all(schedulable.map(({id, fireAt, content}) => notifier.schedule(id, fireAt, content)));
   };
 }

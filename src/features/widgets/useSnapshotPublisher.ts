@@ -25,5 +25,5 @@ export function useSnapshotPublisher(): void {
   }
 
   useSessionTask(publishCurrentSnapshot, {tables: SOURCE_TABLES});
-  useEffect(() => snapshotPublisher.enableVoiceLinks(), [snapshotPublisher]);
+  useEffect(() => snapshotPublisher.enableDeepLinks(), [snapshotPublisher]);
 }

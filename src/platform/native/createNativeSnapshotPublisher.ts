@@ -7,6 +7,6 @@ export function createNativeSnapshotPublisher(): SnapshotPublisher {
   if (!iosModule) return createAndroidSnapshotPublisher();
   return {
     publishSnapshot: snapshot => iosModule.publishSnapshot(JSON.stringify(snapshot)),
-    enableVoiceLinks: () => iosModule.enableVoiceLinks(),
+    enableDeepLinks: () => iosModule.enableVoiceLinks(),
   };
 }

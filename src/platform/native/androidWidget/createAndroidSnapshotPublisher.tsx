@@ -35,7 +35,7 @@ export function createAndroidSnapshotPublisher(): SnapshotPublisher {
       await deviceStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
       await requestWidgetUpdate({widgetName: WIDGET_NAME, renderWidget});
     },
-    // App Actions arrive as ordinary deep links.
-    enableVoiceLinks: noop,
+    // Android reports the launching link through `Linking.getInitialURL`.
+    enableDeepLinks: noop,
   };
 }
