@@ -15,7 +15,8 @@ const CHECKS: Record<string, (rootDirectory: string) => string[]> = {
   'android-project': checkAndroidProject,
   codegen: checkCodegen,
   'ios-bundle': rootDirectory => checkReleaseBundle(rootDirectory, 'ios'),
-  'android-bundle': rootDirectory => checkReleaseBundle(rootDirectory, 'android'),
+  'android-bundle': rootDirectory =>
+    checkReleaseBundle(rootDirectory, 'android'),
 };
 
 const allNames = Object.keys(CHECKS);

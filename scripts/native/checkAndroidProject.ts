@@ -19,23 +19,39 @@ function listDefinedResources({filePath, text}: ProjectFile): string[] {
 function listReferencedResources({text}: ProjectFile): string[] {
   return [
     ...findMatches(text, /(?<=[">]@)\w+\/[\w.]+/g),
-    ...findMatches(text, /(?<=[^\w.]R\.)\w+\.\w+/g).map(reference => reference.replace('.', '/')),
+    ...findMatches(text, /(?<=[^\w.]R\.)\w+\.\w+/g).map(reference =>
+      reference.replace('.', '/'),
+    ),
   ];
 }
 
 function findMissingResources(rootDirectory: string): string[] {
-  const definedResources = readProjectFiles(rootDirectory, `${MAIN_DIRECTORY}/res/*/*`).flatMap(listDefinedResources);
-  return readProjectFiles(rootDirectory, `${MAIN_DIRECTORY}/**/*.{xml,kt}`).flatMap(file =>
+  const definedResources = readProjectFiles(
+    rootDirectory,
+    `${MAIN_DIRECTORY}/res/*/*`,
+  ).flatMap(listDefinedResources);
+  return readProjectFiles(
+    rootDirectory,
+    `${MAIN_DIRECTORY}/**/*.{xml,kt}`,
+  ).flatMap(file =>
     difference(listReferencedResources(file), definedResources)
       // AppCompat defines these.
       .filter(resource => !resource.includes('/abc_'))
-      .map(resource => `${file.filePath} references ${resource}, which does not exist`),
+      .map(
+        resource =>
+          `${file.filePath} references ${resource}, which does not exist`,
+      ),
   );
 }
 
 export function checkAndroidProject(rootDirectory: string): string[] {
-  const sourcePaths = readProjectFiles(rootDirectory, 'android/**/*.kt').map(file => file.filePath);
-  const manifestClassPaths = readProjectFiles(rootDirectory, `${MAIN_DIRECTORY}/AndroidManifest.xml`)
+  const sourcePaths = readProjectFiles(rootDirectory, 'android/**/*.kt').map(
+    file => file.filePath,
+  );
+  const manifestClassPaths = readProjectFiles(
+    rootDirectory,
+    `${MAIN_DIRECTORY}/AndroidManifest.xml`,
+  )
     .flatMap(({text}) => findMatches(text, /(?<=android:name="\.)\w+/g))
     .map(className => `${PACKAGE_DIRECTORY}/${className}.kt`);
   return [

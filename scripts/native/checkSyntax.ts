@@ -17,11 +17,17 @@ function findSyntaxErrors(node: SgNode): SgNode[] {
 
 function parseSource(language: string, text: string): void {
   const [error] = findSyntaxErrors(parse(language, text).root());
-  if (error) throw new SyntaxError(`syntax error on line ${error.range().start.line + 1}`);
+  if (error)
+    throw new SyntaxError(
+      `syntax error on line ${error.range().start.line + 1}`,
+    );
 }
 
 function parseXml(text: string): void {
-  new DOMParser({onError: onWarningStopParsing}).parseFromString(text, 'text/xml');
+  new DOMParser({onError: onWarningStopParsing}).parseFromString(
+    text,
+    'text/xml',
+  );
 }
 
 const PARSERS: Record<string, (text: string) => unknown> = {
@@ -34,9 +40,11 @@ const PARSERS: Record<string, (text: string) => unknown> = {
 
 export function checkSyntax(rootDirectory: string): string[] {
   return Object.entries(PARSERS).flatMap(([pattern, parseText]) =>
-    readProjectFiles(rootDirectory, `{ios,android}/**/${pattern}`).flatMap(({filePath, text}) => {
-      const [error] = attempt<unknown, Error>(() => parseText(text));
-      return error ? [`${filePath}: ${error.message}`] : [];
-    }),
+    readProjectFiles(rootDirectory, `{ios,android}/**/${pattern}`).flatMap(
+      ({filePath, text}) => {
+        const [error] = attempt<unknown, Error>(() => parseText(text));
+        return error ? [`${filePath}: ${error.message}`] : [];
+      },
+    ),
   );
 }

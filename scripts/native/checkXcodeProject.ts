@@ -20,7 +20,9 @@ function listBuildReferences(target: PBXNativeTarget): PBXFileReference[] {
   return target.props.buildPhases
     .flatMap(phase => phase.props.files)
     .map(buildFile => buildFile.props.fileRef)
-    .filter(reference => reference && PBXFileReference.is(reference)) as PBXFileReference[];
+    .filter(
+      reference => reference && PBXFileReference.is(reference),
+    ) as PBXFileReference[];
 }
 
 function listSettingPaths(
@@ -28,17 +30,28 @@ function listSettingPaths(
   setting: 'INFOPLIST_FILE' | 'CODE_SIGN_ENTITLEMENTS',
 ): string[] {
   const {buildConfigurations} = target.props.buildConfigurationList.props;
-  const values = buildConfigurations.map(({props}) => props.buildSettings[setting]);
+  const values = buildConfigurations.map(
+    ({props}) => props.buildSettings[setting],
+  );
   return uniq(compact(values)).map(value => `ios/${value}`);
 }
 
 function listCatalogImagePaths(rootDirectory: string): string[] {
-  return readProjectFiles(rootDirectory, 'ios/**/*.xcassets/**/Contents.json').flatMap(({filePath, text}) =>
-    findMatches(text, /(?<="filename" ?: ")[^"]+/g).map(fileName => `${path.dirname(filePath)}/${fileName}`),
+  return readProjectFiles(
+    rootDirectory,
+    'ios/**/*.xcassets/**/Contents.json',
+  ).flatMap(({filePath, text}) =>
+    findMatches(text, /(?<="filename" ?: ")[^"]+/g).map(
+      fileName => `${path.dirname(filePath)}/${fileName}`,
+    ),
   );
 }
 
-function findMissingFiles(rootDirectory: string, project: XcodeProject, targets: PBXNativeTarget[]): string[] {
+function findMissingFiles(
+  rootDirectory: string,
+  project: XcodeProject,
+  targets: PBXNativeTarget[],
+): string[] {
   const groupPaths = [...project.values()]
     .filter(object => PBXFileReference.is(object))
     .filter(reference => reference.props.sourceTree === '<group>')
@@ -48,40 +61,73 @@ function findMissingFiles(rootDirectory: string, project: XcodeProject, targets:
     ...listSettingPaths(target, 'INFOPLIST_FILE'),
     ...listSettingPaths(target, 'CODE_SIGN_ENTITLEMENTS'),
   ]);
-  return uniq([...groupPaths, ...settingPaths, ...listCatalogImagePaths(rootDirectory)])
+  return uniq([
+    ...groupPaths,
+    ...settingPaths,
+    ...listCatalogImagePaths(rootDirectory),
+  ])
     .filter(filePath => !existsSync(path.join(rootDirectory, filePath)))
     .map(filePath => `${filePath} is referenced but does not exist`);
 }
 
 /** A folder reference puts every file below it into the target. */
-function findFilesWithoutTarget(rootDirectory: string, targets: PBXNativeTarget[]): string[] {
+function findFilesWithoutTarget(
+  rootDirectory: string,
+  targets: PBXNativeTarget[],
+): string[] {
   const builtPaths = targets.flatMap(listBuildReferences).map(getReferencePath);
-  return readProjectFiles(rootDirectory, '{assets/**/*,ios/**/*.{swift,m,mm,storyboard,xcprivacy,png}}')
-    .filter(({filePath}) => !builtPaths.some(builtPath => `${filePath}/`.startsWith(`${builtPath}/`)))
+  return readProjectFiles(
+    rootDirectory,
+    '{assets/**/*,ios/**/*.{swift,m,mm,storyboard,xcprivacy,png}}',
+  )
+    .filter(
+      ({filePath}) =>
+        !builtPaths.some(builtPath =>
+          `${filePath}/`.startsWith(`${builtPath}/`),
+        ),
+    )
     .map(({filePath}) => `${filePath} is in no target`);
 }
 
 function findUnembeddedTargets(targets: PBXNativeTarget[]): string[] {
-  const builtReferences = new Set<unknown>(targets.flatMap(listBuildReferences));
+  const builtReferences = new Set<unknown>(
+    targets.flatMap(listBuildReferences),
+  );
   return targets
-    .filter(({props}) => props.name !== APP_TARGET_NAME && !builtReferences.has(props.productReference))
+    .filter(
+      ({props}) =>
+        props.name !== APP_TARGET_NAME &&
+        !builtReferences.has(props.productReference),
+    )
     .map(({props}) => `Target ${props.name} is not embedded in the app`);
 }
 
-function findUnbundledFonts(rootDirectory: string, target: PBXNativeTarget): string[] {
-  const declaredNames = listSettingPaths(target, 'INFOPLIST_FILE').flatMap(filePath => {
-    const info = plist.parse(readFileSync(path.join(rootDirectory, filePath), 'utf8'));
-    return (info as {UIAppFonts?: string[]}).UIAppFonts ?? [];
-  });
-  const bundledNames = listBuildReferences(target).map(reference => path.basename(getReferencePath(reference)));
+function findUnbundledFonts(
+  rootDirectory: string,
+  target: PBXNativeTarget,
+): string[] {
+  const declaredNames = listSettingPaths(target, 'INFOPLIST_FILE').flatMap(
+    filePath => {
+      const info = plist.parse(
+        readFileSync(path.join(rootDirectory, filePath), 'utf8'),
+      );
+      return (info as {UIAppFonts?: string[]}).UIAppFonts ?? [];
+    },
+  );
+  const bundledNames = listBuildReferences(target).map(reference =>
+    path.basename(getReferencePath(reference)),
+  );
   return difference(declaredNames, [...bundledNames, ...POD_FONT_NAMES]).map(
-    name => `Target ${target.props.name} lists ${name} in UIAppFonts but does not bundle it`,
+    name =>
+      `Target ${target.props.name} lists ${name} in UIAppFonts but does not bundle it`,
   );
 }
 
 export function checkXcodeProject(rootDirectory: string): string[] {
   const project = XcodeProject.open(path.join(rootDirectory, PROJECT_PATH));
-  const targets = project.rootObject.props.targets.filter(target => PBXNativeTarget.is(target));
+  const targets = project.rootObject.props.targets.filter(target =>
+    PBXNativeTarget.is(target),
+  );
   const missingFiles = findMissingFiles(rootDirectory, project, targets);
   if (missingFiles.length > 0) return missingFiles;
   return [

@@ -1,4 +1,10 @@
-import {cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {checkAndroidProject} from './checkAndroidProject';
@@ -28,7 +34,10 @@ function writeCopiedFile(filePath, text) {
 }
 
 function editCopiedFile(filePath, searchValue, replacement) {
-  writeCopiedFile(filePath, readFileSync(filePath, 'utf8').replace(searchValue, replacement));
+  writeCopiedFile(
+    filePath,
+    readFileSync(filePath, 'utf8').replace(searchValue, replacement),
+  );
 }
 
 function deleteCopiedFile(filePath) {
@@ -44,13 +53,17 @@ test.each([
 ])('reports the syntax error in %s', (filePath, text) => {
   writeCopiedFile(filePath, text);
 
-  expect(checkSyntax(rootDirectory)).toEqual([expect.stringContaining(filePath)]);
+  expect(checkSyntax(rootDirectory)).toEqual([
+    expect.stringContaining(filePath),
+  ]);
 });
 
 test('reports a Swift file that is in no target', () => {
   writeCopiedFile('ios/Shared/Extra.swift', 'struct Extra {}');
 
-  expect(checkXcodeProject(rootDirectory)).toEqual(['ios/Shared/Extra.swift is in no target']);
+  expect(checkXcodeProject(rootDirectory)).toEqual([
+    'ios/Shared/Extra.swift is in no target',
+  ]);
 });
 
 test.each([
@@ -61,19 +74,33 @@ test.each([
 ])('reports that %s is missing', filePath => {
   deleteCopiedFile(filePath);
 
-  expect(checkXcodeProject(rootDirectory)).toEqual([`${filePath} is referenced but does not exist`]);
+  expect(checkXcodeProject(rootDirectory)).toEqual([
+    `${filePath} is referenced but does not exist`,
+  ]);
 });
 
 test('reports a target that the app does not embed', () => {
-  editCopiedFile('ios/Stublight.xcodeproj/project.pbxproj', /.* in Embed Watch Content \*\/,/, '');
+  editCopiedFile(
+    'ios/Stublight.xcodeproj/project.pbxproj',
+    /.* in Embed Watch Content \*\/,/,
+    '',
+  );
 
-  expect(checkXcodeProject(rootDirectory)).toEqual(['Target StublightWatch is not embedded in the app']);
+  expect(checkXcodeProject(rootDirectory)).toEqual([
+    'Target StublightWatch is not embedded in the app',
+  ]);
 });
 
 test('reports a font that a target lists but does not bundle', () => {
-  editCopiedFile('ios/StublightWatch/Info.plist', 'Inter-Black', 'Inter-Regular');
+  editCopiedFile(
+    'ios/StublightWatch/Info.plist',
+    'Inter-Black',
+    'Inter-Regular',
+  );
 
-  expect(checkXcodeProject(rootDirectory)).toEqual([expect.stringContaining('Inter-Regular.ttf')]);
+  expect(checkXcodeProject(rootDirectory)).toEqual([
+    expect.stringContaining('Inter-Regular.ttf'),
+  ]);
 });
 
 test('reports App Group ids that differ', () => {
@@ -87,13 +114,17 @@ test('reports a manifest class without a source file', () => {
   const filePath = `${ANDROID_MAIN}/java/app/stublight/NextConcertWidget.kt`;
   deleteCopiedFile(filePath);
 
-  expect(checkAndroidProject(rootDirectory)).toEqual([`${filePath} is in the manifest but does not exist`]);
+  expect(checkAndroidProject(rootDirectory)).toEqual([
+    `${filePath} is in the manifest but does not exist`,
+  ]);
 });
 
 test('reports a Kotlin file outside the source set', () => {
   writeCopiedFile('android/app/Extra.kt', 'class Extra');
 
-  expect(checkAndroidProject(rootDirectory)).toEqual([expect.stringContaining('android/app/Extra.kt is outside')]);
+  expect(checkAndroidProject(rootDirectory)).toEqual([
+    expect.stringContaining('android/app/Extra.kt is outside'),
+  ]);
 });
 
 test('reports a missing Android resource', () => {

@@ -10,8 +10,14 @@ export interface ProjectFile {
 
 const BUILD_OUTPUT_PATTERNS = ['ios/{Pods,build}/**', 'android/**/build/**'];
 
-export function readProjectFiles(rootDirectory: string, pattern: string): ProjectFile[] {
+export function readProjectFiles(
+  rootDirectory: string,
+  pattern: string,
+): ProjectFile[] {
   return globSync(pattern, {cwd: rootDirectory, ignore: BUILD_OUTPUT_PATTERNS})
     .sort()
-    .map(filePath => ({filePath, text: readFileSync(path.join(rootDirectory, filePath), 'utf8')}));
+    .map(filePath => ({
+      filePath,
+      text: readFileSync(path.join(rootDirectory, filePath), 'utf8'),
+    }));
 }

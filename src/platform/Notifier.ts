@@ -13,7 +13,11 @@ export interface NotificationContent {
 /** Local notifications and the lock-screen countdown. */
 export interface Notifier {
   /** Shows `content` at `fireAt`, or at once if `fireAt` has passed. Replaces a pending notification of `id`. */
-  schedule(id: string, fireAt: number, content: NotificationContent): Promise<void>;
+  schedule(
+    id: string,
+    fireAt: number,
+    content: NotificationContent,
+  ): Promise<void>;
   /** Removes a pending or a displayed notification. */
   cancel(id: string): Promise<void>;
   /** Returns the ids of the pending and the displayed notifications. */

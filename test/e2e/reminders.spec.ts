@@ -1,8 +1,18 @@
 import {readFile} from 'node:fs/promises';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
-import {deleteOpenConcert, fillConcertForm, getButton, getVisibleText, pressButton} from './support/actions';
+import {
+  deleteOpenConcert,
+  fillConcertForm,
+  getButton,
+  getVisibleText,
+  pressButton,
+} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {pressNotification, readReminderHours, setNotificationPermission} from './support/notifications';
+import {
+  pressNotification,
+  readReminderHours,
+  setNotificationPermission,
+} from './support/notifications';
 
 const NEXT_WEEK = buildRelativeSchedule(7 * 24);
 const DENIED_MESSAGE = "Notifications are off, so reminders can't reach you.";
@@ -13,7 +23,11 @@ function expectReminderHours(page, expectedHours) {
 
 function expectSnapshotTitles(page, expectedTitles) {
   const readTitles = () =>
-    page.evaluate(() => JSON.parse(localStorage.getItem('diarySnapshot'))?.concerts.map(concert => concert.title));
+    page.evaluate(() =>
+      JSON.parse(localStorage.getItem('diarySnapshot'))?.concerts.map(
+        concert => concert.title,
+      ),
+    );
   return expect.poll(readTitles).toEqual(expectedTitles);
 }
 
@@ -22,11 +36,18 @@ async function openUpcomingConcert(user, openApp) {
   await openApp(`/concert/${concertId}`);
 }
 
-test('a concert added one week ahead is the next show, with a reminder 24 hours before', async ({page, openApp}) => {
+test('a concert added one week ahead is the next show, with a reminder 24 hours before', async ({
+  page,
+  openApp,
+}) => {
   await setNotificationPermission(page, 'undetermined');
   await openApp('/add');
 
-  await fillConcertForm(page, {artist: 'Big Thief', venue: 'Barrowland', date: NEXT_WEEK.date});
+  await fillConcertForm(page, {
+    artist: 'Big Thief',
+    venue: 'Barrowland',
+    date: NEXT_WEEK.date,
+  });
   await pressButton(page, 'Save');
 
   await expectReminderHours(page, [24]);
@@ -35,7 +56,11 @@ test('a concert added one week ahead is the next show, with a reminder 24 hours 
   await expect(page.getByRole('timer')).toBeVisible();
 });
 
-test('a reminder can be added to a concert and removed', async ({page, user, openApp}) => {
+test('a reminder can be added to a concert and removed', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await openUpcomingConcert(user, openApp);
 
   await pressButton(page, 'Add reminder');
@@ -46,18 +71,29 @@ test('a reminder can be added to a concert and removed', async ({page, user, ope
   await expectReminderHours(page, [24]);
 });
 
-test('a changed default reschedules on a second device', async ({page, user, openApp, openSecondDevice}) => {
+test('a changed default reschedules on a second device', async ({
+  page,
+  user,
+  openApp,
+  openSecondDevice,
+}) => {
   await openUpcomingConcert(user, openApp);
   await pressButton(page, /^1 day before/);
 
-  const pushResponse = page.waitForResponse(response => response.request().postData()?.includes('reminderDefaultHours'));
+  const pushResponse = page.waitForResponse(response =>
+    response.request().postData()?.includes('reminderDefaultHours'),
+  );
   await page.getByRole('radio', {name: '2 days before'}).click();
   await pushResponse;
 
   await expectReminderHours(await openSecondDevice(), [48]);
 });
 
-test('deleting a concert removes its reminder', async ({page, user, openApp}) => {
+test('deleting a concert removes its reminder', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await openUpcomingConcert(user, openApp);
   await expectReminderHours(page, [24]);
 
@@ -66,7 +102,11 @@ test('deleting a concert removes its reminder', async ({page, user, openApp}) =>
   await expectReminderHours(page, []);
 });
 
-test('a denied permission shows a banner until the settings allow notifications', async ({page, user, openApp}) => {
+test('a denied permission shows a banner until the settings allow notifications', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await setNotificationPermission(page, 'denied');
   await openUpcomingConcert(user, openApp);
   await expect(page.getByText(DENIED_MESSAGE)).toBeVisible();
@@ -77,7 +117,11 @@ test('a denied permission shows a banner until the settings allow notifications'
   await expectReminderHours(page, [24]);
 });
 
-test('pressing a notification opens its concert', async ({page, user, openApp}) => {
+test('pressing a notification opens its concert', async ({
+  page,
+  user,
+  openApp,
+}) => {
   const [concertId] = await user.addConcerts(NEXT_WEEK);
   await openApp();
   await expectReminderHours(page, [24]);
@@ -95,10 +139,16 @@ test('Add to calendar shares an .ics file', async ({page, user, openApp}) => {
 
   const download = await downloadEvent;
   expect(download.suggestedFilename()).toBe(`concert-${NEXT_WEEK.date}.ics`);
-  expect(await readFile(await download.path(), 'utf8')).toContain('SUMMARY:Wolf Alice at Brudenell Social Club');
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    'SUMMARY:Wolf Alice at Brudenell Social Club',
+  );
 });
 
-test('signing out removes the reminders and empties the widgets', async ({page, user, openApp}) => {
+test('signing out removes the reminders and empties the widgets', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await user.addConcerts(NEXT_WEEK);
   await openApp('/settings');
   await expectReminderHours(page, [24]);
@@ -115,13 +165,19 @@ test.describe('deep links', () => {
   let pastId, nextId;
 
   test.beforeEach(async ({user}) => {
-    [pastId, nextId] = await user.addConcerts({artists: ['Florence + the Machine']}, NEXT_WEEK, {date: '2022-02-18'});
+    [pastId, nextId] = await user.addConcerts(
+      {artists: ['Florence + the Machine']},
+      NEXT_WEEK,
+      {date: '2022-02-18'},
+    );
   });
 
   test('concert/:id opens that concert', async ({page, openApp}) => {
     await openApp(`/concert/${pastId}`);
 
-    await expect(getVisibleText(page, 'Florence + the Machine').first()).toBeVisible();
+    await expect(
+      getVisibleText(page, 'Florence + the Machine').first(),
+    ).toBeVisible();
     await expect(getButton(page, 'More')).toBeVisible();
   });
 
@@ -150,7 +206,10 @@ test.describe('deep links', () => {
   });
 });
 
-test('next without an upcoming concert offers the form', async ({page, openApp}) => {
+test('next without an upcoming concert offers the form', async ({
+  page,
+  openApp,
+}) => {
   await openApp('/next');
   await expect(page.getByText('Nothing booked')).toBeVisible();
 

@@ -4,7 +4,8 @@ export function createFakeNotifier(initialPermission = 'granted') {
   let permission = initialPermission;
   return {
     notifications,
-    schedule: async (id, fireAt, content) => notifications.set(id, {...content, fireAt}),
+    schedule: async (id, fireAt, content) =>
+      notifications.set(id, {...content, fireAt}),
     cancel: async id => notifications.delete(id),
     listIds: async () => [...notifications.keys()],
     permission: async () => permission,

@@ -3,9 +3,15 @@ import {getButton, pressButton} from '../e2e/support/actions';
 import {setNotificationPermission} from '../e2e/support/notifications';
 
 async function openRemindersSection({page, user, openApp}, overrides) {
-  const [concertId] = await user.addConcerts({...buildRelativeSchedule(500), startTime: '19:30', ...overrides});
+  const [concertId] = await user.addConcerts({
+    ...buildRelativeSchedule(500),
+    startTime: '19:30',
+    ...overrides,
+  });
   await openApp(`/concert/${concertId}`);
-  await getButton(page, 'Add to calendar').evaluate(element => element.scrollIntoView({block: 'center'}));
+  await getButton(page, 'Add to calendar').evaluate(element =>
+    element.scrollIntoView({block: 'center'}),
+  );
 }
 
 async function openReminderSettings(fixtures) {

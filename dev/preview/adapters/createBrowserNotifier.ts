@@ -1,5 +1,9 @@
 import {omit} from 'es-toolkit';
-import type {NotificationContent, NotificationPermission, Notifier} from '../../../src/platform/Notifier';
+import type {
+  NotificationContent,
+  NotificationPermission,
+  Notifier,
+} from '../../../src/platform/Notifier';
 
 type NotificationsById = Record<string, NotificationContent & {fireAt: number}>;
 
@@ -12,7 +16,9 @@ function readNotifications(): NotificationsById {
   return JSON.parse(localStorage.getItem(NOTIFICATIONS_KEY) ?? '{}');
 }
 
-async function writeNotifications(notifications: NotificationsById): Promise<void> {
+async function writeNotifications(
+  notifications: NotificationsById,
+): Promise<void> {
   localStorage.setItem(NOTIFICATIONS_KEY, JSON.stringify(notifications));
 }
 
@@ -30,11 +36,13 @@ export function createBrowserNotifier(): Notifier {
     cancel: id => writeNotifications(omit(readNotifications(), [id])),
     listIds: async () => Object.keys(readNotifications()),
     permission: async () =>
-      (localStorage.getItem(PERMISSION_KEY) ?? 'granted') as NotificationPermission,
+      (localStorage.getItem(PERMISSION_KEY) ??
+        'granted') as NotificationPermission,
     requestPermission: grantPermission,
     openSettings: grantPermission,
     subscribeToPresses(listener): () => void {
-      const handlePress = (event: Event): void => listener((event as CustomEvent<string>).detail);
+      const handlePress = (event: Event): void =>
+        listener((event as CustomEvent<string>).detail);
       window.addEventListener(PRESS_EVENT, handlePress);
       return () => window.removeEventListener(PRESS_EVENT, handlePress);
     },

@@ -29,21 +29,38 @@ test('plans no countdown for an unknown start time', () => {
 });
 
 test('plans countdowns for the next three concerts', () => {
-  const plan = planNotifications(buildDailyConcerts(5, 'time'), NO_REMINDERS, NOW_MS);
+  const plan = planNotifications(
+    buildDailyConcerts(5, 'time'),
+    NO_REMINDERS,
+    NOW_MS,
+  );
 
-  expect(plan.map(({concert}) => concert.id)).toEqual(['concert-0', 'concert-1', 'concert-2']);
+  expect(plan.map(({concert}) => concert.id)).toEqual([
+    'concert-0',
+    'concert-1',
+    'concert-2',
+  ]);
 });
 
 test('counts countdowns towards the limit of 50', () => {
   const concerts = buildDailyConcerts(80, 'time');
 
-  expect(planNotifications(concerts, DEFAULT_SETTINGS, NOW_MS)).toHaveLength(50);
+  expect(planNotifications(concerts, DEFAULT_SETTINGS, NOW_MS)).toHaveLength(
+    50,
+  );
 });
 
 test('keeps the nearest fireAt values, whichever concerts they belong to', () => {
-  const settings = {defaultHours: 24, offsetsByConcertId: {'concert-52': [10_080]}};
+  const settings = {
+    defaultHours: 24,
+    offsetsByConcertId: {'concert-52': [10_080]},
+  };
 
-  const plan = planNotifications(buildDailyConcerts(80, 'day'), settings, NOW_MS);
+  const plan = planNotifications(
+    buildDailyConcerts(80, 'day'),
+    settings,
+    NOW_MS,
+  );
 
   const concertIds = plan.map(({concert}) => concert.id);
   expect(concertIds).toContain('concert-52');

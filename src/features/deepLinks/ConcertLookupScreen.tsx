@@ -15,7 +15,11 @@ export function ConcertLookupScreen({
 }: ScreenProps<'ConcertLookup'>): ReactElement {
   const {t} = useTranslation('widgets');
   const name = String(route.params?.name ?? '').trim();
-  const concertId = useDatabaseQuery(selectLinkedConcertId, name, useCurrentMinute());
+  const concertId = useDatabaseQuery(
+    selectLinkedConcertId,
+    name,
+    useCurrentMinute(),
+  );
 
   useEffect(() => {
     if (concertId) navigation.replace('ConcertDetail', {concertId});

@@ -1,7 +1,16 @@
 import {matchSpokenName} from './matchSpokenName';
 
 const CANDIDATES = [
-  'Fontaines D.C.', 'Florence + the Machine', 'The National', 'Sigur Rós', 'Low', 'All Time Low', 'Slowdive', 'alt-J', '!!!', '東京事変',
+  'Fontaines D.C.',
+  'Florence + the Machine',
+  'The National',
+  'Sigur Rós',
+  'Low',
+  'All Time Low',
+  'Slowdive',
+  'alt-J',
+  '!!!',
+  '東京事変',
 ].map(name => ({name}));
 
 test.each([

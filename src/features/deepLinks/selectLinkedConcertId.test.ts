@@ -15,28 +15,47 @@ function resolveName(name) {
 }
 
 test('prefers the next upcoming concert of an artist', async () => {
-  const [, nextId] = await addConcerts(database, buildRelativeSchedule(-30), buildRelativeSchedule(100), buildRelativeSchedule(500));
+  const [, nextId] = await addConcerts(
+    database,
+    buildRelativeSchedule(-30),
+    buildRelativeSchedule(100),
+    buildRelativeSchedule(500),
+  );
 
   expect(await resolveName('wolf alice')).toBe(nextId);
 });
 
 test('falls back to the latest past concert', async () => {
-  const [, latestId] = await addConcerts(database, {date: '2019-05-01'}, {date: '2024-05-01'});
+  const [, latestId] = await addConcerts(
+    database,
+    {date: '2019-05-01'},
+    {date: '2024-05-01'},
+  );
 
   expect(await resolveName('Wolf Alice')).toBe(latestId);
 });
 
 test('prefers a past concert to a cancelled one', async () => {
-  const [pastId] = await addConcerts(database, {}, {...buildRelativeSchedule(100), status: 'cancelled'});
+  const [pastId] = await addConcerts(
+    database,
+    {},
+    {...buildRelativeSchedule(100), status: 'cancelled'},
+  );
 
   expect(await resolveName('Wolf Alice')).toBe(pastId);
 });
 
-test.each(['Live at Leeds', 'Yard Act'])('finds a festival day by "%s"', async name => {
-  const [concertId] = await addConcerts(database, {festivalName: 'Live at Leeds', artists: ['Pulp', 'Yard Act']});
+test.each(['Live at Leeds', 'Yard Act'])(
+  'finds a festival day by "%s"',
+  async name => {
+    const [concertId] = await addConcerts(database, {
+      festivalName: 'Live at Leeds',
+      artists: ['Pulp', 'Yard Act'],
+    });
 
-  expect(await resolveName(name)).toBe(concertId);
-});
+    expect(await resolveName(name)).toBe(concertId);
+  },
+);
 
 test('ignores a name that occurs only in notes', async () => {
   await addConcerts(database, {notes: 'Better than Radiohead'});
@@ -52,7 +71,10 @@ test('ignores a deleted concert', async () => {
 });
 
 test('resolves an empty name to the next concert', async () => {
-  const [, nextId] = await addConcerts(database, buildRelativeSchedule(500), {...buildRelativeSchedule(100), artists: ['Pulp']});
+  const [, nextId] = await addConcerts(database, buildRelativeSchedule(500), {
+    ...buildRelativeSchedule(100),
+    artists: ['Pulp'],
+  });
 
   expect(await resolveName('')).toBe(nextId);
 });

@@ -21,9 +21,21 @@ export function ReminderSettingsScreen(): ReactElement {
       </Section>
       <Section icon="cellphone" title={t('settings.elsewhereTitle')}>
         <ListCard>
-          <ListRow icon="timer-outline" title={t('settings.countdownTitle')} subtitle={t('settings.countdownMessage')} />
-          <ListRow icon="widgets-outline" title={t('settings.widgetTitle')} subtitle={t('settings.widgetMessage')} />
-          <ListRow icon="microphone-outline" title={t('settings.voiceTitle')} subtitle={t('settings.voiceMessage')} />
+          <ListRow
+            icon="timer-outline"
+            title={t('settings.countdownTitle')}
+            subtitle={t('settings.countdownMessage')}
+          />
+          <ListRow
+            icon="widgets-outline"
+            title={t('settings.widgetTitle')}
+            subtitle={t('settings.widgetMessage')}
+          />
+          <ListRow
+            icon="microphone-outline"
+            title={t('settings.voiceTitle')}
+            subtitle={t('settings.voiceMessage')}
+          />
         </ListCard>
       </Section>
     </ScrollScreen>

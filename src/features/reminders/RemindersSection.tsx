@@ -14,10 +14,17 @@ import {PermissionNotice} from './components/PermissionNotice';
 import {ReminderRow} from './components/ReminderRow';
 import {selectReminderSettings} from './reminderQueries';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {listAvailableReminders, listConcertReminders} from '@stublight/domain/reminders/concertReminders';
+import {
+  listAvailableReminders,
+  listConcertReminders,
+} from '@stublight/domain/reminders/concertReminders';
 import {toWallClock} from '@stublight/domain/time/timezones';
 
-export function RemindersSection({concert}: {concert: ResolvedConcert}): ReactElement | null {
+export function RemindersSection({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement | null {
   const {t} = useTranslation(['reminders', 'common']);
   const {formatTime} = useFormatters();
   const nowMs = useCurrentMinute();
@@ -25,27 +32,48 @@ export function RemindersSection({concert}: {concert: ResolvedConcert}): ReactEl
   const settings = useDatabaseQuery(selectReminderSettings, [concert.id]);
   if (concert.status !== 'upcoming' || settings === undefined) return null;
 
-  const reminders = listConcertReminders(concert, settings).filter(reminder => reminder.fireAt > nowMs);
+  const reminders = listConcertReminders(concert, settings).filter(
+    reminder => reminder.fireAt > nowMs,
+  );
   const options = listAvailableReminders(concert, settings, nowMs);
-  const addAction = {label: t('common:add'), accessibilityLabel: t('addReminder'), onPress: openAddSheet};
+  const addAction = {
+    label: t('common:add'),
+    accessibilityLabel: t('addReminder'),
+    onPress: openAddSheet,
+  };
   return (
-    <Section icon="bell-outline" title={t('title')} action={options.length > 0 ? addAction : undefined}>
+    <Section
+      icon="bell-outline"
+      title={t('title')}
+      action={options.length > 0 ? addAction : undefined}>
       <PermissionNotice />
       <ListCard>
         {reminders.map(reminder => (
-          <ReminderRow key={reminder.offsetMinutes} concertId={concert.id} reminder={reminder} />
+          <ReminderRow
+            key={reminder.offsetMinutes}
+            concertId={concert.id}
+            reminder={reminder}
+          />
         ))}
-        {reminders.length === 0 && <ListRow icon="bell-off-outline" tone="neutral" title={t('none')} />}
+        {reminders.length === 0 && (
+          <ListRow icon="bell-off-outline" tone="neutral" title={t('none')} />
+        )}
         <AddToCalendarRow concert={concert} />
       </ListCard>
       {concert.datePrecision !== 'time' && (
         <AppText variant="caption" color="textSubtle">
           {t('assumedStartTime', {
-            time: formatTime(toWallClock(concert.startAt, concert.timezone).localTime),
+            time: formatTime(
+              toWallClock(concert.startAt, concert.timezone).localTime,
+            ),
           })}
         </AppText>
       )}
-      <AddReminderSheet {...addSheet} concertId={concert.id} options={options} />
+      <AddReminderSheet
+        {...addSheet}
+        concertId={concert.id}
+        options={options}
+      />
     </Section>
   );
 }

@@ -6,11 +6,17 @@ import {buildCalendarFile} from './buildCalendarFile';
 async function buildCalendarText(overrides) {
   const database = await createMemoryDatabase();
   const [concertId] = await addConcerts(database, overrides);
-  return buildCalendarFile(await selectConcert(database, concertId, Date.now()));
+  return buildCalendarFile(
+    await selectConcert(database, concertId, Date.now()),
+  );
 }
 
 test("converts the venue's times to UTC", async () => {
-  const text = await buildCalendarText({date: '2025-07-05', startTime: '21:00', endTime: '02:00'});
+  const text = await buildCalendarText({
+    date: '2025-07-05',
+    startTime: '21:00',
+    endTime: '02:00',
+  });
 
   expect(text).toContain('DTSTART:20250705T200000Z\r\nDTEND:20250706T010000Z');
 });
@@ -18,15 +24,21 @@ test("converts the venue's times to UTC", async () => {
 test('makes an all-day event of a concert without a start time', async () => {
   const text = await buildCalendarText({date: '2025-12-31'});
 
-  expect(text).toContain('DTSTART;VALUE=DATE:20251231\r\nDTEND;VALUE=DATE:20260101');
+  expect(text).toContain(
+    'DTSTART;VALUE=DATE:20251231\r\nDTEND;VALUE=DATE:20260101',
+  );
 });
 
 test('escapes the separators in a name', async () => {
   const text = await buildCalendarText({artists: ['Black Country, New Road']});
 
-  expect(text).toContain('SUMMARY:Black Country\\, New Road at Brudenell Social Club');
+  expect(text).toContain(
+    'SUMMARY:Black Country\\, New Road at Brudenell Social Club',
+  );
 });
 
 test('leaves out the notes', async () => {
-  expect(await buildCalendarText({notes: 'Surprise'})).not.toContain('Surprise');
+  expect(await buildCalendarText({notes: 'Surprise'})).not.toContain(
+    'Surprise',
+  );
 });

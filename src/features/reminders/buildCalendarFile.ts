@@ -4,7 +4,10 @@ import {formatVenueLocation} from '../../components/concerts/formatVenueLocation
 import {i18n} from '../../i18n/i18n';
 import {getConcertUrl} from '../deepLinks/deepLinkUrls';
 import {getConcertEndAt} from '@stublight/domain/concerts/concertStatus';
-import {getConcertTitle, type ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {addLocalDays, toUtcDate} from '@stublight/domain/time/localDates';
 
 function toDateArray(localDate: string): DateArray {
@@ -13,7 +16,10 @@ function toDateArray(localDate: string): DateArray {
 }
 
 /** A concert without a start time is an all-day event. */
-function getEventPeriod(concert: ResolvedConcert): {start: DateTime; end: DateTime} {
+function getEventPeriod(concert: ResolvedConcert): {
+  start: DateTime;
+  end: DateTime;
+} {
   if (concert.datePrecision === 'time')
     return {start: concert.startAt, end: getConcertEndAt(concert)};
   return {
@@ -36,7 +42,11 @@ export function buildCalendarFile(concert: ResolvedConcert): string {
       venue: venue.name,
     }),
     location: compact([venue.name, formatVenueLocation(venue)]).join(', '),
-    description: compact([tourName, artistNames, getConcertUrl(concert.id)]).join('\n'),
+    description: compact([
+      tourName,
+      artistNames,
+      getConcertUrl(concert.id),
+    ]).join('\n'),
   });
   if (!value) throw error;
   return value;

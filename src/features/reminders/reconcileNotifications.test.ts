@@ -1,10 +1,18 @@
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {createFakeNotifier} from '../../../test/fakes/createFakeNotifier';
-import {deleteConcert, restoreConcert, updateConcert} from '../../database/mutations/updateConcert';
+import {
+  deleteConcert,
+  restoreConcert,
+  updateConcert,
+} from '../../database/mutations/updateConcert';
 import {selectConcert} from '../../database/queries/concertQueries';
 import {reconcileNotifications} from './reconcileNotifications';
-import {addReminder, removeReminder, setReminderDefaultHours} from './reminderMutations';
+import {
+  addReminder,
+  removeReminder,
+  setReminderDefaultHours,
+} from './reminderMutations';
 import {requestReminderPermission} from './requestReminderPermission';
 import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 
@@ -21,15 +29,24 @@ function dispatch(thunk) {
 
 async function editConcert(changes) {
   const concert = await selectConcert(database, concertId, Date.now());
-  await updateConcert(database, concert, {...toConcertInput(concert), ...changes}, Date.now());
+  await updateConcert(
+    database,
+    concert,
+    {...toConcertInput(concert), ...changes},
+    Date.now(),
+  );
 }
 
 function listNotifications(kind) {
-  return [...notifier.notifications.values()].filter(notification => notification.kind === kind);
+  return [...notifier.notifications.values()].filter(
+    notification => notification.kind === kind,
+  );
 }
 
 function listFireTimes(kind) {
-  return listNotifications(kind).map(({fireAt}) => new Date(fireAt).toISOString().slice(0, 16));
+  return listNotifications(kind).map(({fireAt}) =>
+    new Date(fireAt).toISOString().slice(0, 16),
+  );
 }
 
 beforeEach(async () => {
@@ -38,7 +55,10 @@ beforeEach(async () => {
   database = await createMemoryDatabase();
   notifier = createFakeNotifier();
   account = {id: 'account-1'};
-  [concertId] = await addConcerts(database, {date: '2030-01-15', startTime: '19:30'});
+  [concertId] = await addConcerts(database, {
+    date: '2030-01-15',
+    startTime: '19:30',
+  });
   await dispatch(reconcileNotifications());
 });
 
@@ -53,13 +73,19 @@ test('schedules a reminder 24 hours before the concert', () => {
 
 test('words the reminder for the day on which it fires', () => {
   expect(listNotifications('reminder')).toMatchObject([
-    {title: 'Wolf Alice tomorrow', body: 'Brudenell Social Club · Tue 15 Jan · 19:30'},
+    {
+      title: 'Wolf Alice tomorrow',
+      body: 'Brudenell Social Club · Tue 15 Jan · 19:30',
+    },
   ]);
 });
 
 test('schedules the countdown from 24 hours before until one hour after the start', () => {
   expect(listNotifications('countdown')).toMatchObject([
-    {fireAt: Date.parse('2030-01-14T19:30Z'), expiresAt: Date.parse('2030-01-15T20:30Z')},
+    {
+      fireAt: Date.parse('2030-01-14T19:30Z'),
+      expiresAt: Date.parse('2030-01-15T20:30Z'),
+    },
   ]);
 });
 
@@ -82,14 +108,19 @@ test('rewords after a title change', async () => {
 
   await dispatch(reconcileNotifications());
 
-  expect(listNotifications('reminder')).toMatchObject([{title: 'Live at Leeds tomorrow'}]);
+  expect(listNotifications('reminder')).toMatchObject([
+    {title: 'Live at Leeds tomorrow'},
+  ]);
 });
 
 test.each([
   ['a deletion', () => deleteConcert(database, concertId, Date.now())],
   ['a cancellation', () => editConcert({status: 'cancelled'})],
   ['a sign-out', () => (account = null)],
-  ['the first hour of the concert', () => vi.setSystemTime('2030-01-15T20:30Z')],
+  [
+    'the first hour of the concert',
+    () => vi.setSystemTime('2030-01-15T20:30Z'),
+  ],
 ])('removes every notification after %s', async (_, applyChange) => {
   await applyChange();
 
@@ -127,7 +158,10 @@ test('schedules a reminder that was removed and added again', async () => {
 
   await dispatch(reconcileNotifications());
 
-  expect(listFireTimes('reminder')).toEqual(['2030-01-14T19:30', '2030-01-15T18:30']);
+  expect(listFireTimes('reminder')).toEqual([
+    '2030-01-14T19:30',
+    '2030-01-15T18:30',
+  ]);
 });
 
 test('keeps a reminder that is due, which an inexact alarm may not have shown yet', async () => {
@@ -157,10 +191,13 @@ describe('on a device that first runs on the day of the concert', () => {
 test.each([
   ['undetermined', ['2030-01-14T19:30']],
   ['denied', []],
-])('a permission request while %s schedules %j', async (permission, expectedTimes) => {
-  notifier = createFakeNotifier(permission);
+])(
+  'a permission request while %s schedules %j',
+  async (permission, expectedTimes) => {
+    notifier = createFakeNotifier(permission);
 
-  await dispatch(requestReminderPermission());
+    await dispatch(requestReminderPermission());
 
-  expect(listFireTimes('reminder')).toEqual(expectedTimes);
-});
+    expect(listFireTimes('reminder')).toEqual(expectedTimes);
+  },
+);

@@ -9,10 +9,17 @@ export function reconcileNotifications(): AppThunk<Promise<void>> {
     const {notifier, deviceInfo} = platform;
     const nowMs = Date.now();
     const expected = getState().session.account
-      ? await selectExpectedNotifications(database, createFormatters(deviceInfo), nowMs)
+      ? await selectExpectedNotifications(
+          database,
+          createFormatters(deviceInfo),
+          nowMs,
+        )
       : [];
     const existingIds = await notifier.listIds();
-    const obsoleteIds = difference(existingIds, expected.map(({id}) => id));
+    const obsoleteIds = difference(
+      existingIds,
+      expected.map(({id}) => id),
+    );
     await Promise.all(obsoleteIds.map(id => notifier.cancel(id)));
 
     const isGranted = (await notifier.permission()) === 'granted';
@@ -23,6 +30,10 @@ export function reconcileNotifications(): AppThunk<Promise<void>> {
     });
     // Pending ids are scheduled again, since Android drops a force-stopped app's
     // alarms and iOS keeps a trigger's wall-clock time when the timezone changes.
-    await Promise.all(schedulable.map(({id, fireAt, content}) => notifier.schedule(id, fireAt, content)));
+    await Promise.all(
+      schedulable.map(({id, fireAt, content}) =>
+        notifier.schedule(id, fireAt, content),
+      ),
+    );
   };
 }

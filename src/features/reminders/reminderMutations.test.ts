@@ -11,9 +11,14 @@ async function chooseOnNewDevice(hours, isoTime) {
   return preferences;
 }
 
-test.each([1, 24, null])("a later choice of %s hours wins over another device's", async hours => {
-  const earlier = await chooseOnNewDevice(48, '2030-01-01T10:00Z');
-  const later = await chooseOnNewDevice(hours, '2030-01-01T11:00Z');
+test.each([1, 24, null])(
+  "a later choice of %s hours wins over another device's",
+  async hours => {
+    const earlier = await chooseOnNewDevice(48, '2030-01-01T10:00Z');
+    const later = await chooseOnNewDevice(hours, '2030-01-01T11:00Z');
 
-  expect(mergeRecords('preferences', earlier, later).reminderDefaultHours).toBe(hours);
-});
+    expect(
+      mergeRecords('preferences', earlier, later).reminderDefaultHours,
+    ).toBe(hours);
+  },
+);

@@ -1,5 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
-import {planCreation, planDeletion, planUserEdit} from '../../database/mutations/recordChanges';
+import {
+  planCreation,
+  planDeletion,
+  planUserEdit,
+} from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {PREFERENCES_ID} from './reminderQueries';
 import {deriveId} from '@stublight/domain/records/recordIds';
@@ -12,13 +16,21 @@ function getReminderId({concertId, offsetMinutes}: ReminderKey): string {
   return deriveId('reminders', concertId, String(offsetMinutes));
 }
 
-export function addReminder(database: Database, reminder: ReminderKey, nowMs: number): Promise<void> {
+export function addReminder(
+  database: Database,
+  reminder: ReminderKey,
+  nowMs: number,
+): Promise<void> {
   return writeChanges(database, nowMs, () => [
     planCreation('reminders', getReminderId(reminder), reminder),
   ]);
 }
 
-export function removeReminder(database: Database, reminder: ReminderKey, nowMs: number): Promise<void> {
+export function removeReminder(
+  database: Database,
+  reminder: ReminderKey,
+  nowMs: number,
+): Promise<void> {
   return writeChanges(database, nowMs, () => [
     planDeletion('reminders', getReminderId(reminder), nowMs),
   ]);

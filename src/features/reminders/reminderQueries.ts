@@ -3,7 +3,10 @@ import {groupBy, mapValues} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {selectRecords, toSqlList} from '../../database/selectRows';
 import {deriveId} from '@stublight/domain/records/recordIds';
-import {DEFAULT_REMINDER_HOURS, type ReminderSettings} from '@stublight/domain/reminders/concertReminders';
+import {
+  DEFAULT_REMINDER_HOURS,
+  type ReminderSettings,
+} from '@stublight/domain/reminders/concertReminders';
 
 /** An account has one preferences record, with this id on every device. */
 export const PREFERENCES_ID = deriveId('preferences');
@@ -14,10 +17,16 @@ export async function selectReminderSettings(
 ): Promise<ReminderSettings> {
   const [[preferences], reminders] = await Promise.all([
     selectRecords(database, 'preferences', sql`id = ${PREFERENCES_ID}`),
-    selectRecords(database, 'reminders', sql`concertId in ${toSqlList(concertIds)} and deletedAt is null`),
+    selectRecords(
+      database,
+      'reminders',
+      sql`concertId in ${toSqlList(concertIds)} and deletedAt is null`,
+    ),
   ]);
   return {
-    defaultHours: preferences ? preferences.reminderDefaultHours : DEFAULT_REMINDER_HOURS,
+    defaultHours: preferences
+      ? preferences.reminderDefaultHours
+      : DEFAULT_REMINDER_HOURS,
     offsetsByConcertId: mapValues(
       groupBy(reminders, reminder => reminder.concertId),
       group => group.map(reminder => reminder.offsetMinutes),

@@ -1,6 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import {formatConcertStart} from '../../components/concerts/formatConcertStart';
-import {countDaysUntil, formatDaysUntil} from '../../components/concerts/formatTimeUntil';
+import {
+  countDaysUntil,
+  formatDaysUntil,
+} from '../../components/concerts/formatTimeUntil';
 import {selectCurrentConcerts} from '../../database/queries/selectCurrentConcerts';
 import type {Formatters} from '../../i18n/createFormatters';
 import {i18n} from '../../i18n/i18n';
@@ -9,7 +12,10 @@ import {selectReminderSettings} from './reminderQueries';
 import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import {getCountdownWindow} from '@stublight/domain/reminders/countdownWindow';
-import {planNotifications, type PlannedNotification} from '@stublight/domain/reminders/planNotifications';
+import {
+  planNotifications,
+  type PlannedNotification,
+} from '@stublight/domain/reminders/planNotifications';
 
 const MAX_CONCERT_COUNT = 200;
 
@@ -43,7 +49,11 @@ function toExpectedNotification(
     startAt: concert.startAt,
     expiresAt: getCountdownWindow(concert).expiresAt,
   };
-  return {id: deriveId(String(fireAt), JSON.stringify(content)), fireAt, content};
+  return {
+    id: deriveId(String(fireAt), JSON.stringify(content)),
+    fireAt,
+    content,
+  };
 }
 
 export async function selectExpectedNotifications(
@@ -51,8 +61,15 @@ export async function selectExpectedNotifications(
   formatters: Formatters,
   nowMs: number,
 ): Promise<ExpectedNotification[]> {
-  const concerts = await selectCurrentConcerts(database, MAX_CONCERT_COUNT, nowMs);
-  const settings = await selectReminderSettings(database, concerts.map(concert => concert.id));
+  const concerts = await selectCurrentConcerts(
+    database,
+    MAX_CONCERT_COUNT,
+    nowMs,
+  );
+  const settings = await selectReminderSettings(
+    database,
+    concerts.map(concert => concert.id),
+  );
   return planNotifications(concerts, settings, nowMs).map(notification =>
     toExpectedNotification(notification, formatters),
   );

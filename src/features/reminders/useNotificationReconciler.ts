@@ -4,7 +4,14 @@ import {useSessionTask} from '../../sync/useSessionTask';
 import {reconcileNotifications} from './reconcileNotifications';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 
-const SOURCE_TABLES: TableName[] = ['preferences', 'reminders', 'concerts', 'concert_artists', 'artists', 'venues'];
+const SOURCE_TABLES: TableName[] = [
+  'preferences',
+  'reminders',
+  'concerts',
+  'concert_artists',
+  'artists',
+  'venues',
+];
 
 /** Starts and ends a Live Activity while the app stays open. */
 const INTERVAL_MS = 5 * millisecondsInMinute;

@@ -1,9 +1,16 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {upperFirst} from 'es-toolkit';
-import {countDaysUntil, formatDaysUntil} from '../../components/concerts/formatTimeUntil';
+import {
+  countDaysUntil,
+  formatDaysUntil,
+} from '../../components/concerts/formatTimeUntil';
 import {i18n} from '../../i18n/i18n';
 import {ADD_CONCERT_URL} from '../deepLinks/deepLinkUrls';
-import {findCurrentConcert, type DiarySnapshot, type SnapshotConcert} from '@stublight/domain/widgets/diarySnapshot';
+import {
+  findCurrentConcert,
+  type DiarySnapshot,
+  type SnapshotConcert,
+} from '@stublight/domain/widgets/diarySnapshot';
 
 export interface WidgetContent {
   url: string;
@@ -22,11 +29,16 @@ function formatCountdown(concert: SnapshotConcert, nowMs: number): string {
     return upperFirst(formatDaysUntil(countDaysUntil(concert, nowMs)));
   if (nowMs >= startAt) return t('countdown.underWay');
   const hours = (startAt - nowMs) / millisecondsInHour;
-  return hours < 1 ? t('countdown.soon') : t('countdown.hours', {count: Math.round(hours)});
+  return hours < 1
+    ? t('countdown.soon')
+    : t('countdown.hours', {count: Math.round(hours)});
 }
 
 /** Returns what the Android widget shows at `nowMs`. */
-export function buildWidgetContent(snapshot: DiarySnapshot, nowMs: number): WidgetContent {
+export function buildWidgetContent(
+  snapshot: DiarySnapshot,
+  nowMs: number,
+): WidgetContent {
   const concert = findCurrentConcert(snapshot, nowMs);
   if (concert === undefined) {
     return {

@@ -11,7 +11,11 @@ const NEXT_CONCERT = {date: '2030-01-15', startTime: '19:30'};
 async function buildSnapshot(...concertOverrides) {
   const database = await createMemoryDatabase();
   await addConcerts(database, ...concertOverrides);
-  return selectDiarySnapshot(database, FORMATTERS, Date.parse('2030-01-08T20:00Z'));
+  return selectDiarySnapshot(
+    database,
+    FORMATTERS,
+    Date.parse('2030-01-08T20:00Z'),
+  );
 }
 
 beforeEach(() => {
@@ -29,7 +33,8 @@ test('describes the next concert', async () => {
       title: 'Wolf Alice',
       venueName: 'Brudenell Social Club',
       dateText: 'Tue 15 Jan · 19:30',
-      spokenText: 'Your next show is Wolf Alice at Brudenell Social Club on Tuesday, 15 January 2030, at 19:30.',
+      spokenText:
+        'Your next show is Wolf Alice at Brudenell Social Club on Tuesday, 15 January 2030, at 19:30.',
     },
   ]);
 });
@@ -38,7 +43,11 @@ test('states no start time that is unknown', async () => {
   const {concerts} = await buildSnapshot({date: '2030-01-15'});
 
   expect(concerts).toMatchObject([
-    {dateText: 'Tue 15 Jan', spokenText: expect.stringMatching(/January 2030\.$/), countdownStartAt: null},
+    {
+      dateText: 'Tue 15 Jan',
+      spokenText: expect.stringMatching(/January 2030\.$/),
+      countdownStartAt: null,
+    },
   ]);
 });
 
@@ -50,11 +59,18 @@ test('holds the concerts that are ahead or in their first hour, in order', async
     {artists: ['Expired'], date: '2030-01-08', startTime: '19:00'},
   );
 
-  expect(concerts.map(concert => concert.title)).toEqual(['Started', 'Upcoming']);
+  expect(concerts.map(concert => concert.title)).toEqual([
+    'Started',
+    'Upcoming',
+  ]);
 });
 
 test('names each artist once for the voice assistant', async () => {
-  const {concertNames} = await buildSnapshot(NEXT_CONCERT, {date: '2020-01-01'}, {artists: ['Pulp']});
+  const {concertNames} = await buildSnapshot(
+    NEXT_CONCERT,
+    {date: '2020-01-01'},
+    {artists: ['Pulp']},
+  );
 
   expect(concertNames).toEqual(['Wolf Alice', 'Pulp']);
 });

@@ -6,9 +6,16 @@ import {selectCurrentConcerts} from '../../database/queries/selectCurrentConcert
 import type {Formatters} from '../../i18n/createFormatters';
 import {i18n} from '../../i18n/i18n';
 import {getConcertUrl} from '../deepLinks/deepLinkUrls';
-import {getConcertTitle, type ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {getCountdownWindow} from '@stublight/domain/reminders/countdownWindow';
-import {SNAPSHOT_VERSION, type DiarySnapshot, type SnapshotConcert} from '@stublight/domain/widgets/diarySnapshot';
+import {
+  SNAPSHOT_VERSION,
+  type DiarySnapshot,
+  type SnapshotConcert,
+} from '@stublight/domain/widgets/diarySnapshot';
 
 const MAX_CURRENT_CONCERT_COUNT = 20;
 /** Each name multiplies Siri's phrases, of which an app may have 1,000. */
@@ -29,7 +36,10 @@ function formatSpokenText(
   });
 }
 
-function toSnapshotConcert(concert: ResolvedConcert, formatters: Formatters): SnapshotConcert {
+function toSnapshotConcert(
+  concert: ResolvedConcert,
+  formatters: Formatters,
+): SnapshotConcert {
   return {
     url: getConcertUrl(concert.id),
     title: getConcertTitle(concert),
@@ -50,11 +60,19 @@ export async function selectDiarySnapshot(
 ): Promise<DiarySnapshot> {
   const [currentConcerts, pastConcerts] = await Promise.all([
     selectCurrentConcerts(database, MAX_CURRENT_CONCERT_COUNT, nowMs),
-    selectConcerts(database, {filter: {maxStartAt: nowMs}, limit: MAX_PAST_CONCERT_COUNT}, nowMs),
+    selectConcerts(
+      database,
+      {filter: {maxStartAt: nowMs}, limit: MAX_PAST_CONCERT_COUNT},
+      nowMs,
+    ),
   ]);
   return {
     version: SNAPSHOT_VERSION,
-    concerts: currentConcerts.map(concert => toSnapshotConcert(concert, formatters)),
-    concertNames: uniq([...currentConcerts, ...pastConcerts].map(getConcertTitle)),
+    concerts: currentConcerts.map(concert =>
+      toSnapshotConcert(concert, formatters),
+    ),
+    concertNames: uniq(
+      [...currentConcerts, ...pastConcerts].map(getConcertTitle),
+    ),
   };
 }

@@ -8,7 +8,12 @@ import {selectDiarySnapshot} from './selectDiarySnapshot';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
 
-const SOURCE_TABLES: TableName[] = ['concerts', 'concert_artists', 'artists', 'venues'];
+const SOURCE_TABLES: TableName[] = [
+  'concerts',
+  'concert_artists',
+  'artists',
+  'venues',
+];
 
 /** Keeps the widgets, the watch and the voice assistant current, and empties them on sign-out. */
 export function useSnapshotPublisher(): void {

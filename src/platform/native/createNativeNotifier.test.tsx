@@ -1,5 +1,7 @@
 // Notifee's own JavaScript, validators included, runs over a fake of its native module.
-jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('react-native-permissions/mock'),
+);
 
 const HOUR_MS = 3_600_000;
 const START_AT = Date.parse('2030-01-15T19:30Z');
@@ -26,21 +28,34 @@ function createNotifeeModule({authorizationStatus = 1, alarm = 1}) {
     requestPermission: jest.fn().mockResolvedValue({}),
     getInitialNotification: jest.fn().mockResolvedValue(null),
     getTriggerNotificationIds: async () => ['pending'],
-    getDisplayedNotifications: async () => [PRESSED, {notification: {id: 'summary'}}],
-    getNotificationSettings: async () => ({authorizationStatus, android: {alarm}}),
+    getDisplayedNotifications: async () => [
+      PRESSED,
+      {notification: {id: 'summary'}},
+    ],
+    getNotificationSettings: async () => ({
+      authorizationStatus,
+      android: {alarm},
+    }),
   };
 }
 
 /** Notifee reads the platform on import, so each test loads the modules again. */
 function loadNotifier(platform, settings = {}) {
   jest.resetModules();
-  const {DeviceEventEmitter, NativeModules, Platform} = jest.requireActual('react-native');
+  const {DeviceEventEmitter, NativeModules, Platform} =
+    jest.requireActual('react-native');
   const notifeeModule = createNotifeeModule(settings);
-  const liveActivities = {requestActivity: jest.fn(), listNotificationIds: async () => ['activity']};
+  const liveActivities = {
+    requestActivity: jest.fn(),
+    listNotificationIds: async () => ['activity'],
+  };
   Platform.OS = platform;
   NativeModules.NotifeeApiModule = notifeeModule;
-  NativeModules.NativeLiveActivities = platform === 'ios' ? liveActivities : null;
-  const notifier = jest.requireActual('./createNativeNotifier').createNativeNotifier();
+  NativeModules.NativeLiveActivities =
+    platform === 'ios' ? liveActivities : null;
+  const notifier = jest
+    .requireActual('./createNativeNotifier')
+    .createNativeNotifier();
   return {notifier, notifeeModule, liveActivities, DeviceEventEmitter};
 }
 
@@ -62,15 +77,18 @@ test.each(['ios', 'android'])('schedules a reminder on %s', async platform => {
 test.each([
   [1, 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
   [0, 'SET_AND_ALLOW_WHILE_IDLE'],
-])('with an exact-alarm setting of %i the alarm type is %s', async (alarm, expectedType) => {
-  const {notifier, notifeeModule} = loadNotifier('android', {alarm});
-  const {AlarmType} = jest.requireActual('@notifee/react-native');
+])(
+  'with an exact-alarm setting of %i the alarm type is %s',
+  async (alarm, expectedType) => {
+    const {notifier, notifeeModule} = loadNotifier('android', {alarm});
+    const {AlarmType} = jest.requireActual('@notifee/react-native');
 
-  await notifier.schedule('a', FIRE_AT, REMINDER);
+    await notifier.schedule('a', FIRE_AT, REMINDER);
 
-  const [, trigger] = notifeeModule.createTriggerNotification.mock.lastCall;
-  expect(AlarmType[trigger.alarmManager.type]).toBe(expectedType);
-});
+    const [, trigger] = notifeeModule.createTriggerNotification.mock.lastCall;
+    expect(AlarmType[trigger.alarmManager.type]).toBe(expectedType);
+  },
+);
 
 test.each([
   ['android', '&lt;b&gt; &amp; Sons'],
@@ -114,7 +132,9 @@ test('requests a Live Activity from seven hours before the start', async () => {
 
   await notifier.schedule('a', FIRE_AT, COUNTDOWN);
 
-  expect(JSON.parse(liveActivities.requestActivity.mock.lastCall[0])).toMatchObject({
+  expect(
+    JSON.parse(liveActivities.requestActivity.mock.lastCall[0]),
+  ).toMatchObject({
     notificationId: 'a',
     activityStartAt: Date.parse('2030-01-15T12:30Z'),
   });
@@ -146,7 +166,10 @@ test('reports a press that precedes the subscription once', () => {
   const {notifier, DeviceEventEmitter} = loadNotifier('ios');
   const {EventType} = jest.requireActual('@notifee/react-native');
   const listener = jest.fn();
-  DeviceEventEmitter.emit('app.notifee.notification-event', {type: EventType.PRESS, detail: PRESSED});
+  DeviceEventEmitter.emit('app.notifee.notification-event', {
+    type: EventType.PRESS,
+    detail: PRESSED,
+  });
 
   const unsubscribe = notifier.subscribeToPresses(listener);
   unsubscribe();

@@ -2,7 +2,10 @@ import notifee from '@notifee/react-native';
 import {millisecondsInHour} from 'date-fns/constants';
 import {openSettings} from 'react-native-permissions';
 import type {Notifier} from '../Notifier';
-import {getNotificationPermission, requestNotificationPermission} from './notifications/notificationPermission';
+import {
+  getNotificationPermission,
+  requestNotificationPermission,
+} from './notifications/notificationPermission';
 import {scheduleWithNotifee} from './notifications/scheduleWithNotifee';
 import {trackNotificationPresses} from './notifications/trackNotificationPresses';
 import NativeLiveActivities from './specs/NativeLiveActivities';

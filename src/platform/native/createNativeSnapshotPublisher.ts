@@ -6,7 +6,8 @@ export function createNativeSnapshotPublisher(): SnapshotPublisher {
   const iosModule = NativeSnapshotPublisher;
   if (!iosModule) return createAndroidSnapshotPublisher();
   return {
-    publishSnapshot: snapshot => iosModule.publishSnapshot(JSON.stringify(snapshot)),
-    enableDeepLinks: () => iosModule.enableVoiceLinks(),
+    publishSnapshot: snapshot =>
+      iosModule.publishSnapshot(JSON.stringify(snapshot)),
+    enableDeepLinks: () => iosModule.enableDeepLinks(),
   };
 }

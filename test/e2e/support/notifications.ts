@@ -1,16 +1,25 @@
 /** Sets what the preview's `Notifier` reports, from the next page load on. */
 export function setNotificationPermission(page, permission) {
-  return page.addInitScript(value => localStorage.setItem('notificationPermission', value), permission);
+  return page.addInitScript(
+    value => localStorage.setItem('notificationPermission', value),
+    permission,
+  );
 }
 
 /** Returns how many hours before its concert each scheduled reminder fires. */
 export async function readReminderHours(page) {
-  const json = await page.evaluate(() => localStorage.getItem('notifications') ?? '{}');
+  const json = await page.evaluate(
+    () => localStorage.getItem('notifications') ?? '{}',
+  );
   return Object.values(JSON.parse(json))
     .filter(({kind}) => kind === 'reminder')
     .map(({startAt, fireAt}) => (startAt - fireAt) / 3_600_000);
 }
 
 export function pressNotification(page, concertId) {
-  return page.evaluate(detail => window.dispatchEvent(new CustomEvent('notificationpress', {detail})), concertId);
+  return page.evaluate(
+    detail =>
+      window.dispatchEvent(new CustomEvent('notificationpress', {detail})),
+    concertId,
+  );
 }

@@ -16,7 +16,11 @@ interface AddReminderSheetProps extends SheetState {
   options: ConcertReminder[];
 }
 
-export function AddReminderSheet({concertId, options, ...sheetState}: AddReminderSheetProps): ReactElement {
+export function AddReminderSheet({
+  concertId,
+  options,
+  ...sheetState
+}: AddReminderSheetProps): ReactElement {
   const {t} = useTranslation('reminders');
   const dispatch = useAppDispatch();
   const formatters = useFormatters();

@@ -6,7 +6,11 @@ import {usePlatform} from '../../../platform/PlatformContext';
 import {buildCalendarFile} from '../buildCalendarFile';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
-export function AddToCalendarRow({concert}: {concert: ResolvedConcert}): ReactElement {
+export function AddToCalendarRow({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement {
   const {t} = useTranslation('reminders');
   const {fileStorage, shareSheet} = usePlatform();
   const showToast = useShowToast();
@@ -16,11 +20,19 @@ export function AddToCalendarRow({concert}: {concert: ResolvedConcert}): ReactEl
     const uri = fileStorage.getCacheUri(fileName);
     try {
       await fileStorage.writeText(uri, buildCalendarFile(concert));
-      await shareSheet.shareContent({file: {uri, fileName, mime: 'text/calendar'}});
+      await shareSheet.shareContent({
+        file: {uri, fileName, mime: 'text/calendar'},
+      });
     } catch {
       showToast({message: t('calendar.failed')});
     }
   }
 
-  return <ListRow icon="calendar-plus" title={t('calendar.add')} onPress={shareCalendarFile} />;
+  return (
+    <ListRow
+      icon="calendar-plus"
+      title={t('calendar.add')}
+      onPress={shareCalendarFile}
+    />
+  );
 }

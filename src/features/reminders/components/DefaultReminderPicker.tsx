@@ -20,9 +20,17 @@ export function DefaultReminderPicker(): ReactElement {
         <Chip
           key={String(hours)}
           role="radio"
-          label={hours === null ? t('settings.off') : formatReminderOffset(hours * minutesInHour)}
+          label={
+            hours === null
+              ? t('settings.off')
+              : formatReminderOffset(hours * minutesInHour)
+          }
           isSelected={hours === settings?.defaultHours}
-          onPress={() => runMutation((database, nowMs) => setReminderDefaultHours(database, hours, nowMs))}
+          onPress={() =>
+            runMutation((database, nowMs) =>
+              setReminderDefaultHours(database, hours, nowMs),
+            )
+          }
         />
       ))}
     </ChipGroup>

@@ -16,7 +16,8 @@ export function PermissionNotice(): ReactElement | null {
 
   // The app state changes on the return from the prompt and from the settings.
   useEffect(() => {
-    const refreshPermission = (): Promise<void> => notifier.permission().then(setPermission);
+    const refreshPermission = (): Promise<void> =>
+      notifier.permission().then(setPermission);
     refreshPermission();
     const subscription = AppState.addEventListener('change', refreshPermission);
     return () => subscription.remove();

@@ -16,7 +16,10 @@ interface ReminderRowProps {
 }
 
 /** The default reminder leads to its setting; an added one can be removed. */
-export function ReminderRow({concertId, reminder: {offsetMinutes, fireAt, isDefault}}: ReminderRowProps): ReactElement {
+export function ReminderRow({
+  concertId,
+  reminder: {offsetMinutes, fireAt, isDefault},
+}: ReminderRowProps): ReactElement {
   const {t} = useTranslation('reminders');
   const navigation = useAppNavigation();
   const runMutation = useDatabaseMutation();
@@ -45,7 +48,9 @@ export function ReminderRow({concertId, reminder: {offsetMinutes, fireAt, isDefa
           color="textSubtle"
           label={t('removeReminder', {offset: offsetText})}
           onPress={() =>
-            runMutation((database, nowMs) => removeReminder(database, {concertId, offsetMinutes}, nowMs))
+            runMutation((database, nowMs) =>
+              removeReminder(database, {concertId, offsetMinutes}, nowMs),
+            )
           }
         />
       }

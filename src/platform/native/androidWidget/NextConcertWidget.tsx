@@ -1,5 +1,9 @@
 import type {ReactElement} from 'react';
-import {FlexWidget, TextWidget, type ColorProp} from 'react-native-android-widget';
+import {
+  FlexWidget,
+  TextWidget,
+  type ColorProp,
+} from 'react-native-android-widget';
 import type {WidgetContent} from '../../../features/widgets/buildWidgetContent';
 import {PALETTES, type ColorName} from '../../../theme/colors';
 import {RADII} from '../../../theme/metrics';
@@ -21,13 +25,29 @@ interface NextConcertWidgetProps {
   colorScheme: keyof typeof PALETTES;
 }
 
-function WidgetText({text, variant, color, maxLines = 1}: WidgetTextProps): ReactElement {
+function WidgetText({
+  text,
+  variant,
+  color,
+  maxLines = 1,
+}: WidgetTextProps): ReactElement {
   const {fontFamily, fontSize} = TYPOGRAPHY[variant];
-  return <TextWidget text={text} maxLines={maxLines} truncate="END" style={{fontFamily, fontSize, color}} />;
+  return (
+    <TextWidget
+      text={text}
+      maxLines={maxLines}
+      truncate="END"
+      style={{fontFamily, fontSize, color}}
+    />
+  );
 }
 
 /** A ticket with the concert above its perforation and the countdown below. Widgets cannot use hooks. */
-export function NextConcertWidget({content, height, colorScheme}: NextConcertWidgetProps): ReactElement {
+export function NextConcertWidget({
+  content,
+  height,
+  colorScheme,
+}: NextConcertWidgetProps): ReactElement {
   const {url, label, title, details, countdown} = content;
   const colors = PALETTES[colorScheme].standard as Record<ColorName, ColorProp>;
   const isTall = height >= MIN_TALL_HEIGHT;
@@ -44,11 +64,28 @@ export function NextConcertWidget({content, height, colorScheme}: NextConcertWid
         borderRadius: RADII.ticket,
         backgroundColor: colors.card,
       }}>
-      {isTall && <WidgetText text={label.toUpperCase()} variant="overline" color={colors.accentText} />}
-      <FlexWidget style={{flex: 1, width: 'match_parent', justifyContent: 'center'}}>
-        <WidgetText text={title} variant={isTall ? 'subheading' : 'cardTitle'} color={colors.text} maxLines={isTall ? 2 : 1} />
+      {isTall && (
+        <WidgetText
+          text={label.toUpperCase()}
+          variant="overline"
+          color={colors.accentText}
+        />
+      )}
+      <FlexWidget
+        style={{flex: 1, width: 'match_parent', justifyContent: 'center'}}>
+        <WidgetText
+          text={title}
+          variant={isTall ? 'subheading' : 'cardTitle'}
+          color={colors.text}
+          maxLines={isTall ? 2 : 1}
+        />
         {details.map(detail => (
-          <WidgetText key={detail} text={detail} variant="caption" color={colors.textSubtle} />
+          <WidgetText
+            key={detail}
+            text={detail}
+            variant="caption"
+            color={colors.textSubtle}
+          />
         ))}
       </FlexWidget>
       <FlexWidget

@@ -15,9 +15,12 @@ import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
 const WIDGET_NAME = 'NextConcertWidget';
 const SNAPSHOT_KEY = 'diarySnapshot';
 
-async function renderWidget({height}: WidgetInfo): Promise<WidgetRepresentation> {
+async function renderWidget({
+  height,
+}: WidgetInfo): Promise<WidgetRepresentation> {
   const snapshotJson = await deviceStorage.getItem(SNAPSHOT_KEY);
-  const snapshot = snapshotJson === null ? EMPTY_SNAPSHOT : JSON.parse(snapshotJson);
+  const snapshot =
+    snapshotJson === null ? EMPTY_SNAPSHOT : JSON.parse(snapshotJson);
   const props = {content: buildWidgetContent(snapshot, Date.now()), height};
   return {
     light: <NextConcertWidget {...props} colorScheme="light" />,

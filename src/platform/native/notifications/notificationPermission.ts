@@ -7,9 +7,11 @@ const WAS_REQUESTED_KEY = 'wasNotificationPermissionRequested';
 
 export async function getNotificationPermission(): Promise<NotificationPermission> {
   const {authorizationStatus} = await notifee.getNotificationSettings();
-  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED)
+    return 'undetermined';
   if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
-  const wasRequested = (await deviceStorage.getItem(WAS_REQUESTED_KEY)) !== null;
+  const wasRequested =
+    (await deviceStorage.getItem(WAS_REQUESTED_KEY)) !== null;
   return wasRequested ? 'denied' : 'undetermined';
 }
 

@@ -16,9 +16,16 @@ import {PALETTES} from '../../../theme/colors';
 import type {NotificationContent} from '../../Notifier';
 
 // The countdown has no sound, but a lower importance would hide it from the lock screen.
-const CHANNEL_OPTIONS: Record<NotificationContent['kind'], Partial<AndroidChannel>> = {
+const CHANNEL_OPTIONS: Record<
+  NotificationContent['kind'],
+  Partial<AndroidChannel>
+> = {
   reminder: {importance: AndroidImportance.HIGH, sound: 'default'},
-  countdown: {importance: AndroidImportance.DEFAULT, vibration: false, badge: false},
+  countdown: {
+    importance: AndroidImportance.DEFAULT,
+    vibration: false,
+    badge: false,
+  },
 };
 
 /** Notifee parses the title and the body as HTML on Android. */
@@ -88,9 +95,12 @@ export async function scheduleWithNotifee(
     await notifee.displayNotification(buildNotification(id, content, nowMs));
     return;
   }
-  await notifee.createTriggerNotification(buildNotification(id, content, fireAt), {
-    type: TriggerType.TIMESTAMP,
-    timestamp: fireAt,
-    alarmManager: {type: alarmType},
-  });
+  await notifee.createTriggerNotification(
+    buildNotification(id, content, fireAt),
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: fireAt,
+      alarmManager: {type: alarmType},
+    },
+  );
 }

@@ -1,4 +1,8 @@
-import notifee, {EventType, type Event, type Notification} from '@notifee/react-native';
+import notifee, {
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
 import {once} from 'es-toolkit';
 import type {Notifier} from '../../Notifier';
 
