@@ -1,7 +1,59 @@
-// PLACEHOLDER
+import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import type {SheetAction} from '../../components/sheets/ActionSheet';
+import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import type {ScreenProps} from '../../routes';
+import {useCapabilities} from '../../store/capabilitiesApi';
+import {ArtistBioSection} from '../bios/ArtistBioSection';
+import {ArtistMusicSection} from '../music/ArtistMusicSection';
+import {PlayArtistButton} from '../player/PlayArtistButton';
+import {ConcertsSection} from '../profiles/ConcertsSection';
+import {ProfileFallback} from '../profiles/ProfileFallback';
+import {ProfileScreen} from '../profiles/ProfileScreen';
+import {WishlistButton} from '../wishlist/WishlistButton';
+import {WishlistSection} from '../wishlist/WishlistSection';
+import {MostHeardSongsSection} from './MostHeardSongsSection';
+import {selectArtistDetails} from './selectArtistDetails';
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
-export function ArtistScreen(): ReactElement {
-  return <ScreenHeader title="Artist" />;
+export function ArtistScreen({route, navigation}: ScreenProps<'Artist'>): ReactElement {
+  const {t} = useTranslation('artists');
+  const hasCatalog = useCapabilities()?.music;
+  const details = useDatabaseQuery(selectArtistDetails, route.params.artistId, useCurrentMinute());
+  if (!details) return <ProfileFallback table="artists" isLoading={details === undefined} />;
+
+  const {artist, history, mostHeardSongs, wishlistEntry} = details;
+  const artistId = artist.id;
+  const menuActions = compact<SheetAction>([
+    hasCatalog && {icon: 'image-edit-outline', title: t('changeMatch'), onPress: () => navigation.navigate('ArtistMatch', {artistId})},
+    {icon: 'call-merge', title: t('merge.action'), subtitle: t('merge.hint'), onPress: () => navigation.navigate('MergeArtist', {artistId})},
+  ]);
+
+  return (
+    <ProfileScreen
+      key={artistId}
+      table="artists"
+      profile={artist}
+      history={history}
+      menuActions={menuActions}
+      footerButtons={
+        <>
+          <WishlistButton artist={artist} entry={wishlistEntry} />
+          <PlayArtistButton artist={artist} />
+        </>
+      }>
+      {wishlistEntry && <WishlistSection entry={wishlistEntry} />}
+      <ConcertsSection
+        table="artists"
+        profileId={artistId}
+        history={history}
+        draft={{values: {lineup: buildLineup([artist])}}}
+      />
+      <MostHeardSongsSection artistId={artistId} songs={mostHeardSongs} />
+      <ArtistBioSection artist={artist} />
+      <ArtistMusicSection artist={artist} />
+    </ProfileScreen>
+  );
 }

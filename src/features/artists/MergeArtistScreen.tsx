@@ -1,7 +1,10 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {selectArtist} from '../../database/queries/artistQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import type {ScreenProps} from '../../routes';
+import {MergeTargetScreen} from '../profiles/MergeTargetScreen';
 
-export function MergeArtistScreen(): ReactElement {
-  return <ScreenHeader title="MergeArtist" />;
+export function MergeArtistScreen({route}: ScreenProps<'MergeArtist'>): ReactElement {
+  const artist = useDatabaseQuery(selectArtist, route.params.artistId);
+  return <MergeTargetScreen table="artists" source={artist} />;
 }

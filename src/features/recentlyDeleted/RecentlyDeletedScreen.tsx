@@ -1,7 +1,26 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Notice} from '../../components/feedback/Notice';
+import {Screen} from '../../components/layout/Screen';
+import {PagedList} from '../../components/lists/PagedList';
+import {DeletedConcertCard} from './DeletedConcertCard';
+import {selectDeletedConcertPage} from './selectDeletedConcertPage';
+import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
+
+const RETENTION = {retentionDayCount: PURGE_AFTER_DAYS};
 
 export function RecentlyDeletedScreen(): ReactElement {
-  return <ScreenHeader title="RecentlyDeleted" />;
+  const {t} = useTranslation('recentlyDeleted');
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        selectPage={selectDeletedConcertPage}
+        query={RETENTION}
+        renderHeader={() => <Notice icon="clock-outline" message={t('notice', RETENTION)} />}
+        renderItem={item => <DeletedConcertCard {...item} />}
+        emptyState={<EmptyState icon="trash-can-outline" tone="neutral" title={t('empty.title')} message={t('empty.message', RETENTION)} />}
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,64 @@
-// PLACEHOLDER
-import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {isEqual, omit} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SearchField} from '../../components/forms/SearchField';
+import {Screen} from '../../components/layout/Screen';
+import {SegmentedControl} from '../../components/primitives/SegmentedControl';
+import type {RootStackParamList, ScreenProps} from '../../routes';
+import {SCREEN_GUTTER} from '../../theme/metrics';
+import {ConcertResults} from './components/ConcertResults';
+import {FilterBar} from './components/FilterBar';
+import {ProfileResults} from './components/ProfileResults';
+import {SearchEmptyState} from './components/SearchEmptyState';
+import {getActiveKeys} from './filterChips';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
-export function SearchScreen(): ReactElement {
-  return <ScreenHeader title="Search" />;
+const SEGMENTS = ['concerts', 'artists', 'venues'] as const;
+
+function Search({filter: routeFilter = {}, filterLabel}: NonNullable<RootStackParamList['Search']>): ReactElement {
+  const {t} = useTranslation('search');
+  const initialFilter: ConcertFilter = omit(routeFilter, ['text']);
+  const [filter, setFilter] = useState(initialFilter);
+  const [text, setText] = useState(routeFilter.text ?? '');
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('concerts');
+  const emptyState = (
+    <SearchEmptyState text={text.trim()} hasFilters={getActiveKeys(filter).length > 0} onClearFilters={() => setFilter({})} />
+  );
+
+  return (
+    <Screen title={t('title')}>
+      <View style={styles.controls}>
+        <SearchField label={t('field')} placeholder={t(`placeholder.${segment}`)} value={text} onChangeText={setText} />
+        <SegmentedControl
+          segments={SEGMENTS.map(value => ({value, label: t(`segment.${value}`)}))}
+          selectedValue={segment}
+          onSelect={setSegment}
+        />
+        <FilterBar
+          filter={filter}
+          preset={filterLabel ? {label: filterLabel, filter: initialFilter} : undefined}
+          onChange={setFilter}
+        />
+      </View>
+      {segment === 'concerts' ? (
+        <ConcertResults
+          filter={{...filter, text}}
+          initialOrder={isEqual(filter.statuses, ['upcoming']) ? 'oldest' : 'newest'}
+          emptyState={emptyState}
+        />
+      ) : (
+        <ProfileResults key={segment} query={{table: segment, filter, text}} emptyState={emptyState} />
+      )}
+    </Screen>
+  );
 }
+
+/** New route parameters start a new search. */
+export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
+  return <Search key={JSON.stringify(route.params)} {...route.params} />;
+}
+
+const styles = StyleSheet.create({
+  controls: {gap: 6, paddingHorizontal: SCREEN_GUTTER, paddingBottom: 4},
+});

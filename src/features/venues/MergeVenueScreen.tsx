@@ -1,7 +1,10 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {selectVenue} from '../../database/queries/venueQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import type {ScreenProps} from '../../routes';
+import {MergeTargetScreen} from '../profiles/MergeTargetScreen';
 
-export function MergeVenueScreen(): ReactElement {
-  return <ScreenHeader title="MergeVenue" />;
+export function MergeVenueScreen({route}: ScreenProps<'MergeVenue'>): ReactElement {
+  const venue = useDatabaseQuery(selectVenue, route.params.venueId);
+  return <MergeTargetScreen table="venues" source={venue} />;
 }

@@ -1,7 +1,52 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {formatVenueLocation} from '../../components/concerts/formatVenueLocation';
+import {Section} from '../../components/layout/Section';
+import {Button} from '../../components/primitives/Button';
+import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import type {ScreenProps} from '../../routes';
+import {VenueMapSection} from '../map/VenueMapSection';
+import {openDirections} from '../places/openDirections';
+import {ConcertsSection} from '../profiles/ConcertsSection';
+import {ProfileFallback} from '../profiles/ProfileFallback';
+import {ProfileRow} from '../profiles/ProfileRow';
+import {ProfileScreen} from '../profiles/ProfileScreen';
+import {selectVenueDetails} from './selectVenueDetails';
 
-export function VenueScreen(): ReactElement {
-  return <ScreenHeader title="Venue" />;
+export function VenueScreen({route, navigation}: ScreenProps<'Venue'>): ReactElement {
+  const {t} = useTranslation('venues');
+  const details = useDatabaseQuery(selectVenueDetails, route.params.venueId, useCurrentMinute());
+  if (!details) return <ProfileFallback table="venues" isLoading={details === undefined} />;
+
+  const {venue, history, mostSeenArtists} = details;
+  const venueId = venue.id;
+  return (
+    <ProfileScreen
+      key={venueId}
+      table="venues"
+      profile={venue}
+      history={history}
+      subtitle={formatVenueLocation(venue)}
+      menuActions={[
+        {icon: 'map-marker-outline', title: t('changeLocation'), onPress: () => navigation.navigate('VenueLocation', {venueId})},
+        {icon: 'call-merge', title: t('merge.action'), subtitle: t('merge.hint'), onPress: () => navigation.navigate('MergeVenue', {venueId})},
+      ]}
+      footerButtons={<Button icon="directions" label={t('directions')} onPress={() => openDirections(venue)} style={styles.button} />}>
+      <ConcertsSection table="venues" profileId={venueId} history={history} draft={{values: {venue}}} />
+      {mostSeenArtists.length > 0 && (
+        <Section icon="account-music-outline" title={t('mostSeen')}>
+          {mostSeenArtists.map(artist => (
+            <ProfileRow key={artist.id} table="artists" profile={artist} onPress={() => navigation.push('Artist', {artistId: artist.id})} />
+          ))}
+        </Section>
+      )}
+      <VenueMapSection venue={venue} />
+    </ProfileScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  button: {flex: 1},
+});

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../primitives/IconButton';
+import type {AppTextInputProps} from './AppTextInput';
+import {TextField} from './TextField';
+
+/** Each word of a query adds subqueries and bound parameters to its SQL. */
+const MAX_QUERY_LENGTH = 100;
+
+interface SearchFieldProps extends Pick<AppTextInputProps, 'autoFocus' | 'autoCapitalize' | 'placeholder'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(fieldProps: SearchFieldProps): ReactElement {
+  const {t} = useTranslation(['search', 'common']);
+  const {label, value, onChangeText} = fieldProps;
+  return (
+    <TextField
+      isLabelHidden
+      icon="magnify"
+      placeholder={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={MAX_QUERY_LENGTH}
+      warning={value.length >= MAX_QUERY_LENGTH ? t('queryAtLimit', {maxLength: MAX_QUERY_LENGTH}) : undefined}
+      trailing={
+        value !== '' && (
+          <IconButton variant="plain" color="textSubtle" icon="close-circle" label={t('common:clear')} onPress={() => onChangeText('')} />
+        )
+      }
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type {Database} from '@nozbe/watermelondb';
+import sql from 'sql-template-tag';
+import {selectArtist} from '../../database/queries/artistQueries';
+import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
+import {buildMergedIdsSql} from '../../database/queries/mergeSql';
+import {selectWishlistEntry, type WishlistEntry} from '../../database/queries/wishlistQueries';
+import {selectRows} from '../../database/selectRows';
+import {buildAttendanceFilter} from '../profiles/buildProfileFilter';
+import {selectProfileHistory, type ProfileHistory} from '../profiles/selectProfileHistory';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+
+export interface HeardSong {
+  title: string;
+  concertCount: number;
+}
+
+interface ArtistDetails {
+  artist: ArtistSummary;
+  history: ProfileHistory;
+  mostHeardSongs: HeardSong[];
+  wishlistEntry: WishlistEntry | null;
+}
+
+const MAX_SONG_COUNT = 5;
+
+function selectMostHeardSongs(database: Database, artistId: string, nowMs: number): Promise<HeardSong[]> {
+  return selectRows(
+    database,
+    sql`select min(item.title) as title, count(distinct item.concertId) as concertCount
+        from setlist_items item join concerts on concerts.id = item.concertId
+        where item.deletedAt is null and item.artistId in ${buildMergedIdsSql('artists', [artistId])}
+          and ${buildConcertCondition(buildAttendanceFilter('artists', artistId), nowMs)}
+        group by item.normalizedTitle
+        order by concertCount desc, item.normalizedTitle limit ${MAX_SONG_COUNT}`,
+  );
+}
+
+/** Follows merges. Returns null for an unknown `artistId`. */
+export async function selectArtistDetails(database: Database, artistId: string, nowMs: number): Promise<ArtistDetails | null> {
+  const artist = await selectArtist(database, artistId);
+  if (artist === null) return null;
+  const [history, mostHeardSongs, wishlistEntry] = await Promise.all([
+    selectProfileHistory(database, 'artists', artist.id, nowMs),
+    selectMostHeardSongs(database, artist.id, nowMs),
+    selectWishlistEntry(database, artist.id),
+  ]);
+  return {artist, history, mostHeardSongs, wishlistEntry};
+}

@@ -1,0 +1,66 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ArtistImage} from '../../components/artwork/ArtistImage';
+import {HeroScreen} from '../../components/layout/HeroScreen';
+import {AppText} from '../../components/primitives/AppText';
+import {Badge} from '../../components/primitives/Badge';
+import {IconButton} from '../../components/primitives/IconButton';
+import {ActionSheet, type SheetAction} from '../../components/sheets/ActionSheet';
+import {useSheet} from '../../components/sheets/useSheet';
+import type {MergeableTable} from '../../database/queries/mergeSql';
+import type {Profile} from '../../database/queries/profileQueries';
+import {AttendanceCard} from './AttendanceCard';
+import {RenameSheet} from './RenameSheet';
+import type {ProfileHistory} from './selectProfileHistory';
+
+const MAX_LARGE_NAME_LENGTH = 32;
+
+interface ProfileScreenProps {
+  /** Also names the i18n namespace: `artists` and `venues` share their keys. */
+  table: MergeableTable;
+  profile: Profile;
+  history: ProfileHistory;
+  subtitle?: string;
+  /** Follow Rename in the menu. */
+  menuActions: SheetAction[];
+  footerButtons: ReactNode;
+}
+
+/** The layout of the Artist and Venue pages. */
+export function ProfileScreen({table, profile, history, subtitle, menuActions, footerButtons, children}: PropsWithChildren<ProfileScreenProps>): ReactElement {
+  const {t} = useTranslation([table, 'common']);
+  const [menuSheet, openMenuSheet] = useSheet();
+  const [renameSheet, openRenameSheet] = useSheet();
+  const {name} = profile;
+  return (
+    <HeroScreen
+      title={name}
+      artwork={<ArtistImage artist={profile} />}
+      heroContent={
+        <>
+          <Badge label={t('attendedCount', {count: history.attendedCount})} />
+          <AppText role="heading" variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} style={styles.name}>
+            {name}
+          </AppText>
+          {subtitle ? <AppText variant="bodyStrong" color="textSubtle">{subtitle}</AppText> : null}
+        </>
+      }
+      toolbarActions={<IconButton variant="overlay" icon="dots-horizontal" label={t('common:more')} onPress={openMenuSheet} />}
+      footer={<View style={styles.footer}>{footerButtons}</View>}>
+      <AttendanceCard table={table} history={history} />
+      {children}
+      <ActionSheet
+        {...menuSheet}
+        title={name}
+        actions={[{icon: 'pencil-outline', title: t('rename.title'), onPress: openRenameSheet}, ...menuActions]}
+      />
+      <RenameSheet {...renameSheet} table={table} profile={profile} />
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {marginTop: 6},
+  footer: {flexDirection: 'row', alignItems: 'center', gap: 10},
+});

@@ -1,0 +1,9 @@
+import type {SheetState} from '../../../components/sheets/Sheet';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+
+export interface FilterSheetProps extends SheetState {
+  title: string;
+  filter: ConcertFilter;
+  /** Takes the conditions that change. An undefined value removes its condition. */
+  onChange: (conditions: ConcertFilter) => void;
+}

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/primitives/AppText';
+import {Button} from '../../../components/primitives/Button';
+import {useSheet} from '../../../components/sheets/useSheet';
+import type {ProfileOrder} from '../../../database/queries/profileQueries';
+import {OptionSheet} from './OptionSheet';
+import type {ConcertOrder} from '@stublight/domain/concerts/concertFilter';
+
+interface ResultsHeaderProps<Order> {
+  countText: string;
+  orders: Order[];
+  order: Order;
+  onOrderChange: (order: Order) => void;
+}
+
+export function ResultsHeader<Order extends ConcertOrder | ProfileOrder>({countText, orders, order, onOrderChange}: ResultsHeaderProps<Order>): ReactElement {
+  const {t} = useTranslation('search');
+  const [orderSheet, openOrderSheet] = useSheet();
+  const formatOrder = (value: ConcertOrder | ProfileOrder): string => t(`order.${value}`);
+  return (
+    <View style={styles.header}>
+      <AppText aria-live="polite" variant="label" color="textSubtle">{countText}</AppText>
+      <Button
+        isCompact
+        variant="text"
+        icon="swap-vertical"
+        label={formatOrder(order)}
+        aria-label={t('sortedBy', {order: formatOrder(order)})}
+        onPress={openOrderSheet}
+        style={styles.orderButton}
+      />
+      <OptionSheet {...orderSheet} title={t('sort')} values={orders} selectedValue={order} formatValue={formatOrder} onSelect={onOrderChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginBottom: -10},
+  orderButton: {marginLeft: 'auto', paddingHorizontal: 0},
+});

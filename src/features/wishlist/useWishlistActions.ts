@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {useShowToast} from '../../components/feedback/ToastProvider';
+import {useAppNavigation} from '../../components/useAppNavigation';
+import {useDatabaseMutation} from '../../components/useDatabaseMutation';
+import {addWishlistItem, removeWishlistEntry, restoreWishlistEntry} from '../../database/mutations/wishlistMutations';
+import type {WishlistEntry} from '../../database/queries/wishlistQueries';
+import {usePlatform} from '../../platform/PlatformContext';
+import {buildLineup, type ArtistInput} from '@stublight/domain/concerts/concertInput';
+
+interface WishlistActions {
+  addArtist(artist: ArtistInput): void;
+  removeEntry(entry: WishlistEntry): void;
+  /** The entry leaves the wishlist when the form is saved. */
+  openConcertForm(entry: WishlistEntry): void;
+}
+
+export function useWishlistActions(): WishlistActions {
+  const {t} = useTranslation(['wishlist', 'common']);
+  const navigation = useAppNavigation();
+  const {haptics} = usePlatform();
+  const runMutation = useDatabaseMutation();
+  const showToast = useShowToast();
+
+  function addArtist(artist: ArtistInput): void {
+    haptics.playSelection();
+    runMutation(async (database, nowMs) => {
+      await addWishlistItem(database, artist, null, nowMs);
+      showToast({message: t('added', {name: artist.name})});
+    });
+  }
+
+  function restoreEntry(entry: WishlistEntry): void {
+    runMutation((database, nowMs) => restoreWishlistEntry(database, entry, nowMs));
+  }
+
+  function removeEntry(entry: WishlistEntry): void {
+    runMutation(async (database, nowMs) => {
+      await removeWishlistEntry(database, entry, nowMs);
+      showToast({
+        message: t('removed'),
+        action: {label: t('common:undo'), onPress: () => restoreEntry(entry)},
+      });
+    });
+  }
+
+  function openConcertForm({artist, itemIds}: WishlistEntry): void {
+    navigation.navigate('AddConcert', {
+      draft: {values: {lineup: buildLineup([artist]), status: 'upcoming'}, wishlistItemIds: itemIds},
+    });
+  }
+
+  return {addArtist, removeEntry, openConcertForm};
+}
