@@ -1,4 +1,4 @@
-import {millisecondsInYear} from 'date-fns/constants';
+import {daysInYear, millisecondsInDay} from 'date-fns/constants';
 import type {Concert} from '../records/recordTypes';
 
 /** One artist in the lineup of one attended concert. */
@@ -15,7 +15,7 @@ const RATING_WEIGHTS = [1, 0, 0.4, 1, 1.5, 2];
 const FAVOURITE_WEIGHT = 1.5;
 /** A festival's lineup says less about the user's taste than a chosen headliner's. */
 const FESTIVAL_WEIGHT = 0.5;
-const RECENCY_HALF_LIFE_MS = 5 * millisecondsInYear;
+const RECENCY_HALF_LIFE_MS = 5 * daysInYear * millisecondsInDay;
 
 function calculateAppearanceWeight(
   {rating, favourite, festivalName, startAt}: Appearance,

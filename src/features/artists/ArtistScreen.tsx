@@ -1,4 +1,3 @@
-import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SheetAction} from '../../components/sheets/ActionSheet';
@@ -26,10 +25,8 @@ export function ArtistScreen({route, navigation}: ScreenProps<'Artist'>): ReactE
 
   const {artist, history, mostHeardSongs, wishlistEntry} = details;
   const artistId = artist.id;
-  const menuActions = compact<SheetAction>([
-    hasCatalog && {icon: 'image-edit-outline', title: t('changeMatch'), onPress: () => navigation.navigate('ArtistMatch', {artistId})},
-    {icon: 'call-merge', title: t('merge.action'), subtitle: t('merge.hint'), onPress: () => navigation.navigate('MergeArtist', {artistId})},
-  ]);
+  const matchAction: SheetAction = {icon: 'image-edit-outline', title: t('changeMatch'), onPress: () => navigation.navigate('ArtistMatch', {artistId})};
+  const mergeAction: SheetAction = {icon: 'call-merge', title: t('merge.action'), subtitle: t('merge.hint'), onPress: () => navigation.navigate('MergeArtist', {artistId})};
 
   return (
     <ProfileScreen
@@ -37,7 +34,7 @@ export function ArtistScreen({route, navigation}: ScreenProps<'Artist'>): ReactE
       table="artists"
       profile={artist}
       history={history}
-      menuActions={menuActions}
+      menuActions={hasCatalog ? [matchAction, mergeAction] : [mergeAction]}
       footerButtons={
         <>
           <WishlistButton artist={artist} entry={wishlistEntry} />

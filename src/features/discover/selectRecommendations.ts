@@ -1,4 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
+import {keyBy} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
 import {loadArtistResolver} from '../../database/mutations/artistResolver';
 import {buildConcertCondition} from '../../database/queries/buildConcertCondition';

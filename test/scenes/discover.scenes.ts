@@ -1,0 +1,81 @@
+import {getButton, pressButton} from '../e2e/support/actions';
+import {openWishlist} from '../e2e/support/profileActions';
+
+const WISHLIST_NOTES = {
+  Björk: 'Anywhere in Europe',
+  'Massive Attack': null,
+  東京事変: '再結成したら必ず行く',
+  'The World Is a Beautiful Place & I Am No Longer Afraid to Die': null,
+  Mitski: 'Seated, if there is a choice',
+};
+
+async function openDiscover({page, openApp}, expectedText) {
+  await openApp('/discover');
+  await page.getByText(expectedText).first().waitFor();
+}
+
+export const scenes = [
+  {
+    name: 'recommendations',
+    isMain: true,
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await fixtures.user.addDemoDiary();
+      await openDiscover(fixtures, 'Top pick');
+    },
+  },
+  {
+    name: 'recommendations-locked',
+    isMain: true,
+    async open(fixtures) {
+      await fixtures.user.addDemoDiary();
+      await openDiscover(fixtures, 'Pick 1');
+    },
+  },
+  {
+    name: 'recommendations-empty',
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await openDiscover(fixtures, 'Nobody to suggest yet');
+    },
+  },
+  {
+    name: 'wishlist',
+    isMain: true,
+    async open(fixtures) {
+      await openWishlist(fixtures, WISHLIST_NOTES);
+      await getButton(fixtures.page, 'More for Mitski').waitFor();
+    },
+  },
+  {
+    name: 'wishlist-empty',
+    async open(fixtures) {
+      await openWishlist(fixtures);
+      await fixtures.page.getByText('Your wishlist is empty').waitFor();
+    },
+  },
+  {
+    name: 'wishlist-add',
+    async open(fixtures) {
+      await openWishlist(fixtures);
+      await pressButton(fixtures.page, 'Add an artist');
+      await fixtures.page.getByLabel("Artist's name").fill('Big');
+    },
+  },
+  {
+    name: 'wishlist-menu',
+    async open(fixtures) {
+      await openWishlist(fixtures, WISHLIST_NOTES);
+      await pressButton(fixtures.page, 'More for Mitski');
+    },
+  },
+  {
+    name: 'wishlist-note',
+    async open(fixtures) {
+      await openWishlist(fixtures, WISHLIST_NOTES);
+      await pressButton(fixtures.page, 'More for Mitski');
+      await pressButton(fixtures.page, 'Edit note');
+      await fixtures.page.getByRole('textbox', {name: 'Note'}).waitFor();
+    },
+  },
+];
