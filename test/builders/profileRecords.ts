@@ -20,7 +20,9 @@ export async function mergeByName(database, table, sourceName, targetName) {
 export async function addArtistSongs(database, concertId, artistName, titles) {
   const artistId = await findProfileId(database, 'artists', artistName);
   const songs = titles.map(title => ({title, isEncore: false, note: null}));
-  await writeChanges(database, Date.now(), () => planSetlistCreation(concertId, artistId, songs));
+  await writeChanges(database, Date.now(), () =>
+    planSetlistCreation(concertId, artistId, songs),
+  );
 }
 
 /** Returns a lineup of `seenNames`, headliner first, followed by `missedNames`. */

@@ -1,11 +1,18 @@
 import {getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 
-const SHARED_LINEUPS = ['2022-03-04', '2024-11-23'].map(date => ({date, artists: ['IDLES', 'Sprints']}));
+const SHARED_LINEUPS = ['2022-03-04', '2024-11-23'].map(date => ({
+  date,
+  artists: ['IDLES', 'Sprints'],
+}));
 const getTopPick = page => getButton(page, /^Top pick Sprints/);
 const getSimilarArtist = page => getButton(page, /Similar to IDLES$/).first();
 
-test('a free user sees a reason without its artist', async ({page, user, openApp}) => {
+test('a free user sees a reason without its artist', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await user.addConcerts(...SHARED_LINEUPS);
 
   await openApp('/discover');
@@ -14,7 +21,11 @@ test('a free user sees a reason without its artist', async ({page, user, openApp
   await expect(page.getByText('Sprints')).toBeHidden();
 });
 
-test('a diary with nothing to recommend from says so', async ({page, user, openApp}) => {
+test('a diary with nothing to recommend from says so', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await user.grantPremium();
 
   await openApp('/discover');
@@ -30,19 +41,28 @@ test.describe('with premium', () => {
     await getTopPick(page).waitFor();
   });
 
-  test('a repeated support artist is the top pick, with its reason', async ({page}) => {
+  test('a repeated support artist is the top pick, with its reason', async ({
+    page,
+  }) => {
     await expect(getTopPick(page)).toContainText('Often billed with IDLES');
   });
 
-  test('a wishlisted artist moves from For you to the wishlist', async ({page}) => {
+  test('a wishlisted artist moves from For you to the wishlist', async ({
+    page,
+  }) => {
     await pressButton(page, 'Add Sprints to wishlist');
 
     await expect(getTopPick(page)).toBeHidden();
     await expect(page.getByRole('radio', {name: 'Wishlist · 1'})).toBeVisible();
   });
 
-  test('Not interested hides the artist on a second device', async ({page, openSecondDevice}) => {
-    const dismissalPush = page.waitForResponse(response => /"isDismissed":true/.test(response.request().postData()));
+  test('Not interested hides the artist on a second device', async ({
+    page,
+    openSecondDevice,
+  }) => {
+    const dismissalPush = page.waitForResponse(response =>
+      /"isDismissed":true/.test(response.request().postData()),
+    );
 
     await pressButton(page, 'Not interested in Sprints');
     await dismissalPush;
@@ -60,13 +80,17 @@ test.describe('with premium', () => {
     await expect(getTopPick(page)).toBeVisible();
   });
 
-  test('a similar artist from the catalogue opens an Artist Page', async ({page}) => {
+  test('a similar artist from the catalogue opens an Artist Page', async ({
+    page,
+  }) => {
     await getSimilarArtist(page).click();
 
     await expect(page.getByText('Not seen yet')).toBeVisible();
   });
 
-  test('cached similar artists show after a launch without the API', async ({page}) => {
+  test('cached similar artists show after a launch without the API', async ({
+    page,
+  }) => {
     await getSimilarArtist(page).waitFor();
     await page.route('**/api/**', route => route.abort());
 

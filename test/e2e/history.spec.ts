@@ -3,16 +3,31 @@ import {deleteConcert} from '../../src/database/mutations/updateConcert';
 import {addConcerts} from '../builders/addConcerts';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {addArtistSongs} from '../builders/profileRecords';
-import {getButton, getVisibleText, pickCalendarDate, pressButton} from './support/actions';
+import {
+  getButton,
+  getVisibleText,
+  pickCalendarDate,
+  pressButton,
+} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {chooseMergeTarget, getProfilePath, openWishlist, submitNewName} from './support/profileActions';
+import {
+  chooseMergeTarget,
+  getProfilePath,
+  openWishlist,
+  submitNewName,
+} from './support/profileActions';
 
 test.describe('Search', () => {
   const getResults = page => getButton(page, /^(Björk|Mogwai|Pulp) /);
 
   test.beforeEach(async ({page, user, openApp}) => {
     await user.addConcerts(
-      {artists: ['Björk'], date: '2024-11-23', rating: 3, venue: {name: 'Palladium', city: 'Köln'}},
+      {
+        artists: ['Björk'],
+        date: '2024-11-23',
+        rating: 3,
+        venue: {name: 'Palladium', city: 'Köln'},
+      },
       {artists: ['Mogwai'], date: '2008-04-12', rating: 5, favourite: true},
       {artists: ['Pulp'], date: '1995', status: 'missed'},
     );
@@ -21,10 +36,16 @@ test.describe('Search', () => {
   });
 
   test('an empty query lists the whole history by year', async ({page}) => {
-    await expect(page.getByRole('heading', {name: /^\d{4}$/})).toHaveText(['2024', '2008', '1995']);
+    await expect(page.getByRole('heading', {name: /^\d{4}$/})).toHaveText([
+      '2024',
+      '2008',
+      '1995',
+    ]);
   });
 
-  test('typing matches across fields, ignoring case and accents', async ({page}) => {
+  test('typing matches across fields, ignoring case and accents', async ({
+    page,
+  }) => {
     await page.getByLabel('Search your diary').pressSequentially('BJORK koln');
 
     await expect(getResults(page)).toHaveText([/Björk/]);
@@ -33,13 +54,17 @@ test.describe('Search', () => {
   test('a query without a match is quoted as typed', async ({page}) => {
     await page.getByLabel('Search your diary').fill("%' {{count}}");
 
-    await expect(page.getByText("Nothing here matches “%' {{count}}”")).toBeVisible();
+    await expect(
+      page.getByText("Nothing here matches “%' {{count}}”"),
+    ).toBeVisible();
   });
 
   test('a query stops at 100 characters and says so', async ({page}) => {
     await page.getByLabel('Search your diary').fill('a '.repeat(500));
 
-    await expect(page.getByRole('alert')).toContainText('A search can have up to 100 characters.');
+    await expect(page.getByRole('alert')).toContainText(
+      'A search can have up to 100 characters.',
+    );
   });
 
   test('the artist filter keeps the concerts of one artist', async ({page}) => {
@@ -64,7 +89,9 @@ test.describe('Search', () => {
     await expect(getResults(page)).toHaveText([/Mogwai/]);
   });
 
-  test('the date filter takes a first day from the calendar', async ({page}) => {
+  test('the date filter takes a first day from the calendar', async ({
+    page,
+  }) => {
     await pressButton(page, 'Dates');
     await pressButton(page, 'First day');
     await pickCalendarDate(page, buildRelativeSchedule(0).date);
@@ -81,7 +108,9 @@ test.describe('Search', () => {
     await expect(getResults(page)).toHaveText([/Pulp/]);
   });
 
-  test('the rating filter keeps the concerts at or above a rating', async ({page}) => {
+  test('the rating filter keeps the concerts at or above a rating', async ({
+    page,
+  }) => {
     await pressButton(page, 'Rating');
     await page.getByRole('radio', {name: '3 stars and up'}).click();
 
@@ -120,7 +149,10 @@ test.describe('Search', () => {
 
 test.describe('Search of a long history, scrolled to its end', () => {
   test.beforeEach(async ({page, user, openApp}) => {
-    await user.addConcerts(...range(200).map(() => ({})), {artists: ['Pulp'], date: '1995'});
+    await user.addConcerts(...range(200).map(() => ({})), {
+      artists: ['Pulp'],
+      date: '1995',
+    });
     await openApp('/search');
     await page.getByText('201 shows').hover();
     await expect(async () => {
@@ -149,17 +181,23 @@ test.describe('Artist Page', () => {
       {artists: ['Oh Sees'], date: '2019-05-18'},
       {artists: ['Osees'], date: '2023-05-20'},
     );
-    await addArtistSongs(user.database, concertIds[0], 'Oh Sees', ['The Dream']);
+    await addArtistSongs(user.database, concertIds[0], 'Oh Sees', [
+      'The Dream',
+    ]);
     await user.syncRecords();
     await openApp(await getProfilePath(user, 'artists', 'Oh Sees'));
   });
 
   test('shows the times seen with the first and last dates', async ({page}) => {
     await expect(page.getByText('Seen 2 times')).toBeVisible();
-    await expect(page.getByText('First seen14 Jun 2017Last seen18 May 2019')).toBeVisible();
+    await expect(
+      page.getByText('First seen14 Jun 2017Last seen18 May 2019'),
+    ).toBeVisible();
   });
 
-  test('a most-heard song opens the concerts where it was played', async ({page}) => {
+  test('a most-heard song opens the concerts where it was played', async ({
+    page,
+  }) => {
     await pressButton(page, 'The Dream, heard once');
 
     await expect(getButton(page, /^Oh Sees/)).toHaveText([/14 Jun 2017/]);
@@ -188,7 +226,9 @@ test.describe('Artist Page', () => {
   test('the merge confirmation says what will move', async ({page}) => {
     await chooseMergeTarget(page, 'Osees');
 
-    await expect(page.getByRole('dialog')).toContainText(/2 shows.*1 setlist song/);
+    await expect(page.getByRole('dialog')).toContainText(
+      /2 shows.*1 setlist song/,
+    );
   });
 
   test('Undo separates merged artists', async ({page}) => {
@@ -201,11 +241,19 @@ test.describe('Artist Page', () => {
     await expect(page.getByText('Seen 2 times')).toBeVisible();
   });
 
-  test('a merge leaves the right counts on both devices', async ({page, user, openSecondDevice}) => {
-    const secondPage = await openSecondDevice(await getProfilePath(user, 'artists', 'Osees'));
+  test('a merge leaves the right counts on both devices', async ({
+    page,
+    user,
+    openSecondDevice,
+  }) => {
+    const secondPage = await openSecondDevice(
+      await getProfilePath(user, 'artists', 'Osees'),
+    );
     await secondPage.getByText('Seen once').waitFor();
     await chooseMergeTarget(page, 'Osees');
-    const mergePush = page.waitForResponse(response => /"mergedIntoId":"/.test(response.request().postData()));
+    const mergePush = page.waitForResponse(response =>
+      /"mergedIntoId":"/.test(response.request().postData()),
+    );
 
     await pressButton(page, 'Merge');
     await mergePush;
@@ -222,29 +270,41 @@ test.describe('Artist Page', () => {
 test.describe('Venue Page', () => {
   test.beforeEach(async ({user, openApp}) => {
     const venue = {name: 'The Brude', city: 'Leeds'};
-    await user.addConcerts({venue}, {venue, status: 'missed'}, {artists: ['Pulp']});
+    await user.addConcerts(
+      {venue},
+      {venue, status: 'missed'},
+      {artists: ['Pulp']},
+    );
     await openApp(await getProfilePath(user, 'venues', 'The Brude'));
   });
 
-  test('lists a missed concert without counting it as a visit', async ({page}) => {
+  test('lists a missed concert without counting it as a visit', async ({
+    page,
+  }) => {
     await expect(getButton(page, /^Wolf Alice/)).toHaveCount(2);
     await expect(page.getByText('1 visit')).toBeVisible();
   });
 
-  test('directions go by name and city without an exact location', async ({page}) => {
+  test('directions go by name and city without an exact location', async ({
+    page,
+  }) => {
     await page.evaluate(() => {
       window.open = url => localStorage.setItem('openedUrl', url);
     });
 
     await pressButton(page, 'Get directions');
 
-    await expect.poll(() => page.evaluate(() => localStorage.getItem('openedUrl'))).toMatch(/The.+Brude.+Leeds/);
+    await expect
+      .poll(() => page.evaluate(() => localStorage.getItem('openedUrl')))
+      .toMatch(/The.+Brude.+Leeds/);
   });
 
   test('a new name becomes the title', async ({page}) => {
     await submitNewName(page, 'Community Room');
 
-    await expect(page.getByRole('heading', {name: 'Community Room'})).toBeVisible();
+    await expect(
+      page.getByRole('heading', {name: 'Community Room'}),
+    ).toBeVisible();
   });
 
   test('a merge adds up the visits', async ({page}) => {
@@ -256,7 +316,9 @@ test.describe('Venue Page', () => {
 });
 
 test.describe('Wishlist', () => {
-  test.beforeEach(({user, openApp}) => openWishlist({user, openApp}, {Mitski: 'Seated'}));
+  test.beforeEach(({user, openApp}) =>
+    openWishlist({user, openApp}, {Mitski: 'Seated'}),
+  );
 
   test('a typed artist joins the list', async ({page}) => {
     await pressButton(page, 'Add to wishlist');
@@ -309,14 +371,20 @@ test.describe('Wishlist', () => {
 
 test.describe('a festival day', () => {
   test.beforeEach(async ({user, openApp}) => {
-    const [concertId] = await user.addConcerts({festivalName: 'Live at Leeds', date: '2024-05-31', artists: ['Pulp', 'Sprints']});
+    const [concertId] = await user.addConcerts({
+      festivalName: 'Live at Leeds',
+      date: '2024-05-31',
+      artists: ['Pulp', 'Sprints'],
+    });
     await openApp(`/concert/${concertId}`);
   });
 
   test('a pasted lineup adds each new artist once', async ({page}) => {
     await pressButton(page, 'Edit');
     await pressButton(page, 'Paste a line-up');
-    await page.getByLabel('One act on each line').fill('Wet Leg\n\nYard Act\nPULP\n');
+    await page
+      .getByLabel('One act on each line')
+      .fill('Wet Leg\n\nYard Act\nPULP\n');
     await pressButton(page, 'Add 3 acts');
     await pressButton(page, 'Save');
 
@@ -333,10 +401,14 @@ test.describe('a festival day', () => {
     await expect(page.getByText('Not seen yet')).toBeVisible();
   });
 
-  test('Add next day prefills the festival and the following date', async ({page}) => {
+  test('Add next day prefills the festival and the following date', async ({
+    page,
+  }) => {
     await pressButton(page, 'Add next day');
 
-    await expect(page.getByRole('textbox', {name: 'Festival'})).toHaveValue('Live at Leeds');
+    await expect(page.getByRole('textbox', {name: 'Festival'})).toHaveValue(
+      'Live at Leeds',
+    );
     await expect(getButton(page, /^Date, .*1 Jun 2024/)).toBeVisible();
   });
 });
@@ -382,7 +454,11 @@ test.describe('Concert Detail', () => {
   });
 });
 
-test('Recently deleted restores a concert to the diary', async ({page, user, openApp}) => {
+test('Recently deleted restores a concert to the diary', async ({
+  page,
+  user,
+  openApp,
+}) => {
   const [concertId] = await user.addConcerts({});
   await deleteConcert(user.database, concertId, Date.now());
   await user.syncRecords();

@@ -1,9 +1,14 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {deleteConcert} from '../../src/database/mutations/updateConcert';
 import {getButton, pressButton} from '../e2e/support/actions';
-import {chooseMergeTarget, getProfilePath, submitNewName} from '../e2e/support/profileActions';
+import {
+  chooseMergeTarget,
+  getProfilePath,
+  submitNewName,
+} from '../e2e/support/profileActions';
 
-const LONG_NAME = 'The World Is a Beautiful Place & I Am No Longer Afraid to Die';
+const LONG_NAME =
+  'The World Is a Beautiful Place & I Am No Longer Afraid to Die';
 
 function defineSearchScene(name, arrangePage, isMain = false) {
   return {
@@ -34,11 +39,21 @@ export const scenes = [
     await page.getByLabel('Search your diary').fill('leeds');
     await pressButton(page, 'Favourites');
   }),
-  defineSearchScene('search-artists', page => page.getByRole('tab', {name: 'Artists'}).click(), true),
-  defineSearchScene('search-venues', page => page.getByRole('tab', {name: 'Venues'}).click()),
-  defineSearchScene('search-no-matches', page => page.getByLabel('Search your diary').fill('東京事変')),
+  defineSearchScene(
+    'search-artists',
+    page => page.getByRole('tab', {name: 'Artists'}).click(),
+    true,
+  ),
+  defineSearchScene('search-venues', page =>
+    page.getByRole('tab', {name: 'Venues'}).click(),
+  ),
+  defineSearchScene('search-no-matches', page =>
+    page.getByLabel('Search your diary').fill('東京事変'),
+  ),
   defineSearchScene('search-dates', page => pressButton(page, 'Dates'), true),
-  defineSearchScene('search-artist-filter', page => pressButton(page, 'Artist')),
+  defineSearchScene('search-artist-filter', page =>
+    pressButton(page, 'Artist'),
+  ),
   defineSearchScene('search-status', async page => {
     await pressButton(page, 'Status');
     await page.getByRole('checkbox', {name: 'Missed'}).click();
@@ -51,15 +66,24 @@ export const scenes = [
       await page.getByText('Nothing to search yet').waitFor();
     },
   },
-  {name: 'artist', isMain: true, open: fixtures => openDemoProfile(fixtures, 'artists', 'Wolf Alice')},
+  {
+    name: 'artist',
+    isMain: true,
+    open: fixtures => openDemoProfile(fixtures, 'artists', 'Wolf Alice'),
+  },
   {
     name: 'artist-songs',
     async open(fixtures) {
       await openDemoProfile(fixtures, 'artists', 'Wolf Alice');
-      await getButton(fixtures.page, /, heard /).last().scrollIntoViewIfNeeded();
+      await getButton(fixtures.page, /, heard /)
+        .last()
+        .scrollIntoViewIfNeeded();
     },
   },
-  {name: 'artist-wishlisted', open: fixtures => openDemoProfile(fixtures, 'artists', 'Björk')},
+  {
+    name: 'artist-wishlisted',
+    open: fixtures => openDemoProfile(fixtures, 'artists', 'Björk'),
+  },
   {
     name: 'artist-long-name',
     isMain: true,
@@ -90,7 +114,12 @@ export const scenes = [
       await chooseMergeTarget(fixtures.page, 'Fontaines');
     },
   },
-  {name: 'venue', isMain: true, open: fixtures => openDemoProfile(fixtures, 'venues', 'Brudenell Social Club')},
+  {
+    name: 'venue',
+    isMain: true,
+    open: fixtures =>
+      openDemoProfile(fixtures, 'venues', 'Brudenell Social Club'),
+  },
   {
     name: 'venue-menu',
     async open(fixtures) {
@@ -113,9 +142,17 @@ export const scenes = [
     name: 'recently-deleted',
     isMain: true,
     async open({page, user, openApp}) {
-      const concertIds = await user.addConcerts({}, {artists: ['東京事変']}, {artists: [LONG_NAME]});
+      const concertIds = await user.addConcerts(
+        {},
+        {artists: ['東京事変']},
+        {artists: [LONG_NAME]},
+      );
       for (const [index, concertId] of concertIds.entries())
-        await deleteConcert(user.database, concertId, Date.now() - index * 14.7 * millisecondsInDay);
+        await deleteConcert(
+          user.database,
+          concertId,
+          Date.now() - index * 14.7 * millisecondsInDay,
+        );
       await user.syncRecords();
       await openApp('/recently-deleted');
       await page.getByText('30 days left').waitFor();

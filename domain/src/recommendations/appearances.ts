@@ -2,7 +2,10 @@ import {daysInYear, millisecondsInDay} from 'date-fns/constants';
 import type {Concert} from '../records/recordTypes';
 
 /** One artist in the lineup of one attended concert. */
-export interface Appearance extends Pick<Concert, 'startAt' | 'rating' | 'favourite' | 'festivalName'> {
+export interface Appearance extends Pick<
+  Concert,
+  'startAt' | 'rating' | 'favourite' | 'festivalName'
+> {
   artistId: string;
   isHeadliner: boolean;
   wasSeen: boolean;
@@ -37,7 +40,8 @@ export function sumWeightsByArtistId(
   for (const appearance of appearances) {
     weights.set(
       appearance.artistId,
-      (weights.get(appearance.artistId) ?? 0) + calculateAppearanceWeight(appearance, nowMs),
+      (weights.get(appearance.artistId) ?? 0) +
+        calculateAppearanceWeight(appearance, nowMs),
     );
   }
   return weights;

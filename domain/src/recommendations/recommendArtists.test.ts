@@ -19,10 +19,14 @@ function buildAppearance(overrides) {
 
 function getRecommendations(appearanceOverrides, sources = {}) {
   const appearances = appearanceOverrides.map(buildAppearance);
-  return recommendArtists({appearances, seedArtists: [], excludedArtistIds: [], ...sources}, NOW_MS);
+  return recommendArtists(
+    {appearances, seedArtists: [], excludedArtistIds: [], ...sources},
+    NOW_MS,
+  );
 }
 
-const getArtistIds = (...parameters) => getRecommendations(...parameters).map(({artistId}) => artistId);
+const getArtistIds = (...parameters) =>
+  getRecommendations(...parameters).map(({artistId}) => artistId);
 
 test.each([
   ['a higher rating', {rating: 3}, {rating: 5}],
@@ -30,7 +34,12 @@ test.each([
   ['a more recent concert', {startAt: Date.parse('2010-01-01')}, {}],
   ['a concert that is no festival', {festivalName: 'Green Man'}, {}],
 ])('ranks the artist from %s first', (_, lowerAppearance, higherAppearance) => {
-  expect(getArtistIds([{artistId: 'lower', ...lowerAppearance}, {artistId: 'higher', ...higherAppearance}])).toEqual(['higher', 'lower']);
+  expect(
+    getArtistIds([
+      {artistId: 'lower', ...lowerAppearance},
+      {artistId: 'higher', ...higherAppearance},
+    ]),
+  ).toEqual(['higher', 'lower']);
 });
 
 test('leaves out a support artist who was also seen as a headliner', () => {
@@ -46,15 +55,23 @@ test('recommends nobody from a one-star concert', () => {
 });
 
 test('returns at most 30 artists', () => {
-  expect(getArtistIds(range(40).map(index => ({artistId: `a${index}`})))).toHaveLength(30);
+  expect(
+    getArtistIds(range(40).map(index => ({artistId: `a${index}`}))),
+  ).toHaveLength(30);
 });
 
 test.each([
   [{kind: 'openedFor', name: 'IDLES'}, [{}]],
   [{kind: 'oftenBilledWith', name: 'IDLES'}, [{headlinerName: 'Pulp'}, {}, {}]],
-  [{kind: 'openedTopRated', count: 2}, [{rating: 5}, {rating: 5, headlinerName: 'Pulp'}]],
+  [
+    {kind: 'openedTopRated', count: 2},
+    [{rating: 5}, {rating: 5, headlinerName: 'Pulp'}],
+  ],
   [{kind: 'seenAtFestival', name: 'Green Man'}, [{festivalName: 'Green Man'}]],
-  [{kind: 'missedAtFestival', name: 'Green Man'}, [{festivalName: 'Green Man', wasSeen: false}]],
+  [
+    {kind: 'missedAtFestival', name: 'Green Man'},
+    [{festivalName: 'Green Man', wasSeen: false}],
+  ],
   [{kind: 'missedSet'}, [{wasSeen: false}]],
 ])('gives the reason %o', (expectedReason, appearances) => {
   expect(getRecommendations(appearances)[0].reason).toEqual(expectedReason);

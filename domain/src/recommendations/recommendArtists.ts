@@ -1,6 +1,9 @@
 import {groupBy} from 'es-toolkit';
 import {sumWeightsByArtistId, type Appearance} from './appearances';
-import {explainAppearances, type RecommendationReason} from './recommendationReason';
+import {
+  explainAppearances,
+  type RecommendationReason,
+} from './recommendationReason';
 
 /** An artist whom the user likes, with the catalogue's similar artists. */
 export interface SeedArtist {
@@ -27,7 +30,9 @@ interface ScoredArtist {
 const MAX_RECOMMENDATION_COUNT = 30;
 
 /** Sums each similar artist's score over the seeds. Its reason names the first seed that lists it. */
-function scoreSimilarArtists(seedArtists: SeedArtist[]): Map<string, ScoredArtist> {
+function scoreSimilarArtists(
+  seedArtists: SeedArtist[],
+): Map<string, ScoredArtist> {
   const scoredArtists = new Map<string, ScoredArtist>();
   for (const {name, weight, similarArtistIds} of seedArtists) {
     similarArtistIds.forEach((artistId, index) => {
@@ -52,16 +57,26 @@ export function recommendArtists(
   for (const {artistId, isHeadliner, wasSeen} of appearances) {
     if (isHeadliner && wasSeen) excludedIds.add(artistId);
   }
-  const candidateAppearances = appearances.filter(({artistId}) => !excludedIds.has(artistId));
-  const appearancesByArtistId = groupBy(candidateAppearances, ({artistId}) => artistId);
+  const candidateAppearances = appearances.filter(
+    ({artistId}) => !excludedIds.has(artistId),
+  );
+  const appearancesByArtistId = groupBy(
+    candidateAppearances,
+    ({artistId}) => artistId,
+  );
   const lineupScores = sumWeightsByArtistId(candidateAppearances, nowMs);
   const similarArtists = scoreSimilarArtists(seedArtists);
 
-  const getLineupScore = (artistId: string): number => lineupScores.get(artistId) ?? 0;
-  const getSimilarityScore = (artistId: string): number => similarArtists.get(artistId)?.score ?? 0;
+  const getLineupScore = (artistId: string): number =>
+    lineupScores.get(artistId) ?? 0;
+  const getSimilarityScore = (artistId: string): number =>
+    similarArtists.get(artistId)?.score ?? 0;
 
   return [...new Set([...lineupScores.keys(), ...similarArtists.keys()])]
-    .map(artistId => ({artistId, score: getLineupScore(artistId) + getSimilarityScore(artistId)}))
+    .map(artistId => ({
+      artistId,
+      score: getLineupScore(artistId) + getSimilarityScore(artistId),
+    }))
     .filter(({artistId, score}) => score > 0 && !excludedIds.has(artistId))
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_RECOMMENDATION_COUNT)

@@ -7,7 +7,10 @@ import {TextField} from './TextField';
 /** Each word of a query adds subqueries and bound parameters to its SQL. */
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchFieldProps extends Pick<AppTextInputProps, 'autoFocus' | 'autoCapitalize' | 'placeholder'> {
+interface SearchFieldProps extends Pick<
+  AppTextInputProps,
+  'autoFocus' | 'autoCapitalize' | 'placeholder'
+> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -25,10 +28,20 @@ export function SearchField(fieldProps: SearchFieldProps): ReactElement {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
-      warning={value.length >= MAX_QUERY_LENGTH ? t('queryAtLimit', {maxLength: MAX_QUERY_LENGTH}) : undefined}
+      warning={
+        value.length >= MAX_QUERY_LENGTH
+          ? t('queryAtLimit', {maxLength: MAX_QUERY_LENGTH})
+          : undefined
+      }
       trailing={
         value !== '' && (
-          <IconButton variant="plain" color="textSubtle" icon="close-circle" label={t('common:clear')} onPress={() => onChangeText('')} />
+          <IconButton
+            variant="plain"
+            color="textSubtle"
+            icon="close-circle"
+            label={t('common:clear')}
+            onPress={() => onChangeText('')}
+          />
         )
       }
       {...fieldProps}

@@ -1,4 +1,8 @@
-import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import type {PropsWithChildren, ReactElement, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SCREEN_GUTTER} from '../../theme/metrics';
@@ -11,7 +15,9 @@ function CardGap(): ReactElement {
 }
 
 /** A virtualised list of cards inside the screen gutter. */
-export function CardList<Item>(listProps: FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>}): ReactElement {
+export function CardList<Item>(
+  listProps: FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>},
+): ReactElement {
   return (
     <FlashList
       keyboardDismissMode="on-drag"

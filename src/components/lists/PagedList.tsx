@@ -21,7 +21,12 @@ function getPageRange(blockIndex: number): PageRange {
 }
 
 interface PagedListProps<Query, Item> {
-  selectPage: (database: Database, query: Query, range: PageRange, nowMs: number) => Promise<Page<Item>>;
+  selectPage: (
+    database: Database,
+    query: Query,
+    range: PageRange,
+    nowMs: number,
+  ) => Promise<Page<Item>>;
   /** A change of its JSON returns the list to its top. */
   query: Query;
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
@@ -34,7 +39,13 @@ interface PagedListProps<Query, Item> {
  * A live list that holds only the page around its visible rows, so a new query,
  * a scroll and a changed record each cost one page at any depth.
  */
-export function PagedList<Query, Item>({selectPage, query, renderItem, renderHeader, emptyState}: PagedListProps<Query, Item>): ReactElement {
+export function PagedList<Query, Item>({
+  selectPage,
+  query,
+  renderItem,
+  renderHeader,
+  emptyState,
+}: PagedListProps<Query, Item>): ReactElement {
   const listRef = useRef<FlashListRef<number>>(null);
   const queryKey = JSON.stringify(query);
   const [position, setPosition] = useState({queryKey, blockIndex: 0});
@@ -43,13 +54,20 @@ export function PagedList<Query, Item>({selectPage, query, renderItem, renderHea
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [queryKey]);
 
-  const page = useDatabaseQuery(selectPage, query, getPageRange(position.blockIndex), useCurrentMinute());
+  const page = useDatabaseQuery(
+    selectPage,
+    query,
+    getPageRange(position.blockIndex),
+    useCurrentMinute(),
+  );
   const totalCount = page?.totalCount ?? 0;
   const rowIndexes = useMemo(() => range(totalCount), [totalCount]);
 
   function trackFirstVisibleRow(rowIndex: number): void {
     const blockIndex = Math.floor(rowIndex / BLOCK_ROW_COUNT);
-    setPosition(current => (current.blockIndex === blockIndex ? current : {...current, blockIndex}));
+    setPosition(current =>
+      current.blockIndex === blockIndex ? current : {...current, blockIndex},
+    );
   }
 
   if (page === undefined) return <CardListSkeleton />;
@@ -61,12 +79,20 @@ export function PagedList<Query, Item>({selectPage, query, renderItem, renderHea
       // A row can be taller than the placeholder that it replaces.
       maintainVisibleContentPosition={{disabled: false}}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({viewableItems: [firstRow]}) => firstRow && trackFirstVisibleRow(firstRow.item)}
+      onViewableItemsChanged={({viewableItems: [firstRow]}) =>
+        firstRow && trackFirstVisibleRow(firstRow.item)
+      }
       ListHeaderComponent={totalCount > 0 ? renderHeader?.(totalCount) : null}
       ListEmptyComponent={emptyState}
       renderItem={({index}) => {
         const item = page.items[index - page.offset];
-        if (item === undefined) return <SkeletonBlock height={PLACEHOLDER_HEIGHT} borderRadius={RADII.card} />;
+        if (item === undefined)
+          return (
+            <SkeletonBlock
+              height={PLACEHOLDER_HEIGHT}
+              borderRadius={RADII.card}
+            />
+          );
         return renderItem(item, page.items[index - page.offset - 1]);
       }}
     />

@@ -5,14 +5,21 @@ import {Card} from '../primitives/Card';
 import {ListRow, type ListRowProps} from '../primitives/ListRow';
 
 /** A `ListRow` on its own card. Its children are buttons, kept outside the row so that a screen reader reaches them. */
-export function RowCard({children, ...rowProps}: PropsWithChildren<ListRowProps>): ReactElement {
+export function RowCard({
+  children,
+  ...rowProps
+}: PropsWithChildren<ListRowProps>): ReactElement {
   const isNarrow = useIsNarrowLayout();
   return (
     <Card style={[styles.card, !isNarrow && styles.wideCard]}>
       <View style={!isNarrow && styles.wideRow}>
         <ListRow trailing={children ? null : undefined} {...rowProps} />
       </View>
-      {children ? <View style={[styles.buttons, isNarrow && styles.narrowButtons]}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.buttons, isNarrow && styles.narrowButtons]}>
+          {children}
+        </View>
+      ) : null}
     </Card>
   );
 }

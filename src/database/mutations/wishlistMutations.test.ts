@@ -1,7 +1,11 @@
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {mergeByName} from '../../../test/builders/profileRecords';
 import {selectWishlist} from '../queries/wishlistQueries';
-import {addWishlistItem, editWishlistNote, removeWishlistEntry} from './wishlistMutations';
+import {
+  addWishlistItem,
+  editWishlistNote,
+  removeWishlistEntry,
+} from './wishlistMutations';
 
 const NOW_MS = Date.parse('2025-01-01T00:00Z');
 let database;
@@ -27,7 +31,9 @@ describe('after a merge of two wishlisted artists', () => {
   });
 
   test('one entry has both notes', async () => {
-    expect(await selectWishlist(database)).toMatchObject([{artist: {name: 'Osees'}, note: 'With Sam\nStanding'}]);
+    expect(await selectWishlist(database)).toMatchObject([
+      {artist: {name: 'Osees'}, note: 'With Sam\nStanding'},
+    ]);
   });
 
   test('an edit replaces both notes', async () => {

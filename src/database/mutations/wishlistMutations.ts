@@ -1,5 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
-import {selectWishlistEntry, type WishlistEntry} from '../queries/wishlistQueries';
+import {
+  selectWishlistEntry,
+  type WishlistEntry,
+} from '../queries/wishlistQueries';
 import {loadArtistResolver} from './artistResolver';
 import {planCreation, planDeletion, planUserEdit} from './recordChanges';
 import {writeChanges} from './writeChanges';
@@ -37,7 +40,9 @@ export function editWishlistNote(
   const storedNote = note.trim() || null;
   return writeChanges(database, nowMs, () =>
     itemIds.map((id, index) =>
-      planUserEdit('wishlist_items', id, {note: index === 0 ? storedNote : null}),
+      planUserEdit('wishlist_items', id, {
+        note: index === 0 ? storedNote : null,
+      }),
     ),
   );
 }

@@ -1,5 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
-import {countConcerts, selectConcerts, type ConcertQuery} from './concertQueries';
+import {
+  countConcerts,
+  selectConcerts,
+  type ConcertQuery,
+} from './concertQueries';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface PageRange {

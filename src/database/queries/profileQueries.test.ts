@@ -1,6 +1,10 @@
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
-import {buildPartlySeenLineup, findProfileId, mergeByName} from '../../../test/builders/profileRecords';
+import {
+  buildPartlySeenLineup,
+  findProfileId,
+  mergeByName,
+} from '../../../test/builders/profileRecords';
 import {selectNamesake, selectProfilePage} from './profileQueries';
 
 let database;
@@ -9,32 +13,58 @@ beforeEach(async () => {
   database = await createMemoryDatabase();
   await addConcerts(
     database,
-    {artists: ['Pulp'], date: '1995', venue: {name: 'Leadmill', city: 'Sheffield'}},
+    {
+      artists: ['Pulp'],
+      date: '1995',
+      venue: {name: 'Leadmill', city: 'Sheffield'},
+    },
     {artists: ['Pulp', 'The Cribs'], venue: {name: 'Palladium', city: 'Köln'}},
-    {lineup: buildPartlySeenLineup(['Mogwai'], ['Björk']), venue: {name: 'Palladium', city: 'Köln'}},
+    {
+      lineup: buildPartlySeenLineup(['Mogwai'], ['Björk']),
+      venue: {name: 'Palladium', city: 'Köln'},
+    },
   );
 });
 
 async function selectCounts(query) {
-  const page = await selectProfilePage(database, query, {offset: 0, limit: 10}, Date.now());
+  const page = await selectProfilePage(
+    database,
+    query,
+    {offset: 0, limit: 10},
+    Date.now(),
+  );
   return page.items.map(({name, attendedCount}) => `${name} ${attendedCount}`);
 }
 
 describe('selectProfilePage', () => {
   test('orders artists by the times that they were seen', async () => {
-    expect(await selectCounts({table: 'artists'})).toEqual(['Pulp 2', 'The Cribs 1', 'Mogwai 1', 'Björk 0']);
+    expect(await selectCounts({table: 'artists'})).toEqual([
+      'Pulp 2',
+      'The Cribs 1',
+      'Mogwai 1',
+      'Björk 0',
+    ]);
   });
 
   test('ignores a leading "The" in name order', async () => {
-    expect(await selectCounts({table: 'artists', order: 'name'})).toEqual(['Björk 0', 'The Cribs 1', 'Mogwai 1', 'Pulp 2']);
+    expect(await selectCounts({table: 'artists', order: 'name'})).toEqual([
+      'Björk 0',
+      'The Cribs 1',
+      'Mogwai 1',
+      'Pulp 2',
+    ]);
   });
 
   test('finds a venue by its city, ignoring accents', async () => {
-    expect(await selectCounts({table: 'venues', text: 'KOLN'})).toEqual(['Palladium 2']);
+    expect(await selectCounts({table: 'venues', text: 'KOLN'})).toEqual([
+      'Palladium 2',
+    ]);
   });
 
   test('counts only the concerts of the filter', async () => {
-    expect(await selectCounts({table: 'artists', filter: {toDate: '1999-12-31'}})).toEqual(['Pulp 1']);
+    expect(
+      await selectCounts({table: 'artists', filter: {toDate: '1999-12-31'}}),
+    ).toEqual(['Pulp 1']);
   });
 
   test('lists merged venues as one', async () => {
@@ -44,9 +74,18 @@ describe('selectProfilePage', () => {
   });
 
   test('counts the whole result on a later page', async () => {
-    const page = await selectProfilePage(database, {table: 'artists'}, {offset: 3, limit: 2}, Date.now());
+    const page = await selectProfilePage(
+      database,
+      {table: 'artists'},
+      {offset: 3, limit: 2},
+      Date.now(),
+    );
 
-    expect(page).toMatchObject({items: [{name: 'Björk'}], offset: 3, totalCount: 4});
+    expect(page).toMatchObject({
+      items: [{name: 'Björk'}],
+      offset: 3,
+      totalCount: 4,
+    });
   });
 });
 
@@ -55,7 +94,9 @@ describe('selectNamesake', () => {
     await mergeByName(database, 'artists', 'The Cribs', 'Mogwai');
     const id = await findProfileId(database, 'artists', 'Pulp');
 
-    expect(await selectNamesake(database, 'artists', {id}, 'cribs')).toMatchObject({name: 'Mogwai'});
+    expect(
+      await selectNamesake(database, 'artists', {id}, 'cribs'),
+    ).toMatchObject({name: 'Mogwai'});
   });
 
   test('does not return the profile itself', async () => {
@@ -67,6 +108,13 @@ describe('selectNamesake', () => {
   test('does not return a venue in another city', async () => {
     const id = await findProfileId(database, 'venues', 'Leadmill');
 
-    expect(await selectNamesake(database, 'venues', {id, city: 'Sheffield'}, 'Palladium')).toBeNull();
+    expect(
+      await selectNamesake(
+        database,
+        'venues',
+        {id, city: 'Sheffield'},
+        'Palladium',
+      ),
+    ).toBeNull();
   });
 });

@@ -6,7 +6,10 @@ import {LINEUP_SQL} from './lineupSql';
 import {buildAliasesSql, type MergeableTable} from './mergeSql';
 import {buildPage, type Page, type PageRange} from './pageQueries';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {normalizeName, normalizeText} from '@stublight/domain/text/normalizeText';
+import {
+  normalizeName,
+  normalizeText,
+} from '@stublight/domain/text/normalizeText';
 
 /** A canonical artist or venue, in the code that treats the two alike. */
 export interface Profile {
@@ -102,7 +105,10 @@ export async function selectProfilePage(
 ): Promise<Page<CountedProfile>> {
   const profiles = await selectProfiles(database, query, range, nowMs);
   return buildPage(profiles, range, () =>
-    selectCount(database, sql`select count(*) as count ${buildSourceSql(query, nowMs)}`),
+    selectCount(
+      database,
+      sql`select count(*) as count ${buildSourceSql(query, nowMs)}`,
+    ),
   );
 }
 

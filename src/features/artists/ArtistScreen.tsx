@@ -17,16 +17,35 @@ import {MostHeardSongsSection} from './MostHeardSongsSection';
 import {selectArtistDetails} from './selectArtistDetails';
 import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
-export function ArtistScreen({route, navigation}: ScreenProps<'Artist'>): ReactElement {
+export function ArtistScreen({
+  route,
+  navigation,
+}: ScreenProps<'Artist'>): ReactElement {
   const {t} = useTranslation('artists');
   const hasCatalog = useCapabilities()?.music;
-  const details = useDatabaseQuery(selectArtistDetails, route.params.artistId, useCurrentMinute());
-  if (!details) return <ProfileFallback table="artists" isLoading={details === undefined} />;
+  const details = useDatabaseQuery(
+    selectArtistDetails,
+    route.params.artistId,
+    useCurrentMinute(),
+  );
+  if (!details)
+    return (
+      <ProfileFallback table="artists" isLoading={details === undefined} />
+    );
 
   const {artist, history, mostHeardSongs, wishlistEntry} = details;
   const artistId = artist.id;
-  const matchAction: SheetAction = {icon: 'image-edit-outline', title: t('changeMatch'), onPress: () => navigation.navigate('ArtistMatch', {artistId})};
-  const mergeAction: SheetAction = {icon: 'call-merge', title: t('merge.action'), subtitle: t('merge.hint'), onPress: () => navigation.navigate('MergeArtist', {artistId})};
+  const matchAction: SheetAction = {
+    icon: 'image-edit-outline',
+    title: t('changeMatch'),
+    onPress: () => navigation.navigate('ArtistMatch', {artistId}),
+  };
+  const mergeAction: SheetAction = {
+    icon: 'call-merge',
+    title: t('merge.action'),
+    subtitle: t('merge.hint'),
+    onPress: () => navigation.navigate('MergeArtist', {artistId}),
+  };
 
   return (
     <ProfileScreen

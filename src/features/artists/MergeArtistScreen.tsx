@@ -4,7 +4,9 @@ import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {MergeTargetScreen} from '../profiles/MergeTargetScreen';
 
-export function MergeArtistScreen({route}: ScreenProps<'MergeArtist'>): ReactElement {
+export function MergeArtistScreen({
+  route,
+}: ScreenProps<'MergeArtist'>): ReactElement {
   const artist = useDatabaseQuery(selectArtist, route.params.artistId);
   return <MergeTargetScreen table="artists" source={artist} />;
 }

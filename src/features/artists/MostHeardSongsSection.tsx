@@ -13,7 +13,10 @@ interface MostHeardSongsSectionProps {
   songs: HeardSong[];
 }
 
-export function MostHeardSongsSection({artistId, songs}: MostHeardSongsSectionProps): ReactElement | null {
+export function MostHeardSongsSection({
+  artistId,
+  songs,
+}: MostHeardSongsSectionProps): ReactElement | null {
   const {t} = useTranslation(['artists', 'search']);
   const navigation = useAppNavigation();
 
@@ -33,8 +36,16 @@ export function MostHeardSongsSection({artistId, songs}: MostHeardSongsSectionPr
             key={title}
             title={title}
             aria-label={t('songs.heard', {title, count: concertCount})}
-            leading={<AppText variant="monoSmall" color="textSubtle">{String(index + 1).padStart(2, '0')}</AppText>}
-            trailing={<AppText variant="label" color="emphasis">{t('songs.multiplier', {concertCount})}</AppText>}
+            leading={
+              <AppText variant="monoSmall" color="textSubtle">
+                {String(index + 1).padStart(2, '0')}
+              </AppText>
+            }
+            trailing={
+              <AppText variant="label" color="emphasis">
+                {t('songs.multiplier', {concertCount})}
+              </AppText>
+            }
             onPress={() => openConcerts(title)}
           />
         ))}

@@ -1,7 +1,12 @@
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {buildRelativeSchedule} from '../../../test/builders/buildConcertInput';
-import {addArtistSongs, buildPartlySeenLineup, findProfileId, mergeByName} from '../../../test/builders/profileRecords';
+import {
+  addArtistSongs,
+  buildPartlySeenLineup,
+  findProfileId,
+  mergeByName,
+} from '../../../test/builders/profileRecords';
 import {selectArtistDetails} from './selectArtistDetails';
 
 let database;
@@ -11,7 +16,11 @@ beforeEach(async () => {
 });
 
 async function selectDetails(name) {
-  return selectArtistDetails(database, await findProfileId(database, 'artists', name), Date.now());
+  return selectArtistDetails(
+    database,
+    await findProfileId(database, 'artists', name),
+    Date.now(),
+  );
 }
 
 test('returns null for an unknown id', async () => {
@@ -27,13 +36,22 @@ test.each([
   await addArtistSongs(database, concertId, 'Wolf Alice', ['Silk']);
 
   expect(await selectDetails('Wolf Alice')).toMatchObject({
-    history: {attendedCount: 0, firstDate: null, latestConcerts: {totalCount: 1}},
+    history: {
+      attendedCount: 0,
+      firstDate: null,
+      latestConcerts: {totalCount: 1},
+    },
     mostHeardSongs: [],
   });
 });
 
 test('returns the first and last dates with their precision', async () => {
-  await addConcerts(database, {date: '2018-03-02'}, {date: '2015'}, {date: '2022-07'});
+  await addConcerts(
+    database,
+    {date: '2018-03-02'},
+    {date: '2015'},
+    {date: '2022-07'},
+  );
 
   expect((await selectDetails('Wolf Alice')).history).toMatchObject({
     firstDate: {localDate: '2015-01-01', datePrecision: 'year'},
@@ -48,15 +66,29 @@ test('averages only the rated concerts', async () => {
 });
 
 test('counts a concert once when it has both merged artists', async () => {
-  await addConcerts(database, {artists: ['Oh Sees', 'Osees']}, {artists: ['Oh Sees']});
+  await addConcerts(
+    database,
+    {artists: ['Oh Sees', 'Osees']},
+    {artists: ['Oh Sees']},
+  );
   await mergeByName(database, 'artists', 'Oh Sees', 'Osees');
 
-  expect(await selectDetails('Oh Sees')).toMatchObject({artist: {name: 'Osees'}, history: {attendedCount: 2}});
+  expect(await selectDetails('Oh Sees')).toMatchObject({
+    artist: {name: 'Osees'},
+    history: {attendedCount: 2},
+  });
 });
 
 test('ranks the songs of merged artists together, ignoring case', async () => {
-  const concertIds = await addConcerts(database, {artists: ['Oh Sees']}, {artists: ['Osees']});
-  await addArtistSongs(database, concertIds[0], 'Oh Sees', ['the dream', 'Nite Expo']);
+  const concertIds = await addConcerts(
+    database,
+    {artists: ['Oh Sees']},
+    {artists: ['Osees']},
+  );
+  await addArtistSongs(database, concertIds[0], 'Oh Sees', [
+    'the dream',
+    'Nite Expo',
+  ]);
   await addArtistSongs(database, concertIds[1], 'Osees', ['The Dream']);
   await mergeByName(database, 'artists', 'Oh Sees', 'Osees');
 

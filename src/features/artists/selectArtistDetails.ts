@@ -3,10 +3,16 @@ import sql from 'sql-template-tag';
 import {selectArtist} from '../../database/queries/artistQueries';
 import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
 import {buildMergedIdsSql} from '../../database/queries/mergeSql';
-import {selectWishlistEntry, type WishlistEntry} from '../../database/queries/wishlistQueries';
+import {
+  selectWishlistEntry,
+  type WishlistEntry,
+} from '../../database/queries/wishlistQueries';
 import {selectRows} from '../../database/selectRows';
 import {buildAttendanceFilter} from '../profiles/buildProfileFilter';
-import {selectProfileHistory, type ProfileHistory} from '../profiles/selectProfileHistory';
+import {
+  selectProfileHistory,
+  type ProfileHistory,
+} from '../profiles/selectProfileHistory';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface HeardSong {
@@ -23,7 +29,11 @@ interface ArtistDetails {
 
 const MAX_SONG_COUNT = 5;
 
-function selectMostHeardSongs(database: Database, artistId: string, nowMs: number): Promise<HeardSong[]> {
+function selectMostHeardSongs(
+  database: Database,
+  artistId: string,
+  nowMs: number,
+): Promise<HeardSong[]> {
   return selectRows(
     database,
     sql`select min(item.title) as title, count(distinct item.concertId) as concertCount
@@ -36,7 +46,11 @@ function selectMostHeardSongs(database: Database, artistId: string, nowMs: numbe
 }
 
 /** Follows merges. Returns null for an unknown `artistId`. */
-export async function selectArtistDetails(database: Database, artistId: string, nowMs: number): Promise<ArtistDetails | null> {
+export async function selectArtistDetails(
+  database: Database,
+  artistId: string,
+  nowMs: number,
+): Promise<ArtistDetails | null> {
   const artist = await selectArtist(database, artistId);
   if (artist === null) return null;
   const [history, mostHeardSongs, wishlistEntry] = await Promise.all([

@@ -15,7 +15,10 @@ import {AddToWishlistSheet} from '../wishlist/AddToWishlistSheet';
 import {Wishlist} from '../wishlist/Wishlist';
 import {Recommendations} from './components/Recommendations';
 
-export function DiscoverScreen({route, navigation}: BottomTabScreenProps<TabParamList, 'Discover'>): ReactElement {
+export function DiscoverScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Discover'>): ReactElement {
   const {t} = useTranslation(['discover', 'wishlist', 'common']);
   const wishlistEntries = useDatabaseQuery(selectWishlist);
   const [addSheet, openAddSheet] = useSheet();
@@ -25,7 +28,12 @@ export function DiscoverScreen({route, navigation}: BottomTabScreenProps<TabPara
     <>
       <TabHeader title={t('common:tabs.Discover')}>
         {isWishlistShown && (
-          <IconButton variant="primary" icon="plus" label={t('wishlist:add')} onPress={openAddSheet} />
+          <IconButton
+            variant="primary"
+            icon="plus"
+            label={t('wishlist:add')}
+            onPress={openAddSheet}
+          />
         )}
       </TabHeader>
       <View role="radiogroup" style={styles.segments}>
@@ -46,7 +54,11 @@ export function DiscoverScreen({route, navigation}: BottomTabScreenProps<TabPara
           />
         </ChipRow>
       </View>
-      {isWishlistShown ? <Wishlist entries={wishlistEntries} onAdd={openAddSheet} /> : <Recommendations />}
+      {isWishlistShown ? (
+        <Wishlist entries={wishlistEntries} onAdd={openAddSheet} />
+      ) : (
+        <Recommendations />
+      )}
       <AddToWishlistSheet {...addSheet} />
     </>
   );

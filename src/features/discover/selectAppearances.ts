@@ -5,7 +5,10 @@ import {LINEUP_SQL} from '../../database/queries/lineupSql';
 import {selectRows} from '../../database/selectRows';
 import type {Appearance} from '@stublight/domain/recommendations/appearances';
 
-interface AppearanceRow extends Pick<Appearance, 'artistId' | 'startAt' | 'rating' | 'festivalName'> {
+interface AppearanceRow extends Pick<
+  Appearance,
+  'artistId' | 'startAt' | 'rating' | 'festivalName'
+> {
   concertRowId: number;
   artistName: string;
   isHeadliner: number;

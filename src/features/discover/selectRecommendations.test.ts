@@ -4,7 +4,10 @@ import {buildRelativeSchedule} from '../../../test/builders/buildConcertInput';
 import {mergeByName} from '../../../test/builders/profileRecords';
 import {deleteConcert} from '../../database/mutations/updateConcert';
 import {addWishlistItem} from '../../database/mutations/wishlistMutations';
-import {findOrCreateArtistId, setArtistsDismissed} from './recommendationMutations';
+import {
+  findOrCreateArtistId,
+  setArtistsDismissed,
+} from './recommendationMutations';
 import {selectRecommendations} from './selectRecommendations';
 import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
@@ -15,16 +18,26 @@ let concertId;
 
 beforeEach(async () => {
   database = await createMemoryDatabase();
-  [concertId] = await addConcerts(database, {lineup: buildLineup([{name: 'IDLES', catalogId: '1'}, {name: 'Sprints'}])});
+  [concertId] = await addConcerts(database, {
+    lineup: buildLineup([{name: 'IDLES', catalogId: '1'}, {name: 'Sprints'}]),
+  });
 });
 
 async function selectNames(similarArtistLists = {}) {
-  const feed = await selectRecommendations(database, similarArtistLists, Date.now());
+  const feed = await selectRecommendations(
+    database,
+    similarArtistLists,
+    Date.now(),
+  );
   return feed.recommendations.map(({artist}) => artist.name);
 }
 
 test('recommends a support artist and a similar artist, each with its reason', async () => {
-  const feed = await selectRecommendations(database, SIMILAR_TO_IDLES, Date.now());
+  const feed = await selectRecommendations(
+    database,
+    SIMILAR_TO_IDLES,
+    Date.now(),
+  );
 
   expect(feed.recommendations).toMatchObject([
     {artist: {name: 'Sprints'}, reason: {kind: 'openedFor', name: 'IDLES'}},
@@ -46,13 +59,18 @@ test('leaves out a dismissed similar artist', async () => {
 });
 
 test('leaves out a similar artist who was seen headlining under another spelling', async () => {
-  await addConcerts(database, {lineup: buildLineup([{name: 'Shame (UK)', catalogId: '2'}])});
+  await addConcerts(database, {
+    lineup: buildLineup([{name: 'Shame (UK)', catalogId: '2'}]),
+  });
 
   expect(await selectNames(SIMILAR_TO_IDLES)).toEqual(['Sprints']);
 });
 
 test('leaves out an artist with an upcoming concert', async () => {
-  await addConcerts(database, {artists: ['Sprints'], ...buildRelativeSchedule(48)});
+  await addConcerts(database, {
+    artists: ['Sprints'],
+    ...buildRelativeSchedule(48),
+  });
 
   expect(await selectNames()).toEqual([]);
 });
@@ -65,12 +83,18 @@ test('leaves out a support artist who is merged into a seen headliner', async ()
 });
 
 test('counts two merged artists of one lineup as one appearance', async () => {
-  await addConcerts(database, {artists: ['Pulp', 'Wet Leg', 'Wetleg'], rating: 5});
+  await addConcerts(database, {
+    artists: ['Pulp', 'Wet Leg', 'Wetleg'],
+    rating: 5,
+  });
   await mergeByName(database, 'artists', 'Wetleg', 'Wet Leg');
 
   const feed = await selectRecommendations(database, {}, Date.now());
 
-  expect(feed.recommendations[0].reason).toEqual({kind: 'openedFor', name: 'Pulp'});
+  expect(feed.recommendations[0].reason).toEqual({
+    kind: 'openedFor',
+    name: 'Pulp',
+  });
 });
 
 test('ignores a deleted concert', async () => {

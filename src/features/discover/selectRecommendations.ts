@@ -10,7 +10,10 @@ import {selectRows, toSqlList} from '../../database/selectRows';
 import {selectAppearances} from './selectAppearances';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {sumWeightsByArtistId, type Appearance} from '@stublight/domain/recommendations/appearances';
+import {
+  sumWeightsByArtistId,
+  type Appearance,
+} from '@stublight/domain/recommendations/appearances';
 import {recommendArtists} from '@stublight/domain/recommendations/recommendArtists';
 import type {RecommendationReason} from '@stublight/domain/recommendations/recommendationReason';
 
@@ -39,12 +42,21 @@ interface MatchedArtist {
 
 const MAX_SEED_COUNT = 12;
 
-function selectArtists(database: Database, condition: Sql): Promise<ArtistSummary[]> {
-  return selectRows(database, sql`select ${ARTIST_SUMMARY_COLUMNS} from artists where ${condition}`);
+function selectArtists(
+  database: Database,
+  condition: Sql,
+): Promise<ArtistSummary[]> {
+  return selectRows(
+    database,
+    sql`select ${ARTIST_SUMMARY_COLUMNS} from artists where ${condition}`,
+  );
 }
 
 /** Returns the canonical ids of the artists who are dismissed, on the wishlist or in an upcoming lineup. */
-async function selectExcludedArtistIds(database: Database, nowMs: number): Promise<string[]> {
+async function selectExcludedArtistIds(
+  database: Database,
+  nowMs: number,
+): Promise<string[]> {
   const rows = await selectRows<{id: string}>(
     database,
     sql`select coalesce(alias.canonicalId, artists.id) as id
@@ -64,7 +76,10 @@ function pickSeeds(
   appearances: Appearance[],
   nowMs: number,
 ): (MatchedArtist & {weight: number})[] {
-  const weights = sumWeightsByArtistId(appearances.filter(appearance => appearance.wasSeen), nowMs);
+  const weights = sumWeightsByArtistId(
+    appearances.filter(appearance => appearance.wasSeen),
+    nowMs,
+  );
   return matchedArtists
     .map(artist => ({...artist, weight: weights.get(artist.id) ?? 0}))
     .filter(seed => seed.weight > 0)
@@ -79,9 +94,17 @@ async function loadArtistIdLookup(
   matchedArtists: MatchedArtist[],
 ): Promise<(catalogArtist: ArtistInput) => string> {
   // The catalogue id finds an artist whom the diary spells differently.
-  const idsByCatalogId = new Map(matchedArtists.map(({catalogId, id}) => [catalogId, id]));
-  const addStoredId = (artist: ArtistInput): ArtistInput => ({...artist, id: idsByCatalogId.get(artist.catalogId ?? '')});
-  const resolveArtist = await loadArtistResolver(database, catalogArtists.map(addStoredId));
+  const idsByCatalogId = new Map(
+    matchedArtists.map(({catalogId, id}) => [catalogId, id]),
+  );
+  const addStoredId = (artist: ArtistInput): ArtistInput => ({
+    ...artist,
+    id: idsByCatalogId.get(artist.catalogId ?? ''),
+  });
+  const resolveArtist = await loadArtistResolver(
+    database,
+    catalogArtists.map(addStoredId),
+  );
   return artist => resolveArtist(addStoredId(artist)).artistId;
 }
 
@@ -90,26 +113,45 @@ export async function selectRecommendations(
   similarArtistLists: SimilarArtistLists,
   nowMs: number,
 ): Promise<RecommendationFeed> {
-  const [appearances, excludedArtistIds, dismissedArtists, matchedArtists] = await Promise.all([
-    selectAppearances(database, nowMs),
-    selectExcludedArtistIds(database, nowMs),
-    selectArtists(database, sql`isDismissed`),
-    selectRows<MatchedArtist>(database, sql`select id, name, catalogId from artists where catalogId is not null`),
-  ]);
-  const catalogArtists = Object.values(similarArtistLists).flatMap(list => list.artists);
-  const getArtistId = await loadArtistIdLookup(database, catalogArtists, matchedArtists);
+  const [appearances, excludedArtistIds, dismissedArtists, matchedArtists] =
+    await Promise.all([
+      selectAppearances(database, nowMs),
+      selectExcludedArtistIds(database, nowMs),
+      selectArtists(database, sql`isDismissed`),
+      selectRows<MatchedArtist>(
+        database,
+        sql`select id, name, catalogId from artists where catalogId is not null`,
+      ),
+    ]);
+  const catalogArtists = Object.values(similarArtistLists).flatMap(
+    list => list.artists,
+  );
+  const getArtistId = await loadArtistIdLookup(
+    database,
+    catalogArtists,
+    matchedArtists,
+  );
 
-  const seedArtists = pickSeeds(matchedArtists, appearances, nowMs).map(seed => ({
-    ...seed,
-    similarArtistIds: similarArtistLists[seed.catalogId]?.artists.map(getArtistId) ?? [],
-  }));
-  const scoredArtists = recommendArtists({appearances, seedArtists, excludedArtistIds}, nowMs);
+  const seedArtists = pickSeeds(matchedArtists, appearances, nowMs).map(
+    seed => ({
+      ...seed,
+      similarArtistIds:
+        similarArtistLists[seed.catalogId]?.artists.map(getArtistId) ?? [],
+    }),
+  );
+  const scoredArtists = recommendArtists(
+    {appearances, seedArtists, excludedArtistIds},
+    nowMs,
+  );
 
   const storedArtists = await selectArtists(
     database,
     sql`id in ${toSqlList(scoredArtists.map(({artistId}) => artistId))}`,
   );
-  const artistsById = {...keyBy(catalogArtists, getArtistId), ...keyBy(storedArtists, artist => artist.id)};
+  const artistsById = {
+    ...keyBy(catalogArtists, getArtistId),
+    ...keyBy(storedArtists, artist => artist.id),
+  };
   return {
     recommendations: scoredArtists.flatMap(({artistId, reason}) => {
       const artist = artistsById[artistId];

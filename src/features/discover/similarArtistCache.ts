@@ -6,7 +6,10 @@ import {fetchSimilarArtists} from '../music/fetchSimilarArtists';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 /** Keyed by catalogue id. */
-type SimilarArtistCache = Record<string, {artists: ArtistInput[]; fetchedAt: number}>;
+type SimilarArtistCache = Record<
+  string,
+  {artists: ArtistInput[]; fetchedAt: number}
+>;
 
 const STORAGE_KEY = 'similarArtists';
 const MAX_AGE_MS = millisecondsInWeek;
@@ -31,11 +34,15 @@ export function refreshSimilarArtistCache(
       catalogIds
         .filter(id => nowMs - (cache[id]?.fetchedAt ?? 0) > MAX_AGE_MS)
         .map(async id => {
-          cache[id] = {artists: await dispatch(fetchSimilarArtists(id)), fetchedAt: nowMs};
+          cache[id] = {
+            artists: await dispatch(fetchSimilarArtists(id)),
+            fetchedAt: nowMs,
+          };
         }),
     );
     // After a sign-out the storage belongs to the next account.
-    if (signal.aborted || results.every(({status}) => status === 'rejected')) return false;
+    if (signal.aborted || results.every(({status}) => status === 'rejected'))
+      return false;
     await accountStorage.setItem(STORAGE_KEY, JSON.stringify(cache));
     return true;
   };

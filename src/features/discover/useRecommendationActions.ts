@@ -2,7 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
-import {findOrCreateArtistId, setArtistsDismissed} from './recommendationMutations';
+import {
+  findOrCreateArtistId,
+  setArtistsDismissed,
+} from './recommendationMutations';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 interface RecommendationActions {
@@ -25,7 +28,9 @@ export function useRecommendationActions(): RecommendationActions {
   }
 
   function restoreArtists(artistIds: string[]): void {
-    runMutation((database, nowMs) => setArtistsDismissed(database, artistIds, false, nowMs));
+    runMutation((database, nowMs) =>
+      setArtistsDismissed(database, artistIds, false, nowMs),
+    );
   }
 
   function dismissArtist(artist: ArtistInput): void {
@@ -34,7 +39,10 @@ export function useRecommendationActions(): RecommendationActions {
       await setArtistsDismissed(database, [artistId], true, nowMs);
       showToast({
         message: t('dismissed', {name: artist.name}),
-        action: {label: t('common:undo'), onPress: () => restoreArtists([artistId])},
+        action: {
+          label: t('common:undo'),
+          onPress: () => restoreArtists([artistId]),
+        },
       });
     });
   }

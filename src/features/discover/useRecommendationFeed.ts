@@ -6,11 +6,21 @@ import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useCapabilities} from '../../store/capabilitiesApi';
 import {useAppDispatch, useCanReachApi, useIsPremium} from '../../store/hooks';
-import {selectRecommendations, type RecommendationFeed} from './selectRecommendations';
-import {readSimilarArtistCache, refreshSimilarArtistCache} from './similarArtistCache';
+import {
+  selectRecommendations,
+  type RecommendationFeed,
+} from './selectRecommendations';
+import {
+  readSimilarArtistCache,
+  refreshSimilarArtistCache,
+} from './similarArtistCache';
 
 /** A new `_cacheVersion` makes `useDatabaseQuery` run this again. */
-async function loadFeed(database: Database, nowMs: number, _cacheVersion: number): Promise<RecommendationFeed> {
+async function loadFeed(
+  database: Database,
+  nowMs: number,
+  _cacheVersion: number,
+): Promise<RecommendationFeed> {
   return selectRecommendations(database, await readSimilarArtistCache(), nowMs);
 }
 

@@ -12,7 +12,10 @@ interface AttendanceCardProps {
   history: ProfileHistory;
 }
 
-export function AttendanceCard({table, history: {attendedCount, firstDate, lastDate, averageRating}}: AttendanceCardProps): ReactElement | null {
+export function AttendanceCard({
+  table,
+  history: {attendedCount, firstDate, lastDate, averageRating},
+}: AttendanceCardProps): ReactElement | null {
   const {t} = useTranslation([table, 'common']);
   const {formatConcertDate, formatNumber} = useFormatters();
   if (firstDate === null || lastDate === null) return null;
@@ -21,8 +24,14 @@ export function AttendanceCard({table, history: {attendedCount, firstDate, lastD
       <TicketValues
         values={compact([
           {label: t('firstDate'), value: formatConcertDate(firstDate)},
-          attendedCount > 1 && {label: t('lastDate'), value: formatConcertDate(lastDate)},
-          averageRating !== null && {label: t('common:rating'), value: t('averageRating', {rating: formatNumber(averageRating, 1)})},
+          attendedCount > 1 && {
+            label: t('lastDate'),
+            value: formatConcertDate(lastDate),
+          },
+          averageRating !== null && {
+            label: t('common:rating'),
+            value: t('averageRating', {rating: formatNumber(averageRating, 1)}),
+          },
         ])}
       />
     </Card>

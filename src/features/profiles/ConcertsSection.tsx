@@ -19,7 +19,12 @@ interface ConcertsSectionProps {
   draft: ConcertDraft;
 }
 
-export function ConcertsSection({table, profileId, history, draft}: ConcertsSectionProps): ReactElement {
+export function ConcertsSection({
+  table,
+  profileId,
+  history,
+  draft,
+}: ConcertsSectionProps): ReactElement {
   const {t} = useTranslation([table, 'common']);
   const navigation = useAppNavigation();
   const {items: concerts, totalCount} = history.latestConcerts;
@@ -27,9 +32,17 @@ export function ConcertsSection({table, profileId, history, draft}: ConcertsSect
     <Section
       icon="ticket-confirmation-outline"
       title={t('concerts.title')}
-      action={{label: t('common:add'), accessibilityLabel: t('concerts.add'), onPress: () => navigation.navigate('AddConcert', {draft})}}>
+      action={{
+        label: t('common:add'),
+        accessibilityLabel: t('concerts.add'),
+        onPress: () => navigation.navigate('AddConcert', {draft}),
+      }}>
       {concerts.map(concert => (
-        <ConcertRow key={concert.id} concert={concert} locationText={table === 'venues' ? concert.venue.city : undefined} />
+        <ConcertRow
+          key={concert.id}
+          concert={concert}
+          locationText={table === 'venues' ? concert.venue.city : undefined}
+        />
       ))}
       {totalCount === 0 && (
         <Card>
@@ -40,7 +53,11 @@ export function ConcertsSection({table, profileId, history, draft}: ConcertsSect
         <Button
           variant="secondary"
           label={t('concerts.seeAll', {totalCount})}
-          onPress={() => navigation.push('Search', {filter: buildProfileFilter(table, profileId)})}
+          onPress={() =>
+            navigation.push('Search', {
+              filter: buildProfileFilter(table, profileId),
+            })
+          }
         />
       )}
     </Section>

@@ -7,7 +7,10 @@ import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import type {SheetState} from '../../components/sheets/Sheet';
 import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
-import {mergeProfile, unmergeProfile} from '../../database/mutations/profileMutations';
+import {
+  mergeProfile,
+  unmergeProfile,
+} from '../../database/mutations/profileMutations';
 import type {MergeableTable} from '../../database/queries/mergeSql';
 import type {Profile} from '../../database/queries/profileQueries';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
@@ -22,20 +25,36 @@ interface MergeSheetProps extends SheetState {
 }
 
 /** Lists what would move from `source` to `target`, and merges them on confirmation. */
-export function MergeSheet({table, source, target, onMerged, ...sheetState}: MergeSheetProps): ReactElement {
+export function MergeSheet({
+  table,
+  source,
+  target,
+  onMerged,
+  ...sheetState
+}: MergeSheetProps): ReactElement {
   const {t} = useTranslation([table, 'artists', 'search', 'common']);
   const runMutation = useDatabaseMutation();
   const showToast = useShowToast();
-  const summary = useDatabaseQuery(selectMergeSummary, table, source.id, useCurrentMinute());
+  const summary = useDatabaseQuery(
+    selectMergeSummary,
+    table,
+    source.id,
+    useCurrentMinute(),
+  );
 
   function undoMerge(): void {
-    runMutation((database, nowMs) => unmergeProfile(database, table, source.id, nowMs));
+    runMutation((database, nowMs) =>
+      unmergeProfile(database, table, source.id, nowMs),
+    );
   }
 
   function mergeWithUndo(): void {
     runMutation(async (database, nowMs) => {
       await mergeProfile(database, table, source.id, target.id, nowMs);
-      showToast({message: t('merge.done', {target: target.name}), action: {label: t('common:undo'), onPress: undoMerge}});
+      showToast({
+        message: t('merge.done', {target: target.name}),
+        action: {label: t('common:undo'), onPress: undoMerge},
+      });
       onMerged?.();
     });
   }
@@ -44,14 +63,30 @@ export function MergeSheet({table, source, target, onMerged, ...sheetState}: Mer
     <ConfirmSheet
       {...sheetState}
       title={t('merge.confirmTitle', {target: target.name})}
-      message={t('merge.confirmMessage', {source: formatProfileName(source), target: formatProfileName(target)})}
+      message={t('merge.confirmMessage', {
+        source: formatProfileName(source),
+        target: formatProfileName(target),
+      })}
       confirmLabel={t('merge.confirm')}
       onConfirm={mergeWithUndo}>
       {summary && (
         <ListCard>
-          <ListRow icon="ticket-confirmation-outline" title={t('search:count.concerts', {count: summary.concertCount})} />
-          {summary.songCount > 0 && <ListRow icon="format-list-numbered" title={t('artists:merge.songs', {count: summary.songCount})} />}
-          {summary.isOnWishlist && <ListRow icon="bookmark-outline" title={t('artists:merge.wishlistEntry')} />}
+          <ListRow
+            icon="ticket-confirmation-outline"
+            title={t('search:count.concerts', {count: summary.concertCount})}
+          />
+          {summary.songCount > 0 && (
+            <ListRow
+              icon="format-list-numbered"
+              title={t('artists:merge.songs', {count: summary.songCount})}
+            />
+          )}
+          {summary.isOnWishlist && (
+            <ListRow
+              icon="bookmark-outline"
+              title={t('artists:merge.wishlistEntry')}
+            />
+          )}
         </ListCard>
       )}
     </ConfirmSheet>

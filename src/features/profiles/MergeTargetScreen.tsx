@@ -9,7 +9,10 @@ import {AppText} from '../../components/primitives/AppText';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import type {MergeableTable} from '../../database/queries/mergeSql';
-import {selectProfilePage, type Profile} from '../../database/queries/profileQueries';
+import {
+  selectProfilePage,
+  type Profile,
+} from '../../database/queries/profileQueries';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {formatProfileName} from './formatProfileName';
 import {MergeSheet} from './MergeSheet';
@@ -22,7 +25,10 @@ interface MergeTargetScreenProps {
   source: Profile | null | undefined;
 }
 
-export function MergeTargetScreen({table, source}: MergeTargetScreenProps): ReactElement {
+export function MergeTargetScreen({
+  table,
+  source,
+}: MergeTargetScreenProps): ReactElement {
   const {t} = useTranslation([table, 'search']);
   const navigation = useAppNavigation();
   const [text, setText] = useState('');
@@ -34,20 +40,50 @@ export function MergeTargetScreen({table, source}: MergeTargetScreenProps): Reac
     openMergeSheet();
   }
 
-  if (!source) return <ProfileFallback table={table} isLoading={source === undefined} />;
+  if (!source)
+    return <ProfileFallback table={table} isLoading={source === undefined} />;
   return (
     <Screen title={t('merge.title')}>
       <View style={styles.searchField}>
-        <SearchField label={t(`search:placeholder.${table}`)} value={text} onChangeText={setText} />
+        <SearchField
+          label={t(`search:placeholder.${table}`)}
+          value={text}
+          onChangeText={setText}
+        />
       </View>
       <PagedList
         selectPage={selectProfilePage}
         query={{table, text, excludedId: source.id}}
-        renderHeader={() => <AppText color="textSubtle">{t('merge.instruction', {source: formatProfileName(source)})}</AppText>}
-        renderItem={profile => <ProfileRow table={table} profile={profile} onPress={() => selectTarget(profile)} />}
-        emptyState={<EmptyState icon="call-merge" tone="neutral" title={t('merge.emptyTitle')} message={t('merge.emptyMessage')} />}
+        renderHeader={() => (
+          <AppText color="textSubtle">
+            {t('merge.instruction', {source: formatProfileName(source)})}
+          </AppText>
+        )}
+        renderItem={profile => (
+          <ProfileRow
+            table={table}
+            profile={profile}
+            onPress={() => selectTarget(profile)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="call-merge"
+            tone="neutral"
+            title={t('merge.emptyTitle')}
+            message={t('merge.emptyMessage')}
+          />
+        }
       />
-      {target && <MergeSheet {...mergeSheet} table={table} source={source} target={target} onMerged={navigation.goBack} />}
+      {target && (
+        <MergeSheet
+          {...mergeSheet}
+          table={table}
+          source={source}
+          target={target}
+          onMerged={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,10 @@ interface ProfileFallbackProps {
 }
 
 /** The screen of an artist or a venue that is loading or unknown. */
-export function ProfileFallback({table, isLoading}: ProfileFallbackProps): ReactElement {
+export function ProfileFallback({
+  table,
+  isLoading,
+}: ProfileFallbackProps): ReactElement {
   const {t} = useTranslation(table);
   if (isLoading) {
     return (
@@ -26,7 +29,12 @@ export function ProfileFallback({table, isLoading}: ProfileFallbackProps): React
   }
   return (
     <ScrollScreen title={t('title')}>
-      <EmptyState icon="help-circle-outline" tone="neutral" title={t('missing.title')} message={t('missing.message')} />
+      <EmptyState
+        icon="help-circle-outline"
+        tone="neutral"
+        title={t('missing.title')}
+        message={t('missing.message')}
+      />
     </ScrollScreen>
   );
 }

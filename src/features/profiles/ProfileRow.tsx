@@ -15,14 +15,25 @@ interface ProfileRowProps {
   onPress: () => void;
 }
 
-export function ProfileRow({table, profile, onPress}: ProfileRowProps): ReactElement {
+export function ProfileRow({
+  table,
+  profile,
+  onPress,
+}: ProfileRowProps): ReactElement {
   const {t} = useTranslation(table);
   return (
     <RowCard
       title={profile.name}
-      subtitle={compact([profile.city, t('attendedCount', {count: profile.attendedCount})]).join(' · ')}
+      subtitle={compact([
+        profile.city,
+        t('attendedCount', {count: profile.attendedCount}),
+      ]).join(' · ')}
       leading={
-        table === 'artists' ? <ArtistImage artist={profile} size={IMAGE_SIZE} isRound /> : <IconTile icon="map-marker" size={IMAGE_SIZE} />
+        table === 'artists' ? (
+          <ArtistImage artist={profile} size={IMAGE_SIZE} isRound />
+        ) : (
+          <IconTile icon="map-marker" size={IMAGE_SIZE} />
+        )
       }
       onPress={onPress}
     />

@@ -6,7 +6,10 @@ import {HeroScreen} from '../../components/layout/HeroScreen';
 import {AppText} from '../../components/primitives/AppText';
 import {Badge} from '../../components/primitives/Badge';
 import {IconButton} from '../../components/primitives/IconButton';
-import {ActionSheet, type SheetAction} from '../../components/sheets/ActionSheet';
+import {
+  ActionSheet,
+  type SheetAction,
+} from '../../components/sheets/ActionSheet';
 import {useSheet} from '../../components/sheets/useSheet';
 import type {MergeableTable} from '../../database/queries/mergeSql';
 import type {Profile} from '../../database/queries/profileQueries';
@@ -28,7 +31,15 @@ interface ProfileScreenProps {
 }
 
 /** The layout of the Artist and Venue pages. */
-export function ProfileScreen({table, profile, history, subtitle, menuActions, footerButtons, children}: PropsWithChildren<ProfileScreenProps>): ReactElement {
+export function ProfileScreen({
+  table,
+  profile,
+  history,
+  subtitle,
+  menuActions,
+  footerButtons,
+  children,
+}: PropsWithChildren<ProfileScreenProps>): ReactElement {
   const {t} = useTranslation([table, 'common']);
   const [menuSheet, openMenuSheet] = useSheet();
   const [renameSheet, openRenameSheet] = useSheet();
@@ -40,20 +51,41 @@ export function ProfileScreen({table, profile, history, subtitle, menuActions, f
       heroContent={
         <>
           <Badge label={t('attendedCount', {count: history.attendedCount})} />
-          <AppText role="heading" variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} style={styles.name}>
+          <AppText
+            role="heading"
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            style={styles.name}>
             {name}
           </AppText>
-          {subtitle ? <AppText variant="bodyStrong" color="textSubtle">{subtitle}</AppText> : null}
+          {subtitle ? (
+            <AppText variant="bodyStrong" color="textSubtle">
+              {subtitle}
+            </AppText>
+          ) : null}
         </>
       }
-      toolbarActions={<IconButton variant="overlay" icon="dots-horizontal" label={t('common:more')} onPress={openMenuSheet} />}
+      toolbarActions={
+        <IconButton
+          variant="overlay"
+          icon="dots-horizontal"
+          label={t('common:more')}
+          onPress={openMenuSheet}
+        />
+      }
       footer={<View style={styles.footer}>{footerButtons}</View>}>
       <AttendanceCard table={table} history={history} />
       {children}
       <ActionSheet
         {...menuSheet}
         title={name}
-        actions={[{icon: 'pencil-outline', title: t('rename.title'), onPress: openRenameSheet}, ...menuActions]}
+        actions={[
+          {
+            icon: 'pencil-outline',
+            title: t('rename.title'),
+            onPress: openRenameSheet,
+          },
+          ...menuActions,
+        ]}
       />
       <RenameSheet {...renameSheet} table={table} profile={profile} />
     </HeroScreen>

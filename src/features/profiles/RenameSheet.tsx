@@ -9,7 +9,10 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {renameProfile} from '../../database/mutations/profileMutations';
 import type {MergeableTable} from '../../database/queries/mergeSql';
-import {selectNamesake, type Profile} from '../../database/queries/profileQueries';
+import {
+  selectNamesake,
+  type Profile,
+} from '../../database/queries/profileQueries';
 import {formatProfileName} from './formatProfileName';
 import {MergeSheet} from './MergeSheet';
 import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
@@ -21,7 +24,11 @@ interface RenameSheetProps extends SheetState {
 }
 
 /** Offers a merge when the new name belongs to another artist or venue. */
-export function RenameSheet({table, profile, ...sheetState}: RenameSheetProps): ReactElement {
+export function RenameSheet({
+  table,
+  profile,
+  ...sheetState
+}: RenameSheetProps): ReactElement {
   const {t} = useTranslation([table, 'common']);
   const database = useDatabase();
   const runMutation = useDatabaseMutation();
@@ -39,13 +46,20 @@ export function RenameSheet({table, profile, ...sheetState}: RenameSheetProps): 
 
   async function saveName(): Promise<void> {
     sheetState.onClose();
-    const isSaved = await runMutation((_, nowMs) => renameProfile(database, table, profile.id, name, nowMs));
+    const isSaved = await runMutation((_, nowMs) =>
+      renameProfile(database, table, profile.id, name, nowMs),
+    );
     if (isSaved) changeText(undefined);
   }
 
   async function submitName(): Promise<void> {
     if (name === '') return;
-    const existingProfile = await selectNamesake(database, table, profile, name);
+    const existingProfile = await selectNamesake(
+      database,
+      table,
+      profile,
+      name,
+    );
     if (existingProfile) setNamesake(existingProfile);
     else await saveName();
   }
@@ -60,11 +74,23 @@ export function RenameSheet({table, profile, ...sheetState}: RenameSheetProps): 
         footer={
           namesake ? (
             <>
-              <Button icon="call-merge" label={t('rename.merge')} onPress={() => closeThenRun(openMergeSheet)} />
-              <Button variant="secondary" label={t('rename.keepBoth')} onPress={saveName} />
+              <Button
+                icon="call-merge"
+                label={t('rename.merge')}
+                onPress={() => closeThenRun(openMergeSheet)}
+              />
+              <Button
+                variant="secondary"
+                label={t('rename.keepBoth')}
+                onPress={saveName}
+              />
             </>
           ) : (
-            <Button label={t('common:save')} disabled={name === ''} onPress={submitName} />
+            <Button
+              label={t('common:save')}
+              disabled={name === ''}
+              onPress={submitName}
+            />
           )
         }>
         <TextField
@@ -74,13 +100,24 @@ export function RenameSheet({table, profile, ...sheetState}: RenameSheetProps): 
           label={t('rename.name')}
           maxLength={MAX_NAME_LENGTH}
           error={name === '' ? t('rename.missingName') : undefined}
-          warning={namesake ? t('rename.taken', {name: formatProfileName(namesake)}) : undefined}
+          warning={
+            namesake
+              ? t('rename.taken', {name: formatProfileName(namesake)})
+              : undefined
+          }
           value={text}
           onChangeText={changeText}
           onSubmitEditing={submitName}
         />
       </Sheet>
-      {namesake && <MergeSheet {...mergeSheet} table={table} source={profile} target={namesake} />}
+      {namesake && (
+        <MergeSheet
+          {...mergeSheet}
+          table={table}
+          source={profile}
+          target={namesake}
+        />
+      )}
     </>
   );
 }

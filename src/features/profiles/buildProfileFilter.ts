@@ -2,12 +2,18 @@ import type {MergeableTable} from '../../database/queries/mergeSql';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
 /** Matches the concerts of an artist or a venue, whatever their status. */
-export function buildProfileFilter(table: MergeableTable, id: string): ConcertFilter {
+export function buildProfileFilter(
+  table: MergeableTable,
+  id: string,
+): ConcertFilter {
   return table === 'artists' ? {artistIds: [id]} : {venueIds: [id]};
 }
 
 /** Matches the concerts that count as seeing an artist or visiting a venue. */
-export function buildAttendanceFilter(table: MergeableTable, id: string): ConcertFilter {
+export function buildAttendanceFilter(
+  table: MergeableTable,
+  id: string,
+): ConcertFilter {
   return {
     ...(table === 'artists' ? {seenArtistIds: [id]} : {venueIds: [id]}),
     statuses: ['attended'],

@@ -2,7 +2,10 @@ import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
 import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
 import {countConcerts} from '../../database/queries/concertQueries';
-import {buildMergedIdsSql, type MergeableTable} from '../../database/queries/mergeSql';
+import {
+  buildMergedIdsSql,
+  type MergeableTable,
+} from '../../database/queries/mergeSql';
 import {selectWishlistEntry} from '../../database/queries/wishlistQueries';
 import {selectCount} from '../../database/selectRows';
 import {buildProfileFilter} from './buildProfileFilter';
@@ -22,7 +25,8 @@ export async function selectMergeSummary(
 ): Promise<MergeSummary> {
   const filter = buildProfileFilter(table, sourceId);
   const concertCount = await countConcerts(database, filter, nowMs);
-  if (table === 'venues') return {concertCount, songCount: 0, isOnWishlist: false};
+  if (table === 'venues')
+    return {concertCount, songCount: 0, isOnWishlist: false};
 
   const songCount = await selectCount(
     database,

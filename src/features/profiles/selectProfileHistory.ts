@@ -29,17 +29,27 @@ export async function selectProfileHistory(
 ): Promise<ProfileHistory> {
   const attendedSql = sql`from concerts where ${buildConcertCondition(buildAttendanceFilter(table, id), nowMs)}`;
   const selectDate = (direction: Sql): Promise<ConcertDate[]> =>
-    selectRows(database, sql`select localDate, datePrecision ${attendedSql} order by startAt ${direction} limit 1`);
-
-  const [[totals], [firstDate], [lastDate], latestConcerts] = await Promise.all([
-    selectRows<Pick<ProfileHistory, 'attendedCount' | 'averageRating'>>(
+    selectRows(
       database,
-      sql`select count(*) as attendedCount, avg(nullif(rating, 0)) as averageRating ${attendedSql}`,
-    ),
-    selectDate(sql`asc`),
-    selectDate(sql`desc`),
-    selectConcertPage(database, {filter: buildProfileFilter(table, id)}, LATEST_CONCERT_RANGE, nowMs),
-  ]);
+      sql`select localDate, datePrecision ${attendedSql} order by startAt ${direction} limit 1`,
+    );
+
+  const [[totals], [firstDate], [lastDate], latestConcerts] = await Promise.all(
+    [
+      selectRows<Pick<ProfileHistory, 'attendedCount' | 'averageRating'>>(
+        database,
+        sql`select count(*) as attendedCount, avg(nullif(rating, 0)) as averageRating ${attendedSql}`,
+      ),
+      selectDate(sql`asc`),
+      selectDate(sql`desc`),
+      selectConcertPage(
+        database,
+        {filter: buildProfileFilter(table, id)},
+        LATEST_CONCERT_RANGE,
+        nowMs,
+      ),
+    ],
+  );
   return {
     attendedCount: totals?.attendedCount ?? 0,
     averageRating: totals?.averageRating ?? null,

@@ -16,7 +16,10 @@ import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 
 const MAX_WARNING_DAY_COUNT = 3;
 
-export function DeletedConcertCard({concert, remainingDayCount}: DeletedConcert): ReactElement {
+export function DeletedConcertCard({
+  concert,
+  remainingDayCount,
+}: DeletedConcert): ReactElement {
   const {t} = useTranslation('recentlyDeleted');
   const navigation = useAppNavigation();
   const {formatConcertDate} = useFormatters();
@@ -30,7 +33,10 @@ export function DeletedConcertCard({concert, remainingDayCount}: DeletedConcert)
       await restoreConcert(database, concertId, nowMs);
       showToast({
         message: t('restored'),
-        action: {label: t('open'), onPress: () => navigation.navigate('ConcertDetail', {concertId})},
+        action: {
+          label: t('open'),
+          onPress: () => navigation.navigate('ConcertDetail', {concertId}),
+        },
       });
     });
   }
@@ -40,19 +46,38 @@ export function DeletedConcertCard({concert, remainingDayCount}: DeletedConcert)
       <ListRow
         title={title}
         subtitle={`${concert.venue.name} · ${formatConcertDate(concert)}`}
-        leading={<ArtistImage artist={{...concert.headliner, name: title}} size={56} />}
+        leading={
+          <ArtistImage artist={{...concert.headliner, name: title}} size={56} />
+        }
       />
       <View style={styles.footer}>
-        <AppText variant="caption" color={remainingDayCount > MAX_WARNING_DAY_COUNT ? 'textSubtle' : 'warning'} style={styles.remainingDays}>
+        <AppText
+          variant="caption"
+          color={
+            remainingDayCount > MAX_WARNING_DAY_COUNT ? 'textSubtle' : 'warning'
+          }
+          style={styles.remainingDays}>
           {t('remainingDays', {count: remainingDayCount})}
         </AppText>
-        <Button isCompact variant="tinted" icon="restore" label={t('restore')} aria-label={t('restoreConcert', {title})} onPress={restoreWithToast} />
+        <Button
+          isCompact
+          variant="tinted"
+          icon="restore"
+          label={t('restore')}
+          aria-label={t('restoreConcert', {title})}
+          onPress={restoreWithToast}
+        />
       </View>
     </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 8,
+  },
   remainingDays: {flex: 1},
 });

@@ -17,9 +17,18 @@ export function RecentlyDeletedScreen(): ReactElement {
       <PagedList
         selectPage={selectDeletedConcertPage}
         query={RETENTION}
-        renderHeader={() => <Notice icon="clock-outline" message={t('notice', RETENTION)} />}
+        renderHeader={() => (
+          <Notice icon="clock-outline" message={t('notice', RETENTION)} />
+        )}
         renderItem={item => <DeletedConcertCard {...item} />}
-        emptyState={<EmptyState icon="trash-can-outline" tone="neutral" title={t('empty.title')} message={t('empty.message', RETENTION)} />}
+        emptyState={
+          <EmptyState
+            icon="trash-can-outline"
+            tone="neutral"
+            title={t('empty.title')}
+            message={t('empty.message', RETENTION)}
+          />
+        }
       />
     </Screen>
   );

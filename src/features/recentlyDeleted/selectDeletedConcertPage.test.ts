@@ -11,12 +11,26 @@ test.each([
   [0, [30]],
   [29.5, [1]],
   [30, []],
-])('a deletion %d days ago has the remaining day counts %j', async (ageDayCount, expectedDayCounts) => {
-  const database = await createMemoryDatabase();
-  const [concertId] = await addConcerts(database, {}, {artists: ['Pulp']});
-  await deleteConcert(database, concertId, NOW_MS - ageDayCount * millisecondsInDay);
+])(
+  'a deletion %d days ago has the remaining day counts %j',
+  async (ageDayCount, expectedDayCounts) => {
+    const database = await createMemoryDatabase();
+    const [concertId] = await addConcerts(database, {}, {artists: ['Pulp']});
+    await deleteConcert(
+      database,
+      concertId,
+      NOW_MS - ageDayCount * millisecondsInDay,
+    );
 
-  const page = await selectDeletedConcertPage(database, {retentionDayCount: 30}, {offset: 0, limit: 10}, NOW_MS);
+    const page = await selectDeletedConcertPage(
+      database,
+      {retentionDayCount: 30},
+      {offset: 0, limit: 10},
+      NOW_MS,
+    );
 
-  expect(page.items.map(item => item.remainingDayCount)).toEqual(expectedDayCounts);
-});
+    expect(page.items.map(item => item.remainingDayCount)).toEqual(
+      expectedDayCounts,
+    );
+  },
+);

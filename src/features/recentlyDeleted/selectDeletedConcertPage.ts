@@ -1,7 +1,11 @@
 import type {Database} from '@nozbe/watermelondb';
 import {millisecondsInDay} from 'date-fns/constants';
 import sql from 'sql-template-tag';
-import {buildPage, type Page, type PageRange} from '../../database/queries/pageQueries';
+import {
+  buildPage,
+  type Page,
+  type PageRange,
+} from '../../database/queries/pageQueries';
 import {resolveConcerts} from '../../database/queries/resolveConcerts';
 import {selectCount, selectRecords} from '../../database/selectRows';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
@@ -29,9 +33,15 @@ export async function selectDeletedConcertPage(
   const items = concerts.map(concert => {
     // `deletedAt` can be ahead of `nowMs`, as it is when another device's clock is fast.
     const deletedAt = Math.min(concert.deletedAt ?? nowMs, nowMs);
-    return {concert, remainingDayCount: Math.ceil((deletedAt - cutoffMs) / millisecondsInDay)};
+    return {
+      concert,
+      remainingDayCount: Math.ceil((deletedAt - cutoffMs) / millisecondsInDay),
+    };
   });
   return buildPage(items, range, () =>
-    selectCount(database, sql`select count(*) as count from concerts where deletedAt > ${cutoffMs}`),
+    selectCount(
+      database,
+      sql`select count(*) as count from concerts where deletedAt > ${cutoffMs}`,
+    ),
   );
 }

@@ -16,39 +16,64 @@ import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
 const SEGMENTS = ['concerts', 'artists', 'venues'] as const;
 
-function Search({filter: routeFilter = {}, filterLabel}: NonNullable<RootStackParamList['Search']>): ReactElement {
+function Search({
+  filter: routeFilter = {},
+  filterLabel,
+}: NonNullable<RootStackParamList['Search']>): ReactElement {
   const {t} = useTranslation('search');
   const initialFilter: ConcertFilter = omit(routeFilter, ['text']);
   const [filter, setFilter] = useState(initialFilter);
   const [text, setText] = useState(routeFilter.text ?? '');
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('concerts');
   const emptyState = (
-    <SearchEmptyState text={text.trim()} hasFilters={getActiveKeys(filter).length > 0} onClearFilters={() => setFilter({})} />
+    <SearchEmptyState
+      text={text.trim()}
+      hasFilters={getActiveKeys(filter).length > 0}
+      onClearFilters={() => setFilter({})}
+    />
   );
 
   return (
     <Screen title={t('title')}>
       <View style={styles.controls}>
-        <SearchField label={t('field')} placeholder={t(`placeholder.${segment}`)} value={text} onChangeText={setText} />
+        <SearchField
+          label={t('field')}
+          placeholder={t(`placeholder.${segment}`)}
+          value={text}
+          onChangeText={setText}
+        />
         <SegmentedControl
-          segments={SEGMENTS.map(value => ({value, label: t(`segment.${value}`)}))}
+          segments={SEGMENTS.map(value => ({
+            value,
+            label: t(`segment.${value}`),
+          }))}
           selectedValue={segment}
           onSelect={setSegment}
         />
         <FilterBar
           filter={filter}
-          preset={filterLabel ? {label: filterLabel, filter: initialFilter} : undefined}
+          preset={
+            filterLabel
+              ? {label: filterLabel, filter: initialFilter}
+              : undefined
+          }
           onChange={setFilter}
         />
       </View>
       {segment === 'concerts' ? (
         <ConcertResults
           filter={{...filter, text}}
-          initialOrder={isEqual(filter.statuses, ['upcoming']) ? 'oldest' : 'newest'}
+          initialOrder={
+            isEqual(filter.statuses, ['upcoming']) ? 'oldest' : 'newest'
+          }
           emptyState={emptyState}
         />
       ) : (
-        <ProfileResults key={segment} query={{table: segment, filter, text}} emptyState={emptyState} />
+        <ProfileResults
+          key={segment}
+          query={{table: segment, filter, text}}
+          emptyState={emptyState}
+        />
       )}
     </Screen>
   );

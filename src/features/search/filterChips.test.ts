@@ -1,10 +1,17 @@
 import {createFormatters} from '../../i18n/createFormatters';
 import {buildFilterChips} from './filterChips';
 
-const CONTEXT = {...createFormatters({locale: 'en-GB', uses24HourClock: true}), namesById: {a: 'Pulp'}};
-const PRESET = {label: 'Saturdays in 2026', filter: {fromDate: '2026-01-01', toDate: '2026-12-31', weekday: 6}};
+const CONTEXT = {
+  ...createFormatters({locale: 'en-GB', uses24HourClock: true}),
+  namesById: {a: 'Pulp'},
+};
+const PRESET = {
+  label: 'Saturdays in 2026',
+  filter: {fromDate: '2026-01-01', toDate: '2026-12-31', weekday: 6},
+};
 
-const getLabels = (filter, preset) => buildFilterChips(filter, preset, CONTEXT).map(chip => chip.label);
+const getLabels = (filter, preset) =>
+  buildFilterChips(filter, preset, CONTEXT).map(chip => chip.label);
 
 test.each([
   [{artistIds: ['a']}, 'Pulp'],
@@ -20,11 +27,16 @@ test.each([
 });
 
 test('one chip removes all the conditions of a preset', () => {
-  expect(buildFilterChips(PRESET.filter, PRESET, CONTEXT)).toEqual([{label: 'Saturdays in 2026', keys: ['fromDate', 'toDate', 'weekday']}]);
+  expect(buildFilterChips(PRESET.filter, PRESET, CONTEXT)).toEqual([
+    {label: 'Saturdays in 2026', keys: ['fromDate', 'toDate', 'weekday']},
+  ]);
 });
 
 test('a preset keeps its label beside an added condition', () => {
-  expect(getLabels({...PRESET.filter, favourite: true}, PRESET)).toEqual(['Saturdays in 2026', 'Favourites']);
+  expect(getLabels({...PRESET.filter, favourite: true}, PRESET)).toEqual([
+    'Saturdays in 2026',
+    'Favourites',
+  ]);
 });
 
 test('a preset splits into its conditions when one of them changes', () => {

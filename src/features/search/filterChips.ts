@@ -36,25 +36,42 @@ function formatNames(ids: string[], {namesById}: LabelContext): string {
 }
 
 export function formatMinRating(count: number): string {
-  return count === MAX_RATING ? i18n.t('stars', {count}) : t('minRating', {count});
+  return count === MAX_RATING
+    ? i18n.t('stars', {count})
+    : t('minRating', {count});
 }
 
-const LABEL_FORMATTERS: {[Key in FilterKey]: (value: Filter[Key], context: LabelContext) => string} = {
+const LABEL_FORMATTERS: {
+  [Key in FilterKey]: (value: Filter[Key], context: LabelContext) => string;
+} = {
   ids: ids => t('ids', {count: ids.length}),
   text: text => t('quoted', {text}),
   artistIds: formatNames,
-  seenArtistIds: (ids, context) => t('seenArtists', {names: formatNames(ids, context)}),
+  seenArtistIds: (ids, context) =>
+    t('seenArtists', {names: formatNames(ids, context)}),
   venueIds: formatNames,
   city: city => city,
   country: country => country,
-  fromDate: (date, {formatDate}) => t('fromDate', {date: formatDate(date, 'medium')}),
-  toDate: (date, {formatDate}) => t('toDate', {date: formatDate(date, 'medium')}),
-  month: (month, {formatDate}) => formatDate(`${REFERENCE_YEAR}-${String(month).padStart(2, '0')}-01`, 'month'),
-  weekday: (weekday, {formatDate}) => formatDate(addLocalDays(`${REFERENCE_YEAR}-01-01`, weekday), 'weekday'),
+  fromDate: (date, {formatDate}) =>
+    t('fromDate', {date: formatDate(date, 'medium')}),
+  toDate: (date, {formatDate}) =>
+    t('toDate', {date: formatDate(date, 'medium')}),
+  month: (month, {formatDate}) =>
+    formatDate(
+      `${REFERENCE_YEAR}-${String(month).padStart(2, '0')}-01`,
+      'month',
+    ),
+  weekday: (weekday, {formatDate}) =>
+    formatDate(addLocalDays(`${REFERENCE_YEAR}-01-01`, weekday), 'weekday'),
   monthDay: (monthDay, {formatDate}) =>
-    t('monthDay', {day: Number(monthDay.slice(3)), month: formatDate(`${REFERENCE_YEAR}-${monthDay}`, 'month')}),
-  maxStartAt: (startAt, {formatDate}) => t('toDate', {date: formatDate(getDeviceLocalDate(startAt), 'medium')}),
-  statuses: statuses => statuses.map(status => i18n.t(`status.${status}`)).join(', '),
+    t('monthDay', {
+      day: Number(monthDay.slice(3)),
+      month: formatDate(`${REFERENCE_YEAR}-${monthDay}`, 'month'),
+    }),
+  maxStartAt: (startAt, {formatDate}) =>
+    t('toDate', {date: formatDate(getDeviceLocalDate(startAt), 'medium')}),
+  statuses: statuses =>
+    statuses.map(status => i18n.t(`status.${status}`)).join(', '),
   favourite: favourite => (favourite ? t('favourites') : t('notFavourites')),
   minRating: formatMinRating,
   maxRating: count => t('maxRating', {count}),
@@ -65,7 +82,9 @@ const LABEL_FORMATTERS: {[Key in FilterKey]: (value: Filter[Key], context: Label
 };
 
 export function getActiveKeys(filter: ConcertFilter): FilterKey[] {
-  return (Object.keys(LABEL_FORMATTERS) as FilterKey[]).filter(key => filter[key] !== undefined);
+  return (Object.keys(LABEL_FORMATTERS) as FilterKey[]).filter(
+    key => filter[key] !== undefined,
+  );
 }
 
 export function buildYearFilter(year: number): ConcertFilter {
@@ -73,19 +92,33 @@ export function buildYearFilter(year: number): ConcertFilter {
 }
 
 /** True if `part` has conditions, and `filter` has them all with the same values. */
-export function includesFilter(filter: ConcertFilter, part: ConcertFilter): boolean {
+export function includesFilter(
+  filter: ConcertFilter,
+  part: ConcertFilter,
+): boolean {
   const keys = getActiveKeys(part);
   return keys.length > 0 && isEqual(pick(filter, keys), pick(part, keys));
 }
 
-function formatLabel<Key extends FilterKey>(key: Key, filter: ConcertFilter, context: LabelContext): string {
+function formatLabel<Key extends FilterKey>(
+  key: Key,
+  filter: ConcertFilter,
+  context: LabelContext,
+): string {
   return LABEL_FORMATTERS[key](filter[key] as Filter[Key], context);
 }
 
 /** Gives each condition a chip. The conditions of an unchanged `preset`, or of a whole year, share one. */
-export function buildFilterChips(filter: ConcertFilter, preset: FilterPreset | undefined, context: LabelContext): FilterChip[] {
+export function buildFilterChips(
+  filter: ConcertFilter,
+  preset: FilterPreset | undefined,
+  context: LabelContext,
+): FilterChip[] {
   const year = filter.fromDate && getLocalYear(filter.fromDate);
-  const presets = compact([preset, year && {label: String(year), filter: buildYearFilter(year)}]);
+  const presets = compact([
+    preset,
+    year && {label: String(year), filter: buildYearFilter(year)},
+  ]);
 
   const presetChips: FilterChip[] = [];
   let remainingFilter = filter;
@@ -97,6 +130,9 @@ export function buildFilterChips(filter: ConcertFilter, preset: FilterPreset | u
   }
   return [
     ...presetChips,
-    ...getActiveKeys(remainingFilter).map(key => ({label: formatLabel(key, filter, context), keys: [key]})),
+    ...getActiveKeys(remainingFilter).map(key => ({
+      label: formatLabel(key, filter, context),
+      keys: [key],
+    })),
   ];
 }

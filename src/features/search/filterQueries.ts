@@ -18,7 +18,9 @@ export async function selectFilterNames(
 }
 
 /** Returns the years that have a concert of any status, the latest first. */
-export async function selectConcertYears(database: Database): Promise<number[]> {
+export async function selectConcertYears(
+  database: Database,
+): Promise<number[]> {
   const rows = await selectRows<{year: number}>(
     database,
     sql`select distinct cast(substr(localDate, 1, 4) as integer) as year

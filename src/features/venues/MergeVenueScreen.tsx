@@ -4,7 +4,9 @@ import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {MergeTargetScreen} from '../profiles/MergeTargetScreen';
 
-export function MergeVenueScreen({route}: ScreenProps<'MergeVenue'>): ReactElement {
+export function MergeVenueScreen({
+  route,
+}: ScreenProps<'MergeVenue'>): ReactElement {
   const venue = useDatabaseQuery(selectVenue, route.params.venueId);
   return <MergeTargetScreen table="venues" source={venue} />;
 }

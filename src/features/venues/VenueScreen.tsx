@@ -15,10 +15,18 @@ import {ProfileRow} from '../profiles/ProfileRow';
 import {ProfileScreen} from '../profiles/ProfileScreen';
 import {selectVenueDetails} from './selectVenueDetails';
 
-export function VenueScreen({route, navigation}: ScreenProps<'Venue'>): ReactElement {
+export function VenueScreen({
+  route,
+  navigation,
+}: ScreenProps<'Venue'>): ReactElement {
   const {t} = useTranslation('venues');
-  const details = useDatabaseQuery(selectVenueDetails, route.params.venueId, useCurrentMinute());
-  if (!details) return <ProfileFallback table="venues" isLoading={details === undefined} />;
+  const details = useDatabaseQuery(
+    selectVenueDetails,
+    route.params.venueId,
+    useCurrentMinute(),
+  );
+  if (!details)
+    return <ProfileFallback table="venues" isLoading={details === undefined} />;
 
   const {venue, history, mostSeenArtists} = details;
   const venueId = venue.id;
@@ -30,15 +38,41 @@ export function VenueScreen({route, navigation}: ScreenProps<'Venue'>): ReactEle
       history={history}
       subtitle={formatVenueLocation(venue)}
       menuActions={[
-        {icon: 'map-marker-outline', title: t('changeLocation'), onPress: () => navigation.navigate('VenueLocation', {venueId})},
-        {icon: 'call-merge', title: t('merge.action'), subtitle: t('merge.hint'), onPress: () => navigation.navigate('MergeVenue', {venueId})},
+        {
+          icon: 'map-marker-outline',
+          title: t('changeLocation'),
+          onPress: () => navigation.navigate('VenueLocation', {venueId}),
+        },
+        {
+          icon: 'call-merge',
+          title: t('merge.action'),
+          subtitle: t('merge.hint'),
+          onPress: () => navigation.navigate('MergeVenue', {venueId}),
+        },
       ]}
-      footerButtons={<Button icon="directions" label={t('directions')} onPress={() => openDirections(venue)} style={styles.button} />}>
-      <ConcertsSection table="venues" profileId={venueId} history={history} draft={{values: {venue}}} />
+      footerButtons={
+        <Button
+          icon="directions"
+          label={t('directions')}
+          onPress={() => openDirections(venue)}
+          style={styles.button}
+        />
+      }>
+      <ConcertsSection
+        table="venues"
+        profileId={venueId}
+        history={history}
+        draft={{values: {venue}}}
+      />
       {mostSeenArtists.length > 0 && (
         <Section icon="account-music-outline" title={t('mostSeen')}>
           {mostSeenArtists.map(artist => (
-            <ProfileRow key={artist.id} table="artists" profile={artist} onPress={() => navigation.push('Artist', {artistId: artist.id})} />
+            <ProfileRow
+              key={artist.id}
+              table="artists"
+              profile={artist}
+              onPress={() => navigation.push('Artist', {artistId: artist.id})}
+            />
           ))}
         </Section>
       )}

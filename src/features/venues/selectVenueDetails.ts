@@ -1,7 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
-import {selectProfiles, type CountedProfile} from '../../database/queries/profileQueries';
+import {
+  selectProfiles,
+  type CountedProfile,
+} from '../../database/queries/profileQueries';
 import {selectVenue} from '../../database/queries/venueQueries';
-import {selectProfileHistory, type ProfileHistory} from '../profiles/selectProfileHistory';
+import {
+  selectProfileHistory,
+  type ProfileHistory,
+} from '../profiles/selectProfileHistory';
 import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 interface VenueDetails {
@@ -14,12 +20,25 @@ interface VenueDetails {
 const MOST_SEEN_RANGE = {offset: 0, limit: 3};
 
 /** Follows merges. Returns null for an unknown `venueId`. */
-export async function selectVenueDetails(database: Database, venueId: string, nowMs: number): Promise<VenueDetails | null> {
+export async function selectVenueDetails(
+  database: Database,
+  venueId: string,
+  nowMs: number,
+): Promise<VenueDetails | null> {
   const venue = await selectVenue(database, venueId);
   if (venue === null) return null;
   const [history, artists] = await Promise.all([
     selectProfileHistory(database, 'venues', venue.id, nowMs),
-    selectProfiles(database, {table: 'artists', filter: {venueIds: [venue.id]}}, MOST_SEEN_RANGE, nowMs),
+    selectProfiles(
+      database,
+      {table: 'artists', filter: {venueIds: [venue.id]}},
+      MOST_SEEN_RANGE,
+      nowMs,
+    ),
   ]);
-  return {venue, history, mostSeenArtists: artists.filter(artist => artist.attendedCount > 1)};
+  return {
+    venue,
+    history,
+    mostSeenArtists: artists.filter(artist => artist.attendedCount > 1),
+  };
 }

@@ -21,7 +21,13 @@ export function AddToWishlistSheet(sheetState: SheetState): ReactElement {
 
   return (
     <Sheet {...sheetState} title={t('addTitle')}>
-      <SearchField autoFocus autoCapitalize="words" label={t('artistName')} value={text} onChangeText={setText} />
+      <SearchField
+        autoFocus
+        autoCapitalize="words"
+        label={t('artistName')}
+        value={text}
+        onChangeText={setText}
+      />
       {typedName !== '' && (
         <ListCard>
           <ArtistSuggestions text={typedName} onSelect={selectArtist} />

@@ -37,8 +37,19 @@ export function Wishlist({entries, onAdd}: WishlistProps): ReactElement {
         subtitle={entry.note}
         leading={<ArtistImage artist={entry.artist} size={56} isRound />}
         onPress={() => navigation.navigate('Artist', {artistId})}>
-        <IconButton icon="calendar-plus" color="accentText" label={t('addConcertOf', {name})} onPress={() => openConcertForm(entry)} />
-        <IconButton variant="plain" icon="dots-horizontal" color="textSubtle" label={t('moreFor', {name})} onPress={() => openMenu(entry)} />
+        <IconButton
+          icon="calendar-plus"
+          color="accentText"
+          label={t('addConcertOf', {name})}
+          onPress={() => openConcertForm(entry)}
+        />
+        <IconButton
+          variant="plain"
+          icon="dots-horizontal"
+          color="textSubtle"
+          label={t('moreFor', {name})}
+          onPress={() => openMenu(entry)}
+        />
       </RowCard>
     );
   }

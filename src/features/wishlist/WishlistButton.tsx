@@ -12,7 +12,10 @@ interface WishlistButtonProps {
 }
 
 /** Grows to fill its row. */
-export function WishlistButton({artist, entry}: WishlistButtonProps): ReactElement {
+export function WishlistButton({
+  artist,
+  entry,
+}: WishlistButtonProps): ReactElement {
   const {t} = useTranslation('wishlist');
   const {addArtist, removeEntry} = useWishlistActions();
   return (

@@ -7,7 +7,10 @@ import type {WishlistEntry} from '../../database/queries/wishlistQueries';
 import {useWishlistActions} from './useWishlistActions';
 import {WishlistNoteSheet} from './WishlistNoteSheet';
 
-export function WishlistEntryMenu({entry, ...menuSheet}: SheetState & {entry: WishlistEntry}): ReactElement {
+export function WishlistEntryMenu({
+  entry,
+  ...menuSheet
+}: SheetState & {entry: WishlistEntry}): ReactElement {
   const {t} = useTranslation('wishlist');
   const {openConcertForm, removeEntry} = useWishlistActions();
   const [noteSheet, openNoteSheet] = useSheet();
@@ -17,9 +20,23 @@ export function WishlistEntryMenu({entry, ...menuSheet}: SheetState & {entry: Wi
         {...menuSheet}
         title={entry.artist.name}
         actions={[
-          {icon: 'ticket-confirmation-outline', title: t('addConcert'), subtitle: t('addConcertHint'), onPress: () => openConcertForm(entry)},
-          {icon: 'note-edit-outline', title: entry.note ? t('editNote') : t('addNote'), onPress: openNoteSheet},
-          {icon: 'bookmark-remove-outline', tone: 'error', title: t('remove'), onPress: () => removeEntry(entry)},
+          {
+            icon: 'ticket-confirmation-outline',
+            title: t('addConcert'),
+            subtitle: t('addConcertHint'),
+            onPress: () => openConcertForm(entry),
+          },
+          {
+            icon: 'note-edit-outline',
+            title: entry.note ? t('editNote') : t('addNote'),
+            onPress: openNoteSheet,
+          },
+          {
+            icon: 'bookmark-remove-outline',
+            tone: 'error',
+            title: t('remove'),
+            onPress: () => removeEntry(entry),
+          },
         ]}
       />
       <WishlistNoteSheet key={entry.artist.id} {...noteSheet} entry={entry} />

@@ -9,7 +9,10 @@ import type {WishlistEntry} from '../../database/queries/wishlistQueries';
 import {MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
 
 /** Keeps unsaved text for its next opening. */
-export function WishlistNoteSheet({entry, ...sheetState}: SheetState & {entry: WishlistEntry}): ReactElement {
+export function WishlistNoteSheet({
+  entry,
+  ...sheetState
+}: SheetState & {entry: WishlistEntry}): ReactElement {
   const {t} = useTranslation(['wishlist', 'common']);
   const runMutation = useDatabaseMutation();
   const [unsavedNote, setUnsavedNote] = useState<string>();
@@ -18,7 +21,9 @@ export function WishlistNoteSheet({entry, ...sheetState}: SheetState & {entry: W
 
   async function saveNote(): Promise<void> {
     sheetState.onClose();
-    const isSaved = await runMutation((database, nowMs) => editWishlistNote(database, entry, note, nowMs));
+    const isSaved = await runMutation((database, nowMs) =>
+      editWishlistNote(database, entry, note, nowMs),
+    );
     if (isSaved) setUnsavedNote(undefined);
   }
 
@@ -26,13 +31,23 @@ export function WishlistNoteSheet({entry, ...sheetState}: SheetState & {entry: W
     <Sheet
       {...sheetState}
       title={entry.artist.name}
-      footer={<Button label={t('common:save')} disabled={isTooLong} onPress={saveNote} />}>
+      footer={
+        <Button
+          label={t('common:save')}
+          disabled={isTooLong}
+          onPress={saveNote}
+        />
+      }>
       <TextField
         autoFocus
         multiline
         label={t('note')}
         placeholder={t('notePlaceholder')}
-        error={isTooLong ? t('noteTooLong', {maxLength: MAX_SHORT_NOTE_LENGTH}) : undefined}
+        error={
+          isTooLong
+            ? t('noteTooLong', {maxLength: MAX_SHORT_NOTE_LENGTH})
+            : undefined
+        }
         value={note}
         onChangeText={setUnsavedNote}
       />

@@ -2,10 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
-import {addWishlistItem, removeWishlistEntry, restoreWishlistEntry} from '../../database/mutations/wishlistMutations';
+import {
+  addWishlistItem,
+  removeWishlistEntry,
+  restoreWishlistEntry,
+} from '../../database/mutations/wishlistMutations';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
 import {usePlatform} from '../../platform/PlatformContext';
-import {buildLineup, type ArtistInput} from '@stublight/domain/concerts/concertInput';
+import {
+  buildLineup,
+  type ArtistInput,
+} from '@stublight/domain/concerts/concertInput';
 
 interface WishlistActions {
   addArtist(artist: ArtistInput): void;
@@ -30,7 +37,9 @@ export function useWishlistActions(): WishlistActions {
   }
 
   function restoreEntry(entry: WishlistEntry): void {
-    runMutation((database, nowMs) => restoreWishlistEntry(database, entry, nowMs));
+    runMutation((database, nowMs) =>
+      restoreWishlistEntry(database, entry, nowMs),
+    );
   }
 
   function removeEntry(entry: WishlistEntry): void {
@@ -45,7 +54,10 @@ export function useWishlistActions(): WishlistActions {
 
   function openConcertForm({artist, itemIds}: WishlistEntry): void {
     navigation.navigate('AddConcert', {
-      draft: {values: {lineup: buildLineup([artist]), status: 'upcoming'}, wishlistItemIds: itemIds},
+      draft: {
+        values: {lineup: buildLineup([artist]), status: 'upcoming'},
+        wishlistItemIds: itemIds,
+      },
     });
   }
 

@@ -10,14 +10,22 @@ import type {Recommendation} from '../selectRecommendations';
 const PREVIEW_COUNT = 4;
 
 /** Shows a free user the reasons of their own recommendations, without the artists. */
-export function LockedRecommendations({recommendations}: {recommendations: Recommendation[]}): ReactElement {
+export function LockedRecommendations({
+  recommendations,
+}: {
+  recommendations: Recommendation[];
+}): ReactElement {
   const {t} = useTranslation('discover', {keyPrefix: 'locked'});
   return (
     <CardList
       data={recommendations.slice(0, PREVIEW_COUNT)}
       keyExtractor={({artistId}) => artistId}
       ListHeaderComponent={
-        <PremiumPrompt feature="recommendations" title={t('title', {count: recommendations.length})} message={t('message')} />
+        <PremiumPrompt
+          feature="recommendations"
+          title={t('title', {count: recommendations.length})}
+          message={t('message')}
+        />
       }
       renderItem={({item, index}) => (
         <RowCard

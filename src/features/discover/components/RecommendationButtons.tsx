@@ -10,7 +10,10 @@ interface RecommendationButtonsProps {
   isOnArtwork?: boolean;
 }
 
-export function RecommendationButtons({artist, isOnArtwork}: RecommendationButtonsProps): ReactElement {
+export function RecommendationButtons({
+  artist,
+  isOnArtwork,
+}: RecommendationButtonsProps): ReactElement {
   const {t} = useTranslation('discover');
   const {dismissArtist} = useRecommendationActions();
   const {addArtist} = useWishlistActions();

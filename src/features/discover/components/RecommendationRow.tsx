@@ -6,7 +6,10 @@ import type {Recommendation} from '../selectRecommendations';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {RecommendationButtons} from './RecommendationButtons';
 
-export function RecommendationRow({artist, reason}: Recommendation): ReactElement {
+export function RecommendationRow({
+  artist,
+  reason,
+}: Recommendation): ReactElement {
   const {openArtist} = useRecommendationActions();
   return (
     <RowCard

@@ -28,19 +28,30 @@ export function Recommendations(): ReactElement {
     );
   }
   const {recommendations, dismissedArtistIds} = feed;
-  if (!isPremium) return <LockedRecommendations recommendations={recommendations} />;
+  if (!isPremium)
+    return <LockedRecommendations recommendations={recommendations} />;
 
   return (
     <CardList
       data={recommendations}
       keyExtractor={({artistId}) => artistId}
-      renderItem={({item, index}) => (index === 0 ? <TopRecommendation {...item} /> : <RecommendationRow {...item} />)}
+      renderItem={({item, index}) =>
+        index === 0 ? (
+          <TopRecommendation {...item} />
+        ) : (
+          <RecommendationRow {...item} />
+        )
+      }
       ListEmptyComponent={
         <EmptyState
           icon="compass-outline"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{icon: 'plus', label: t('empty.action'), onPress: () => navigation.navigate('AddConcert')}}
+          action={{
+            icon: 'plus',
+            label: t('empty.action'),
+            onPress: () => navigation.navigate('AddConcert'),
+          }}
         />
       }
       ListFooterComponent={

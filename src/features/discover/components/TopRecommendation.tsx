@@ -12,14 +12,23 @@ import type {Recommendation} from '../selectRecommendations';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {RecommendationButtons} from './RecommendationButtons';
 
-export function TopRecommendation({artist, reason}: Recommendation): ReactElement {
+export function TopRecommendation({
+  artist,
+  reason,
+}: Recommendation): ReactElement {
   const {t} = useTranslation('discover');
   const {openArtist} = useRecommendationActions();
   return (
     <View>
       <Touchable onPress={() => openArtist(artist)}>
-        <ArtworkBanner artwork={<ArtistImage artist={artist} />} badge={t('topPick')} scrimOpacity={0.85} style={styles.banner}>
-          <AppText variant="heading" numberOfLines={3}>{artist.name}</AppText>
+        <ArtworkBanner
+          artwork={<ArtistImage artist={artist} />}
+          badge={t('topPick')}
+          scrimOpacity={0.85}
+          style={styles.banner}>
+          <AppText variant="heading" numberOfLines={3}>
+            {artist.name}
+          </AppText>
           <AppText variant="caption">{formatReason(reason)}</AppText>
         </ArtworkBanner>
       </Touchable>
@@ -34,5 +43,11 @@ export function TopRecommendation({artist, reason}: Recommendation): ReactElemen
 
 const styles = StyleSheet.create({
   banner: {minHeight: 196, borderRadius: RADII.ticket},
-  buttons: {position: 'absolute', top: 12, right: 13, flexDirection: 'row', gap: 8},
+  buttons: {
+    position: 'absolute',
+    top: 12,
+    right: 13,
+    flexDirection: 'row',
+    gap: 8,
+  },
 });

@@ -6,7 +6,10 @@ import {PagedList} from '../../../components/lists/PagedList';
 import {Separator} from '../../../components/primitives/Separator';
 import {selectConcertPage} from '../../../database/queries/pageQueries';
 import {ResultsHeader} from './ResultsHeader';
-import type {ConcertFilter, ConcertOrder} from '@stublight/domain/concerts/concertFilter';
+import type {
+  ConcertFilter,
+  ConcertOrder,
+} from '@stublight/domain/concerts/concertFilter';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 
@@ -19,7 +22,11 @@ interface ConcertResultsProps {
 }
 
 /** Concerts under a separator for each year, or for each rating when sorted by rating. */
-export function ConcertResults({filter, initialOrder, emptyState}: ConcertResultsProps): ReactElement {
+export function ConcertResults({
+  filter,
+  initialOrder,
+  emptyState,
+}: ConcertResultsProps): ReactElement {
   const {t} = useTranslation(['search', 'common']);
   const [order, setOrder] = useState(initialOrder);
 
@@ -28,9 +35,13 @@ export function ConcertResults({filter, initialOrder, emptyState}: ConcertResult
     return rating > 0 ? t('common:stars', {count: rating}) : t('unrated');
   }
 
-  function renderConcert(concert: ResolvedConcert, previousConcert: ResolvedConcert | undefined): ReactElement {
+  function renderConcert(
+    concert: ResolvedConcert,
+    previousConcert: ResolvedConcert | undefined,
+  ): ReactElement {
     const label = getGroupLabel(concert);
-    const isFirstOfGroup = !previousConcert || getGroupLabel(previousConcert) !== label;
+    const isFirstOfGroup =
+      !previousConcert || getGroupLabel(previousConcert) !== label;
     return (
       <View style={styles.item}>
         {isFirstOfGroup && <Separator label={label} />}
@@ -45,7 +56,12 @@ export function ConcertResults({filter, initialOrder, emptyState}: ConcertResult
       query={{filter, order}}
       emptyState={emptyState}
       renderHeader={count => (
-        <ResultsHeader countText={t('count.concerts', {count})} orders={ORDERS} order={order} onOrderChange={setOrder} />
+        <ResultsHeader
+          countText={t('count.concerts', {count})}
+          orders={ORDERS}
+          order={order}
+          onOrderChange={setOrder}
+        />
       )}
       renderItem={renderConcert}
     />

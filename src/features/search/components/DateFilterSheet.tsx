@@ -17,14 +17,18 @@ import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 const BOUNDS = ['fromDate', 'toDate'] as const;
 type Bound = (typeof BOUNDS)[number];
 
-function DateRangePicker({filter, onChange}: Pick<FilterSheetProps, 'filter' | 'onChange'>): ReactElement {
+function DateRangePicker({
+  filter,
+  onChange,
+}: Pick<FilterSheetProps, 'filter' | 'onChange'>): ReactElement {
   const {t} = useTranslation(['search', 'common']);
   const {formatDate} = useFormatters();
   const today = getDeviceLocalDate(useCurrentMinute());
   const years = useDatabaseQuery(selectConcertYears) ?? [];
   const [editedBound, setEditedBound] = useState<Bound>();
   const {fromDate, toDate} = filter;
-  const isInverted = fromDate !== undefined && toDate !== undefined && fromDate > toDate;
+  const isInverted =
+    fromDate !== undefined && toDate !== undefined && fromDate > toDate;
 
   if (editedBound) {
     return (
@@ -43,7 +47,12 @@ function DateRangePicker({filter, onChange}: Pick<FilterSheetProps, 'filter' | '
   return (
     <>
       {BOUNDS.map(bound => (
-        <Field key={bound} label={t(`dates.${bound}`)} error={isInverted && bound === 'toDate' ? t('dates.inverted') : undefined}>
+        <Field
+          key={bound}
+          label={t(`dates.${bound}`)}
+          error={
+            isInverted && bound === 'toDate' ? t('dates.inverted') : undefined
+          }>
           <SelectButton
             icon="calendar-blank-outline"
             label={t(`dates.choose.${bound}`)}
@@ -57,8 +66,14 @@ function DateRangePicker({filter, onChange}: Pick<FilterSheetProps, 'filter' | '
           <OptionGrid
             label={t('common:dates.year')}
             columnCount={4}
-            options={years.map(String).map(year => ({value: year, label: year}))}
-            selectedValue={String(years.find(year => includesFilter(filter, buildYearFilter(year))) ?? '')}
+            options={years
+              .map(String)
+              .map(year => ({value: year, label: year}))}
+            selectedValue={String(
+              years.find(year =>
+                includesFilter(filter, buildYearFilter(year)),
+              ) ?? '',
+            )}
             onSelect={year => onChange(buildYearFilter(Number(year)))}
           />
         </Field>
@@ -67,10 +82,16 @@ function DateRangePicker({filter, onChange}: Pick<FilterSheetProps, 'filter' | '
   );
 }
 
-export function DateFilterSheet({filter, onChange, ...sheetProps}: FilterSheetProps): ReactElement {
+export function DateFilterSheet({
+  filter,
+  onChange,
+  ...sheetProps
+}: FilterSheetProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Sheet {...sheetProps} footer={<Button label={t('done')} onPress={sheetProps.onClose} />}>
+    <Sheet
+      {...sheetProps}
+      footer={<Button label={t('done')} onPress={sheetProps.onClose} />}>
       <DateRangePicker filter={filter} onChange={onChange} />
     </Sheet>
   );

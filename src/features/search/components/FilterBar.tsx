@@ -25,7 +25,11 @@ interface FilterBarProps {
 }
 
 /** A removable chip for each active condition, then the chips that set one. */
-export function FilterBar({filter, preset, onChange}: FilterBarProps): ReactElement {
+export function FilterBar({
+  filter,
+  preset,
+  onChange,
+}: FilterBarProps): ReactElement {
   const {t} = useTranslation('search');
   const {formatDate} = useFormatters();
   const namesById = useDatabaseQuery(selectFilterNames, filter) ?? {};
@@ -62,10 +66,19 @@ export function FilterBar({filter, preset, onChange}: FilterBarProps): ReactElem
           />
         ))}
         {SHEET_NAMES.map(name => (
-          <Chip key={name} label={t(`filter.${name}`)} trailingIcon="chevron-down" onPress={() => openSheet(name)} />
+          <Chip
+            key={name}
+            label={t(`filter.${name}`)}
+            trailingIcon="chevron-down"
+            onPress={() => openSheet(name)}
+          />
         ))}
         {!filter.favourite && (
-          <Chip icon="heart-outline" label={t('chip.favourites')} onPress={() => onChange({...filter, favourite: true})} />
+          <Chip
+            icon="heart-outline"
+            label={t('chip.favourites')}
+            onPress={() => onChange({...filter, favourite: true})}
+          />
         )}
       </ChipRow>
       <DateFilterSheet {...getSheetProps('dates')} />

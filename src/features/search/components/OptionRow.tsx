@@ -14,13 +14,22 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-export function OptionRow({isChecked, ...rowProps}: OptionRowProps): ReactElement {
+export function OptionRow({
+  isChecked,
+  ...rowProps
+}: OptionRowProps): ReactElement {
   const {checked, unchecked} = ICONS[rowProps.role];
   return (
     <ListRow
       {...rowProps}
       aria-checked={isChecked}
-      trailing={<Icon name={isChecked ? checked : unchecked} size={24} color={isChecked ? 'accentText' : 'textSubtle'} />}
+      trailing={
+        <Icon
+          name={isChecked ? checked : unchecked}
+          size={24}
+          color={isChecked ? 'accentText' : 'textSubtle'}
+        />
+      }
     />
   );
 }

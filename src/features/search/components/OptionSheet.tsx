@@ -12,7 +12,13 @@ interface OptionSheetProps<Value> extends SheetState {
 }
 
 /** Closes when a value is chosen. */
-export function OptionSheet<Value extends string | number>({values, selectedValue, formatValue, onSelect, ...sheetProps}: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value extends string | number>({
+  values,
+  selectedValue,
+  formatValue,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
   function selectValue(value: Value): void {
     onSelect(value);
     sheetProps.onClose();
@@ -22,7 +28,13 @@ export function OptionSheet<Value extends string | number>({values, selectedValu
     <Sheet {...sheetProps}>
       <ListCard>
         {values.map(value => (
-          <OptionRow key={value} role="radio" title={formatValue(value)} isChecked={value === selectedValue} onPress={() => selectValue(value)} />
+          <OptionRow
+            key={value}
+            role="radio"
+            title={formatValue(value)}
+            isChecked={value === selectedValue}
+            onPress={() => selectValue(value)}
+          />
         ))}
       </ListCard>
     </Sheet>

@@ -21,19 +21,41 @@ interface ProfilePickerProps {
 function ProfilePicker({table, onSelect}: ProfilePickerProps): ReactElement {
   const {t} = useTranslation('search');
   const [text, setText] = useState('');
-  const page = useDatabaseQuery(selectProfilePage, {table, text}, SUGGESTION_RANGE, useCurrentMinute());
+  const page = useDatabaseQuery(
+    selectProfilePage,
+    {table, text},
+    SUGGESTION_RANGE,
+    useCurrentMinute(),
+  );
   return (
     <>
-      <SearchField label={t(`placeholder.${table}`)} value={text} onChangeText={setText} />
+      <SearchField
+        label={t(`placeholder.${table}`)}
+        value={text}
+        onChangeText={setText}
+      />
       {page?.items.map(profile => (
-        <ProfileRow key={profile.id} table={table} profile={profile} onPress={() => onSelect(profile.id)} />
+        <ProfileRow
+          key={profile.id}
+          table={table}
+          profile={profile}
+          onPress={() => onSelect(profile.id)}
+        />
       ))}
-      {page?.totalCount === 0 && <Notice tone="neutral" message={t('noMatches.title')} />}
+      {page?.totalCount === 0 && (
+        <Notice tone="neutral" message={t('noMatches.title')} />
+      )}
     </>
   );
 }
 
-export function ProfileFilterSheet({table, title, isOpen, onClose, onChange}: FilterSheetProps & {table: MergeableTable}): ReactElement {
+export function ProfileFilterSheet({
+  table,
+  title,
+  isOpen,
+  onClose,
+  onChange,
+}: FilterSheetProps & {table: MergeableTable}): ReactElement {
   function selectProfile(id: string): void {
     onChange(buildProfileFilter(table, id));
     onClose();

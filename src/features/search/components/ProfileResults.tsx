@@ -2,7 +2,11 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/lists/PagedList';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {selectProfilePage, type ProfileOrder, type ProfileQuery} from '../../../database/queries/profileQueries';
+import {
+  selectProfilePage,
+  type ProfileOrder,
+  type ProfileQuery,
+} from '../../../database/queries/profileQueries';
 import {ProfileRow} from '../../profiles/ProfileRow';
 import {ResultsHeader} from './ResultsHeader';
 
@@ -13,7 +17,10 @@ interface ProfileResultsProps {
   emptyState: ReactElement;
 }
 
-export function ProfileResults({query, emptyState}: ProfileResultsProps): ReactElement {
+export function ProfileResults({
+  query,
+  emptyState,
+}: ProfileResultsProps): ReactElement {
   const {t} = useTranslation('search');
   const navigation = useAppNavigation();
   const [order, setOrder] = useState<ProfileOrder>('attendedCount');
@@ -30,9 +37,20 @@ export function ProfileResults({query, emptyState}: ProfileResultsProps): ReactE
       query={{...query, order}}
       emptyState={emptyState}
       renderHeader={count => (
-        <ResultsHeader countText={t(`count.${table}`, {count})} orders={ORDERS} order={order} onOrderChange={setOrder} />
+        <ResultsHeader
+          countText={t(`count.${table}`, {count})}
+          orders={ORDERS}
+          order={order}
+          onOrderChange={setOrder}
+        />
       )}
-      renderItem={profile => <ProfileRow table={table} profile={profile} onPress={() => openProfile(profile.id)} />}
+      renderItem={profile => (
+        <ProfileRow
+          table={table}
+          profile={profile}
+          onPress={() => openProfile(profile.id)}
+        />
+      )}
     />
   );
 }

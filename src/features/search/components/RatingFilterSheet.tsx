@@ -5,7 +5,11 @@ import type {FilterSheetProps} from './FilterSheetProps';
 import {OptionSheet} from './OptionSheet';
 import {MAX_RATING} from '@stublight/domain/limits';
 
-export function RatingFilterSheet({filter, onChange, ...sheetProps}: FilterSheetProps): ReactElement {
+export function RatingFilterSheet({
+  filter,
+  onChange,
+  ...sheetProps
+}: FilterSheetProps): ReactElement {
   return (
     <OptionSheet
       {...sheetProps}

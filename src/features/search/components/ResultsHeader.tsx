@@ -15,13 +15,21 @@ interface ResultsHeaderProps<Order> {
   onOrderChange: (order: Order) => void;
 }
 
-export function ResultsHeader<Order extends ConcertOrder | ProfileOrder>({countText, orders, order, onOrderChange}: ResultsHeaderProps<Order>): ReactElement {
+export function ResultsHeader<Order extends ConcertOrder | ProfileOrder>({
+  countText,
+  orders,
+  order,
+  onOrderChange,
+}: ResultsHeaderProps<Order>): ReactElement {
   const {t} = useTranslation('search');
   const [orderSheet, openOrderSheet] = useSheet();
-  const formatOrder = (value: ConcertOrder | ProfileOrder): string => t(`order.${value}`);
+  const formatOrder = (value: ConcertOrder | ProfileOrder): string =>
+    t(`order.${value}`);
   return (
     <View style={styles.header}>
-      <AppText aria-live="polite" variant="label" color="textSubtle">{countText}</AppText>
+      <AppText aria-live="polite" variant="label" color="textSubtle">
+        {countText}
+      </AppText>
       <Button
         isCompact
         variant="text"
@@ -31,12 +39,24 @@ export function ResultsHeader<Order extends ConcertOrder | ProfileOrder>({countT
         onPress={openOrderSheet}
         style={styles.orderButton}
       />
-      <OptionSheet {...orderSheet} title={t('sort')} values={orders} selectedValue={order} formatValue={formatOrder} onSelect={onOrderChange} />
+      <OptionSheet
+        {...orderSheet}
+        title={t('sort')}
+        values={orders}
+        selectedValue={order}
+        formatValue={formatOrder}
+        onSelect={onOrderChange}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginBottom: -10},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginBottom: -10,
+  },
   orderButton: {marginLeft: 'auto', paddingHorizontal: 0},
 });

@@ -9,7 +9,11 @@ interface SearchEmptyStateProps {
   onClearFilters: () => void;
 }
 
-export function SearchEmptyState({text, hasFilters, onClearFilters}: SearchEmptyStateProps): ReactElement {
+export function SearchEmptyState({
+  text,
+  hasFilters,
+  onClearFilters,
+}: SearchEmptyStateProps): ReactElement {
   const {t} = useTranslation('search');
   const navigation = useAppNavigation();
   if (hasFilters) {
@@ -24,14 +28,25 @@ export function SearchEmptyState({text, hasFilters, onClearFilters}: SearchEmpty
     );
   }
   if (text !== '') {
-    return <EmptyState icon="magnify" tone="neutral" title={t('noMatches.title')} message={t('noMatches.text', {text})} />;
+    return (
+      <EmptyState
+        icon="magnify"
+        tone="neutral"
+        title={t('noMatches.title')}
+        message={t('noMatches.text', {text})}
+      />
+    );
   }
   return (
     <EmptyState
       icon="ticket-confirmation-outline"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{icon: 'plus', label: t('empty.action'), onPress: () => navigation.navigate('AddConcert')}}
+      action={{
+        icon: 'plus',
+        label: t('empty.action'),
+        onPress: () => navigation.navigate('AddConcert'),
+      }}
     />
   );
 }

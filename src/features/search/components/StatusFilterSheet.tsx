@@ -9,7 +9,11 @@ import {OptionRow} from './OptionRow';
 import {recordSchemas} from '@stublight/domain/records/recordSchemas';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 
-export function StatusFilterSheet({filter: {statuses = []}, onChange, ...sheetProps}: FilterSheetProps): ReactElement {
+export function StatusFilterSheet({
+  filter: {statuses = []},
+  onChange,
+  ...sheetProps
+}: FilterSheetProps): ReactElement {
   const {t} = useTranslation();
 
   function toggleStatus(status: ConcertStatus): void {
@@ -18,10 +22,18 @@ export function StatusFilterSheet({filter: {statuses = []}, onChange, ...sheetPr
   }
 
   return (
-    <Sheet {...sheetProps} footer={<Button label={t('done')} onPress={sheetProps.onClose} />}>
+    <Sheet
+      {...sheetProps}
+      footer={<Button label={t('done')} onPress={sheetProps.onClose} />}>
       <ListCard>
         {recordSchemas.concerts.shape.status.options.map(status => (
-          <OptionRow key={status} role="checkbox" title={t(`status.${status}`)} isChecked={statuses.includes(status)} onPress={() => toggleStatus(status)} />
+          <OptionRow
+            key={status}
+            role="checkbox"
+            title={t(`status.${status}`)}
+            isChecked={statuses.includes(status)}
+            onPress={() => toggleStatus(status)}
+          />
         ))}
       </ListCard>
     </Sheet>
