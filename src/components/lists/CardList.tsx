@@ -41,7 +41,7 @@ export function CardListSkeleton({children}: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SCREEN_GUTTER, paddingBottom: 24},
+  content: {flexGrow: 1, paddingHorizontal: SCREEN_GUTTER, paddingBottom: 24},
   header: {paddingBottom: CARD_GAP},
   gap: {height: CARD_GAP},
   skeleton: {flex: 1, overflow: 'hidden'},

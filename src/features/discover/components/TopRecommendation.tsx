@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {AppText} from '../../../components/primitives/AppText';
 import {Touchable} from '../../../components/primitives/Touchable';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
 import {DarkThemeScope} from '../../../theme/ThemeContext';
 import {formatReason} from '../formatReason';
@@ -17,6 +18,7 @@ export function TopRecommendation({
   reason,
 }: Recommendation): ReactElement {
   const {t} = useTranslation('discover');
+  const styles = useStyles();
   const {openArtist} = useRecommendationActions();
   return (
     <View>
@@ -41,8 +43,13 @@ export function TopRecommendation({
   );
 }
 
-const styles = StyleSheet.create({
-  banner: {minHeight: 196, borderRadius: RADII.ticket},
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    minHeight: 196,
+    borderRadius: RADII.ticket,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
   buttons: {
     position: 'absolute',
     top: 12,
@@ -50,4 +57,4 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 8,
   },
-});
+}));
