@@ -2,9 +2,13 @@ import {mapValues} from 'es-toolkit';
 import type {FastifyInstance} from 'fastify';
 import {parseConfig} from '../server/src/config';
 import {createServer} from '../server/src/createServer';
+import {FAKE_PORT_OFFSETS, type FakeServiceName} from './fakes/fakePortOffsets';
+import {startFakeIdentityService} from './fakes/identity/startFakeIdentityService';
 import {startFakeInbox, type InboxMessage} from './fakes/inbox/startFakeInbox';
 import {startFakeLanguageModel} from './fakes/languageModel/startFakeLanguageModel';
 import {startFakeMusicService} from './fakes/music/startFakeMusicService';
+import type {StoreSigner} from './fakes/store/createStoreSigner';
+import {startFakeStore} from './fakes/store/startFakeStore';
 import {startFakeWeatherService} from './fakes/weather/startFakeWeatherService';
 
 interface DevApiOptions {
@@ -18,15 +22,12 @@ interface DevApiOptions {
   onMail?: (message: InboxMessage) => void;
 }
 
-export type FakeServiceUrls = Record<
-  'inbox' | 'music' | 'weather' | 'languageModel',
-  string
->;
-
 export interface DevApi {
   url: string;
   server: FastifyInstance;
-  fakeUrls: FakeServiceUrls;
+  fakeUrls: Record<FakeServiceName, string>;
+  /** Signs under the only root that this server trusts. */
+  storeSigner: StoreSigner;
   close(): Promise<void>;
 }
 
@@ -39,15 +40,17 @@ export async function startDevApi({
   environment,
   onMail,
 }: DevApiOptions): Promise<DevApi> {
-  const getFakePort = (offset: number): number =>
-    hasFixedFakePorts ? port + offset : 0;
-  const fakes = {
-    inbox: await startFakeInbox(getFakePort(1), onMail),
-    music: await startFakeMusicService(getFakePort(2)),
-    weather: await startFakeWeatherService(getFakePort(3)),
-    languageModel: await startFakeLanguageModel(getFakePort(4)),
-  };
   const url = `http://127.0.0.1:${port}`;
+  const getFakePort = (name: FakeServiceName): number =>
+    hasFixedFakePorts ? port + FAKE_PORT_OFFSETS[name] : 0;
+  const fakes = {
+    inbox: await startFakeInbox(getFakePort('inbox'), onMail),
+    music: await startFakeMusicService(getFakePort('music')),
+    weather: await startFakeWeatherService(getFakePort('weather')),
+    languageModel: await startFakeLanguageModel(getFakePort('languageModel')),
+    store: await startFakeStore(getFakePort('store'), url),
+    identity: await startFakeIdentityService(getFakePort('identity')),
+  };
   const config = parseConfig({
     PORT: String(port),
     PUBLIC_URL: url,
@@ -56,16 +59,20 @@ export async function startDevApi({
     SECRET_KEY: 'development-only-secret-key-0123456789',
     LOG_LEVEL: 'warn',
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: '100000',
+    REQUESTS_PER_IP_PER_MINUTE: '100000000',
     ...Object.assign({}, ...Object.values(fakes).map(fake => fake.environment)),
     ...environment,
   });
-  const server = await createServer(config);
+  const server = await createServer(config, {
+    appStoreRootCertificate: fakes.store.signer.rootCertificate,
+  });
   await server.listen({host: config.HOST, port: config.PORT});
 
   return {
     url,
     server,
     fakeUrls: mapValues(fakes, fake => fake.url),
+    storeSigner: fakes.store.signer,
     async close(): Promise<void> {
       await server.close();
       await Promise.all(Object.values(fakes).map(fake => fake.close()));

@@ -1,6 +1,10 @@
+import {pickBy} from 'es-toolkit';
 import {z} from 'zod';
 import {assistantConfigSchema} from './assistant/assistantConfig';
+import {signInConfigSchema} from './auth/signInConfig';
+import {billingConfigSchema} from './billing/billingConfig';
 import {musicConfigSchema} from './music/musicConfig';
+import {createListSchema} from './variableSchemas';
 import {weatherConfigSchema} from './weather/weatherConfig';
 
 const coreConfigSchema = z.object({
@@ -10,32 +14,36 @@ const coreConfigSchema = z.object({
     .url({protocol: /^https?$/})
     .transform(url => url.replace(/\/$/, '')),
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   SECRET_KEY: z.string().min(32),
-  FILES_DIRECTORY: z.string().min(1),
-  SMTP_URL: z.url({protocol: /^smtps?$/}),
-  MAIL_FROM: z.string().min(1),
+  FILES_DIRECTORY: z.string(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
-  SIGN_IN_REQUESTS_PER_IP_PER_HOUR: z.coerce
-    .number()
-    .int()
-    .positive()
-    .default(60),
-  PREMIUM_FOR_ALL_USERS: z.stringbool().default(false),
+  TRUSTED_PROXIES: createListSchema(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+      error: 'Must be an IP address or a CIDR range',
+    }),
+  ),
+  REQUESTS_PER_IP_PER_MINUTE: z.coerce.number().int().positive().default(3000),
 });
 
 const configSchema = coreConfigSchema
+  .and(signInConfigSchema)
+  .and(billingConfigSchema)
   .and(assistantConfigSchema)
   .and(musicConfigSchema)
   .and(weatherConfigSchema);
 
 export type Config = z.infer<typeof configSchema>;
 
+/** An empty variable counts as unset. The error names each bad variable, never its value. */
 export function parseConfig(
   environment: Record<string, string | undefined>,
 ): Config {
-  const result = configSchema.safeParse(environment);
+  const result = configSchema.safeParse(pickBy(environment, Boolean), {
+    error: issue => (issue.input === undefined ? 'Must be set' : undefined),
+  });
   if (result.success) return result.data;
   const problems = result.error.issues.map(
     issue => `${issue.path.join('.')}: ${issue.message}`,

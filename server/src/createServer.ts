@@ -5,14 +5,22 @@ import type {Pool} from 'pg';
 import {accountRoutes} from './account/accountRoutes';
 import {assistantRoutes} from './assistant/assistantRoutes';
 import {emailSignInRoutes} from './auth/emailSignInRoutes';
+import {platformSignInRoutes} from './auth/platformSignInRoutes';
 import {requireSessions} from './auth/requireSessions';
+import {sessionRoutes} from './auth/sessionRoutes';
+import {billingRoutes, type BillingOptions} from './billing/billingRoutes';
 import {capabilitiesRoutes} from './capabilities/capabilitiesRoutes';
 import type {Config} from './config';
 import {createPool} from './database/createPool';
+import {expiredRowsJob} from './database/expiredRowsJob';
 import {runMigrations} from './database/runMigrations';
 import {filesRoutes} from './files/filesRoutes';
+import {healthRoutes} from './health/healthRoutes';
 import {handleError, handleUnknownRoute} from './http/handleError';
+import {limitRequestsPerIp} from './http/limitRequestsPerIp';
+import {createLoggingOptions} from './logging/createLoggingOptions';
 import {musicRoutes} from './music/musicRoutes';
+import {registerOpenApi} from './openApi/registerOpenApi';
 import {placesRoutes} from './places/placesRoutes';
 import {purgeJob} from './purge/purgeJob';
 import {sharingRoutes} from './sharing/sharingRoutes';
@@ -26,9 +34,17 @@ declare module 'fastify' {
   }
 }
 
+/** A route that takes more sets its own `bodyLimit`. */
+const DEFAULT_BODY_LIMIT_BYTES = 1024 * 1024;
+/** Allows a 25 MB upload at 350 kbit/s. */
+const REQUEST_TIMEOUT_MS = 600_000;
+
 const PLUGINS = [
+  healthRoutes,
   capabilitiesRoutes,
   emailSignInRoutes,
+  platformSignInRoutes,
+  sessionRoutes,
   accountRoutes,
   syncRoutes,
   filesRoutes,
@@ -38,12 +54,26 @@ const PLUGINS = [
   sharingRoutes,
   assistantRoutes,
   purgeJob,
+  expiredRowsJob,
 ];
 
 /** Migrates the database and returns a server that is not yet listening. */
-export async function createServer(config: Config): Promise<FastifyInstance> {
-  const server = Fastify({logger: {level: config.LOG_LEVEL}});
-  const pool = createPool(config.DATABASE_URL, server.log);
+export async function createServer(
+  config: Config,
+  billingOptions: BillingOptions,
+): Promise<FastifyInstance> {
+  const server = Fastify({
+    ...createLoggingOptions(config.LOG_LEVEL),
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+  });
+  const pool = createPool(
+    config.DATABASE_URL,
+    server.log,
+    config.DATABASE_POOL_SIZE,
+  );
   server.addHook('onClose', () => pool.end());
   await runMigrations(pool, server.log);
 
@@ -54,7 +84,14 @@ export async function createServer(config: Config): Promise<FastifyInstance> {
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   await server.register(helmet);
+  // A phone's HTTP cache would keep diary content after sign-out. A route can override this.
+  server.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  await limitRequestsPerIp(server);
   requireSessions(server);
+  await registerOpenApi(server);
   for (const plugin of PLUGINS) server.register(plugin);
+  server.register(billingRoutes, billingOptions);
   return server;
 }

@@ -7,3 +7,7 @@ export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
 export const DATA_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'data');
 export const TEMPLATES_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'templates');
 export const PUBLIC_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'public');
+export const APP_STORE_ROOT_CERTIFICATE_PATH = path.join(
+  PACKAGE_DIRECTORY,
+  'certificates/AppleRootCA-G3.pem',
+);

@@ -1,4 +1,3 @@
-// PLACEHOLDER
 export function createFakeCrashReporter() {
-  return {};
+  return {setEnabled: jest.fn(), reportError: jest.fn()};
 }

@@ -1,4 +1,3 @@
-// PLACEHOLDER
 export function createFakeIdentityProvider() {
-  return {};
+  return {availableProviders: [], requestCredential: jest.fn(async () => null)};
 }

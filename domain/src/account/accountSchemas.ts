@@ -8,4 +8,19 @@ export const accountSchema = z.object({
   musicLinked: z.boolean(),
 });
 
+export const accountDeletionSchema = z.object({
+  /** True if the user must remove the app from their Apple Account themselves. */
+  hasUnrevokedAppleToken: z.boolean(),
+});
+
+export const deviceSchema = z.object({
+  sessionId: z.uuid(),
+  name: z.string(),
+  /** Accurate to an hour. */
+  lastUsedAt: z.int(),
+  isCurrent: z.boolean(),
+});
+
 export type Account = z.infer<typeof accountSchema>;
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
+export type Device = z.infer<typeof deviceSchema>;

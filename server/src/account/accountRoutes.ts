@@ -1,8 +1,17 @@
-import {accountSchema} from '@stublight/domain/account/accountSchemas';
+import {
+  accountDeletionSchema,
+  accountSchema,
+} from '@stublight/domain/account/accountSchemas';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {revokeAppleToken} from '../auth/appleTokens';
+import {selectEncryptedAppleTokens} from '../auth/platformIdentities';
+import {decryptToken} from '../secrets';
 import {getAccount} from './accounts';
+import {deleteAccount} from './deleteAccount';
 
 export const accountRoutes: FastifyPluginAsyncZod = async server => {
+  const {config, pool} = server;
+
   server.get(
     '/account',
     {
@@ -11,6 +20,33 @@ export const accountRoutes: FastifyPluginAsyncZod = async server => {
         response: {200: accountSchema},
       },
     },
-    request => getAccount(server.pool, server.config, request.session.userId),
+    request => getAccount(pool, config, request.session.userId),
+  );
+
+  server.delete(
+    '/account',
+    {
+      schema: {
+        summary: 'Erase the account with its records, files, shares and tokens',
+        response: {200: accountDeletionSchema},
+      },
+    },
+    async request => {
+      const {userId} = request.session;
+      const encryptedTokens = await selectEncryptedAppleTokens(pool, userId);
+      await deleteAccount(pool, config, userId);
+      try {
+        for (const encryptedToken of encryptedTokens) {
+          await revokeAppleToken(
+            config,
+            await decryptToken(encryptedToken, config.SECRET_KEY),
+          );
+        }
+        return {hasUnrevokedAppleToken: false};
+      } catch (error) {
+        request.log.warn({err: error}, 'Revoking an Apple token failed');
+        return {hasUnrevokedAppleToken: true};
+      }
+    },
   );
 };

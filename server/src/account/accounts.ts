@@ -4,9 +4,10 @@ import type {Config} from '../config';
 import type {Queryable} from '../database/createPool';
 import {getOnlyRow} from '../database/getOnlyRow';
 
+/** A null `email` always creates a user. */
 export async function findOrCreateUserId(
   database: Queryable,
-  email: string,
+  email: string | null,
 ): Promise<string> {
   const result = await database.query<{id: string}>(
     `insert into users (email) values ($1)

@@ -11,6 +11,7 @@ import {enforceRateLimit} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';
 import {hashWithKey} from '../secrets';
 import {buildSignInEmail} from './buildSignInEmail';
+import {limitSignInRequests} from './limitSignInRequests';
 import {createSession} from './sessions';
 import {issueSignInCode, redeemSignInCode} from './signInCodes';
 
@@ -26,13 +27,7 @@ export const emailSignInRoutes: FastifyPluginAsyncZod = async server => {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
 
-  server.addHook('onRequest', request =>
-    enforceRateLimit(pool, {
-      key: `sign-in-ip:${hashWithKey(request.ip, config.SECRET_KEY)}`,
-      maxRequestCount: config.SIGN_IN_REQUESTS_PER_IP_PER_HOUR,
-      windowSeconds: secondsInHour,
-    }),
-  );
+  server.addHook('onRequest', limitSignInRequests);
 
   server.post(
     '/auth/email/code',
@@ -58,11 +53,10 @@ export const emailSignInRoutes: FastifyPluginAsyncZod = async server => {
           ...buildSignInEmail(code),
         })
         .catch((error: NodeJS.ErrnoException) => {
-          request.log.error({code: error.code}, 'SMTP delivery failed');
           throw new HttpError(
             502,
             'email_not_sent',
-            'The SMTP server did not accept the message',
+            `SMTP delivery failed with code ${error.code}`,
           );
         });
       return reply.status(204).send();

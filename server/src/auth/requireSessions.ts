@@ -1,6 +1,7 @@
 import type {FastifyInstance} from 'fastify';
+import type {Queryable} from '../database/createPool';
 import {HttpError} from '../http/HttpError';
-import {resumeSession, type RequestSession} from './sessions';
+import {isSessionRevoked, resumeSession, type RequestSession} from './sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -13,21 +14,34 @@ declare module 'fastify' {
   }
 }
 
+async function authenticateToken(
+  database: Queryable,
+  token: string | undefined,
+): Promise<RequestSession> {
+  if (token !== undefined) {
+    const session = await resumeSession(database, token);
+    if (session) return session;
+    if (await isSessionRevoked(database, token)) {
+      throw new HttpError(
+        401,
+        'session_revoked',
+        'The session was signed out, or its account was deleted',
+      );
+    }
+  }
+  throw new HttpError(
+    401,
+    'unauthenticated',
+    'The Authorization header holds no valid session token',
+  );
+}
+
 /** Makes every route need a bearer token unless its config sets `isPublic`. */
 export function requireSessions(server: FastifyInstance): void {
   server.decorateRequest('session');
   server.addHook('onRequest', async request => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/)?.[1];
-    const session =
-      token === undefined ? undefined : await resumeSession(server.pool, token);
-    if (session === undefined) {
-      throw new HttpError(
-        401,
-        'unauthenticated',
-        'The Authorization header holds no valid session token',
-      );
-    }
-    request.session = session;
+    request.session = await authenticateToken(server.pool, token);
   });
 }

@@ -1,3 +1,4 @@
+import type {Device} from '@stublight/domain/account/accountSchemas';
 import type {Queryable} from '../database/createPool';
 import {createRandomToken, hashToken} from '../secrets';
 
@@ -47,4 +48,55 @@ export async function resumeSession(
     );
   }
   return session;
+}
+
+export async function isSessionRevoked(
+  database: Queryable,
+  token: string,
+): Promise<boolean> {
+  const {rowCount} = await database.query(
+    'select from revoked_sessions where token_hash = $1',
+    [hashToken(token)],
+  );
+  return rowCount === 1;
+}
+
+export async function revokeSession(
+  database: Queryable,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  await database.query(
+    `with deleted as (delete from sessions where user_id = $1 and id = $2 returning token_hash)
+     insert into revoked_sessions select token_hash from deleted`,
+    [userId, sessionId],
+  );
+}
+
+/** Includes the expired sessions, whose devices still hold the diary. */
+export async function revokeAllSessions(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  await database.query(
+    `with deleted as (delete from sessions where user_id = $1 returning token_hash)
+     insert into revoked_sessions select token_hash from deleted`,
+    [userId],
+  );
+}
+
+/** Returns the unexpired sessions of the user, with `currentSession` first. */
+export async function selectDevices(
+  database: Queryable,
+  currentSession: RequestSession,
+): Promise<Device[]> {
+  const {rows} = await database.query<Device>(
+    `select id as "sessionId", device_name as name, id = $2 as "isCurrent",
+       (extract(epoch from last_used_at) * 1000)::bigint as "lastUsedAt"
+     from sessions
+     where user_id = $1 and last_used_at > now() - make_interval(days => $3)
+     order by "isCurrent" desc, last_used_at desc`,
+    [currentSession.userId, currentSession.id, SESSION_IDLE_TIMEOUT_DAYS],
+  );
+  return rows;
 }

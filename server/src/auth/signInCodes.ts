@@ -56,3 +56,13 @@ export async function redeemSignInCode(
   if (rows[0] === undefined) return 'expired';
   return rows[0].isMatch ? 'accepted' : 'incorrect';
 }
+
+export async function deleteSignInCode(
+  database: Queryable,
+  secretKey: string,
+  email: string,
+): Promise<void> {
+  await database.query('delete from sign_in_codes where email_hash = $1', [
+    hashWithKey(email, secretKey),
+  ]);
+}

@@ -1,15 +1,14 @@
+import type {Subscription} from '@stublight/domain/billing/billingSchemas';
 import type {Config} from '../config';
 import type {Queryable} from '../database/createPool';
 import {getOnlyRow} from '../database/getOnlyRow';
 import {HttpError} from '../http/HttpError';
 
-type PremiumStatus = 'active' | 'lapsed' | 'never';
-
 export async function getPremiumStatus(
   database: Queryable,
   config: Config,
   userId: string,
-): Promise<PremiumStatus> {
+): Promise<Subscription['status']> {
   if (config.PREMIUM_FOR_ALL_USERS) return 'active';
   const {isActive} = getOnlyRow(
     await database.query<{isActive: boolean | null}>(

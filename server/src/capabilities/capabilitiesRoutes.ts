@@ -1,6 +1,11 @@
 import {capabilitiesSchema} from '@stublight/domain/capabilities';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {isLanguageModelConfigured} from '../assistant/assistantConfig';
+import {
+  isAppleSignInConfigured,
+  isGoogleSignInConfigured,
+} from '../auth/signInConfig';
+import {isAppStoreConfigured} from '../billing/billingConfig';
 import {isMusicConfigured} from '../music/musicConfig';
 import {isWeatherConfigured} from '../weather/weatherConfig';
 
@@ -20,9 +25,9 @@ export const capabilitiesRoutes: FastifyPluginAsyncZod = async server => {
       music: isMusicConfigured(config),
       weather: isWeatherConfigured(config),
       languageModel: isLanguageModelConfigured(config),
-      appleSignIn: false,
-      googleSignIn: false,
-      purchases: false,
+      appleSignIn: isAppleSignInConfigured(config),
+      googleSignIn: isGoogleSignInConfigured(config),
+      purchases: isAppStoreConfigured(config),
     }),
   );
 };

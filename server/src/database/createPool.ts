@@ -8,6 +8,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 export function createPool(
   databaseUrl: string,
   logger: FastifyBaseLogger,
+  maxConnectionCount?: number,
 ): Pool {
   const typeOverrides = new TypeOverrides();
   // Every bigint here is a count or epoch milliseconds, far below 2^53.
@@ -18,6 +19,7 @@ export function createPool(
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: maxConnectionCount,
     types: typeOverrides,
   });
   // An error event without a listener would end the process. The pool emits it

@@ -8,7 +8,11 @@ export async function runMigrations(
   pool: Pool,
   logger: FastifyBaseLogger,
 ): Promise<void> {
-  const client = await pool.connect();
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at DATABASE_URL (${error.message || error.code})`,
+    );
+  });
   try {
     await runner({
       dbClient: client,

@@ -2,6 +2,7 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {HttpError} from './HttpError';
 
 const MAX_MESSAGE_LENGTH = 1_000;
+const PROVIDER_FAILURE_STATUS_CODES = [502, 503, 504];
 
 function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
@@ -22,8 +23,7 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
       error.message.slice(0, MAX_MESSAGE_LENGTH),
     );
   }
-  // The other properties of a PostgreSQL error can quote diary text.
-  request.log.error({code: error.code, stack: error.stack}, 'Unhandled error');
+  request.log.error({err: error}, 'Unhandled error');
   return new HttpError(500, 'internal_error', 'Internal server error');
 }
 
@@ -34,6 +34,8 @@ export function handleError(
 ): FastifyReply {
   const {statusCode, code, message} =
     error instanceof HttpError ? error : toHttpError(error, request);
+  if (PROVIDER_FAILURE_STATUS_CODES.includes(statusCode))
+    request.log.warn({code}, message);
   return reply.status(statusCode).send({code, message});
 }
 

@@ -1,0 +1,17 @@
+import type {IdentityProvider} from '../../../src/platform/IdentityProvider';
+import {requestFakeCredential} from './requestFakeCredential';
+
+/** `chooseEmail` stands for the system's account chooser, and returns null to cancel. */
+export function createDevIdentityProvider(
+  identityUrl: string,
+  chooseEmail: () => string | null,
+): IdentityProvider {
+  return {
+    availableProviders: ['apple', 'google'],
+    async requestCredential(provider) {
+      const email = chooseEmail();
+      if (email === null) return null;
+      return requestFakeCredential(identityUrl, {provider, email});
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import {sendApiRequest} from '../../../src/store/sendApiRequest';
+import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
+
+export interface CredentialRequest {
+  provider: PlatformCredential['provider'];
+  /** Also determines the subject. */
+  email: string;
+  /** Overrides claims of the identity token. */
+  claims?: Record<string, unknown>;
+}
+
+export function requestFakeCredential(
+  identityUrl: string,
+  body: CredentialRequest,
+): Promise<PlatformCredential> {
+  return sendApiRequest(
+    {apiUrl: identityUrl, token: null},
+    {method: 'POST', path: '/credentials', body},
+  );
+}

@@ -1,0 +1,39 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {z} from 'zod';
+import {HttpError} from '../http/HttpError';
+
+const healthSchema = z.object({status: z.literal('ok')});
+const HEALTHY = {status: 'ok'} as const;
+
+export const healthRoutes: FastifyPluginAsyncZod = async server => {
+  server.get(
+    '/health',
+    {
+      config: {isPublic: true},
+      logLevel: 'warn',
+      schema: {
+        summary: 'Check that the process is running',
+        response: {200: healthSchema},
+      },
+    },
+    () => HEALTHY,
+  );
+
+  server.get(
+    '/ready',
+    {
+      config: {isPublic: true},
+      logLevel: 'warn',
+      schema: {
+        summary: 'Check that PostgreSQL answers',
+        response: {200: healthSchema},
+      },
+    },
+    async () => {
+      await server.pool.query('select').catch(() => {
+        throw new HttpError(503, 'not_ready', 'PostgreSQL is unreachable');
+      });
+      return HEALTHY;
+    },
+  );
+};
