@@ -1,6 +1,7 @@
 import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {handleSessionError} from './handleSessionError';
 import {sendApiRequest, type ApiError, type ApiRequest} from './sendApiRequest';
-import {sessionExpired, type SessionState} from './sessionSlice';
+import type {SessionState} from './sessionSlice';
 import type {ApiErrorBody} from '@stublight/domain/apiErrors';
 
 const sendSessionRequest: BaseQueryFn<
@@ -16,8 +17,7 @@ const sendSessionRequest: BaseQueryFn<
     return {data: await sendApiRequest({apiUrl, token}, request)};
   } catch (error) {
     const {code, message} = error as ApiError;
-    if (code === 'unauthenticated' && token === getToken())
-      dispatch(sessionExpired());
+    if (token === getToken()) handleSessionError(dispatch, code);
     return {error: {code, message}};
   }
 };
@@ -26,5 +26,6 @@ const sendSessionRequest: BaseQueryFn<
 export const api = createApi({
   baseQuery: sendSessionRequest,
   refetchOnReconnect: true,
+  tagTypes: ['Devices', 'Subscription'],
   endpoints: () => ({}),
 });

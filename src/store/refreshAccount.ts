@@ -1,15 +1,23 @@
-import {sendApiRequest} from './sendApiRequest';
+import {api} from './api';
 import {accountReceived} from './sessionSlice';
 import type {AppThunk} from './storeTypes';
 import type {Account} from '@stublight/domain/account/accountSchemas';
 
+const {endpoints} = api.injectEndpoints({
+  endpoints: builder => ({
+    // A mutation is not cached: the session holds the only copy.
+    fetchAccount: builder.mutation<Account, void>({
+      query: () => ({path: '/account'}),
+    }),
+  }),
+});
+
 /** Fetches the server-owned `premium` and `musicLinked` into the stored session. */
 export function refreshAccount(): AppThunk<Promise<Account>> {
-  return async (dispatch, getState, {apiUrl}) => {
-    const account = await sendApiRequest<Account>(
-      {apiUrl, token: getState().session.token},
-      {path: '/account'},
-    );
+  return async dispatch => {
+    const account = await dispatch(
+      endpoints.fetchAccount.initiate(undefined, {track: false}),
+    ).unwrap();
     dispatch(accountReceived(account));
     return account;
   };

@@ -2,6 +2,10 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Account} from '@stublight/domain/account/accountSchemas';
 import type {Session} from '@stublight/domain/account/authSchemas';
 
+/** Every reason but `expired` removes the diary from the device. */
+type SessionEndReason =
+  'expired' | 'signedOut' | 'revoked' | 'deleted' | 'deletedWithAppleToken';
+
 export interface SessionState {
   token: string | null;
   account: Account | null;
@@ -9,6 +13,9 @@ export interface SessionState {
   isExpired: boolean;
   /** True from sign-in until the user has passed the optional streaming step. */
   isOnboarding: boolean;
+  endReason: SessionEndReason | null;
+  /** Stored, so that a cleanup that was interrupted runs again at the next launch. */
+  isCleanupPending: boolean;
 }
 
 const initialState: SessionState = {
@@ -16,6 +23,8 @@ const initialState: SessionState = {
   account: null,
   isExpired: false,
   isOnboarding: false,
+  endReason: null,
+  isCleanupPending: false,
 };
 
 export const sessionSlice = createSlice({
@@ -25,17 +34,31 @@ export const sessionSlice = createSlice({
     sessionStarted: (
       _,
       {payload}: PayloadAction<Session & {isOnboarding: boolean}>,
-    ): SessionState => ({...payload, isExpired: false}),
+    ): SessionState => ({...initialState, ...payload}),
     onboardingFinished(state): void {
       state.isOnboarding = false;
     },
     accountReceived(state, {payload}: PayloadAction<Account>): void {
-      if (state.account?.id === payload.id) state.account = payload;
+      if (state.account?.id === payload.id)
+        Object.assign(state.account, payload);
+    },
+    premiumRefused(state): void {
+      if (state.account) state.account.premium = false;
     },
     sessionExpired(state): void {
       state.isExpired = state.token !== null;
     },
-    sessionEnded: (): SessionState => initialState,
+    sessionEnded: (
+      _,
+      {payload = 'expired'}: PayloadAction<SessionEndReason | undefined>,
+    ): SessionState => ({
+      ...initialState,
+      endReason: payload,
+      isCleanupPending: payload !== 'expired',
+    }),
+    cleanupFinished(state): void {
+      state.isCleanupPending = false;
+    },
   },
 });
 
@@ -43,6 +66,8 @@ export const {
   sessionStarted,
   onboardingFinished,
   accountReceived,
+  premiumRefused,
   sessionExpired,
   sessionEnded,
+  cleanupFinished,
 } = sessionSlice.actions;

@@ -1,5 +1,5 @@
 import {getErrorCode} from '../store/getErrorCode';
-import {sessionExpired} from '../store/sessionSlice';
+import {handleSessionError} from '../store/handleSessionError';
 import type {AppThunk} from '../store/storeTypes';
 import {
   syncFailed,
@@ -26,12 +26,13 @@ export function runRecordSync(): AppThunk<Promise<void>> {
       const rejections = await syncRecords(database, transport, fraction =>
         dispatch(syncProgressed(fraction)),
       );
-      dispatch(syncSucceeded({rejections, nowMs: Date.now()}));
+      if (isSameSession())
+        dispatch(syncSucceeded({rejections, nowMs: Date.now()}));
     } catch (error) {
       if (!isSameSession()) return;
       const errorCode = getErrorCode(error);
       dispatch(syncFailed(errorCode));
-      if (errorCode === 'unauthenticated') dispatch(sessionExpired());
+      handleSessionError(dispatch, errorCode);
       throw error;
     }
   };

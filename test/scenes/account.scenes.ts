@@ -1,4 +1,30 @@
-import {requestSignInCode} from '../e2e/support/actions';
+import {createSession} from '../../server/src/auth/sessions';
+import {
+  attemptAccountSwitch,
+  attemptPurchase,
+  expireSessionWithUnsyncedEdit,
+  makeUnsyncedEdit,
+  openPaywall,
+  openSettings,
+  openSettingsTab,
+  signInWithProvider,
+  updateStoreCustomer,
+} from '../e2e/support/accountActions';
+import {
+  getVisibleText,
+  pressButton,
+  requestSignInCode,
+} from '../e2e/support/actions';
+
+function buildPurchaseScene(outcome, expectedText) {
+  return {
+    name: `paywall-${outcome}`,
+    async open(fixtures) {
+      await attemptPurchase(fixtures, outcome);
+      await getVisibleText(fixtures.page, expectedText).waitFor();
+    },
+  };
+}
 
 export const scenes = [
   {
@@ -6,7 +32,30 @@ export const scenes = [
     isMain: true,
     async open({page}) {
       await page.goto('/');
-      await page.getByLabel('Email address').waitFor();
+      await page.getByText('Sign in with Apple').waitFor();
+    },
+  },
+  {
+    name: 'sign-in-failed',
+    async open({page, user}) {
+      await page.route('**/auth/platform', route => route.abort());
+      await page.goto('/');
+      await signInWithProvider(page, 'Apple', user.email);
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {name: 'sign-in-expired', open: expireSessionWithUnsyncedEdit},
+  {
+    name: 'sign-in-email',
+    async open({page, stack, user}) {
+      await page.request.post('/api/auth/email/code', {
+        data: {email: user.email},
+      });
+      const response = await page.request.get(
+        `${stack.fakeUrls.inbox}/messages?recipient=${user.email}`,
+      );
+      const [{html}] = await response.json();
+      await page.setContent(html);
     },
   },
   {
@@ -17,5 +66,119 @@ export const scenes = [
       await requestSignInCode(page, user.email);
       await page.getByLabel('Six-digit code').fill('481');
     },
+  },
+  {
+    name: 'switch-account',
+    async open(fixtures) {
+      await expireSessionWithUnsyncedEdit(fixtures);
+      await attemptAccountSwitch(fixtures);
+    },
+  },
+  {
+    name: 'account',
+    isMain: true,
+    open: fixtures => openSettings(fixtures, 'Account'),
+  },
+  {
+    name: 'sign-out-unsynced',
+    async open(fixtures) {
+      await makeUnsyncedEdit(fixtures);
+      await openSettingsTab(fixtures.page);
+      await pressButton(fixtures.page, 'Sign out');
+    },
+  },
+  {
+    name: 'devices',
+    isMain: true,
+    async open(fixtures) {
+      await createSession(fixtures.pool, fixtures.user.id, 'Pixel 9 Pro');
+      await openSettings(fixtures, 'Account', 'Devices');
+      await getVisibleText(fixtures.page, 'This device').waitFor();
+    },
+  },
+  {
+    name: 'devices-offline',
+    async open(fixtures) {
+      await openSettings(fixtures, 'Account', 'Devices');
+      await fixtures.context.setOffline(true);
+      await getVisibleText(fixtures.page, 'Get online').waitFor();
+    },
+  },
+  {
+    name: 'devices-error',
+    async open(fixtures) {
+      await fixtures.page.route('**/api/sessions', route => route.abort());
+      await openSettings(fixtures, 'Account', 'Devices');
+      await getVisibleText(fixtures.page, "That didn't work").waitFor();
+    },
+  },
+  {
+    name: 'delete-account',
+    isMain: true,
+    async open(fixtures) {
+      await updateStoreCustomer(fixtures, {isPremium: true});
+      await openSettings(fixtures, 'Delete account');
+      await getVisibleText(fixtures.page, "doesn't cancel Premium").waitFor();
+    },
+  },
+  {
+    name: 'delete-account-confirm',
+    open: fixtures =>
+      openSettings(fixtures, 'Delete account', 'Delete my account'),
+  },
+  {
+    name: 'paywall',
+    isMain: true,
+    async open(fixtures) {
+      await openPaywall(fixtures);
+      await getVisibleText(fixtures.page, 'Save 44%').waitFor();
+    },
+  },
+  buildPurchaseScene('pending', 'waiting for approval'),
+  buildPurchaseScene('cancelled', 'Purchase cancelled'),
+  buildPurchaseScene('failed', "couldn't finish that"),
+  {
+    name: 'paywall-loading',
+    async open(fixtures) {
+      await fixtures.page.route('**/store/products', () => {});
+      await openPaywall(fixtures);
+    },
+  },
+  {
+    name: 'paywall-no-prices',
+    async open(fixtures) {
+      await fixtures.page.route('**/store/products', route => route.abort());
+      await openPaywall(fixtures);
+      await getVisibleText(
+        fixtures.page,
+        "Couldn't load the prices.",
+      ).waitFor();
+    },
+  },
+  {
+    name: 'paywall-android',
+    async open(fixtures) {
+      await fixtures.page.addInitScript(() =>
+        Object.defineProperty(navigator, 'userAgent', {value: 'Android'}),
+      );
+      await openPaywall(fixtures);
+      await getVisibleText(
+        fixtures.page,
+        "aren't available on Android",
+      ).waitFor();
+    },
+  },
+  {
+    name: 'subscription',
+    isMain: true,
+    async open(fixtures) {
+      await updateStoreCustomer(fixtures, {isPremium: true});
+      await openSettings(fixtures, 'Subscription');
+      await getVisibleText(fixtures.page, 'Paid until').waitFor();
+    },
+  },
+  {
+    name: 'subscription-free',
+    open: fixtures => openSettings(fixtures, 'Subscription'),
   },
 ];

@@ -1,7 +1,30 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {ListCard} from '../../components/primitives/ListCard';
+import {ListRow} from '../../components/primitives/ListRow';
+import type {ScreenProps} from '../../routes';
+import {SubscriptionRow} from '../premium/components/SubscriptionRow';
+import {AccountActionsCard} from './components/AccountActionsCard';
+import {AccountTicket} from './components/AccountTicket';
 
-export function AccountSettingsScreen(): ReactElement {
-  return <ScreenHeader title="AccountSettings" />;
+export function AccountSettingsScreen({
+  navigation,
+}: ScreenProps<'AccountSettings'>): ReactElement {
+  const {t} = useTranslation('account');
+  return (
+    <ScrollScreen title={t('title')}>
+      <AccountTicket />
+      <ListCard>
+        <ListRow
+          icon="devices"
+          title={t('devices.title')}
+          subtitle={t('devices.subtitle')}
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <SubscriptionRow />
+      </ListCard>
+      <AccountActionsCard />
+    </ScrollScreen>
+  );
 }

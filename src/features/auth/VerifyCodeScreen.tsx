@@ -6,11 +6,11 @@ import {Button} from '../../components/primitives/Button';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ScreenProps} from '../../routes';
-import {useAppDispatch} from '../../store/hooks';
 import {useVerifyEmailCodeMutation} from './authApi';
+import {AccountSwitchSheet} from './components/AccountSwitchSheet';
 import {CodeInput} from './components/CodeInput';
 import {ResendCodeButton} from './components/ResendCodeButton';
-import {startSession} from './startSession';
+import {useSessionStart} from './useSessionStart';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MINUTES,
@@ -21,7 +21,7 @@ export function VerifyCodeScreen({
 }: ScreenProps<'VerifyCode'>): ReactElement {
   const {email} = route.params;
   const {t} = useTranslation('auth');
-  const dispatch = useAppDispatch();
+  const {requestSessionStart, sheetProps} = useSessionStart();
   const {deviceName} = usePlatform().deviceInfo;
   const [code, setCode] = useState('');
   const [verifyEmailCode, {error, isLoading, isSuccess, reset}] =
@@ -33,7 +33,7 @@ export function VerifyCodeScreen({
       code: enteredCode,
       deviceName,
     });
-    if (session) await dispatch(startSession(session));
+    if (session) await requestSessionStart(session);
   }
 
   function changeCode(nextCode: string): void {
@@ -64,6 +64,7 @@ export function VerifyCodeScreen({
         onChange={changeCode}
       />
       <ResendCodeButton email={email} />
+      <AccountSwitchSheet {...sheetProps} />
     </FormScreen>
   );
 }

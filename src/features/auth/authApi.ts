@@ -2,6 +2,7 @@ import {api} from '../../store/api';
 import type {
   EmailCodeRequest,
   EmailVerifyRequest,
+  PlatformSignInRequest,
   Session,
 } from '@stublight/domain/account/authSchemas';
 
@@ -13,8 +14,14 @@ const authApi = api.injectEndpoints({
     verifyEmailCode: builder.mutation<Session, EmailVerifyRequest>({
       query: body => ({method: 'POST', path: '/auth/email/verify', body}),
     }),
+    signInWithPlatform: builder.mutation<Session, PlatformSignInRequest>({
+      query: body => ({method: 'POST', path: '/auth/platform', body}),
+    }),
   }),
 });
 
-export const {useRequestEmailCodeMutation, useVerifyEmailCodeMutation} =
-  authApi;
+export const {
+  useRequestEmailCodeMutation,
+  useVerifyEmailCodeMutation,
+  useSignInWithPlatformMutation,
+} = authApi;

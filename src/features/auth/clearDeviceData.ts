@@ -1,5 +1,6 @@
 import {api} from '../../store/api';
 import {accountStorage} from '../../store/keyValueStorage';
+import {cleanupFinished} from '../../store/sessionSlice';
 import type {AppThunk} from '../../store/storeTypes';
 import {deleteAttachmentFiles} from '../attachments/deleteAttachmentFiles';
 
@@ -10,5 +11,6 @@ export function clearDeviceData(): AppThunk<Promise<void>> {
     await deleteAttachmentFiles(platform.fileStorage);
     await accountStorage.clear();
     dispatch(api.util.resetApiState());
+    dispatch(cleanupFinished());
   };
 }

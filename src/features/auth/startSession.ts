@@ -2,6 +2,7 @@ import {isDatabaseOwner, setDatabaseOwner} from '../../database/databaseOwner';
 import {capabilitiesApi} from '../../store/capabilitiesApi';
 import {sessionStarted} from '../../store/sessionSlice';
 import type {AppThunk} from '../../store/storeTypes';
+import {requestFullSync} from '../../sync/fullSync';
 import {clearDeviceData} from './clearDeviceData';
 import type {Session} from '@stublight/domain/account/authSchemas';
 
@@ -14,6 +15,9 @@ export function startSession(session: Session): AppThunk<Promise<void>> {
     if (isNewOwner) {
       await dispatch(clearDeviceData());
       await setDatabaseOwner(database, session.account.id);
+    } else {
+      // A restore from backup expires every session, and the server then lacks recent records.
+      await requestFullSync(database);
     }
     const isOnboarding =
       isNewOwner &&

@@ -1,6 +1,28 @@
-// PLACEHOLDER
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {usePlatform} from '../../platform/PlatformContext';
+import {useAppSelector} from '../../store/hooks';
+import {CrashScreen} from './CrashScreen';
+import {redactError} from '@stublight/domain/redactError';
 
-export function CrashBoundary({children}: PropsWithChildren): ReactNode {
-  return children;
+export function CrashBoundary({children}: PropsWithChildren): ReactElement {
+  const {crashReporter, hideLaunchScreen} = usePlatform();
+  const isEnabled = useAppSelector(
+    state => state.settings.isCrashReportingEnabled,
+  );
+  useEffect(() => {
+    crashReporter.setEnabled(isEnabled);
+  }, [crashReporter, isEnabled]);
+
+  function handleError(error: unknown): void {
+    // After a crash during launch, the launch screen would cover the fallback.
+    hideLaunchScreen();
+    if (isEnabled) crashReporter.reportError(redactError(error));
+  }
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={handleError}>
+      {children}
+    </ErrorBoundary>
+  );
 }

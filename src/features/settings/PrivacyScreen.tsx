@@ -1,7 +1,37 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Section} from '../../components/layout/Section';
+import {StepTitle} from '../../components/layout/StepTitle';
+import {AppText} from '../../components/primitives/AppText';
+import {Card} from '../../components/primitives/Card';
+import {ListCard} from '../../components/primitives/ListCard';
+import {CrashReportsRow} from './components/CrashReportsRow';
+import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
+
+const TOPICS = [
+  {name: 'storage', icon: 'lock-outline'},
+  {name: 'sharing', icon: 'share-variant-outline'},
+  {name: 'services', icon: 'cloud-outline'},
+  {name: 'deletion', icon: 'delete-outline'},
+  {name: 'crashes', icon: 'bug-outline'},
+] as const;
 
 export function PrivacyScreen(): ReactElement {
-  return <ScreenHeader title="Privacy" />;
+  const {t} = useTranslation('settings', {keyPrefix: 'privacy'});
+  return (
+    <ScrollScreen title={t('title')}>
+      <StepTitle title={t('heading')} description={t('description')} />
+      {TOPICS.map(({name, icon}) => (
+        <Section key={name} icon={icon} title={t(`${name}.title`)}>
+          <Card>
+            <AppText>{t(`${name}.text`, {days: PURGE_AFTER_DAYS})}</AppText>
+          </Card>
+        </Section>
+      ))}
+      <ListCard>
+        <CrashReportsRow />
+      </ListCard>
+    </ScrollScreen>
+  );
 }

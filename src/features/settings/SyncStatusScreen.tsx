@@ -1,7 +1,67 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Notice} from '../../components/feedback/Notice';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {AppText} from '../../components/primitives/AppText';
+import {Card} from '../../components/primitives/Card';
+import {Separator} from '../../components/primitives/Separator';
+import {getErrorMessage} from '../../i18n/getErrorMessage';
+import {useFormatters} from '../../i18n/useFormatters';
+import {useAppSelector} from '../../store/hooks';
+import {UnsyncedNotice} from '../account/components/UnsyncedNotice';
+import {RejectionNotices} from './components/RejectionNotices';
+import {SyncButton} from './components/SyncButton';
+import {UnsyncedConcertList} from './components/UnsyncedConcertList';
+import {useSyncSummary} from './useSyncSummary';
+import {getDeviceTimezone, toWallClock} from '@stublight/domain/time/timezones';
+
+function LastSyncTime({epochMs}: {epochMs: number}): ReactElement {
+  const {t} = useTranslation('settings');
+  const {formatDate, formatTime} = useFormatters();
+  const {localDate, localTime} = toWallClock(epochMs, getDeviceTimezone());
+  return (
+    <AppText variant="caption" color="textSubtle" align="center">
+      {t('sync.lastSynced', {
+        date: formatDate(localDate, 'upcoming'),
+        time: formatTime(localTime),
+      })}
+    </AppText>
+  );
+}
 
 export function SyncStatusScreen(): ReactElement {
-  return <ScreenHeader title="SyncStatus" />;
+  const {t} = useTranslation('settings', {keyPrefix: 'sync'});
+  const {status, icon, tone, unsyncedCounts} = useSyncSummary();
+  const {errorCode, lastSyncedAt} = useAppSelector(state => state.sync);
+
+  return (
+    <ScrollScreen title={t('title')} footer={<SyncButton />}>
+      <Card style={styles.statusCard}>
+        <EmptyState
+          icon={icon}
+          tone={tone}
+          title={t(`status.${status}.title`)}
+          message={t(`status.${status}.message`)}>
+          {lastSyncedAt !== null && <LastSyncTime epochMs={lastSyncedAt} />}
+        </EmptyState>
+      </Card>
+      {status === 'failed' && (
+        <Notice tone="neutral" message={getErrorMessage({code: errorCode})} />
+      )}
+      <RejectionNotices />
+      {unsyncedCounts.length > 0 && (
+        <>
+          <Separator label={t('notSynced')} />
+          <UnsyncedNotice counts={unsyncedCounts} />
+          <UnsyncedConcertList />
+        </>
+      )}
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  statusCard: {padding: 0},
+});

@@ -1,0 +1,35 @@
+import {api} from '../../store/api';
+import type {
+  AccountDeletion,
+  Device,
+} from '@stublight/domain/account/accountSchemas';
+
+/** Erasing a large diary and its files can outlast the default timeout. */
+const DELETION_TIMEOUT_MS = 120_000;
+
+const accountApi = api.injectEndpoints({
+  endpoints: builder => ({
+    getDevices: builder.query<Device[], void>({
+      query: () => ({path: '/sessions'}),
+      providesTags: ['Devices'],
+      keepUnusedDataFor: 0,
+    }),
+    revokeSession: builder.mutation<null, string>({
+      query: sessionId => ({method: 'DELETE', path: `/sessions/${sessionId}`}),
+      invalidatesTags: ['Devices'],
+    }),
+    deleteAccount: builder.mutation<AccountDeletion, void>({
+      query: () => ({
+        method: 'DELETE',
+        path: '/account',
+        timeoutMs: DELETION_TIMEOUT_MS,
+      }),
+    }),
+  }),
+});
+
+export const {
+  useGetDevicesQuery,
+  useRevokeSessionMutation,
+  useDeleteAccountMutation,
+} = accountApi;

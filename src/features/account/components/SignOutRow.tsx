@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {useSheet} from '../../../components/sheets/useSheet';
+import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {sessionEnded} from '../../../store/sessionSlice';
+import {revokeToken} from '../../auth/revokeToken';
+import {countUnsyncedItems} from '../unsyncedQueries';
+import {UnsyncedNotice} from './UnsyncedNotice';
+
+export function SignOutRow(): ReactElement {
+  const {t} = useTranslation('account', {keyPrefix: 'signOut'});
+  const dispatch = useAppDispatch();
+  const token = useAppSelector(state => state.session.token);
+  const unsyncedCounts = useDatabaseQuery(countUnsyncedItems);
+  const [sheet, openSheet] = useSheet();
+  const variant = unsyncedCounts?.length === 0 ? 'synced' : 'unsynced';
+
+  function signOut(): void {
+    dispatch(sessionEnded('signedOut'));
+    dispatch(revokeToken(token));
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="logout"
+        tone="neutral"
+        title={t('action')}
+        trailing={null}
+        onPress={openSheet}
+      />
+      {unsyncedCounts && (
+        <ConfirmSheet
+          {...sheet}
+          title={t(`${variant}.title`)}
+          message={t(`${variant}.message`)}
+          confirmLabel={t(`${variant}.confirm`)}
+          isDestructive={variant === 'unsynced'}
+          onConfirm={signOut}>
+          {variant === 'unsynced' && <UnsyncedNotice counts={unsyncedCounts} />}
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components/feedback/Notice';
+import {useAppSelector} from '../../../store/hooks';
+
+export function SessionEndNotice(): ReactElement | null {
+  const {t} = useTranslation('auth');
+  const endReason = useAppSelector(state => state.session.endReason);
+  if (endReason === null || endReason === 'signedOut') return null;
+  return <Notice message={t(`sessionEnd.${endReason}`)} />;
+}

@@ -1,0 +1,87 @@
+import {sortBy} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
+import {StageArtwork} from '../../../components/artwork/StageArtwork';
+import {TicketCard} from '../../../components/concerts/TicketCard';
+import {AppText} from '../../../components/primitives/AppText';
+import {Icon, type IconName} from '../../../components/primitives/Icon';
+import {useFormatters} from '../../../i18n/useFormatters';
+import type {PremiumFeature} from '../../../routes';
+import {useCapabilities} from '../../../store/capabilitiesApi';
+import {
+  FREE_EXTRACTIONS_PER_MONTH,
+  FREE_IMPORT_ROW_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+} from '@stublight/domain/limits';
+
+/** Gives gold artwork. */
+const ARTWORK_SEED = 'encore';
+
+const FEATURES: {name: PremiumFeature; icon: IconName}[] = [
+  {name: 'extraction', icon: 'line-scan'},
+  {name: 'chat', icon: 'chat-question-outline'},
+  {name: 'yearStats', icon: 'chart-box-outline'},
+  {name: 'recommendations', icon: 'compass-outline'},
+  {name: 'import', icon: 'file-table-outline'},
+  {name: 'bios', icon: 'account-music-outline'},
+];
+
+interface PremiumTicketProps {
+  title: string;
+  /** Comes first in the list. */
+  highlightedFeature?: PremiumFeature;
+}
+
+export function PremiumTicket({
+  title,
+  highlightedFeature,
+}: PremiumTicketProps): ReactElement {
+  const {t} = useTranslation('premium');
+  const {formatNumber} = useFormatters();
+  const hasBios = useCapabilities()?.languageModel !== false;
+  const features = sortBy(
+    FEATURES.filter(({name}) => name !== 'bios' || hasBios),
+    [({name}) => Number(name !== highlightedFeature)],
+  );
+  const limits = {
+    freeExtractionCount: FREE_EXTRACTIONS_PER_MONTH,
+    freeRowCount: FREE_IMPORT_ROW_COUNT,
+    maxRowCount: formatNumber(MAX_IMPORT_ROW_COUNT),
+  };
+
+  return (
+    <TicketCard
+      top={
+        <ArtworkBanner
+          artwork={<StageArtwork name={ARTWORK_SEED} isLarge />}
+          scrimOpacity={0.7}>
+          <AppText variant="overline">{t('overline')}</AppText>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        </ArtworkBanner>
+      }>
+      <View role="list" style={styles.features}>
+        {features.map(({name, icon}) => (
+          <View key={name} accessible role="listitem" style={styles.feature}>
+            <Icon name={icon} size={24} color="emphasis" />
+            <View style={styles.text}>
+              <AppText variant="label">{t(`features.${name}.title`)}</AppText>
+              <AppText variant="caption" color="textSubtle">
+                {t(`features.${name}.subtitle`, limits)}
+              </AppText>
+            </View>
+          </View>
+        ))}
+      </View>
+    </TicketCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  features: {gap: 12, paddingVertical: 4},
+  feature: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  text: {flex: 1},
+});

@@ -1,0 +1,34 @@
+import {api} from '../../store/api';
+import type {ThunkServices} from '../../store/storeTypes';
+import {buildPlanOffers, type PlanOffer} from './buildPlanOffers';
+import type {Account} from '@stublight/domain/account/accountSchemas';
+import type {
+  Subscription,
+  TransactionRequest,
+} from '@stublight/domain/billing/billingSchemas';
+
+export const premiumApi = api.injectEndpoints({
+  endpoints: builder => ({
+    getPlanOffers: builder.query<PlanOffer[], void>({
+      async queryFn(_, {extra}) {
+        const {billing} = (extra as ThunkServices).platform;
+        try {
+          return {data: buildPlanOffers(await billing.products())};
+        } catch (error) {
+          return {error: {code: 'store_failed', message: String(error)}};
+        }
+      },
+    }),
+    getSubscription: builder.query<Subscription, void>({
+      query: () => ({path: '/billing/subscription'}),
+      providesTags: ['Subscription'],
+      keepUnusedDataFor: 0,
+    }),
+    submitTransaction: builder.mutation<Account, TransactionRequest>({
+      query: body => ({method: 'POST', path: '/billing/transactions', body}),
+      invalidatesTags: ['Subscription'],
+    }),
+  }),
+});
+
+export const {useGetPlanOffersQuery, useGetSubscriptionQuery} = premiumApi;
