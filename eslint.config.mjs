@@ -39,7 +39,7 @@ const IMPORT_ZONES = [
 const HERMES_MESSAGE = 'Hermes lacks this API.';
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', '.cache', 'server/dist', 'test-results']),
+  globalIgnores(['android', 'ios', '**/.cache', 'server/dist', 'test-results']),
   js.configs.recommended,
   typescript.configs.recommended,
   {

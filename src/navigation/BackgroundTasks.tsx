@@ -3,6 +3,7 @@ import {useAttachmentTransfers} from '../features/attachments/useAttachmentTrans
 import {useArtistImageMatcher} from '../features/music/useArtistImageMatcher';
 import {useVenueLocator} from '../features/places/useVenueLocator';
 import {usePlaybackController} from '../features/player/usePlaybackController';
+import {useNotificationNavigation} from '../features/reminders/useNotificationNavigation';
 import {useNotificationReconciler} from '../features/reminders/useNotificationReconciler';
 import {useSnapshotPublisher} from '../features/widgets/useSnapshotPublisher';
 
@@ -14,6 +15,7 @@ export function BackgroundTasks(): null {
   useArtistImageMatcher();
   usePlaybackController();
   useNotificationReconciler();
+  useNotificationNavigation();
   useSnapshotPublisher();
   return null;
 }

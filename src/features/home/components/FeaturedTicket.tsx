@@ -1,9 +1,8 @@
-import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
-import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
+import {formatConcertStart} from '../../../components/concerts/formatConcertStart';
 import {TicketCard} from '../../../components/concerts/TicketCard';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
@@ -26,16 +25,10 @@ export function FeaturedTicket({
 }): ReactElement {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
-  const {formatConcertDate, formatStartTime} = useFormatters();
+  const formatters = useFormatters();
   const concertId = concert.id;
   const attachmentId = useDatabaseQuery(selectTicketAttachmentId, concertId);
   const isUnderWay = concert.status !== 'upcoming';
-  const details = compact([
-    concert.venue.name,
-    formatConcertDate(concert, 'upcoming'),
-    formatStartTime(concert),
-    getForeignTimezoneLabel(concert),
-  ]);
 
   function openTicket(): void {
     if (attachmentId)
@@ -56,7 +49,7 @@ export function FeaturedTicket({
             <AppText variant="heading" numberOfLines={2}>
               {getConcertTitle(concert)}
             </AppText>
-            <AppText variant="caption">{details.join(' · ')}</AppText>
+            <AppText variant="caption">{`${concert.venue.name} · ${formatConcertStart(concert, formatters)}`}</AppText>
           </ArtworkBanner>
         </Touchable>
       }>
