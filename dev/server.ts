@@ -49,6 +49,7 @@ async function startDevelopment(): Promise<void> {
 Stublight is running.
   Preview  ${preview.resolvedUrls?.local[0]}
   Inbox    ${api.fakeUrls.inbox}
+  Store    ${api.fakeUrls.store}
   API      ${api.url}
   Metro    http://127.0.0.1:${METRO_PORT}
 Sign in as ${DEMO_EMAIL} for a full diary, or with any other address for an empty one.

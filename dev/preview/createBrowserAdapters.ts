@@ -2,6 +2,7 @@ import {noop} from 'es-toolkit';
 import type {PlatformAdapters} from '../../src/platform/PlatformAdapters';
 import {BrowserMapView} from './adapters/BrowserMapView';
 import {BrowserPdfView} from './adapters/BrowserPdfView';
+import {browserSecureStorage} from './adapters/browserSecureStorage';
 import {BrowserWebView} from './adapters/BrowserWebView';
 import {createBrowserAudioPlayer} from './adapters/createBrowserAudioPlayer';
 import {createBrowserBilling} from './adapters/createBrowserBilling';
@@ -27,10 +28,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     createDatabaseAdapter: await loadBrowserDatabase(),
     hideLaunchScreen: noop,
     deviceInfo: getBrowserDeviceInfo(),
-    secureStorage: {
-      getItem: async key => localStorage.getItem(key),
-      setItem: async (key, value) => localStorage.setItem(key, value),
-    },
+    secureStorage: browserSecureStorage,
     haptics: {playSelection: noop, playSuccess: noop},
     systemContrast: createBrowserSystemContrast(),
     fileStorage: createBrowserFileStorage(),

@@ -24,7 +24,10 @@ export function SyncIndicator(): ReactElement | null {
       <Notice
         tone="warning"
         message={t('expired')}
-        action={{label: t('signIn'), onPress: () => dispatch(sessionEnded())}}
+        action={{
+          label: t('signIn'),
+          onPress: () => dispatch(sessionEnded('expired')),
+        }}
       />
     );
   if (!isOnline) return <OfflineNotice message={t('offline')} />;
