@@ -1,4 +1,4 @@
-import {planCreation, type RecordChange} from './recordChanges';
+import {planCreation, planUserEdit, type RecordChange} from './recordChanges';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 
@@ -6,13 +6,20 @@ export function planSetlistCreation(
   concertId: string,
   artistId: string,
   songs: SetlistSong[],
+  firstPosition = 0,
 ): RecordChange[] {
-  return songs.map((song, position) =>
+  return songs.map((song, index) =>
     planCreation('setlist_items', createRandomId(), {
       ...song,
       concertId,
       artistId,
-      position,
+      position: firstPosition + index,
     }),
+  );
+}
+
+export function planSetlistOrder(orderedItemIds: string[]): RecordChange[] {
+  return orderedItemIds.map((id, position) =>
+    planUserEdit('setlist_items', id, {position}),
   );
 }

@@ -1,9 +1,58 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {useTranslation} from 'react-i18next';
+import {Section} from '../../components/layout/Section';
+import {AppText} from '../../components/primitives/AppText';
+import {Card} from '../../components/primitives/Card';
+import {useAppNavigation} from '../../components/useAppNavigation';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {SetlistCard} from './components/SetlistCard';
+import {selectConcertSetlists} from './setlistQueries';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 
-export function SetlistSection(_props: {
+export function SetlistSection({
+  concert,
+}: {
   concert: ResolvedConcert;
 }): ReactElement | null {
-  return null;
+  const {t} = useTranslation(['setlists', 'common']);
+  const navigation = useAppNavigation();
+  const setlists = useDatabaseQuery(selectConcertSetlists, concert);
+  if (setlists === undefined) return null;
+  const isEmpty = setlists.length === 0;
+  if (isEmpty && concert.status !== 'attended') return null;
+
+  const openEditor = (): void =>
+    navigation.navigate('SetlistEditor', {
+      concertId: concert.id,
+      artistId: setlists[0]?.artist.id,
+    });
+  return (
+    <Section
+      icon="format-list-numbered"
+      title={t('title')}
+      action={{
+        label: isEmpty ? t('common:add') : t('common:edit'),
+        accessibilityLabel: isEmpty ? t('addSetlist') : t('editSetlist'),
+        onPress: openEditor,
+      }}>
+      {isEmpty && (
+        <Card onPress={openEditor}>
+          <AppText color="textSubtle">{t('prompt')}</AppText>
+        </Card>
+      )}
+      {setlists.map(setlist => (
+        <SetlistCard
+          key={setlist.artist.id}
+          setlist={setlist}
+          isArtistShown={
+            setlists.length > 1 ||
+            setlist.artist.name !== getConcertTitle(concert)
+          }
+        />
+      ))}
+    </Section>
+  );
 }

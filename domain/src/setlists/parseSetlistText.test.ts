@@ -1,0 +1,85 @@
+import {parseSetlistText} from './parseSetlistText';
+
+function parseTitles(text) {
+  return parseSetlistText(text).map(song => song.title);
+}
+
+test.each([
+  'Airbag\nCreep',
+  '  Airbag \r\n\r\nCreep\r\n',
+  '1. Airbag\n2. Creep',
+  '1.Airbag\n2.Creep',
+  '1) Airbag\n2) Creep',
+  '1 Airbag\n2 Creep',
+  '01 - Airbag\n02 - Creep',
+  '1\tAirbag\n2\tCreep',
+  '7. Airbag\n9. Creep',
+  '- Airbag\n• Creep',
+  'Set 1:\nAirbag\n-----\nSet 2:\nCreep',
+  'Airbag\nPlay Video\nCreep\nPlay Video',
+])('reads two titles from %j', text => {
+  expect(parseTitles(text)).toEqual(['Airbag', 'Creep']);
+});
+
+test('keeps the numbers that belong to titles', () => {
+  const titles = ['15 Step', '2 + 2 = 5', '1979', '5.15', '99 Problems'];
+
+  expect(parseTitles(titles.join('\n'))).toEqual(titles);
+});
+
+test('removes only the list number from a title that starts with a number', () => {
+  expect(parseTitles('1 15 Step\n2 1979')).toEqual(['15 Step', '1979']);
+});
+
+test.each([
+  'Encore',
+  'ENCORE:',
+  'Encore 2:',
+  '--- Encore ---',
+  '(encore)',
+  'Second encore',
+  'E:',
+])('marks the songs after %j as encores', heading => {
+  expect(parseSetlistText(`Airbag\n${heading}\nCreep`)).toEqual([
+    {title: 'Airbag', isEncore: false, note: null},
+    {title: 'Creep', isEncore: true, note: null},
+  ]);
+});
+
+test('reads a song on the encore line', () => {
+  expect(parseSetlistText('Encore: Creep')).toEqual([
+    {title: 'Creep', isEncore: true, note: null},
+  ]);
+});
+
+test('accepts numbering that restarts at the encore', () => {
+  expect(parseTitles('1 Airbag\n2 Lucky\nEncore\n1 Creep')).toEqual([
+    'Airbag',
+    'Lucky',
+    'Creep',
+  ]);
+});
+
+test('reads a numbered "Encore" as a song', () => {
+  expect(parseTitles('1. Numb\n2. Encore')).toEqual(['Numb', 'Encore']);
+});
+
+test('reads a parenthesised line in a numbered list as a note', () => {
+  expect(parseSetlistText('1. Airbag\n(Tour debut)\n2. Creep')[0].note).toBe(
+    'Tour debut',
+  );
+});
+
+test('reads a parenthesised line in an unnumbered list as a song', () => {
+  expect(parseTitles('Airbag\n(Nice Dream)')).toEqual([
+    'Airbag',
+    '(Nice Dream)',
+  ]);
+});
+
+test('keeps Japanese titles', () => {
+  expect(parseTitles('1. 群青日和\n2. 閃光少女')).toEqual([
+    '群青日和',
+    '閃光少女',
+  ]);
+});

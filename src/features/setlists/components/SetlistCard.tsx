@@ -1,0 +1,67 @@
+import {Fragment, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/primitives/Button';
+import {Card} from '../../../components/primitives/Card';
+import {Separator} from '../../../components/primitives/Separator';
+import type {ArtistSetlist} from '../setlistQueries';
+import {SetlistHeading} from './SetlistHeading';
+import {SongLine} from './SongLine';
+
+const MAX_UNCOLLAPSED_SONG_COUNT = 10;
+const COLLAPSED_SONG_COUNT = 7;
+
+interface SetlistCardProps {
+  setlist: ArtistSetlist;
+  isArtistShown: boolean;
+}
+
+export function SetlistCard({
+  setlist: {artist, items, firstHeardItemIds},
+  isArtistShown,
+}: SetlistCardProps): ReactElement {
+  const {t} = useTranslation('setlists');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && items.length > MAX_UNCOLLAPSED_SONG_COUNT;
+  const visibleItems = isCollapsed
+    ? items.slice(0, COLLAPSED_SONG_COUNT)
+    : items;
+  const firstHeardTag = {label: t('firstTimeLive'), color: 'emphasis'} as const;
+
+  return (
+    <Card style={styles.card}>
+      {isArtistShown && (
+        <SetlistHeading artist={artist} songCount={items.length} />
+      )}
+      {visibleItems.map((item, index) => (
+        <Fragment key={item.id}>
+          {item.isEncore !== (items[index - 1]?.isEncore ?? false) && (
+            <Separator label={item.isEncore ? t('encore') : t('mainSet')} />
+          )}
+          <View accessible style={styles.song}>
+            <SongLine
+              song={item}
+              index={index}
+              tag={
+                firstHeardItemIds.includes(item.id) ? firstHeardTag : undefined
+              }
+            />
+          </View>
+        </Fragment>
+      ))}
+      {isCollapsed && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('showAll', {count: items.length})}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: 9},
+  song: {paddingVertical: 6},
+});

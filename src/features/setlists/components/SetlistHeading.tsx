@@ -1,0 +1,24 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ArtistImage} from '../../../components/artwork/ArtistImage';
+import {ListRow} from '../../../components/primitives/ListRow';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+
+export function SetlistHeading({
+  artist,
+  songCount,
+  children,
+}: PropsWithChildren<{
+  artist: ArtistSummary;
+  songCount: number;
+}>): ReactElement {
+  const {t} = useTranslation('setlists');
+  return (
+    <ListRow
+      title={artist.name}
+      subtitle={t('songCount', {count: songCount})}
+      leading={<ArtistImage isRound artist={artist} size={40} />}
+      trailing={children}
+    />
+  );
+}
