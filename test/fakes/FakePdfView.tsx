@@ -1,4 +1,5 @@
-// PLACEHOLDER
-export function FakePdfView(): null {
-  return null;
+import {View} from 'react-native';
+
+export function FakePdfView({label}) {
+  return <View aria-label={label} />;
 }

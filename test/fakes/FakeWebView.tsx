@@ -1,4 +1,5 @@
-// PLACEHOLDER
-export function FakeWebView(): null {
-  return null;
+import {View} from 'react-native';
+
+export function FakeWebView({label}) {
+  return <View aria-label={label} />;
 }

@@ -1,9 +1,53 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Section} from '../../components/layout/Section';
+import {AppText} from '../../components/primitives/AppText';
+import {Card} from '../../components/primitives/Card';
+import {useSheet} from '../../components/sheets/useSheet';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {selectAttachments} from './attachmentQueries';
+import {AddAttachmentSheet} from './components/AddAttachmentSheet';
+import {AttachmentGrid} from './components/AttachmentGrid';
+import {AdditionNotices, UploadNotice} from './components/AttachmentNotices';
+import {useAddAttachments} from './useAddAttachments';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
-export function AttachmentsSection(_props: {
+const MAX_TILE_COUNT = 6;
+
+export function AttachmentsSection({
+  concert,
+}: {
   concert: ResolvedConcert;
 }): ReactElement | null {
-  return null;
+  const {t} = useTranslation(['attachments', 'common']);
+  const attachments = useDatabaseQuery(selectAttachments, concert.id);
+  const [addFiles, additionStatus] = useAddAttachments(concert.id);
+  const [addSheet, openAddSheet] = useSheet();
+  if (attachments === undefined) return null;
+
+  return (
+    <Section
+      icon="image-multiple-outline"
+      title={t('title')}
+      action={{
+        label: t('common:add'),
+        accessibilityLabel: t('addLabel'),
+        onPress: openAddSheet,
+      }}>
+      <AdditionNotices {...additionStatus} />
+      {attachments.length === 0 ? (
+        <Card onPress={openAddSheet}>
+          <AppText color="textSubtle">{t('empty.prompt')}</AppText>
+        </Card>
+      ) : (
+        <AttachmentGrid
+          concert={concert}
+          attachments={attachments}
+          maxTileCount={MAX_TILE_COUNT}
+        />
+      )}
+      <UploadNotice attachments={attachments} />
+      <AddAttachmentSheet {...addSheet} onPick={addFiles} />
+    </Section>
+  );
 }

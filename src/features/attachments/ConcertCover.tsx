@@ -1,10 +1,29 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
 import {ArtistImage} from '../../components/artwork/ArtistImage';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {selectAttachments} from './attachmentQueries';
+import {AttachmentImage} from './components/AttachmentImage';
 import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+
+/** The thumbnail shows while the original downloads. */
+function CoverPhoto({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement | null {
+  const attachments = useDatabaseQuery(selectAttachments, concert.id);
+  const cover = attachments?.find(({id}) => id === concert.coverAttachmentId);
+  if (cover === undefined) return null;
+  return (
+    <>
+      <AttachmentImage attachment={cover} variant="thumbnail" />
+      <AttachmentImage attachment={cover} variant="original" />
+    </>
+  );
+}
 
 /** Fills its parent with the cover photo, or else the headliner's image. */
 export function ConcertCover({
@@ -13,11 +32,14 @@ export function ConcertCover({
   concert: ResolvedConcert;
 }): ReactElement {
   return (
-    <ArtistImage
-      artist={{
-        name: getConcertTitle(concert),
-        imageUrl: concert.headliner.imageUrl,
-      }}
-    />
+    <>
+      <ArtistImage
+        artist={{
+          name: getConcertTitle(concert),
+          imageUrl: concert.headliner.imageUrl,
+        }}
+      />
+      {concert.coverAttachmentId !== null && <CoverPhoto concert={concert} />}
+    </>
   );
 }
