@@ -1,7 +1,118 @@
-// PLACEHOLDER
-import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import type {Database} from '@nozbe/watermelondb';
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import sql from 'sql-template-tag';
+import {ConcertLoader} from '../../components/concerts/ConcertLoader';
+import {Notice, OfflineNotice} from '../../components/feedback/Notice';
+import {Screen} from '../../components/layout/Screen';
+import {Button} from '../../components/primitives/Button';
+import {ListCard} from '../../components/primitives/ListCard';
+import {ListRow} from '../../components/primitives/ListRow';
+import {useAppNavigation} from '../../components/useAppNavigation';
+import {selectCount} from '../../database/selectRows';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {getErrorMessage} from '../../i18n/getErrorMessage';
+import type {ScreenProps} from '../../routes';
+import {useIsOnline} from '../../store/hooks';
+import {SCREEN_GUTTER} from '../../theme/metrics';
+import {ShareableTicket} from './components/ShareableTicket';
+import {SharedNotice} from './SharedNotice';
+import {useTicketSharing} from './useTicketSharing';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
-export function ShareConcertScreen(): ReactElement {
-  return <ScreenHeader title="ShareConcert" />;
+function countPlaylistTracks(
+  database: Database,
+  concertId: string,
+): Promise<number> {
+  return selectCount(
+    database,
+    sql`select count(*) as count from playlist_tracks where concertId = ${concertId} and deletedAt is null`,
+  );
 }
+
+function ShareConcertContent({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement {
+  const {t} = useTranslation('sharing');
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const ticketRef = useRef<View>(null);
+  const trackCount = useDatabaseQuery(countPlaylistTracks, concert.id);
+  const [shareTicket, {activeMode, error}] = useTicketSharing(
+    concert,
+    ticketRef,
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <>
+          {!isOnline && <OfflineNotice message={t('offline')} />}
+          {error !== undefined && (
+            <Notice tone="error" message={getErrorMessage(error, 'sharing')} />
+          )}
+          <Button
+            icon="export-variant"
+            label={t('shareLink')}
+            disabled={!isOnline}
+            isLoading={activeMode === 'linkAndImage'}
+            onPress={() => shareTicket('linkAndImage')}
+          />
+          <Button
+            isCompact
+            variant="text"
+            label={t('shareImage')}
+            isLoading={activeMode === 'imageOnly'}
+            onPress={() => shareTicket('imageOnly')}
+          />
+        </>
+      }>
+      <ScrollView>
+        <ShareableTicket ref={ticketRef} concert={concert} />
+        <View style={styles.details}>
+          <SharedNotice concert={concert} />
+          <ListCard>
+            <ListRow
+              icon="lock-outline"
+              tone="success"
+              title={t('privacy.title')}
+              subtitle={t('privacy.subtitle')}
+            />
+            {trackCount !== undefined && (
+              <ListRow
+                icon="playlist-music"
+                title={t('playlist.title')}
+                subtitle={t('playlist.subtitle', {count: trackCount})}
+                onPress={() =>
+                  navigation.navigate(
+                    'Playlist',
+                    {concertId: concert.id},
+                    {pop: true},
+                  )
+                }
+              />
+            )}
+          </ListCard>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export function ShareConcertScreen({
+  route,
+}: ScreenProps<'ShareConcert'>): ReactElement {
+  return (
+    <ConcertLoader concertId={route.params.concertId}>
+      {concert => <ShareConcertContent concert={concert} />}
+    </ConcertLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingBottom: 16},
+});

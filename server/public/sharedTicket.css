@@ -1,0 +1,311 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  font-display: swap;
+  src: url('fonts/Inter-SemiBold.woff2');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 800;
+  font-display: swap;
+  src: url('fonts/Inter-ExtraBold.woff2');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 900;
+  font-display: swap;
+  src: url('fonts/Inter-Black.woff2');
+}
+@font-face {
+  font-family: 'JetBrains Mono';
+  font-weight: 700;
+  font-display: swap;
+  src: url('fonts/JetBrainsMono-Bold.woff2');
+}
+
+/* The dark tokens of src/theme/colors.ts. */
+:root {
+  color-scheme: dark;
+  --background: #0b0e14;
+  --card: #1a1d23;
+  --text: #f0f2f5;
+  --text-subtle: #9ca3af;
+  --outline: rgb(255 255 255 / 12%);
+  --accent-text: #86a9f7;
+  --overlay: rgb(11 14 20 / 62%);
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+}
+
+body {
+  max-width: 460px;
+  margin: 0 auto;
+  padding: 4px 20px 28px;
+  background: var(--background);
+  color: var(--text);
+  font:
+    600 0.9375rem / 1.4 Inter,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+h1 {
+  font-size: 1.75rem;
+  font-weight: 900;
+  line-height: 1.18;
+  letter-spacing: -0.6px;
+}
+
+li {
+  list-style: none;
+}
+
+.overline {
+  color: var(--text-subtle);
+  font-size: 0.6875rem;
+  font-weight: 800;
+  letter-spacing: 1.5px;
+  text-transform: uppercase;
+}
+
+.caption {
+  color: var(--text-subtle);
+  font-size: 0.8125rem;
+}
+
+.icon {
+  flex: none;
+  width: 20px;
+  color: var(--accent-text);
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  min-height: 60px;
+  font-size: 1.125rem;
+  font-weight: 800;
+}
+
+.ticket {
+  overflow: hidden;
+  border-radius: 24px;
+  background: var(--card);
+}
+
+.banner {
+  position: relative;
+  isolation: isolate;
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  min-height: 270px;
+}
+
+.banner > :is(svg, img),
+.thumbnail > * {
+  position: absolute;
+  inset: 0;
+  z-index: -1;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.badge {
+  align-self: flex-start;
+  margin: 16px 18px;
+  padding: 4px 10px;
+  border: 1px solid var(--outline);
+  border-radius: 999px;
+  background: var(--overlay);
+  color: white;
+}
+
+.headline {
+  padding: 72px 18px 16px;
+  background: linear-gradient(
+    transparent,
+    var(--overlay) 80px,
+    rgb(11 14 20 / 88%)
+  );
+}
+
+.venue {
+  padding: 16px 18px 14px;
+}
+
+.venue dd {
+  font-size: 1rem;
+  font-weight: 800;
+}
+
+.perforation {
+  position: relative;
+  margin: 0 18px;
+  border-top: 2px dashed var(--outline);
+}
+
+.perforation::before,
+.perforation::after {
+  content: '';
+  position: absolute;
+  top: -13px;
+  width: 24px;
+  height: 24px;
+  border-radius: 50%;
+  background: var(--background);
+}
+
+.perforation::before {
+  left: -30px;
+}
+
+.perforation::after {
+  right: -30px;
+}
+
+.stub {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 10px 16px;
+  padding: 14px 18px 18px;
+}
+
+.stub dd {
+  font:
+    700 1.125rem / 1.45 'JetBrains Mono',
+    monospace;
+  text-transform: uppercase;
+}
+
+.section-header {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin: 20px 0 10px;
+}
+
+.section-header h2 {
+  flex: 1;
+  font-size: 1rem;
+  font-weight: 800;
+}
+
+.card {
+  padding: 7px 6px 7px 14px;
+  border: 1px solid var(--outline);
+  border-radius: 16px;
+  background: var(--card);
+}
+
+.track {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 58px;
+  padding: 7px 0;
+}
+
+.thumbnail {
+  position: relative;
+  isolation: isolate;
+  flex: none;
+  width: 40px;
+  height: 40px;
+  overflow: hidden;
+  border-radius: 10px;
+}
+
+.thumbnail text {
+  fill: white;
+  font-size: 36px;
+  font-weight: 900;
+}
+
+.track-text {
+  flex: 1;
+}
+
+.track-title {
+  font-weight: 800;
+}
+
+.play-link {
+  display: flex;
+  padding: 10px;
+}
+
+/* Makes the whole row the link's target. */
+.play-link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.play-link .icon {
+  width: 24px;
+}
+
+.lineup {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.lineup li {
+  padding: 7px 14px;
+  border: 1px solid var(--outline);
+  border-radius: 18px;
+  background: var(--card);
+}
+
+.app-link {
+  display: block;
+  margin-top: 16px;
+  padding: 12px;
+  color: var(--accent-text);
+  font-weight: 800;
+  text-align: center;
+  text-decoration: none;
+}
+
+a:is(:hover, :active) {
+  opacity: 0.7;
+}
+
+.not-shared {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: 12px;
+  min-height: 72vh;
+  text-align: center;
+}
+
+.not-shared img {
+  margin-bottom: 8px;
+  padding: 18px;
+  border: 1px solid var(--outline);
+  border-radius: 24px;
+  background: var(--card);
+  filter: grayscale(1);
+}
+
+.not-shared p {
+  color: var(--text-subtle);
+}

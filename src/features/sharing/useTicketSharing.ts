@@ -1,0 +1,65 @@
+import {useState, type RefObject} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {View} from 'react-native';
+import {useFormatters} from '../../i18n/useFormatters';
+import {usePlatform} from '../../platform/PlatformContext';
+import {useSyncNow} from '../../sync/RecordSyncProvider';
+import {useCreateShareLinkMutation} from './sharingApi';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
+
+type ShareMode = 'linkAndImage' | 'imageOnly';
+
+interface SharingState {
+  activeMode?: ShareMode;
+  error?: unknown;
+}
+
+export function useTicketSharing(
+  concert: ResolvedConcert,
+  ticketRef: RefObject<View | null>,
+): [(mode: ShareMode) => Promise<void>, SharingState] {
+  const {t} = useTranslation('sharing');
+  const {formatConcertDate} = useFormatters();
+  const {shareSheet, viewCapture} = usePlatform();
+  const syncNow = useSyncNow();
+  const [createShareLink] = useCreateShareLinkMutation();
+  const [state, setState] = useState<SharingState>({});
+  const title = getConcertTitle(concert);
+
+  /** The first sync pushes the concert and its playlist, and the second pulls `shareToken`. */
+  async function createLinkMessage(): Promise<string> {
+    await syncNow();
+    const {url} = await createShareLink(concert.id).unwrap();
+    syncNow();
+    return t('message', {
+      title,
+      url,
+      venueName: concert.venue.name,
+      date: formatConcertDate(concert),
+    });
+  }
+
+  async function shareTicket(mode: ShareMode): Promise<void> {
+    if (state.activeMode !== undefined) return;
+    setState({activeMode: mode});
+    try {
+      const message =
+        mode === 'linkAndImage' ? await createLinkMessage() : undefined;
+      // The user has left the screen.
+      if (ticketRef.current === null) return;
+      const uri = await viewCapture.captureView(ticketRef.current);
+      await shareSheet.shareContent({
+        message,
+        file: {uri, mime: 'image/png', fileName: t('imageFileName', {title})},
+      });
+      setState({});
+    } catch (error) {
+      setState({error});
+    }
+  }
+
+  return [shareTicket, state];
+}
