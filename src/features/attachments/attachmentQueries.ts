@@ -12,6 +12,6 @@ export function selectAttachments(
     database,
     'attachments',
     sql`concertId = ${concertId} and deletedAt is null
-        order by kind <> 'ticket', kind <> 'photo', createdAt, id`,
+        order by kind <> 'ticket', kind <> 'photo', createdAt, fileName, id`,
   );
 }

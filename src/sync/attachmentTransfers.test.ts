@@ -1,0 +1,185 @@
+import {runInTransaction} from '../../server/src/database/runInTransaction';
+import {purgeConcerts} from '../../server/src/sync/purgedConcerts';
+import {createAttachmentDevice} from '../../test/app/createAttachmentDevice';
+import {addConcerts} from '../../test/builders/addConcerts';
+import {buildRelativeSchedule} from '../../test/builders/buildConcertInput';
+import {buildPdfFile, buildPhotoFile} from '../../test/builders/buildFiles';
+import {createTestUser, setUpTestApi} from '../../test/server/testApi';
+import {deleteOrphanedFiles} from '../features/attachments/deleteAttachmentFiles';
+import {
+  downloadUpcomingTickets,
+  ensureAttachmentFile,
+} from './attachmentDownloads';
+import {requeueFailedUploads} from './attachmentUploads';
+
+const TICKET_FILE = buildPdfFile();
+
+const api = setUpTestApi();
+let user;
+let phone;
+let tablet;
+let concertId;
+let ticket;
+
+beforeEach(async () => {
+  user = await createTestUser(api);
+  phone = await createAttachmentDevice(api.url, user.token);
+  tablet = await createAttachmentDevice(api.url, user.token);
+  [concertId] = await addConcerts(phone.database, buildRelativeSchedule(48));
+  await phone.addFile(concertId, TICKET_FILE, 'ticket');
+  [ticket] = await phone.listAttachments(concertId);
+});
+
+async function listUploadStates(device) {
+  return (await device.listAttachments(concertId)).map(
+    attachment => attachment.uploadState,
+  );
+}
+
+function answerNextUpload(status) {
+  vi.spyOn(phone.fileTransfer, 'uploadFile').mockResolvedValueOnce({
+    status,
+    bodyText: '',
+  });
+}
+
+async function downloadTicketsToTablet(nowMs = Date.now()) {
+  await phone.syncRecordsAndFiles();
+  await tablet.syncRecords();
+  await tablet.dispatch(
+    downloadUpcomingTickets(nowMs, new AbortController().signal),
+  );
+}
+
+describe('uploads', () => {
+  test('every device learns that a file is uploaded', async () => {
+    await phone.syncRecordsAndFiles();
+    await tablet.syncRecords();
+
+    expect(await listUploadStates(tablet)).toEqual(['uploaded']);
+  });
+
+  test('a file waits until its record is synced', async () => {
+    await phone.uploadFiles();
+
+    expect(await listUploadStates(phone)).toEqual(['pending']);
+  });
+
+  test('a device that lacks the file leaves it pending', async () => {
+    await phone.syncRecords();
+
+    await tablet.syncRecordsAndFiles();
+
+    expect(await listUploadStates(tablet)).toEqual(['pending']);
+  });
+
+  test('a network failure leaves the file pending and blocks no other', async () => {
+    await phone.addFile(concertId, await buildPhotoFile());
+    vi.spyOn(phone.fileTransfer, 'uploadFile').mockRejectedValueOnce(
+      new Error('Connection reset'),
+    );
+
+    await expect(phone.syncRecordsAndFiles()).rejects.toMatchObject({
+      code: 'network_error',
+    });
+    expect(await listUploadStates(phone)).toEqual(['pending', 'uploaded']);
+  });
+
+  test('status 503 leaves the file pending', async () => {
+    answerNextUpload(503);
+
+    await expect(phone.syncRecordsAndFiles()).rejects.toThrow('status 503');
+    expect(await listUploadStates(phone)).toEqual(['pending']);
+  });
+
+  test('status 401 expires the session', async () => {
+    answerNextUpload(401);
+
+    await expect(phone.syncRecordsAndFiles()).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+    expect(phone.getState().session.isExpired).toBe(true);
+  });
+
+  test('a refusal marks the file failed', async () => {
+    answerNextUpload(413);
+
+    await phone.syncRecordsAndFiles();
+
+    expect(await listUploadStates(phone)).toEqual(['failed']);
+  });
+
+  test('a failed file uploads after it is requeued', async () => {
+    answerNextUpload(500);
+    await phone.syncRecordsAndFiles();
+
+    await requeueFailedUploads(phone.database, Date.now());
+    await phone.syncRecordsAndFiles();
+
+    expect(await listUploadStates(phone)).toEqual(['uploaded']);
+  });
+});
+
+describe('downloads', () => {
+  test('a second device receives the same bytes', async () => {
+    await phone.syncRecordsAndFiles();
+
+    const uri = await tablet.dispatch(ensureAttachmentFile(ticket));
+
+    expect(tablet.fileStorage.readFile(uri)).toEqual(TICKET_FILE.buffer);
+  });
+
+  test('concurrent requests share one download', async () => {
+    await phone.syncRecordsAndFiles();
+    const downloadFile = vi.spyOn(tablet.fileTransfer, 'downloadFile');
+
+    await Promise.all([
+      tablet.dispatch(ensureAttachmentFile(ticket)),
+      tablet.dispatch(ensureAttachmentFile(ticket)),
+    ]);
+
+    expect(downloadFile).toHaveBeenCalledOnce();
+  });
+
+  test('a file that is not uploaded yet is reported as missing', async () => {
+    await expect(
+      tablet.dispatch(ensureAttachmentFile(ticket)),
+    ).rejects.toMatchObject({code: 'file_not_found'});
+  });
+
+  test("an upcoming concert's ticket downloads ahead, and its photos do not", async () => {
+    await phone.addFile(concertId, await buildPhotoFile());
+
+    await downloadTicketsToTablet();
+
+    expect(await tablet.listStoredFileNames()).toEqual([
+      `${ticket.storageKey}.pdf`,
+    ]);
+  });
+
+  test("a past concert's ticket does not download ahead", async () => {
+    await downloadTicketsToTablet(Date.now() + 7 * 86_400_000);
+
+    expect(await tablet.listStoredFileNames()).toEqual([]);
+  });
+});
+
+test('a file still opens after the documents directory moves', async () => {
+  phone.fileStorage.moveDocumentsDirectory('file:///new-container');
+
+  const uri = await phone.dispatch(ensureAttachmentFile(ticket));
+
+  expect(phone.fileStorage.readFile(uri)).toEqual(TICKET_FILE.buffer);
+});
+
+test('the device deletes the files of a concert that the server has purged', async () => {
+  await phone.syncRecordsAndFiles();
+  await runInTransaction(api.server.pool, client =>
+    purgeConcerts(client, user.id, [concertId]),
+  );
+
+  await phone.syncRecords();
+  await deleteOrphanedFiles(phone.database, phone.fileStorage);
+
+  expect(await phone.listStoredFileNames()).toEqual([]);
+});

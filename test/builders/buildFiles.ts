@@ -1,0 +1,35 @@
+import {renderArtworkJpeg} from '../../server/src/sharing/renderTicketPage';
+
+// Each builder returns the `{name, mimeType, buffer}` that Playwright's `setFiles` takes.
+
+/** A 1200 by 630 JPEG of generated artwork that `name` seeds. */
+export async function buildPhotoFile(name = 'crowd.jpg') {
+  return {name, mimeType: 'image/jpeg', buffer: await renderArtworkJpeg(name)};
+}
+
+export function buildPdfFile(name = 'e-ticket.pdf') {
+  const content = 'BT /F1 36 Tf 40 320 Td (ADMIT ONE) Tj ET 40 80 220 160 re f';
+  const lines = [
+    '%PDF-1.4',
+    '1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj',
+    '2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj',
+    '3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 300 400] /Contents 4 0 R /Resources <</Font <</F1 5 0 R>>>>>> endobj',
+    `4 0 obj <</Length ${content.length}>> stream\n${content}\nendstream endobj`,
+    '5 0 obj <</Type /Font /Subtype /Type1 /BaseFont /Helvetica>> endobj',
+    'trailer <</Root 1 0 R>>',
+    '%%EOF',
+  ];
+  return {
+    name,
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(lines.join('\n')),
+  };
+}
+
+export function buildTextFile(name) {
+  return {name, mimeType: 'text/plain', buffer: Buffer.from('Plain text')};
+}
+
+export function padFile(file, byteCount) {
+  return {...file, buffer: Buffer.concat([file.buffer], byteCount)};
+}

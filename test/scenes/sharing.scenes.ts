@@ -1,0 +1,122 @@
+import {range} from 'es-toolkit';
+import {planCreation} from '../../src/database/mutations/recordChanges';
+import {writeChanges} from '../../src/database/mutations/writeChanges';
+import {getButton, pressButton} from '../e2e/support/actions';
+import {createShareLink} from '../e2e/support/mediaActions';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+
+const CONCERT = {
+  artists: ['Fontaines D.C.', 'Wunderhorse'],
+  tourName: 'Romance Tour',
+  startTime: '19:30',
+};
+const FESTIVAL = {
+  festivalName: 'The World Is a Beautiful Place & I Am No Longer Afraid Fest',
+  artists: ['東京事変', ...range(39).map(index => `Act ${index + 2}`)],
+  date: '2016-07',
+};
+const TRACKS = [
+  {title: 'Starburster', artistName: 'Fontaines D.C.'},
+  {title: 'Favourite', artistName: 'Fontaines D.C.'},
+  {title: 'Midas', artistName: 'Wunderhorse'},
+];
+
+async function addSharedConcert(
+  {stack, user},
+  overrides = CONCERT,
+  tracks = TRACKS,
+) {
+  const [concertId] = await user.addConcerts(overrides);
+  await writeChanges(user.database, Date.now(), () =>
+    tracks.map((track, position) =>
+      planCreation('playlist_tracks', createRandomId(), {
+        ...track,
+        concertId,
+        position,
+        catalogId: String(position),
+        durationMs: 200_000,
+        artworkUrl: null,
+        previewUrl: null,
+        songUrl: `https://music.example.com/song/${position}`,
+      }),
+    ),
+  );
+  await user.syncRecords();
+  return {concertId, ...(await createShareLink({stack, user}, concertId))};
+}
+
+async function openSharedConcert(fixtures) {
+  const {concertId} = await addSharedConcert(fixtures);
+  await fixtures.openApp(`/concert/${concertId}`);
+  await getButton(fixtures.page, 'Stop sharing').waitFor();
+}
+
+async function openShareScreen({page, user, openApp}, overrides = CONCERT) {
+  const [concertId] = await user.addConcerts(overrides);
+  await openApp(`/concert/${concertId}`);
+  await pressButton(page, 'Share');
+  await page.getByText('Admit one').waitFor();
+}
+
+export const scenes = [
+  {name: 'share', isMain: true, open: openShareScreen},
+  {
+    name: 'share-festival-offline',
+    async open(fixtures) {
+      await openShareScreen(fixtures, FESTIVAL);
+      await fixtures.context.setOffline(true);
+      await fixtures.page.getByText('A link needs a connection').waitFor();
+    },
+  },
+  {
+    name: 'share-error',
+    async open(fixtures) {
+      await fixtures.page.route('**/api/share/*', route => route.abort());
+      await openShareScreen(fixtures);
+      await pressButton(fixtures.page, 'Share link and ticket');
+      await fixtures.page.getByRole('alert').waitFor();
+    },
+  },
+  {name: 'shared-notice', open: openSharedConcert},
+  {
+    name: 'page',
+    isMain: true,
+    async open(fixtures) {
+      await fixtures.page.goto((await addSharedConcert(fixtures)).url);
+    },
+  },
+  {
+    name: 'page-festival',
+    async open(fixtures) {
+      await fixtures.page.goto(
+        (await addSharedConcert(fixtures, FESTIVAL, [])).url,
+      );
+    },
+  },
+  {
+    name: 'page-revoked',
+    open: ({page, stack}) => page.goto(`${stack.url}/s/revoked`),
+  },
+  {
+    name: 'in-app',
+    isMain: true,
+    async open(fixtures) {
+      await fixtures.page.goto(
+        `/s/${(await addSharedConcert(fixtures)).token}`,
+      );
+      await fixtures.page
+        .frameLocator('iframe')
+        .getByText('Starburster')
+        .waitFor();
+      await fixtures.page.getByRole('progressbar').waitFor({state: 'hidden'});
+    },
+  },
+  {
+    name: 'in-app-error',
+    async open({page}) {
+      await page.route('**/api/s/*', route => route.abort());
+      await page.goto('/s/unreachable');
+      await getButton(page, 'Try again').waitFor();
+    },
+  },
+];

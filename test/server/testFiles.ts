@@ -1,0 +1,21 @@
+import {readdir} from 'node:fs/promises';
+import {buildAttachment, buildConcertRecords} from '../builders/buildRecords';
+
+/** Pushes a concert with one attachment record. */
+export async function pushAttachment(user, overrides = {}) {
+  const records = buildConcertRecords();
+  const [concert] = records.concerts;
+  const attachment = buildAttachment({concertId: concert.id, ...overrides});
+  await user.pushRecords({...records, attachments: [attachment]});
+  return {concert, attachment, filePath: `/files/${attachment.storageKey}`};
+}
+
+export function uploadFile(user, filePath, body) {
+  return user.sendRequest('PUT', filePath, body, {
+    'content-type': 'application/octet-stream',
+  });
+}
+
+export function listTemporaryFileNames(api) {
+  return readdir(`${api.server.config.FILES_DIRECTORY}/tmp`);
+}
