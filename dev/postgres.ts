@@ -1,6 +1,15 @@
-import {randomBytes} from 'node:crypto';
+import {createHash, randomBytes} from 'node:crypto';
+import {readdir, readFile} from 'node:fs/promises';
 import os from 'node:os';
-import {Client, escapeIdentifier, type QueryResult} from 'pg';
+import path from 'node:path';
+import {subDays} from 'date-fns';
+import {Client, escapeIdentifier, escapeLiteral, type Pool} from 'pg';
+import {MIGRATIONS_DIRECTORY} from '../server/src/paths';
+import {getBundledPlacesVersion} from '../server/src/places/dataset/loadBundledPlaces';
+import {openSeededPool} from '../server/src/places/dataset/openSeededPool';
+
+const TEMPLATE_NAME_PREFIX = 'stublight_template_';
+const TEMPLATE_RETENTION_DAYS = 1;
 
 export function getDevDatabaseUrl(): string {
   return (
@@ -22,11 +31,11 @@ function replaceDatabaseName(
   return url.href;
 }
 
-async function queryMaintenanceDatabase(
+/** Any advisory lock that `runQueries` takes is released when it ends. */
+async function runOnMaintenanceDatabase(
   databaseUrl: string,
-  sql: string,
-  parameters: string[] = [],
-): Promise<QueryResult> {
+  runQueries: (client: Client) => Promise<unknown>,
+): Promise<void> {
   const client = new Client(replaceDatabaseName(databaseUrl, 'postgres'));
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(
@@ -34,40 +43,100 @@ async function queryMaintenanceDatabase(
     );
   });
   try {
-    return await client.query(sql, parameters);
+    await runQueries(client);
   } finally {
     await client.end();
   }
 }
 
-export async function ensureDatabaseExists(databaseUrl: string): Promise<void> {
-  const databaseName = getDatabaseName(databaseUrl);
-  const {rowCount} = await queryMaintenanceDatabase(
-    databaseUrl,
+export function ensureDatabaseExists(databaseUrl: string): Promise<void> {
+  return runOnMaintenanceDatabase(databaseUrl, client =>
+    lockAndCreateDatabase(client, getDatabaseName(databaseUrl)),
+  );
+}
+
+/** Takes the session's advisory lock on `databaseName`, then creates the database if it is missing. */
+async function lockAndCreateDatabase(
+  client: Client,
+  databaseName: string,
+): Promise<void> {
+  await client.query('select pg_advisory_lock(hashtext($1))', [databaseName]);
+  const {rowCount} = await client.query(
     'select from pg_database where datname = $1',
     [databaseName],
   );
   if (rowCount === 0) {
-    await queryMaintenanceDatabase(
-      databaseUrl,
+    await client.query(
       `create database ${escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
     );
   }
 }
 
-/** Creates an empty database on the development server and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
-  const databaseUrl = replaceDatabaseName(
-    getDevDatabaseUrl(),
-    `stublight_test_${randomBytes(6).toString('hex')}`,
-  );
-  await ensureDatabaseExists(databaseUrl);
-  return databaseUrl;
+/** Returns a pool on the development database, which it creates, migrates and seeds with places as needed. */
+export async function openDevPool(): Promise<Pool> {
+  await ensureDatabaseExists(getDevDatabaseUrl());
+  return openSeededPool(getDevDatabaseUrl());
 }
 
-export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await queryMaintenanceDatabase(
-    databaseUrl,
-    `drop database ${escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
+/** Hashes the template's content and its role, since only its owner can clone a database. */
+async function getTemplateName(): Promise<string> {
+  const hash = createHash('sha256')
+    .update(new URL(getDevDatabaseUrl()).username)
+    .update(await getBundledPlacesVersion());
+  for (const fileName of (await readdir(MIGRATIONS_DIRECTORY)).sort()) {
+    hash
+      .update(fileName)
+      .update(await readFile(path.join(MIGRATIONS_DIRECTORY, fileName)));
+  }
+  return TEMPLATE_NAME_PREFIX + hash.digest('hex').slice(0, 12);
+}
+
+/** A template's comment is the time of its last use. Another checkout locks one that it is using. */
+async function dropUnusedTemplates(client: Client): Promise<void> {
+  const {rows} = await client.query<{name: string; isLockAcquired: boolean}>(
+    `select datname as name, pg_try_advisory_lock(hashtext(datname)) as "isLockAcquired"
+     from pg_database
+     where starts_with(datname, $1) and pg_get_userbyid(datdba) = current_user
+       and shobj_description(oid, 'pg_database') < $2`,
+    [
+      TEMPLATE_NAME_PREFIX,
+      subDays(Date.now(), TEMPLATE_RETENTION_DAYS).toISOString(),
+    ],
+  );
+  for (const {name} of rows.filter(row => row.isLockAcquired)) {
+    await client.query(`drop database if exists ${escapeIdentifier(name)}`);
+  }
+}
+
+/**
+ * Creates a migrated database with the bundled places, and returns its URL.
+ * Loading the places is slow, so it clones a template that later runs reuse.
+ */
+export async function createTemporaryDatabase(): Promise<string> {
+  const serverUrl = getDevDatabaseUrl();
+  const templateName = await getTemplateName();
+  const databaseName = `stublight_test_${randomBytes(6).toString('hex')}`;
+  await runOnMaintenanceDatabase(serverUrl, async client => {
+    await lockAndCreateDatabase(client, templateName);
+    await client.query(
+      `comment on database ${templateName} is ${escapeLiteral(new Date().toISOString())}`,
+    );
+    const pool = await openSeededPool(
+      replaceDatabaseName(serverUrl, templateName),
+    );
+    await pool.end();
+    await client.query(
+      `create database ${databaseName} template ${templateName}`,
+    );
+    await dropUnusedTemplates(client);
+  });
+  return replaceDatabaseName(serverUrl, databaseName);
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return runOnMaintenanceDatabase(databaseUrl, client =>
+    client.query(
+      `drop database ${escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
+    ),
   );
 }

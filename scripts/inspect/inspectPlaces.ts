@@ -1,7 +1,29 @@
-// PLACEHOLDER
-import type {InspectOptions} from './InspectOptions';
+import {readFile} from 'node:fs/promises';
+import {pick} from 'es-toolkit';
+import {openDevPool} from '../../dev/postgres';
+import {findBestPlace} from '../../server/src/places/searchPlaces';
 
-export async function inspectPlaces(
-  _filePath: string,
-  _options: InspectOptions,
-): Promise<void> {}
+const PRINTED_FIELDS = [
+  'name',
+  'city',
+  'region',
+  'countryCode',
+  'lat',
+  'lng',
+  'timezone',
+] as const;
+
+/** Prints one JSON line for each line of the file: its best match, or null. */
+export async function inspectPlaces(filePath: string): Promise<void> {
+  const text = await readFile(filePath, 'utf8');
+  const lines = text.match(/.*(\r\n|\r|\n)|.+/g) ?? [];
+  const pool = await openDevPool();
+  try {
+    for (const line of lines) {
+      const place = await findBestPlace(pool, line, []);
+      console.log(JSON.stringify(place && pick(place, PRINTED_FIELDS)));
+    }
+  } finally {
+    await pool.end();
+  }
+}

@@ -1,4 +1,51 @@
-// PLACEHOLDER
+import {
+  locateRequestSchema,
+  locateResponseSchema,
+  placeSearchQuerySchema,
+  placeSearchResponseSchema,
+} from '@stublight/domain/places/placeSchemas';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {findCountryName} from './areas';
+import {locateVenues} from './locateVenues';
+import {searchPlaces} from './searchPlaces';
+import {selectUsualPlaces} from './usualPlaces';
 
-export const placesRoutes: FastifyPluginAsyncZod = async () => {};
+export const placesRoutes: FastifyPluginAsyncZod = async server => {
+  const {pool} = server;
+
+  server.get(
+    '/places/search',
+    {
+      schema: {
+        summary: 'Search venues and cities',
+        querystring: placeSearchQuerySchema,
+        response: {200: placeSearchResponseSchema},
+      },
+    },
+    async ({query, session}) => {
+      const usualPlaces = await selectUsualPlaces(pool, session.userId);
+      return {places: await searchPlaces(pool, query, usualPlaces)};
+    },
+  );
+
+  server.post(
+    '/places/locate',
+    {
+      schema: {
+        summary: 'Locate a batch of typed or imported venues',
+        body: locateRequestSchema,
+        response: {200: locateResponseSchema},
+      },
+    },
+    async ({body, session}) => {
+      const usualPlaces = await selectUsualPlaces(pool, session.userId);
+      const places = await locateVenues(pool, body.venues, usualPlaces);
+      return {
+        results: body.venues.map((venue, index) => ({
+          place: places[index] ?? null,
+          country: findCountryName(venue.country),
+        })),
+      };
+    },
+  );
+};

@@ -1,0 +1,62 @@
+import {z} from 'zod';
+import {MAX_NAME_LENGTH} from '../limits';
+import {createTextSchema} from '../text/storableText';
+import {coordinatesSchema} from './coordinates';
+
+export const MIN_PLACE_SEARCH_LENGTH = 2;
+export const MAX_LOCATE_BATCH_SIZE = 200;
+
+const textSchema = createTextSchema(MAX_NAME_LENGTH);
+
+/** A venue or a city of the places dataset. */
+const placeSchema = coordinatesSchema.extend({
+  /** Null for a city. */
+  placeId: z.string().nullable(),
+  name: z.string(),
+  city: z.string(),
+  region: z.string(),
+  /** The English name. */
+  country: z.string(),
+  /** ISO 3166-1 alpha-2. */
+  countryCode: z.string(),
+  timezone: z.string(),
+  locationPrecision: z.enum(['exact', 'city']),
+});
+
+export const placeSearchQuerySchema = z.object({
+  text: textSchema,
+  kind: z.enum(['venue', 'city', 'any']).default('any'),
+});
+export const placeSearchResponseSchema = z.object({
+  places: z.array(placeSchema),
+});
+
+/** A venue as the user typed or imported it. An unknown part is empty. */
+const typedVenueSchema = z.object({
+  name: textSchema,
+  city: textSchema,
+  region: textSchema,
+  country: textSchema,
+  coordinates: coordinatesSchema.optional(),
+});
+
+export const locateRequestSchema = z.object({
+  venues: z.array(typedVenueSchema).max(MAX_LOCATE_BATCH_SIZE),
+});
+const locateResultSchema = z.object({
+  /** Null for an unknown or ambiguous place. */
+  place: placeSchema.nullable(),
+  /** The English name of the typed country, which can be known without `place`. */
+  country: z.string().nullable(),
+});
+export const locateResponseSchema = z.object({
+  /** In the order of the request's `venues`. */
+  results: z.array(locateResultSchema),
+});
+
+export type Place = z.infer<typeof placeSchema>;
+export type PlaceSearchQuery = z.infer<typeof placeSearchQuerySchema>;
+export type PlaceSearchResponse = z.infer<typeof placeSearchResponseSchema>;
+export type TypedVenue = z.infer<typeof typedVenueSchema>;
+export type LocateResult = z.infer<typeof locateResultSchema>;
+export type LocateResponse = z.infer<typeof locateResponseSchema>;

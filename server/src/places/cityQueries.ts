@@ -1,0 +1,97 @@
+import type {Coordinates} from '@stublight/domain/places/coordinates';
+import type {Place} from '@stublight/domain/places/placeSchemas';
+import type {Queryable} from '../database/createPool';
+import {isTypoOf} from './searchKeys';
+
+export interface City extends Place {
+  cityId: number;
+
+  population: number;
+  /** True when a bundled venue is in the city. */
+  hasVenues: boolean;
+}
+
+export interface CityMatch extends City {
+  matchedKey: string;
+  /** From 0 to 1: how commonly the city goes by `matchedKey`. */
+  nameWeight: number;
+}
+
+/** Equals the predicate of the trigram index on `city_names`. */
+const MIN_MAJOR_CITY_RANK = 50_000;
+const MAX_PREFIX_MATCH_COUNT = 50;
+const MAX_SIMILAR_NAME_COUNT = 20;
+
+const CITY_COLUMNS = `cities.id as "cityId", null as "placeId", name, name as city,
+  region, country, country_code as "countryCode", lat, lng, timezone,
+  'city' as "locationPrecision", population, has_venues as "hasVenues"`;
+
+export function isMajorCity({population, nameWeight}: CityMatch): boolean {
+  return population * nameWeight >= MIN_MAJOR_CITY_RANK;
+}
+
+async function selectCityMatches(
+  database: Queryable,
+  nameCondition: string,
+  parameters: unknown[],
+): Promise<CityMatch[]> {
+  const {rows} = await database.query<CityMatch>(
+    `select ${CITY_COLUMNS}, key as "matchedKey", weight as "nameWeight"
+     from (select * from city_names where ${nameCondition}) names
+     join cities on cities.id = names.city_id
+     order by rank desc, cities.id`,
+    parameters,
+  );
+  return rows;
+}
+
+/** `keys` come from `toSearchKey`. The best-known city is first. */
+export function selectCitiesByNames(
+  database: Queryable,
+  keys: string[],
+): Promise<CityMatch[]> {
+  return selectCityMatches(database, 'key = any($1)', [keys]);
+}
+
+export function selectCitiesByPrefix(
+  database: Queryable,
+  key: string,
+): Promise<CityMatch[]> {
+  return selectCityMatches(
+    database,
+    'key like $1 order by rank desc limit $2',
+    [`${key}%`, MAX_PREFIX_MATCH_COUNT],
+  );
+}
+
+/** Returns the major cities of whose name `key` is a misspelling. */
+export async function selectCitiesByTypo(
+  database: Queryable,
+  key: string,
+): Promise<CityMatch[]> {
+  const cities = await selectCityMatches(
+    database,
+    `rank >= ${MIN_MAJOR_CITY_RANK} order by key <-> $1 limit $2`,
+    [key, MAX_SIMILAR_NAME_COUNT],
+  );
+  return cities.filter(city => isTypoOf(key, city.matchedKey));
+}
+
+/**
+ * Returns the city that a point belongs to, or null if none is within a degree.
+ * Distance counts from a city's edge, estimated from its population, so that
+ * a metropolis wins against its own districts.
+ */
+export async function selectNearestCity(
+  database: Queryable,
+  {lat, lng}: Coordinates,
+): Promise<City | null> {
+  const {rows} = await database.query<City>(
+    `select ${CITY_COLUMNS} from cities
+     where lat between $1::float - 1 and $1 + 1 and lng between $2::float - 1 and $2 + 1
+     order by sqrt((lat - $1) ^ 2 + ((lng - $2) * cosd($1)) ^ 2) - sqrt(population) / 20000
+     limit 1`,
+    [lat, lng],
+  );
+  return rows[0] ?? null;
+}

@@ -1,0 +1,27 @@
+import {
+  getDistanceKm,
+  toRadians,
+  type Coordinates,
+} from '@stublight/domain/places/coordinates';
+
+/** Users name a venue after any city within this distance. */
+export const METRO_RADIUS_KM = 40;
+
+const KM_PER_DEGREE = 111;
+
+export function isInSameMetro(
+  first: Coordinates,
+  second: Coordinates,
+): boolean {
+  return getDistanceKm(first, second) <= METRO_RADIUS_KM;
+}
+
+/** Returns a PostgreSQL `box[]` literal with a box around each point. Longitude is x. */
+export function buildBoxArray(points: Coordinates[], radiusKm: number): string {
+  const latRadius = radiusKm / KM_PER_DEGREE;
+  const boxes = points.map(({lat, lng}) => {
+    const lngRadius = latRadius / Math.cos(toRadians(lat));
+    return `(${lng - lngRadius},${lat - latRadius}),(${lng + lngRadius},${lat + latRadius})`;
+  });
+  return `{${boxes.join(';')}}`;
+}

@@ -1,0 +1,41 @@
+import type {Place} from '@stublight/domain/places/placeSchemas';
+import {orderBy, uniqBy} from 'es-toolkit';
+import type {Queryable} from '../database/createPool';
+import {isAreaKey} from './areas';
+import {getCityLikelihood} from './chooseCity';
+import {selectCitiesByPrefix, type CityMatch} from './cityQueries';
+import {matchCities, matchCitiesWithTypos, splitLocation} from './matchCities';
+import {toSearchKey} from './searchKeys';
+import type {UsualPlace} from './usualPlaces';
+
+const WHOLE_NAME_FACTOR = 20;
+
+function hasAreaPrefix({region, country}: Place, prefix: string): boolean {
+  return [region, country].some(area => toSearchKey(area).startsWith(prefix));
+}
+
+/** Suggests cities for partly typed `text`, such as "manch" or "Portland, Mai". */
+export async function searchCities(
+  database: Queryable,
+  text: string,
+  usualPlaces: UsualPlace[],
+): Promise<Place[]> {
+  const parts = splitLocation(text);
+  const [cityPrefix, areaPrefix = ''] = parts;
+  if (cityPrefix === undefined) return [];
+
+  const isComplete = areaPrefix === '' || isAreaKey(areaPrefix);
+  const wholeMatches = isComplete ? await matchCities(database, parts) : [];
+  const prefixMatches = await selectCitiesByPrefix(database, cityPrefix);
+  const matches = [
+    ...wholeMatches,
+    ...prefixMatches.filter(city => hasAreaPrefix(city, areaPrefix)),
+  ];
+  const cities =
+    matches.length > 0 ? matches : await matchCitiesWithTypos(database, parts);
+
+  const getScore = (city: CityMatch): number =>
+    getCityLikelihood(city, usualPlaces) *
+    (wholeMatches.includes(city) ? WHOLE_NAME_FACTOR : 1);
+  return uniqBy(orderBy(cities, [getScore], ['desc']), city => city.cityId);
+}

@@ -1,0 +1,59 @@
+import {normalizeText} from '@stublight/domain/text/normalizeText';
+import {distance} from 'fastest-levenshtein';
+
+const CANONICAL_SPELLINGS = new Map([
+  ['02', 'o2'],
+  ['amphitheater', 'amphitheatre'],
+  ['center', 'centre'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+  ['saint', 'st'],
+  ['sankt', 'st'],
+  ['theater', 'theatre'],
+]);
+
+const STOP_WORDS = new Set(['and', 'at', 'in', 'of', 'the']);
+
+const MAX_WORD_COUNT = 12;
+const MIN_LENGTH_FOR_ONE_TYPO = 5;
+const MIN_LENGTH_FOR_TWO_TYPOS = 9;
+
+function splitWords(text: string): string[] {
+  const words =
+    normalizeText(text)
+      .replace(/['.]/g, '')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return words
+    .slice(0, MAX_WORD_COUNT)
+    .map(word => CANONICAL_SPELLINGS.get(word) ?? word);
+}
+
+/** Folds case, accents, punctuation and spelling variants: "St. Louis" and "Saint Louis" share a key. */
+export function toSearchKey(text: string): string {
+  return splitWords(text).join(' ');
+}
+
+export function toVenueWords(text: string): string[] {
+  return splitWords(text).filter(word => !STOP_WORDS.has(word));
+}
+
+/** Like `toSearchKey`, without stop words: "The Hare & Hounds" and "Hare and Hounds" share a key. */
+export function toVenueKey(text: string): string {
+  return toVenueWords(text).join(' ');
+}
+
+function sortCharacters(text: string): string {
+  return [...text].sort().join('');
+}
+
+/** Allows one edit or one swap of letters, and two edits in a long key. */
+export function isTypoOf(typedKey: string, key: string): boolean {
+  if (Math.max(typedKey.length, key.length) < MIN_LENGTH_FOR_ONE_TYPO)
+    return false;
+  const editCount = distance(typedKey, key);
+  if (editCount !== 2) return editCount < 2;
+  return (
+    typedKey.length >= MIN_LENGTH_FOR_TWO_TYPOS ||
+    sortCharacters(typedKey) === sortCharacters(key)
+  );
+}

@@ -1,0 +1,107 @@
+import type {Coordinates} from '@stublight/domain/places/coordinates';
+import type {Place} from '@stublight/domain/places/placeSchemas';
+import type {Queryable} from '../database/createPool';
+import {buildBoxArray, METRO_RADIUS_KM} from './proximity';
+import {isTypoOf} from './searchKeys';
+import {TRAVEL_RADIUS_KM} from './usualPlaces';
+
+export interface PlaceVenue extends Place {
+  placeId: string;
+  /** The `toVenueKey` of the name, then of each former or alternative name. */
+  nameKeys: string[];
+  isBundled: boolean;
+}
+
+/** A typed word, followed by its possible corrections. */
+export type SearchTerm = [string, ...string[]];
+
+export interface VenueQuery {
+  terms: SearchTerm[];
+  /** Keeps only the venues in or around these cities. */
+  cities?: Coordinates[];
+  /** Venues near these come first, so that the limit does not cut them off. */
+  usualPlaces: Coordinates[];
+}
+
+const MAX_CANDIDATE_COUNT = 40;
+const MAX_SIMILAR_WORD_COUNT = 30;
+
+const VENUE_COLUMNS = `id as "placeId", name, name_keys as "nameKeys", city, region,
+  country, country_code as "countryCode", lat, lng, timezone,
+  location_precision as "locationPrecision", is_bundled as "isBundled"`;
+
+export function toSearchTerms(words: string[]): SearchTerm[] {
+  return words.map(word => [word]);
+}
+
+/** Adds corrections to each word that no venue has. */
+export async function selectCorrectedTerms(
+  database: Queryable,
+  words: string[],
+): Promise<SearchTerm[]> {
+  const {rows} = await database.query<{typedWord: string; word: string}>(
+    `select typed_word as "typedWord", nearest.word
+     from unnest($1::text[]) typed_word,
+       lateral (
+         select word from place_words
+         where not exists (select from place_words where word = typed_word)
+         order by word <-> typed_word limit $2
+       ) nearest`,
+    [words, MAX_SIMILAR_WORD_COUNT],
+  );
+  return words.map(typedWord => [
+    typedWord,
+    ...rows
+      .filter(
+        row => row.typedWord === typedWord && isTypoOf(typedWord, row.word),
+      )
+      .map(row => row.word),
+  ]);
+}
+
+/** Words hold only letters and digits, so they need no escaping. */
+function buildTsQuery(terms: SearchTerm[]): string {
+  const termQueries = terms.map(
+    ([word, ...corrections]) =>
+      `(${[`${word}:*`, ...corrections].join(' | ')})`,
+  );
+  const unspacedName = terms.map(([word]) => word).join('');
+  return `${termQueries.join(' & ')} | ${unspacedName}`;
+}
+
+/** Returns venues whose names and city have a word that starts with each term. */
+export async function selectVenueCandidates(
+  database: Queryable,
+  {terms, cities, usualPlaces}: VenueQuery,
+): Promise<PlaceVenue[]> {
+  if (terms.length === 0) return [];
+  const {rows} = await database.query<PlaceVenue>(
+    `select ${VENUE_COLUMNS} from place_venues
+     where search_vector @@ $1::tsquery
+       and ($2::box[] is null or point(lng, lat) <@ any($2))
+     order by $3 = any(name_keys) desc, point(lng, lat) <@ any($4::box[]) desc, position
+     limit $5`,
+    [
+      buildTsQuery(terms),
+      cities && buildBoxArray(cities, METRO_RADIUS_KM),
+      terms.map(([word]) => word).join(' '),
+      buildBoxArray(usualPlaces, TRAVEL_RADIUS_KM),
+      MAX_CANDIDATE_COUNT,
+    ],
+  );
+  return rows;
+}
+
+/** `keys` come from `toVenueKey`. The best-known venue is first. */
+export async function selectVenuesByNames(
+  database: Queryable,
+  keys: string[],
+): Promise<PlaceVenue[]> {
+  const {rows} = await database.query<PlaceVenue>(
+    `select ${VENUE_COLUMNS} from place_venues
+     where id in (select id from unnest($1::text[]) key join place_venues on name_keys @> array[key])
+     order by position`,
+    [keys],
+  );
+  return rows;
+}
