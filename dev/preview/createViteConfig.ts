@@ -82,7 +82,11 @@ export function createViteConfig(
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
-        checks: {moduleLevelDirective: false, bundlerTimings: false},
+        checks: {
+          moduleLevelDirective: false,
+          bundlerTimings: false,
+          importIsUndefined: false,
+        },
       },
     },
     server: listenOptions,

@@ -22,7 +22,7 @@ export interface ConcertQuery {
   offset?: number;
 }
 
-const ORDER_SQL: Record<ConcertOrder, Sql> = {
+export const CONCERT_ORDER_SQL: Record<ConcertOrder, Sql> = {
   newest: sql`startAt desc, id`,
   oldest: sql`startAt, id`,
   rating: sql`rating * (status in ('upcoming', 'attended')) desc, startAt desc, id`,
@@ -36,7 +36,7 @@ export async function selectConcerts(
   const concerts = await selectRecords(
     database,
     'concerts',
-    sql`${buildConcertCondition(filter, nowMs)} order by ${ORDER_SQL[order]} limit ${limit} offset ${offset}`,
+    sql`${buildConcertCondition(filter, nowMs)} order by ${CONCERT_ORDER_SQL[order]} limit ${limit} offset ${offset}`,
   );
   return resolveConcerts(database, concerts, nowMs);
 }

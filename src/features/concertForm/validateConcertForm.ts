@@ -15,6 +15,7 @@ import {
 import {MAX_LINEUP_SIZE} from '@stublight/domain/limits';
 import {parseMinorUnits} from '@stublight/domain/money';
 import {recordSchemas} from '@stublight/domain/records/recordSchemas';
+import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
 import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
@@ -37,7 +38,7 @@ function validateLineup({
   return entries.some(({artist}) =>
     isInvalid(recordSchemas.artists.shape.name, artist.name),
   )
-    ? 'nameTooLong'
+    ? 'lineTooLong'
     : undefined;
 }
 
@@ -75,9 +76,6 @@ export function validateConcertForm(
   values: ConcertFormValues,
   nowMs: number,
 ): FormErrorCodes {
-  const hasLongSongTitle = parseSetlistText(values.setlistText).some(song =>
-    isInvalid(recordSchemas.setlist_items.shape.title, song.title),
-  );
   const errorCodes: FormErrorCodes = {
     lineup: validateLineup(values),
     venue: values.venue.name.trim() === '' ? 'missingVenue' : undefined,
@@ -92,7 +90,7 @@ export function validateConcertForm(
     )
       ? 'tooManyCompanions'
       : undefined,
-    setlistText: hasLongSongTitle ? 'nameTooLong' : undefined,
+    setlistText: findSetlistProblem(parseSetlistText(values.setlistText)),
   };
   return pickBy(errorCodes, code => code !== undefined);
 }

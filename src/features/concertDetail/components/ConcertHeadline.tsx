@@ -1,7 +1,6 @@
-import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {formatConcertSubtitle} from '../../../components/concerts/formatConcertSubtitle';
 import {RatingInput} from '../../../components/concerts/RatingStars';
 import {AppText} from '../../../components/primitives/AppText';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
@@ -12,7 +11,6 @@ import {
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 
-const MAX_NAMED_ARTIST_COUNT = 2;
 const MAX_LARGE_TITLE_LENGTH = 32;
 
 export function ConcertHeadline({
@@ -20,24 +18,9 @@ export function ConcertHeadline({
 }: {
   concert: ResolvedConcert;
 }): ReactElement {
-  const {t} = useTranslation('concertDetail');
   const runMutation = useDatabaseMutation();
   const title = getConcertTitle(concert);
-  const otherArtists = concert.festivalName
-    ? concert.lineup
-    : concert.lineup.slice(1);
-  const names = otherArtists
-    .slice(0, MAX_NAMED_ARTIST_COUNT)
-    .map(entry => entry.artist.name)
-    .join(', ');
-  const subtitle = compact([
-    concert.tourName,
-    names &&
-      t('withArtists', {
-        names,
-        count: Math.max(0, otherArtists.length - MAX_NAMED_ARTIST_COUNT),
-      }),
-  ]).join(' · ');
+  const subtitle = formatConcertSubtitle(concert);
 
   return (
     <>
