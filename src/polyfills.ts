@@ -1,5 +1,3 @@
-// The standard APIs that Hermes lacks and that the app's libraries call.
+// The standard APIs that Hermes lacks and that uuid and i18next call.
 import 'react-native-get-random-values';
-import '@formatjs/intl-locale/polyfill.js';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import 'intl-pluralrules';

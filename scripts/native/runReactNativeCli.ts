@@ -2,7 +2,7 @@ import {execFileSync} from 'node:child_process';
 
 export const OUTPUT_DIRECTORY = '.cache/native';
 
-/** Throws with the command's error output if it fails. */
+/** Prints only the command's error output, and throws if it fails. */
 export function runReactNativeCli(
   rootDirectory: string,
   cliArguments: string[],
@@ -12,8 +12,7 @@ export function runReactNativeCli(
     ['node_modules/react-native/cli.js', ...cliArguments],
     {
       cwd: rootDirectory,
-      encoding: 'utf8',
-      stdio: 'pipe',
+      stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
 }

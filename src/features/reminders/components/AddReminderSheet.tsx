@@ -38,6 +38,7 @@ export function AddReminderSheet({
       {...sheetState}
       title={t('addReminder')}
       actions={options.map(({offsetMinutes, fireAt}) => ({
+        icon: 'bell-plus-outline',
         title: formatReminderOffset(offsetMinutes),
         subtitle: formatFireAt(fireAt, formatters),
         onPress: () => saveReminder(offsetMinutes),
