@@ -15,6 +15,7 @@ import {
 
 const CANDIDATE_DATE_COUNT = 160;
 const HISTORY_DAY_COUNT = 15 * 365;
+const UNIFORM_SKEW = 1;
 const COMPANIONS = ['Sam', 'Priya', 'Dad', 'Niamh', 'Tom'];
 const NOTES = [
   'Got to the barrier for the last three songs. Ears ringing all the way home.',
@@ -28,9 +29,9 @@ const NOTES = [
 export function buildDemoConcerts(today: string): ConcertInput[] {
   const getRandom = createRandomGenerator('demo diary');
 
-  /** Favours the first items. */
-  function pickItem<Item>(items: Item[]): Item {
-    return items[Math.floor(getRandom() ** 1.7 * items.length)] as Item;
+  /** A `skew` above 1 favours the first items. */
+  function pickItem<Item>(items: Item[], skew = 1.7): Item {
+    return items[Math.floor(getRandom() ** skew * items.length)] as Item;
   }
 
   function pickPastDate(): string {
@@ -47,9 +48,10 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
     const headliner =
       headlinerName ??
       pickItem(DEMO_HEADLINERS.filter(artist => artist.firstYear <= year)).name;
-    const support = pickItem(
-      DEMO_SUPPORT_ARTISTS.filter(artist => artist.firstYear <= year),
-    ).name;
+    const supportArtists = DEMO_SUPPORT_ARTISTS.filter(
+      artist => artist.firstYear <= year,
+    );
+    const support = pickItem(supportArtists, UNIFORM_SKEW).name;
     const venue = pickItem(
       date > today ? DEMO_VENUES.slice(1, 8) : DEMO_VENUES,
     );

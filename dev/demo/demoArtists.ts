@@ -122,5 +122,13 @@ export const DEMO_SUPPORT_ARTISTS: DemoArtist[] = [
     'Wye Oak',
     'Gold Panda',
     'Sky Larkin',
+    'Field Music',
+    'Errors',
+    'Slow Club',
+    'Dutch Uncles',
+    'Julia Holter',
+    'Rozi Plain',
+    'Stealing Sheep',
+    'Lanterns on the Lake',
   ].map(name => ({name, firstYear: 2011})),
 ];

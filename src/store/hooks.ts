@@ -27,6 +27,14 @@ export function useCanReachApi(): boolean {
   );
 }
 
+/** True during the first sync since launch, when an empty diary may still fill. */
+export function useIsFirstSync(): boolean {
+  return useAppSelector(
+    ({sync}) =>
+      sync.isSyncing && sync.lastSyncedAt === null && sync.errorCode === null,
+  );
+}
+
 export function useUnits(): 'metric' | 'imperial' {
   const {usesMetricSystem} = usePlatform().deviceInfo;
   return (

@@ -9,7 +9,12 @@ export type CityCount = Counted<{
   venueIds: string[];
 }>;
 
-type VenueCount = Counted<{id: string; city: string; country: string}>;
+type VenueCount = Counted<{
+  id: string;
+  city: string;
+  region: string;
+  country: string;
+}>;
 type Group<Item> = [Item, ...Item[]];
 
 function groupByNormalizedKey<Item>(
@@ -35,6 +40,21 @@ function sortByCount<Item extends NameCount>(items: Item[]): Item[] {
   );
 }
 
+function findFirstValue(
+  venues: VenueCount[],
+  field: 'country' | 'region',
+): string {
+  return venues.find(venue => venue[field] !== '')?.[field] ?? '';
+}
+
+function splitByField(
+  venues: VenueCount[],
+  field: 'country' | 'region',
+): Group<VenueCount>[] {
+  const defaultValue = findFirstValue(venues, field);
+  return groupByNormalizedKey(venues, venue => venue[field] || defaultValue);
+}
+
 /** Sums the counts of names that differ only in case or accents. */
 export function rankNames(nameCounts: NameCount[]): NameCount[] {
   const groups = groupByNormalizedKey(nameCounts, ({name}) => name);
@@ -46,24 +66,19 @@ export function rankNames(nameCounts: NameCount[]): NameCount[] {
   );
 }
 
-/** A venue without a country counts toward a city of that name that has one. */
+/** A venue without a region or a country takes it from the first city of that name that has one. */
 export function rankCities(venues: VenueCount[]): CityCount[] {
-  const cities = groupByNormalizedKey(venues, venue => venue.city).flatMap(
-    sameNameVenues => {
-      const defaultCountry =
-        sameNameVenues.find(venue => venue.country !== '')?.country ?? '';
-      return groupByNormalizedKey(
-        sameNameVenues,
-        venue => venue.country || defaultCountry,
-      ).map(group => ({
-        name: group[0].city,
-        country: group[0].country || defaultCountry,
-        venueIds: group.map(venue => venue.id),
-        concertCount: sumConcertCounts(group),
-      }));
-    },
+  const groups = groupByNormalizedKey(venues, venue => venue.city)
+    .flatMap(group => splitByField(group, 'country'))
+    .flatMap(group => splitByField(group, 'region'));
+  return sortByCount(
+    groups.map(group => ({
+      name: group[0].city,
+      country: findFirstValue(group, 'country'),
+      venueIds: group.map(venue => venue.id),
+      concertCount: sumConcertCounts(group),
+    })),
   );
-  return sortByCount(cities);
 }
 
 export function rankCountries(venues: VenueCount[]): NameCount[] {

@@ -64,3 +64,17 @@ test('lists an artist that is entered twice once', async () => {
 test('removes characters that the server cannot store', async () => {
   expect((await saveConcert({notes: 'a\0b🎸\ud83c'})).notes).toBe('ab🎸');
 });
+
+test('keeps venues of one name and city in two regions apart', async () => {
+  await saveConcert({
+    venue: {name: 'State Theatre', city: 'Portland', region: 'ME'},
+  });
+
+  expect(
+    (
+      await saveConcert({
+        venue: {name: 'State Theatre', city: 'Portland', region: 'OR'},
+      })
+    ).venue.region,
+  ).toBe('OR');
+});

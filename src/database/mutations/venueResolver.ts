@@ -7,6 +7,7 @@ import {
   planCreation,
   type RecordChange,
 } from './recordChanges';
+import {areDifferentRegions} from '@stublight/domain/concerts/areDifferentRegions';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
 import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
@@ -38,11 +39,14 @@ function toVenueFields(input: VenueInput): VenueFields {
 
 function findNamesake(
   namesakes: VenueSummary[],
-  {city, placeId}: VenueFields,
+  fields: VenueFields,
 ): VenueSummary | undefined {
+  const {city, placeId} = fields;
   if (city === '' && namesakes.length === 1) return namesakes[0];
   const sameCityVenues = namesakes.filter(
-    venue => normalizeText(venue.city) === normalizeText(city),
+    venue =>
+      normalizeText(venue.city) === normalizeText(city) &&
+      !areDifferentRegions(venue, fields),
   );
   if (placeId === null) return sameCityVenues[0];
   return (
@@ -95,7 +99,7 @@ export async function loadVenueResolver(
       id: index.deriveUnusedId([
         normalizeName(fields.name),
         city,
-        hasNamesake ? (fields.placeId ?? '') : '',
+        hasNamesake ? (fields.placeId ?? normalizeText(fields.region)) : '',
       ]),
     };
     index.addRecord(newVenue);

@@ -12,7 +12,7 @@ import {Separator} from '../../../components/primitives/Separator';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
-import {useAppSelector} from '../../../store/hooks';
+import {useIsFirstSync} from '../../../store/hooks';
 import {RADII} from '../../../theme/metrics';
 import {selectHomeFeed} from '../selectHomeFeed';
 import {FeaturedTicket} from './FeaturedTicket';
@@ -24,10 +24,7 @@ export function HomeContent(): ReactElement {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
   const feed = useDatabaseQuery(selectHomeFeed, useCurrentMinute());
-  const isFirstSync = useAppSelector(
-    ({sync}) =>
-      sync.isSyncing && sync.lastSyncedAt === null && sync.errorCode === null,
-  );
+  const isFirstSync = useIsFirstSync();
   const isEmpty = !feed?.featured && !feed?.recent.length;
 
   if (feed === undefined || (isEmpty && isFirstSync)) {
