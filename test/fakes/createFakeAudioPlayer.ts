@@ -1,4 +1,29 @@
-// PLACEHOLDER
+/** `source` is the loaded preview URL, or the `catalogId` of the loaded full song. */
 export function createFakeAudioPlayer() {
-  return {};
+  let listener = null;
+  const player = {
+    isSubscriber: false,
+    source: null,
+    isPlaying: false,
+    positionMs: 0,
+    emitEvent: event => listener?.(event),
+
+    canPlayFullSongs: async () => player.isSubscriber,
+    playFullSong: song => setState({source: song.catalogId, isPlaying: true}),
+    playPreview: url => setState({source: url, isPlaying: true}),
+    pausePlayback: () => setState({isPlaying: false}),
+    resumePlayback: () => setState({isPlaying: true}),
+    seekTo: positionMs => setState({positionMs}),
+    stopPlayback: () =>
+      setState({source: null, isPlaying: false, positionMs: 0}),
+    setListener(nextListener) {
+      listener = nextListener;
+    },
+  };
+
+  async function setState(state) {
+    Object.assign(player, state);
+  }
+
+  return player;
 }

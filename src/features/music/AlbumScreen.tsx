@@ -1,7 +1,54 @@
-// PLACEHOLDER
+import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {Screen, ScrollScreen} from '../../components/layout/Screen';
+import type {ScreenProps} from '../../routes';
+import {AppleMusicButton} from '../player/components/AppleMusicButton';
+import {CoverImage} from '../player/components/CoverImage';
+import {SongList} from '../player/components/SongList';
+import {
+  HEADER_COVER_SIZE,
+  SongListHeader,
+} from '../player/components/SongListHeader';
+import {SongListFallback} from './components/SongListFallback';
+import {musicApi} from './musicApi';
 
-export function AlbumScreen(): ReactElement {
-  return <ScreenHeader title="Album" />;
+export function AlbumScreen({route}: ScreenProps<'Album'>): ReactElement {
+  const {t} = useTranslation('music');
+  const albumQuery = musicApi.useGetAlbumQuery(route.params.albumId);
+  const album = albumQuery.currentData;
+
+  if (album === undefined) {
+    return (
+      <ScrollScreen title={t('album.title')}>
+        <SongListFallback
+          query={albumQuery}
+          offlineMessage={t('album.offline')}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const queue = {id: album.catalogId, songs: album.songs};
+  return (
+    <Screen title={t('album.title')}>
+      <SongList
+        queue={queue}
+        isNumbered
+        header={
+          <SongListHeader
+            cover={
+              <CoverImage url={album.artworkUrl} size={HEADER_COVER_SIZE} />
+            }
+            title={album.title}
+            subtitle={compact([album.artistName, album.releaseYear]).join(
+              ' · ',
+            )}
+            queue={queue}
+          />
+        }
+        footer={<AppleMusicButton url={album.albumUrl} />}
+      />
+    </Screen>
+  );
 }

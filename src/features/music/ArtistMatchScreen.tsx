@@ -1,7 +1,73 @@
-// PLACEHOLDER
-import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useShowToast} from '../../components/feedback/ToastProvider';
+import {TextField} from '../../components/forms/TextField';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {AppText} from '../../components/primitives/AppText';
+import {Button} from '../../components/primitives/Button';
+import {useDatabaseMutation} from '../../components/useDatabaseMutation';
+import {selectArtist} from '../../database/queries/artistQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import type {ScreenProps} from '../../routes';
+import {ArtistMatchResults} from './components/ArtistMatchResults';
+import {setArtistMatch} from './matchArtists';
+import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
+import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 
-export function ArtistMatchScreen(): ReactElement {
-  return <ScreenHeader title="ArtistMatch" />;
+export function ArtistMatchScreen({
+  route,
+  navigation,
+}: ScreenProps<'ArtistMatch'>): ReactElement {
+  const {t} = useTranslation('music');
+  const runMutation = useDatabaseMutation();
+  const showToast = useShowToast();
+  const artist = useDatabaseQuery(selectArtist, route.params.artistId);
+  const [typedText, setTypedText] = useState<string>();
+  if (!artist) return <ScrollScreen title={t('match.title')} />;
+
+  const text = typedText ?? artist.name;
+
+  const saveMatch = async (match: CatalogArtist | null): Promise<void> => {
+    const isSaved = await runMutation((database, nowMs) =>
+      setArtistMatch(database, artist.id, match, nowMs),
+    );
+    if (!isSaved) return;
+    showToast({message: match ? t('match.saved') : t('match.removed')});
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  return (
+    <ScrollScreen
+      title={t('match.title')}
+      footer={
+        artist.catalogId !== null && (
+          <Button
+            variant="secondary"
+            icon="link-variant-off"
+            label={t('match.remove')}
+            onPress={() => saveMatch(null)}
+          />
+        )
+      }>
+      <AppText color="textSubtle">
+        {t('match.description', {name: artist.name})}
+      </AppText>
+      <TextField
+        label={t('match.searchLabel')}
+        isLabelHidden
+        placeholder={t('match.searchLabel')}
+        icon="magnify"
+        value={text}
+        onChangeText={setTypedText}
+        maxLength={MAX_NAME_LENGTH}
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      <ArtistMatchResults
+        text={text}
+        currentCatalogId={artist.catalogId}
+        onSelect={saveMatch}
+      />
+    </ScrollScreen>
+  );
 }

@@ -3,7 +3,9 @@ import type {
   Album,
   ArtistMusic,
   CatalogArtist,
+  Song,
 } from '@stublight/domain/music/catalogSchemas';
+import type {SongQuery} from '@stublight/domain/music/playlistSchemas';
 
 export const musicApi = api.injectEndpoints({
   endpoints: builder => ({
@@ -15,6 +17,20 @@ export const musicApi = api.injectEndpoints({
         path: '/music/artist-matches',
         method: 'POST',
         body: {names},
+      }),
+    }),
+    matchCatalogSongs: builder.mutation<(Song | null)[], SongQuery[]>({
+      query: songs => ({
+        path: '/music/song-matches',
+        method: 'POST',
+        body: {songs},
+      }),
+    }),
+    listTopSongs: builder.mutation<Song[][], string[]>({
+      query: catalogIds => ({
+        path: '/music/top-songs',
+        method: 'POST',
+        body: {catalogIds},
       }),
     }),
     getArtistMusic: builder.query<ArtistMusic, string>({

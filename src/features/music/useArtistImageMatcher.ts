@@ -1,2 +1,18 @@
-// PLACEHOLDER
-export function useArtistImageMatcher(): void {}
+import {useCapabilities} from '../../store/capabilitiesApi';
+import {useAppDispatch, useCanReachApi} from '../../store/hooks';
+import {useBackgroundTask} from '../../sync/useBackgroundTask';
+import {matchAllArtists} from './matchAllArtists';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+
+const WATCHED_TABLES: TableName[] = ['artists'];
+
+/** Gives imported and typed artists their catalogue image. */
+export function useArtistImageMatcher(): void {
+  const dispatch = useAppDispatch();
+  const canReachApi = useCanReachApi();
+  const capabilities = useCapabilities();
+  useBackgroundTask(signal => dispatch(matchAllArtists(signal, Date.now())), {
+    tables: WATCHED_TABLES,
+    isEnabled: canReachApi && capabilities?.music === true,
+  });
+}

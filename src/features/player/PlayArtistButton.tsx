@@ -1,9 +1,13 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
+import {PlayLineupButton} from './components/PlayLineupButton';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
-export function PlayArtistButton(_props: {
+export function PlayArtistButton({
+  artist: {id, name},
+}: {
   artist: ArtistSummary;
-}): ReactElement | null {
-  return null;
+}): ReactElement {
+  return (
+    <PlayLineupButton title={name} artists={[{id, name, role: 'headliner'}]} />
+  );
 }

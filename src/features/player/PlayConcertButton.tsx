@@ -1,9 +1,20 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {getLineupArtists} from '../music/fetchLineupSongs';
+import {PlayLineupButton} from './components/PlayLineupButton';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 
-export function PlayConcertButton(_props: {
+export function PlayConcertButton({
+  concert,
+}: {
   concert: ResolvedConcert;
-}): ReactElement | null {
-  return null;
+}): ReactElement {
+  return (
+    <PlayLineupButton
+      title={getConcertTitle(concert)}
+      artists={getLineupArtists(concert)}
+    />
+  );
 }

@@ -1,9 +1,88 @@
-// PLACEHOLDER
+import {skipToken} from '@reduxjs/toolkit/query';
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice, OfflineNotice} from '../../components/feedback/Notice';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {Section} from '../../components/layout/Section';
+import {useAppNavigation} from '../../components/useAppNavigation';
+import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {getErrorMessage} from '../../i18n/getErrorMessage';
+import {useCapabilities} from '../../store/capabilitiesApi';
+import {useIsOnline} from '../../store/hooks';
+import {RADII} from '../../theme/metrics';
+import {ForecastCard} from './components/ForecastCard';
+import {weatherApi} from './weatherApi';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  getForecastWindow,
+  isInForecastRange,
+} from '@stublight/domain/weather/forecastWindow';
 
-export function WeatherSection(_props: {
+const REFRESH_INTERVAL_MS = 30 * millisecondsInMinute;
+
+export function WeatherSection({
+  concert,
+}: {
   concert: ResolvedConcert;
 }): ReactElement | null {
-  return null;
+  const {t} = useTranslation('weather');
+  const capabilities = useCapabilities();
+  const nowMs = useCurrentMinute();
+  if (capabilities?.weather === false || !isInForecastRange(concert, nowMs))
+    return null;
+  return (
+    <Section icon="weather-partly-cloudy" title={t('title')}>
+      <ConcertForecast concert={concert} />
+    </Section>
+  );
+}
+
+function ConcertForecast({concert}: {concert: ResolvedConcert}): ReactElement {
+  const {t} = useTranslation(['weather', 'common']);
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const {id: venueId, lat, lng} = concert.venue;
+  const hasLocation = lat !== null && lng !== null;
+  const {
+    currentData: hours,
+    error,
+    isFetching,
+    refetch,
+  } = weatherApi.useGetForecastQuery(
+    isOnline && hasLocation
+      ? {lat, lng, ...getForecastWindow(concert)}
+      : skipToken,
+    {pollingInterval: REFRESH_INTERVAL_MS},
+  );
+
+  if (!isOnline) return <OfflineNotice message={t('offline')} />;
+  if (!hasLocation) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="map-marker-question-outline"
+        message={t('noLocation')}
+        action={{
+          label: t('locateVenue'),
+          onPress: () => navigation.navigate('VenueLocation', {venueId}),
+        }}
+      />
+    );
+  }
+  if (hours) return <ForecastCard concert={concert} hours={hours} />;
+  if (isFetching) {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={240} borderRadius={RADII.card} />
+      </Skeleton>
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      message={getErrorMessage(error, 'weather')}
+      action={{label: t('common:retry'), onPress: refetch}}
+    />
+  );
 }

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ArtistImage} from '../../../components/artwork/ArtistImage';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {ErrorState} from '../../../components/feedback/ErrorState';
+import {OfflineNotice} from '../../../components/feedback/Notice';
+import {ListSkeleton} from '../../../components/feedback/Skeleton';
+import {Icon} from '../../../components/primitives/Icon';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {useCatalogArtistSearch} from '../useCatalogArtistSearch';
+import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
+
+interface ArtistMatchResultsProps {
+  text: string;
+  currentCatalogId: string | null;
+  onSelect: (artist: CatalogArtist) => void;
+}
+
+export function ArtistMatchResults({
+  text,
+  currentCatalogId,
+  onSelect,
+}: ArtistMatchResultsProps): ReactElement {
+  const {t} = useTranslation('music');
+  const {artists, isSearching, notice, retrySearch} =
+    useCatalogArtistSearch(text);
+
+  function renderArtist(artist: CatalogArtist): ReactElement {
+    const isCurrent = artist.catalogId === currentCatalogId;
+    return (
+      <ListRow
+        key={artist.catalogId}
+        role="radio"
+        aria-checked={isCurrent}
+        title={artist.name}
+        subtitle={artist.genre ?? undefined}
+        leading={<ArtistImage artist={artist} size={52} isRound />}
+        trailing={
+          <Icon
+            name={isCurrent ? 'check-circle' : 'circle-outline'}
+            size={24}
+            color={isCurrent ? 'accentText' : 'textSubtle'}
+          />
+        }
+        onPress={() => onSelect(artist)}
+      />
+    );
+  }
+
+  if (notice && retrySearch)
+    return <ErrorState message={notice} onRetry={retrySearch} />;
+  if (notice) return <OfflineNotice message={notice} />;
+  if (artists.length > 0)
+    return <ListCard>{artists.map(renderArtist)}</ListCard>;
+  if (isSearching) return <ListSkeleton rowCount={3} />;
+  return (
+    <EmptyState
+      icon="account-search-outline"
+      tone="neutral"
+      title={t('match.emptyTitle')}
+      message={t('match.emptyMessage')}
+    />
+  );
+}

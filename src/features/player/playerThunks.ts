@@ -1,0 +1,127 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {attemptAsync} from 'es-toolkit';
+import type {AudioPlayer, PlaybackEvent} from '../../platform/AudioPlayer';
+import {
+  playbackFailed,
+  progressChanged,
+  queueCleared,
+  selectIsSongLoaded,
+  selectNextIndex,
+  songSelected,
+  songStarted,
+  statusChanged,
+  type PlayerQueue,
+} from '../../store/playerSlice';
+import type {AppThunk} from '../../store/storeTypes';
+import {runPlayerCommand} from './runPlayerCommand';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
+
+/** Past this position, Previous restarts the current song. */
+const RESTART_THRESHOLD_MS = 3_000;
+
+type PlayerThunk = AppThunk<Promise<void>>;
+
+/** Plays the full song where the account and the device allow it, and otherwise the preview. */
+async function startSong(
+  audioPlayer: AudioPlayer,
+  song: Song,
+  isMusicLinked: boolean,
+): Promise<UnknownAction> {
+  if (isMusicLinked && (await audioPlayer.canPlayFullSongs())) {
+    const [error] = await attemptAsync(() => audioPlayer.playFullSong(song));
+    if (error === null) return songStarted({isPreview: false});
+  }
+  if (song.previewUrl === null) return playbackFailed('noPreview');
+  await audioPlayer.playPreview(song.previewUrl);
+  return songStarted({isPreview: true});
+}
+
+export function playQueue(queue: PlayerQueue, startIndex: number): PlayerThunk {
+  return async (dispatch, getState) => {
+    const song = queue.songs[startIndex];
+    if (song === undefined) return;
+    dispatch(songSelected({queue, currentIndex: startIndex}));
+    await dispatch(
+      runPlayerCommand(async audioPlayer => {
+        await audioPlayer.stopPlayback();
+        const {session, sync} = getState();
+        if (!sync.isOnline) return playbackFailed('offline');
+        return startSong(
+          audioPlayer,
+          song,
+          session.account?.musicLinked ?? false,
+        );
+      }),
+    );
+  };
+}
+
+export function playSongAt(index: number): PlayerThunk {
+  return async (dispatch, getState) => {
+    const {queue} = getState().player;
+    if (queue) await dispatch(playQueue(queue, index));
+  };
+}
+
+/** Stops at the end of the queue. */
+export function playNextSong(): PlayerThunk {
+  return async (dispatch, getState) => {
+    const nextIndex = selectNextIndex(getState());
+    if (nextIndex === null) dispatch(statusChanged('stopped'));
+    else await dispatch(playSongAt(nextIndex));
+  };
+}
+
+export function playPreviousSong(): PlayerThunk {
+  return (dispatch, getState) => {
+    const {currentIndex, positionMs} = getState().player;
+    const isRestart = currentIndex === 0 || positionMs > RESTART_THRESHOLD_MS;
+    return dispatch(playSongAt(isRestart ? currentIndex : currentIndex - 1));
+  };
+}
+
+function setPlaybackStatus(status: 'playing' | 'paused'): PlayerThunk {
+  return runPlayerCommand(async audioPlayer => {
+    if (status === 'playing') await audioPlayer.resumePlayback();
+    else await audioPlayer.pausePlayback();
+    return statusChanged(status);
+  });
+}
+
+/** Restarts a song that has ended or failed. */
+export function togglePlayback(): PlayerThunk {
+  return async (dispatch, getState) => {
+    const {status, currentIndex} = getState().player;
+    if (status === 'playing') await dispatch(setPlaybackStatus('paused'));
+    if (status === 'paused') await dispatch(setPlaybackStatus('playing'));
+    if (status === 'stopped') await dispatch(playSongAt(currentIndex));
+  };
+}
+
+export function seekToPosition(positionMs: number): PlayerThunk {
+  return runPlayerCommand(async audioPlayer => {
+    await audioPlayer.seekTo(positionMs);
+    return progressChanged({positionMs});
+  });
+}
+
+export function closePlayer(): PlayerThunk {
+  return dispatch => {
+    dispatch(queueCleared());
+    return dispatch(
+      runPlayerCommand(async audioPlayer => {
+        await audioPlayer.stopPlayback();
+      }),
+    );
+  };
+}
+
+export function handlePlaybackEvent(event: PlaybackEvent): PlayerThunk {
+  return async (dispatch, getState) => {
+    // An event that arrives while no song is loaded belongs to the previous song.
+    if (!selectIsSongLoaded(getState())) return;
+    if (event.type === 'progress') dispatch(progressChanged(event));
+    else if (event.type === 'ended') await dispatch(playNextSong());
+    else dispatch(statusChanged(event.type));
+  };
+}

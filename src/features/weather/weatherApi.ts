@@ -1,0 +1,13 @@
+import {api} from '../../store/api';
+import type {
+  ForecastHour,
+  ForecastRequest,
+} from '@stublight/domain/weather/forecastSchemas';
+
+export const weatherApi = api.injectEndpoints({
+  endpoints: builder => ({
+    getForecast: builder.query<ForecastHour[], ForecastRequest>({
+      query: query => ({path: '/weather', query}),
+    }),
+  }),
+});
