@@ -26,9 +26,12 @@ function getOrderEvidence(text: string): DateOrder | 'ambiguous' | null {
   return null;
 }
 
-/** Returns a value whose date depends on the order. */
-export function findAmbiguousDate(values: string[]): string | undefined {
-  return values.find(value => getOrderEvidence(value) === 'ambiguous');
+/** Returns a value whose reading depends on the order, by preference one that is a date either way. */
+export function findOrderedDate(values: string[]): string | undefined {
+  return (
+    values.find(value => getOrderEvidence(value) === 'ambiguous') ??
+    values.find(getOrderEvidence)
+  );
 }
 
 /** Decides a column's order from all of its values. Returns null if the user has to choose. */

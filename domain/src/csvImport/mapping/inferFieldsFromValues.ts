@@ -1,8 +1,8 @@
-import {maxBy, uniq} from 'es-toolkit';
+import {maxBy, sortBy, uniq} from 'es-toolkit';
 import {normalizeText} from '../../text/normalizeText';
 import {isDateText} from '../dates/parseDate';
 import {parseFlag} from '../values/parseFlag';
-import {isRegion} from '../values/parseLocation';
+import {isCommonCountry, isRegion} from '../values/parseLocation';
 import {parseRating} from '../values/parseRating';
 import {
   hasMostly,
@@ -31,6 +31,13 @@ export function isDateColumn(column: ColumnProfile): boolean {
   );
 }
 
+function isCountryText(value: string): boolean {
+  return (
+    isCommonCountry(value) ||
+    (/^[A-Z]{2}$/.test(value) && parseFlag(value) === null)
+  );
+}
+
 function inferFormattedField(column: ColumnProfile): ImportField | null {
   if (hasMostly(column, value => /^[$£€¥]\s?\d|\d\s?[$£€¥]$/.test(value)))
     return 'price';
@@ -41,13 +48,7 @@ function inferFormattedField(column: ColumnProfile): ImportField | null {
   if (hasMostly(column, isCityAndRegion)) return 'location';
   if (hasMostly(column, value => value.length === 2 && isRegion(value)))
     return 'region';
-  if (
-    hasMostly(
-      column,
-      value => /^([A-Z]{2}|USA)$/.test(value) && parseFlag(value) === null,
-    )
-  )
-    return 'country';
+  if (hasMostly(column, isCountryText)) return 'country';
   return isRatingColumn(column) ? 'rating' : null;
 }
 
@@ -66,9 +67,20 @@ function countVenueWords({samples}: ColumnProfile): number {
   ).length;
 }
 
+function isBesideRegionOrCountry(
+  column: ColumnProfile,
+  columns: ColumnProfile[],
+): boolean {
+  const index = columns.indexOf(column);
+  return [columns[index - 1], columns[index + 1]].some(
+    neighbor => neighbor?.field === 'region' || neighbor?.field === 'country',
+  );
+}
+
 /**
  * Returns the fields of a file without known headers. The first text columns
- * are artist, venue and city, unless words such as "Hall" mark another as the venue.
+ * are artist, venue and city, unless words such as "Hall" mark another as the
+ * venue, or a country beside it marks another as the city.
  */
 export function inferFieldsFromValues(
   columns: ColumnProfile[],
@@ -85,8 +97,9 @@ export function inferFieldsFromValues(
     [...textColumns.slice(1), ...textColumns.slice(0, 1)],
     countVenueWords,
   );
-  const [artistColumn, cityColumn] = textColumns.filter(
-    column => column !== venueColumn,
+  const [artistColumn, cityColumn] = sortBy(
+    textColumns.filter(column => column !== venueColumn),
+    [column => Number(isBesideRegionOrCountry(column, formattedColumns))],
   );
   const textFields = new Map<ColumnProfile | undefined, ImportField>([
     [venueColumn, 'venue'],

@@ -63,7 +63,7 @@ function refineField(column: ColumnProfile): ImportField | null {
     // "Note" and "Nota" are a rating in French, German and Spanish.
     case 'notes':
       return /^not[ea]\b/i.test(header) &&
-        hasMostly(column, value => parseRating(value, 10) !== null)
+        hasMostly(column, value => Boolean(parseRating(value, 10)))
         ? 'rating'
         : field;
     // "State" and "Estado" can be a status.

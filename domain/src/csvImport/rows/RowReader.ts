@@ -12,6 +12,12 @@ export interface FieldColumn {
 
 export type ColumnsByField = Partial<Record<ImportField, FieldColumn[]>>;
 
+function foldFullWidth(text: string): string {
+  return text.replace(/[\uff01-\uffe6]/g, character =>
+    character.normalize('NFKC'),
+  );
+}
+
 /** Reads one row's cells by field, and collects warnings about the optional ones. */
 export class RowReader {
   readonly warnings: RowWarning[] = [];
@@ -61,7 +67,8 @@ export class RowReader {
   ): Value | null {
     const text = this.getText(field);
     if (text === '') return null;
-    const value = text.length > MAX_NAME_LENGTH ? null : parseText(text);
+    const value =
+      text.length > MAX_NAME_LENGTH ? null : parseText(foldFullWidth(text));
     if (value === null)
       this.warnings.push({code: 'unreadable', field, value: text});
     return value;

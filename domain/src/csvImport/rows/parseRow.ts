@@ -1,5 +1,4 @@
 import type {ConcertInput, LineupEntryInput} from '../../concerts/concertInput';
-import {parseNameList} from '../../csvExport/nameList';
 import {MAX_NAME_LENGTH} from '../../limits';
 import type {ParsedDate} from '../dates/parseDate';
 import type {CsvRow} from '../table/parseCsvRows';
@@ -14,43 +13,16 @@ import {
   readTimes,
   readTitles,
 } from './readDetails';
-import {readLineup, readRole, removeVenueSuffix} from './readLineup';
+import {
+  readArtists,
+  readFixedArtists,
+  readMainNames,
+  readRole,
+  type RowArtists,
+} from './readLineup';
 import {readVenue, readVenueName} from './readVenue';
 import type {RowContext} from './rowContext';
 import {RowReader} from './RowReader';
-
-interface RowArtists {
-  lineup: LineupEntryInput[];
-  flaggedFestivalName: string;
-}
-
-function readArtists(
-  reader: RowReader,
-  venueName: string,
-  fixedText?: string,
-): RowArtists {
-  const mainNames =
-    fixedText === undefined
-      ? reader
-          .getNames('artist')
-          .map(name => removeVenueSuffix(name, venueName))
-      : parseNameList(fixedText);
-  const isFestivalCell =
-    reader.parseOptional('festivalFlag', parseFlag) &&
-    reader.getText('festival') === '';
-  if (!isFestivalCell || fixedText !== undefined)
-    return {lineup: readLineup(reader, mainNames), flaggedFestivalName: ''};
-
-  const flaggedFestivalName = reader.getText('artist');
-  const lineup = readLineup(
-    reader,
-    mainNames.filter(name => !flaggedFestivalName.includes(name)),
-  );
-  if (lineup.length > 0) return {lineup, flaggedFestivalName};
-  // A concert needs an artist, so the festival's name serves as one.
-  reader.warnings.push({code: 'festival_without_lineup'});
-  return {lineup: readLineup(reader, mainNames), flaggedFestivalName};
-}
 
 function findNameErrors(
   lineup: LineupEntryInput[],
@@ -126,7 +98,13 @@ export function parseRow(
 ): ParsedRow {
   const reader = new RowReader(cells, context.columnsByField);
   const venueName = fix.venue ?? readVenueName(reader);
-  const artists = readArtists(reader, venueName, fix.artist);
+  const artists =
+    fix.artist === undefined
+      ? readArtists(
+          reader,
+          readMainNames(reader, venueName, context.isDiaryExport),
+        )
+      : readFixedArtists(reader, fix.artist);
   const dateText = fix.date ?? readDateText(reader);
   const dateResult = context.parseConcertDate(dateText, readYear(reader));
 

@@ -71,7 +71,6 @@ export function readSeat(reader: RowReader): string | null {
 }
 
 interface TitleSources {
-  /** The artist cell of a row that is flagged as a festival. */
   flaggedFestivalName: string;
   firstArtistName: string;
   isDateRange: boolean;
@@ -86,7 +85,8 @@ export function readTitles(
   const isFestival = isDateRange || /festival|fest\b|open air/i.test(eventName);
   const isTour =
     !isFestival &&
-    (!eventName.startsWith(firstArtistName) || /\btour\b/i.test(eventName));
+    (!eventName.toLowerCase().includes(firstArtistName.toLowerCase()) ||
+      /\btour\b/i.test(eventName));
   const festivalName =
     reader.getText('festival') ||
     flaggedFestivalName ||

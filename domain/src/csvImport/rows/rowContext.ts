@@ -16,10 +16,12 @@ interface RowOptions {
 }
 
 /** What all rows of a table share. */
-export interface RowContext {
+export interface RowContext extends Pick<
+  CsvTable,
+  'expectedCellCount' | 'isDiaryExport'
+> {
   mapping: ImportMapping;
   today: string;
-  expectedCellCount: number;
   columnsByField: ColumnsByField;
   parseConcertDate: ConcertDateParser;
   parseLocation: (text: string) => Location;
@@ -57,6 +59,7 @@ export function buildRowContext(
     mapping,
     today,
     expectedCellCount: table.expectedCellCount,
+    isDiaryExport: table.isDiaryExport,
     columnsByField: groupColumnsByField(table, mapping, diaryArtistNames),
     parseConcertDate: createConcertDateParser(mapping.dateOrder, today),
     parseLocation: table.isDiaryExport

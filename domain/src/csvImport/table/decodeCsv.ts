@@ -10,6 +10,17 @@ const SPREADSHEET_SIGNATURES = [
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
 
+const SAMPLE_RADIUS_BYTES = 8 * 1024;
+
+/** chardet takes about 10 ms a kilobyte without a JIT, so it gets only the bytes around the first non-ASCII one. */
+function getSample(bytes: Uint8Array): Uint8Array {
+  const index = bytes.findIndex(byte => byte > 0x7f);
+  return bytes.subarray(
+    Math.max(0, index - SAMPLE_RADIUS_BYTES),
+    index + SAMPLE_RADIUS_BYTES,
+  );
+}
+
 export function decodeCsv(bytes: Uint8Array): string {
   const isSpreadsheet = SPREADSHEET_SIGNATURES.some(signature =>
     signature.every((byte, index) => bytes[index] === byte),
@@ -27,7 +38,7 @@ export function decodeCsv(bytes: Uint8Array): string {
     );
   }
   try {
-    return new TextDecoder(detect(bytes) ?? undefined).decode(bytes);
+    return new TextDecoder(detect(getSample(bytes)) ?? undefined).decode(bytes);
   } catch (error) {
     throw new CsvImportError('unreadable_file', `${error}: save it as UTF-8`);
   }

@@ -30,6 +30,19 @@ const REGIONS = new Set([
   ),
 ]);
 
+const COMMON_COUNTRIES = new Set([
+  ...'uk,united kingdom,england,scotland,wales,ireland,usa,united states,canada,mexico,brazil,argentina,australia,new zealand,japan'.split(
+    ',',
+  ),
+  ...'germany,deutschland,france,spain,espana,italy,portugal,netherlands,belgium,switzerland,austria,denmark,norway,sweden,finland,poland'.split(
+    ',',
+  ),
+]);
+
+export function isCommonCountry(text: string): boolean {
+  return COMMON_COUNTRIES.has(normalizeText(text));
+}
+
 export function isRegion(text: string): boolean {
   return REGIONS.has(normalizeText(text).replaceAll('.', ''));
 }

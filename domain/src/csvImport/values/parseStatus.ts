@@ -8,7 +8,7 @@ export type ImportStatus = (typeof IMPORT_STATUSES)[number];
 const STATUS_PATTERNS: [ImportStatus, RegExp][] = [
   [
     'cancelled',
-    /cancel|postponed|called off|abgesagt|ausgefallen|verschoben|annule|reporte|aplazado|suspendido/,
+    /cancel|postponed|rescheduled|called off|abgesagt|ausgefallen|verschoben|annule|reporte|aplazado|suspendido/,
   ],
   [
     'missed',

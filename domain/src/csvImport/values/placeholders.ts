@@ -39,6 +39,7 @@ export function detectBlankValues(
   const patterns = [BLANK_PATTERN];
   if (!NAME_FIELDS.includes(field)) patterns.push(OPTIONAL_BLANK_PATTERN);
   if (OPTIONAL_NAME_FIELDS.includes(field)) patterns.push(NO_NAME_PATTERN);
+  if (field === 'notes') patterns.push(/^0$/);
   return [...new Set(values)].filter(value =>
     patterns.some(pattern => pattern.test(value)),
   );
