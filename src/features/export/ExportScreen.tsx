@@ -1,7 +1,39 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {OfflineNotice} from '../../components/feedback/Notice';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {StepTitle} from '../../components/layout/StepTitle';
+import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {countConcerts} from '../../database/queries/concertQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useAppDispatch, useIsOnline} from '../../store/hooks';
+import {ArchiveCard} from './components/ArchiveCard';
+import {RestoreCard} from './components/RestoreCard';
+import {TaskCard} from './components/TaskCard';
+import {exportCsv} from './exportCsv';
+import {useFileTask} from './useFileTask';
 
 export function ExportScreen(): ReactElement {
-  return <ScreenHeader title="Export" />;
+  const {t} = useTranslation('diaryExport');
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const concertCount = useDatabaseQuery(countConcerts, {}, useCurrentMinute());
+  const csvTask = useFileTask(() => dispatch(exportCsv(Date.now())));
+  return (
+    <ScrollScreen title={t('title')}>
+      <StepTitle
+        title={t('heading')}
+        description={t(concertCount === 0 ? 'emptyDescription' : 'description')}
+      />
+      {!isOnline && <OfflineNotice message={t('offline')} />}
+      <ArchiveCard />
+      <TaskCard
+        name="csv"
+        icon="file-table-outline"
+        task={csvTask}
+        disabled={concertCount === 0}
+      />
+      <RestoreCard />
+    </ScrollScreen>
+  );
 }

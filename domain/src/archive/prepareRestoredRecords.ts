@@ -1,0 +1,103 @@
+import {deriveId} from '../records/recordIds';
+import type {SyncedRecord, TableName} from '../records/recordTypes';
+import type {RecordsByTable} from '../records/syncSchemas';
+import {CONCERT_CHILD_TABLES, TABLE_NAMES} from '../records/tables';
+
+/** Other records depend on these even when they are deleted. */
+const TABLES_WITH_NEEDED_DELETIONS: TableName[] = [
+  'artists',
+  'venues',
+  'concert_artists',
+];
+
+interface RestoredRecords {
+  records: RecordsByTable;
+  /** Maps each attachment's `storageKey` to the one that its file has in the archive. */
+  archivedStorageKeys: Map<unknown, string>;
+}
+
+/** The result is the same on every restore until that concert is deleted too. */
+function deriveUsableId(
+  concertId: string,
+  retiredConcertIds: ReadonlySet<string>,
+): string {
+  return retiredConcertIds.has(concertId)
+    ? deriveUsableId(deriveId('restored', concertId), retiredConcertIds)
+    : concertId;
+}
+
+function prepareConcert(concert: SyncedRecord, id: string): SyncedRecord {
+  const {coverAttachmentId} = concert;
+  const hasMovedCover = id !== concert.id && coverAttachmentId !== null;
+  return {
+    ...concert,
+    id,
+    coverAttachmentId: hasMovedCover
+      ? deriveId(id, String(coverAttachmentId))
+      : coverAttachmentId,
+    // The server holds the concerts of one import job to the free limit.
+    importJobId: null,
+    shareToken: null,
+  };
+}
+
+function moveChild(
+  table: TableName,
+  child: SyncedRecord,
+  concertId: string,
+): SyncedRecord {
+  if (concertId === child.concertId) return child;
+  const key = table === 'concert_artists' ? String(child.artistId) : child.id;
+  const movedChild = {...child, concertId, id: deriveId(concertId, key)};
+  return table === 'attachments'
+    ? {...movedChild, storageKey: deriveId(concertId, 'file', child.id)}
+    : movedChild;
+}
+
+/**
+ * Returns the archive's undeleted records as this diary has to store them. The
+ * server ignores a purged concert's id for good, and may purge a deleted one at
+ * any time, so each of `retiredConcertIds` gets a new id, as do its children.
+ */
+export function prepareRestoredRecords(
+  archived: RecordsByTable,
+  retiredConcertIds: ReadonlySet<string>,
+): RestoredRecords {
+  const records: RecordsByTable = {};
+  for (const table of TABLE_NAMES)
+    records[table] = archived[table]?.filter(
+      record =>
+        record.deletedAt === null ||
+        TABLES_WITH_NEEDED_DELETIONS.includes(table),
+    );
+
+  const concertIds = new Map<unknown, string>();
+  records.concerts = records.concerts?.map(concert => {
+    const id = deriveUsableId(concert.id, retiredConcertIds);
+    concertIds.set(concert.id, id);
+    return prepareConcert(concert, id);
+  });
+
+  const archivedStorageKeys = new Map<unknown, string>();
+  for (const table of CONCERT_CHILD_TABLES) {
+    records[table] = records[table]?.flatMap(child => {
+      const concertId = concertIds.get(child.concertId);
+      if (concertId === undefined) return [];
+      const movedChild = moveChild(table, child, concertId);
+      if (table === 'attachments')
+        archivedStorageKeys.set(
+          movedChild.storageKey,
+          String(child.storageKey),
+        );
+      return movedChild;
+    });
+  }
+
+  records.chat_messages = records.chat_messages?.map(message => ({
+    ...message,
+    citedConcertIds: (message.citedConcertIds as string[]).map(
+      id => concertIds.get(id) ?? id,
+    ),
+  }));
+  return {records, archivedStorageKeys};
+}

@@ -1,0 +1,289 @@
+import {strToU8, unzipSync, zipSync} from 'fflate';
+import sql from 'sql-template-tag';
+import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
+import {writeDemoDiary} from '../../../dev/demo/writeDemoDiary';
+import {runInTransaction} from '../../../server/src/database/runInTransaction';
+import {purgeConcerts} from '../../../server/src/sync/purgedConcerts';
+import {addConcerts} from '../../../test/builders/addConcerts';
+import {buildCsvLines} from '../../../test/builders/planCsv';
+import {createFakeFileStorage} from '../../../test/fakes/createFakeFileStorage';
+import {createFakeZipArchiver} from '../../../test/fakes/createFakeZipArchiver';
+import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
+import {
+  planCreation,
+  planUserEdit,
+} from '../../database/mutations/recordChanges';
+import {
+  deleteConcert,
+  editConcertFields,
+} from '../../database/mutations/updateConcert';
+import {writeChanges} from '../../database/mutations/writeChanges';
+import {selectConcerts} from '../../database/queries/concertQueries';
+import {selectRecords} from '../../database/selectRows';
+import {getAttachmentPath} from '../../sync/attachmentPaths';
+import {importCsv} from '../import/importCsv';
+import {exportArchive} from './exportArchive';
+import {restoreArchive} from './restoreArchive';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
+
+const api = setUpTestApi();
+let device;
+let otherAccountDevice;
+
+async function createAccountDevice() {
+  const user = await createTestUser(api);
+  const fileStorage = createFakeFileStorage();
+  return {
+    user,
+    fileStorage,
+    zipArchiver: createFakeZipArchiver(fileStorage),
+    ...(await createHeadlessDevice(api.url, user.token)),
+  };
+}
+
+beforeEach(async () => {
+  device = await createAccountDevice();
+  otherAccountDevice = await createAccountDevice();
+});
+
+/** Returns the bytes of the zip that `device` hands to the share sheet. */
+async function exportZip() {
+  let zipBytes;
+  const shareSheet = {
+    shareContent: async ({file}) =>
+      (zipBytes = device.fileStorage.readFile(file.uri)),
+  };
+  const dispatch = thunk =>
+    thunk(dispatch, vi.fn(), {
+      database: device.database,
+      platform: {...device, shareSheet},
+    });
+  await dispatch(
+    exportArchive({
+      nowMs: Date.now(),
+      signal: new AbortController().signal,
+      onProgress: vi.fn(),
+    }),
+  );
+  return zipBytes;
+}
+
+function editArchiveJson(zipBytes, editContent) {
+  const entries = unzipSync(zipBytes);
+  const content = JSON.parse(Buffer.from(entries['diary.json']).toString());
+  editContent(content);
+  return zipSync({'diary.json': strToU8(JSON.stringify(content))});
+}
+
+const restoreZip = (target, zipBytes) =>
+  restoreArchive(
+    target.database,
+    target,
+    target.fileStorage.addTemporaryFile('a.zip', zipBytes).uri,
+  );
+const getConcerts = ({database}) =>
+  selectConcerts(database, {filter: {}}, Date.now());
+const selectAllTables = ({database}) =>
+  Promise.all(
+    TABLE_NAMES.map(table =>
+      selectRecords(database, table, sql`1 order by id`),
+    ),
+  );
+
+async function addConcertWithCover() {
+  const [concertId] = await addConcerts(device.database, {notes: 'Archived'});
+  const id = createRandomId();
+  const fields = {
+    concertId,
+    kind: 'photo',
+    fileName: 'a.jpg',
+    storageKey: createRandomId(),
+    mime: 'image/jpeg',
+    bytes: 5,
+    uploadState: 'uploaded',
+  };
+  device.fileStorage.writeFile(
+    device.fileStorage.getDocumentUri(getAttachmentPath(fields)),
+    'photo',
+  );
+  await writeChanges(device.database, Date.now(), () => [
+    planCreation('attachments', id, fields),
+    planUserEdit('concerts', concertId, {coverAttachmentId: id}),
+  ]);
+  return concertId;
+}
+
+async function readOnlyCover(target) {
+  const [concert] = await getConcerts(target);
+  const [cover] = await selectRecords(
+    target.database,
+    'attachments',
+    sql`id = ${concert.coverAttachmentId} and concertId = ${concert.id}`,
+  );
+  const content = await target.fileStorage.readText(
+    target.fileStorage.getDocumentUri(getAttachmentPath(cover)),
+  );
+  return {content, uploadState: cover.uploadState};
+}
+
+async function purgeOnlyConcert() {
+  const [concert] = await getConcerts(device);
+  await device.syncRecords();
+  await runInTransaction(api.server.pool, client =>
+    purgeConcerts(client, device.user.id, [concert.id]),
+  );
+  await device.syncRecords();
+}
+
+test('restores every record into another account', async () => {
+  await writeDemoDiary(device.database, Date.now());
+
+  await restoreZip(otherAccountDevice, await exportZip());
+
+  expect(await otherAccountDevice.syncRecords()).toEqual([]);
+  expect(await selectAllTables(otherAccountDevice)).toEqual(
+    await selectAllTables(device),
+  );
+});
+
+test('restores an attachment and queues its upload', async () => {
+  await addConcertWithCover();
+
+  await restoreZip(otherAccountDevice, await exportZip());
+
+  expect(await readOnlyCover(otherAccountDevice)).toEqual({
+    content: 'photo',
+    uploadState: 'pending',
+  });
+});
+
+test('keeps an edit made after the export', async () => {
+  const concertId = await addConcertWithCover();
+  const zipBytes = await exportZip();
+  await editConcertFields(
+    device.database,
+    concertId,
+    {notes: 'Edited'},
+    Date.now(),
+  );
+
+  await restoreZip(device, zipBytes);
+
+  expect(await getConcerts(device)).toMatchObject([{notes: 'Edited'}]);
+});
+
+test('brings back a deleted concert with its cover', async () => {
+  const concertId = await addConcertWithCover();
+  const zipBytes = await exportZip();
+  await deleteConcert(device.database, concertId, Date.now());
+
+  await restoreZip(device, zipBytes);
+
+  expect(await readOnlyCover(device)).toEqual({
+    content: 'photo',
+    uploadState: 'pending',
+  });
+});
+
+test('restoring twice adds nothing', async () => {
+  const concertId = await addConcertWithCover();
+  const zipBytes = await exportZip();
+  await deleteConcert(device.database, concertId, Date.now());
+  await restoreZip(device, zipBytes);
+  const expected = await selectAllTables(device);
+
+  await restoreZip(device, zipBytes);
+
+  expect(await selectAllTables(device)).toEqual(expected);
+});
+
+test('brings back a concert that was purged, restored and purged again', async () => {
+  await addConcertWithCover();
+  const zipBytes = await exportZip();
+  await purgeOnlyConcert();
+  await restoreZip(device, zipBytes);
+  await purgeOnlyConcert();
+
+  await restoreZip(device, zipBytes);
+  await device.syncRecords();
+
+  const secondDevice = await createHeadlessDevice(api.url, device.user.token);
+  await secondDevice.syncRecords();
+  expect(await getConcerts(secondDevice)).toMatchObject([{notes: 'Archived'}]);
+});
+
+test('is not held to the free import limit', async () => {
+  await importCsv(
+    device.database,
+    Buffer.from(buildCsvLines(60).join('\n')),
+    Date.now(),
+  );
+
+  const report = await restoreZip(otherAccountDevice, await exportZip());
+
+  expect(report.addedConcertCount).toBe(60);
+  expect(await otherAccountDevice.syncRecords()).toEqual([]);
+});
+
+test('drops the share token', async () => {
+  await addConcerts(device.database, {});
+  const zipBytes = editArchiveJson(
+    await exportZip(),
+    ({records}) => (records.concerts[0].shareToken = 'token'),
+  );
+
+  await restoreZip(otherAccountDevice, zipBytes);
+
+  expect(await getConcerts(otherAccountDevice)).toMatchObject([
+    {shareToken: null},
+  ]);
+});
+
+test('leaves out and counts an invalid concert with its lineup', async () => {
+  await addConcerts(device.database, {}, {date: '2020'});
+  const zipBytes = editArchiveJson(
+    await exportZip(),
+    ({records}) => (records.concerts[0].rating = 11),
+  );
+
+  expect(await restoreZip(otherAccountDevice, zipBytes)).toMatchObject({
+    addedConcertCount: 1,
+    invalidRecordCount: 2,
+  });
+});
+
+test('counts an attachment whose file is not in the archive', async () => {
+  await addConcertWithCover();
+  const zipBytes = zipSync({
+    'diary.json': unzipSync(await exportZip())['diary.json'],
+  });
+
+  expect(await restoreZip(otherAccountDevice, zipBytes)).toMatchObject({
+    addedConcertCount: 1,
+    missingFileCount: 1,
+  });
+});
+
+test.each([
+  [
+    'invalid_archive',
+    'a file that is no zip',
+    Buffer.from('Date,Artist,Venue'),
+  ],
+  ['invalid_archive', 'another zip', zipSync({'notes.txt': strToU8('hello')})],
+  [
+    'invalid_archive',
+    'truncated JSON',
+    zipSync({'diary.json': strToU8('{"format"')}),
+  ],
+  [
+    'newer_archive',
+    'a later version',
+    zipSync({
+      'diary.json': strToU8('{"format":"stublight-archive","version":2}'),
+    }),
+  ],
+])('refuses with %s for %s', async (code, _name, zipBytes) => {
+  await expect(restoreZip(device, zipBytes)).rejects.toMatchObject({code});
+});

@@ -1,0 +1,163 @@
+import type {Database} from '@nozbe/watermelondb';
+import {isEqual, uniqBy} from 'es-toolkit';
+import sql from 'sql-template-tag';
+import {storeRecords} from '../../database/mutations/storeRecords';
+import {selectPurgedConcertIds} from '../../database/purgedConcertIds';
+import {
+  selectCount,
+  selectRecords,
+  selectRows,
+  toSqlList,
+} from '../../database/selectRows';
+import type {FileStorage} from '../../platform/FileStorage';
+import type {PlatformAdapters} from '../../platform/PlatformAdapters';
+import {getAttachmentPath} from '../../sync/attachmentPaths';
+import {RECORDS_FILE_NAME} from './exportArchive';
+import {runWithTemporaryDirectory} from './shareFiles';
+import {
+  ArchiveError,
+  parseArchiveJson,
+} from '@stublight/domain/archive/archiveFormat';
+import {prepareRestoredRecords} from '@stublight/domain/archive/prepareRestoredRecords';
+import {mergeRecords} from '@stublight/domain/records/mergeRecords';
+import type {
+  Attachment,
+  SyncedRecord,
+  TableName,
+} from '@stublight/domain/records/recordTypes';
+import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
+
+type ArchiveAdapters = Pick<PlatformAdapters, 'fileStorage' | 'zipArchiver'>;
+
+export interface RestoreReport {
+  addedConcertCount: number;
+  invalidRecordCount: number;
+  /** The attachments left out because neither the archive nor the diary has their file. */
+  missingFileCount: number;
+}
+
+async function extractRecordsJson(
+  {fileStorage, zipArchiver}: ArchiveAdapters,
+  zipUri: string,
+  directoryUri: string,
+): Promise<string> {
+  try {
+    await zipArchiver.unzipFile(zipUri, directoryUri);
+    return await fileStorage.readText(`${directoryUri}/${RECORDS_FILE_NAME}`);
+  } catch (error) {
+    throw new ArchiveError(
+      'invalid_archive',
+      `Cannot extract ${RECORDS_FILE_NAME}: ${error}`,
+    );
+  }
+}
+
+async function selectRetiredConcertIds(
+  database: Database,
+): Promise<Set<string>> {
+  const deletedRows = await selectRows<{id: string}>(
+    database,
+    sql`select id from concerts where deletedAt is not null`,
+  );
+  return new Set([
+    ...deletedRows.map(row => row.id),
+    ...(await selectPurgedConcertIds(database)),
+  ]);
+}
+
+/** Copies the files of the attachments that are new to the diary, and returns their records, queued for upload. */
+async function restoreAttachments(
+  database: Database,
+  fileStorage: FileStorage,
+  attachments: Attachment[],
+  getArchivedUri: (attachment: Attachment) => string,
+): Promise<{records: Attachment[]; missingFileCount: number}> {
+  const storedRows = await selectRows<{id: string; storageKey: string}>(
+    database,
+    sql`select id, storageKey from attachments`,
+  );
+  const usedKeys = new Set(storedRows.flatMap(row => [row.id, row.storageKey]));
+  const newAttachments = attachments.filter(
+    ({id, storageKey}) => !usedKeys.has(id) && !usedKeys.has(storageKey),
+  );
+
+  const records: Attachment[] = [];
+  for (const attachment of newAttachments) {
+    const archivedUri = getArchivedUri(attachment);
+    if (!(await fileStorage.fileExists(archivedUri))) continue;
+    await fileStorage.copyFile(
+      archivedUri,
+      fileStorage.getDocumentUri(getAttachmentPath(attachment)),
+    );
+    records.push({...attachment, uploadState: 'pending'});
+  }
+  return {records, missingFileCount: newAttachments.length - records.length};
+}
+
+/** Returns the records that are new, and the merges that differ from what is stored. */
+async function mergeWithStoredRecords(
+  database: Database,
+  table: TableName,
+  records: SyncedRecord[] = [],
+): Promise<SyncedRecord[]> {
+  const storedRecords: SyncedRecord[] = await selectRecords(
+    database,
+    table,
+    sql`id in ${toSqlList(records.map(record => record.id))}`,
+  );
+  const storedRecordsById = new Map(
+    storedRecords.map(record => [record.id, record]),
+  );
+  return uniqBy(records, record => record.id).flatMap(record => {
+    const storedRecord = storedRecordsById.get(record.id);
+    if (storedRecord === undefined) return record;
+    const merged = mergeRecords(table, storedRecord, record);
+    return isEqual(merged, storedRecord) ? [] : merged;
+  });
+}
+
+/** Merges an archive into the diary in one batch. Later edits stay, and restoring twice adds nothing. */
+export function restoreArchive(
+  database: Database,
+  adapters: ArchiveAdapters,
+  zipUri: string,
+): Promise<RestoreReport> {
+  const {fileStorage} = adapters;
+  const countStoredConcerts = (): Promise<number> =>
+    selectCount(database, sql`select count(*) as count from concerts`);
+
+  return runWithTemporaryDirectory(fileStorage, async directoryUri => {
+    const archive = parseArchiveJson(
+      await extractRecordsJson(adapters, zipUri, directoryUri),
+    );
+    return database.write(async () => {
+      const {records, archivedStorageKeys} = prepareRestoredRecords(
+        archive.records,
+        await selectRetiredConcertIds(database),
+      );
+      const attachments = await restoreAttachments(
+        database,
+        fileStorage,
+        records.attachments as Attachment[],
+        ({storageKey, mime}) =>
+          `${directoryUri}/${getAttachmentPath({storageKey: archivedStorageKeys.get(storageKey) ?? storageKey, mime})}`,
+      );
+      const changedRecords: RecordsByTable = {attachments: attachments.records};
+      for (const table of TABLE_NAMES)
+        changedRecords[table] ??= await mergeWithStoredRecords(
+          database,
+          table,
+          records[table],
+        );
+
+      const previousConcertCount = await countStoredConcerts();
+      await storeRecords(database, changedRecords);
+      return {
+        addedConcertCount: (await countStoredConcerts()) - previousConcertCount,
+        invalidRecordCount: archive.invalidRecordCount,
+        missingFileCount: attachments.missingFileCount,
+      };
+    });
+  });
+}
