@@ -1,0 +1,95 @@
+import {uniq} from 'es-toolkit';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/primitives/AppText';
+import {Badge} from '../../../components/primitives/Badge';
+import {Icon} from '../../../components/primitives/Icon';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {useSheet} from '../../../components/sheets/useSheet';
+import type {MappingProps} from '../importDraft';
+import {abbreviateCell, getColumnLabel} from '../importMessages';
+import {ColumnSheet} from './ColumnSheet';
+import {
+  getColumnValues,
+  type CsvTable,
+} from '@stublight/domain/csvImport/table/readCsvTable';
+
+const SAMPLE_CELL_COUNT = 3;
+
+function formatSampleCells(table: CsvTable): string[] {
+  return table.headers.map((_header, index) =>
+    uniq(getColumnValues(table, index))
+      .slice(0, SAMPLE_CELL_COUNT)
+      .map(abbreviateCell)
+      .join(' · '),
+  );
+}
+
+export function ColumnList(mappingProps: MappingProps): ReactElement {
+  const {t} = useTranslation('csvImport');
+  const {table, mapping} = mappingProps;
+  const sampleTexts = useMemo(() => formatSampleCells(table), [table]);
+  const [sheet, openSheet] = useSheet();
+  const [editedIndex, setEditedIndex] = useState(0);
+
+  function editColumn(columnIndex: number): void {
+    setEditedIndex(columnIndex);
+    openSheet();
+  }
+
+  return (
+    <>
+      <ListCard>
+        {mapping.columns.map(({field}, index) => (
+          <Touchable
+            key={index}
+            onPress={() => editColumn(index)}
+            style={styles.row}>
+            <View style={styles.text}>
+              <View style={styles.heading}>
+                <AppText variant="cardTitle">
+                  {getColumnLabel(table, index)}
+                </AppText>
+                <Badge
+                  label={t(`fields.${field ?? 'none'}`)}
+                  tone={field ? 'accent' : 'neutral'}
+                />
+              </View>
+              <AppText variant="caption" color="textSubtle" numberOfLines={1}>
+                {sampleTexts[index] || t('mapping.emptyColumn')}
+              </AppText>
+            </View>
+            <Icon name="chevron-right" color="textSubtle" />
+          </Touchable>
+        ))}
+      </ListCard>
+      <ColumnSheet
+        {...sheet}
+        {...mappingProps}
+        columnIndex={editedIndex}
+        sampleText={sampleTexts[editedIndex]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 10,
+    paddingLeft: 4,
+  },
+  text: {flex: 1, gap: 4},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 4,
+  },
+});

@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
+import {AppText} from '../../../components/primitives/AppText';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {StatCard} from '../../../components/primitives/StatCard';
+import {useFormatters} from '../../../i18n/useFormatters';
+import type {ColorName} from '../../../theme/colors';
+
+interface Count {
+  caption: string;
+  count: number;
+  color: ColorName;
+}
+
+/** Totals side by side, or as a list where they do not fit. */
+export function CountCards({counts}: {counts: Count[]}): ReactElement {
+  const {formatNumber} = useFormatters();
+  const isNarrow = useIsNarrowLayout();
+  const cards = counts.map(({caption, count, color}) => ({
+    caption,
+    value: formatNumber(count),
+    valueColor: count === 0 ? 'textSubtle' : color,
+  }));
+  if (!isNarrow)
+    return (
+      <View style={styles.row}>
+        {cards.map(card => (
+          <StatCard key={card.caption} {...card} />
+        ))}
+      </View>
+    );
+  return (
+    <ListCard>
+      {cards.map(({caption, value, valueColor}) => (
+        <ListRow
+          key={caption}
+          title={caption}
+          trailing={
+            <AppText variant="subheading" color={valueColor}>
+              {value}
+            </AppText>
+          }
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 10},
+});

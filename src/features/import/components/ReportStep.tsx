@@ -1,0 +1,115 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useShowToast} from '../../../components/feedback/ToastProvider';
+import {Button} from '../../../components/primitives/Button';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {Separator} from '../../../components/primitives/Separator';
+import {useSheet} from '../../../components/sheets/useSheet';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {usePlatform} from '../../../platform/PlatformContext';
+import {shareCsv} from '../../export/shareFiles';
+import type {ImportDraft} from '../importDraft';
+import type {ImportReport} from '../useImportCommit';
+import {CountCards} from './CountCards';
+import {FreeLimitNotice} from './FreeLimitNotice';
+import {RowCard} from './RowCard';
+import {RowList} from './RowList';
+import {ImportStepTitle, StepScreen} from './StepScreen';
+import {UndoImportSheet} from './UndoImportSheet';
+import {formatSkippedRowsCsv} from '@stublight/domain/csvImport/formatSkippedRowsCsv';
+import {listSkippedRows} from '@stublight/domain/csvImport/plan/planImport';
+
+export function ReportStep({
+  draft,
+  report,
+}: {
+  draft: ImportDraft;
+  report: ImportReport;
+}): ReactElement {
+  const {t} = useTranslation('csvImport');
+  const navigation = useAppNavigation();
+  const platform = usePlatform();
+  const showToast = useShowToast();
+  const [undoSheet, openUndoSheet] = useSheet();
+  const {importJobId, plan} = report;
+  const skippedResults = useMemo(
+    () => plan.rowResults.filter(result => result.skipReason),
+    [plan],
+  );
+  const importedRowCount = plan.rowResults.length - skippedResults.length;
+
+  function saveSkippedRows(): void {
+    const csv = formatSkippedRowsCsv(draft.table, listSkippedRows(plan), {
+      rowNumberHeader: t('report.rowNumberHeader'),
+      reasonHeader: t('report.reasonHeader'),
+      formatReason: reason => t(`reasons.${reason}`),
+    });
+    shareCsv(platform, t('report.skippedFileName'), csv).catch(() =>
+      showToast({message: t('report.saveFailed')}),
+    );
+  }
+
+  return (
+    <StepScreen
+      step="report"
+      isScrollable={false}
+      actions={
+        <Button
+          label={t('report.action')}
+          onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
+        />
+      }>
+      <RowList
+        results={skippedResults}
+        renderResult={result => <RowCard result={result} />}>
+        <ImportStepTitle
+          step="report"
+          description={t('report.description', {
+            count: plan.concerts.length,
+            fileName: draft.file.fileName,
+          })}
+        />
+        <CountCards
+          counts={[
+            {
+              caption: t('report.imported', {count: importedRowCount}),
+              count: importedRowCount,
+              color: 'success',
+            },
+            {
+              caption: t('report.skipped', {count: skippedResults.length}),
+              count: skippedResults.length,
+              color: 'warning',
+            },
+          ]}
+        />
+        <FreeLimitNotice rowCount={plan.rowResults.length} />
+        <ListCard>
+          {skippedResults.length > 0 && (
+            <ListRow
+              icon="tray-arrow-up"
+              title={t('report.saveSkipped')}
+              subtitle={t('report.saveSkippedHint')}
+              onPress={saveSkippedRows}
+            />
+          )}
+          <ListRow
+            icon="undo-variant"
+            title={t('undo.action')}
+            subtitle={t('report.undoHint')}
+            onPress={openUndoSheet}
+          />
+        </ListCard>
+        {skippedResults.length > 0 && (
+          <Separator label={t('report.skippedRows')} />
+        )}
+      </RowList>
+      <UndoImportSheet
+        {...undoSheet}
+        importJobId={importJobId}
+        onUndone={navigation.goBack}
+      />
+    </StepScreen>
+  );
+}

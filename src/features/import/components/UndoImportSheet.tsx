@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useShowToast} from '../../../components/feedback/ToastProvider';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import type {SheetState} from '../../../components/sheets/Sheet';
+import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
+import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {selectUndoPlan, undoImport} from '../undoImport';
+import {CountCards} from './CountCards';
+
+function UndoCounts({importJobId}: {importJobId: string}): ReactElement | null {
+  const {t} = useTranslation('csvImport', {keyPrefix: 'undo'});
+  const undoPlan = useDatabaseQuery(selectUndoPlan, importJobId);
+  if (undoPlan === undefined) return null;
+  return (
+    <CountCards
+      counts={[
+        {
+          caption: t('deleted'),
+          count: undoPlan.deletedConcertIds.length,
+          color: 'warning',
+        },
+        {
+          caption: t('kept'),
+          count: undoPlan.keptConcertCount,
+          color: 'success',
+        },
+      ]}
+    />
+  );
+}
+
+interface UndoImportSheetProps extends SheetState {
+  importJobId: string;
+  onUndone?: () => void;
+}
+
+export function UndoImportSheet({
+  importJobId,
+  onUndone,
+  ...sheet
+}: UndoImportSheetProps): ReactElement {
+  const {t} = useTranslation('csvImport', {keyPrefix: 'undo'});
+  const runMutation = useDatabaseMutation();
+  const showToast = useShowToast();
+
+  async function confirmUndo(): Promise<void> {
+    const isUndone = await runMutation((database, nowMs) =>
+      undoImport(database, importJobId, nowMs),
+    );
+    if (!isUndone) return;
+    showToast({message: t('done')});
+    onUndone?.();
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      isDestructive
+      title={t('title')}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      onConfirm={confirmUndo}>
+      <UndoCounts importJobId={importJobId} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,68 @@
+import {useDatabase} from '@nozbe/watermelondb/react';
+import {useEffect, useRef, useState} from 'react';
+import {usePlatform} from '../../platform/PlatformContext';
+import {commitImport} from './commitImport';
+import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
+
+export interface ImportReport {
+  importJobId: string;
+  plan: ImportPlan;
+}
+
+export interface CommitProgress {
+  preparedCount: number;
+  concertCount: number;
+}
+
+interface ImportCommit {
+  /** Null unless an import is running. */
+  progress: CommitProgress | null;
+  hasFailed: boolean;
+  startImport: (plan: ImportPlan) => Promise<void>;
+  cancelImport: () => void;
+}
+
+export function useImportCommit(
+  fileName: string,
+  onImported: (report: ImportReport) => void,
+): ImportCommit {
+  const database = useDatabase();
+  const {haptics} = usePlatform();
+  const [progress, setProgress] = useState<CommitProgress | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function startImport(plan: ImportPlan): Promise<void> {
+    // A double tap must not import twice.
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    const onProgress = (preparedCount: number): void =>
+      setProgress({preparedCount, concertCount: plan.concerts.length});
+    setHasFailed(false);
+    onProgress(0);
+    try {
+      const importJobId = await commitImport(database, plan, {
+        fileName,
+        nowMs: Date.now(),
+        signal: controllerRef.current.signal,
+        onProgress,
+      });
+      if (importJobId === null) return;
+      haptics.playSuccess();
+      onImported({importJobId, plan});
+    } catch {
+      setHasFailed(true);
+    } finally {
+      controllerRef.current = null;
+      setProgress(null);
+    }
+  }
+
+  return {
+    progress,
+    hasFailed,
+    startImport,
+    cancelImport: () => controllerRef.current?.abort(),
+  };
+}
