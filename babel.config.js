@@ -5,4 +5,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Leaves Paper's unused components out of a release bundle.
+    production: {plugins: ['react-native-paper/babel']},
+  },
 };

@@ -41,6 +41,7 @@ export function checkReleaseBundle(
     '--dev=false',
     '--minify=false',
     `--bundle-output=${basePath}.js`,
+    `--assets-dest=${basePath}-assets`,
     `--sourcemap-output=${basePath}.map`,
   ]);
   execFileSync(

@@ -1,4 +1,5 @@
 import type {LinkingOptions} from '@react-navigation/native';
+import {noop} from 'es-toolkit';
 import {DEEP_LINK_PREFIX} from '../features/deepLinks/deepLinkUrls';
 import type {RootStackParamList} from '../routes';
 
@@ -20,12 +21,13 @@ export function createLinkingOptions(
             Settings: 'settings',
           },
         },
-        AddConcert: 'add',
+        // A link's query can hold only text, so the params that are objects are dropped.
+        AddConcert: {path: 'add', parse: {draft: noop}},
+        Search: {path: 'search', parse: {filter: noop}},
         ConcertDetail: 'concert/:concertId',
         ConcertLookup: {path: 'open', alias: ['next']},
         Artist: 'artist/:artistId',
         Venue: 'venue/:venueId',
-        Search: 'search',
         RecentlyDeleted: 'recently-deleted',
         Import: 'import',
         ImportHistory: 'imports',

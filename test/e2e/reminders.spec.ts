@@ -223,3 +223,9 @@ test('a concert link opens sign-in while signed out', async ({page}) => {
 
   await expect(page.getByLabel('Email address')).toBeVisible();
 });
+
+test('a link cannot prefill the concert form', async ({page, openApp}) => {
+  await openApp('/add?draft=text');
+
+  await expect(page.getByRole('textbox', {name: 'Venue'})).toBeEmpty();
+});

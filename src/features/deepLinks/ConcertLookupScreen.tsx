@@ -6,13 +6,14 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
+import {useIsFirstSync} from '../../store/hooks';
 import {selectLinkedConcertId} from './selectLinkedConcertId';
 
-/** Replaces itself with the linked concert, or with Search when a name matches none. */
-export function ConcertLookupScreen({
+function ConcertLookup({
   route,
   navigation,
-}: ScreenProps<'ConcertLookup'>): ReactElement {
+  isFirstSync,
+}: ScreenProps<'ConcertLookup'> & {isFirstSync: boolean}): ReactElement {
   const {t} = useTranslation('widgets');
   const name = String(route.params?.name ?? '').trim();
   const concertId = useDatabaseQuery(
@@ -20,16 +21,17 @@ export function ConcertLookupScreen({
     name,
     useCurrentMinute(),
   );
+  const hasNoMatch = concertId === null && !isFirstSync;
 
   useEffect(() => {
     if (concertId) navigation.replace('ConcertDetail', {concertId});
-    else if (concertId === null && name !== '')
+    else if (hasNoMatch && name !== '')
       navigation.replace('Search', {filter: {text: name}});
-  }, [concertId, name, navigation]);
+  }, [concertId, hasNoMatch, name, navigation]);
 
   return (
     <ScrollScreen title={name || t('nextShow')}>
-      {concertId === null && name === '' ? (
+      {hasNoMatch && name === '' ? (
         <EmptyState
           icon="ticket-outline"
           title={t('empty.title')}
@@ -44,5 +46,22 @@ export function ConcertLookupScreen({
         <ListSkeleton rowCount={3} />
       )}
     </ScrollScreen>
+  );
+}
+
+/**
+ * Replaces itself with the linked concert, or with Search when a name matches
+ * none. The first sync may still bring a match, so the lookup restarts after it.
+ */
+export function ConcertLookupScreen(
+  props: ScreenProps<'ConcertLookup'>,
+): ReactElement {
+  const isFirstSync = useIsFirstSync();
+  return (
+    <ConcertLookup
+      key={String(isFirstSync)}
+      {...props}
+      isFirstSync={isFirstSync}
+    />
   );
 }
