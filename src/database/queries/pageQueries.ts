@@ -1,9 +1,15 @@
 import type {Database} from '@nozbe/watermelondb';
+import sql, {type Sql} from 'sql-template-tag';
 import {
-  countConcerts,
-  selectConcerts,
-  type ConcertQuery,
-} from './concertQueries';
+  NO_LIMIT,
+  selectCount,
+  selectRecords,
+  selectRows,
+  toSqlList,
+} from '../selectRows';
+import {buildConcertCondition} from './buildConcertCondition';
+import {CONCERT_ORDER_SQL, type ConcertQuery} from './concertQueries';
+import {resolveConcerts} from './resolveConcerts';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface PageRange {
@@ -18,28 +24,59 @@ export interface Page<Item> {
   totalCount: number;
 }
 
-/** Calls `countItems` only if `items` may not be the whole result. */
-export async function buildPage<Item>(
-  items: Item[],
+/** `order` names columns of `query`. */
+export async function selectPage<Row>(
+  database: Database,
+  query: Sql,
+  order: Sql,
   {offset, limit}: PageRange,
-  countItems: () => Promise<number>,
-): Promise<Page<Item>> {
-  const isWholeResult = offset === 0 && items.length < limit;
-  return {
-    items,
-    offset,
-    totalCount: isWholeResult ? items.length : await countItems(),
-  };
+): Promise<Page<Row>> {
+  // The inner offset prevents flattening, so SQLite 3.35 and later run `query` once for the rows and the count.
+  const items = await selectRows<Row & {totalCount: number}>(
+    database,
+    sql`with matches as (${query} limit ${NO_LIMIT} offset 0)
+        select *, (select count(*) from matches) as totalCount from matches
+        order by ${order} limit ${limit} offset ${offset}`,
+  );
+  const isPastEnd = offset > 0 && items.length === 0;
+  const totalCount = isPastEnd
+    ? await selectCount(database, sql`select count(*) as count from (${query})`)
+    : (items[0]?.totalCount ?? 0);
+  return {items, offset, totalCount};
 }
 
-export async function selectConcertPage(
+export async function selectConcertPageWhere(
   database: Database,
-  query: Pick<ConcertQuery, 'filter' | 'order'>,
+  condition: Sql,
+  order: Sql,
   range: PageRange,
   nowMs: number,
 ): Promise<Page<ResolvedConcert>> {
-  const concerts = await selectConcerts(database, {...query, ...range}, nowMs);
-  return buildPage(concerts, range, () =>
-    countConcerts(database, query.filter, nowMs),
+  const page = await selectPage<{id: string}>(
+    database,
+    sql`select id, startAt, rating, status, deletedAt from concerts where ${condition}`,
+    order,
+    range,
+  );
+  const concerts = await selectRecords(
+    database,
+    'concerts',
+    sql`id in ${toSqlList(page.items.map(row => row.id))} order by ${order}`,
+  );
+  return {...page, items: await resolveConcerts(database, concerts, nowMs)};
+}
+
+export function selectConcertPage(
+  database: Database,
+  {filter, order = 'newest'}: Pick<ConcertQuery, 'filter' | 'order'>,
+  range: PageRange,
+  nowMs: number,
+): Promise<Page<ResolvedConcert>> {
+  return selectConcertPageWhere(
+    database,
+    buildConcertCondition(filter, nowMs),
+    CONCERT_ORDER_SQL[order],
+    range,
+    nowMs,
   );
 }

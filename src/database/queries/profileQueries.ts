@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
-import {selectCount, selectRows} from '../selectRows';
+import {selectRows} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {LINEUP_SQL} from './lineupSql';
 import {buildAliasesSql, type MergeableTable} from './mergeSql';
-import {buildPage, type Page, type PageRange} from './pageQueries';
+import {selectPage, type Page, type PageRange} from './pageQueries';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {
   normalizeName,
@@ -48,67 +48,43 @@ const ORDER_SQL: Record<ProfileOrder, Sql> = {
   name: sql`normalizedName, id`,
 };
 
-/** Returns a subquery of `(profileId, attendedCount)` over the concerts of `filter`. */
-function buildAttendanceSql(
-  table: MergeableTable,
-  filter: ConcertFilter,
-  nowMs: number,
-): Sql {
-  const condition = buildConcertCondition(filter, nowMs);
-  const isAttended = buildConcertCondition({statuses: ['attended']}, nowMs);
-  if (table === 'artists') {
-    return sql`(
-      select lineup.artistId as profileId,
-        count(distinct case when lineup.wasSeen and ${isAttended} then concerts.rowid end) as attendedCount
-      from concerts join ${LINEUP_SQL} lineup on lineup.concertId = concerts.id
-      where ${condition} group by profileId
-    )`;
-  }
-  return sql`(
-    select coalesce(alias.canonicalId, concerts.venueId) as profileId, sum(${isAttended}) as attendedCount
-    from concerts left join ${buildAliasesSql('venues')} alias on alias.id = concerts.venueId
-    where ${condition} group by profileId
-  )`;
-}
+/** Joins each of `concerts` to its canonical artists or venue as `profile`. */
+const JOIN_SQL: Record<MergeableTable, Sql> = {
+  artists: sql`join ${LINEUP_SQL} lineup on lineup.concertId = concerts.id
+    join artists profile on profile.id = lineup.artistId`,
+  venues: sql`left join ${buildAliasesSql('venues')} alias on alias.id = concerts.venueId
+    join venues profile on profile.id = coalesce(alias.canonicalId, concerts.venueId)`,
+};
 
-/** Returns the `from` and `where` clauses of a query. */
-function buildSourceSql(
-  {table, filter = {}, text = '', excludedId = ''}: ProfileQuery,
-  nowMs: number,
-): Sql {
-  const wordConditions = (normalizeText(text).match(/\S+/g) ?? []).map(
-    word => sql`instr(profile.searchText, ${word}) > 0`,
-  );
-  return sql`from ${buildAttendanceSql(table, filter, nowMs)} attendance
-    join ${raw(table)} profile on profile.id = attendance.profileId
-    where ${join([sql`profile.id <> ${excludedId}`, ...wordConditions], ' and ')}`;
-}
-
-export function selectProfiles(
+export function selectProfilePage(
   database: Database,
-  query: ProfileQuery,
-  {offset, limit}: PageRange,
-  nowMs: number,
-): Promise<CountedProfile[]> {
-  return selectRows(
-    database,
-    sql`select ${PROFILE_COLUMNS[query.table]}, attendedCount ${buildSourceSql(query, nowMs)}
-        order by ${ORDER_SQL[query.order ?? 'attendedCount']} limit ${limit} offset ${offset}`,
-  );
-}
-
-export async function selectProfilePage(
-  database: Database,
-  query: ProfileQuery,
+  {
+    table,
+    filter = {},
+    text = '',
+    order = 'attendedCount',
+    excludedId = '',
+  }: ProfileQuery,
   range: PageRange,
   nowMs: number,
 ): Promise<Page<CountedProfile>> {
-  const profiles = await selectProfiles(database, query, range, nowMs);
-  return buildPage(profiles, range, () =>
-    selectCount(
-      database,
-      sql`select count(*) as count ${buildSourceSql(query, nowMs)}`,
-    ),
+  const words = normalizeText(text).match(/\S+/g) ?? [];
+  const conditions = [
+    buildConcertCondition(filter, nowMs),
+    sql`profile.id <> ${excludedId}`,
+    ...words.map(word => sql`instr(profile.searchText, ${word}) > 0`),
+  ];
+  const isAttended = buildConcertCondition({statuses: ['attended']}, nowMs);
+  const isCounted =
+    table === 'artists' ? sql`${isAttended} and lineup.wasSeen` : isAttended;
+  return selectPage(
+    database,
+    sql`select ${PROFILE_COLUMNS[table]}, profile.normalizedName as normalizedName,
+          count(distinct case when ${isCounted} then concerts.rowid end) as attendedCount
+        from concerts ${JOIN_SQL[table]}
+        where ${join(conditions, ' and ')} group by profile.rowid`,
+    ORDER_SQL[order],
+    range,
   );
 }
 

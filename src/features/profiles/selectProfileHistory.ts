@@ -1,5 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
-import sql, {type Sql} from 'sql-template-tag';
+import {compact, last, mean} from 'es-toolkit';
+import sql from 'sql-template-tag';
 import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
 import type {MergeableTable} from '../../database/queries/mergeSql';
 import {selectConcertPage, type Page} from '../../database/queries/pageQueries';
@@ -27,34 +28,25 @@ export async function selectProfileHistory(
   id: string,
   nowMs: number,
 ): Promise<ProfileHistory> {
-  const attendedSql = sql`from concerts where ${buildConcertCondition(buildAttendanceFilter(table, id), nowMs)}`;
-  const selectDate = (direction: Sql): Promise<ConcertDate[]> =>
-    selectRows(
+  const [attendedConcerts, latestConcerts] = await Promise.all([
+    selectRows<ConcertDate & {rating: number}>(
       database,
-      sql`select localDate, datePrecision ${attendedSql} order by startAt ${direction} limit 1`,
-    );
-
-  const [[totals], [firstDate], [lastDate], latestConcerts] = await Promise.all(
-    [
-      selectRows<Pick<ProfileHistory, 'attendedCount' | 'averageRating'>>(
-        database,
-        sql`select count(*) as attendedCount, avg(nullif(rating, 0)) as averageRating ${attendedSql}`,
-      ),
-      selectDate(sql`asc`),
-      selectDate(sql`desc`),
-      selectConcertPage(
-        database,
-        {filter: buildProfileFilter(table, id)},
-        LATEST_CONCERT_RANGE,
-        nowMs,
-      ),
-    ],
-  );
+      sql`select localDate, datePrecision, rating from concerts
+          where ${buildConcertCondition(buildAttendanceFilter(table, id), nowMs)} order by startAt`,
+    ),
+    selectConcertPage(
+      database,
+      {filter: buildProfileFilter(table, id)},
+      LATEST_CONCERT_RANGE,
+      nowMs,
+    ),
+  ]);
+  const ratings = compact(attendedConcerts.map(concert => concert.rating));
   return {
-    attendedCount: totals?.attendedCount ?? 0,
-    averageRating: totals?.averageRating ?? null,
-    firstDate: firstDate ?? null,
-    lastDate: lastDate ?? null,
+    attendedCount: attendedConcerts.length,
+    averageRating: ratings.length > 0 ? mean(ratings) : null,
+    firstDate: attendedConcerts[0] ?? null,
+    lastDate: last(attendedConcerts) ?? null,
     latestConcerts,
   };
 }

@@ -2,12 +2,10 @@ import type {Database} from '@nozbe/watermelondb';
 import {millisecondsInDay} from 'date-fns/constants';
 import sql from 'sql-template-tag';
 import {
-  buildPage,
+  selectConcertPageWhere,
   type Page,
   type PageRange,
 } from '../../database/queries/pageQueries';
-import {resolveConcerts} from '../../database/queries/resolveConcerts';
-import {selectCount, selectRecords} from '../../database/selectRows';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface DeletedConcert {
@@ -24,13 +22,14 @@ export async function selectDeletedConcertPage(
   nowMs: number,
 ): Promise<Page<DeletedConcert>> {
   const cutoffMs = nowMs - retentionDayCount * millisecondsInDay;
-  const records = await selectRecords(
+  const page = await selectConcertPageWhere(
     database,
-    'concerts',
-    sql`deletedAt > ${cutoffMs} order by deletedAt desc, startAt desc, id limit ${range.limit} offset ${range.offset}`,
+    sql`deletedAt > ${cutoffMs}`,
+    sql`deletedAt desc, startAt desc, id`,
+    range,
+    nowMs,
   );
-  const concerts = await resolveConcerts(database, records, nowMs);
-  const items = concerts.map(concert => {
+  const items = page.items.map(concert => {
     // `deletedAt` can be ahead of `nowMs`, as it is when another device's clock is fast.
     const deletedAt = Math.min(concert.deletedAt ?? nowMs, nowMs);
     return {
@@ -38,10 +37,5 @@ export async function selectDeletedConcertPage(
       remainingDayCount: Math.ceil((deletedAt - cutoffMs) / millisecondsInDay),
     };
   });
-  return buildPage(items, range, () =>
-    selectCount(
-      database,
-      sql`select count(*) as count from concerts where deletedAt > ${cutoffMs}`,
-    ),
-  );
+  return {...page, items};
 }

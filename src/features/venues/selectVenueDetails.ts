@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {
-  selectProfiles,
+  selectProfilePage,
   type CountedProfile,
 } from '../../database/queries/profileQueries';
 import {selectVenue} from '../../database/queries/venueQueries';
@@ -27,9 +27,9 @@ export async function selectVenueDetails(
 ): Promise<VenueDetails | null> {
   const venue = await selectVenue(database, venueId);
   if (venue === null) return null;
-  const [history, artists] = await Promise.all([
+  const [history, artistPage] = await Promise.all([
     selectProfileHistory(database, 'venues', venue.id, nowMs),
-    selectProfiles(
+    selectProfilePage(
       database,
       {table: 'artists', filter: {venueIds: [venue.id]}},
       MOST_SEEN_RANGE,
@@ -39,6 +39,8 @@ export async function selectVenueDetails(
   return {
     venue,
     history,
-    mostSeenArtists: artists.filter(artist => artist.attendedCount > 1),
+    mostSeenArtists: artistPage.items.filter(
+      artist => artist.attendedCount > 1,
+    ),
   };
 }
