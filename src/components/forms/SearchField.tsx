@@ -7,10 +7,7 @@ import {TextField} from './TextField';
 /** Each word of a query adds subqueries and bound parameters to its SQL. */
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchFieldProps extends Pick<
-  AppTextInputProps,
-  'autoFocus' | 'autoCapitalize' | 'placeholder'
-> {
+interface SearchFieldProps extends AppTextInputProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;

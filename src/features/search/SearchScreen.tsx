@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/primitives/SegmentedControl';
-import type {RootStackParamList, ScreenProps} from '../../routes';
+import type {ScreenProps} from '../../routes';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {ConcertResults} from './components/ConcertResults';
 import {FilterBar} from './components/FilterBar';
@@ -16,10 +16,8 @@ import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
 const SEGMENTS = ['concerts', 'artists', 'venues'] as const;
 
-function Search({
-  filter: routeFilter = {},
-  filterLabel,
-}: NonNullable<RootStackParamList['Search']>): ReactElement {
+export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
+  const {filter: routeFilter = {}, filterLabel} = route.params ?? {};
   const {t} = useTranslation('search');
   const initialFilter: ConcertFilter = omit(routeFilter, ['text']);
   const [filter, setFilter] = useState(initialFilter);
@@ -77,11 +75,6 @@ function Search({
       )}
     </Screen>
   );
-}
-
-/** New route parameters start a new search. */
-export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
-  return <Search key={JSON.stringify(route.params)} {...route.params} />;
 }
 
 const styles = StyleSheet.create({

@@ -27,6 +27,10 @@ export function AddToWishlistSheet(sheetState: SheetState): ReactElement {
         label={t('artistName')}
         value={text}
         onChangeText={setText}
+        enterKeyHint="done"
+        onSubmitEditing={() =>
+          typedName !== '' && selectArtist({name: typedName})
+        }
       />
       {typedName !== '' && (
         <ListCard>

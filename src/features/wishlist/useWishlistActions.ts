@@ -52,10 +52,14 @@ export function useWishlistActions(): WishlistActions {
     });
   }
 
-  function openConcertForm({artist, itemIds}: WishlistEntry): void {
+  function openConcertForm({artist, itemIds, note}: WishlistEntry): void {
     navigation.navigate('AddConcert', {
       draft: {
-        values: {lineup: buildLineup([artist]), status: 'upcoming'},
+        values: {
+          lineup: buildLineup([artist]),
+          status: 'upcoming',
+          notes: note,
+        },
         wishlistItemIds: itemIds,
       },
     });
