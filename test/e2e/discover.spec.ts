@@ -1,9 +1,15 @@
+import {FAKE_ARTISTS} from '../../dev/fakes/music/fakeCatalog';
 import {getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
+const IDLES = {
+  name: 'IDLES',
+  catalogId: FAKE_ARTISTS.find(artist => artist.name === 'IDLES').id,
+};
 const SHARED_LINEUPS = ['2022-03-04', '2024-11-23'].map(date => ({
   date,
-  artists: ['IDLES', 'Sprints'],
+  lineup: buildLineup([IDLES, {name: 'Sprints'}]),
 }));
 const getTopPick = page => getButton(page, /^Top pick Sprints/);
 const getSimilarArtist = page => getButton(page, /Similar to IDLES$/).first();

@@ -360,6 +360,14 @@ test.describe('Wishlist', () => {
     await expect(page.getByText('Your wishlist is empty')).toBeVisible();
   });
 
+  test("the concert form starts with the item's note", async ({page}) => {
+    await pressButton(page, "I've got tickets for Mitski");
+
+    await expect(page.getByRole('textbox', {name: 'Notes'})).toHaveValue(
+      'Seated',
+    );
+  });
+
   test('an item stays when its form is closed unsaved', async ({page}) => {
     await pressButton(page, "I've got tickets for Mitski");
 

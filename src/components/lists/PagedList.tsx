@@ -11,7 +11,7 @@ import {CardList, CardListSkeleton} from './CardList';
 
 /** More rows than a screen shows. */
 const BLOCK_ROW_COUNT = 20;
-const PLACEHOLDER_HEIGHT = 82;
+const SKELETON_ROW_HEIGHT = 82;
 const VIEWABILITY_CONFIG = {minimumViewTime: 0};
 
 /** Covers the block of the first visible row and the blocks on both sides of it. */
@@ -76,7 +76,7 @@ export function PagedList<Query, Item>({
       ref={listRef}
       data={rowIndexes}
       keyExtractor={String}
-      // A row can be taller than the placeholder that it replaces.
+      // A row can be taller than the skeleton that it replaces.
       maintainVisibleContentPosition={{disabled: false}}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({viewableItems: [firstRow]}) =>
@@ -89,7 +89,7 @@ export function PagedList<Query, Item>({
         if (item === undefined)
           return (
             <SkeletonBlock
-              height={PLACEHOLDER_HEIGHT}
+              height={SKELETON_ROW_HEIGHT}
               borderRadius={RADII.card}
             />
           );
