@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ArtistImage} from '../../components/artwork/ArtistImage';
 import {HeroScreen} from '../../components/layout/HeroScreen';
-import {AppText} from '../../components/primitives/AppText';
+import {HeroTitle} from '../../components/layout/HeroTitle';
 import {Badge} from '../../components/primitives/Badge';
 import {IconButton} from '../../components/primitives/IconButton';
 import {
@@ -16,8 +16,6 @@ import type {Profile} from '../../database/queries/profileQueries';
 import {AttendanceCard} from './AttendanceCard';
 import {RenameSheet} from './RenameSheet';
 import type {ProfileHistory} from './selectProfileHistory';
-
-const MAX_LARGE_NAME_LENGTH = 32;
 
 interface ProfileScreenProps {
   /** Also names the i18n namespace: `artists` and `venues` share their keys. */
@@ -51,17 +49,7 @@ export function ProfileScreen({
       heroContent={
         <>
           <Badge label={t('attendedCount', {count: history.attendedCount})} />
-          <AppText
-            role="heading"
-            variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
-            style={styles.name}>
-            {name}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="bodyStrong" color="textSubtle">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <HeroTitle title={name} subtitle={subtitle} />
         </>
       }
       toolbarActions={
@@ -93,6 +81,5 @@ export function ProfileScreen({
 }
 
 const styles = StyleSheet.create({
-  name: {marginTop: 6},
   footer: {flexDirection: 'row', alignItems: 'center', gap: 10},
 });
