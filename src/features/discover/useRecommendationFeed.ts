@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {useIsFocused} from '@react-navigation/native';
-import {startOfHour} from 'date-fns';
+import {startOfHour} from 'date-fns/startOfHour';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
