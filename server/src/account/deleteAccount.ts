@@ -24,6 +24,8 @@ export async function deleteAccount(
       userId,
     ]);
     await client.query('delete from users where id = $1', [userId]);
+    // Before the commit, so that a failure leaves an account from which to try again.
+    // No upload can finish meanwhile: it needs a lock on a row that was just deleted.
+    await deleteUserFiles(config.FILES_DIRECTORY, userId);
   });
-  await deleteUserFiles(config.FILES_DIRECTORY, userId);
 }

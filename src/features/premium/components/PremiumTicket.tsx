@@ -16,8 +16,8 @@ import {
   MAX_IMPORT_ROW_COUNT,
 } from '@stublight/domain/limits';
 
-/** Gives gold artwork. */
-const ARTWORK_SEED = 'encore';
+/** Gives amber artwork. */
+const ARTWORK_SEED = 'premium';
 
 const FEATURES: {name: PremiumFeature; icon: IconName}[] = [
   {name: 'extraction', icon: 'line-scan'},
@@ -56,7 +56,8 @@ export function PremiumTicket({
       top={
         <ArtworkBanner
           artwork={<StageArtwork name={ARTWORK_SEED} isLarge />}
-          scrimOpacity={0.7}>
+          scrimOpacity={0.7}
+          style={styles.banner}>
           <AppText variant="overline">{t('overline')}</AppText>
           <AppText role="heading" variant="heading">
             {title}
@@ -81,6 +82,7 @@ export function PremiumTicket({
 }
 
 const styles = StyleSheet.create({
+  banner: {minHeight: 124},
   features: {gap: 12, paddingVertical: 4},
   feature: {flexDirection: 'row', alignItems: 'center', gap: 14},
   text: {flex: 1},
