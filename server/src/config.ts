@@ -1,5 +1,6 @@
 import {pickBy} from 'es-toolkit';
 import {z} from 'zod';
+import {appLinkConfigSchema} from './appLinks/appLinkConfig';
 import {assistantConfigSchema} from './assistant/assistantConfig';
 import {signInConfigSchema} from './auth/signInConfig';
 import {billingConfigSchema} from './billing/billingConfig';
@@ -31,6 +32,7 @@ const coreConfigSchema = z.object({
 const configSchema = coreConfigSchema
   .and(signInConfigSchema)
   .and(billingConfigSchema)
+  .and(appLinkConfigSchema)
   .and(assistantConfigSchema)
   .and(musicConfigSchema)
   .and(weatherConfigSchema);

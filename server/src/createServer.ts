@@ -3,6 +3,7 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import type {Pool} from 'pg';
 import {accountRoutes} from './account/accountRoutes';
+import {appLinkRoutes} from './appLinks/appLinkRoutes';
 import {assistantRoutes} from './assistant/assistantRoutes';
 import {emailSignInRoutes} from './auth/emailSignInRoutes';
 import {platformSignInRoutes} from './auth/platformSignInRoutes';
@@ -21,6 +22,7 @@ import {limitRequestsPerIp} from './http/limitRequestsPerIp';
 import {createLoggingOptions} from './logging/createLoggingOptions';
 import {musicRoutes} from './music/musicRoutes';
 import {registerOpenApi} from './openApi/registerOpenApi';
+import {loadBundledPlaces} from './places/dataset/loadBundledPlaces';
 import {placesRoutes} from './places/placesRoutes';
 import {purgeJob} from './purge/purgeJob';
 import {sharingRoutes} from './sharing/sharingRoutes';
@@ -52,12 +54,13 @@ const PLUGINS = [
   musicRoutes,
   weatherRoutes,
   sharingRoutes,
+  appLinkRoutes,
   assistantRoutes,
   purgeJob,
   expiredRowsJob,
 ];
 
-/** Migrates the database and returns a server that is not yet listening. */
+/** Migrates the database, loads the bundled places and returns a server that is not yet listening. */
 export async function createServer(
   config: Config,
   billingOptions: BillingOptions,
@@ -76,6 +79,7 @@ export async function createServer(
   );
   server.addHook('onClose', () => pool.end());
   await runMigrations(pool, server.log);
+  await loadBundledPlaces(pool);
 
   server.decorate('config', config);
   server.decorate('pool', pool);

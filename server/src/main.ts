@@ -6,6 +6,7 @@ import {APP_STORE_ROOT_CERTIFICATE_PATH} from './paths';
 
 /** Below the 30 seconds after which orchestrators commonly send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Refuses new connections and waits for the requests under way. */
 async function stopServer(server: FastifyInstance): Promise<void> {
@@ -14,6 +15,11 @@ async function stopServer(server: FastifyInstance): Promise<void> {
     server.log.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS);
+  // `close` would wait for a keep-alive connection that becomes idle after the call.
+  setInterval(
+    () => server.server.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
   await server.close();
   process.exit(0);
 }

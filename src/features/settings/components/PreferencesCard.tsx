@@ -9,6 +9,7 @@ import {
   useDefaultCurrency,
   useUnits,
 } from '../../../store/hooks';
+import {DefaultReminderRow} from './DefaultReminderRow';
 
 export function PreferencesCard(): ReactElement {
   const {t} = useTranslation('settings');
@@ -19,12 +20,7 @@ export function PreferencesCard(): ReactElement {
   const currency = useDefaultCurrency();
   return (
     <ListCard>
-      <ListRow
-        icon="bell-outline"
-        title={t('reminders.title')}
-        subtitle={t('reminders.subtitle')}
-        onPress={() => navigation.navigate('ReminderSettings')}
-      />
+      <DefaultReminderRow />
       <ListRow
         icon="theme-light-dark"
         title={t('appearance.title')}
