@@ -139,7 +139,7 @@ li {
   background: linear-gradient(
     transparent,
     var(--overlay) 80px,
-    rgb(11 14 20 / 88%)
+    rgb(11 14 20 / 72%)
   );
 }
 

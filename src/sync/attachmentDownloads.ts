@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+import {noop} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {selectRecords} from '../database/selectRows';
 import {ApiError} from '../store/sendApiRequest';
@@ -56,8 +57,11 @@ export function downloadUpcomingTickets(
     );
     await runTransfers(attachments, signal, async attachment => {
       await dispatch(ensureAttachmentFile(attachment));
+      // The ticket opens without its thumbnail, so that failure needs no retry.
       if (isImage(attachment))
-        await dispatch(ensureAttachmentFile(attachment, 'thumbnail'));
+        await dispatch(ensureAttachmentFile(attachment, 'thumbnail')).catch(
+          noop,
+        );
     });
   };
 }

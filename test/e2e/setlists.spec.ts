@@ -55,6 +55,14 @@ test('a pasted setlist loses its numbering and keeps its encore', async ({
   ]);
 });
 
+test('several lines pasted into the song input become several songs', async ({
+  editorPage: page,
+}) => {
+  await page.getByLabel('Add a song').fill('Silk\nGiant Peach');
+
+  await expectSongs(page, ['1, Smile', '2, Bros', '3, Silk', '4, Giant Peach']);
+});
+
 test('a song from an earlier concert is suggested', async ({
   editorPage: page,
 }) => {

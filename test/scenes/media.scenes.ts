@@ -87,6 +87,19 @@ async function openEmptyAttachments({page, user, openApp}) {
 
 export const scenes = [
   {name: 'setlist-section', isMain: true, open: openSetlistConcert},
+  {
+    name: 'setlist-first-concert',
+    async open({page, user, openApp}) {
+      const titles = range(22).map(index => `Song ${index + 1}`);
+      const concertId = await addConcertWithSetlists(
+        user,
+        {},
+        titles.join('\n'),
+      );
+      await openApp(`/concert/${concertId}`);
+      await scrollToSection(page, 'Setlist');
+    },
+  },
   {name: 'setlist-editor', isMain: true, open: openSetlistEditor},
   {
     name: 'setlist-empty',

@@ -67,7 +67,6 @@ export const filesRoutes: FastifyPluginAsyncZod = async server => {
           'content-type': mime,
           'content-length': size,
           'content-disposition': 'attachment',
-          'cache-control': 'no-store',
         })
         .send(createReadStream(filePath));
     },

@@ -17,14 +17,14 @@ export function deleteAttachmentFiles(fileStorage: FileStorage): Promise<void> {
  * Deletes the files of deleted attachments and purged concerts. A reader waits
  * for the active writer, so it never sees a new file without its record.
  */
-export function deleteOrphanedFiles(
+export async function deleteOrphanedFiles(
   database: Database,
   fileStorage: FileStorage,
 ): Promise<void> {
-  return database.read(async () => {
-    const fileNames = await fileStorage.listFileNames(
-      fileStorage.getDocumentUri(ATTACHMENTS_DIRECTORY),
-    );
+  const fileNames = await fileStorage.listFileNames(
+    fileStorage.getDocumentUri(ATTACHMENTS_DIRECTORY),
+  );
+  await database.read(async () => {
     const rows = await selectRows<{storageKey: string}>(
       database,
       sql`select storageKey from attachments where deletedAt is null`,

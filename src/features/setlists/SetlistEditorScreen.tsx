@@ -53,7 +53,6 @@ function SetlistEditor({
   return (
     <Screen
       title={t('title')}
-      backButton="close"
       headerAction={
         <IconButton
           icon="check"

@@ -77,6 +77,7 @@ export function ZoomableImage({
   });
 
   const pinchGesture = Gesture.Pinch()
+    .onStart(() => scheduleOnRN(onZoomChange, true))
     .onChange(({scaleChange, focalX: x, focalY: y}) => {
       const scale = zoom.get().scale * scaleChange;
       zoom.set(scaleAroundPoint(zoom.get(), scale, {x, y}, frame));

@@ -26,12 +26,20 @@ export function SetlistCard({
   const visibleItems = isCollapsed
     ? items.slice(0, COLLAPSED_SONG_COUNT)
     : items;
+  const isEverySongFirstHeard =
+    items.length > 1 && firstHeardItemIds.length === items.length;
+  const taggedItemIds = isEverySongFirstHeard ? [] : firstHeardItemIds;
   const firstHeardTag = {label: t('firstTimeLive'), color: 'emphasis'} as const;
 
   return (
     <Card style={styles.card}>
       {isArtistShown && (
         <SetlistHeading artist={artist} songCount={items.length} />
+      )}
+      {isEverySongFirstHeard && (
+        <AppText variant="caption" color="emphasis" style={styles.song}>
+          {t('allFirstTimeLive')}
+        </AppText>
       )}
       {visibleItems.map((item, index) => (
         <Fragment key={item.id}>
@@ -42,9 +50,7 @@ export function SetlistCard({
             <SongLine
               song={item}
               index={index}
-              tag={
-                firstHeardItemIds.includes(item.id) ? firstHeardTag : undefined
-              }
+              tag={taggedItemIds.includes(item.id) ? firstHeardTag : undefined}
             />
           </View>
         </Fragment>

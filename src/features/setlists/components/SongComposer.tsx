@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {TextField} from '../../../components/forms/TextField';
 import {Chip} from '../../../components/primitives/Chip';
@@ -8,9 +9,11 @@ import {IconButton} from '../../../components/primitives/IconButton';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {selectSongSuggestions, type SetlistKey} from '../setlistQueries';
 import type {SetlistActions} from '../useSetlistActions';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
-import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
+import {
+  parseSetlistText,
+  type SetlistSong,
+} from '@stublight/domain/setlists/parseSetlistText';
 
 interface SongComposerProps {
   setlistKey: SetlistKey;
@@ -31,20 +34,27 @@ export function SongComposer({
   const typedTitle = text.trim();
 
   /** A song that follows an encore is an encore too. */
-  async function addSong(title: string): Promise<void> {
-    if (title === '') return;
-    const song = {
-      title,
-      isEncore: existingSongs.at(-1)?.isEncore ?? false,
-      note: null,
-    };
-    const problem = findSetlistProblem([...existingSongs, song]);
+  async function addSongs(enteredSongs: SetlistSong[]): Promise<void> {
+    const songs = existingSongs.at(-1)?.isEncore
+      ? enteredSongs.map(song => ({...song, isEncore: true}))
+      : enteredSongs;
+    const problem = findSetlistProblem([...existingSongs, ...songs]);
     setError(problem && t(`problems.${problem}`));
     if (problem) return;
 
     setText('');
-    const isSaved = await onAdd([song]);
+    const isSaved = await onAdd(songs);
     if (!isSaved) setText(text);
+  }
+
+  function addSong(title: string): void {
+    if (title !== '') addSongs([{title, isEncore: false, note: null}]);
+  }
+
+  /** The input is multiline, so that a pasted setlist keeps its line breaks. */
+  function changeText(newText: string): void {
+    if (newText.includes('\n')) addSongs(parseSetlistText(newText));
+    else setText(newText);
   }
 
   return (
@@ -64,17 +74,18 @@ export function SongComposer({
       )}
       <TextField
         isLabelHidden
+        multiline
         icon="music-note"
         label={t('songInput')}
         placeholder={t('songInput')}
         error={error}
         autoCapitalize="words"
         autoCorrect={false}
-        maxLength={MAX_NAME_LENGTH}
         returnKeyType="next"
         submitBehavior="submit"
         value={text}
-        onChangeText={setText}
+        style={styles.input}
+        onChangeText={changeText}
         onSubmitEditing={() => addSong(typedTitle)}
         trailing={
           <IconButton
@@ -91,3 +102,7 @@ export function SongComposer({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {minHeight: 50, maxHeight: 120, paddingVertical: 14},
+});

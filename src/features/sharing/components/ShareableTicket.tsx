@@ -57,7 +57,7 @@ export function ShareableTicket({
                 />
               }
               badge={t('admitOne')}
-              scrimOpacity={0.88}
+              scrimOpacity={0.72}
               style={styles.banner}>
               <AppText variant="heading">{title}</AppText>
               {subtitle !== '' && (
