@@ -94,6 +94,14 @@ export default defineConfig(
     plugins: {'react-native': reactNative},
     rules: {
       'react-native/no-raw-text': ['error', {skip: ['AppText']}],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message:
+            'Metro bundles the whole package: import date-fns/<function>.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...[

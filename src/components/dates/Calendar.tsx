@@ -1,4 +1,5 @@
-import {lightFormat, parseISO} from 'date-fns';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import DateTimePicker, {
   type CalendarComponents,

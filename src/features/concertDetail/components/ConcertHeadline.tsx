@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {formatConcertSubtitle} from '../../../components/concerts/formatConcertSubtitle';
 import {RatingInput} from '../../../components/concerts/RatingStars';
-import {AppText} from '../../../components/primitives/AppText';
+import {HeroTitle} from '../../../components/layout/HeroTitle';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {editConcertFields} from '../../../database/mutations/updateConcert';
 import {ConcertBadge} from './ConcertBadge';
@@ -11,31 +10,20 @@ import {
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 
-const MAX_LARGE_TITLE_LENGTH = 32;
-
 export function ConcertHeadline({
   concert,
 }: {
   concert: ResolvedConcert;
 }): ReactElement {
   const runMutation = useDatabaseMutation();
-  const title = getConcertTitle(concert);
-  const subtitle = formatConcertSubtitle(concert);
 
   return (
     <>
       <ConcertBadge concert={concert} />
-      <AppText
-        role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-        style={styles.title}>
-        {title}
-      </AppText>
-      {subtitle !== '' && (
-        <AppText variant="bodyStrong" color="textSubtle">
-          {subtitle}
-        </AppText>
-      )}
+      <HeroTitle
+        title={getConcertTitle(concert)}
+        subtitle={formatConcertSubtitle(concert)}
+      />
       {concert.status === 'attended' && (
         <RatingInput
           rating={concert.rating}
@@ -49,7 +37,3 @@ export function ConcertHeadline({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  title: {marginTop: 6},
-});
