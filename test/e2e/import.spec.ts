@@ -73,6 +73,18 @@ test('imports a duplicate that the user keeps', async ({
   await expect.poll(() => countSyncedConcerts(user)).toBe(3);
 });
 
+test('reports a file that adds nothing', async ({page, user, openApp}) => {
+  await user.addConcerts({});
+  await openApp('/import');
+  await previewCsv(page, LINES_WITH_DUPLICATE.slice(0, 2));
+
+  await pressButton(page, 'Finish without importing');
+
+  await expect(
+    page.getByText('Every row of gigs.csv was skipped.'),
+  ).toBeVisible();
+});
+
 test('imports offline', async ({page, context, openApp}) => {
   await openApp('/import');
   await pickCsv(page, [HEADER, '2019-03-14,Slint,Koko']);

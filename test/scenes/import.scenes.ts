@@ -1,4 +1,5 @@
 import {buildCsvLines} from '../builders/planCsv';
+import {openSettingsTab} from '../e2e/support/accountActions';
 import {pressButton} from '../e2e/support/actions';
 import {
   importCsvLines,
@@ -57,10 +58,10 @@ export const scenes = [
     },
     true,
   ),
-  defineImportScene('mapping-questions', async page => {
+  defineImportScene('mapping-details', async page => {
     await pickCsv(page, LOG_LINES);
     await page
-      .getByText('What are your ratings out of?')
+      .getByText('What does each status mean?')
       .scrollIntoViewIfNeeded();
   }),
   defineImportScene('mapping-ambiguous-dates', async page => {
@@ -98,7 +99,7 @@ export const scenes = [
       await user.grantPremium();
       await openApp('/import');
       await previewCsv(page, buildCsvLines(600));
-      // The import waits for a zero timeout after each slice, so this holds it after the first.
+      // The import waits for a zero timeout after each slice, so this holds it after the second.
       await page.evaluate(() => {
         const {setTimeout} = window;
         window.setTimeout = (callback, delayMs) =>
@@ -111,6 +112,13 @@ export const scenes = [
     },
   },
   defineImportScene('report', page => importCsvLines(page, LOG_LINES), true),
+  defineImportScene('report-nothing-imported', async page => {
+    await previewCsv(page, [
+      'Date,Artist,Venue',
+      '1949,Billie Holiday,Carnegie Hall',
+    ]);
+    await pressButton(page, 'Finish without importing');
+  }),
   defineImportScene('undo', async page => {
     await importCsvLines(page, LOG_LINES);
     await pressButton(page, /^Undo this import/);
@@ -121,7 +129,7 @@ export const scenes = [
     async page => {
       await importCsvLines(page, LOG_LINES);
       await pressButton(page, 'See my shows');
-      await page.getByRole('tab', {name: 'Settings'}).click();
+      await openSettingsTab(page);
       await pressButton(page, /^Past imports/);
       await page.getByText('gigs.csv').waitFor();
     },

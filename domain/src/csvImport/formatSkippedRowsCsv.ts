@@ -3,6 +3,8 @@ import type {SkippedRow, SkipReason} from './plan/planImport';
 import type {CsvTable} from './table/readCsvTable';
 
 interface SkippedRowsLabels {
+  /** For each column, the header to use if the file gave it none. */
+  defaultHeaders: string[];
   rowNumberHeader: string;
   reasonHeader: string;
   formatReason: (reason: SkipReason) => string;
@@ -12,13 +14,21 @@ interface SkippedRowsLabels {
 export function formatSkippedRowsCsv(
   table: CsvTable,
   skippedRows: SkippedRow[],
-  {rowNumberHeader, reasonHeader, formatReason}: SkippedRowsLabels,
+  {
+    defaultHeaders,
+    rowNumberHeader,
+    reasonHeader,
+    formatReason,
+  }: SkippedRowsLabels,
 ): string {
   const cellsByRowNumber = new Map(
     table.rows.map(row => [row.rowNumber, row.cells]),
   );
+  const headers = table.headers.map(
+    (header, index) => header || (defaultHeaders[index] ?? ''),
+  );
   return formatCsv([
-    [...table.headers, rowNumberHeader, reasonHeader],
+    [...headers, rowNumberHeader, reasonHeader],
     ...skippedRows.map(({rowNumber, reason}) => [
       ...table.headers.map(
         (_header, index) => cellsByRowNumber.get(rowNumber)?.[index] ?? '',

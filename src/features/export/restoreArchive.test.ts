@@ -158,6 +158,18 @@ test('restores an attachment and queues its upload', async () => {
   });
 });
 
+test('restores the lost file of a stored attachment', async () => {
+  await addConcertWithCover();
+  const zipBytes = await exportZip();
+  await device.fileStorage.deletePath(
+    device.fileStorage.getDocumentUri('attachments'),
+  );
+
+  await restoreZip(device, zipBytes);
+
+  expect(await readOnlyCover(device)).toMatchObject({content: 'photo'});
+});
+
 test('keeps an edit made after the export', async () => {
   const concertId = await addConcertWithCover();
   const zipBytes = await exportZip();

@@ -66,33 +66,36 @@ async function selectRetiredConcertIds(
   ]);
 }
 
-/** Copies the files of the attachments that are new to the diary, and returns their records, queued for upload. */
+/**
+ * Copies the archive's files, and returns the attachments that are new to the diary,
+ * queued for upload. A stored attachment gets its file too: it may never have been uploaded.
+ */
 async function restoreAttachments(
   database: Database,
   fileStorage: FileStorage,
   attachments: Attachment[],
   getArchivedUri: (attachment: Attachment) => string,
 ): Promise<{records: Attachment[]; missingFileCount: number}> {
-  const storedRows = await selectRows<{id: string; storageKey: string}>(
+  const storedRows = await selectRows<{id: string}>(
     database,
-    sql`select id, storageKey from attachments`,
+    sql`select id from attachments`,
   );
-  const usedKeys = new Set(storedRows.flatMap(row => [row.id, row.storageKey]));
-  const newAttachments = attachments.filter(
-    ({id, storageKey}) => !usedKeys.has(id) && !usedKeys.has(storageKey),
-  );
+  const storedIds = new Set(storedRows.map(row => row.id));
 
   const records: Attachment[] = [];
-  for (const attachment of newAttachments) {
+  let missingFileCount = 0;
+  for (const attachment of attachments) {
     const archivedUri = getArchivedUri(attachment);
-    if (!(await fileStorage.fileExists(archivedUri))) continue;
-    await fileStorage.copyFile(
-      archivedUri,
-      fileStorage.getDocumentUri(getAttachmentPath(attachment)),
-    );
-    records.push({...attachment, uploadState: 'pending'});
+    const uri = fileStorage.getDocumentUri(getAttachmentPath(attachment));
+    const isArchived = await fileStorage.fileExists(archivedUri);
+    if (isArchived && !(await fileStorage.fileExists(uri)))
+      await fileStorage.copyFile(archivedUri, uri);
+
+    if (storedIds.has(attachment.id)) continue;
+    if (isArchived) records.push({...attachment, uploadState: 'pending'});
+    else missingFileCount += 1;
   }
-  return {records, missingFileCount: newAttachments.length - records.length};
+  return {records, missingFileCount};
 }
 
 /** Returns the records that are new, and the merges that differ from what is stored. */

@@ -5,7 +5,8 @@ import {commitImport} from './commitImport';
 import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
 
 export interface ImportReport {
-  importJobId: string;
+  /** Null if every row was skipped, so that nothing was written. */
+  importJobId: string | null;
   plan: ImportPlan;
 }
 
@@ -34,6 +35,8 @@ export function useImportCommit(
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function startImport(plan: ImportPlan): Promise<void> {
+    if (plan.concerts.length === 0)
+      return onImported({importJobId: null, plan});
     // A double tap must not import twice.
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();

@@ -19,11 +19,11 @@ export function readRole(reader: RowReader): LineupRole | null {
 
 /** Returns the artist of an event title such as "Nils Frahm @ Funkhaus". */
 function removeVenueSuffix(title: string, venueName: string): string {
-  const match = / (@|at) (?!.* (@|at) )/.exec(title);
-  if (!match) return title;
-  const suffix = title.slice(match.index + match[0].length);
+  const [, artist, preposition, suffix = ''] =
+    /^(.+) (@|at) (.+)$/s.exec(title) ?? [];
+  if (artist === undefined) return title;
   const isVenue = normalizeName(suffix).startsWith(normalizeName(venueName));
-  return isVenue || match[1] === '@' ? title.slice(0, match.index) : title;
+  return isVenue || preposition === '@' ? artist : title;
 }
 
 /**

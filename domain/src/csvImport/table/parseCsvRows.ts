@@ -48,7 +48,7 @@ function detectDelimiter(text: string): string {
 /** Returns the rows that have content, with trimmed cells. */
 export function parseCsvRows(fileText: string): CsvRow[] {
   // A DOS end-of-file mark can follow the last row.
-  const text = fileText.replace(/\r*\n|\r/g, '\n').replaceAll('\x1a', '');
+  const text = fileText.replace(/\r{1,2}\n|\r/g, '\n').replaceAll('\x1a', '');
   const body = text.replace(SEP_LINE_PATTERN, '');
   const delimiter =
     DELIMITERS.find(

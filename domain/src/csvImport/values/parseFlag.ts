@@ -11,7 +11,7 @@ const SUPPORT_PATTERN =
 
 /** Reads yes or no. Returns null for any other text. */
 export function parseFlag(text: string): boolean | null {
-  const word = normalizeText(text).replace(/[.!]+$/, '');
+  const word = normalizeText(text).replace(/[.!]$/, '');
   if (TRUE_PATTERN.test(word)) return true;
   return FALSE_PATTERN.test(word) ? false : null;
 }

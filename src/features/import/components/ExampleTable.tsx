@@ -1,19 +1,24 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 
 const EXAMPLE_ROWS = [
-  ['2019-03-04', 'Foals; Yak', 'Rock City'],
+  ['4/3/2019', 'Foals; Yak', 'Rock City'],
   ['June 2008', 'Radiohead', 'Victoria Park'],
 ];
 
-/** An illustration of the simplest file, whose text keeps its size. */
-export function ExampleTable(): ReactElement {
+const MIN_SCALED_WIDTH = 310;
+
+/** An illustration of the simplest file. Large text leaves no room for it. */
+export function ExampleTable(): ReactElement | null {
   const {t} = useTranslation('csvImport');
   const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  if (width / fontScale < MIN_SCALED_WIDTH) return null;
+
   const headers = [t('fields.date'), t('fields.artist'), t('fields.venue')];
   return (
     <Card
@@ -33,8 +38,6 @@ export function ExampleTable(): ReactElement {
               key={cell}
               variant={cells === headers ? 'overline' : 'caption'}
               color={cells === headers ? 'accentText' : 'text'}
-              allowFontScaling={false}
-              numberOfLines={1}
               style={styles.cell}>
               {cell}
             </AppText>

@@ -13,9 +13,10 @@ import {
 } from '../importDraft';
 import {formatFileError} from '../importMessages';
 import {ColumnList} from './ColumnList';
+import {CurrencyQuestion} from './CurrencyQuestion';
 import {DateOrderQuestion} from './DateOrderQuestion';
 import {HeadlinerQuestion} from './HeadlinerQuestion';
-import {CurrencyQuestion, RatingScaleQuestion} from './ScaleQuestions';
+import {RatingScaleQuestion} from './RatingScaleQuestion';
 import {StatusQuestion} from './StatusQuestion';
 import {ImportStepTitle, StepScreen} from './StepScreen';
 import {findMappingError} from '@stublight/domain/csvImport/mapping/importMapping';
@@ -75,11 +76,11 @@ export function MappingStep({
       />
       <DateOrderQuestion {...mappingProps} />
       <HeadlinerQuestion {...mappingProps} />
-      <CurrencyQuestion {...mappingProps} />
-      <RatingScaleQuestion {...mappingProps} />
       <Separator label={t('columns')} />
       <ColumnList {...mappingProps} />
-      <Separator label={t('rows')} />
+      <Separator label={t('details')} />
+      <CurrencyQuestion {...mappingProps} />
+      <RatingScaleQuestion {...mappingProps} />
       <StatusQuestion {...mappingProps} />
       <ListCard>
         <SwitchRow

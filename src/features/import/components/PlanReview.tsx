@@ -117,7 +117,6 @@ export function PlanReview({
           ) : (
             <Button
               label={t('action', {count: plan.concerts.length})}
-              disabled={plan.concerts.length === 0}
               onPress={() => onImport(plan)}
             />
           )}

@@ -41,6 +41,9 @@ export function ReportStep({
 
   function saveSkippedRows(): void {
     const csv = formatSkippedRowsCsv(draft.table, listSkippedRows(plan), {
+      defaultHeaders: draft.mapping.columns.map(({field}) =>
+        t(`fields.${field ?? 'none'}`),
+      ),
       rowNumberHeader: t('report.rowNumberHeader'),
       reasonHeader: t('report.reasonHeader'),
       formatReason: reason => t(`reasons.${reason}`),
@@ -65,6 +68,7 @@ export function ReportStep({
         renderResult={result => <RowCard result={result} />}>
         <ImportStepTitle
           step="report"
+          title={importJobId === null ? t('report.emptyTitle') : undefined}
           description={t('report.description', {
             count: plan.concerts.length,
             fileName: draft.file.fileName,
@@ -94,22 +98,26 @@ export function ReportStep({
               onPress={saveSkippedRows}
             />
           )}
-          <ListRow
-            icon="undo-variant"
-            title={t('undo.action')}
-            subtitle={t('report.undoHint')}
-            onPress={openUndoSheet}
-          />
+          {importJobId !== null && (
+            <ListRow
+              icon="undo-variant"
+              title={t('undo.action')}
+              subtitle={t('report.undoHint')}
+              onPress={openUndoSheet}
+            />
+          )}
         </ListCard>
         {skippedResults.length > 0 && (
           <Separator label={t('report.skippedRows')} />
         )}
       </RowList>
-      <UndoImportSheet
-        {...undoSheet}
-        importJobId={importJobId}
-        onUndone={navigation.goBack}
-      />
+      {importJobId !== null && (
+        <UndoImportSheet
+          {...undoSheet}
+          importJobId={importJobId}
+          onUndone={navigation.goBack}
+        />
+      )}
     </StepScreen>
   );
 }

@@ -27,18 +27,21 @@ function getStepPosition(step: ImportStep): {
 
 export function ImportStepTitle({
   step,
+  title,
   description,
 }: {
   step: ImportStep;
+  /** Replaces the step's own title. */
+  title?: string;
   description?: string;
 }): ReactElement {
   const {t} = useTranslation(['csvImport', 'common']);
-  const title = t(`${step}.title`);
-  useAnnouncement(title);
+  const heading = title ?? t(`${step}.title`);
+  useAnnouncement(heading);
   return (
     <StepTitle
       overline={t('common:step', getStepPosition(step))}
-      title={title}
+      title={heading}
       description={description}
     />
   );

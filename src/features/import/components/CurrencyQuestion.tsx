@@ -8,29 +8,9 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {useDefaultCurrency} from '../../../store/hooks';
 import type {MappingProps} from '../importDraft';
 import {OptionPicker} from './OptionPicker';
-import {QuestionCard, RadioChips} from './QuestionCard';
+import {QuestionCard} from './QuestionCard';
 import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
 import {COMMON_CURRENCIES} from '@stublight/domain/csvImport/values/parsePrice';
-import {RATING_SCALES} from '@stublight/domain/csvImport/values/parseRating';
-
-export function RatingScaleQuestion({
-  mapping,
-  onMappingChange,
-}: MappingProps): ReactElement | null {
-  const {t} = useTranslation('csvImport', {keyPrefix: 'ratingScale'});
-  if (findColumnIndex(mapping.columns, 'rating') === -1) return null;
-  return (
-    <QuestionCard question={t('question')} hint={t('hint')}>
-      <RadioChips
-        label={t('question')}
-        values={RATING_SCALES}
-        selectedValue={mapping.ratingScale}
-        getLabel={scale => t('option', {scale})}
-        onSelect={ratingScale => onMappingChange({ratingScale})}
-      />
-    </QuestionCard>
-  );
-}
 
 export function CurrencyQuestion({
   mapping,
