@@ -1,0 +1,84 @@
+import {z} from 'zod';
+import {MAX_DESCRIPTION_LENGTH} from '../limits';
+import {recordSchemas} from '../records/recordSchemas';
+import {createTextSchema} from '../text/storableText';
+
+export const MAX_SCAN_BYTES = 10 * 1024 * 1024;
+/** The longer side of a scanned image, after resizing. */
+export const MAX_SCAN_PIXELS = 2_000;
+
+export const scanQuerySchema = z.object({
+  /** The user's calendar date, on which relative dates depend. */
+  today: z.iso.date(),
+});
+
+export const descriptionRequestSchema = scanQuerySchema.extend({
+  text: createTextSchema(MAX_DESCRIPTION_LENGTH).trim().min(1),
+});
+
+export const uncertainFieldSchema = z.enum([
+  'lineup',
+  'venue',
+  'date',
+  'startTime',
+  'tourName',
+  'festivalName',
+  'priceMinorUnits',
+  'seat',
+]);
+
+const lineupEntrySchema = recordSchemas.concert_artists
+  .pick({role: true, wasSeen: true})
+  .extend({
+    artist: recordSchemas.artists
+      .pick({name: true, catalogId: true, imageUrl: true})
+      .partial({catalogId: true, imageUrl: true}),
+  });
+
+const venueSchema = z
+  .object(recordSchemas.venues.shape)
+  .pick({
+    city: true,
+    region: true,
+    country: true,
+    lat: true,
+    lng: true,
+    locationPrecision: true,
+    timezone: true,
+    placeId: true,
+  })
+  .partial()
+  // Empty if only the city is known.
+  .extend({name: z.string()});
+
+export const extractionSchema = z.object({
+  /** Holds only the fields that were read. */
+  values: recordSchemas.concerts
+    .pick({
+      tourName: true,
+      festivalName: true,
+      seat: true,
+      priceMinorUnits: true,
+      currency: true,
+      rating: true,
+      companions: true,
+    })
+    .extend({
+      lineup: z.array(lineupEntrySchema),
+      venue: venueSchema,
+      date: z.string(),
+      startTime: z.string(),
+    })
+    .partial(),
+  uncertainFields: z.array(uncertainFieldSchema),
+});
+
+export const extractionQuotaSchema = z.object({
+  /** Null for a premium account, which has no limit. */
+  remainingCount: z.int().nullable(),
+});
+
+export type DescriptionRequest = z.infer<typeof descriptionRequestSchema>;
+export type UncertainField = z.infer<typeof uncertainFieldSchema>;
+export type Extraction = z.infer<typeof extractionSchema>;
+export type ExtractionQuota = z.infer<typeof extractionQuotaSchema>;

@@ -1,0 +1,149 @@
+import {countBy, range} from 'es-toolkit';
+import {
+  createTestUser,
+  setUpTestApi,
+  startTestApi,
+} from '../../../test/server/testApi';
+
+const api = setUpTestApi();
+
+const QUESTION = {
+  question: 'What was my first show?',
+  today: '2025-06-11',
+  diaryNames: [],
+  previousQuestions: [],
+};
+
+function requestBio(user, overrides = {}) {
+  return user.sendRequest('POST', '/assistant/bios', {
+    artistName: 'Blur',
+    isRefresh: false,
+    ...overrides,
+  });
+}
+
+async function createUserWithDayOldBio() {
+  const user = await createTestUser(api, {isPremium: true});
+  await requestBio(user);
+  await api.server.pool.query(
+    `update artist_bios set text = 'Stored text', generated_at = now() - interval '25 hours' where user_id = $1`,
+    [user.id],
+  );
+  return user;
+}
+
+describe('questions', () => {
+  test('translates a question into a query', async () => {
+    const user = await createTestUser(api, {isPremium: true});
+
+    const response = await user.sendRequest(
+      'POST',
+      '/assistant/questions',
+      QUESTION,
+    );
+
+    expect(response.json().query).toMatchObject({
+      selection: 'first',
+      names: [],
+    });
+  });
+
+  test.each([
+    ['shows in the UK', expect.arrayContaining(['United Kingdom'])],
+    ['shows in NYC', ['NYC', 'New York City', 'New York']],
+    ['shows in Scotland', ['Scotland']],
+  ])(
+    'adds only exact synonyms to the place in "%s"',
+    async (question, expectedSpellings) => {
+      const user = await createTestUser(api, {isPremium: true});
+
+      const response = await user.sendRequest('POST', '/assistant/questions', {
+        ...QUESTION,
+        question,
+      });
+
+      expect(response.json().query.names[0].spellings).toEqual(
+        expectedSpellings,
+      );
+    },
+  );
+
+  test('refuses a free account', async () => {
+    const user = await createTestUser(api);
+
+    const response = await user.sendRequest(
+      'POST',
+      '/assistant/questions',
+      QUESTION,
+    );
+
+    expect(response.json().code).toBe('premium_required');
+  });
+});
+
+describe('bios', () => {
+  test('returns the stored bio without generating another', async () => {
+    const response = await requestBio(await createUserWithDayOldBio(), {
+      artistName: 'BLUR',
+    });
+
+    expect(response.json().text).toBe('Stored text');
+  });
+
+  test("does not give one user another's bio", async () => {
+    await createUserWithDayOldBio();
+
+    const response = await requestBio(
+      await createTestUser(api, {isPremium: true}),
+    );
+
+    expect(response.json().text).toContain('sample bio');
+  });
+
+  test('refuses a refresh within a day', async () => {
+    const user = await createTestUser(api, {isPremium: true});
+    await requestBio(user);
+
+    const response = await requestBio(user, {isRefresh: true});
+
+    expect(response.json().code).toBe('bio_refresh_limit');
+  });
+
+  test('lets 1 of 10 parallel refreshes succeed after a day', async () => {
+    const user = await createUserWithDayOldBio();
+
+    const responses = await Promise.all(
+      range(10).map(() => requestBio(user, {isRefresh: true})),
+    );
+
+    expect(countBy(responses, response => response.statusCode)).toEqual({
+      200: 1,
+      429: 9,
+    });
+  });
+
+  test('returns no text for an artist that the model does not know', async () => {
+    const user = await createTestUser(api, {isPremium: true});
+
+    const response = await requestBio(user, {artistName: 'Unknown Quartet'});
+
+    expect(response.json().text).toBeNull();
+  });
+
+  test('refuses a free account', async () => {
+    expect((await requestBio(await createTestUser(api))).json().code).toBe(
+      'premium_required',
+    );
+  });
+
+  test('answers not_configured without a language model', async () => {
+    const apiWithoutModel = await startTestApi({LANGUAGE_MODEL_URL: undefined});
+    onTestFinished(() => apiWithoutModel.close());
+
+    const response = await requestBio(
+      await createTestUser(apiWithoutModel, {isPremium: true}),
+    );
+
+    expect(response.json().code).toBe('not_configured');
+  });
+});

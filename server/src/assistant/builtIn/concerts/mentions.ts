@@ -1,0 +1,96 @@
+import type {UncertainField} from '@stublight/domain/assistant/extractionSchemas';
+import {uniq, upperFirst} from 'es-toolkit';
+import type {ConcertFacts} from '../../AssistantProvider';
+import {getTokenText, type Sentence, type Token} from '../text/sentence';
+import {createWordSet} from '../text/words';
+import type {ConcertDetails} from './claimDetails';
+import type {KnownNames} from './KnownNames';
+
+export type MentionRole =
+  | 'headliner'
+  | 'artist'
+  | 'support'
+  | 'venue'
+  | 'city'
+  | 'area'
+  | 'festival'
+  | 'tour'
+  | 'companion';
+
+/** A name in the text and what it refers to. */
+export interface Mention {
+  role: MentionRole;
+  name: string;
+  isUncertain?: boolean;
+}
+
+export interface ParseContext {
+  sentence: Sentence;
+  knownNames: KnownNames;
+  /** `YYYY-MM-DD` */
+  today: string;
+}
+
+/** In lineup order. */
+export const ARTIST_ROLES: MentionRole[] = ['headliner', 'artist', 'support'];
+
+const MINOR_WORDS = createWordSet('a and at de for in of on the to');
+
+export function markUncertain(mentions: Mention[]): Mention[] {
+  return mentions.map(mention => ({...mention, isUncertain: true}));
+}
+
+/** Gives title case to a name that is all lower case or all capitals. */
+export function formatName(sentence: Sentence, tokens: Token[]): string {
+  const text = getTokenText(sentence, tokens).replace(/\s+/g, ' ');
+  if (text !== text.toLowerCase() && text !== text.toUpperCase())
+    return text.replace(/^the /, 'The ');
+  return text
+    .toLowerCase()
+    .split(' ')
+    .map((word, index) => {
+      const isAbbreviation =
+        /\d|\..|^[^aeiouy]+$/.test(word) && !/^(st|dr|mr|jr)\.?$/.test(word);
+      if (isAbbreviation && /^[\w.]+$/.test(word)) return word.toUpperCase();
+      return index > 0 && MINOR_WORDS.has(word) ? word : upperFirst(word);
+    })
+    .join(' ');
+}
+
+/** Takes the first mention of each single-valued role. A festival serves as the venue if no other is named. */
+export function buildConcertFacts(
+  mentions: Mention[],
+  details: ConcertDetails,
+): ConcertFacts {
+  const filterByRole = (role: MentionRole): Mention[] =>
+    mentions.filter(mention => mention.role === role);
+  const lineup = ARTIST_ROLES.flatMap(filterByRole);
+  const [festival] = filterByRole('festival');
+  const [venue = festival] = filterByRole('venue');
+  const cities = filterByRole('city');
+  const city = cities.find(({isUncertain}) => !isUncertain) ?? cities[0];
+  const [tour] = filterByRole('tour');
+
+  const mentionsByField: [UncertainField, (Mention | undefined)[]][] = [
+    ['lineup', lineup],
+    ['venue', [venue, city]],
+    ['tourName', [tour]],
+    ['festivalName', [festival]],
+  ];
+  return {
+    ...details,
+    artists: lineup.map(({name}) => name),
+    venue: venue?.name ?? null,
+    city: city?.name ?? null,
+    area: filterByRole('area')[0]?.name ?? null,
+    tourName: tour?.name ?? null,
+    festivalName: festival?.name ?? null,
+    companions: uniq(filterByRole('companion').map(({name}) => name)),
+    uncertainFields: [
+      ...details.uncertainFields,
+      ...mentionsByField.flatMap(([field, sources]) =>
+        sources.some(source => source?.isUncertain) ? field : [],
+      ),
+    ],
+  };
+}

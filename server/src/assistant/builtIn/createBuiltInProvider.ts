@@ -1,0 +1,45 @@
+import type {Queryable} from '../../database/createPool';
+import type {AssistantProvider, ExtractionContext} from '../AssistantProvider';
+import {loadKnownNames} from './concerts/loadKnownNames';
+import type {ParseContext} from './concerts/mentions';
+import {parseDescription} from './descriptions/parseDescription';
+import {addPlaceSynonyms} from './questions/addPlaceSynonyms';
+import {parseQuestion} from './questions/parseQuestion';
+import {parsePrintedText} from './scans/parsePrintedText';
+import {recognizeLines} from './scans/recognizeLines';
+import {tokenize} from './text/sentence';
+
+/** Reads English text by rules and dictionaries, without a language model. */
+export function createBuiltInProvider(database: Queryable): AssistantProvider {
+  async function loadParseContext(
+    text: string,
+    {userId, today}: ExtractionContext,
+  ): Promise<ParseContext> {
+    const sentence = tokenize(text);
+    return {
+      sentence,
+      today,
+      knownNames: await loadKnownNames(database, userId, sentence),
+    };
+  }
+
+  return {
+    readDescription: async (text, context) =>
+      parseDescription(await loadParseContext(text, context)),
+
+    readImage: async (jpeg, context) => {
+      const lines = await recognizeLines(jpeg);
+      const text = lines.map(line => line.text).join('\n');
+      return parsePrintedText(lines, await loadParseContext(text, context));
+    },
+
+    readQuestion: async request => {
+      const query = parseQuestion(request);
+      if (query === null) return null;
+      const names = await Promise.all(
+        query.names.map(name => addPlaceSynonyms(database, name)),
+      );
+      return {...query, names};
+    },
+  };
+}

@@ -1,0 +1,197 @@
+import {addLocalDays} from '@stublight/domain/time/localDates';
+import {en as chrono} from 'chrono-node';
+import {format} from 'date-fns';
+import {range} from 'es-toolkit';
+import {COUNT, wordPattern} from '../text/words';
+import {
+  buildDayRange,
+  FULL_WEEKDAY,
+  FULL_YEAR,
+  getModifierOffset,
+  getWeekday,
+  MODIFIER,
+  MONTH,
+  parseWeekday,
+  resolveAnnualPeriod,
+  toDayRange,
+  WEEKDAY,
+  YEAR,
+  type DateContext,
+  type DateRange,
+  type DateRule,
+} from './dateRanges';
+
+const ORDINAL_WORD =
+  '(?:(?:twenty|thirty)[ -])?(?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf|[a-z]{3,5}teen|twentie|thirtie)th)';
+const DAY = String.raw`(?:\d{1,2}(?:st|nd|rd|th)?|${ORDINAL_WORD})`;
+const LAST_DAY = String.raw`(?: ?[-–&] ?\d{1,2}(?:st|nd|rd|th)?)`;
+const WEEKDAY_PREFIX = String.raw`(?:(${WEEKDAY})\W{1,3})?`;
+const YEAR_SUFFIX = String.raw`(?:[.,]{0,2}[ /-]?(?:of |in )?(${YEAR}|\d\d(?![:.]\d|\+| ?[ap]m)))?`;
+
+/** A leap year, in which every day and month exists. */
+const LEAP_YEAR = 2024;
+const MAX_DAYS_IN_TWO_MONTHS = 62;
+
+const HOLIDAYS: [pattern: string, month: number, day: number][] = [
+  ["new year'?s day", 1, 1],
+  ["new year'?s(?: eve)?|nye|hogmanay", 12, 31],
+  ["valentine'?s(?: day)?", 2, 14],
+  ["st\\.? patrick'?s day", 3, 17],
+  ['halloween', 10, 31],
+  ['bonfire night', 11, 5],
+  ['(?:christmas|xmas) eve', 12, 24],
+  ['(?:christmas|xmas) day', 12, 25],
+  ['boxing day', 12, 26],
+];
+
+function resolveNamedDay(
+  {
+    day,
+    month,
+    ...clues
+  }: Partial<Record<'day' | 'month' | 'year' | 'weekday', string>>,
+  context: DateContext,
+): DateRange | undefined {
+  const [result] = chrono.GB.parse(`${day} ${month} ${LEAP_YEAR}`);
+  if (!result?.start.isCertain('day')) return undefined;
+  const date = result.date();
+  return resolveAnnualPeriod(
+    year => buildDayRange(year, date.getMonth() + 1, date.getDate()),
+    clues,
+    context,
+  );
+}
+
+/** 2019-03-14 */
+const isoDateRule: DateRule = {
+  pattern: wordPattern`(${FULL_YEAR})[-/.](\d\d?)[-/.](\d\d?)`,
+  resolve: ([, year, month, day]) =>
+    buildDayRange(Number(year), Number(month), Number(day)),
+};
+
+/** 14/03/2019, 3.14.19, on 14/3 */
+const numericDateRule: DateRule = {
+  pattern: wordPattern`${WEEKDAY_PREFIX}(\d\d?)[-/.](\d\d?)(?:[-/.](${FULL_YEAR}|\d\d)|(?<=(?:on|${WEEKDAY}) \d+/\d+))`,
+  resolve([, weekday, first, second, year], context) {
+    const orders = [
+      [second, first],
+      [first, second],
+    ];
+    const readings = (
+      context.isMonthFirst ? orders.toReversed() : orders
+    ).flatMap(
+      ([month, day]) =>
+        resolveAnnualPeriod(
+          candidateYear =>
+            buildDayRange(candidateYear, Number(month), Number(day)),
+          {year, weekday},
+          context,
+        ) ?? [],
+    );
+    const [reading = readings[0], alternative] = readings.filter(
+      ({isUncertain}) => !isUncertain,
+    );
+    const isAmbiguous =
+      alternative && alternative.fromDate !== reading?.fromDate;
+    return reading && isAmbiguous ? {...reading, isUncertain: true} : reading;
+  },
+};
+
+/** Friday the 14th of March 2019, 14MAR19, 14-16 March */
+const dayMonthRule: DateRule = {
+  pattern: wordPattern`${WEEKDAY_PREFIX}(?:the )?(${DAY})(${LAST_DAY})?\.?[ /-]?(?:of )?(${MONTH})(?! \d\d?,? ${FULL_YEAR})${YEAR_SUFFIX}`,
+  resolve([, weekday, day, lastDay, month, year], context) {
+    const period = resolveNamedDay({weekday, day, month, year}, context);
+    return period && lastDay ? {...period, isUncertain: true} : period;
+  },
+};
+
+/** Friday, March 14th, 2019 */
+const monthDayRule: DateRule = {
+  pattern: wordPattern`${WEEKDAY_PREFIX}(${MONTH})\.? ?(?:the )?(${DAY})(?!\d| time)${YEAR_SUFFIX}`,
+  resolve: ([, weekday, month, day, year], context) =>
+    resolveNamedDay({weekday, day, month, year}, context),
+};
+
+/** Halloween 2019, last New Year's Eve */
+const holidayRules = HOLIDAYS.map(([name, month, day]): DateRule => ({
+  pattern: wordPattern`(?:(${MODIFIER}) )?(?:${name})(?: night)?${YEAR_SUFFIX}`,
+  resolve: ([, modifier, year], context) =>
+    resolveAnnualPeriod(
+      candidateYear => buildDayRange(candidateYear, month, day),
+      {modifier, year},
+      context,
+    ),
+}));
+
+/** last night, tomorrow, three days ago, in two weeks */
+const relativeDayRule: DateRule = {
+  pattern: wordPattern`(?:the )?day (?:before yesterday|after tomorrow)|yesterday|today|tonight|tomorrow|tmrw?|last (?:night|nite)|(?:${COUNT}|a|a couple of|a few) (?:day|week)s? ago|in (?:${COUNT}|a) (?:day|week)s?`,
+  resolve([phrase = ''], {today}) {
+    const standardPhrase = phrase
+      .replace('nite', 'night')
+      .replace(/^(the )?day/, '1 day');
+    const date = chrono.casual.parseDate(
+      standardPhrase,
+      new Date(`${today}T12:00`),
+    );
+    if (date === null) return undefined;
+    return {
+      ...toDayRange(format(date, 'yyyy-MM-dd')),
+      isUncertain: /week|few|couple/.test(phrase),
+    };
+  },
+};
+
+/** A bare weekday is a date only after a place, so that "Taking Back Sunday" stays a name. */
+const WEEKDAY_CUE = String.raw`(?<=\bon )|(?=${FULL_WEEKDAY} (?:night|evening))|(?<=\b(?:at|in) (?:(?!saw|see)[^.]){1,60})(?=${FULL_WEEKDAY})`;
+
+/** last Friday, on Saturday */
+const weekdayRule: DateRule = {
+  pattern: wordPattern`(?:(${MODIFIER}) |${WEEKDAY_CUE})(${WEEKDAY})`,
+  resolve([, modifier, weekday = ''], {today, tense}) {
+    const offset = getModifierOffset(modifier);
+    const daysAhead = (parseWeekday(weekday) - getWeekday(today) + 7) % 7;
+    const isQualifier = modifier === undefined;
+    if (daysAhead === 0)
+      return {...toDayRange(addLocalDays(today, 7 * offset)), isQualifier};
+    const isFutureTense =
+      tense === 'future' || (modifier === 'this' && tense !== 'past');
+    const isFuture = offset === 0 ? isFutureTense : offset > 0;
+    return {
+      ...toDayRange(addLocalDays(today, isFuture ? daysAhead : daysAhead - 7)),
+      isQualifier,
+      // Speakers disagree on whether "next Friday" is in this week.
+      isUncertain: modifier === 'next' || (!modifier && tense === 'unknown'),
+    };
+  },
+};
+
+/** on the 20th */
+const dayOfMonthRule: DateRule = {
+  pattern: wordPattern`(?<=\bon )the (\d\d?)(?:st|nd|rd|th)(?! anniversary)`,
+  resolve([, day], {today, tense}) {
+    const direction = tense === 'future' ? 1 : -1;
+    const date = range(MAX_DAYS_IN_TWO_MONTHS)
+      .map(dayCount => addLocalDays(today, direction * dayCount))
+      .find(localDate => Number(localDate.slice(-2)) === Number(day));
+    return date === undefined
+      ? undefined
+      : {...toDayRange(date), isQualifier: true, isUncertain: true};
+  },
+};
+
+/** The rules for a date as tickets print it. */
+export const CALENDAR_DAY_RULES = [
+  isoDateRule,
+  numericDateRule,
+  dayMonthRule,
+  monthDayRule,
+];
+
+export const SPOKEN_DAY_RULES = [
+  ...holidayRules,
+  relativeDayRule,
+  weekdayRule,
+  dayOfMonthRule,
+];

@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+import {parseQuestion} from './parseQuestion';
+
+const PROPERTY_OPTIONS = {seed: 7, numRuns: 500};
+
+function parse(question, artistNames = []) {
+  const diaryNames = artistNames.map(name => ({kind: 'artist', name}));
+  return parseQuestion({question, today: '2025-06-11', diaryNames});
+}
+
+test.each([
+  ['What was my first show?', {intent: 'list', selection: 'first'}],
+  ['my last 3 gigs', {selection: 'last', limit: 3}],
+  ['whats my next gig', {selection: 'next', status: 'upcoming'}],
+  [
+    'How many shows last year?',
+    {
+      intent: 'count',
+      selection: null,
+      fromDate: '2024-01-01',
+      toDate: '2024-12-31',
+    },
+  ],
+  ['Who have I seen most?', {intent: 'mostSeen', subject: 'artists'}],
+  ['top 5 venues', {intent: 'mostSeen', subject: 'venues', limit: 5}],
+  ['best gig of 2019', {selection: 'bestRated', fromDate: '2019-01-01'}],
+  ['How much have I spent?', {intent: 'spending'}],
+  ['shows rated more than 3 stars', {minRating: 4, maxRating: null}],
+  ['shows in March', {month: 3, fromDate: null}],
+  ['gigs on a Friday', {weekday: 5, fromDate: null}],
+  ['my favourite shows', {isFavouriteOnly: true}],
+  ['which gigs did I miss', {status: 'missed'}],
+])('reads "%s"', (question, expectedQuery) => {
+  expect(parse(question)).toMatchObject({names: [], ...expectedQuery});
+});
+
+test.each([
+  'first aid kit',
+  'the who',
+  'the 1975',
+  'taking back sunday',
+  'best coast',
+  'no doubt',
+  '!!!',
+])('reads no keyword inside the diary name "%s"', name => {
+  expect(parse(`have i seen ${name}`, [name])).toEqual({
+    ...parse('have i seen anyone'),
+    names: [{spellings: [name], kinds: ['artist'], isGuess: false}],
+  });
+});
+
+test.each([
+  'and in 2019?',
+  'When did I last see them?',
+  'Which shows were not in London?',
+  'shows in 2018 or 2019',
+  'What was my second show?',
+  'What was my most expensive ticket?',
+  'How many outdoor gigs have I been to?',
+  'Who did I see for the first time in 2019?',
+  'how are you?',
+])('cannot read "%s"', question => {
+  expect(parse(question)).toBeNull();
+});
+
+describe('properties', () => {
+  const getName = (query, kind) =>
+    query.names
+      .find(({kinds}) => kinds[0] === kind)
+      ?.spellings[0].toLowerCase();
+  const CONDITIONS = [
+    {text: 'in Leeds', isKept: query => getName(query, 'city') === 'leeds'},
+    {
+      text: 'at Paradiso',
+      isKept: query => getName(query, 'venue') === 'paradiso',
+    },
+    {text: 'with Sam', isKept: query => getName(query, 'companion') === 'sam'},
+    {
+      text: 'in 2019',
+      isKept: query =>
+        query.fromDate === '2019-01-01' && query.toDate === '2019-12-31',
+    },
+    {text: 'on a Friday', isKept: query => query.weekday === 5},
+    {
+      text: 'rated 4 stars',
+      isKept: query => query.minRating === 4 && query.maxRating === 4,
+    },
+  ];
+  const openings = fc.constantFrom(
+    'How many shows',
+    'When did I last see Blur',
+    'List my gigs',
+    'Who did I see most',
+  );
+  const casings = fc.constantFrom(
+    String,
+    text => text.toLowerCase(),
+    text => text.toUpperCase(),
+  );
+  const buildQuestion = (opening, conditions) =>
+    [opening, ...conditions.map(({text}) => text)].join(' ');
+
+  test('keeps every condition, in any order and case', () => {
+    fc.assert(
+      fc.property(
+        openings,
+        fc.shuffledSubarray(CONDITIONS),
+        casings,
+        (opening, conditions, applyCase) => {
+          const query = parse(applyCase(buildQuestion(opening, conditions)));
+
+          expect(conditions.filter(({isKept}) => !isKept(query))).toEqual([]);
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('never ignores an unknown word', () => {
+    fc.assert(
+      fc.property(
+        openings,
+        fc.shuffledSubarray(CONDITIONS),
+        fc.nat(20),
+        (opening, conditions, index) => {
+          const query = parse(
+            buildQuestion(opening, conditions)
+              .split(' ')
+              .toSpliced(index, 0, 'zorb')
+              .join(' '),
+          );
+
+          expect(JSON.stringify(query)).toMatch(/^null$|zorb/);
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('does not throw on any text', () => {
+    fc.assert(
+      fc.property(
+        openings,
+        fc.string({unit: 'binary', maxLength: 40}),
+        (opening, text) => {
+          expect(() => parse(`${opening} ${text}`, [text])).not.toThrow();
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+});

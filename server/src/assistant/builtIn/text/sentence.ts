@@ -1,0 +1,149 @@
+import {toNameKey} from '@stublight/domain/assistant/nameKey';
+import {FUNCTION_WORDS} from './words';
+
+export interface Token {
+  text: string;
+  /** `text` without case, accents and punctuation. */
+  key: string;
+  index: number;
+  /** Offsets in the sentence's text. */
+  start: number;
+  end: number;
+  /** The punctuation between the previous token and this one. */
+  separator: string;
+  /** Has a capital that neither its position nor the style of the text explains. */
+  isProperNoun: boolean;
+  /** Set by the step that claims the token. Later patterns skip it. */
+  label: 'name' | 'date' | 'detail' | null;
+}
+
+/** A text whose tokens the parsing steps claim one after another. */
+export interface Sentence {
+  text: string;
+  tokens: Token[];
+}
+
+export interface TextSpan {
+  start: number;
+  end: number;
+}
+
+const ABBREVIATION = String.raw`(?:\p{L}\.){2,}(?!\p{L})|(?:st|dr|mr|jr|mt|ft|feat|vs)\.`;
+const WORD = String.raw`[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['\-/:!&$](?=[\p{L}\p{N}])|\.(?=\p{N}|\p{L}\b))*`;
+const SYMBOL = String.raw`[&+@]|(?<!\S)!!!(?!!)`;
+const TOKEN_PATTERN = new RegExp(`w/|${ABBREVIATION}|${WORD}|${SYMBOL}`, 'giu');
+
+const SENTENCE_END_PATTERN = /[.!?\n]/;
+const SHORTHAND_KEYS = new Map([
+  ['@', 'at'],
+  ['w', 'with'],
+]);
+
+/** Replaces claimed text. It is neither a word character nor a space, so no pattern matches across it. */
+const MASK_CHARACTER = '¦';
+
+export function isSentenceStart(token: Token): boolean {
+  return token.index === 0 || SENTENCE_END_PATTERN.test(token.separator);
+}
+
+function hasInnerCapital(token: Token): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(token.text) && !isSentenceStart(token);
+}
+
+/** False for "Saw Blur At The Roundhouse", whose capitals mark no names. */
+function usesSentenceCase(tokens: Token[]): boolean {
+  const lowerCaseTokens = tokens.filter(({text}) => /^\p{Ll}/u.test(text));
+  const capitalizedGrammar = tokens.filter(
+    token => hasInnerCapital(token) && FUNCTION_WORDS.includes(token.key),
+  );
+  return lowerCaseTokens.length > capitalizedGrammar.length;
+}
+
+export function tokenize(rawText: string): Sentence {
+  const text = rawText
+    .normalize('NFKC')
+    .replace(/[‘’`´]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[^\S\n]+/g, ' ');
+  const tokens: Token[] = [];
+  for (const {0: word, index: start} of text.matchAll(TOKEN_PATTERN)) {
+    const key = toNameKey(word);
+    tokens.push({
+      text: word,
+      key: SHORTHAND_KEYS.get(key) ?? key,
+      index: tokens.length,
+      start,
+      end: start + word.length,
+      separator: text
+        .slice(tokens.at(-1)?.end ?? 0, start)
+        .replace(/[ '"]/g, ''),
+      isProperNoun: false,
+      label: null,
+    });
+  }
+  if (usesSentenceCase(tokens)) {
+    for (const token of tokens) token.isProperNoun = hasInnerCapital(token);
+  }
+  return {text, tokens};
+}
+
+export function getTokenText(sentence: Sentence, tokens: Token[]): string {
+  return sentence.text.slice(tokens[0]?.start ?? 0, tokens.at(-1)?.end ?? 0);
+}
+
+export function joinKeys(tokens: Token[]): string {
+  return tokens.map(token => token.key).join(' ');
+}
+
+export function maskSpan(text: string, {start, end}: TextSpan): string {
+  return (
+    text.slice(0, start) + MASK_CHARACTER.repeat(end - start) + text.slice(end)
+  );
+}
+
+/** Returns the text with every claimed token masked, at unchanged offsets. */
+export function getUnclaimedText({text, tokens}: Sentence): string {
+  return tokens.filter(token => token.label !== null).reduce(maskSpan, text);
+}
+
+export function claimTokens(tokens: Token[], label: Token['label']): void {
+  for (const token of tokens) token.label = label;
+}
+
+export function claimSpan(
+  sentence: Sentence,
+  {start, end}: TextSpan,
+  label: Token['label'],
+): void {
+  claimTokens(
+    sentence.tokens.filter(token => token.start < end && token.end > start),
+    label,
+  );
+}
+
+export function getMatchSpan(match: RegExpExecArray): TextSpan {
+  return {start: match.index, end: match.index + match[0].length};
+}
+
+/** Claims and returns the first match of `pattern` in the unclaimed text. */
+export function claimMatch(
+  sentence: Sentence,
+  pattern: RegExp,
+  label: Token['label'] = 'detail',
+): RegExpExecArray | null {
+  const match = pattern.exec(getUnclaimedText(sentence));
+  if (match) claimSpan(sentence, getMatchSpan(match), label);
+  return match;
+}
+
+export function claimAllMatches(
+  sentence: Sentence,
+  pattern: RegExp,
+): RegExpExecArray[] {
+  const matches = [
+    ...getUnclaimedText(sentence).matchAll(new RegExp(pattern, 'gi')),
+  ];
+  for (const match of matches)
+    claimSpan(sentence, getMatchSpan(match), 'detail');
+  return matches;
+}

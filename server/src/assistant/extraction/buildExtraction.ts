@@ -1,0 +1,119 @@
+import {
+  extractionSchema,
+  type Extraction,
+} from '@stublight/domain/assistant/extractionSchemas';
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
+import {
+  isConcertDateInRange,
+  parsePartialDate,
+} from '@stublight/domain/concerts/concertSchedule';
+import {
+  MAX_COMPANION_COUNT,
+  MAX_LINEUP_SIZE,
+  MAX_NAME_LENGTH,
+} from '@stublight/domain/limits';
+import {toMinorUnits} from '@stublight/domain/money';
+import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
+import {compact, omitBy, uniq} from 'es-toolkit';
+import {z} from 'zod';
+import type {Queryable} from '../../database/createPool';
+import type {CatalogContext} from '../../music/catalogContext';
+import type {ConcertFacts, ExtractionContext} from '../AssistantProvider';
+import {resolveArtists} from './resolveArtists';
+import {resolveVenue} from './resolveVenue';
+
+type Values = Extraction['values'];
+
+const valuesSchema = extractionSchema.shape.values;
+
+/** Returns an empty string for text that cannot be a name. */
+function toName(text: string | null): string {
+  const name = removeUnstorableCharacters(text ?? '').trim();
+  return name.length <= MAX_NAME_LENGTH ? name : '';
+}
+
+function keepIfValid(values: Values): Values {
+  return valuesSchema.safeParse(values).data ?? {};
+}
+
+function toSchedule({date, startTime}: ConcertFacts, today: string): Values {
+  const time = z.iso.time({precision: -1}).safeParse(startTime).data;
+  if (date === null) return {startTime: time};
+  const {localDate, datePrecision} = parsePartialDate(date);
+  if (
+    !z.iso.date().safeParse(localDate).success ||
+    !isConcertDateInRange(localDate, today)
+  )
+    return {startTime: time};
+  return {date, startTime: datePrecision === 'day' ? time : undefined};
+}
+
+function toPrice({price}: ConcertFacts): Values {
+  if (price === null || !/^[A-Z]{3}$/.test(price.currency)) return {};
+  const {amount, currency} = price;
+  return keepIfValid({
+    priceMinorUnits: toMinorUnits(amount, currency),
+    currency,
+  });
+}
+
+function isBlank(value: unknown): boolean {
+  return (
+    value === undefined ||
+    value === '' ||
+    (Array.isArray(value) && value.length === 0)
+  );
+}
+
+/** Resolves the names in a provider's facts, and drops each value that the concert form could not hold. */
+export async function buildExtraction(
+  database: Queryable,
+  facts: ConcertFacts,
+  {userId, today}: ExtractionContext,
+  catalog?: CatalogContext,
+): Promise<Extraction> {
+  const [artists, venue] = await Promise.all([
+    resolveArtists(
+      compact(facts.artists.map(toName)).slice(0, MAX_LINEUP_SIZE),
+      catalog,
+    ),
+    resolveVenue(database, userId, {
+      name: toName(facts.venue),
+      city: toName(facts.city),
+      area: toName(facts.area),
+    }),
+  ]);
+  const allValues: Values = {
+    ...toSchedule(facts, today),
+    ...toPrice(facts),
+    ...keepIfValid({rating: facts.rating ?? undefined}),
+    lineup: buildLineup(artists),
+    venue,
+    tourName: toName(facts.tourName),
+    festivalName: toName(facts.festivalName),
+    seat: toName(facts.seat),
+    companions: compact(facts.companions.map(toName)).slice(
+      0,
+      MAX_COMPANION_COUNT,
+    ),
+  };
+  const values = omitBy(allValues, isBlank);
+  return {
+    values,
+    uncertainFields: uniq(facts.uncertainFields).filter(
+      field => field in values,
+    ),
+  };
+}
+
+/** A lone uncertain artist is only the first words of some other text. */
+export function describesConcert({
+  values,
+  uncertainFields,
+}: Extraction): boolean {
+  const hasCertainLineup =
+    values.lineup !== undefined && !uncertainFields.includes('lineup');
+  return (
+    hasCertainLineup || values.venue !== undefined || values.date !== undefined
+  );
+}

@@ -1,0 +1,233 @@
+import {MAX_SCAN_BYTES} from '@stublight/domain/assistant/extractionSchemas';
+import {countBy, range} from 'es-toolkit';
+import sharp from 'sharp';
+import {createHeadlessDevice} from '../../../../dev/createHeadlessDevice';
+import {addConcerts} from '../../../../test/builders/addConcerts';
+import {buildTicketImage} from '../../../../test/builders/buildTicketImage';
+import {createTestUser, setUpTestApi} from '../../../../test/server/testApi';
+
+const TODAY = '2025-06-11';
+const api = setUpTestApi();
+
+function sendDescription(user, text = 'Saw Blur in Leeds last March') {
+  return user.sendRequest('POST', '/assistant/descriptions', {
+    text,
+    today: TODAY,
+  });
+}
+
+function sendScan(user, bytes) {
+  return user.sendRequest('POST', `/assistant/scans?today=${TODAY}`, bytes, {
+    'content-type': 'application/octet-stream',
+  });
+}
+
+async function getRemainingCount(user) {
+  return (await user.sendRequest('GET', '/assistant/quota')).json()
+    .remainingCount;
+}
+
+function buildBlankPng(sidePixels) {
+  return sharp({
+    create: {
+      width: sidePixels,
+      height: sidePixels,
+      channels: 3,
+      background: 'white',
+    },
+  })
+    .png()
+    .toBuffer();
+}
+
+async function createUserWithConcert(overrides) {
+  const user = await createTestUser(api);
+  const device = await createHeadlessDevice(api.url, user.token);
+  await addConcerts(device.database, overrides);
+  await device.syncRecords();
+  return user;
+}
+
+describe('quota', () => {
+  test('lets 3 of 20 parallel extractions succeed on a free account', async () => {
+    const user = await createTestUser(api);
+
+    const responses = await Promise.all(
+      range(20).map(() => sendDescription(user)),
+    );
+
+    expect(countBy(responses, response => response.statusCode)).toEqual({
+      200: 3,
+      402: 17,
+    });
+  });
+
+  test('counts a successful extraction', async () => {
+    const user = await createTestUser(api);
+
+    await sendDescription(user);
+
+    expect(await getRemainingCount(user)).toBe(2);
+  });
+
+  test('does not count a failed extraction', async () => {
+    const user = await createTestUser(api);
+
+    const response = await sendDescription(user, 'qwerty uiop');
+
+    expect(response.json().code).toBe('nothing_found');
+    expect(await getRemainingCount(user)).toBe(3);
+  });
+
+  test('starts again in a new month', async () => {
+    const user = await createTestUser(api);
+    await sendDescription(user);
+
+    await api.server.pool.query(
+      `update extraction_counts set month = month - interval '1 month' where user_id = $1`,
+      [user.id],
+    );
+
+    expect(await getRemainingCount(user)).toBe(3);
+  });
+
+  test('does not limit a premium account', async () => {
+    const user = await createTestUser(api, {isPremium: true});
+
+    const responses = await Promise.all(
+      range(5).map(() => sendDescription(user)),
+    );
+
+    expect(countBy(responses, response => response.statusCode)).toEqual({
+      200: 5,
+    });
+  });
+});
+
+describe('descriptions', () => {
+  test('returns only the fields that the text states', async () => {
+    const user = await createTestUser(api);
+
+    const response = await sendDescription(
+      user,
+      'Saw two bands at an arena in Leeds last March',
+    );
+
+    expect(response.json().values).toEqual({
+      date: '2025-03',
+      venue: expect.objectContaining({
+        name: '',
+        city: 'Leeds',
+        timezone: 'Europe/London',
+      }),
+    });
+  });
+
+  test('refuses 1,001 characters', async () => {
+    const response = await sendDescription(
+      await createTestUser(api),
+      'a'.repeat(1001),
+    );
+
+    expect(response.json()).toEqual({
+      code: 'invalid_request',
+      message: expect.stringContaining('1000'),
+    });
+  });
+
+  test("recognises the names in the user's diary", async () => {
+    const user = await createUserWithConcert({
+      artists: ['Tonight in May'],
+      venue: {name: 'Over and Out', city: 'Otley'},
+    });
+
+    const response = await sendDescription(
+      user,
+      'saw tonight in may at over and out in 2019',
+    );
+
+    expect(response.json().values).toMatchObject({
+      lineup: [{artist: {name: 'Tonight in May'}}],
+      venue: {name: 'Over and Out', city: 'Otley'},
+      date: '2019',
+    });
+  });
+
+  test("takes the artist's id from the catalogue", async () => {
+    const response = await sendDescription(
+      await createTestUser(api),
+      'saw wolf alice in 2019',
+    );
+
+    expect(response.json().values.lineup[0].artist).toMatchObject({
+      name: 'Wolf Alice',
+      catalogId: expect.any(String),
+    });
+  });
+
+  test('keeps the typed name when the catalogue fails', async () => {
+    const response = await sendDescription(
+      await createTestUser(api),
+      'Saw Blur fail:500 in 2019',
+    );
+
+    expect(response.json().values.lineup[0].artist).toEqual({
+      name: 'Blur fail:500',
+    });
+  });
+});
+
+describe('scans', () => {
+  test('reads a photo of a ticket', async () => {
+    const response = await sendScan(
+      await createTestUser(api),
+      await buildTicketImage(),
+    );
+
+    expect(response.json().values).toMatchObject({
+      lineup: [{artist: {name: 'Wolf Alice'}, role: 'headliner'}],
+      venue: {name: 'O2 Academy Leeds', city: 'Leeds'},
+      date: '2022-02-18',
+      startTime: '19:00',
+    });
+  });
+
+  test('reads a ticket that lies on its side', async () => {
+    const image = await sharp(await buildTicketImage())
+      .rotate(90)
+      .toBuffer();
+
+    const response = await sendScan(await createTestUser(api), image);
+
+    expect(response.json().values.date).toBe('2022-02-18');
+  });
+
+  test.each([
+    ['a blank image', () => buildBlankPng(600), 'nothing_found'],
+    ['a one-pixel image', () => buildBlankPng(1), 'nothing_found'],
+    ['an empty body', () => Buffer.alloc(0), 'undecodable_image'],
+    [
+      'an SVG',
+      () => Buffer.from('<svg width="9" height="9"/>'),
+      'undecodable_image',
+    ],
+    [
+      'a truncated JPEG',
+      async () => (await buildTicketImage()).subarray(0, 300),
+      'undecodable_image',
+    ],
+    ['64 megapixels', () => buildBlankPng(8000), 'undecodable_image'],
+    [
+      'an oversized body',
+      () => Buffer.alloc(MAX_SCAN_BYTES + 1),
+      'body_too_large',
+    ],
+  ])('refuses %s', async (_description, buildBytes, expectedCode) => {
+    const response = await sendScan(
+      await createTestUser(api),
+      await buildBytes(),
+    );
+
+    expect(response.json().code).toBe(expectedCode);
+  });
+});
