@@ -1,0 +1,19 @@
+import {api} from '../../store/api';
+import {ASSISTANT_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
+import type {
+  ArtistBio,
+  BioRequest,
+} from '@stublight/domain/assistant/bioSchemas';
+
+export const {useRequestBioMutation} = api.injectEndpoints({
+  endpoints: builder => ({
+    requestBio: builder.mutation<ArtistBio, BioRequest>({
+      query: body => ({
+        path: '/assistant/bios',
+        method: 'POST',
+        body,
+        timeoutMs: ASSISTANT_TIMEOUT_MS,
+      }),
+    }),
+  }),
+});

@@ -1,0 +1,24 @@
+import type {Database} from '@nozbe/watermelondb';
+import type {Formatters} from '../../../i18n/createFormatters';
+import type {ResolvedName} from './resolveName';
+import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {ChatMessage} from '@stublight/domain/records/recordTypes';
+
+/** `text` marks its key facts with `<b>` and `</b>`. */
+export type Answer = Pick<ChatMessage, 'text' | 'citedConcertIds'>;
+
+export interface AnswerContext {
+  database: Database;
+  formatters: Formatters;
+  nowMs: number;
+}
+
+/** A query with its names resolved, and the concerts that it matches. */
+export interface AnswerScope extends AnswerContext {
+  query: HistoryQuery;
+  names: ResolvedName[];
+  filter: ConcertFilter;
+  /** At least 1. */
+  concertCount: number;
+}

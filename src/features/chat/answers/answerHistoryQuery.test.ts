@@ -1,0 +1,166 @@
+import {createMemoryDatabase} from '../../../../dev/database/createMemoryDatabase';
+import {parseQuestion} from '../../../../server/src/assistant/builtIn/questions/parseQuestion';
+import {addConcerts} from '../../../../test/builders/addConcerts';
+import {planSetlistCreation} from '../../../database/mutations/setlistChanges';
+import {writeChanges} from '../../../database/mutations/writeChanges';
+import {selectConcert} from '../../../database/queries/concertQueries';
+import {createFormatters} from '../../../i18n/createFormatters';
+import {answerHistoryQuery} from './answerHistoryQuery';
+import {removeEmphasis} from './emphasis';
+import {selectDiaryNames} from './selectDiaryNames';
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
+
+const PARADISO = {name: 'Paradiso', city: 'Amsterdam', country: 'Netherlands'};
+const formatters = createFormatters({locale: 'en-GB', uses24HourClock: true});
+
+let database;
+let concertIds;
+
+beforeAll(async () => {
+  database = await createMemoryDatabase();
+  concertIds = await addConcerts(
+    database,
+    {
+      artists: ['Big Thief'],
+      date: '2017-05',
+      rating: 4,
+      companions: ['Sam Jones'],
+    },
+    {
+      artists: ['Big Thief', 'Tin Foil'],
+      date: '2019-03-29',
+      rating: 5,
+      priceMinorUnits: 1800,
+      currency: 'GBP',
+    },
+    {
+      artists: ['Big Thief'],
+      date: '2023-04-11',
+      venue: PARADISO,
+      priceMinorUnits: 3250,
+      currency: 'EUR',
+    },
+    {artists: ['Big Thief'], date: '2024-01-05', status: 'missed'},
+    {
+      artists: ['Florence + the Machine'],
+      date: '2010-06-25',
+      festivalName: 'Glastonbury',
+    },
+    {
+      artists: ['Queens of the Stone Age'],
+      date: '2002-11-01',
+      venue: {name: 'Café de Paris', city: 'London'},
+    },
+    {artists: ['Big Thief'], date: '2025-09-05', venue: PARADISO},
+  );
+  await addSetlist(concertIds[1], 'Not');
+  await addSetlist(concertIds[2], 'Not\nShark Smile');
+});
+
+async function addSetlist(concertId, text) {
+  const {headliner} = await selectConcert(database, concertId, Date.now());
+  await writeChanges(database, Date.now(), () =>
+    planSetlistCreation(concertId, headliner.id, parseSetlistText(text)),
+  );
+}
+
+async function askQuestion(question) {
+  const diaryNames = await selectDiaryNames(database, question);
+  const query = parseQuestion({question, today: '2025-06-11', diaryNames});
+  const answer = await answerHistoryQuery(query, {
+    database,
+    formatters,
+    nowMs: Date.UTC(2025, 5, 11),
+  });
+  return {...answer, text: removeEmphasis(answer.text)};
+}
+
+test.each([
+  [
+    'When did I last see Big Thief?',
+    'You last saw Big Thief on 11 April 2023 at Paradiso, Amsterdam. It was your 3rd time.',
+  ],
+  [
+    'When did I first see Big Thief?',
+    'You first saw Big Thief in May 2017 at Brudenell Social Club, Leeds.',
+  ],
+  [
+    'whats my next gig',
+    'Your next show is Big Thief at Paradiso, Amsterdam on 5 September 2025.',
+  ],
+  [
+    'how many times have i seen big thief in leeds',
+    "You've seen Big Thief 2 times in Leeds.",
+  ],
+  ['how many shows at paradisso', "You've been to 1 show at Paradiso."],
+  [
+    'how many times have i heard not',
+    "You've been to 2 shows with “Not” in the setlist.",
+  ],
+  [
+    'Did Big Thief ever play "Shark Smile"?',
+    'Yes. You saw Big Thief at Paradiso, Amsterdam on 11 April 2023.',
+  ],
+  ['Which song have I heard most?', 'Your top song is Not, with 2 shows.'],
+  ['How many shows did I miss?', 'You have 1 missed show.'],
+  ['Who have I seen most?', 'Your top artist is Big Thief, with 3 shows.'],
+  [
+    'Who did I see in 2019?',
+    'I count 2 artists across 1 show in 2019: Big Thief, Tin Foil.',
+  ],
+  ['how many shows with sam', "You've been to 1 show with Sam Jones."],
+  ['how many shows at glastonbury', "You've been to 1 show at Glastonbury."],
+  [
+    'how many gigs at the brudenell',
+    "You've been to 3 shows at Brudenell Social Club.",
+  ],
+  [
+    'how often have i seen florence and the machine',
+    "You've seen Florence + the Machine 1 time.",
+  ],
+  [
+    'How much have I spent on Big Thief?',
+    'You spent €32.50 + £18 on 2 shows by Big Thief. 1 other show has no price.',
+  ],
+])('answers "%s"', async (question, expectedText) => {
+  expect((await askQuestion(question)).text).toBe(expectedText);
+});
+
+test('cites the counted concerts, the latest first', async () => {
+  const answer = await askQuestion('How many times have I seen Big Thief?');
+
+  expect(answer.citedConcertIds).toEqual([
+    concertIds[2],
+    concertIds[1],
+    concertIds[0],
+  ]);
+});
+
+test.each([
+  'Have I seen Metallica?',
+  'Have I seen Queen?',
+  'Did I see Big Thief in London?',
+  'How many shows in Paris?',
+  'How many shows in 1999?',
+])('finds no match for "%s"', async question => {
+  expect(await askQuestion(question)).toEqual({
+    text: 'No matching concerts found.',
+    citedConcertIds: [],
+  });
+});
+
+test('does not answer a broader question when it cannot read a condition', async () => {
+  expect(
+    await askQuestion('how many times have i seen big thief sober'),
+  ).toEqual({
+    text: expect.stringContaining("I couldn't understand"),
+    citedConcertIds: [],
+  });
+});
+
+test('selects only the diary names that the question holds', async () => {
+  expect(await selectDiaryNames(database, 'big thief at paradiso?')).toEqual([
+    {kind: 'artist', name: 'Big Thief'},
+    {kind: 'venue', name: 'Paradiso'},
+  ]);
+});

@@ -1,0 +1,66 @@
+import {useDatabase} from '@nozbe/watermelondb/react';
+import {useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {getErrorMessage} from '../../i18n/getErrorMessage';
+import {useFormatters} from '../../i18n/useFormatters';
+import {answerHistoryQuery} from './answers/answerHistoryQuery';
+import {removeEmphasis} from './answers/emphasis';
+import {selectDiaryNames} from './answers/selectDiaryNames';
+import {useReadQuestionMutation} from './chatApi';
+import {addChatExchange} from './chatMessages';
+import {MAX_PREVIOUS_QUESTION_COUNT} from '@stublight/domain/assistant/historyQuery';
+import type {ChatMessage} from '@stublight/domain/records/recordTypes';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+
+interface QuestionSubmission {
+  /** The question that awaits its answer. */
+  pendingQuestion?: string;
+  errorMessage?: string;
+  /** Resolves with whether the question was answered and stored. */
+  submitQuestion(question: string): Promise<boolean>;
+}
+
+export function useQuestionSubmission(
+  messages: ChatMessage[],
+): QuestionSubmission {
+  const database = useDatabase();
+  const formatters = useFormatters();
+  const [readQuestion] = useReadQuestionMutation();
+  const [status, setStatus] = useState<
+    Omit<QuestionSubmission, 'submitQuestion'>
+  >({});
+
+  async function answerQuestion(question: string): Promise<void> {
+    const nowMs = Date.now();
+    const {query} = await readQuestion({
+      question,
+      today: getDeviceLocalDate(nowMs),
+      diaryNames: await selectDiaryNames(database, question),
+      previousQuestions: messages
+        .filter(({role}) => role === 'user')
+        .slice(-MAX_PREVIOUS_QUESTION_COUNT)
+        .map(({text}) => text),
+    }).unwrap();
+    const answer = await answerHistoryQuery(query, {
+      database,
+      formatters,
+      nowMs,
+    });
+    await addChatExchange(database, question, answer, nowMs);
+    AccessibilityInfo.announceForAccessibility(removeEmphasis(answer.text));
+  }
+
+  async function submitQuestion(question: string): Promise<boolean> {
+    setStatus({pendingQuestion: question});
+    try {
+      await answerQuestion(question);
+      setStatus({});
+      return true;
+    } catch (error) {
+      setStatus({errorMessage: getErrorMessage(error, 'chat')});
+      return false;
+    }
+  }
+
+  return {...status, submitQuestion};
+}

@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {selectConcerts} from '../../database/queries/concertQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+
+const GENERAL_SUGGESTIONS = [
+  'mostSeen',
+  'first',
+  'count',
+  'bestRated',
+  'spending',
+] as const;
+
+export function useSuggestedQuestions(): string[] {
+  const {t} = useTranslation('chat');
+  const latestConcerts = useDatabaseQuery(
+    selectConcerts,
+    {filter: {statuses: ['attended']}, limit: 1},
+    useCurrentMinute(),
+  );
+  return [
+    ...(latestConcerts ?? []).map(({headliner}) =>
+      t('suggestions.lastSeen', {artist: headliner.name}),
+    ),
+    ...GENERAL_SUGGESTIONS.map(key => t(`suggestions.${key}`)),
+  ];
+}

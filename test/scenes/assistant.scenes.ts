@@ -1,0 +1,191 @@
+import {addChatExchange} from '../../src/features/chat/chatMessages';
+import {buildTicketImage} from '../builders/buildTicketImage';
+import {getButton, pressButton} from '../e2e/support/actions';
+import {
+  askQuestion,
+  denyCamera,
+  exhaustExtractionQuota,
+  openArtistPage,
+  openChat,
+  pickScanImage,
+  submitDescription,
+} from '../e2e/support/assistantActions';
+
+async function openExtraction({page, openApp}, optionName) {
+  await openApp();
+  await pressButton(page, optionName);
+  await page.getByText('free fill-ins').waitFor();
+}
+
+async function openPremiumChat({page, user, openApp}) {
+  await user.grantPremium();
+  await user.addDemoDiary();
+  await openApp();
+  await openChat(page);
+}
+
+async function openBio(fixtures, artistName, expectedText) {
+  await openArtistPage(fixtures, artistName);
+  await fixtures.page.getByText(expectedText).scrollIntoViewIfNeeded();
+}
+
+export const scenes = [
+  {
+    name: 'describe',
+    isMain: true,
+    open: fixtures => openExtraction(fixtures, /^Describe/),
+  },
+  {
+    name: 'describe-too-long-offline',
+    async open(fixtures) {
+      await openExtraction(fixtures, /^Describe/);
+      await fixtures.page
+        .getByLabel('Your show')
+        .fill('What a night. '.repeat(80));
+      await fixtures.context.setOffline(true);
+      await getButton(fixtures.page, 'Add it yourself').waitFor();
+    },
+  },
+  {
+    name: 'describe-quota-used',
+    async open(fixtures) {
+      await exhaustExtractionQuota(fixtures.pool, fixtures.user.id);
+      await openExtraction(fixtures, /^Describe/);
+    },
+  },
+  {
+    name: 'draft',
+    async open(fixtures) {
+      await openExtraction(fixtures, /^Describe/);
+      await submitDescription(
+        fixtures.page,
+        'saw wolf alice at the brudenell in leeds on 03/04/2019',
+      );
+      await getButton(fixtures.page, 'Save').waitFor();
+    },
+  },
+  {
+    name: 'draft-failed',
+    async open(fixtures) {
+      await openExtraction(fixtures, /^Describe/);
+      await submitDescription(fixtures.page, 'qwerty uiop');
+      await getButton(fixtures.page, 'Save').waitFor();
+    },
+  },
+  {
+    name: 'scan',
+    isMain: true,
+    open: fixtures => openExtraction(fixtures, /^Scan/),
+  },
+  {
+    name: 'scan-camera-denied',
+    async open(fixtures) {
+      await openExtraction(fixtures, /^Scan/);
+      await denyCamera(fixtures.page);
+      await pressButton(fixtures.page, 'Take a photo');
+    },
+  },
+  {
+    name: 'scan-reading',
+    async open(fixtures) {
+      await fixtures.page.route('**/assistant/scans*', () => {});
+      await openExtraction(fixtures, /^Scan/);
+      await pickScanImage(fixtures.page, await buildTicketImage());
+      await fixtures.page.getByRole('progressbar').waitFor();
+    },
+  },
+  {
+    name: 'chat',
+    isMain: true,
+    async open(fixtures) {
+      await openPremiumChat(fixtures);
+      await askQuestion(fixtures.page, 'When did I last see Big Thief?');
+      await askQuestion(fixtures.page, 'Which Glasgow shows got five stars?');
+      await fixtures.page.getByText('rated 5 stars').waitFor();
+    },
+  },
+  {name: 'chat-empty', isMain: true, open: openPremiumChat},
+  {
+    name: 'chat-pending',
+    async open(fixtures) {
+      await fixtures.page.route('**/assistant/questions', () => {});
+      await openPremiumChat(fixtures);
+      await askQuestion(fixtures.page, '東京事変 を最後に見たのはいつ?');
+    },
+  },
+  {
+    name: 'chat-error',
+    async open(fixtures) {
+      await openPremiumChat(fixtures);
+      await askQuestion(fixtures.page, 'Which gigs were in the rain?');
+      await fixtures.page.getByText("I couldn't understand").waitFor();
+      await fixtures.page.route('**/assistant/questions', route =>
+        route.abort(),
+      );
+      await askQuestion(fixtures.page, 'How many shows last year?');
+      await fixtures.page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'chat-offline',
+    async open(fixtures) {
+      await openPremiumChat(fixtures);
+      await askQuestion(fixtures.page, 'Top 3 artists');
+      await fixtures.page.getByText('Your top artists').waitFor();
+      await fixtures.context.setOffline(true);
+      await fixtures.page.getByText('Connect to ask').waitFor();
+    },
+  },
+  {
+    name: 'chat-locked',
+    async open({page, openApp}) {
+      await openApp();
+      await pressButton(page, 'Ask your history');
+      await getButton(page, 'See Premium').waitFor();
+    },
+  },
+  {
+    name: 'chat-lapsed',
+    async open({page, user, openApp}) {
+      const citedConcertIds = await user.addConcerts({});
+      const answer = {text: "You've been to <b>1 show</b>.", citedConcertIds};
+      await addChatExchange(
+        user.database,
+        'How many shows?',
+        answer,
+        Date.now(),
+      );
+      await user.syncRecords();
+      await openApp();
+      await openChat(page);
+      await getButton(page, /Wolf Alice/).waitFor();
+    },
+  },
+  {
+    name: 'bio',
+    isMain: true,
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await openBio(fixtures, 'Wolf Alice', 'Written by AI');
+    },
+  },
+  {
+    name: 'bio-unknown-artist',
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await openBio(fixtures, 'Unknown Quartet', "doesn't know enough");
+    },
+  },
+  {
+    name: 'bio-error',
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await fixtures.page.route('**/assistant/bios', route => route.abort());
+      await openBio(fixtures, 'Wolf Alice', "Couldn't reach Stublight");
+    },
+  },
+  {
+    name: 'bio-locked',
+    open: fixtures => openBio(fixtures, 'Wolf Alice', 'private bio'),
+  },
+];
