@@ -1,7 +1,26 @@
-// PLACEHOLDER
+import {createHeadlessAssistant} from '../../dev/createHeadlessAssistant';
 import type {InspectOptions} from './InspectOptions';
+import {printLineResults} from './printLineResults';
+import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 
-export async function inspectDescriptions(
-  _filePath: string,
-  _options: InspectOptions,
-): Promise<void> {}
+export function inspectDescriptions(
+  filePath: string,
+  {today}: InspectOptions,
+): Promise<void> {
+  return printLineResults(
+    filePath,
+    MAX_DESCRIPTION_LENGTH,
+    async (line, pool) => {
+      const {values} = await createHeadlessAssistant(
+        pool,
+        today,
+      ).extractFromText(line);
+      return {
+        artists: values.lineup?.map(({artist}) => artist.name) ?? [],
+        venue: values.venue?.name || null,
+        city: values.venue?.city || null,
+        date: values.date ?? null,
+      };
+    },
+  );
+}
