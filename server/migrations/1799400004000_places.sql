@@ -26,8 +26,8 @@ create table city_names (
   -- The city's population times weight.
   rank integer not null
 );
-create index on city_names (key) include (rank, city_id, weight);
-create index on city_names using gist (key gist_trgm_ops (siglen = 64)) where rank >= 50000;
+create index on city_names (key, rank);
+create index on city_names using gin (key gin_trgm_ops) with (fastupdate = off) where rank >= 50000;
 
 -- The rows of the operator's files.
 create table imported_venues (
@@ -64,4 +64,4 @@ create index on place_venues using gin (name_keys) with (fastupdate = off);
 
 -- The vocabulary against which typos are corrected.
 create table place_words (word text primary key);
-create index on place_words using gist (word gist_trgm_ops (siglen = 64));
+create index on place_words using gin (word gin_trgm_ops) with (fastupdate = off);

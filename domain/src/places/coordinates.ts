@@ -22,3 +22,13 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
+
+/** Users name a venue after any city within this distance. */
+export const METRO_RADIUS_KM = 40;
+
+export function isInSameMetro(
+  first: Coordinates,
+  second: Coordinates,
+): boolean {
+  return getDistanceKm(first, second) <= METRO_RADIUS_KM;
+}

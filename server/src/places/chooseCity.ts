@@ -1,6 +1,6 @@
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import {clamp, orderBy} from 'es-toolkit';
 import type {CityMatch} from './cityQueries';
-import {isInSameMetro} from './proximity';
 import {
   isInUsualCountry,
   isNearUsualPlace,

@@ -1,7 +1,7 @@
 import type {Coordinates} from '@stublight/domain/places/coordinates';
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
-import {isTypoOf} from './searchKeys';
+import {isTypoOf, listLetterSwaps} from './searchKeys';
 
 export interface City extends Place {
   cityId: number;
@@ -20,7 +20,8 @@ export interface CityMatch extends City {
 /** Equals the predicate of the trigram index on `city_names`. */
 const MIN_MAJOR_CITY_RANK = 50_000;
 const MAX_PREFIX_MATCH_COUNT = 50;
-const MAX_SIMILAR_NAME_COUNT = 20;
+/** A shorter prefix starts thousands of names, so it finds only major cities. */
+const MIN_PREFIX_LENGTH_FOR_SMALL_CITIES = 4;
 
 const CITY_COLUMNS = `cities.id as "cityId", null as "placeId", name, name as city,
   region, country, country_code as "countryCode", lat, lng, timezone,
@@ -57,10 +58,12 @@ export function selectCitiesByPrefix(
   database: Queryable,
   key: string,
 ): Promise<CityMatch[]> {
+  const minRank =
+    key.length < MIN_PREFIX_LENGTH_FOR_SMALL_CITIES ? MIN_MAJOR_CITY_RANK : 0;
   return selectCityMatches(
     database,
-    'key like $1 order by rank desc limit $2',
-    [`${key}%`, MAX_PREFIX_MATCH_COUNT],
+    'key like $1 and rank >= $2 order by rank desc limit $3',
+    [`${key}%`, minRank, MAX_PREFIX_MATCH_COUNT],
   );
 }
 
@@ -71,8 +74,8 @@ export async function selectCitiesByTypo(
 ): Promise<CityMatch[]> {
   const cities = await selectCityMatches(
     database,
-    `rank >= ${MIN_MAJOR_CITY_RANK} order by key <-> $1 limit $2`,
-    [key, MAX_SIMILAR_NAME_COUNT],
+    `rank >= ${MIN_MAJOR_CITY_RANK} and (key % $1 or key = any($2))`,
+    [key, listLetterSwaps(key)],
   );
   return cities.filter(city => isTypoOf(key, city.matchedKey));
 }

@@ -1,5 +1,6 @@
 import findTimezone from '@photostructure/tz-lookup';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {Place, TypedVenue} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 import {findCountryName, isAreaKey} from './areas';
@@ -14,7 +15,6 @@ import {
   splitLocation,
 } from './matchCities';
 import {isGenericWord} from './matchVenueName';
-import {isInSameMetro} from './proximity';
 import {toSearchKey, toVenueWords} from './searchKeys';
 import {
   matchVenues,

@@ -25,7 +25,7 @@ const POSTCODE_PATTERN = /\b(\d{4,}|\d\d?\s*$|[a-z]{1,2}\d\w? ?\d[a-z]\w)\b/gi;
 export function splitLocation(text: string): string[] {
   return compact(
     text
-      .split(/[,;/()|]| [-–] /)
+      .split(/[,;()|]| [-–] /)
       .map(part => toSearchKey(part.replace(POSTCODE_PATTERN, ''))),
   );
 }

@@ -16,7 +16,7 @@ const STOP_WORDS = new Set(['and', 'at', 'in', 'of', 'the']);
 
 const MAX_WORD_COUNT = 12;
 const MIN_LENGTH_FOR_ONE_TYPO = 5;
-const MIN_LENGTH_FOR_TWO_TYPOS = 9;
+const MIN_LENGTH_FOR_TWO_TYPOS = 10;
 
 function splitWords(text: string): string[] {
   const words =
@@ -42,8 +42,19 @@ export function toVenueKey(text: string): string {
   return toVenueWords(text).join(' ');
 }
 
-function sortCharacters(text: string): string {
-  return [...text].sort().join('');
+/** Trigrams miss a swap of two letters in a short word, so queries list the swaps. */
+export function listLetterSwaps(key: string): string[] {
+  const letters = [...key];
+  return letters.slice(1).map((letter, index) =>
+    letters
+      .toSpliced(index + 1, 1)
+      .toSpliced(index, 0, letter)
+      .join(''),
+  );
+}
+
+export function canHaveTypo(typedKey: string): boolean {
+  return typedKey.length >= MIN_LENGTH_FOR_ONE_TYPO - 1;
 }
 
 /** Allows one edit or one swap of letters, and two edits in a long key. */
@@ -54,6 +65,6 @@ export function isTypoOf(typedKey: string, key: string): boolean {
   if (editCount !== 2) return editCount < 2;
   return (
     typedKey.length >= MIN_LENGTH_FOR_TWO_TYPOS ||
-    sortCharacters(typedKey) === sortCharacters(key)
+    listLetterSwaps(typedKey).includes(key)
   );
 }

@@ -1,8 +1,8 @@
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import {orderBy} from 'es-toolkit';
 import type {Queryable} from '../database/createPool';
 import {matchCities} from './matchCities';
 import {matchVenueName, type NameMatch} from './matchVenueName';
-import {isInSameMetro} from './proximity';
 import {toVenueWords} from './searchKeys';
 import {isNearUsualPlace, type UsualPlace} from './usualPlaces';
 import {

@@ -1,8 +1,11 @@
-import type {Coordinates} from '@stublight/domain/places/coordinates';
+import {
+  METRO_RADIUS_KM,
+  type Coordinates,
+} from '@stublight/domain/places/coordinates';
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
-import {buildBoxArray, METRO_RADIUS_KM} from './proximity';
-import {isTypoOf} from './searchKeys';
+import {buildBoxArray} from './buildBoxArray';
+import {canHaveTypo, isTypoOf, listLetterSwaps} from './searchKeys';
 import {TRAVEL_RADIUS_KM} from './usualPlaces';
 
 export interface PlaceVenue extends Place {
@@ -24,7 +27,6 @@ export interface VenueQuery {
 }
 
 const MAX_CANDIDATE_COUNT = 40;
-const MAX_SIMILAR_WORD_COUNT = 30;
 
 const VENUE_COLUMNS = `id as "placeId", name, name_keys as "nameKeys", city, region,
   country, country_code as "countryCode", lat, lng, timezone,
@@ -34,29 +36,28 @@ export function toSearchTerms(words: string[]): SearchTerm[] {
   return words.map(word => [word]);
 }
 
-/** Adds corrections to each word that no venue has. */
+/** Returns the corrections of a word that no venue has. */
+async function selectCorrections(
+  database: Queryable,
+  typedWord: string,
+): Promise<string[]> {
+  if (!canHaveTypo(typedWord)) return [];
+  const {rows} = await database.query<{word: string}>(
+    `select word from place_words
+     where (word % $1 or word = any($2)) and not exists (select from place_words where word = $1)`,
+    [typedWord, listLetterSwaps(typedWord)],
+  );
+  return rows.map(row => row.word).filter(word => isTypoOf(typedWord, word));
+}
+
 export async function selectCorrectedTerms(
   database: Queryable,
   words: string[],
 ): Promise<SearchTerm[]> {
-  const {rows} = await database.query<{typedWord: string; word: string}>(
-    `select typed_word as "typedWord", nearest.word
-     from unnest($1::text[]) typed_word,
-       lateral (
-         select word from place_words
-         where not exists (select from place_words where word = typed_word)
-         order by word <-> typed_word limit $2
-       ) nearest`,
-    [words, MAX_SIMILAR_WORD_COUNT],
-  );
-  return words.map(typedWord => [
-    typedWord,
-    ...rows
-      .filter(
-        row => row.typedWord === typedWord && isTypoOf(typedWord, row.word),
-      )
-      .map(row => row.word),
-  ]);
+  const terms: SearchTerm[] = [];
+  for (const word of words)
+    terms.push([word, ...(await selectCorrections(database, word))]);
+  return terms;
 }
 
 /** Words hold only letters and digits, so they need no escaping. */

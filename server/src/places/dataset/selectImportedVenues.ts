@@ -1,4 +1,5 @@
 import findTimezone from '@photostructure/tz-lookup';
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import {groupBy, uniq} from 'es-toolkit';
 import type {Queryable} from '../../database/createPool';
 import {getCountryName} from '../areas';
@@ -7,7 +8,6 @@ import {
   selectNearestCity,
   type City,
 } from '../cityQueries';
-import {isInSameMetro} from '../proximity';
 import {toSearchKey} from '../searchKeys';
 import type {PlaceVenue} from '../venueQueries';
 import {buildPlaceVenue} from './buildPlaceVenue';

@@ -1,20 +1,9 @@
 import {
-  getDistanceKm,
   toRadians,
   type Coordinates,
 } from '@stublight/domain/places/coordinates';
 
-/** Users name a venue after any city within this distance. */
-export const METRO_RADIUS_KM = 40;
-
 const KM_PER_DEGREE = 111;
-
-export function isInSameMetro(
-  first: Coordinates,
-  second: Coordinates,
-): boolean {
-  return getDistanceKm(first, second) <= METRO_RADIUS_KM;
-}
 
 /** Returns a PostgreSQL `box[]` literal with a box around each point. Longitude is x. */
 export function buildBoxArray(points: Coordinates[], radiusKm: number): string {
