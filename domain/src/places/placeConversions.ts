@@ -1,11 +1,12 @@
 import {pick} from 'es-toolkit';
 import type {VenueInput} from '../concerts/concertInput';
+import type {VenueSummary} from '../concerts/resolvedConcert';
 import type {Place} from './placeSchemas';
 
-/** Returns the fields of `place` that a venue record stores, without the name. */
-export function toVenueLocation(
-  place: Place,
-): Omit<Place, 'name' | 'countryCode'> {
+export type VenueLocation = Omit<VenueSummary, 'id' | 'name'>;
+
+/** Returns only the location fields of a place or a venue. */
+export function toVenueLocation(place: VenueLocation): VenueLocation {
   return pick(place, [
     'placeId',
     'city',

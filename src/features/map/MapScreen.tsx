@@ -1,7 +1,81 @@
-// PLACEHOLDER
-import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {TabHeader} from '../../components/layout/TabHeader';
+import {useAppNavigation} from '../../components/useAppNavigation';
+import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {countConcerts} from '../../database/queries/concertQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useIsFirstSync} from '../../store/hooks';
+import {MapFilterChips} from './components/MapFilterChips';
+import {MapSkeleton} from './components/MapSkeleton';
+import {MapSummary} from './components/MapSummary';
+import {VenueListView} from './components/VenueListView';
+import {VenueMapView} from './components/VenueMapView';
+import {selectMapData, type MapFilter} from './selectMapData';
 
 export function MapScreen(): ReactElement {
-  return <ScreenHeader title="Map" />;
+  const {t} = useTranslation('map');
+  const navigation = useAppNavigation();
+  const nowMs = useCurrentMinute();
+  const isFirstSync = useIsFirstSync();
+  const [isListShown, setIsListShown] = useState(false);
+  const [chosenFilter, setChosenFilter] = useState<MapFilter>('all');
+  const attendedCount = useDatabaseQuery(
+    countConcerts,
+    {statuses: ['attended']},
+    nowMs,
+  );
+  const upcomingCount = useDatabaseQuery(
+    countConcerts,
+    {statuses: ['upcoming']},
+    nowMs,
+  );
+  const canFilter = Boolean(attendedCount && upcomingCount);
+  const filter = canFilter ? chosenFilter : 'all';
+  const data = useDatabaseQuery(selectMapData, nowMs, filter);
+
+  if (!data?.venues.length) {
+    return (
+      <>
+        <TabHeader title={t('title')} />
+        {data === undefined || isFirstSync ? (
+          <MapSkeleton />
+        ) : (
+          <EmptyState
+            icon="map-marker-multiple-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{
+              label: t('empty.action'),
+              icon: 'plus',
+              onPress: () => navigation.navigate('AddConcert'),
+            }}
+          />
+        )}
+      </>
+    );
+  }
+
+  const subheader = (
+    <MapSummary data={data}>
+      {canFilter && (
+        <MapFilterChips filter={filter} onChange={setChosenFilter} />
+      )}
+    </MapSummary>
+  );
+  return isListShown || data.pins.length === 0 ? (
+    <VenueListView
+      data={data}
+      subheader={subheader}
+      onShowMap={() => setIsListShown(false)}
+    />
+  ) : (
+    <VenueMapView
+      data={data}
+      filter={filter}
+      subheader={subheader}
+      onShowList={() => setIsListShown(true)}
+    />
+  );
 }

@@ -1,7 +1,62 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Notice, OfflineNotice} from '../../components/feedback/Notice';
+import {Screen} from '../../components/layout/Screen';
+import {CardList, CardListSkeleton} from '../../components/lists/CardList';
+import {useAppNavigation} from '../../components/useAppNavigation';
+import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useIsOnline} from '../../store/hooks';
+import {MapVenueRow} from '../map/components/MapVenueRow';
+import {selectMapData} from '../map/selectMapData';
+
+function UnlocatedVenueList(): ReactElement {
+  const {t} = useTranslation('places');
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const data = useDatabaseQuery(selectMapData, useCurrentMinute());
+
+  if (data === undefined) return <CardListSkeleton />;
+  if (data.unlocatedVenueCount === 0) {
+    return (
+      <EmptyState
+        icon="map-marker-check-outline"
+        tone="success"
+        title={t('unlocated.doneTitle')}
+        message={t('unlocated.doneMessage')}
+        action={{label: t('unlocated.doneAction'), onPress: navigation.goBack}}
+      />
+    );
+  }
+  return (
+    <CardList
+      data={data.venues.filter(venue => venue.locationPrecision === 'none')}
+      keyExtractor={venue => venue.id}
+      ListHeaderComponent={
+        isOnline ? (
+          <Notice message={t('unlocated.hint')} />
+        ) : (
+          <OfflineNotice message={t('unlocated.offline')} />
+        )
+      }
+      renderItem={({item: venue}) => (
+        <MapVenueRow
+          venue={venue}
+          onPress={() =>
+            navigation.navigate('VenueLocation', {venueId: venue.id})
+          }
+        />
+      )}
+    />
+  );
+}
 
 export function UnlocatedVenuesScreen(): ReactElement {
-  return <ScreenHeader title="UnlocatedVenues" />;
+  const {t} = useTranslation('places');
+  return (
+    <Screen title={t('unlocated.title')}>
+      <UnlocatedVenueList />
+    </Screen>
+  );
 }

@@ -1,7 +1,15 @@
-// PLACEHOLDER
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {selectVenue} from '../../database/queries/venueQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import type {ScreenProps} from '../../routes';
+import {ProfileFallback} from '../profiles/ProfileFallback';
+import {VenueLocationForm} from './components/VenueLocationForm';
 
-export function VenueLocationScreen(): ReactElement {
-  return <ScreenHeader title="VenueLocation" />;
+export function VenueLocationScreen({
+  route,
+}: ScreenProps<'VenueLocation'>): ReactElement {
+  const venue = useDatabaseQuery(selectVenue, route.params.venueId);
+  if (!venue)
+    return <ProfileFallback table="venues" isLoading={venue === undefined} />;
+  return <VenueLocationForm key={venue.id} venue={venue} />;
 }

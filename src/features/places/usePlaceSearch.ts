@@ -1,10 +1,18 @@
-// PLACEHOLDER
+import {useTranslation} from 'react-i18next';
+import {usePlaceResults} from './usePlaceResults';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
+import {toVenueInput} from '@stublight/domain/places/placeConversions';
 
 /** `notice` is user text for an offline or failed search. */
-export function usePlaceSearch(_text: string): {
+export function usePlaceSearch(text: string): {
   venues: VenueInput[];
   notice?: string;
 } {
-  return {venues: []};
+  const {t} = useTranslation('places');
+  const {status, places} = usePlaceResults(text, 'venue');
+  const hasNotice = status === 'offline' || status === 'error';
+  return {
+    venues: places.map(toVenueInput),
+    notice: hasNotice ? t(`venueSearch.${status}`) : undefined,
+  };
 }

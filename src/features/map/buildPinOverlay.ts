@@ -1,0 +1,160 @@
+import type {CircleLayerSpecification} from '@maplibre/maplibre-react-native';
+import {
+  MAX_MAP_ZOOM,
+  PIN_SOURCE_ID,
+  type PinOverlay,
+} from '../../platform/MapView';
+import type {Theme} from '../../theme/ThemeContext';
+import {getLandColor, MAP_FONTS} from './buildBasemapStyle';
+import type {MapPin} from './selectMapData';
+
+type CirclePaint = NonNullable<CircleLayerSpecification['paint']>;
+
+const CLUSTER_RADIUS = 50;
+const MIN_PIN_RADIUS = 15;
+const MAX_PIN_RADIUS = 21;
+const HALO_WIDTH = 7;
+const LARGEST_PIN_CONCERT_COUNT = 50;
+
+// A character outside the bundled glyph ranges would fail its whole tile.
+const DRAWABLE_LABEL_PATTERN = /^[ -\u04ff\u1e00-\u1eff\u2010-\u20bf]*$/;
+
+function toDrawableLabel(text: string): string {
+  return DRAWABLE_LABEL_PATTERN.test(text) ? text : '';
+}
+
+function getPinLabel({venues: [venue, ...otherVenues]}: MapPin): string {
+  const isOneExactVenue =
+    venue.locationPrecision === 'exact' && otherVenues.length === 0;
+  return toDrawableLabel(isOneExactVenue ? venue.name : venue.city);
+}
+
+function buildSource(
+  pins: MapPin[],
+  highlightedPins: MapPin[],
+): PinOverlay['source'] {
+  return {
+    data: {
+      type: 'FeatureCollection',
+      features: pins.map((pin, pinIndex) => ({
+        type: 'Feature',
+        geometry: {type: 'Point', coordinates: [pin.lng, pin.lat]},
+        properties: {
+          pinIndex,
+          label: getPinLabel(pin),
+          concertCount: pin.concertCount,
+          highlightCount: Number(highlightedPins.includes(pin)),
+        },
+      })),
+    },
+    cluster: true,
+    clusterRadius: CLUSTER_RADIUS,
+    clusterMaxZoom: MAX_MAP_ZOOM,
+    // MapLibre Native takes only this long form of a reducer.
+    clusterProperties: Object.fromEntries(
+      Object.entries({
+        pinIndex: 'min',
+        concertCount: '+',
+        highlightCount: '+',
+      }).map(([property, operator]) => [
+        property,
+        [
+          [operator, ['accumulated'], ['get', property]],
+          ['get', property],
+        ],
+      ]),
+    ),
+  };
+}
+
+function buildPinColor(
+  color: string,
+  highlightedColor: string,
+): CirclePaint['circle-color'] {
+  return ['case', ['>', ['get', 'highlightCount'], 0], highlightedColor, color];
+}
+
+function buildCircleLayer(
+  id: string,
+  haloWidth: number,
+  paint: CirclePaint,
+): CircleLayerSpecification {
+  return {
+    id,
+    type: 'circle',
+    source: PIN_SOURCE_ID,
+    paint: {
+      ...paint,
+      'circle-radius': [
+        'interpolate',
+        ['linear'],
+        ['get', 'concertCount'],
+        1,
+        MIN_PIN_RADIUS + haloWidth,
+        LARGEST_PIN_CONCERT_COUNT,
+        MAX_PIN_RADIUS + haloWidth,
+      ],
+    },
+  };
+}
+
+/** Returns haloed, clustered pins that show their concert counts. `pins` has the most visited first. */
+export function buildPinOverlay(
+  pins: MapPin[],
+  highlightedPins: MapPin[],
+  theme: Theme,
+): PinOverlay {
+  const {colors} = theme;
+  const fillColor = buildPinColor(colors.accentFill, colors.emphasis);
+  const cityNames = pins.map(pin => toDrawableLabel(pin.venues[0].city));
+  return {
+    source: buildSource(pins, highlightedPins),
+    layers: [
+      buildCircleLayer('pin_halo', HALO_WIDTH, {
+        'circle-color': fillColor,
+        'circle-opacity': 0.24,
+      }),
+      buildCircleLayer('pin', 0, {'circle-color': fillColor}),
+      {
+        id: 'pin_label',
+        type: 'symbol',
+        source: PIN_SOURCE_ID,
+        layout: {
+          // A cluster takes the city of its most visited pin.
+          'text-field': [
+            'case',
+            ['has', 'point_count'],
+            ['to-string', ['at', ['get', 'pinIndex'], ['literal', cityNames]]],
+            ['get', 'label'],
+          ],
+          'text-font': MAP_FONTS.semiBold,
+          'text-size': 12,
+          'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
+          'text-radial-offset': 2.5,
+          'text-padding': 0,
+        },
+        paint: {
+          'text-color': colors.text,
+          'text-halo-color': getLandColor(theme),
+          'text-halo-width': 1,
+        },
+      },
+      {
+        id: 'pin_count',
+        type: 'symbol',
+        source: PIN_SOURCE_ID,
+        layout: {
+          'text-field': ['to-string', ['get', 'concertCount']],
+          'text-font': MAP_FONTS.semiBold,
+          'text-size': 14,
+          'text-allow-overlap': true,
+          // Circles take no part in collision, so this padding keeps labels off them.
+          'text-padding': 12,
+        },
+        paint: {
+          'text-color': buildPinColor(colors.onAccentFill, colors.onEmphasis),
+        },
+      },
+    ],
+  };
+}

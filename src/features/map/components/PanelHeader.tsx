@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
+import {AppText} from '../../../components/primitives/AppText';
+import {IconButton} from '../../../components/primitives/IconButton';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {MIN_TOUCH_SIZE, SCREEN_GUTTER} from '../../../theme/metrics';
+
+interface PanelHeaderProps {
+  title: string;
+  subtitle: string;
+  onPress?: () => void;
+  onBack?: () => void;
+  onClose: () => void;
+}
+
+export function PanelHeader({
+  title,
+  subtitle,
+  onPress,
+  onBack,
+  onClose,
+}: PanelHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  useAnnouncement(title);
+  const text = (
+    <>
+      <AppText role="heading" variant="subheading" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSubtle" numberOfLines={2}>
+        {subtitle}
+      </AppText>
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          variant="plain"
+          icon="chevron-left"
+          label={t('back')}
+          onPress={onBack}
+          style={styles.backButton}
+        />
+      )}
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.text}>
+          {text}
+        </Touchable>
+      ) : (
+        <View style={styles.text}>{text}</View>
+      )}
+      <IconButton
+        variant="plain"
+        color="textSubtle"
+        icon="close"
+        label={t('close')}
+        onPress={onClose}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    paddingLeft: SCREEN_GUTTER,
+    paddingRight: 10,
+    paddingBottom: 12,
+  },
+  backButton: {marginLeft: -14},
+  text: {flex: 1, gap: 2, minHeight: MIN_TOUCH_SIZE},
+});

@@ -1,0 +1,132 @@
+import {isEqual} from 'es-toolkit';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {DiscardGuard} from '../../../components/forms/DiscardGuard';
+import {TextField} from '../../../components/forms/TextField';
+import {Screen} from '../../../components/layout/Screen';
+import {Button} from '../../../components/primitives/Button';
+import {IconButton} from '../../../components/primitives/IconButton';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
+import {SCREEN_GUTTER} from '../../../theme/metrics';
+import {setVenueLocation} from '../setVenueLocation';
+import {LocationResults} from './LocationResults';
+import {PinEditor} from './PinEditor';
+import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {MAX_URL_LENGTH} from '@stublight/domain/limits';
+import type {Coordinates} from '@stublight/domain/places/coordinates';
+import {
+  toVenueLocation,
+  type VenueLocation,
+} from '@stublight/domain/places/placeConversions';
+import {getCoordinates, movePin} from '@stublight/domain/places/venueLocation';
+
+export function VenueLocationForm({
+  venue,
+}: {
+  venue: VenueSummary;
+}): ReactElement {
+  const {t} = useTranslation(['places', 'common']);
+  const navigation = useAppNavigation();
+  const runMutation = useDatabaseMutation();
+  const [text, setText] = useState(
+    venue.locationPrecision === 'none' ? venue.city : '',
+  );
+  const [chosenPlace, setChosenPlace] = useState<VenueLocation>();
+  const [movedPin, setMovedPin] = useState<Coordinates>();
+  const [isSaved, setIsSaved] = useState(false);
+
+  const baseLocation = toVenueLocation(chosenPlace ?? venue);
+  const location = movedPin ? movePin(baseLocation, movedPin) : baseLocation;
+  const coordinates = getCoordinates(location);
+  const hasChanges = !isEqual(location, toVenueLocation(venue));
+
+  // The guard has to render as clean before the screen can go back.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  function showOnMap(
+    place: VenueLocation | undefined,
+    pin?: Coordinates,
+  ): void {
+    Keyboard.dismiss();
+    setText('');
+    setChosenPlace(place);
+    setMovedPin(pin);
+  }
+
+  async function saveLocation(): Promise<void> {
+    setIsSaved(
+      await runMutation((database, nowMs) =>
+        setVenueLocation(database, venue.id, location, nowMs),
+      ),
+    );
+  }
+
+  return (
+    <Screen
+      title={venue.name}
+      footer={
+        <Button
+          label={t('editor.save')}
+          disabled={!hasChanges}
+          onPress={saveLocation}
+          style={styles.fill}
+        />
+      }>
+      <View style={styles.content}>
+        <TextField
+          isLabelHidden
+          label={t('editor.search')}
+          placeholder={t('editor.search')}
+          icon="magnify"
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={MAX_URL_LENGTH}
+          value={text}
+          onChangeText={setText}
+          trailing={
+            text !== '' && (
+              <IconButton
+                variant="plain"
+                color="textSubtle"
+                icon="close-circle"
+                label={t('common:clear')}
+                onPress={() => setText('')}
+              />
+            )
+          }
+        />
+        {coordinates && text === '' ? (
+          <PinEditor
+            location={location}
+            coordinates={coordinates}
+            onMove={setMovedPin}
+          />
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <LocationResults
+              text={text}
+              onSelectPlace={showOnMap}
+              onSelectCoordinates={pin => showOnMap(chosenPlace, pin)}
+            />
+          </ScrollView>
+        )}
+      </View>
+      <DiscardGuard hasUnsavedChanges={hasChanges && !isSaved} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {
+    flex: 1,
+    gap: 12,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: 4,
+    paddingBottom: 12,
+  },
+});

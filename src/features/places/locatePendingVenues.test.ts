@@ -1,0 +1,108 @@
+import {addDays} from 'date-fns';
+import {range} from 'es-toolkit';
+import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
+import {addConcerts} from '../../../test/builders/addConcerts';
+import {LEEDS_VENUE} from '../../../test/builders/buildConcertInput';
+import {selectConcert} from '../../database/queries/concertQueries';
+import {locatePendingVenues} from './locatePendingVenues';
+import {setVenueLocation} from './setVenueLocation';
+
+const LEEDS = {...LEEDS_VENUE, name: 'Leeds', region: 'England', placeId: null};
+const EXACT_LOCATION = {lat: 53.81, lng: -1.57, locationPrecision: 'exact'};
+
+let database;
+beforeEach(async () => {
+  database = await createMemoryDatabase();
+});
+
+/** Returns a function that reads the new venue. */
+async function addVenue(overrides) {
+  const [concertId] = await addConcerts(database, {
+    venue: {name: 'The Shed', city: 'Leeds', ...overrides},
+  });
+  return async () =>
+    (await selectConcert(database, concertId, Date.now())).venue;
+}
+
+function createFakeRequest(place) {
+  return vi.fn(async venues => ({
+    results: venues.map(() => ({place, country: 'United Kingdom'})),
+  }));
+}
+
+function runLocator(sendRequest, nowMs = Date.now()) {
+  return locatePendingVenues(
+    database,
+    sendRequest,
+    nowMs,
+    new AbortController().signal,
+  );
+}
+
+test('stores the location and keeps the name', async () => {
+  const readVenue = await addVenue({country: 'UK'});
+
+  await runLocator(createFakeRequest(LEEDS));
+
+  expect(await readVenue()).toMatchObject({...LEEDS, name: 'The Shed'});
+});
+
+test('gives a venue with coordinates a timezone without moving it', async () => {
+  const readVenue = await addVenue(EXACT_LOCATION);
+
+  await runLocator(createFakeRequest(LEEDS));
+
+  expect(await readVenue()).toMatchObject({
+    ...EXACT_LOCATION,
+    timezone: 'Europe/London',
+  });
+});
+
+test('asks once about an unlocatable venue', async () => {
+  await addVenue({country: 'UK'});
+  const sendRequest = createFakeRequest(null);
+
+  await runLocator(sendRequest);
+  await runLocator(sendRequest);
+
+  expect(sendRequest).toHaveBeenCalledTimes(1);
+});
+
+test('asks again after a month', async () => {
+  const readVenue = await addVenue();
+  await runLocator(createFakeRequest(null));
+
+  await runLocator(createFakeRequest(LEEDS), addDays(Date.now(), 31).getTime());
+
+  expect((await readVenue()).locationPrecision).toBe('city');
+});
+
+test('keeps a pin that the user set during the request', async () => {
+  const readVenue = await addVenue();
+
+  await runLocator(async venues => {
+    await setVenueLocation(
+      database,
+      (await readVenue()).id,
+      EXACT_LOCATION,
+      Date.now(),
+    );
+    return createFakeRequest(LEEDS)(venues);
+  });
+
+  expect(await readVenue()).toMatchObject(EXACT_LOCATION);
+});
+
+test('splits many venues into even batches', async () => {
+  await addConcerts(
+    database,
+    ...range(202).map(index => ({venue: {name: `Club ${index}`}})),
+  );
+  const sendRequest = createFakeRequest(LEEDS);
+
+  await runLocator(sendRequest);
+
+  expect(sendRequest.mock.calls.map(([venues]) => venues.length)).toEqual([
+    101, 101,
+  ]);
+});

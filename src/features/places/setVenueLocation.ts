@@ -1,0 +1,15 @@
+import type {Database} from '@nozbe/watermelondb';
+import {planUserEdit} from '../../database/mutations/recordChanges';
+import {writeChanges} from '../../database/mutations/writeChanges';
+import type {VenueLocation} from '@stublight/domain/places/placeConversions';
+
+export function setVenueLocation(
+  database: Database,
+  venueId: string,
+  location: VenueLocation,
+  nowMs: number,
+): Promise<void> {
+  return writeChanges(database, nowMs, () => [
+    planUserEdit('venues', venueId, location),
+  ]);
+}
