@@ -1,6 +1,7 @@
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Card} from '../../../components/primitives/Card';
 import {Separator} from '../../../components/primitives/Separator';
