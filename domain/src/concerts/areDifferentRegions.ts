@@ -1,7 +1,7 @@
 import type {Venue} from '../records/recordTypes';
 import {normalizeText} from '../text/normalizeText';
 
-type VenueRegion = Pick<Venue, 'region' | 'locationPrecision'>;
+type VenueRegion = Pick<Venue, 'region' | 'country' | 'locationPrecision'>;
 
 const REGION_CODE_PATTERN = /^[a-z]{2,3}$/;
 
@@ -22,7 +22,12 @@ export function areDifferentRegions(
   const [shorter = '', longer = ''] = [first, second]
     .map(({region}) => normalizeText(region))
     .sort((left, right) => left.length - right.length);
-  if (REGION_CODE_PATTERN.test(shorter)) {
+  // Elsewhere a code after a city, as in "Berlin, DE", often names the country.
+  const canBeInUnitedStates = [first, second].every(
+    ({locationPrecision, country}) =>
+      locationPrecision === 'none' || country === 'United States',
+  );
+  if (canBeInUnitedStates && REGION_CODE_PATTERN.test(shorter)) {
     const abbreviationPattern = new RegExp(`^${[...shorter].join('.*')}`);
     return !abbreviationPattern.test(longer);
   }
