@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {pick} from 'es-toolkit';
 import {openDevPool} from '../../dev/postgres';
 import {findBestPlace} from '../../server/src/places/searchPlaces';
+import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
 
 const PRINTED_FIELDS = [
   'name',
@@ -15,7 +16,7 @@ const PRINTED_FIELDS = [
 
 /** Prints one JSON line for each line of the file: its best match, or null. */
 export async function inspectPlaces(filePath: string): Promise<void> {
-  const text = await readFile(filePath, 'utf8');
+  const text = decodeCsv(await readFile(filePath));
   const lines = text.match(/.*(\r\n|\r|\n)|.+/g) ?? [];
   const pool = await openDevPool();
   try {

@@ -45,7 +45,7 @@ test('an imported file with only city names fills the map', async ({
     '2019-06-07,Low,The Wharf,"Portland, ME"',
   ]);
 
-  await pressButton(page, /^(Back|Close)$/);
+  await pressButton(page, 'See my shows');
   await page.getByRole('tab', {name: 'Map'}).click();
 
   await expect(
@@ -115,7 +115,7 @@ test('pasted coordinates move the venue and keep the wall-clock time', async ({
 }) => {
   const concertId = await openPinEditor({page, user, openApp});
 
-  await page.getByLabel('City, place or coordinates').fill('35.6933, 139.7499');
+  await page.getByLabel('Place or coordinates').fill('35.6933, 139.7499');
   await pressButton(page, /^Use these coordinates/);
   await pressButton(page, 'Save location');
 

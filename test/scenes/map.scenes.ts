@@ -45,7 +45,7 @@ function buildSearchScene(name, text, expectedText, arrange) {
     async open(fixtures) {
       await openLocationSearch(fixtures);
       await arrange?.(fixtures);
-      await fixtures.page.getByLabel('City, place or coordinates').fill(text);
+      await fixtures.page.getByLabel('Place or coordinates').fill(text);
       await fixtures.page.getByText(expectedText).waitFor();
     },
   };

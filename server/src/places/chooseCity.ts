@@ -13,8 +13,9 @@ const MIN_POPULATION = 3_000;
 const MAX_POPULATION = 1_000_000;
 
 const TOURING_CITY_FACTOR = 6;
-const USUAL_COUNTRY_FACTOR = 5;
-const NEARBY_FACTOR = 6;
+const USUAL_COUNTRY_FACTOR = 7;
+/** Below the minimum ratio, so that nearness alone does not decide between equals. */
+const NEARBY_FACTOR = 4;
 
 const DEFAULT_MIN_LIKELIHOOD_RATIO = 5;
 

@@ -78,12 +78,10 @@ test.each([
 test.each([
   ['Portland', 'Boston'],
   ['Perth', 'Glasgow'],
-])(
-  'does not guess the larger %s for a diary from %s',
-  async (city, otherCity) => {
-    expect(await locateFirstVenue({city}, {city: otherCity})).toBeNull();
-  },
-);
+  ['Springfield', 'New York'],
+])('does not guess which %s a diary from %s means', async (city, otherCity) => {
+  expect(await locateFirstVenue({city}, {city: otherCity})).toBeNull();
+});
 
 test.each([
   [{name: 'State Theater', city: 'Portland'}, 'State Theatre', 'Maine'],

@@ -72,9 +72,9 @@ export function buildBasemapStyle(
   theme: Theme,
   basemapUrl: string,
 ): StyleSpecification {
-  const {colors, isDark, isHighContrast} = theme;
-  const waterColor =
-    isHighContrast && !isDark ? colors.accentTint : colors.background;
+  const {colors, isDark} = theme;
+  // Water is the background colour. In a light theme, a tint tells it from the grey urban areas.
+  const waterTintOpacity = isDark ? 0 : 1;
   return {
     version: 8,
     transition: {duration: 0},
@@ -89,13 +89,28 @@ export function buildBasemapStyle(
       {
         id: 'ocean',
         type: 'background',
-        paint: {'background-color': waterColor},
+        paint: {'background-color': colors.background},
+      },
+      {
+        id: 'ocean_tint',
+        type: 'background',
+        paint: {
+          'background-color': colors.accentTint,
+          'background-opacity': waterTintOpacity,
+        },
       },
       buildFillLayer('land', getLandColor(theme)),
       buildFillLayer('urban', colors.text, 0.05),
-      buildFillLayer('lake', waterColor),
+      buildFillLayer('lake', colors.background),
+      {
+        ...buildFillLayer('lake', colors.accentTint, waterTintOpacity),
+        id: 'lake_tint',
+      },
       buildLineLayer('land', {'line-color': colors.outline, 'line-width': 0.7}),
-      buildLineLayer('river', {'line-color': waterColor, 'line-width': 1}),
+      buildLineLayer('river', {
+        'line-color': colors.background,
+        'line-width': 1,
+      }),
       buildLineLayer('road', {
         'line-color': colors.text,
         'line-opacity': 0.08,
@@ -128,6 +143,7 @@ export function buildBasemapStyle(
         }),
         minzoom: 2,
         maxzoom: 5,
+        filter: ['<=', ['get', 'rank'], ['zoom']],
       },
     ],
   };

@@ -1,7 +1,6 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
 import {RowCard} from '../../../components/lists/RowCard';
 import type {MapVenue} from '../selectMapData';
 
@@ -20,7 +19,7 @@ export function MapVenueRow({venue, onPress}: MapVenueRowProps): ReactElement {
       title={venue.name}
       subtitle={compact([
         t('concertCount', {count: venue.concertCount}),
-        formatVenueLocation(venue),
+        venue.city || venue.country,
       ]).join(' · ')}
       onPress={onPress}
     />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {AppText} from '../../../components/primitives/AppText';
+import {Icon} from '../../../components/primitives/Icon';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {MIN_TOUCH_SIZE, SCREEN_GUTTER} from '../../../theme/metrics';
@@ -26,9 +27,16 @@ export function PanelHeader({
   useAnnouncement(title);
   const text = (
     <>
-      <AppText role="heading" variant="subheading" numberOfLines={2}>
-        {title}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText
+          role="heading"
+          variant="subheading"
+          numberOfLines={2}
+          style={styles.title}>
+          {title}
+        </AppText>
+        {onPress && <Icon name="chevron-right" color="accentText" />}
+      </View>
       <AppText variant="caption" color="textSubtle" numberOfLines={2}>
         {subtitle}
       </AppText>
@@ -71,5 +79,7 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
   },
   backButton: {marginLeft: -14},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  title: {flexShrink: 1},
   text: {flex: 1, gap: 2, minHeight: MIN_TOUCH_SIZE},
 });

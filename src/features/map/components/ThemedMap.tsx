@@ -10,6 +10,7 @@ import {Notice} from '../../../components/feedback/Notice';
 import {AppText} from '../../../components/primitives/AppText';
 import type {MapViewProps} from '../../../platform/MapView';
 import {usePlatform} from '../../../platform/PlatformContext';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/ThemeContext';
 import {buildBasemapStyle} from '../buildBasemapStyle';
@@ -26,6 +27,7 @@ export function ThemedMap({
   const {t} = useTranslation('map');
   const {MapView} = usePlatform();
   const theme = useTheme();
+  const styles = useStyles();
   const [hasFailed, setHasFailed] = useState(false);
   const buildStyle = useCallback(
     (basemapUrl: string) => buildBasemapStyle(theme, basemapUrl),
@@ -63,13 +65,17 @@ export function ThemedMap({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   failure: {justifyContent: 'center', padding: SCREEN_GUTTER},
   attribution: {
     position: 'absolute',
-    right: 10,
-    bottom: 4,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderTopLeftRadius: 8,
+    backgroundColor: colors.sheet,
     fontSize: 10,
     lineHeight: 14,
   },
-});
+}));
