@@ -33,6 +33,7 @@ test.each([
   ['koln', 'Köln'],
   ['Köln, DE', 'Köln'],
   ['Cologne', 'Cologne'],
+  ['Cologne, Germany', 'Cologne'],
 ])('locating turns the city "%s" into "%s"', (city, expectedCity) => {
   const venue = {city, locationPrecision: 'none'};
 

@@ -47,7 +47,7 @@ function chooseCityName(typedCity: string, datasetCity: string): string {
   const [typedName = ''] = typedCity.split(',');
   const isSameName =
     typedName === '' || normalizeText(typedName) === normalizeText(datasetCity);
-  return isSameName ? datasetCity : typedCity;
+  return isSameName ? datasetCity : typedName.trim();
 }
 
 /** Returns the fields of `venue` that the server's `result` completes. */

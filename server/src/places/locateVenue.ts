@@ -2,6 +2,7 @@ import findTimezone from '@photostructure/tz-lookup';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
 import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {Place, TypedVenue} from '@stublight/domain/places/placeSchemas';
+import {pick} from 'es-toolkit';
 import type {Queryable} from '../database/createPool';
 import {findCountryName, isAreaKey} from './areas';
 import {chooseCity} from './chooseCity';
@@ -118,12 +119,16 @@ async function locateInCity(
   const localVenue = chooseVenue(
     matches.filter(venue => cityNames.includes(venue.city)),
   );
+  if (localVenue) return localVenue;
+
   // "Town Hall" in Newark is not the Town Hall of its neighbour New York.
-  return (
-    localVenue ??
-    (isGenericName(name) ? null : chooseVenue(matches)) ??
-    chosenCity
-  );
+  const nearbyVenue = isGenericName(name) ? null : chooseVenue(matches);
+  if (nearbyVenue && chosenCity && isInSameMetro(nearbyVenue, chosenCity))
+    return {
+      ...nearbyVenue,
+      ...pick(chosenCity, ['city', 'region', 'country', 'countryCode']),
+    };
+  return nearbyVenue ?? chosenCity;
 }
 
 /** Reads the city from a name such as "Leeds" or "O2 Academy Leicester", but not from "Duke of York". */

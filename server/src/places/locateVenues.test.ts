@@ -106,6 +106,13 @@ test('does not move a venue to its namesake in another city', async () => {
   });
 });
 
+test('keeps the typed city and its region for a venue just outside it', async () => {
+  expect(await locateFirstVenue({name: 'MetLife', city: 'NYC'})).toMatchObject({
+    name: 'MetLife Stadium',
+    region: 'New York',
+  });
+});
+
 test('completes given coordinates with their city and timezone', async () => {
   const coordinates = {lat: 35.6933, lng: 139.7499};
 
