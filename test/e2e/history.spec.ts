@@ -292,7 +292,8 @@ test.describe('Venue Page', () => {
       window.open = url => localStorage.setItem('openedUrl', url);
     });
 
-    await pressButton(page, 'Get directions');
+    // Once the venue is located, its map section has a button of the same name.
+    await getButton(page, 'Get directions').last().click();
 
     await expect
       .poll(() => page.evaluate(() => localStorage.getItem('openedUrl')))
