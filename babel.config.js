@@ -7,6 +7,7 @@ module.exports = {
   ],
   env: {
     // Leaves Paper's unused components out of a release bundle.
+    // The patch in patches/ adds the two themes that its mappings lack.
     production: {plugins: ['react-native-paper/babel']},
   },
 };
