@@ -7,7 +7,7 @@ import {
   failRequests,
   getMiniPlayer,
   openArtist,
-  openConcert,
+  openConcertOffline,
   openLinkPage,
   openMusicSettings,
   openOnboarding,
@@ -63,6 +63,21 @@ test.describe('catalogue', () => {
 
     await expect(page.getByText("Apple Music can't be searched")).toBeVisible();
     await expect(getButton(page, /Pulp/)).toBeEnabled();
+  });
+
+  test('a typed artist gets an image after the first sign-in', async ({
+    page,
+    stack,
+    user,
+  }) => {
+    await user.addConcerts({artists: ['Pulp']});
+
+    await openOnboarding({page, stack, user});
+    await pressButton(page, 'Not now');
+
+    await expect(
+      getButton(page, /Pulp/).first().locator('img'),
+    ).toHaveAttribute('src', /900x900/);
   });
 
   test('a wrong match can be changed to a namesake', async ({
@@ -251,9 +266,7 @@ test.describe('player', () => {
     user,
     openApp,
   }) => {
-    await openConcert({user, openApp});
-    await getButton(page, 'Play top songs').waitFor();
-    await context.setOffline(true);
+    await openConcertOffline({page, context, user, openApp});
 
     await pressButton(page, 'Play top songs');
 
@@ -375,15 +388,29 @@ test.describe('playlists', () => {
       ]);
   });
 
+  test('a stored playlist can be rebuilt from top songs', async ({
+    page,
+    user,
+    openApp,
+  }) => {
+    await openPlaylist({page, user, openApp}, {setlist});
+    await pressButton(page, 'Keep in Stublight only');
+
+    await pressButton(page, 'Rebuild playlist');
+    await page.getByRole('radio', {name: 'Top songs'}).click();
+    await pressButton(page, 'Keep in Stublight only');
+
+    await getButton(page, 'Rebuild playlist').waitFor();
+    await expect(page.getByText('15 songs')).toBeVisible();
+  });
+
   test('a playlist opened offline builds on reconnection', async ({
     page,
     context,
     user,
     openApp,
   }) => {
-    await openConcert({user, openApp});
-    await getButton(page, 'Playlist').waitFor();
-    await context.setOffline(true);
+    await openConcertOffline({page, context, user, openApp});
     await pressButton(page, 'Playlist');
     await getVisibleText(page, 'Connect to build a playlist').waitFor();
 

@@ -5,7 +5,7 @@ import {
 } from '../builders/buildConcertInput';
 import {getButton} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {openConcert} from './support/musicActions';
+import {openConcert, openConcertOffline} from './support/musicActions';
 
 // Neither timezone has daylight saving time.
 const TOKYO_VENUE = {
@@ -106,10 +106,10 @@ test('says that the provider is busy', async ({page, user, openApp}) => {
 });
 
 test('shows a notice offline', async ({page, context, user, openApp}) => {
-  await openUpcomingConcert({user, openApp});
-  await getButton(page, 'Playlist').waitFor();
-
-  await context.setOffline(true);
+  await openConcertOffline(
+    {page, context, user, openApp},
+    buildRelativeSchedule(72),
+  );
 
   await expect(page.getByText('The forecast needs a connection')).toBeVisible();
 });

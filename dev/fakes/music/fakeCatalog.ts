@@ -1,5 +1,5 @@
-import {range, uniq} from 'es-toolkit';
-import {DEMO_HEADLINERS} from '../../demo/demoArtists';
+import {differenceBy, range, uniq} from 'es-toolkit';
+import {DEMO_HEADLINERS, DEMO_SUPPORT_ARTISTS} from '../../demo/demoArtists';
 import {
   ARTIST_NAMES_BY_GENRE,
   TITLE_WORDS,
@@ -71,9 +71,19 @@ function buildSongs(artist: FakeArtist): FakeSong[] {
   );
 }
 
-export const FAKE_ARTISTS: FakeArtist[] = Object.entries(ARTIST_NAMES_BY_GENRE)
-  .flatMap(([genre, names]) => names.map(name => ({name, genre})))
-  .map((artist, index) => ({...artist, id: String(1_000 + index)}));
+const LISTED_ARTISTS = Object.entries(ARTIST_NAMES_BY_GENRE).flatMap(
+  ([genre, names]) => names.map(name => ({name, genre})),
+);
+const UNLISTED_DEMO_ARTISTS = differenceBy(
+  [...DEMO_HEADLINERS, ...DEMO_SUPPORT_ARTISTS],
+  LISTED_ARTISTS,
+  artist => artist.name,
+).map(({name}) => ({name, genre: 'Indie Pop'}));
+
+export const FAKE_ARTISTS: FakeArtist[] = [
+  ...LISTED_ARTISTS,
+  ...UNLISTED_DEMO_ARTISTS,
+].map((artist, index) => ({...artist, id: String(1_000 + index)}));
 
 export const FAKE_ALBUMS = FAKE_ARTISTS.flatMap(buildAlbums);
 export const FAKE_SONGS = FAKE_ARTISTS.flatMap(buildSongs);

@@ -15,7 +15,6 @@ import {
 import type {FastifyRequest} from 'fastify';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {z} from 'zod';
-import {enforceRateLimit} from '../http/enforceRateLimit';
 import {getAlbum, getArtistAlbums} from './catalogAlbums';
 import {
   findCatalogArtist,
@@ -26,9 +25,6 @@ import {getCatalogContext, type CatalogContext} from './catalogContext';
 import {findCatalogSong, getTopSongs} from './catalogSongs';
 
 const CONCURRENT_LOOKUP_COUNT = 5;
-
-/** Applies to each route, since all users share the provider's one limit. */
-const USER_RATE_LIMIT = {maxRequestCount: 90, windowSeconds: 60};
 
 const paramsSchema = z.object({catalogId: catalogIdSchema});
 
@@ -45,13 +41,6 @@ async function runLookups<Query, Result>(
 }
 
 export const catalogRoutes: FastifyPluginAsyncZod = async server => {
-  server.addHook('preHandler', ({routeOptions, session}) =>
-    enforceRateLimit(server.pool, {
-      ...USER_RATE_LIMIT,
-      key: `${routeOptions.url}:${session.userId}`,
-    }),
-  );
-
   server.get(
     '/music/artists',
     {

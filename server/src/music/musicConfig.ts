@@ -1,7 +1,6 @@
-import {createPrivateKey} from 'node:crypto';
-import {attempt} from 'es-toolkit';
 import {z} from 'zod';
 import {HttpError} from '../http/HttpError';
+import {applePrivateKeySchema} from '../variableSchemas';
 
 const REQUIRED_VARIABLES = [
   'MUSIC_KIT_SCRIPT_URL',
@@ -9,11 +8,6 @@ const REQUIRED_VARIABLES = [
   'MUSIC_KEY_ID',
   'MUSIC_PRIVATE_KEY',
 ] as const;
-
-function isEs256PrivateKey(pem: string): boolean {
-  const [, key] = attempt(() => createPrivateKey(pem));
-  return key?.asymmetricKeyDetails?.namedCurve === 'prime256v1';
-}
 
 export const musicConfigSchema = z
   .object({
@@ -26,10 +20,7 @@ export const musicConfigSchema = z
     /** The identifier of the MusicKit key. */
     MUSIC_KEY_ID: z.string().optional(),
     /** The content of the MusicKit key's `.p8` file. */
-    MUSIC_PRIVATE_KEY: z
-      .string()
-      .refine(isEs256PrivateKey, 'Must be a P-256 private key in PEM format')
-      .optional(),
+    MUSIC_PRIVATE_KEY: applePrivateKeySchema.optional(),
     /** The catalogue's country for a user without a linked account. */
     MUSIC_STOREFRONT: z
       .string()

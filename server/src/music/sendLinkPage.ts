@@ -1,13 +1,10 @@
 import {minutesToMilliseconds} from 'date-fns';
-import {Eta} from 'eta';
 import type {FastifyReply} from 'fastify';
-import {TEMPLATES_DIRECTORY} from '../paths';
+import {renderTemplate} from '../http/renderTemplate';
 import {createRandomToken} from '../secrets';
 import {assertMusicConfigured} from './musicConfig';
 import {isLinkStateValid, LINK_STATE_LIFETIME_MINUTES} from './musicLinks';
 import {signDeveloperToken} from './signDeveloperToken';
-
-const templates = new Eta({views: TEMPLATES_DIRECTORY, cache: true});
 
 /** Replaces the default headers that would stop MusicKit's sign-in popup. */
 function buildHeaders(nonce: string): Record<string, string> {
@@ -26,7 +23,7 @@ export async function sendLinkPage(
   assertMusicConfigured(config);
   reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
   if (!(await isLinkStateValid(pool, state)))
-    return reply.status(410).send(templates.render('musicLinkExpired', {}));
+    return reply.status(410).send(renderTemplate('music/linkExpired', {}));
 
   const nonce = createRandomToken();
   const developerToken = await signDeveloperToken(
@@ -35,7 +32,7 @@ export async function sendLinkPage(
     {origin: [new URL(config.PUBLIC_URL).origin]},
   );
   return reply.headers(buildHeaders(nonce)).send(
-    templates.render('musicLink', {
+    renderTemplate('music/link', {
       nonce,
       developerToken,
       scriptUrl: config.MUSIC_KIT_SCRIPT_URL,

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../components/feedback/ToastProvider';
-import {TextField} from '../../components/forms/TextField';
+import {SearchField} from '../../components/forms/SearchField';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {AppText} from '../../components/primitives/AppText';
 import {Button} from '../../components/primitives/Button';
@@ -11,7 +11,6 @@ import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {ArtistMatchResults} from './components/ArtistMatchResults';
 import {setArtistMatch} from './matchArtists';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 
 export function ArtistMatchScreen({
@@ -52,16 +51,10 @@ export function ArtistMatchScreen({
       <AppText color="textSubtle">
         {t('match.description', {name: artist.name})}
       </AppText>
-      <TextField
+      <SearchField
         label={t('match.searchLabel')}
-        isLabelHidden
-        placeholder={t('match.searchLabel')}
-        icon="magnify"
         value={text}
         onChangeText={setTypedText}
-        maxLength={MAX_NAME_LENGTH}
-        autoCorrect={false}
-        enterKeyHint="search"
       />
       <ArtistMatchResults
         text={text}

@@ -80,7 +80,7 @@ test('a screen reader seeks in steps of five seconds', async () => {
 test('signing out stops the music and removes the bar', async () => {
   const {store, audioPlayer} = await renderPlayingQueue();
 
-  await act(async () => store.dispatch(sessionEnded()));
+  await act(async () => store.dispatch(sessionEnded('signedOut')));
 
   expect(audioPlayer.isPlaying).toBe(false);
   expect(screen.queryByRole('button', {name: /^Now playing/})).toBeNull();

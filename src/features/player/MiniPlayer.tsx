@@ -28,15 +28,16 @@ function MiniPlayerBar({song}: {song: Song}): ReactElement {
   const [playerSheet, openPlayerSheet] = useSheet();
   const isPreview = useAppSelector(state => state.player.isPreview);
   const failure = useAppSelector(state => state.player.failure);
-  const credit = isPreview
-    ? t('previewBy', {artist: song.artistName})
-    : song.artistName;
-  const subtitle = failure ? t(`failures.${failure}`) : credit;
+  const subtitle = failure ? t(`failures.${failure}`) : song.artistName;
+  const subtitleSuffix = isPreview && !failure ? t('previewSuffix') : '';
 
   return (
     <View style={styles.bar}>
       <Touchable
-        aria-label={t('open', {title: song.title, subtitle})}
+        aria-label={t('open', {
+          title: song.title,
+          subtitle: subtitle + subtitleSuffix,
+        })}
         onPress={openPlayerSheet}
         style={styles.song}>
         <CoverImage url={song.artworkUrl} size={42} />
@@ -47,13 +48,23 @@ function MiniPlayerBar({song}: {song: Song}): ReactElement {
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {song.title}
           </AppText>
-          <AppText
-            variant="caption"
-            color={failure ? 'warning' : 'textSubtle'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {subtitle}
-          </AppText>
+          <View style={styles.subtitleRow}>
+            <AppText
+              variant="caption"
+              color={failure ? 'warning' : 'textSubtle'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textSubtle"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.subtitleSuffix}>
+              {subtitleSuffix}
+            </AppText>
+          </View>
         </View>
       </Touchable>
       <PlayPauseButton />
@@ -85,4 +96,7 @@ const useStyles = createThemedStyles(colors => ({
     padding: 8,
   },
   text: {flex: 1},
+  subtitleRow: {flexDirection: 'row'},
+  subtitle: {flexShrink: 1},
+  subtitleSuffix: {flexShrink: 0},
 }));

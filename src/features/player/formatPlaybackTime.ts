@@ -1,5 +1,6 @@
-import {millisecondsToMinutes, millisecondsToSeconds} from 'date-fns';
 import {secondsInMinute} from 'date-fns/constants';
+import {millisecondsToMinutes} from 'date-fns/millisecondsToMinutes';
+import {millisecondsToSeconds} from 'date-fns/millisecondsToSeconds';
 
 /** Returns `m:ss`. */
 export function formatPlaybackTime(timeMs: number): string {

@@ -1,6 +1,7 @@
 import {buildSong} from '../../../test/builders/buildSong';
 import {createFakeAudioPlayer} from '../../../test/fakes/createFakeAudioPlayer';
 import {createStore} from '../../store/createStore';
+import {sessionEnded} from '../../store/sessionSlice';
 import {connectivityChanged} from '../../store/syncSlice';
 import {
   closePlayer,
@@ -184,4 +185,13 @@ test('Play retries a song that failed to load', async () => {
   await dispatch(togglePlayback());
 
   expect(getPlayerState()).toMatchObject({status: 'playing', failure: null});
+});
+
+test('ignores a queue that arrives after a sign-out', async () => {
+  const {audioPlayer, dispatch} = createPlayer();
+  dispatch(sessionEnded('signedOut'));
+
+  await dispatch(playQueue(QUEUE, 0));
+
+  expect(audioPlayer.isPlaying).toBe(false);
 });

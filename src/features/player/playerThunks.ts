@@ -39,18 +39,15 @@ async function startSong(
 export function playQueue(queue: PlayerQueue, startIndex: number): PlayerThunk {
   return async (dispatch, getState) => {
     const song = queue.songs[startIndex];
-    if (song === undefined) return;
+    // A queue that was still being fetched can arrive after a sign-out.
+    const {account} = getState().session;
+    if (song === undefined || account === null) return;
     dispatch(songSelected({queue, currentIndex: startIndex}));
     await dispatch(
       runPlayerCommand(async audioPlayer => {
         await audioPlayer.stopPlayback();
-        const {session, sync} = getState();
-        if (!sync.isOnline) return playbackFailed('offline');
-        return startSong(
-          audioPlayer,
-          song,
-          session.account?.musicLinked ?? false,
-        );
+        if (!getState().sync.isOnline) return playbackFailed('offline');
+        return startSong(audioPlayer, song, account.musicLinked);
       }),
     );
   };

@@ -6,7 +6,6 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
-import {getLineupArtists} from '../music/fetchLineupSongs';
 import {SongListSkeleton} from '../player/components/SongListSkeleton';
 import {LinkRequiredSheet} from './components/LinkRequiredSheet';
 import {PlaylistReview} from './components/PlaylistReview';
@@ -29,11 +28,7 @@ function ConcertPlaylist({concert}: {concert: ResolvedConcert}): ReactElement {
   const {t} = useTranslation('playlists');
   const runMutation = useDatabaseMutation();
   const tracks = useDatabaseQuery(selectPlaylistTracks, concert.id);
-  const setlist = useDatabaseQuery(
-    selectSetlistQueries,
-    concert.id,
-    getLineupArtists(concert),
-  );
+  const setlist = useDatabaseQuery(selectSetlistQueries, concert);
   const [isRebuilding, setIsRebuilding] = useState(false);
   const [linkSheet, openLinkSheet] = useSheet();
   const librarySave = useLibrarySave(concert, openLinkSheet);

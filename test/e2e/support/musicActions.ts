@@ -29,6 +29,12 @@ export async function openConcert({user, openApp}, overrides) {
   return concert.id;
 }
 
+export async function openConcertOffline(fixtures, overrides) {
+  await openConcert(fixtures, overrides);
+  await getButton(fixtures.page, 'Playlist').waitFor();
+  await fixtures.context.setOffline(true);
+}
+
 export async function openArtist({user, openApp}, name) {
   const concert = await addConcertWithSetlist(user, {artists: [name]});
   await openApp(`/artist/${concert.headliner.id}`);

@@ -5,9 +5,9 @@ import {EmptyState} from '../../../components/feedback/EmptyState';
 import {ErrorState} from '../../../components/feedback/ErrorState';
 import {OfflineNotice} from '../../../components/feedback/Notice';
 import {ListSkeleton} from '../../../components/feedback/Skeleton';
-import {Icon} from '../../../components/primitives/Icon';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
+import {RadioIcon} from '../../../components/primitives/RadioIcon';
 import {useCatalogArtistSearch} from '../useCatalogArtistSearch';
 import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 
@@ -36,13 +36,7 @@ export function ArtistMatchResults({
         title={artist.name}
         subtitle={artist.genre ?? undefined}
         leading={<ArtistImage artist={artist} size={52} isRound />}
-        trailing={
-          <Icon
-            name={isCurrent ? 'check-circle' : 'circle-outline'}
-            size={24}
-            color={isCurrent ? 'accentText' : 'textSubtle'}
-          />
-        }
+        trailing={<RadioIcon isSelected={isCurrent} />}
         onPress={() => onSelect(artist)}
       />
     );

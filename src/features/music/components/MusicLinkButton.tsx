@@ -8,10 +8,8 @@ import {useAppDispatch, useIsOnline} from '../../../store/hooks';
 import {refreshAccount} from '../../../store/refreshAccount';
 import {useBackgroundTask} from '../../../sync/useBackgroundTask';
 import {musicApi} from '../musicApi';
-import type {TableName} from '@stublight/domain/records/recordTypes';
 
 const POLL_INTERVAL_MS = 2_000;
-const NO_TABLES: TableName[] = [];
 
 /** Opens the link page in the system browser, then polls the account until it is linked. */
 export function MusicLinkButton({
@@ -34,7 +32,6 @@ export function MusicLinkButton({
       onLinked?.();
     },
     {
-      tables: NO_TABLES,
       isEnabled: isWaiting && isOnline,
       intervalMs: POLL_INTERVAL_MS,
     },

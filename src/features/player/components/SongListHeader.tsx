@@ -12,7 +12,7 @@ import {usePlayQueue} from '../usePlayQueue';
 export const HEADER_COVER_SIZE = 124;
 
 interface SongListHeaderProps {
-  /** A square of `HEADER_COVER_SIZE`. */
+  /** A square of `HEADER_COVER_SIZE`. A narrow layout leaves it out. */
   cover: ReactNode;
   title: string;
   subtitle: string;
@@ -36,8 +36,8 @@ export function SongListHeader({
 
   return (
     <View style={styles.header}>
-      <View style={isNarrow ? styles.stackedSummary : styles.summary}>
-        {cover}
+      <View style={styles.summary}>
+        {!isNarrow && cover}
         <View style={styles.text}>
           <AppText role="heading" variant="subheading">
             {title}
@@ -77,7 +77,6 @@ export function SongListHeader({
 const styles = StyleSheet.create({
   header: {gap: 16},
   summary: {flexDirection: 'row', alignItems: 'center', gap: 16},
-  stackedSummary: {gap: 12},
   text: {flexShrink: 1, gap: 2},
   length: {marginTop: 6},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},

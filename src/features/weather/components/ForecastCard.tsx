@@ -5,6 +5,7 @@ import {Linking, ScrollView, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
 import {Notice} from '../../../components/feedback/Notice';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {Touchable} from '../../../components/primitives/Touchable';
@@ -27,6 +28,7 @@ export function ForecastCard({
   hours,
 }: ForecastCardProps): ReactElement {
   const {t} = useTranslation('weather');
+  const isNarrow = useIsNarrowLayout();
   const startHour = hours.find(
     hour => hour.startAt + millisecondsInHour > concert.startAt,
   );
@@ -45,7 +47,7 @@ export function ForecastCard({
         horizontal
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.hours}>
+        contentContainerStyle={[styles.hours, isNarrow && styles.spacedHours]}>
         {hours.map(hour => (
           <HourColumn
             key={hour.startAt}
@@ -76,6 +78,7 @@ export function ForecastCard({
 const styles = StyleSheet.create({
   card: {padding: 0},
   hours: {flexGrow: 1, padding: 8},
+  spacedHours: {gap: 8},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -88,5 +91,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexShrink: 1,
     justifyContent: 'center',
+    paddingVertical: 8,
   },
 });
