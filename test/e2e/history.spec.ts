@@ -292,8 +292,7 @@ test.describe('Venue Page', () => {
       window.open = url => localStorage.setItem('openedUrl', url);
     });
 
-    // Once the venue is located, its map section has a button of the same name.
-    await getButton(page, 'Get directions').last().click();
+    await pressButton(page, 'Get directions');
 
     await expect
       .poll(() => page.evaluate(() => localStorage.getItem('openedUrl')))
