@@ -30,3 +30,21 @@ test('counts an unlocated venue toward the located city', () => {
     countCities(['Leeds', 'England', 'United Kingdom'], ['leeds', '', '']),
   ).toBe(1);
 });
+
+test('counts two names for one city centre as one city', () => {
+  const location = {
+    region: '',
+    country: 'Germany',
+    lat: 50.9,
+    lng: 6.9,
+    locationPrecision: 'city',
+    concertCount: 1,
+  };
+
+  expect(
+    rankCities([
+      {...location, city: 'Köln'},
+      {...location, city: 'Cologne'},
+    ]),
+  ).toMatchObject([{name: 'Köln', concertCount: 2}]);
+});

@@ -1,4 +1,5 @@
 import {groupBy, memoize, orderBy, sumBy} from 'es-toolkit';
+import type {VenueSummary} from '../concerts/resolvedConcert';
 import {normalizeText} from '../text/normalizeText';
 
 export type Counted<Item> = Item & {concertCount: number};
@@ -9,12 +10,7 @@ export type CityCount = Counted<{
   venueIds: string[];
 }>;
 
-type VenueCount = Counted<{
-  id: string;
-  city: string;
-  region: string;
-  country: string;
-}>;
+type VenueCount = Counted<VenueSummary>;
 type Group<Item> = [Item, ...Item[]];
 
 function groupByNormalizedKey<Item>(
@@ -55,6 +51,20 @@ function splitByField(
   return groupByNormalizedKey(venues, venue => venue[field] || defaultValue);
 }
 
+/** Two names that were located at one city centre, such as "Cologne" and "Köln", form one group. */
+function groupByCityName(venues: VenueCount[]): Group<VenueCount>[] {
+  const centredVenues = venues.filter(
+    venue => venue.locationPrecision === 'city',
+  );
+  const centres = Object.values(
+    groupBy(centredVenues, ({lat, lng}) => `${lat} ${lng}`),
+  );
+  const synonyms = new Map(
+    centres.flatMap(group => group.map(venue => [venue.city, group[0]?.city])),
+  );
+  return groupByNormalizedKey(venues, ({city}) => synonyms.get(city) ?? city);
+}
+
 /** Sums the counts of names that differ only in case or accents. */
 export function rankNames(nameCounts: NameCount[]): NameCount[] {
   const groups = groupByNormalizedKey(nameCounts, ({name}) => name);
@@ -68,7 +78,7 @@ export function rankNames(nameCounts: NameCount[]): NameCount[] {
 
 /** A venue without a region or a country takes it from the first city of that name that has one. */
 export function rankCities(venues: VenueCount[]): CityCount[] {
-  const groups = groupByNormalizedKey(venues, venue => venue.city)
+  const groups = groupByCityName(venues)
     .flatMap(group => splitByField(group, 'country'))
     .flatMap(group => splitByField(group, 'region'));
   return sortByCount(
