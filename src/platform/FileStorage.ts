@@ -4,7 +4,7 @@
  */
 export interface FileStorage {
   getDocumentUri(relativePath: string): string;
-  /** Returns a location for a file or directory that the system may delete later. */
+  /** Returns a location for a file or directory that the system may delete later. `''` names the app's whole cache. */
   getCacheUri(relativePath: string): string;
   fileExists(uri: string): Promise<boolean>;
   /** Reads the whole file, or its first `maxByteCount` bytes. */

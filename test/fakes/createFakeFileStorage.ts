@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 
 export function createFakeFileStorage() {
   /** The content of each file, by URI. */
@@ -24,7 +24,8 @@ export function createFakeFileStorage() {
 
   return {
     getDocumentUri: relativePath => `${documentsUri}/${relativePath}`,
-    getCacheUri: relativePath => `file:///cache/${relativePath}`,
+    getCacheUri: relativePath =>
+      compact(['file:///cache', relativePath]).join('/'),
     fileExists: async uri => files.has(uri),
     readBytes: async (uri, maxByteCount) =>
       new Uint8Array(readFile(uri).subarray(0, maxByteCount)),

@@ -1,4 +1,4 @@
-import {once} from 'es-toolkit';
+import {compact, once} from 'es-toolkit';
 
 const ROOT_DIRECTORY = 'device-files';
 
@@ -17,7 +17,9 @@ export const openFileCache = once(async (): Promise<Cache> => {
 });
 
 export function getFileUri(path: string): string {
-  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  const encodedPath = compact(path.split('/'))
+    .map(encodeURIComponent)
+    .join('/');
   return `${location.origin}/${ROOT_DIRECTORY}/${encodedPath}`;
 }
 

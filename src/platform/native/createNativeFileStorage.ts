@@ -18,6 +18,9 @@ import {
   runWithTemporaryPath,
 } from './nativeFiles';
 
+/** Libraries use the caches directory too, so the app clears only its own part. */
+const CACHE_DIRECTORY = `${CachesDirectoryPath}/stublight`;
+
 /** A write that fails, as on a full disk, leaves the destination as it was. */
 function writeAtomically(
   destinationUri: string,
@@ -34,7 +37,7 @@ export function createNativeFileStorage(): FileStorage {
     getDocumentUri: relativePath =>
       convertPathToUri(`${DocumentDirectoryPath}/${relativePath}`),
     getCacheUri: relativePath =>
-      convertPathToUri(`${CachesDirectoryPath}/${relativePath}`),
+      convertPathToUri(`${CACHE_DIRECTORY}/${relativePath}`),
     fileExists: uri => exists(convertUriToPath(uri)),
     readBytes: async (uri, maxByteCount) => {
       const path = convertUriToPath(uri);
