@@ -10,7 +10,7 @@ export const healthRoutes: FastifyPluginAsyncZod = async server => {
     '/health',
     {
       config: {isPublic: true},
-      logLevel: 'warn',
+      logLevel: 'silent',
       schema: {
         summary: 'Check that the process is running',
         response: {200: healthSchema},
@@ -23,7 +23,7 @@ export const healthRoutes: FastifyPluginAsyncZod = async server => {
     '/ready',
     {
       config: {isPublic: true},
-      logLevel: 'warn',
+      logLevel: 'silent',
       schema: {
         summary: 'Check that PostgreSQL answers',
         response: {200: healthSchema},
