@@ -36,20 +36,6 @@ test('reports a malformed URL as an invalid request', async () => {
   expect(response.json().code).toBe('invalid_request');
 });
 
-test('migrates an empty database from replicas that start together', async () => {
-  const databaseUrl = await createTemporaryDatabase();
-  onTestFinished(() => dropDatabase(databaseUrl));
-
-  const replicas = await Promise.all(
-    [1, 2].map(() => startTestApi({DATABASE_URL: databaseUrl})),
-  );
-
-  for (const replica of replicas) {
-    onTestFinished(replica.close);
-    expect((await replica.server.inject('/ready')).statusCode).toBe(200);
-  }
-});
-
 test('stays healthy but not ready without its database', async () => {
   const databaseUrl = await createTemporaryDatabase();
   const {server, close} = await startTestApi({

@@ -164,6 +164,7 @@ test("rejects another subject's authorization code", async () => {
 test('reports missing signing keys as an outage', async () => {
   const brokenApi = await startTestApi({
     GOOGLE_JWKS_URL: `${api.fakeUrls.identity}/missing`,
+    LOG_LEVEL: 'silent',
   });
   onTestFinished(brokenApi.close);
 

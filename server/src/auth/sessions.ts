@@ -2,7 +2,7 @@ import type {Device} from '@stublight/domain/account/accountSchemas';
 import type {Queryable} from '../database/createPool';
 import {createRandomToken, hashToken} from '../secrets';
 
-export const SESSION_IDLE_TIMEOUT_DAYS = 180;
+const SESSION_IDLE_TIMEOUT_DAYS = 180;
 
 export interface RequestSession {
   id: string;
