@@ -50,7 +50,7 @@ export const sessionSlice = createSlice({
     },
     sessionEnded: (
       _,
-      {payload = 'expired'}: PayloadAction<SessionEndReason | undefined>,
+      {payload}: PayloadAction<SessionEndReason>,
     ): SessionState => ({
       ...initialState,
       endReason: payload,

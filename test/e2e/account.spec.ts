@@ -122,7 +122,7 @@ test.describe('signing out', () => {
     await pressButton(page, 'Sign out');
 
     await expect(page.getByRole('dialog')).toContainText(
-      'Only on this phone: changes to 1 show.',
+      'Only on this phone: changes to 1 show',
     );
   });
 

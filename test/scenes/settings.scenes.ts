@@ -15,15 +15,13 @@ function buildScreenScene(name, ...rowTitles) {
 }
 
 function rejectPushedConcerts(route) {
-  const rejections = route
-    .request()
-    .postDataJSON()
-    .records.concerts.map(({id}) => ({
-      table: 'concerts',
-      id,
-      code: 'import_limit_exceeded',
-      message: '',
-    }));
+  const {concerts = []} = route.request().postDataJSON().records;
+  const rejections = concerts.map(({id}) => ({
+    table: 'concerts',
+    id,
+    code: 'import_limit_exceeded',
+    message: '',
+  }));
   return route.fulfill({json: {rejections}});
 }
 

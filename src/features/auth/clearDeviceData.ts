@@ -9,6 +9,7 @@ export function clearDeviceData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {database, platform}) => {
     await database.write(() => database.unsafeResetDatabase());
     await deleteAttachmentFiles(platform.fileStorage);
+    await platform.fileStorage.deletePath(platform.fileStorage.getCacheUri(''));
     await accountStorage.clear();
     dispatch(api.util.resetApiState());
     dispatch(cleanupFinished());

@@ -44,7 +44,9 @@ export async function makeUnsyncedEdit(
   const [concertId] = await user.addConcerts({artists: ['Wolf Alice']});
   await page.route('**/sync/push', handlePush);
   await openApp(`/concert/${concertId}`);
-  const pushRequest = page.waitForRequest('**/sync/push');
+  const pushRequest = page.waitForRequest(request =>
+    request.postData()?.includes('"favourite":true'),
+  );
   await page.getByLabel('Favourite').click();
   await pushRequest;
   await pressButton(page, 'Back');

@@ -64,7 +64,8 @@ export function PremiumTicket({
           </AppText>
         </ArtworkBanner>
       }>
-      <View role="list" style={styles.features}>
+      {/* Focusable, so that a keyboard can scroll the list. */}
+      <View role="list" tabIndex={0} style={styles.features}>
         {features.map(({name, icon}) => (
           <View key={name} accessible role="listitem" style={styles.feature}>
             <Icon name={icon} size={24} color="emphasis" />

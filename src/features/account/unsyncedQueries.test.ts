@@ -1,0 +1,46 @@
+import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
+import {addConcerts} from '../../../test/builders/addConcerts';
+import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
+import {pushAttachment} from '../../../test/server/testFiles';
+import {countUnsyncedItems} from './unsyncedQueries';
+
+const api = setUpTestApi();
+
+async function createDevice() {
+  const user = await createTestUser(api);
+  return {user, ...(await createHeadlessDevice(api.url, user.token))};
+}
+
+test('counts a new concert once, not its lineup entries', async () => {
+  const {database} = await createDevice();
+  await addConcerts(database, {artists: ['Wolf Alice', 'Florence Road']});
+
+  expect(await countUnsyncedItems(database)).toEqual([
+    {kind: 'concerts', count: 1},
+    {kind: 'artists', count: 2},
+    {kind: 'venues', count: 1},
+  ]);
+});
+
+test('counts nothing after a sync', async () => {
+  const {database, syncRecords} = await createDevice();
+  await addConcerts(database, {});
+
+  await syncRecords();
+
+  expect(await countUnsyncedItems(database)).toEqual([]);
+});
+
+test.each(['pending', 'failed'])(
+  'counts a %s upload whose record has synced',
+  async uploadState => {
+    const {user, database, syncRecords} = await createDevice();
+    await pushAttachment(user, {uploadState});
+
+    await syncRecords();
+
+    expect(await countUnsyncedItems(database)).toEqual([
+      {kind: 'uploads', count: 1},
+    ]);
+  },
+);
