@@ -1,4 +1,10 @@
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Scrim} from '../../../components/artwork/Scrim';
@@ -43,6 +49,9 @@ export function VenueMapView({
         mapLayout.height - uncoveredLayout.y - uncoveredLayout.height,
     };
   const panelHeight = (viewport?.height ?? 0) * PANEL_HEIGHT_RATIO;
+
+  // A new filter's pins can all be outside the current view.
+  useEffect(() => mapRef.current?.fitAllPins(), [filter]);
 
   function clearSelection(): void {
     setSelectedVenueIds(new Set());
