@@ -8,15 +8,16 @@ const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 // `.web.js` selects the web builds that libraries ship. The project has no such file.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
-function createWorkletsPlugin(): Plugin {
+const WORKLET_LIBRARY_PATTERN =
+  /node_modules\/react-native-(reanimated|sortables|keyboard-controller)\/.*\.js$/;
+const PROJECT_SOURCE_PATTERN = /^(?!.*node_modules).*\.tsx?$/;
+
+function createWorkletsPlugin(pathPatterns: RegExp[]): Plugin {
   return {
     name: 'worklets',
     transform: {
       filter: {
-        id: [
-          /node_modules\/react-native-(reanimated|sortables|keyboard-controller)\/.*\.js$/,
-          /^(?!.*node_modules).*\.tsx?$/,
-        ],
+        id: pathPatterns,
         code: /worklet|useAnimated|useDerivedValue|Gesture\./,
       },
       async handler(code, id) {
@@ -69,11 +70,13 @@ export function createViteConfig(
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
       extensions: EXTENSIONS,
     },
-    plugins: [createWorkletsPlugin()],
+    plugins: [
+      createWorkletsPlugin([WORKLET_LIBRARY_PATTERN, PROJECT_SOURCE_PATTERN]),
+    ],
     optimizeDeps: {
       rolldownOptions: {
         resolve: {extensions: EXTENSIONS},
-        plugins: [createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin([WORKLET_LIBRARY_PATTERN])],
       },
     },
     build: {
