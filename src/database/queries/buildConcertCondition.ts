@@ -32,7 +32,8 @@ function buildStatusCondition(status: ConcertStatus, nowMs: number): Sql {
     case 'missed':
       return sql`concerts.startAt <= ${nowMs} and concerts.status = 'missed'`;
     case 'attended':
-      return sql`concerts.startAt <= ${nowMs} and concerts.status in ('upcoming', 'attended')`;
+      // Nearly every concert is past, and a scan reads them faster than the index.
+      return sql`likely(concerts.startAt <= ${nowMs}) and concerts.status in ('upcoming', 'attended')`;
   }
 }
 

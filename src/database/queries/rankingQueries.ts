@@ -4,6 +4,7 @@ import {selectRows} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {LINEUP_SQL} from './lineupSql';
 import {buildAliasesSql} from './mergeSql';
+import {selectPage, type Page} from './pageQueries';
 import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {
@@ -36,22 +37,30 @@ export function buildSeenLineupSql(filter: ConcertFilter, nowMs: number): Sql {
     where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}`;
 }
 
-export function selectTopArtists(
+/** Returns the top artists, and as `totalCount` the number of artists seen. */
+export function selectTopArtistPage(
   database: Database,
   filter: ConcertFilter,
   nowMs: number,
   limit = TOP_COUNT,
-): Promise<Counted<ArtistSummary>[]> {
-  return selectRows(
+): Promise<Page<Counted<ArtistSummary>>> {
+  return selectPage(
     database,
-    sql`select ${ARTIST_SUMMARY_COLUMNS}, concertCount
+    sql`select ${ARTIST_SUMMARY_COLUMNS}, normalizedName, concertCount
         from (
           select lineup.artistId as artistId, count(distinct concerts.rowid) as concertCount
           ${buildSeenLineupSql(filter, nowMs)}
           group by lineup.artistId
-        ) join artists on artists.id = artistId
-        order by concertCount desc, normalizedName limit ${limit}`,
+        ) join artists on artists.id = artistId`,
+    sql`concertCount desc, normalizedName`,
+    {offset: 0, limit},
   );
+}
+
+export async function selectTopArtists(
+  ...parameters: Parameters<typeof selectTopArtistPage>
+): Promise<Counted<ArtistSummary>[]> {
+  return (await selectTopArtistPage(...parameters)).items;
 }
 
 /** Returns every venue of the matching concerts. */

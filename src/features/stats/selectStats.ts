@@ -2,7 +2,7 @@ import type {Database} from '@nozbe/watermelondb';
 import {sumBy} from 'es-toolkit';
 import {
   selectSpending,
-  selectTopArtists,
+  selectTopArtistPage,
   selectTopCompanions,
   selectTopSongs,
   selectTopVenues,
@@ -11,7 +11,6 @@ import {
 } from '../../database/queries/rankingQueries';
 import {
   ATTENDED_FILTER,
-  countSeenArtists,
   selectFirstSeenArtists,
   selectMilestones,
   selectPeriodCounts,
@@ -99,6 +98,7 @@ export async function selectStats(
     year === null
       ? 0
       : sumPeriodCounts(yearCounts.filter(({period}) => Number(period) < year));
+  const artists = await selectTopArtistPage(database, filter, nowMs);
   const venues = await selectTopVenues(database, filter, nowMs);
   const cities = rankCities(venues);
   const songs = await selectTopSongs(database, filter, nowMs);
@@ -108,14 +108,14 @@ export async function selectStats(
     year,
     filter,
     concertCount,
-    artistCount: await countSeenArtists(database, filter, nowMs),
+    artistCount: artists.totalCount,
     venueCount: venues.length,
     cityCount: cities.length,
     totalHours: await selectTotalHours(database, filter, nowMs),
     yearCounts,
     monthCounts: await selectPeriodCounts(database, 'month', filter, nowMs),
     weekdayCounts: await selectPeriodCounts(database, 'weekday', filter, nowMs),
-    topArtists: await selectTopArtists(database, filter, nowMs),
+    topArtists: artists.items,
     topVenues: venues.slice(0, SHORT_RANKING_LENGTH),
     topCities: cities.slice(0, SHORT_RANKING_LENGTH),
     topSongs: songs.slice(0, SHORT_RANKING_LENGTH),

@@ -56,17 +56,6 @@ export async function selectTotalHours(
   return Math.round(minuteCount / minutesInTenthOfHour) / 10;
 }
 
-export function countSeenArtists(
-  database: Database,
-  filter: ConcertFilter,
-  nowMs: number,
-): Promise<number> {
-  return selectCount(
-    database,
-    sql`select count(distinct lineup.artistId) as count ${buildSeenLineupSql(filter, nowMs)}`,
-  );
-}
-
 /** Returns the artists whose first attended concert was in `year`, headliners first. */
 export function selectFirstSeenArtists(
   database: Database,
@@ -94,7 +83,7 @@ export async function selectMilestones(
   const ordinalQueries = ordinals.map(
     ordinal => sql`select ${ordinal} as ordinal, id from (
       select id from concerts where ${buildConcertCondition(ATTENDED_FILTER, nowMs)}
-      order by startAt, id limit 1 offset ${ordinal - 1}
+      order by startAt limit 1 offset ${ordinal - 1}
     )`,
   );
   const rows = await selectRows<{ordinal: number; id: string}>(
