@@ -1,5 +1,9 @@
 -- Up Migration
 
+-- While a table's statistics are stale, the planner rates all indexes that start
+-- with user_id alike, and a foreign key check can scan all of a user's rows. So
+-- only the primary key, and a partial index for version ranges, start with it.
+
 -- The columns that every synced table shares. Times from devices are epoch
 -- milliseconds. `version` comes from users.sync_version, and `received_at` is
 -- the server's time of the last write.
@@ -19,7 +23,7 @@ create table preferences (
   reminder_default_hours integer check (reminder_default_hours >= 0),
   primary key (user_id, id)
 );
-create index on preferences (user_id, version);
+create index on preferences (user_id, version) where version > 0;
 
 create table artists (
   user_id uuid not null references users on delete cascade,
@@ -31,7 +35,7 @@ create table artists (
   merged_into_id uuid,
   primary key (user_id, id)
 );
-create index on artists (user_id, version);
+create index on artists (user_id, version) where version > 0;
 
 create table venues (
   user_id uuid not null references users on delete cascade,
@@ -49,7 +53,7 @@ create table venues (
   check ((location_precision = 'none') = (lat is null or lng is null)),
   primary key (user_id, id)
 );
-create index on venues (user_id, version);
+create index on venues (user_id, version) where version > 0;
 
 create table import_jobs (
   user_id uuid not null references users on delete cascade,
@@ -61,7 +65,7 @@ create table import_jobs (
   errors jsonb not null,
   primary key (user_id, id)
 );
-create index on import_jobs (user_id, version);
+create index on import_jobs (user_id, version) where version > 0;
 
 create table concerts (
   user_id uuid not null references users on delete cascade,
@@ -90,8 +94,8 @@ create table concerts (
   primary key (user_id, id),
   foreign key (user_id, venue_id) references venues on delete cascade
 );
-create index on concerts (user_id, version);
-create index on concerts (user_id, venue_id);
+create index on concerts (user_id, version) where version > 0;
+create index on concerts (venue_id, user_id);
 create index on concerts (user_id, import_job_id) where import_job_id is not null;
 create index on concerts (received_at) where deleted_at is not null;
 create unique index on concerts (share_token) where share_token is not null;
@@ -108,9 +112,9 @@ create table concert_artists (
   foreign key (user_id, concert_id) references concerts on delete cascade,
   foreign key (user_id, artist_id) references artists on delete cascade
 );
-create index on concert_artists (user_id, version);
-create index on concert_artists (user_id, concert_id);
-create index on concert_artists (user_id, artist_id);
+create index on concert_artists (user_id, version) where version > 0;
+create index on concert_artists (concert_id, user_id);
+create index on concert_artists (artist_id, user_id);
 
 create table setlist_items (
   user_id uuid not null references users on delete cascade,
@@ -125,9 +129,9 @@ create table setlist_items (
   foreign key (user_id, concert_id) references concerts on delete cascade,
   foreign key (user_id, artist_id) references artists on delete cascade
 );
-create index on setlist_items (user_id, version);
-create index on setlist_items (user_id, concert_id);
-create index on setlist_items (user_id, artist_id);
+create index on setlist_items (user_id, version) where version > 0;
+create index on setlist_items (concert_id, user_id);
+create index on setlist_items (artist_id, user_id);
 
 create table attachments (
   user_id uuid not null references users on delete cascade,
@@ -142,9 +146,9 @@ create table attachments (
   primary key (user_id, id),
   foreign key (user_id, concert_id) references concerts on delete cascade
 );
-create index on attachments (user_id, version);
-create index on attachments (user_id, concert_id);
-create index on attachments (user_id, storage_key);
+create index on attachments (user_id, version) where version > 0;
+create index on attachments (concert_id, user_id);
+create index on attachments (storage_key, user_id);
 
 create table playlist_tracks (
   user_id uuid not null references users on delete cascade,
@@ -161,8 +165,8 @@ create table playlist_tracks (
   primary key (user_id, id),
   foreign key (user_id, concert_id) references concerts on delete cascade
 );
-create index on playlist_tracks (user_id, version);
-create index on playlist_tracks (user_id, concert_id);
+create index on playlist_tracks (user_id, version) where version > 0;
+create index on playlist_tracks (concert_id, user_id);
 
 create table reminders (
   user_id uuid not null references users on delete cascade,
@@ -172,8 +176,8 @@ create table reminders (
   primary key (user_id, id),
   foreign key (user_id, concert_id) references concerts on delete cascade
 );
-create index on reminders (user_id, version);
-create index on reminders (user_id, concert_id);
+create index on reminders (user_id, version) where version > 0;
+create index on reminders (concert_id, user_id);
 
 create table wishlist_items (
   user_id uuid not null references users on delete cascade,
@@ -183,8 +187,8 @@ create table wishlist_items (
   primary key (user_id, id),
   foreign key (user_id, artist_id) references artists on delete cascade
 );
-create index on wishlist_items (user_id, version);
-create index on wishlist_items (user_id, artist_id);
+create index on wishlist_items (user_id, version) where version > 0;
+create index on wishlist_items (artist_id, user_id);
 
 create table chat_messages (
   user_id uuid not null references users on delete cascade,
@@ -194,7 +198,7 @@ create table chat_messages (
   cited_concert_ids jsonb not null,
   primary key (user_id, id)
 );
-create index on chat_messages (user_id, version);
+create index on chat_messages (user_id, version) where version > 0;
 
 drop table sync_columns;
 
@@ -205,4 +209,4 @@ create table purged_concerts (
   version bigint not null,
   primary key (user_id, id)
 );
-create index on purged_concerts (user_id, version);
+create index on purged_concerts (user_id, version) where version > 0;

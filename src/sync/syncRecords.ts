@@ -8,6 +8,7 @@ import {
   type SyncPushArgs,
   type SyncPushResult,
 } from '@nozbe/watermelondb/sync';
+import {noop} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
 import {storePurgedConcertIds} from '../database/purgedConcertIds';
 import {toDatabaseRow, toRecord} from '../database/rowMapping';
@@ -90,7 +91,7 @@ export async function syncRecords(
   transport: SyncTransport,
   onProgress?: (fraction: number) => void,
 ): Promise<RecordRejection[]> {
-  let hasMorePages = true;
+  let nextPage: Promise<PullResponse> | undefined;
   let pushOutcome: PushOutcome | undefined;
 
   async function pullChanges({
@@ -99,14 +100,17 @@ export async function syncRecords(
     const since = (await isFullSyncRequested(database))
       ? 0
       : (lastPulledAt ?? 0);
-    let page = await transport.pullRecords(since);
+    let page = await (nextPage ?? transport.pullRecords(since));
     // The server's cursor goes back only when it is restored from a backup.
     if (page.latestCursor < since) {
       await requestFullSync(database);
       page = await transport.pullRecords(0);
     }
     await storePurgedConcertIds(database, page);
-    hasMorePages = page.cursor < page.latestCursor;
+    const hasMorePages = page.cursor < page.latestCursor;
+    // The next page downloads while this one is stored. Awaiting it reports its failure.
+    nextPage = hasMorePages ? transport.pullRecords(page.cursor) : undefined;
+    nextPage?.catch(noop);
     if (hasMorePages) onProgress?.(page.cursor / page.latestCursor);
     return {changes: await toChangeSet(database, page), timestamp: page.cursor};
   }
@@ -124,7 +128,9 @@ export async function syncRecords(
     onDidPullChanges: () => finishFullSyncRequest(database),
   };
   // `synchronize` applies one page, and reads the whole queue if it can push.
-  while (hasMorePages) await synchronize(pullOptions);
+  do {
+    await synchronize(pullOptions);
+  } while (nextPage !== undefined);
   if (await hasUnsyncedChanges({database}))
     await synchronize({...pullOptions, pushChanges});
 

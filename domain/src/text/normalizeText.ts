@@ -1,8 +1,14 @@
 import {deburr} from 'es-toolkit';
 
+// `deburr` loops in JavaScript, which is slow without a JIT, so it sees only these.
+const NON_ASCII_PATTERN = /[^ -~]+/g;
+
 /** Folds case, Latin accents, apostrophe style, character width and spacing. */
 export function normalizeText(text: string): string {
-  return deburr(text.normalize('NFKC').toLowerCase())
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(NON_ASCII_PATTERN, deburr)
     .replace(/[‘’`´]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();

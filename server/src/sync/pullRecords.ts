@@ -19,7 +19,7 @@ import {selectRecords} from './recordSql';
 
 /** WatermelonDB rebuilds every index for a batch of 1,000 records or more. */
 const MAX_PAGE_RECORD_COUNT = 999;
-const INITIAL_CHANGE_COUNT = 900;
+const INITIAL_CHANGE_COUNT = 950;
 
 interface VersionRange {
   client: PoolClient;
@@ -81,11 +81,12 @@ async function addReferencedRecords(
     ids: unknown[],
   ): Promise<SyncedRecord[]> {
     if (ids.length === 0) return [];
+    // The subtraction keeps the planner from scanning all later versions.
     const laterRecords = await selectRecords(
       client,
       userId,
       table,
-      `${column} = any($2) and version > $3`,
+      `${column} = any($2) and version - $3 > 0`,
       [ids, until],
     );
     (records[table] ??= []).push(...laterRecords);

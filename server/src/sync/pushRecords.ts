@@ -1,12 +1,14 @@
+import {groupIntoSyncUnits} from '@stublight/domain/records/groupIntoSyncUnits';
 import {mergeWithServerRecord} from '@stublight/domain/records/mergeRecords';
 import type {
   SyncedRecord,
   TableName,
 } from '@stublight/domain/records/recordTypes';
-import type {
-  PushRequest,
-  RecordRejection,
-  RecordsByTable,
+import {
+  countRecords,
+  type PushRequest,
+  type RecordRejection,
+  type RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
 import {
   CONCERT_CHILD_TABLES,
@@ -20,32 +22,33 @@ import {parsePushedRecords} from './parsePushedRecords';
 import {purgeConcerts} from './purgedConcerts';
 import {getPushChecks, type PushContext, type RecordWrite} from './pushChecks';
 import {selectExistingIds, selectRecords, upsertRecords} from './recordSql';
-import {lockUserRecords} from './syncVersions';
+import {allocateVersions, lockUserRecords} from './syncVersions';
 
-/** Drops purged concerts and their children, and publishes their ids again so that the device drops them too. */
-async function omitPurgedRecords(
+const PURGEABLE_TABLES: TableName[] = ['concerts', ...CONCERT_CHILD_TABLES];
+
+function getConcertId(record: SyncedRecord): unknown {
+  return record.concertId ?? record.id;
+}
+
+function selectPurgedIds(
   client: PoolClient,
   userId: string,
   records: RecordsByTable,
-): Promise<RecordsByTable> {
-  const tables: TableName[] = ['concerts', ...CONCERT_CHILD_TABLES];
-  const getConcertId = (record: SyncedRecord): unknown =>
-    record.concertId ?? record.id;
+): Promise<string[]> {
   const concertIds = uniq(
-    tables.flatMap(table => records[table] ?? []).map(getConcertId),
+    PURGEABLE_TABLES.flatMap(table => records[table] ?? []).map(getConcertId),
   );
-  const purgedIds = await selectExistingIds(
-    client,
-    userId,
-    'purged_concerts',
-    concertIds,
-  );
-  await purgeConcerts(client, userId, purgedIds);
+  return selectExistingIds(client, userId, 'purged_concerts', concertIds);
+}
 
+function omitPurgedRecords(
+  records: RecordsByTable,
+  purgedIds: string[],
+): RecordsByTable {
   const purgedIdSet = new Set<unknown>(purgedIds);
   const remainingRecords = {...records};
-  for (const table of tables) {
-    remainingRecords[table] = records[table]?.filter(
+  for (const table of PURGEABLE_TABLES) {
+    remainingRecords[table] = (records[table] ?? []).filter(
       record => !purgedIdSet.has(getConcertId(record)),
     );
   }
@@ -84,27 +87,37 @@ async function planWrites(
     );
 }
 
-async function pushTable(
+async function checkWrites(
   context: PushContext,
   table: TableName,
-): Promise<RecordRejection[]> {
-  const records = context.pushedRecords[table] ?? [];
-  if (records.length === 0) return [];
-
-  let writes = await planWrites(context, table, records);
+): Promise<{acceptedRecords: SyncedRecord[]; rejections: RecordRejection[]}> {
+  let writes = await planWrites(
+    context,
+    table,
+    context.pushedRecords[table] ?? [],
+  );
   const rejections: RecordRejection[] = [];
   for (const runCheck of getPushChecks(table)) {
     rejections.push(...(await runCheck(context, table, writes)));
     const rejectedIds = new Set(rejections.map(rejection => rejection.id));
     writes = writes.filter(({record}) => !rejectedIds.has(record.id));
   }
-  await upsertRecords(
-    context.client,
-    context.userId,
-    table,
-    writes.map(({record}) => record),
+  return {acceptedRecords: writes.map(({record}) => record), rejections};
+}
+
+/** Gives a concert and its lineup adjacent versions, so that one pull page holds both. */
+function planVersions(
+  records: RecordsByTable,
+  lastVersion: number,
+): Map<string, number> {
+  return new Map(
+    groupIntoSyncUnits(records)
+      .flat()
+      .map(({table, record}, index) => [
+        table + record.id,
+        lastVersion + index + 1,
+      ]),
   );
-  return rejections;
 }
 
 /** Merges the valid records in one transaction, and returns the others with their reasons. */
@@ -116,13 +129,33 @@ export async function pushRecords(
 ): Promise<RecordRejection[]> {
   const {records, rejections} = parsePushedRecords(requestRecords);
   await runInTransaction(pool, async client => {
-    await lockUserRecords(client, userId);
-    const pushedRecords = await omitPurgedRecords(client, userId, records);
-    for (const table of TABLE_NAMES) {
-      rejections.push(
-        ...(await pushTable({client, config, userId, pushedRecords}, table)),
+    const lastVersion = await lockUserRecords(client, userId);
+    const purgedIds = await selectPurgedIds(client, userId, records);
+    const pushedRecords = omitPurgedRecords(records, purgedIds);
+    const versions = planVersions(pushedRecords, lastVersion);
+
+    let writeCount = 0;
+    for (const table of TABLE_NAMES.filter(
+      name => pushedRecords[name]?.length,
+    )) {
+      const result = await checkWrites(
+        {client, config, userId, pushedRecords},
+        table,
       );
+      await upsertRecords(
+        client,
+        userId,
+        table,
+        result.acceptedRecords,
+        record => versions.get(table + record.id),
+      );
+      writeCount += result.acceptedRecords.length;
+      rejections.push(...result.rejections);
     }
+    if (writeCount > 0)
+      await allocateVersions(client, userId, countRecords(pushedRecords));
+    // Publishing the ids again makes the pushing device drop its copies.
+    await purgeConcerts(client, userId, purgedIds);
   });
   return rejections;
 }

@@ -6,7 +6,6 @@ import {getFieldNames} from '@stublight/domain/records/tables';
 import {memoize, snakeCase} from 'es-toolkit';
 import type {PoolClient} from 'pg';
 import type {Queryable} from '../database/createPool';
-import {allocateVersions} from './syncVersions';
 
 // Table and column names come from the record schemas, never from a request.
 const getColumns = memoize((table: TableName) =>
@@ -45,18 +44,17 @@ export async function selectExistingIds(
   return rows.map(row => row.id);
 }
 
-/** Writes `records` with new versions, so that the user's devices pull them. */
 export async function upsertRecords(
   client: PoolClient,
   userId: string,
   table: TableName,
   records: SyncedRecord[],
+  getVersion: (record: SyncedRecord) => number | undefined,
 ): Promise<void> {
   if (records.length === 0) return;
   const columns = getColumns(table);
-  const firstVersion = await allocateVersions(client, userId, records.length);
-  const rows = records.map((record, index) => {
-    const row: Record<string, unknown> = {version: firstVersion + index};
+  const rows = records.map(record => {
+    const row: Record<string, unknown> = {version: getVersion(record)};
     for (const {field, column} of columns) row[column] = record[field];
     return row;
   });

@@ -1,14 +1,16 @@
 import type {PoolClient} from 'pg';
 import {getOnlyRow} from '../database/getOnlyRow';
 
-/** Blocks other writers of the user's records until the transaction ends. */
+/** Blocks other writers of the user's records until the transaction ends, and returns the newest version. */
 export async function lockUserRecords(
   client: PoolClient,
   userId: string,
-): Promise<void> {
-  await client.query('select from users where id = $1 for no key update', [
-    userId,
-  ]);
+): Promise<number> {
+  const {rows} = await client.query<{version: number}>(
+    'select sync_version as version from users where id = $1 for no key update',
+    [userId],
+  );
+  return rows[0]?.version ?? 0;
 }
 
 /**
