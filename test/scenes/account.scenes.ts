@@ -100,6 +100,10 @@ export const scenes = [
     name: 'devices-offline',
     async open(fixtures) {
       await openSettings(fixtures, 'Account', 'Devices');
+      // The preview fetches a font on its first use.
+      await fixtures.page.evaluate(() =>
+        document.fonts.load('1em Inter-Regular'),
+      );
       await fixtures.context.setOffline(true);
       await getVisibleText(fixtures.page, 'Get online').waitFor();
     },
