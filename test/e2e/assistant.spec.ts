@@ -4,12 +4,12 @@ import {
   askQuestion,
   denyCamera,
   exhaustExtractionQuota,
-  openArtistPage,
   openChat,
   pickScanImage,
   submitDescription,
 } from './support/assistantActions';
 import {expect, test} from './support/fixtures';
+import {openArtist} from './support/musicActions';
 
 test.describe('Describe', () => {
   test.beforeEach(async ({page, openApp}) => {
@@ -220,7 +220,7 @@ test.describe('Ask History', () => {
 
 test('shows a cached bio without the server', async ({page, user, openApp}) => {
   await user.grantPremium();
-  await openArtistPage({page, user, openApp}, 'Wolf Alice');
+  await openArtist({page, user, openApp}, 'Wolf Alice');
   await page.getByText('Written by AI').waitFor();
 
   await page.route('**/assistant/bios', route => route.abort());

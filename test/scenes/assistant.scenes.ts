@@ -5,11 +5,11 @@ import {
   askQuestion,
   denyCamera,
   exhaustExtractionQuota,
-  openArtistPage,
   openChat,
   pickScanImage,
   submitDescription,
 } from '../e2e/support/assistantActions';
+import {openArtist} from '../e2e/support/musicActions';
 
 async function openExtraction({page, openApp}, optionName) {
   await openApp();
@@ -25,7 +25,7 @@ async function openPremiumChat({page, user, openApp}) {
 }
 
 async function openBio(fixtures, artistName, expectedText) {
-  await openArtistPage(fixtures, artistName);
+  await openArtist(fixtures, artistName);
   await fixtures.page.getByText(expectedText).scrollIntoViewIfNeeded();
 }
 

@@ -1,4 +1,4 @@
-import {differenceInHours} from 'date-fns';
+import {differenceInHours} from 'date-fns/differenceInHours';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';

@@ -40,11 +40,3 @@ export async function askQuestion(page, question) {
   await page.getByLabel('Ask about your shows').fill(question);
   await pressButton(page, 'Send');
 }
-
-export async function openArtistPage({page, user, openApp}, artistName) {
-  const [concertId] = await user.addConcerts({artists: [artistName]});
-  await openApp(`/concert/${concertId}`);
-  await page
-    .getByRole('button', {name: new RegExp(`${artistName}.*Headliner`)})
-    .click();
-}

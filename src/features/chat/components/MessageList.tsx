@@ -7,22 +7,12 @@ import {AnswerMessage} from './AnswerMessage';
 import {QuestionBubble} from './QuestionBubble';
 import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 
+type ListItem = ChatMessage | {id: 'pending'; role: 'pending'; text: string};
+
 const FOLLOW_NEWEST_MESSAGE = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.5,
 };
-
-function renderMessage({item}: {item: ChatMessage}): ReactElement {
-  if (item.role === 'user') return <QuestionBubble question={item.text} />;
-  // The key keeps a recycled cell from showing another answer's cards.
-  return (
-    <AnswerMessage
-      key={item.id}
-      text={item.text}
-      citedConcertIds={item.citedConcertIds}
-    />
-  );
-}
 
 function PendingExchange({question}: {question: string}): ReactElement {
   return (
@@ -36,6 +26,19 @@ function PendingExchange({question}: {question: string}): ReactElement {
   );
 }
 
+function renderItem({item}: {item: ListItem}): ReactElement {
+  if (item.role === 'pending') return <PendingExchange question={item.text} />;
+  if (item.role === 'user') return <QuestionBubble question={item.text} />;
+  // The key keeps a recycled cell from showing another answer's cards.
+  return (
+    <AnswerMessage
+      key={item.id}
+      text={item.text}
+      citedConcertIds={item.citedConcertIds}
+    />
+  );
+}
+
 interface MessageListProps {
   messages: ChatMessage[];
   pendingQuestion?: string;
@@ -45,21 +48,22 @@ export function MessageList({
   messages,
   pendingQuestion,
 }: MessageListProps): ReactElement {
-  const listRef = useRef<FlashListRef<ChatMessage>>(null);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const items: ListItem[] =
+    pendingQuestion === undefined
+      ? messages
+      : [...messages, {id: 'pending', role: 'pending', text: pendingQuestion}];
   useEffect(() => {
     listRef.current?.scrollToEnd({animated: false});
-  }, [pendingQuestion, messages.length]);
+  }, [items.length]);
 
   return (
     <FlashList
       ref={listRef}
-      data={messages}
-      keyExtractor={message => message.id}
-      getItemType={message => message.role}
-      renderItem={renderMessage}
-      ListFooterComponent={
-        pendingQuestion ? <PendingExchange question={pendingQuestion} /> : null
-      }
+      data={items}
+      keyExtractor={item => item.id}
+      getItemType={item => item.role}
+      renderItem={renderItem}
       maintainVisibleContentPosition={FOLLOW_NEWEST_MESSAGE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

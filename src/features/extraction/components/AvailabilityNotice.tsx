@@ -26,7 +26,7 @@ export function AvailabilityNotice({
   return (
     <PremiumPrompt
       feature="extraction"
-      title={t('quota.usedTitle', {total})}
+      title={t('quota.usedTitle')}
       message={t('quota.usedMessage')}
     />
   );

@@ -126,7 +126,10 @@ function claimStartTime(sentence: Sentence): Reading<string> | undefined {
     lacksMeridiem ? `${timeText} pm` : timeText,
   );
   return time
-    ? {value: format(time, 'HH:mm'), isUncertain: startMatches.length > 2}
+    ? {
+        value: format(time, 'HH:mm'),
+        isUncertain: lacksMeridiem || startMatches.length > 2,
+      }
     : undefined;
 }
 

@@ -21,7 +21,7 @@ import {claimDiaryNames, claimNameConditions} from './questionNames';
 import {UNSUPPORTED_WORDS} from './questionWords';
 import {FUTURE_PATTERN, readQuestionForm} from './readQuestionForm';
 
-/** Idioms and their plain equivalents. */
+/** Idioms and their plain equivalents, which are inserted in capitals so that they do not make the text sentence case. */
 const PARAPHRASES: [idiom: RegExp, replacement: string][] = [
   [
     /how (long|many (days|weeks|months|years))( has it been| is it)? since( (i|my)( last)?\b)?/i,
@@ -87,7 +87,8 @@ export function parseQuestion({
 }: Omit<QuestionRequest, 'previousQuestions'>): HistoryQuery | null {
   const sentence = tokenize(
     PARAPHRASES.reduce(
-      (text, [idiom, replacement]) => text.replace(idiom, replacement),
+      (text, [idiom, replacement]) =>
+        text.replace(idiom, replacement.toUpperCase()),
       question,
     ),
   );

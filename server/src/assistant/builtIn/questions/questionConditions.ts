@@ -29,6 +29,8 @@ const STARS = String.raw`[ -]?(?:stars?|\*|★)|/5| out of (?:5|five)`;
 const RATING_VERB = String.raw`\b(?:rated?|rating|gave|given?|scored?)\b`;
 const RATING_PATTERN = wordPattern`(?:(${COMPARISON}) )?(?:a )?(${COUNT})(${OPEN_END})?(?:${STARS}|(?<=${RATING_VERB}(?! me).{1,25})(?! \w+s\b(?<!less|plus)))(${OPEN_END})?`;
 
+const ANY_RATING_PATTERN = wordPattern`(?<=(?:shows|gigs|concerts) (?:did |have )?i(?:'ve| have)? )rated?|(?<=many |my )rated`;
+
 const LIMIT_PATTERN = wordPattern`(?<=\b(?:top|first|last|latest|next|best|worst) )${COUNT}|${COUNT}(?= (?:most|best|worst|top|highest|lowest|latest)\b)`;
 const WEEKDAY_PATTERN = wordPattern`(?<=\ba )${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:s|(?= (?:night )?(?:shows|gigs|concerts)))`;
 const DATE_PREPOSITION_PATTERN =
@@ -40,7 +42,11 @@ export function claimRating(
   sentence: Sentence,
 ): Pick<HistoryQuery, 'minRating' | 'maxRating'> {
   const match = claimMatch(sentence, RATING_PATTERN);
-  if (match === null) return {minRating: null, maxRating: null};
+  if (match === null)
+    return {
+      minRating: claimMatch(sentence, ANY_RATING_PATTERN) ? 1 : null,
+      maxRating: null,
+    };
   const [, comparison = '', count, innerEnd, outerEnd] = match;
   const rating = parseCount(count);
   const bound = comparison || (innerEnd ?? outerEnd);

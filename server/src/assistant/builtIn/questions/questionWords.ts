@@ -40,7 +40,7 @@ export const QUESTION_WORDS: ReadonlySet<string> = new Set([
     what whats which who whos whom whens where wheres how many much often frequently frequent number count
     list tell give gave given find name remind know remember please pls hey hi ok okay thanks just again
     ever all any anything anyone anybody everything everyone total altogether overall far now yet already
-    very really actually exactly different distinct unique separate live person alltime as
+    amount sum roughly approximately currently happening very really actually exactly different distinct unique separate live person alltime as
     time times date dates night nights one ones history diary music ticket tickets tix money
     go goes going gone went attend attended attending visit visited get got logged done come comes came
     during around back take took joined together

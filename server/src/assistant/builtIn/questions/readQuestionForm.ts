@@ -13,6 +13,7 @@ const FAVOURITE = '(?:favou?rite|fave?)';
 const SINGLE_FAVOURITE = `(?<=my (?:alltime )?)${FAVOURITE}(?: NAME)* (?:show|gig|concert)(?!s)`;
 
 const FAVOURITE_PATTERN = wordPattern`(?!${SINGLE_FAVOURITE})${FAVOURITE}[sd]?`;
+const UNRECORDED_DETAIL_PATTERN = wordPattern`at night|what time|(?:first|last) (?:song|track)|(?:show|gig|concert)s? i paid`;
 const SUPPORT_PATTERN = wordPattern`support|supported|supporting|opened`;
 
 export const FUTURE_PATTERN = wordPattern`upcoming|coming up|booked|planned|lined up|scheduled|future|will|(?:am i|i am|i'?m|are we)(?! \w+ed)|(?:do i have|have i got|got any)(?: any| a)? tickets?|(?:is|are) .*playing`;
@@ -107,6 +108,7 @@ function isAnswerable(
     return false;
   if (subject !== 'concerts' && keywords.includes('for the first time'))
     return false;
+  if (UNRECORDED_DETAIL_PATTERN.test(keywords)) return false;
   switch (intent) {
     case 'spending':
       return (

@@ -12,7 +12,12 @@ import {isFestival} from '../concerts/placeMentions';
 import {CALENDAR_DAY_RULES} from '../dates/dayRules';
 import {CALENDAR_PERIOD_RULES} from '../dates/periodRules';
 import {FUNCTION_WORDS} from '../text/words';
-import {findPrintedLines, isLegible, type PrintedLine} from './printedLines';
+import {
+  findPrintedLines,
+  isLegible,
+  isTourName,
+  type PrintedLine,
+} from './printedLines';
 import {readPrintedLineup} from './readPrintedLineup';
 import {readPrintedPlace} from './readPrintedPlace';
 import type {RecognizedLine} from './recognizeLines';
@@ -35,9 +40,7 @@ export function parsePrintedText(
   });
 
   const lines = findPrintedLines(sentence, recognizedLines);
-  const tourLines = lines.filter(({tokens}) =>
-    tokens.some(({key}) => key === 'tour'),
-  );
+  const tourLines = lines.filter(({tokens}) => isTourName(tokens));
   const festivalLines = lines.filter(({tokens}) => isFestival(tokens, context));
   const nameLines = difference(lines, [...tourLines, ...festivalLines]);
   const {mentions: placeMentions, placeLines} = readPrintedPlace(

@@ -1,50 +1,56 @@
 import {maxBy, range} from 'es-toolkit';
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
+import {estimateBackground} from './estimateBackground';
 
-const OCR_PIXELS = 1_400;
-const BACKGROUND_PIXELS = 100;
-/** In pixels of the background estimate: wider than any letter. */
-const BACKGROUND_WINDOW_SIZE = 21;
-const SKEW_PIXELS = 500;
-const MAX_SKEW_DEGREES = 15;
-const SKEW_STEP_DEGREES = 0.25;
-const MAX_INK_LEVEL = 150;
+const OCR_PIXELS = 1_600;
+const ANALYSIS_PIXELS = 600;
+const NOISE_BLUR_SIGMA = 0.7;
+/** Darkens faint text, which a global threshold would otherwise drop beside strong text. */
+const INK_GAIN = 1.6;
+const MAX_INK_LEVEL = 170;
 
-/** Renders whatever differs from its surroundings as dark on white, so light and dark text read alike. */
-async function separateInk(
-  jpeg: Buffer,
-  rotationDegrees: number,
-): Promise<Buffer> {
-  const {data: image, info} = await sharp(jpeg)
-    .rotate(rotationDegrees)
-    .resize(OCR_PIXELS, OCR_PIXELS, {fit: 'inside'})
-    .blur(0.7)
-    .png({compressionLevel: 0})
+/** From 0° to 15° either way, the smallest first. */
+const SKEW_CANDIDATES_DEGREES = range(60).flatMap(step => [
+  step / 4,
+  -step / 4,
+]);
+
+function encodePng(image: Sharp): Promise<Buffer> {
+  return image.png({compressionLevel: 0}).toBuffer();
+}
+
+function resizeToFit(image: Sharp, sidePixels: number): Sharp {
+  return image.resize(sidePixels, sidePixels, {
+    fit: 'inside',
+    kernel: 'mitchell',
+  });
+}
+
+/** Renders whatever differs from its background as dark on white, so that light and dark text read alike. */
+async function separateInk(image: Buffer): Promise<Buffer> {
+  const {
+    data: pixels,
+    info: {width, height},
+  } = await resizeToFit(sharp(image), ANALYSIS_PIXELS)
+    .raw()
     .toBuffer({resolveWithObject: true});
-  const thumbnail = await sharp(image)
-    .resize(BACKGROUND_PIXELS, BACKGROUND_PIXELS, {fit: 'inside'})
-    .toBuffer();
-  const smoothThumbnail = await sharp(thumbnail)
-    .median(BACKGROUND_WINDOW_SIZE)
-    .toBuffer();
-  const difference = await sharp(smoothThumbnail)
-    .resize(info.width, info.height, {fit: 'fill'})
-    .composite([{input: image, blend: 'difference'}])
-    .png({compressionLevel: 0})
-    .toBuffer();
-  return sharp(difference)
-    .removeAlpha()
-    .greyscale()
-    .normalise({lower: 1, upper: 100})
-    .negate()
-    .png({compressionLevel: 0})
-    .toBuffer();
+  const fullSize = await sharp(image).metadata();
+  const difference = await encodePng(
+    sharp(estimateBackground({pixels, width, height}), {
+      raw: {width, height, channels: 3},
+    })
+      .resize(fullSize.width, fullSize.height, {fit: 'fill'})
+      .composite([{input: image, blend: 'difference'}])
+      .removeAlpha(),
+  );
+  return encodePng(
+    sharp(difference).greyscale().normalise({lower: 1, upper: 100}).negate(),
+  );
 }
 
 /** Returns the angle at which the ink falls into the sharpest rows. */
 async function measureSkewDegrees(inkImage: Buffer): Promise<number> {
-  const {data, info} = await sharp(inkImage)
-    .resize(SKEW_PIXELS, SKEW_PIXELS, {fit: 'inside'})
+  const {data, info} = await resizeToFit(sharp(inkImage), ANALYSIS_PIXELS)
     .greyscale()
     .raw()
     .toBuffer({resolveWithObject: true});
@@ -54,41 +60,38 @@ async function measureSkewDegrees(inkImage: Buffer): Promise<number> {
 
   function scoreAngle(degrees: number): number {
     const slope = Math.tan((degrees * Math.PI) / 180);
-    const rowCounts = new Uint32Array(3 * SKEW_PIXELS);
+    const rowCounts = new Uint32Array(3 * ANALYSIS_PIXELS);
     for (const index of inkIndexes) {
       const row =
-        SKEW_PIXELS +
-        Math.round(index / info.width - (index % info.width) * slope);
+        ANALYSIS_PIXELS +
+        Math.floor(index / info.width) -
+        Math.round((index % info.width) * slope);
       rowCounts[row] = (rowCounts[row] ?? 0) + 1;
     }
     return rowCounts.reduce(
-      (score, count, row) => score + (count - (rowCounts[row - 1] ?? 0)) ** 2,
+      (score, count, row) => score + (count - (rowCounts[row - 2] ?? 0)) ** 2,
       0,
     );
   }
-  return (
-    maxBy(
-      [
-        0,
-        ...range(
-          -MAX_SKEW_DEGREES / SKEW_STEP_DEGREES,
-          MAX_SKEW_DEGREES / SKEW_STEP_DEGREES,
-        ).map(step => step * SKEW_STEP_DEGREES),
-      ],
-      scoreAngle,
-    ) ?? 0
-  );
+  return maxBy(SKEW_CANDIDATES_DEGREES, scoreAngle) ?? 0;
 }
 
-/** Returns a level, dark-on-white PNG of the text in `jpeg`. */
+/** Returns a level, dark-on-white PNG of the text in `jpeg`, turned clockwise by `rotationDegrees`. */
 export async function prepareForOcr(
   jpeg: Buffer,
   rotationDegrees: number,
 ): Promise<Buffer> {
-  const inkImage = await separateInk(jpeg, rotationDegrees);
-  return sharp(inkImage)
-    .rotate(-(await measureSkewDegrees(inkImage)), {background: 'white'})
-    .toColourspace('b-w')
-    .png({compressionLevel: 1})
-    .toBuffer();
+  const image = await encodePng(
+    resizeToFit(sharp(jpeg).rotate(rotationDegrees), OCR_PIXELS).blur(
+      NOISE_BLUR_SIGMA,
+    ),
+  );
+  const inkImage = await separateInk(image);
+  const skewDegrees = await measureSkewDegrees(inkImage);
+  return encodePng(
+    sharp(inkImage)
+      .rotate(-skewDegrees, {background: 'white'})
+      .linear(INK_GAIN, 255 * (1 - INK_GAIN))
+      .toColourspace('b-w'),
+  );
 }

@@ -33,7 +33,7 @@ const LABEL_PATTERNS: [LineLabel, RegExp][] = [
   ['city', wordPattern`^(?:city$|live in(?! concert))`],
 ];
 
-const SMALL_PRINT_PATTERN = wordPattern`e?tickets?\w*|admit|admission|order|booking|reference|ref|barcode|terms|conditions|\w*refund\w*|\w*transferable|resale|exchanges|re ?entry|entry|entrance|fees?|vat|tax|box office|on sale|sold out|all ages|ages?|over \d+s?|under \d+s?|accompanied|valid|retain|scan|id required|www\w*|com|co uk|info|out now|new album|available|live nation|aeg|sjm|axs|eventbrite|eventim|concerts|promotions?|productions?|entertainment|\w*\d{6,}\w*`;
+const SMALL_PRINT_PATTERN = wordPattern`e?tickets?\w*|admit|admission|order|booking|reference|ref|barcode|code|gen adm|wallet|hold near|^done$|one night only|terms|conditions|\w*refund\w*|\w*transferable|resale|exchanges|re ?entry|entry|entrance|fees?|vat|tax|box office|on sale|sold out|all ages|ages?|over \d+s?|under \d+s?|accompanied|valid|retain|scan|id required|www\w*|com|co uk|info|out now|new album|available|live nation|goldenvoice|aeg|sjm|axs|eventbrite|eventim|concerts|promotions?|productions?|entertainment|\w*\d{6,}\w*`;
 
 /** Words that stand beside a date, a time, a price or a seat. */
 const FILLER_WORDS = createWordSet(`
@@ -90,6 +90,23 @@ function trimToName(tokens: Token[]): Token[] {
   return hasWord && !SMALL_PRINT_PATTERN.test(unknownKeys) ? nameTokens : [];
 }
 
+export function isTourName(tokens: Token[]): boolean {
+  return tokens.some(({key}) => key === 'tour');
+}
+
+/** Splits "Blur: The Ballad Tour" at its punctuation, or after a known name at its start. */
+function splitOffTour(tokens: Token[]): Token[][] {
+  const startsWithName = tokens[0]?.label === 'name';
+  const index = tokens.findIndex(
+    ({separator, label}, tokenIndex) =>
+      tokenIndex > 0 &&
+      (/[-–—:|]/.test(separator) || (startsWithName && label === null)),
+  );
+  return index > 0 && isTourName(tokens)
+    ? [tokens.slice(0, index), tokens.slice(index)]
+    : [tokens];
+}
+
 /** Drops the details, small print and promoters. `sentence` holds the text of `recognizedLines`, one on each line. */
 export function findPrintedLines(
   sentence: Sentence,
@@ -108,7 +125,13 @@ export function findPrintedLines(
     const tokens = trimToName(rest);
     return tokens.length === 0 || label === 'ignored' || isPromoter
       ? []
-      : {tokens, index, label, height, confidence};
+      : splitOffTour(tokens).map(part => ({
+          tokens: part,
+          index,
+          label,
+          height,
+          confidence,
+        }));
   });
 }
 

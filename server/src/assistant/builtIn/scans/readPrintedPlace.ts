@@ -22,7 +22,7 @@ function isCityPart(tokens: Token[], context: ParseContext): boolean {
   return (
     cityLength > 0 &&
     (context.knownNames.isArea(rest) ||
-      rest.every(({key}) => key.length <= 3 || /\d/.test(key)))
+      rest.every(({key}) => key.length <= 2 || /\d/.test(key)))
   );
 }
 
@@ -91,6 +91,7 @@ export function readPrintedPlace(
   const locationLines = lines.filter(
     line =>
       line !== venueLine &&
+      (line.label ?? 'city') === 'city' &&
       isLocationLine(line, context) &&
       (line !== tallestLine || line.index > (venueLine?.index ?? Infinity)),
   );

@@ -39,6 +39,8 @@ const OCR_TIMEOUT_MS = 30_000;
 const MIN_LINE_CONFIDENCE = 45;
 const MIN_WORD_CONFIDENCE = 70;
 const MAX_LINE_COUNT = 80;
+const MISREAD_O2_PATTERN = /^(O0|0O)2$/;
+const STATUS_BAR_CLOCK_PATTERN = /^\d\d?:\d\d$/;
 /** With fewer legible words, the image may be on its side. */
 const MIN_UPRIGHT_WORD_COUNT = 3;
 const ORIENTATIONS_DEGREES = [0, 90, 270];
@@ -54,7 +56,7 @@ function getHeight({bbox}: Word): number {
 
 /** Paper edges and noise are read as short words of low confidence. */
 function isSpeck({text, confidence}: Word): boolean {
-  return text.length <= 2 && confidence < MIN_WORD_CONFIDENCE;
+  return /^\D{1,2}$/.test(text) && confidence < MIN_WORD_CONFIDENCE;
 }
 
 function countLegibleWords(lines: RecognizedLine[]): number {
@@ -84,11 +86,16 @@ function toLines({blocks}: Page): RecognizedLine[] {
     .flatMap(splitColumns)
     .map(words => dropRightWhile(dropWhile(words, isSpeck), isSpeck))
     .map(words => ({
-      text: words.map(word => word.text).join(' '),
+      text: words
+        .map(word => word.text.replace(MISREAD_O2_PATTERN, 'O2'))
+        .join(' '),
       height: median(words.map(getHeight)),
       confidence: meanBy(words, word => word.confidence),
     }))
     .filter(line => line.confidence >= MIN_LINE_CONFIDENCE)
+    .filter(
+      (line, index) => index > 0 || !STATUS_BAR_CLOCK_PATTERN.test(line.text),
+    )
     .slice(0, MAX_LINE_COUNT);
 }
 

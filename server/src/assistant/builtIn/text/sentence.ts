@@ -56,7 +56,7 @@ function usesSentenceCase(tokens: Token[]): boolean {
   const capitalizedGrammar = tokens.filter(
     token => hasInnerCapital(token) && FUNCTION_WORDS.includes(token.key),
   );
-  return lowerCaseTokens.length > capitalizedGrammar.length;
+  return lowerCaseTokens.length >= Math.max(1, capitalizedGrammar.length);
 }
 
 export function tokenize(rawText: string): Sentence {
@@ -82,7 +82,8 @@ export function tokenize(rawText: string): Sentence {
     });
   }
   if (usesSentenceCase(tokens)) {
-    for (const token of tokens) token.isProperNoun = hasInnerCapital(token);
+    for (const token of tokens)
+      token.isProperNoun = hasInnerCapital(token) && text[token.end] !== ':';
   }
   return {text, tokens};
 }
