@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
@@ -69,6 +70,7 @@ export function DescribeScreen(): ReactElement {
         readOnly={isExtracting}
         value={text}
         onChangeText={setText}
+        style={styles.input}
       />
       <ListCard>
         <ListRow
@@ -86,3 +88,8 @@ export function DescribeScreen(): ReactElement {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the length error in view below a long text.
+  input: {maxHeight: 220},
+});
