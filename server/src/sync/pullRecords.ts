@@ -105,7 +105,10 @@ async function addReferencedRecords(
   await addLaterRecords(
     'concerts',
     'id',
-    collectIds(records, CONCERT_CHILD_TABLES, 'concertId'),
+    difference(
+      collectIds(records, CONCERT_CHILD_TABLES, 'concertId'),
+      collectIds(records, ['concerts'], 'id'),
+    ),
   );
   await addLaterRecords(
     'concert_artists',
