@@ -29,6 +29,10 @@ beforeEach(async () => {
   ({filePath} = await pushAttachment(user));
 });
 
+function requestThumbnail() {
+  return user.sendRequest('GET', `${filePath}?variant=thumbnail`);
+}
+
 test('returns the uploaded bytes', async () => {
   await uploadFile(user, filePath, PDF_BYTES);
 
@@ -49,10 +53,7 @@ test("takes the content type from the file's bytes, not from its record", async 
 test('scales a thumbnail down to 512 pixels', async () => {
   await uploadFile(user, filePath, (await buildPhotoFile()).buffer);
 
-  const response = await user.sendRequest(
-    'GET',
-    `${filePath}?variant=thumbnail`,
-  );
+  const response = await requestThumbnail();
 
   expect(await sharp(response.rawPayload).metadata()).toMatchObject({
     format: 'jpeg',
@@ -69,10 +70,7 @@ test('rotates a thumbnail by its EXIF orientation', async () => {
     await sharp(buffer).withMetadata({orientation: 6}).toBuffer(),
   );
 
-  const response = await user.sendRequest(
-    'GET',
-    `${filePath}?variant=thumbnail`,
-  );
+  const response = await requestThumbnail();
 
   expect(await sharp(response.rawPayload).metadata()).toMatchObject({
     width: 269,
@@ -80,13 +78,25 @@ test('rotates a thumbnail by its EXIF orientation', async () => {
   });
 });
 
+test("creates a thumbnail of a camera's 64-megapixel JPEG", async () => {
+  const photo = sharp({
+    create: {width: 8_000, height: 8_000, channels: 3, background: 'red'},
+  });
+  await uploadFile(
+    user,
+    filePath,
+    await photo.jpeg({optimiseCoding: false}).toBuffer(),
+  );
+
+  const response = await requestThumbnail();
+
+  expect(response.statusCode).toBe(200);
+});
+
 test('has no thumbnail for a PDF', async () => {
   await uploadFile(user, filePath, PDF_BYTES);
 
-  const response = await user.sendRequest(
-    'GET',
-    `${filePath}?variant=thumbnail`,
-  );
+  const response = await requestThumbnail();
 
   expect(response.json().code).toBe('thumbnail_unavailable');
 });
