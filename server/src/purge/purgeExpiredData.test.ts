@@ -1,20 +1,32 @@
-import {writeFile, readdir} from 'node:fs/promises';
+import {mkdir, readdir, writeFile} from 'node:fs/promises';
 import {applyUserEdit} from '@stublight/domain/records/stampRecords';
+import {createTemporaryDatabase, dropDatabase} from '../../../dev/postgres';
 import {buildPhotoFile} from '../../../test/builders/buildFiles';
-import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
+import {createTestUser, startTestApi} from '../../../test/server/testApi';
 import {
   listTemporaryFileNames,
   pushAttachment,
   uploadFile,
 } from '../../../test/server/testFiles';
+import {createPool} from '../database/createPool';
 import {runInTransaction} from '../database/runInTransaction';
 import {purgeExpiredData} from './purgeExpiredData';
 
-const api = setUpTestApi();
+let api;
 let user;
 let concert;
 let attachment;
 let filePath;
+
+// Every server purges its database at start, so these tests have their own.
+beforeAll(async () => {
+  const databaseUrl = await createTemporaryDatabase();
+  api = await startTestApi({DATABASE_URL: databaseUrl});
+  return async () => {
+    await api.close();
+    await dropDatabase(databaseUrl);
+  };
+});
 
 beforeEach(async () => {
   user = await createTestUser(api);
@@ -37,8 +49,12 @@ function setRecordAge(table, record, dayCount) {
   );
 }
 
-function runPurge() {
-  return purgeExpiredData(api.server.pool, api.server.config.FILES_DIRECTORY);
+function runPurge(pool = api.server.pool) {
+  return purgeExpiredData(
+    pool,
+    api.server.config.FILES_DIRECTORY,
+    new AbortController().signal,
+  );
 }
 
 async function pullPurgedConcertIds() {
@@ -118,12 +134,39 @@ test('deletes only stale temporary files', async () => {
   expect(await listTemporaryFileNames(api)).toEqual([recentFileName]);
 });
 
-test('does nothing while another replica holds the lock', async () => {
+test('needs only one connection', async () => {
+  const pool = createPool(api.server.config.DATABASE_URL, api.server.log, 1);
+  onTestFinished(() => pool.end());
+  await pushDeletion('concerts', concert, 31);
+
+  await runPurge(pool);
+
+  expect(await pullPurgedConcertIds()).toEqual([concert.id]);
+});
+
+test("continues after another user's file cannot be deleted", async () => {
+  const otherUser = await createTestUser(api);
+  const other = await pushAttachment(otherUser, {deletedAt: Date.now()});
+  await setRecordAge('attachments', other.attachment, 31);
+  onTestFinished(() => otherUser.sendRequest('DELETE', '/account'));
+  await mkdir(
+    `${api.server.config.FILES_DIRECTORY}/${otherUser.id}/${other.attachment.storageKey}`,
+    {recursive: true},
+  );
+  await pushDeletion('concerts', concert, 31);
+
+  await expect(runPurge()).rejects.toMatchObject({code: 'ERR_FS_EISDIR'});
+
+  expect(await pullPurgedConcertIds()).toEqual([concert.id]);
+});
+
+test('skips a user whom another replica is purging', async () => {
   await pushDeletion('concerts', concert, 31);
 
   await runInTransaction(api.server.pool, async client => {
     await client.query(
-      "select pg_advisory_xact_lock(hashtext('purgeExpiredData'))",
+      "select pg_advisory_xact_lock(hashtext('purgeUser'), hashtext($1))",
+      [user.id],
     );
     await runPurge();
   });

@@ -39,38 +39,48 @@ async function purgeUserRecords(
   return unusedKeys.rows.map(row => row.key);
 }
 
-async function purgeAllUsers(
+async function tryLockPurge(
+  client: PoolClient,
+  userId: string,
+): Promise<boolean> {
+  const result = await client.query<{isLockAcquired: boolean}>(
+    `select pg_try_advisory_xact_lock(hashtext('purgeUser'), hashtext($1)) as "isLockAcquired"`,
+    [userId],
+  );
+  return getOnlyRow(result).isLockAcquired;
+}
+
+/** Does nothing while another replica is purging the user. */
+function purgeUser(
   pool: Pool,
   filesDirectory: string,
+  userId: string,
+): Promise<void> {
+  return runInTransaction(pool, async client => {
+    if (!(await tryLockPurge(client, userId))) return;
+    // Files are deleted before the commit, so after a crash the next run finds their records again.
+    for (const storageKey of await purgeUserRecords(client, userId))
+      await deleteStoredFile(getFilePaths(filesDirectory, userId, storageKey));
+  });
+}
+
+/** Purges one user a transaction. A failure blocks no other user, and is thrown at the end. */
+export async function purgeExpiredData(
+  pool: Pool,
+  filesDirectory: string,
+  signal: AbortSignal,
 ): Promise<void> {
   const {rows} = await pool.query<{userId: string}>(
     `select user_id as "userId" from concerts where ${IS_EXPIRED_SQL}
      union select user_id from attachments where ${HAS_EXPIRED_FILE_SQL}`,
   );
+  const errors: unknown[] = [];
   for (const {userId} of rows) {
-    // Files go before the commit, so after a crash the next run finds their records again.
-    await runInTransaction(pool, async client => {
-      for (const storageKey of await purgeUserRecords(client, userId))
-        await deleteStoredFile(
-          getFilePaths(filesDirectory, userId, storageKey),
-        );
-    });
-  }
-}
-
-/** Does nothing while another replica is purging. */
-export function purgeExpiredData(
-  pool: Pool,
-  filesDirectory: string,
-): Promise<void> {
-  return runInTransaction(pool, async lockClient => {
-    const {isLockAcquired} = getOnlyRow(
-      await lockClient.query<{isLockAcquired: boolean}>(
-        `select pg_try_advisory_xact_lock(hashtext('purgeExpiredData')) as "isLockAcquired"`,
-      ),
+    if (signal.aborted) return;
+    await purgeUser(pool, filesDirectory, userId).catch((error: unknown) =>
+      errors.push(error),
     );
-    if (!isLockAcquired) return;
-    await deleteTemporaryFiles(filesDirectory, Date.now() - millisecondsInDay);
-    await purgeAllUsers(pool, filesDirectory);
-  });
+  }
+  await deleteTemporaryFiles(filesDirectory, Date.now() - millisecondsInDay);
+  if (errors.length > 0) throw errors[0];
 }
