@@ -4,6 +4,8 @@ import {Pool, TypeOverrides, types, type PoolClient} from 'pg';
 export type Queryable = Pool | PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** TCP probes end a query whose PostgreSQL host has disappeared without closing the connection. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export function createPool(
   databaseUrl: string,
@@ -19,6 +21,8 @@ export function createPool(
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: maxConnectionCount,
     types: typeOverrides,
   });

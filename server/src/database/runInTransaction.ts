@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import type {Pool, PoolClient} from 'pg';
 
 type IsolationLevel = 'read committed' | 'repeatable read';
@@ -14,7 +15,8 @@ export async function runInTransaction<Result>(
     await client.query('commit');
     return result;
   } catch (error) {
-    await client.query('rollback');
+    // On a lost connection the rollback fails too, which must not hide `error`.
+    await client.query('rollback').catch(noop);
     throw error;
   } finally {
     client.release();

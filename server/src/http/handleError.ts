@@ -1,8 +1,9 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {isDatabaseOutage} from '../database/isDatabaseOutage';
 import {HttpError} from './HttpError';
 
 const MAX_MESSAGE_LENGTH = 1_000;
-const PROVIDER_FAILURE_STATUS_CODES = [502, 503, 504];
+const UPSTREAM_FAILURE_STATUS_CODES = [502, 503, 504];
 
 function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
@@ -12,15 +13,19 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
       `body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`,
     );
   }
-  if (
-    error.code?.startsWith('FST_') &&
-    error.statusCode !== undefined &&
-    error.statusCode < 500
-  ) {
+  // Fastify and its plugins set `statusCode` on an error that the request caused.
+  if (error.statusCode !== undefined && error.statusCode < 500) {
     return new HttpError(
       error.statusCode,
       'invalid_request',
       error.message.slice(0, MAX_MESSAGE_LENGTH),
+    );
+  }
+  if (isDatabaseOutage(error)) {
+    return new HttpError(
+      503,
+      'database_unavailable',
+      `PostgreSQL is unavailable (${error.code ?? error.message})`,
     );
   }
   request.log.error({err: error}, 'Unhandled error');
@@ -34,7 +39,7 @@ export function handleError(
 ): FastifyReply {
   const {statusCode, code, message} =
     error instanceof HttpError ? error : toHttpError(error, request);
-  if (PROVIDER_FAILURE_STATUS_CODES.includes(statusCode))
+  if (UPSTREAM_FAILURE_STATUS_CODES.includes(statusCode))
     request.log.warn({code}, message);
   return reply.status(statusCode).send({code, message});
 }
