@@ -47,6 +47,10 @@ function isCommonCityName({
   );
 }
 
+function fitsPlaceName(tokens: Token[]): boolean {
+  return tokens.length <= MAX_PLACE_WORD_COUNT;
+}
+
 /** A venue key ignores words such as "at", which must not become the ends of a name. */
 function hasStopWordEnd(tokens: Token[]): boolean {
   return [dropArticle(tokens)[0], tokens.at(-1)].some(
@@ -60,19 +64,21 @@ export async function loadKnownNames(
   sentence: Sentence,
 ): Promise<KnownNames> {
   const getText = (tokens: Token[]): string => getTokenText(sentence, tokens);
+  const getCityKey = memoize(toSearchKey);
+  const getVenueKey = memoize(toVenueKey);
   const phrases = listNgrams(sentence.tokens)
-    .filter(tokens => tokens.length <= MAX_PLACE_WORD_COUNT)
+    .filter(fitsPlaceName)
     .map(getText);
 
   const cities = (
-    await selectCitiesByNames(database, uniq(phrases.map(toSearchKey)))
+    await selectCitiesByNames(database, uniq(phrases.map(getCityKey)))
   ).filter(isCommonCityName);
   const citiesByKey = new Map(
     cities.toReversed().map(city => [city.matchedKey, city]),
   );
   const datasetVenues = await selectVenuesByNames(
     database,
-    uniq(phrases.map(toVenueKey)),
+    uniq(phrases.map(getVenueKey)),
   );
   const diaryVenues = await selectDiaryVenues(database, userId);
   const venueKeys = new Set([
@@ -97,9 +103,14 @@ export async function loadKnownNames(
       await loadBundledNames('givenNames.txt'),
     ),
     findFestival: createLookup(await loadBundledNames('festivals.txt')),
-    findCity: tokens => citiesByKey.get(toSearchKey(getText(tokens))),
+    findCity: tokens =>
+      fitsPlaceName(tokens)
+        ? citiesByKey.get(getCityKey(getText(tokens)))
+        : undefined,
     isVenue: tokens =>
-      venueKeys.has(toVenueKey(getText(tokens))) && !hasStopWordEnd(tokens),
+      fitsPlaceName(tokens) &&
+      venueKeys.has(getVenueKey(getText(tokens))) &&
+      !hasStopWordEnd(tokens),
     isArea: tokens =>
       getAreaCodes(toSearchKey(getText(dropArticle(tokens)))).some(
         code =>
