@@ -46,7 +46,15 @@ export const historyQuerySchema = z.object({
   ]),
   /** Narrows the matching concerts before `intent` applies. */
   selection: z
-    .enum(['first', 'last', 'next', 'bestRated', 'worstRated'])
+    .enum([
+      'first',
+      'last',
+      'next',
+      'bestRated',
+      'worstRated',
+      'mostExpensive',
+      'cheapest',
+    ])
     .nullable(),
   /** The 3 of "last 3 shows" and "top 3 artists". */
   limit: z.int().min(1).max(MAX_CITED_CONCERT_COUNT).nullable(),

@@ -27,7 +27,7 @@ The message holds question, previousQuestions (oldest first) and diaryNames (nam
 Reply {"query": null} unless the fields below express every condition of the question. Never drop a condition.
 - intent: list, count, exists ("have I ever"), mostSeen or spending.
 - subject: what is listed, counted or ranked: concerts, artists, venues, cities, countries, songs, companions or years. mostSeen cannot rank concerts.
-- selection: first, last, next, bestRated, worstRated or null. "When did I last see X?" is list, concerts, last.
+- selection: first, last, next, bestRated, worstRated, mostExpensive, cheapest or null. "When did I last see X?" is list, concerts, last.
 - limit: the 3 of "last 3 shows" or "top 3 artists", or null.
 - status: attended, unless the question is about upcoming, missed or cancelled concerts.
 - names: conditions that must all hold, each {spellings, kinds, isGuess}. spellings is the name, then exact synonyms such as "UK" and "United Kingdom". kinds lists what it can be, most likely first: artist, city, country, region, festival, venue, companion, song. isGuess is false.

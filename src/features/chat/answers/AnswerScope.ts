@@ -8,6 +8,8 @@ import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 /** `text` marks its key facts with `<b>` and `</b>`. */
 export type Answer = Pick<ChatMessage, 'text' | 'citedConcertIds'>;
 
+export type Selection = NonNullable<HistoryQuery['selection']>;
+
 export interface AnswerContext {
   database: Database;
   formatters: Formatters;

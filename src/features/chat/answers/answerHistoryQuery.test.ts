@@ -102,11 +102,20 @@ test.each([
     'Yes. You saw Big Thief at Paradiso, Amsterdam on 11 April 2023.',
   ],
   ['Which song have I heard most?', 'Your top song is Not, with 2 shows.'],
+  ['who opened for big thief', 'Tin Foil played with Big Thief.'],
+  [
+    'my best show',
+    'Your best-rated show is Big Thief at Brudenell Social Club, Leeds on 29 March 2019. You gave it 5 stars.',
+  ],
+  [
+    'Which show was the most expensive?',
+    'These 2 shows are your most expensive in their currency. They cost €32.50, £18.',
+  ],
   ['How many shows did I miss?', 'You have 1 missed show.'],
   ['Who have I seen most?', 'Your top artist is Big Thief, with 3 shows.'],
   [
     'Who did I see in 2019?',
-    'I count 2 artists across 1 show in 2019: Big Thief, Tin Foil.',
+    "You've seen 2 artists in 2019: Big Thief, Tin Foil.",
   ],
   ['how many shows with sam', "You've been to 1 show with Sam Jones."],
   ['how many shows at glastonbury', "You've been to 1 show at Glastonbury."],

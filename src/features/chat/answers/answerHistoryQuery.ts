@@ -1,17 +1,13 @@
 import {compact} from 'es-toolkit';
 import sql, {join} from 'sql-template-tag';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
-import {
-  countConcerts,
-  selectConcerts,
-} from '../../../database/queries/concertQueries';
-import {selectRows} from '../../../database/selectRows';
+import {countConcerts} from '../../../database/queries/concertQueries';
 import type {Answer, AnswerContext, AnswerScope} from './AnswerScope';
+import {applySelection} from './applySelection';
 import {
   answerConcerts,
   answerSelection,
   answerSpending,
-  type Selection,
 } from './concertAnswers';
 import {resolveName, type ResolvedName} from './resolveName';
 import {selectIds} from './selectIds';
@@ -19,8 +15,6 @@ import {answerSubject} from './subjectAnswers';
 import {t} from './wording';
 import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {MAX_CITED_CONCERT_COUNT} from '@stublight/domain/limits';
 
 /** The subjects that the description of one concert already names. */
 const DESCRIBED_SUBJECTS: HistoryQuery['subject'][] = [
@@ -59,27 +53,6 @@ function toConcertFilter(query: HistoryQuery): ConcertFilter {
     maxRating: query.maxRating ?? undefined,
     favourite: query.isFavouriteOnly || undefined,
   };
-}
-
-/** Without a limit, a rating selection keeps every concert that ties. */
-async function applySelection(
-  {database, filter, nowMs, query: {limit}}: AnswerScope,
-  selection: Selection,
-): Promise<ResolvedConcert[]> {
-  if (selection !== 'bestRated' && selection !== 'worstRated') {
-    const order = selection === 'last' ? 'newest' : 'oldest';
-    return selectConcerts(database, {filter, order, limit: limit ?? 1}, nowMs);
-  }
-  const rows = await selectRows<{id: string; rating: number}>(
-    database,
-    sql`select id, rating from concerts where rating > 0 and ${buildConcertCondition(filter, nowMs)}
-        order by rating ${selection === 'bestRated' ? sql`desc` : sql`asc`}, startAt desc
-        limit ${limit ?? MAX_CITED_CONCERT_COUNT}`,
-  );
-  const ids = rows
-    .filter(({rating}) => limit !== null || rating === rows[0]?.rating)
-    .map(({id}) => id);
-  return selectConcerts(database, {filter: {ids}, order: 'rating'}, nowMs);
 }
 
 function answerIntent(scope: AnswerScope): Promise<Answer | null> {

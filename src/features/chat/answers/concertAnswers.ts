@@ -2,7 +2,7 @@ import {compact, sumBy, uniq} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectSpending} from '../../../database/queries/rankingQueries';
-import type {Answer, AnswerScope} from './AnswerScope';
+import type {Answer, AnswerScope, Selection} from './AnswerScope';
 import {selectCitedIds} from './selectCitedIds';
 import {
   formatConcertCount,
@@ -12,14 +12,11 @@ import {
   joinSentences,
   t,
 } from './wording';
-import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
 import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
-
-export type Selection = NonNullable<HistoryQuery['selection']>;
 
 function describeConcert(
   scope: AnswerScope,
@@ -38,7 +35,9 @@ function describeConcert(
 }
 
 function formatGivenRating({rating}: ResolvedConcert): string | false {
-  return rating > 0 && t('answers.rating', {stars: formatStars(rating)});
+  return (
+    rating > 0 && t('answers.rating', {count: 1, stars: formatStars(rating)})
+  );
 }
 
 function formatSelectedConcert(
@@ -65,14 +64,35 @@ function formatSelectedConcert(
       isRepeat && t('answers.nthTime', {count: concertCount, ordinal: true}),
     );
   }
-  return joinSentences(
-    t(`answers.single.${selection}`, {
-      ...description,
-      noun: t(`concerts.${query.status}`, {count: 1}),
-      conditions: otherConditions,
-    }),
-    selection.endsWith('Rated') && formatGivenRating(concert),
+  return t(`answers.single.${selection}`, {
+    ...description,
+    noun: t(`concerts.${query.status}`, {count: 1}),
+    conditions: otherConditions,
+  });
+}
+
+/** States the prices, or the shared rating, by which `concerts` were selected. */
+function formatScores(
+  {formatters}: AnswerScope,
+  selection: Selection,
+  concerts: ResolvedConcert[],
+): string | false {
+  const count = concerts.length;
+  if (selection === 'mostExpensive' || selection === 'cheapest') {
+    const prices = concerts.map(
+      ({priceMinorUnits, currency}) =>
+        currency && formatters.formatMoney(priceMinorUnits ?? 0, currency),
+    );
+    return t('answers.prices', {
+      count,
+      prices: uniq(compact(prices)).join(', '),
+    });
+  }
+  const [rating = 0, otherRating] = uniq(
+    concerts.map(concert => concert.rating),
   );
+  const isShared = selection.endsWith('Rated') && otherRating === undefined;
+  return isShared && t('answers.rating', {count, stars: formatStars(rating)});
 }
 
 export function answerSelection(
@@ -81,22 +101,15 @@ export function answerSelection(
   concerts: ResolvedConcert[],
 ): Answer {
   const [concert, secondConcert] = concerts;
-  const [rating = 0, otherRating] = uniq(
-    concerts.map(selected => selected.rating),
-  );
-  const isRatingTie = selection.endsWith('Rated') && otherRating === undefined;
+  const summary =
+    concert && !secondConcert
+      ? formatSelectedConcert(scope, selection, concert)
+      : t(`answers.multiple.${selection}`, {
+          concerts: formatConcertCount(scope, concerts.length),
+          conditions: formatConditions(scope),
+        });
   return {
-    text:
-      concert && !secondConcert
-        ? formatSelectedConcert(scope, selection, concert)
-        : joinSentences(
-            t(`answers.multiple.${selection}`, {
-              concerts: formatConcertCount(scope, concerts.length),
-              conditions: formatConditions(scope),
-            }),
-            isRatingTie &&
-              t('answers.sharedRating', {stars: formatStars(rating)}),
-          ),
+    text: joinSentences(summary, formatScores(scope, selection, concerts)),
     citedConcertIds: concerts.map(({id}) => id),
   };
 }

@@ -8,7 +8,12 @@ import {
   type Subject,
   type SubjectCount,
 } from './selectSubjectCounts';
-import {formatConcertCount, formatConditions, t} from './wording';
+import {
+  formatConcertCount,
+  formatConditions,
+  formatNamedArtists,
+  t,
+} from './wording';
 
 /** Names of the maximum length stay within `MAX_CHAT_MESSAGE_LENGTH`. */
 const MAX_LISTED_NAME_COUNT = 10;
@@ -62,6 +67,40 @@ async function answerMostSeen(
   };
 }
 
+function formatItems(
+  scope: AnswerScope,
+  subject: Subject,
+  items: SubjectCount[],
+): string {
+  const {intent, status} = scope.query;
+  const names = formatNames(items.map(({name}) => name));
+  const artist = formatNamedArtists(scope);
+  if (
+    subject === 'artists' &&
+    artist &&
+    intent === 'list' &&
+    status === 'attended'
+  )
+    return t('answers.playedWith', {
+      names,
+      artist,
+      otherConditions: formatConditions(scope, 'artist'),
+    });
+
+  const conditions = formatConditions(scope);
+  const total = t(
+    status === 'attended'
+      ? `answers.totals.${subject}`
+      : 'answers.totals.other',
+    {
+      items: `${items.length} ${t(`subjects.${subject}`, {count: items.length})}`,
+      concerts: formatConcertCount(scope, scope.concertCount),
+      conditions,
+    },
+  );
+  return intent === 'count' ? `${total}.` : `${total}: ${names}.`;
+}
+
 /** Returns null if the scope's concerts have no item of `subject`. */
 export async function answerSubject(
   scope: AnswerScope,
@@ -72,18 +111,7 @@ export async function answerSubject(
   if (scope.query.intent === 'mostSeen')
     return answerMostSeen(scope, subject, items);
   return {
-    text: t(
-      scope.query.intent === 'count'
-        ? 'answers.subjectCount'
-        : 'answers.subjectList',
-      {
-        count: items.length,
-        noun: t(`subjects.${subject}`, {count: items.length}),
-        concerts: formatConcertCount(scope, scope.concertCount),
-        conditions: formatConditions(scope),
-        names: formatNames(items.map(({name}) => name)),
-      },
-    ),
+    text: formatItems(scope, subject, items),
     citedConcertIds: await selectCitedIds(scope),
   };
 }

@@ -55,7 +55,7 @@ test.each([
   'Which shows were not in London?',
   'shows in 2018 or 2019',
   'What was my second show?',
-  'What was my most expensive ticket?',
+  'What is the best venue?',
   'How many outdoor gigs have I been to?',
   'Who did I see for the first time in 2019?',
   'how are you?',

@@ -41,6 +41,8 @@ const PARAPHRASES: [idiom: RegExp, replacement: string][] = [
     /\bevery(?= (\S+ ){0,4}(show|gig|concert|time|band|artist|venue|city|country)\b)/i,
     'all',
   ],
+  [/\bmost expensive\b/i, 'priciest'],
+  [/\bleast expensive\b/i, 'cheapest'],
   [/\bin my (whole )?life(time)?\b/i, 'ever'],
   [/\bin the (us|states)\b/i, 'in the USA'],
   [/\b1st(?= (ever )?(show|gig|concert|time))/i, 'first'],

@@ -23,7 +23,7 @@ export const UNSUPPORTED_WORDS = createWordSet(`
 export const UNRECORDED_QUALITIES = createWordSet(`
   rock pop jazz metal punk indie folk rap hiphop hip hop classical electronic techno blues soul genre genres
   outdoor outdoors indoor indoors rain raining rained rainy snow sunny weather
-  free cheap cheapest expensive priciest sold soldout acoustic seated standing
+  free cheap expensive sold soldout acoustic seated standing
   alone solo myself own abroad overseas home europe asia africa new old big biggest small smallest
   long longest short shortest loud loudest good great bad unrated festival festivals
   hour hours day days week weekend weekends weekday month months birthday
@@ -47,7 +47,7 @@ export const QUESTION_WORDS: ReadonlySet<string> = new Set([
     first earliest oldest last latest newest recent recently previous next upcoming coming booked planned lined future scheduled
     most top best highest greatest worst lowest busiest mostseen toprated bestrated highestrated lowestrated
     favourite favourites favorite favorites favourited favorited fave faves fav marked mark
-    rate rated rating ratings score scored spend spent spending cost costs pay paid
+    rate rated rating ratings score scored spend spent spending cost costs pay paid cheapest priciest
     miss missed skip skipped cancelled canceled support supported supporting opened
     artist artists band bands act acts singer singers musician musicians performer performers
     venue venues place places city cities town towns country countries song songs track tracks setlist

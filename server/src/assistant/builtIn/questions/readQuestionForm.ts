@@ -39,7 +39,17 @@ const SELECTION_RULES: KeywordRules<HistoryQuery['selection']> = [
     'bestRated',
     wordPattern`(?:best|highest|top)(?:rated)?|greatest|${SINGLE_FAVOURITE}`,
   ],
+  ['mostExpensive', wordPattern`priciest`],
+  ['cheapest', wordPattern`cheapest`],
   ['worstRated', wordPattern`worst|lowest(?:rated)?`],
+];
+
+/** Only a concert has a rating or a price, so "best venue" has no answer. */
+const SCORED_SELECTIONS: HistoryQuery['selection'][] = [
+  'bestRated',
+  'worstRated',
+  'mostExpensive',
+  'cheapest',
 ];
 
 const STATUS_RULES: KeywordRules<HistoryQuery['status']> = [
@@ -121,7 +131,7 @@ function isAnswerable(
       return selection === null;
     default:
       return !(
-        selection?.endsWith('Rated') &&
+        SCORED_SELECTIONS.includes(selection) &&
         /\b(venue|cit|countr|year|song|band|artist)/.test(keywords)
       );
   }
