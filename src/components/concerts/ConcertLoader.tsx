@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectConcert} from '../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
+import {useIsFirstSync} from '../../store/hooks';
 import {RADII} from '../../theme/metrics';
 import {EmptyState} from '../feedback/EmptyState';
 import {ListSkeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {ScrollScreen} from '../layout/Screen';
-import {useCurrentMinute} from '../useCurrentMinute';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 interface ConcertLoaderProps {
@@ -20,15 +20,12 @@ export function ConcertLoader({
   children,
 }: ConcertLoaderProps): ReactElement {
   const {t} = useTranslation('concertDetail');
-  const concert = useDatabaseQuery(
-    selectConcert,
-    concertId,
-    useCurrentMinute(),
-  );
+  const concert = useTimeDependentQuery(selectConcert, concertId);
+  const isFirstSync = useIsFirstSync();
   if (concert) return children(concert);
   return (
     <ScrollScreen title={t('title')}>
-      {concert === null ? (
+      {concert === null && !isFirstSync ? (
         <EmptyState
           icon="ticket-outline"
           tone="neutral"

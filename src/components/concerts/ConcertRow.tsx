@@ -8,9 +8,9 @@ import {AppText} from '../primitives/AppText';
 import {Card} from '../primitives/Card';
 import {Icon} from '../primitives/Icon';
 import {useAppNavigation} from '../useAppNavigation';
-import {useCurrentMinute} from '../useCurrentMinute';
-import {countDaysUntil, formatDaysUntil} from './formatTimeUntil';
+import {formatDaysUntil} from './formatTimeUntil';
 import {RatingStars} from './RatingStars';
+import {useDaysUntil} from './useDaysUntil';
 import {
   getConcertTitle,
   type ResolvedConcert,
@@ -21,7 +21,7 @@ const MIN_DAY_COUNT_WITH_YEAR = 300;
 
 function UpcomingDate({concert}: {concert: ResolvedConcert}): ReactElement {
   const {formatConcertDate} = useFormatters();
-  const dayCount = countDaysUntil(concert, useCurrentMinute());
+  const dayCount = useDaysUntil(concert);
   return (
     <>
       <AppText variant="label">

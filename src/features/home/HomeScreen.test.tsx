@@ -4,12 +4,18 @@ import {addConcerts} from '../../../test/builders/addConcerts';
 import {buildRelativeSchedule} from '../../../test/builders/buildConcertInput';
 import {HomeScreen} from './HomeScreen';
 
+function setClock(isoTime) {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(isoTime));
+}
+
 async function renderHome(...inputOverrides) {
   const services = await createTestServices();
   await addConcerts(services.database, ...inputOverrides);
   await renderScreen(HomeScreen, services);
   return services;
 }
+
+beforeEach(() => setClock('2026-06-10T12:00Z'));
 
 test('shows a concert that is saved while the screen is open', async () => {
   const {database} = await renderHome();
@@ -23,8 +29,41 @@ test('counts down days, hours and minutes to the next concert', async () => {
   await renderHome(buildRelativeSchedule(53.5));
 
   expect(await screen.findByRole('timer')).toHaveTextContent(
-    /^02Days05Hours\d\dMin$/,
+    '02Days05Hours30Min',
   );
+});
+
+test('a countdown tick re-renders only the countdown', async () => {
+  await renderHome(buildRelativeSchedule(53.5), buildRelativeSchedule(500), {});
+  await screen.findByText('30');
+  const initialProps = new Set(
+    screen.getAllByText(/./).map(element => element.props),
+  );
+
+  setClock('2026-06-10T12:01Z');
+  await screen.findByText('29');
+
+  // A component that re-renders gives its elements new props objects.
+  const updatedTexts = screen
+    .getAllByText(/./)
+    .filter(element => !initialProps.has(element.props));
+  expect(updatedTexts.map(element => element.props.children)).toEqual([
+    '02',
+    'Days',
+    '05',
+    'Hours',
+    '29',
+    'Min',
+  ]);
+});
+
+test('shows the next concert as under way once it starts', async () => {
+  await renderHome(buildRelativeSchedule(1));
+  await screen.findByText('Next show');
+
+  setClock('2026-06-10T13:00Z');
+
+  expect(await screen.findByText('On now')).toBeOnTheScreen();
 });
 
 test('saves the rating given the morning after', async () => {

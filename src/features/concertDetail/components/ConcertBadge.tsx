@@ -1,13 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  countDaysUntil,
-  formatDaysUntil,
-} from '../../../components/concerts/formatTimeUntil';
+import {formatDaysUntil} from '../../../components/concerts/formatTimeUntil';
+import {useDaysUntil} from '../../../components/concerts/useDaysUntil';
 import {Badge} from '../../../components/primitives/Badge';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {countConcerts} from '../../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
@@ -18,16 +15,16 @@ export function ConcertBadge({
   concert: ResolvedConcert;
 }): ReactElement | null {
   const {t} = useTranslation(['concertDetail', 'common']);
-  const nowMs = useCurrentMinute();
+  const dayCount = useDaysUntil(concert);
   const filter: ConcertFilter = {
     seenArtistIds: [concert.headliner.id],
     statuses: ['attended'],
     maxStartAt: concert.startAt,
   };
-  const seenCount = useDatabaseQuery(countConcerts, filter, nowMs);
+  const seenCount = useTimeDependentQuery(countConcerts, filter);
 
   if (concert.status === 'upcoming')
-    return <Badge label={formatDaysUntil(countDaysUntil(concert, nowMs))} />;
+    return <Badge label={formatDaysUntil(dayCount)} />;
   if (concert.status !== 'attended')
     return (
       <Badge tone="warning" label={t(`common:status.${concert.status}`)} />

@@ -12,9 +12,8 @@ import {AppText} from '../../../components/primitives/AppText';
 import {IconTile} from '../../../components/primitives/IconTile';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {countConcerts} from '../../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
@@ -34,11 +33,7 @@ export function ConcertTicket({
     venueIds: [venue.id],
     statuses: ['attended'],
   };
-  const visitCount = useDatabaseQuery(
-    countConcerts,
-    visitFilter,
-    useCurrentMinute(),
-  );
+  const visitCount = useTimeDependentQuery(countConcerts, visitFilter);
 
   const values = compact([
     {label: t('date'), value: formatConcertDate(concert)},

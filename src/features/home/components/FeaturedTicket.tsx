@@ -10,8 +10,8 @@ import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
+import {selectAttachments} from '../../attachments/attachmentQueries';
 import {ConcertCover} from '../../attachments/ConcertCover';
-import {selectTicketAttachmentId} from '../selectTicketAttachmentId';
 import {Countdown} from './Countdown';
 import {
   getConcertTitle,
@@ -27,7 +27,8 @@ export function FeaturedTicket({
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const concertId = concert.id;
-  const attachmentId = useDatabaseQuery(selectTicketAttachmentId, concertId);
+  const attachments = useDatabaseQuery(selectAttachments, concertId);
+  const attachmentId = attachments?.find(({kind}) => kind === 'ticket')?.id;
   const isUnderWay = concert.status !== 'upcoming';
 
   function openTicket(): void {

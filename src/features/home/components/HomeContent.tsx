@@ -10,8 +10,7 @@ import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {Separator} from '../../../components/primitives/Separator';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../../store/hooks';
 import {RADII} from '../../../theme/metrics';
 import {selectHomeFeed} from '../selectHomeFeed';
@@ -23,7 +22,7 @@ import {RatingPrompt} from './RatingPrompt';
 export function HomeContent(): ReactElement {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
-  const feed = useDatabaseQuery(selectHomeFeed, useCurrentMinute());
+  const feed = useTimeDependentQuery(selectHomeFeed);
   const isFirstSync = useIsFirstSync();
   const isEmpty = !feed?.featured && !feed?.recent.length;
 
