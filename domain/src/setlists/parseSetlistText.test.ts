@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import {recordSchemas} from '../records/recordSchemas';
+import {findSetlistProblem} from './findSetlistProblem';
 import {parseSetlistText} from './parseSetlistText';
 
 function parseTitles(text) {
@@ -82,4 +85,79 @@ test('keeps Japanese titles', () => {
     '群青日和',
     '閃光少女',
   ]);
+});
+
+test('a plain, numbered or bulleted list parses back to its titles', () => {
+  const titleArbitrary = fc
+    .array(
+      fc.constantFrom(
+        'Love',
+        "Don't",
+        'Mr.',
+        'Jóga',
+        '群青日和',
+        'R&B',
+        'Why?',
+        'Half-Light',
+      ),
+      {minLength: 1, maxLength: 4},
+    )
+    .map(words => words.join(' '));
+  const prefixArbitrary = fc.constantFrom(
+    '',
+    '#. ',
+    '#) ',
+    '# ',
+    '- ',
+    '• ',
+    '* ',
+  );
+
+  fc.assert(
+    fc.property(
+      fc.array(titleArbitrary, {minLength: 2}),
+      prefixArbitrary,
+      fc.constantFrom('\n', '\r\n'),
+      (titles, prefix, lineEnding) => {
+        const text = titles
+          .map((title, index) => prefix.replace('#', String(index + 1)) + title)
+          .join(lineEnding);
+
+        expect(parseSetlistText(text).map(song => song.title)).toEqual(titles);
+      },
+    ),
+    {seed: 1},
+  );
+});
+
+test('any text gives songs that can be stored, or a reported problem', () => {
+  const songsSchema = recordSchemas.setlist_items
+    .pick({title: true, isEncore: true, note: true})
+    .array();
+  const textArbitrary = fc.string({
+    unit: fc.oneof(
+      fc.string({unit: 'binary'}),
+      fc.constantFrom(
+        '\n',
+        '\n\0\n',
+        '\ud800',
+        '1. ',
+        '2. ',
+        '(',
+        ')',
+        'Encore:',
+        'x'.repeat(150),
+      ),
+    ),
+  });
+
+  fc.assert(
+    fc.property(textArbitrary, text => {
+      const songs = parseSetlistText(text);
+      fc.pre(findSetlistProblem(songs) === undefined);
+
+      expect(songsSchema.safeParse(songs).error).toBeUndefined();
+    }),
+    {seed: 1},
+  );
 });

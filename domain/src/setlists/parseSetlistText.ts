@@ -1,5 +1,6 @@
 import type {SetlistItem} from '../records/recordTypes';
 import {splitListItems} from '../text/splitListItems';
+import {removeUnstorableCharacters} from '../text/storableText';
 
 export type SetlistSong = Pick<SetlistItem, 'title' | 'isEncore' | 'note'>;
 
@@ -31,7 +32,7 @@ function hasNumbering(lines: string[]): boolean {
  * numbered list, an unnumbered line in parentheses is a note on the song above.
  */
 export function parseSetlistText(text: string): SetlistSong[] {
-  const lines = text
+  const lines = removeUnstorableCharacters(text)
     .split(/[\r\n]+/)
     .map(line => line.trim())
     .filter(line => !IGNORED_LINE_PATTERN.test(line));
