@@ -25,6 +25,11 @@ const NOTES = [
   'Bought the record at the merch table and got it signed.',
 ];
 
+function findTourName(headlinerName: string, year: number): string | null {
+  const tours = DEMO_HEADLINERS.find(({name}) => name === headlinerName)?.tours;
+  return tours?.findLast(tour => tour.firstYear <= year)?.name ?? null;
+}
+
 /** Builds about 150 invented concerts over 15 years, dated relative to `today`. */
 export function buildDemoConcerts(today: string): ConcertInput[] {
   const getRandom = createRandomGenerator('demo diary');
@@ -61,6 +66,7 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
       date,
       venue,
       rating,
+      tourName: findTourName(headliner, year),
       startTime: pickItem(['19:30', '20:00', '19:00']),
       lineup: buildLineup(
         (getRandom() < 0.6 ? [headliner, support] : [headliner]).map(name => ({
@@ -86,6 +92,7 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
     ].filter((_, index) => index % 2 === dayIndex);
     return {
       ...buildConcert(date),
+      tourName: null,
       festivalName: 'All Points East',
       venue: DEMO_FESTIVAL_VENUE,
       startTime: '14:00',

@@ -2,6 +2,8 @@ interface DemoArtist {
   name: string;
   /** Keeps invented concerts from predating the artist. */
   firstYear: number;
+  /** Oldest first. */
+  tours?: {name: string; firstYear: number}[];
   songs?: string[];
 }
 
@@ -10,6 +12,11 @@ export const DEMO_HEADLINERS: DemoArtist[] = [
   {
     name: 'Fontaines D.C.',
     firstYear: 2019,
+    tours: [
+      {name: 'Dogrel Tour', firstYear: 2019},
+      {name: 'Skinty Fia Tour', firstYear: 2022},
+      {name: 'Romance Tour', firstYear: 2024},
+    ],
     songs: [
       'Hurricane Laughter',
       'Chequeless Reckless',
@@ -24,6 +31,11 @@ export const DEMO_HEADLINERS: DemoArtist[] = [
   {
     name: 'Wolf Alice',
     firstYear: 2015,
+    tours: [
+      {name: 'Visions of a Life Tour', firstYear: 2018},
+      {name: 'Blue Weekend Tour', firstYear: 2021},
+      {name: 'The Clearing Tour', firstYear: 2025},
+    ],
     songs: [
       'Your Loves Whore',
       'Freazy',
@@ -50,6 +62,10 @@ export const DEMO_HEADLINERS: DemoArtist[] = [
   {
     name: 'IDLES',
     firstYear: 2018,
+    tours: [
+      {name: 'Crawler Tour', firstYear: 2022},
+      {name: 'Love Is the Fing Tour', firstYear: 2024},
+    ],
     songs: [
       'Colossus',
       'Mother',

@@ -3,9 +3,29 @@ import {createSession} from '../../server/src/auth/sessions';
 import {createHeadlessDevice} from '../createHeadlessDevice';
 import {grantPremium} from '../grantPremium';
 import type {DevApi} from '../startDevApi';
+import {addDemoAttachments, type DemoFile} from './addDemoAttachments';
 import {writeDemoDiary} from './writeDemoDiary';
 
 export const DEMO_EMAIL = 'demo@stublight.test';
+
+async function uploadDemoFile(
+  apiUrl: string,
+  token: string,
+  {storageKey, content}: DemoFile,
+): Promise<void> {
+  const {ok, status} = await fetch(`${apiUrl}/files/${storageKey}`, {
+    method: 'PUT',
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'application/octet-stream',
+    },
+    body: new Uint8Array(content),
+  });
+  if (!ok)
+    throw new Error(
+      `Upload of storageKey ${storageKey} received status ${status}`,
+    );
+}
 
 /** Creates the premium demo account, unless it exists, through the app's own write and sync code. */
 export async function seedDemoAccount({
@@ -19,11 +39,11 @@ export async function seedDemoAccount({
 
   const userId = await findOrCreateUserId(pool, DEMO_EMAIL);
   await grantPremium(pool, userId);
-  const device = await createHeadlessDevice(
-    url,
-    await createSession(pool, userId, 'Demo seed'),
-  );
+  const token = await createSession(pool, userId, 'Demo seed');
+  const device = await createHeadlessDevice(url, token);
   await writeDemoDiary(device.database, Date.now());
+  const files = await addDemoAttachments(device.database, Date.now());
   await device.syncRecords();
+  for (const file of files) await uploadDemoFile(url, token, file);
   await pool.query('delete from sessions where user_id = $1', [userId]);
 }
