@@ -1,5 +1,5 @@
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
-import {getButton, pressButton} from './support/actions';
+import {deleteOpenConcert, getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 
 const getTotalCard = (page, label) =>
@@ -15,7 +15,7 @@ test('a concert counts in the totals when the app reopens an hour after its star
 
   await openApp('/stats');
 
-  await expect(getTotalCard(page, 'Concerts')).toHaveText(/^Concerts1since/);
+  await expect(getTotalCard(page, 'Shows')).toHaveText(/^Shows1since/);
 });
 
 test('a two-hour concert and one without an end time make 5.0 hours', async ({
@@ -93,4 +93,21 @@ test('the year in review goes to the share sheet as an image', async ({
   await pressButton(page, 'Share poster');
 
   expect((await download).suggestedFilename()).toBe('stublight-2024.png');
+});
+
+test("deleting the selected year's last concert returns to all years", async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.grantPremium();
+  await user.addConcerts({artists: ['Pulp'], date: '2023-05-05'}, {});
+  await openApp('/stats');
+  await page.getByRole('radio', {name: '2023'}).click();
+  await page.getByText('1 more than 2022').waitFor();
+  await pressButton(page, /^Pulp Brudenell/);
+
+  await deleteOpenConcert(page);
+
+  await expect(page.getByRole('radio', {name: 'All'})).toBeChecked();
 });

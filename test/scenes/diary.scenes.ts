@@ -1,6 +1,11 @@
 import {range} from 'es-toolkit';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
-import {deleteOpenConcert, pressButton} from '../e2e/support/actions';
+import {
+  deleteOpenConcert,
+  fillConcertForm,
+  openDuringFirstSync,
+  pressButton,
+} from '../e2e/support/actions';
 
 const FULL_CONCERT = {
   artists: ['Fontaines D.C.', 'Wunderhorse'],
@@ -42,11 +47,7 @@ export const scenes = [
   },
   {
     name: 'home-loading',
-    async open({page, openApp}) {
-      await page.route('**/sync/pull*', () => {});
-      await openApp();
-      await page.getByRole('progressbar').waitFor();
-    },
+    open: fixtures => openDuringFirstSync(fixtures, '/'),
   },
   {
     name: 'home-under-way-offline',
@@ -104,6 +105,37 @@ export const scenes = [
     async open({page, openApp}) {
       await openApp('/add');
       await pressButton(page, 'Date');
+    },
+  },
+  {
+    name: 'form-calendar-months',
+    async open({page, openApp}) {
+      await openApp('/add');
+      await pressButton(page, 'Date');
+      await pressButton(page, /change month or year$/);
+    },
+  },
+  {
+    name: 'form-paste-lineup',
+    async open({page, openApp}) {
+      await openApp('/add');
+      await pressButton(page, 'Paste a line-up');
+      await page.getByLabel('One act on each line').fill('Pulp\nWet Leg\nCMAT');
+    },
+  },
+  {
+    name: 'form-duplicate',
+    async open({page, user, openApp}) {
+      const date = '2024-11-23';
+      await user.addConcerts({date});
+      await openApp('/add');
+      await fillConcertForm(page, {
+        artist: 'Wolf Alice',
+        venue: 'Brudenell Social Club',
+        date,
+      });
+      await pressButton(page, 'Save');
+      await page.getByText('Already in your diary').waitFor();
     },
   },
   {
@@ -171,8 +203,12 @@ export const scenes = [
     async open(fixtures) {
       await openConcert(fixtures, {});
       await deleteOpenConcert(fixtures.page);
-      await fixtures.page.getByText('Concert deleted').waitFor();
+      await fixtures.page.getByText('Show deleted').waitFor();
     },
+  },
+  {
+    name: 'detail-loading',
+    open: fixtures => openDuringFirstSync(fixtures, '/concert/unknown'),
   },
   {
     name: 'detail-missing',

@@ -198,6 +198,15 @@ export const scenes = [
     },
   },
   {
+    name: 'viewer-loading',
+    async open(fixtures) {
+      await fixtures.page.route(/variant=original/, () => {});
+      await openGalleryConcert(fixtures);
+      await pressButton(fixtures.page, /^Photo, IMG_1/);
+      await fixtures.page.getByRole('progressbar').waitFor();
+    },
+  },
+  {
     name: 'viewer-offline',
     async open(fixtures) {
       await openGalleryConcert(fixtures);

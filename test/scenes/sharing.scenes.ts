@@ -112,6 +112,24 @@ export const scenes = [
     },
   },
   {
+    name: 'in-app-loading',
+    async open({page}) {
+      // A frame fires no load event for a 204.
+      await page.route('**/api/s/*', route => route.fulfill({status: 204}));
+      await page.goto('/s/slow');
+      await page.getByRole('progressbar').waitFor();
+    },
+  },
+  {
+    name: 'in-app-offline',
+    async open({page, context}) {
+      await page.goto('/s/unknown');
+      await getButton(page, 'Close').waitFor();
+      await context.setOffline(true);
+      await page.getByText("You're offline").waitFor();
+    },
+  },
+  {
     name: 'in-app-error',
     async open({page}) {
       await page.route('**/api/s/*', route => route.abort());

@@ -1,6 +1,7 @@
-import {pressButton} from '../e2e/support/actions';
+import {openDuringFirstSync, pressButton} from '../e2e/support/actions';
 
 const LAST_YEAR = String(new Date().getFullYear() - 1);
+const FIRST_DEMO_YEAR = String(new Date().getFullYear() - 15);
 
 async function openStats({page, user, openApp}, year, isPremium = true) {
   if (isPremium) await user.grantPremium();
@@ -32,7 +33,7 @@ export const scenes = [
   {
     name: 'firsts-and-spending',
     async open(fixtures) {
-      await openStats(fixtures, '2019');
+      await openStats(fixtures, FIRST_DEMO_YEAR);
       await scrollToHeading(fixtures.page, 'Seen for the first time');
     },
   },
@@ -40,6 +41,7 @@ export const scenes = [
     name: 'locked-year',
     open: fixtures => openStats(fixtures, LAST_YEAR, false),
   },
+  {name: 'loading', open: fixtures => openDuringFirstSync(fixtures, '/stats')},
   {
     name: 'empty',
     async open({page, openApp}) {

@@ -8,11 +8,11 @@ import {StageArtwork} from './StageArtwork';
 const TICKETS = [
   {
     seed: 'balcony',
-    transform: [{translateX: -84}, {translateY: 14}, {rotate: '-13deg'}],
+    transform: [{translateX: -74}, {translateY: 14}, {rotate: '-13deg'}],
   },
   {
     seed: 'doors',
-    transform: [{translateX: 84}, {translateY: 14}, {rotate: '13deg'}],
+    transform: [{translateX: 74}, {translateY: 14}, {rotate: '13deg'}],
   },
   {seed: 'stalls', transform: [{translateY: -10}]},
 ];

@@ -1,24 +1,18 @@
+import {addMonths} from 'date-fns/addMonths';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
-import type {ReactElement} from 'react';
-import DateTimePicker, {
-  type CalendarComponents,
-} from 'react-native-ui-datepicker';
-import {usePlatform} from '../../platform/PlatformContext';
-import {createThemedStyles} from '../../theme/createThemedStyles';
-import {MIN_TOUCH_SIZE, RADII} from '../../theme/metrics';
-import {TYPOGRAPHY} from '../../theme/typography';
-import {Icon} from '../primitives/Icon';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatters} from '../../i18n/useFormatters';
+import {Chip} from '../primitives/Chip';
+import {IconButton} from '../primitives/IconButton';
+import {DayGrid} from './DayGrid';
+import {PartialDatePicker} from './PartialDatePicker';
 import {
   getMaxConcertDate,
   MIN_CONCERT_DATE,
 } from '@stublight/domain/concerts/concertSchedule';
-import {getFirstWeekday} from '@stublight/domain/time/getFirstWeekday';
-
-const COMPONENTS: CalendarComponents = {
-  IconPrev: <Icon name="chevron-left" size={24} />,
-  IconNext: <Icon name="chevron-right" size={24} />,
-};
 
 interface CalendarProps {
   /** `YYYY-MM-DD`, or empty. */
@@ -27,70 +21,78 @@ interface CalendarProps {
   onSelect: (date: string) => void;
 }
 
+/** One month's days. The month's name opens a picker of decades, years and months. */
 export function Calendar({date, today, onSelect}: CalendarProps): ReactElement {
-  const styles = useStyles();
-  const {countryCode} = usePlatform().deviceInfo;
+  const {t} = useTranslation('common', {keyPrefix: 'dates'});
+  const {formatDate} = useFormatters();
+  const [month, setMonth] = useState(
+    (date || today).slice(0, 'YYYY-MM'.length),
+  );
+  const [isPickingMonth, setIsPickingMonth] = useState(false);
+  const maxDate = getMaxConcertDate(today);
+  const monthName = formatDate(`${month}-01`, 'monthYear');
+
+  function showMonth(nextMonth: string): void {
+    setMonth(nextMonth);
+    setIsPickingMonth(false);
+  }
+
+  function stepMonth(offset: number): void {
+    showMonth(lightFormat(addMonths(parseISO(month), offset), 'yyyy-MM'));
+  }
+
   return (
-    <DateTimePicker
-      mode="single"
-      date={date === '' ? undefined : parseISO(date)}
-      minDate={parseISO(MIN_CONCERT_DATE)}
-      maxDate={parseISO(getMaxConcertDate(today))}
-      firstDayOfWeek={getFirstWeekday(countryCode)}
-      monthsFormat="short"
-      monthCaptionFormat="short"
-      components={COMPONENTS}
-      styles={styles}
-      onChange={change =>
-        onSelect(lightFormat(change.date as Date, 'yyyy-MM-dd'))
-      }
-    />
+    <View style={styles.calendar}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label={t('previousMonth')}
+          disabled={MIN_CONCERT_DATE.startsWith(month)}
+          onPress={() => stepMonth(-1)}
+        />
+        <Chip
+          isSelected
+          label={monthName}
+          trailingIcon={isPickingMonth ? 'chevron-up' : 'chevron-down'}
+          aria-label={t('changeMonth', {monthName})}
+          aria-expanded={isPickingMonth}
+          onPress={() => setIsPickingMonth(!isPickingMonth)}
+          style={styles.monthButton}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('nextMonth')}
+          disabled={maxDate.startsWith(month)}
+          onPress={() => stepMonth(1)}
+        />
+      </View>
+      {isPickingMonth ? (
+        <PartialDatePicker
+          precision="month"
+          date={month}
+          maxDate={maxDate}
+          onSelect={showMonth}
+        />
+      ) : (
+        <DayGrid
+          key={month}
+          month={month}
+          selectedDate={date}
+          maxDate={maxDate}
+          onSelect={onSelect}
+        />
+      )}
+    </View>
   );
 }
 
-// The keys are the date picker's own.
-const useStyles = createThemedStyles(colors => {
-  const label = {...TYPOGRAPHY.bodyStrong, color: colors.text};
-  const selectedLabel = {color: colors.onAccentFill};
-  const selected = {backgroundColor: colors.accentFill};
-  const cell = {
-    borderRadius: RADII.thumbnail,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  };
-  const headerButton = {
-    ...cell,
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
+const styles = StyleSheet.create({
+  calendar: {gap: 12},
+  header: {
+    flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: RADII.round,
-  } as const;
-  const selector = {...headerButton, paddingHorizontal: 16};
-  const selectorLabel = {...TYPOGRAPHY.cardTitle, color: colors.accentText};
-  return {
-    header: {marginBottom: 8},
-    button_prev: headerButton,
-    button_next: headerButton,
-    month_selector: selector,
-    month_selector_label: selectorLabel,
-    year_selector: selector,
-    year_selector_label: selectorLabel,
-    weekday_label: {...TYPOGRAPHY.overline, color: colors.textSubtle},
-    day: {borderRadius: RADII.thumbnail},
-    day_label: label,
-    today: {borderWidth: 1, borderColor: colors.accent},
-    selected,
-    selected_label: selectedLabel,
-    disabled: {opacity: 0.35},
-    month: cell,
-    month_label: label,
-    selected_month: selected,
-    selected_month_label: selectedLabel,
-    year: cell,
-    year_label: label,
-    selected_year: selected,
-    selected_year_label: selectedLabel,
-  };
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  monthButton: {flexShrink: 1},
 });

@@ -46,7 +46,7 @@ function DatePicker({
         <PartialDatePicker
           precision={precision}
           date={date}
-          today={today}
+          maxDate={today}
           onSelect={onSelect}
         />
       ) : (

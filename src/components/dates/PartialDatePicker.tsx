@@ -13,35 +13,35 @@ interface PartialDatePickerProps {
   precision: 'month' | 'year';
   /** `YYYY`, `YYYY-MM`, `YYYY-MM-DD` or empty. */
   date: string;
-  today: string;
+  maxDate: string;
   onSelect: (date: string) => void;
 }
 
-/** Picks a past year, or a past year and month. */
+/** Picks a year, or a year and a month, up to `maxDate`. */
 export function PartialDatePicker({
   precision,
   date,
-  today,
+  maxDate,
   onSelect,
 }: PartialDatePickerProps): ReactElement {
   const {t} = useTranslation('common', {keyPrefix: 'dates'});
   const {formatDate} = useFormatters();
-  const currentYear = getLocalYear(today);
+  const maxYear = getLocalYear(maxDate);
   const [year, setYear] = useState(
-    Math.min(currentYear, getLocalYear(date || today)),
+    Math.min(maxYear, getLocalYear(date || maxDate)),
   );
   const decade = year - (year % DECADE_LENGTH);
 
-  const decades = range(MIN_CONCERT_YEAR, currentYear + 1, DECADE_LENGTH).map(
+  const decades = range(MIN_CONCERT_YEAR, maxYear + 1, DECADE_LENGTH).map(
     value => ({value: String(value), label: t('decadeLabel', {decade: value})}),
   );
   const years = range(
     decade,
-    Math.min(decade + DECADE_LENGTH, currentYear + 1),
+    Math.min(decade + DECADE_LENGTH, maxYear + 1),
   ).map(value => ({value: String(value), label: String(value)}));
   const months = range(1, 13)
     .map(month => `${year}-${String(month).padStart(2, '0')}`)
-    .filter(value => value <= today)
+    .filter(value => value <= maxDate)
     .map(value => ({value, label: formatDate(`${value}-01`, 'shortMonth')}));
 
   return (

@@ -6,10 +6,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {Snackbar} from 'react-native-paper';
 import {createThemedStyles} from '../../theme/createThemedStyles';
-import {RADII, SCREEN_GUTTER} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE, RADII, SCREEN_GUTTER} from '../../theme/metrics';
 import {TYPOGRAPHY} from '../../theme/typography';
 import {AppText} from '../primitives/AppText';
 import {UNDO_TIMEOUT_MS} from '@stublight/domain/limits';
@@ -39,20 +40,28 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
     <ShowToastContext value={showToast}>
       {children}
       {toast && (
-        <Snackbar
-          key={toast.id}
-          visible
-          duration={UNDO_TIMEOUT_MS}
-          action={
-            toast.action && {...toast.action, labelStyle: TYPOGRAPHY.label}
-          }
-          onDismiss={() =>
-            setToast(current => (current === toast ? undefined : current))
-          }
-          wrapperStyle={styles.wrapper}
-          style={styles.toast}>
-          <AppText variant="bodyStrong">{toast.message}</AppText>
-        </Snackbar>
+        <KeyboardStickyView
+          pointerEvents="box-none"
+          style={StyleSheet.absoluteFill}>
+          <Snackbar
+            key={toast.id}
+            visible
+            duration={UNDO_TIMEOUT_MS}
+            action={
+              toast.action && {
+                ...toast.action,
+                labelStyle: TYPOGRAPHY.label,
+                contentStyle: styles.action,
+              }
+            }
+            onDismiss={() =>
+              setToast(current => (current === toast ? undefined : current))
+            }
+            wrapperStyle={styles.wrapper}
+            style={styles.toast}>
+            <AppText variant="bodyStrong">{toast.message}</AppText>
+          </Snackbar>
+        </KeyboardStickyView>
       )}
     </ShowToastContext>
   );
@@ -61,6 +70,7 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   // Clears the tab bar and the action bar.
   wrapper: {bottom: 76},
+  action: {minHeight: MIN_TOUCH_SIZE},
   toast: {
     minHeight: 52,
     marginHorizontal: SCREEN_GUTTER,

@@ -5,6 +5,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../sheets/ConfirmSheet';
+import {useSheet} from '../sheets/useSheet';
 import {useAppNavigation} from '../useAppNavigation';
 
 // A screen leaves through `replace` or `popTo` after it has saved.
@@ -19,25 +20,24 @@ export function DiscardGuard({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const [isOpen, setIsOpen] = useState(false);
+  const [confirmSheet, openConfirmSheet] = useSheet();
 
   usePreventRemove(hasUnsavedChanges, ({data: {action}}) => {
     if (!BACK_ACTION_TYPES.includes(action.type))
       return navigation.dispatch(action);
     setBlockedAction(action);
-    setIsOpen(true);
+    openConfirmSheet();
   });
 
   return (
     <ConfirmSheet
-      isOpen={isOpen}
+      {...confirmSheet}
       isDestructive
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      onClose={() => setIsOpen(false)}
     />
   );
 }

@@ -21,22 +21,25 @@ export function Badge({label, tone = 'accent'}: BadgeProps): ReactElement {
   const {colors} = useTheme();
   const {content, fill, border} =
     tone === 'overlay' ? OVERLAY_TONE : TONES[tone];
+  // `fill` is translucent, so the opaque base keeps the label readable on artwork.
   return (
-    <View
-      style={[
-        styles.badge,
-        {backgroundColor: colors[fill], borderColor: colors[border]},
-      ]}>
-      <AppText variant="overline" color={content} style={styles.label}>
-        {label}
-      </AppText>
+    <View style={[styles.base, {backgroundColor: colors.card}]}>
+      <View
+        style={[
+          styles.badge,
+          {backgroundColor: colors[fill], borderColor: colors[border]},
+        ]}>
+        <AppText variant="overline" color={content} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  base: {alignSelf: 'flex-start', borderRadius: RADII.card},
   badge: {
-    alignSelf: 'flex-start',
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: RADII.card,

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TONES} from '../../theme/colors';
-import {RADII} from '../../theme/metrics';
+import {RADII, SCREEN_GUTTER} from '../../theme/metrics';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -28,13 +28,15 @@ export function Chip({
   const tone = isSelected ? 'accent' : 'neutral';
   const toneStyle = useToneStyle(tone);
   const {content} = TONES[tone];
+  // A `ChipRow` scrolls, so it sets no limit on the width.
+  const maxWidth = useWindowDimensions().width - 2 * SCREEN_GUTTER;
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       style={[styles.touchTarget, style]}
       {...touchableProps}>
-      <View style={[styles.pill, toneStyle]}>
+      <View style={[styles.pill, toneStyle, {maxWidth}]}>
         {icon && <Icon name={icon} size={16} color={content} />}
         <AppText
           variant="label"

@@ -1,7 +1,9 @@
-import type {ReactElement} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, type ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -15,12 +17,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   style,
   disabled,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const navigation = useContext(NavigationContext);
+
+  // A screen still receives touches while it animates out, so a double tap would navigate twice.
+  function handlePress(event: GestureResponderEvent): void {
+    if (navigation?.isFocused() !== false) onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={handlePress}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,

@@ -29,6 +29,7 @@ export function ActionSheet({
           <ListRow
             key={action.title}
             {...action}
+            trailing={null}
             onPress={() => closeThenRun(action.onPress)}
           />
         ))}

@@ -40,12 +40,13 @@ export function ConcertDetailScreen({
           footer={<ConcertActionBar concert={concert} />}>
           <ConcertTicket concert={concert} />
           <SharedNotice concert={concert} />
+          {concert.festivalName !== null && <LineupSection concert={concert} />}
           <WeatherSection concert={concert} />
           <RemindersSection concert={concert} />
           <SetlistSection concert={concert} />
           <AttachmentsSection concert={concert} />
           <NotesSection concert={concert} />
-          <LineupSection concert={concert} />
+          {concert.festivalName === null && <LineupSection concert={concert} />}
           <CompanionsSection companions={concert.companions} />
           <VenueMapSection venue={concert.venue} />
           <ConcertMenu {...menuSheet} concert={concert} />

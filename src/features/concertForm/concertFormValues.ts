@@ -81,7 +81,7 @@ function isSameArtist(first: ArtistInput, second: ArtistInput): boolean {
   );
 }
 
-/** Appends the artists that are new to `lineup`. The first artist of a lineup headlines. */
+/** Appends the artists that are new to `lineup`. The first headlines if `lineup` has no headliner. */
 export function appendArtists(
   lineup: LineupEntryInput[],
   artists: ArtistInput[],
@@ -95,7 +95,9 @@ export function appendArtists(
       continue;
     entries.push({
       artist,
-      role: entries.length === 0 ? 'headliner' : 'support',
+      role: entries.some(entry => entry.role === 'headliner')
+        ? 'support'
+        : 'headliner',
       wasSeen: true,
     });
   }

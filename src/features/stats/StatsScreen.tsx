@@ -7,8 +7,7 @@ import {Chip} from '../../components/primitives/Chip';
 import {ChipRow} from '../../components/primitives/ChipRow';
 import {IconButton} from '../../components/primitives/IconButton';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {StatsContent} from './components/StatsContent';
 import {selectStats} from './selectStats';
@@ -17,10 +16,13 @@ export function StatsScreen(): ReactElement {
   const {t} = useTranslation('stats');
   const navigation = useAppNavigation();
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
-  const stats = useDatabaseQuery(selectStats, selectedYear, useCurrentMinute());
+  const stats = useTimeDependentQuery(selectStats, selectedYear);
   const years = compact(
     stats?.yearCounts.map(count => count.period) ?? [],
   ).reverse();
+  // An edit or a deletion can remove the last concert of `selectedYear`.
+  if (selectedYear !== null && !years.includes(selectedYear))
+    setSelectedYear(null);
   const reviewYear = selectedYear ?? years[0];
 
   return (

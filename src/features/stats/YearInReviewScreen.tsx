@@ -5,8 +5,7 @@ import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Button} from '../../components/primitives/Button';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ScreenProps} from '../../routes';
 import {useIsPremium} from '../../store/hooks';
@@ -24,7 +23,7 @@ export function YearInReviewScreen({
   const {viewCapture, shareSheet} = usePlatform();
   const showToast = useShowToast();
   const isPremium = useIsPremium();
-  const stats = useDatabaseQuery(selectStats, year, useCurrentMinute());
+  const stats = useTimeDependentQuery(selectStats, year);
   const posterRef = useRef<View>(null);
   const [isSharing, setIsSharing] = useState(false);
 

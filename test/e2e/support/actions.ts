@@ -9,6 +9,16 @@ export function pressButton(page, name) {
   return getButton(page, name).click();
 }
 
+/** Both presses reach the button, as they do while a native screen animates out. */
+export function pressButtonTwice(page, name) {
+  return getButton(page, name).evaluate(async button => {
+    button.click();
+    // React commits the updates of a press in a microtask.
+    await Promise.resolve();
+    button.click();
+  });
+}
+
 /** Leaves out the screens that stay mounted beneath the current one. */
 export function getVisibleText(page, text) {
   return page.getByText(text).filter({visible: true});
@@ -30,17 +40,21 @@ export async function signInThroughForm(page, stack, email) {
   if (await skipButton.isVisible()) await skipButton.click();
 }
 
-/** Picks a `YYYY-MM-DD` date of the current twelve-year page in the open calendar. */
+/** Picks a `YYYY-MM-DD` date in the open calendar. */
 export async function pickCalendarDate(page, localDate) {
+  const [year, month, day] = localDate.split('-');
   const sheet = page.getByRole('dialog');
-  const date = new Date(`${localDate}T12:00`);
-  await pressButton(sheet, /^\d{4}$/);
-  await getButton(sheet, String(date.getFullYear())).last().click();
-  await pressButton(sheet, /^[A-Z][a-z]{2}$/);
-  await getButton(sheet, date.toLocaleString('en', {month: 'long'}))
-    .last()
+  const getGroup = name => sheet.getByRole('radiogroup', {name, exact: true});
+  await pressButton(sheet, /change month or year$/);
+  await getGroup('Decade')
+    .getByText(`${year.slice(0, 3)}0s`)
     .click();
-  await pressButton(sheet, String(date.getDate()));
+  await getGroup('Year').getByText(year).click();
+  await getGroup('Month')
+    .getByRole('radio')
+    .nth(Number(month) - 1)
+    .click();
+  await pressButton(sheet, String(Number(day)));
 }
 
 export async function fillConcertForm(page, {artist, venue, date}) {
@@ -53,6 +67,13 @@ export async function fillConcertForm(page, {artist, venue, date}) {
 
 export async function deleteOpenConcert(page) {
   await pressButton(page, 'More');
-  await pressButton(page, 'Delete concert');
+  await pressButton(page, 'Delete show');
   await pressButton(page, 'Delete');
+}
+
+/** Opens `path` with a pull that never ends, and waits for its skeleton. */
+export async function openDuringFirstSync({page, openApp}, path) {
+  await page.route('**/sync/pull*', () => {});
+  await openApp(path);
+  await page.getByRole('progressbar').waitFor();
 }

@@ -6,7 +6,7 @@ import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {buildNextDayDraft} from '../buildNextDayDraft';
+import {NextDayButton} from './NextDayButton';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
@@ -45,16 +45,7 @@ export function LineupSection({
         )}
       </ListCard>
       {concert.festivalName !== null && hasKnownDay(concert) && (
-        <Button
-          variant="tinted"
-          icon="calendar-plus"
-          label={t('addNextDay')}
-          onPress={() =>
-            navigation.navigate('AddConcert', {
-              draft: buildNextDayDraft(concert),
-            })
-          }
-        />
+        <NextDayButton concert={concert} />
       )}
     </Section>
   );

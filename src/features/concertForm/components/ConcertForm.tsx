@@ -18,6 +18,7 @@ import {toFormValues, type ConcertFormValues} from '../concertFormValues';
 import {useConcertSubmission} from '../useConcertSubmission';
 import {UncertainFieldsContext} from '../useUncertaintyWarning';
 import {validateConcertForm} from '../validateConcertForm';
+import {DeleteConcertButton} from './DeleteConcertButton';
 import {DuplicateSheet} from './DuplicateSheet';
 import {LineupField} from './LineupField';
 import {OptionalSections, type SectionName} from './OptionalSections';
@@ -91,6 +92,11 @@ export function ConcertForm({
         <FormScreen
           title={concertId ? t('editTitle') : t('addTitle')}
           backButton="close"
+          headerAction={
+            concertId !== undefined && (
+              <DeleteConcertButton concertId={concertId} />
+            )
+          }
           scrollRef={scrollRef}
           footer={
             <>

@@ -4,58 +4,57 @@ import {StyleSheet, View} from 'react-native';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
-import {Badge} from '../../../components/primitives/Badge';
 import {IconButton} from '../../../components/primitives/IconButton';
-import {Touchable} from '../../../components/primitives/Touchable';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
-import {useFormField} from '../useFormField';
-import {useFormStatus} from '../useFormStatus';
 import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
 
 interface LineupEntryRowProps {
   entry: LineupEntryInput;
+  canBeMissed: boolean;
   onChange: (entry: LineupEntryInput) => void;
   onRemove: () => void;
 }
 
 export function LineupEntryRow({
   entry,
+  canBeMissed,
   onChange,
   onRemove,
 }: LineupEntryRowProps): ReactElement {
-  const {t} = useTranslation('concertForm');
+  const {t} = useTranslation(['concertForm', 'common']);
   const isNarrow = useIsNarrowLayout();
   const {artist, role, wasSeen} = entry;
   const isHeadliner = role === 'headliner';
-  const hasSeveralArtists = useFormField('lineup').value.length > 1;
-  const hasSeenToggle =
-    (useFormStatus() === 'attended' && hasSeveralArtists) || !wasSeen;
+  const hasSeenToggle = canBeMissed || !wasSeen;
 
   return (
     <View style={styles.row}>
       <View style={[styles.artist, isNarrow && styles.fullWidth]}>
         <ArtistImage artist={artist} size={36} isRound />
-        <AppText
-          variant="input"
-          color={wasSeen ? 'text' : 'textSubtle'}
-          numberOfLines={2}
-          style={[styles.name, !wasSeen && styles.missedName]}>
-          {artist.name}
-        </AppText>
+        <View style={styles.text}>
+          <AppText
+            variant="input"
+            color={wasSeen ? 'text' : 'textSubtle'}
+            numberOfLines={2}
+            style={!wasSeen && styles.missedName}>
+            {artist.name}
+          </AppText>
+          <AppText variant="caption" color="textSubtle">
+            {wasSeen ? t(`role.${role}`) : t('common:status.missed')}
+          </AppText>
+        </View>
       </View>
-      <Touchable
+      <IconButton
         role="checkbox"
         aria-checked={isHeadliner}
-        aria-label={t('isHeadliner', {name: artist.name})}
+        variant="plain"
+        color={isHeadliner ? 'emphasis' : 'textSubtle'}
+        icon={isHeadliner ? 'star-circle' : 'star-circle-outline'}
+        label={t('isHeadliner', {name: artist.name})}
         onPress={() =>
           onChange({...entry, role: isHeadliner ? 'support' : 'headliner'})
         }
-        style={styles.roleToggle}>
-        <Badge
-          tone={isHeadliner ? 'accent' : 'neutral'}
-          label={t(`role.${role}`)}
-        />
-      </Touchable>
+      />
       {hasSeenToggle && (
         <IconButton
           role="checkbox"
@@ -65,7 +64,6 @@ export function LineupEntryRow({
           icon={wasSeen ? 'eye-outline' : 'eye-off-outline'}
           label={t('wasSeen', {name: artist.name})}
           onPress={() => onChange({...entry, wasSeen: !wasSeen})}
-          style={styles.iconButton}
         />
       )}
       <IconButton
@@ -74,7 +72,7 @@ export function LineupEntryRow({
         icon="close"
         label={t('remove', {name: artist.name})}
         onPress={onRemove}
-        style={styles.iconButton}
+        style={styles.removeButton}
       />
     </View>
   );
@@ -97,8 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
   },
   fullWidth: {minWidth: '100%'},
-  name: {flex: 1},
+  text: {flex: 1},
   missedName: {textDecorationLine: 'line-through'},
-  roleToggle: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
-  iconButton: {marginRight: -8},
+  removeButton: {marginRight: -8},
 });

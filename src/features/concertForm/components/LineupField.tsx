@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {AppTextInput} from '../../../components/forms/AppTextInput';
 import {Field, getFieldTone} from '../../../components/forms/Field';
 import {Icon} from '../../../components/primitives/Icon';
@@ -10,6 +10,7 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {useTheme} from '../../../theme/ThemeContext';
 import {appendArtists} from '../concertFormValues';
 import {useFormField} from '../useFormField';
+import {useFormStatus} from '../useFormStatus';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
 import {ArtistSuggestions} from './ArtistSuggestions';
 import {LineupEntryRow} from './LineupEntryRow';
@@ -30,6 +31,8 @@ export function LineupField({
   const lineup = useFormField('lineup');
   const artistText = useFormField('artistText');
   const [pasteSheet, openPasteSheet] = useSheet();
+  const canMissArtists =
+    useFormStatus() === 'attended' && lineup.value.length > 1;
   const typedName = artistText.value.trim();
   const messages = {
     error:
@@ -62,6 +65,7 @@ export function LineupField({
           <LineupEntryRow
             key={`${entry.artist.name} ${entry.artist.catalogId}`}
             entry={entry}
+            canBeMissed={canMissArtists}
             onChange={replacement => replaceEntry(index, replacement)}
             onRemove={() => replaceEntry(index, null)}
           />
@@ -81,7 +85,11 @@ export function LineupField({
             maxLength={MAX_NAME_LENGTH}
             value={artistText.value}
             onChangeText={artistText.setValue}
-            onSubmitEditing={() => addArtist({name: typedName})}
+            onSubmitEditing={() =>
+              typedName === ''
+                ? Keyboard.dismiss()
+                : addArtist({name: typedName})
+            }
           />
           <IconButton
             variant="plain"

@@ -33,6 +33,10 @@ export function ChartCard({
     isScrollable ? bars.length * MIN_SCROLLING_BAR_WIDTH : 0,
   );
 
+  function scrollToLastBar(): void {
+    scrollRef.current?.scrollToEnd({animated: false});
+  }
+
   return (
     <TitledCard
       title={title}
@@ -42,10 +46,11 @@ export function ChartCard({
         horizontal
         scrollEnabled={isScrollable}
         showsHorizontalScrollIndicator={false}
-        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollToEnd({animated: false})
-        }
+        onLayout={event => {
+          setViewportWidth(event.nativeEvent.layout.width);
+          scrollToLastBar();
+        }}
+        onContentSizeChange={scrollToLastBar}
         style={styles.viewport}>
         {viewportWidth > 0 && (
           <CountChart

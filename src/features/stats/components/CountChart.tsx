@@ -8,7 +8,7 @@ import {ChartBar} from './ChartBar';
 
 export const CHART_HEIGHT = 124;
 /** The padding that `BarChart` keeps around its plot. */
-const PLOT_INSET = {left: 18, right: 14, bottom: 12};
+const PLOT_INSET = {left: 10, right: 14, bottom: 12};
 
 export type CountBar = {
   name: string;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useIsPremium} from '../../../store/hooks';
+import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
 import type {Stats} from '../selectStats';
 import {FirstSeenCard} from './FirstSeenCard';
 import {LockedYear} from './LockedYear';
@@ -21,8 +21,9 @@ export function StatsContent({
   const {t} = useTranslation('stats');
   const navigation = useAppNavigation();
   const isPremium = useIsPremium();
+  const isFirstSync = useIsFirstSync();
 
-  if (stats === undefined) {
+  if (stats === undefined || (stats.concertCount === 0 && isFirstSync)) {
     return (
       <Skeleton>
         <SkeletonBlock height={96} />

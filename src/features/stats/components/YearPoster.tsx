@@ -62,7 +62,10 @@ export function YearPoster({
         }>
         <TicketValues
           values={[
-            {label: t('review.shows'), value: formatNumber(stats.concertCount)},
+            {
+              label: t('totals.concerts'),
+              value: formatNumber(stats.concertCount),
+            },
             {
               label: t('totals.artists'),
               value: formatNumber(stats.artistCount),
@@ -93,7 +96,7 @@ const useStyles = createThemedStyles(colors => ({
   poster: {padding: 12, backgroundColor: colors.background},
   banner: {minHeight: 440},
   bill: {gap: 8, paddingBottom: 32},
-  year: {fontSize: 88, lineHeight: 92, letterSpacing: -3, marginBottom: 12},
+  year: {fontSize: 78, lineHeight: 84, letterSpacing: -3, marginBottom: 12},
   footer: {flexDirection: 'row', alignItems: 'flex-end', gap: 6, marginTop: 14},
   venue: {flex: 1, gap: 3},
 }));
