@@ -27,7 +27,6 @@ export type SetlistItem = TableRecord<'setlist_items'>;
 export type Attachment = TableRecord<'attachments'>;
 export type PlaylistTrack = TableRecord<'playlist_tracks'>;
 export type Reminder = TableRecord<'reminders'>;
-export type WishlistItem = TableRecord<'wishlist_items'>;
 export type ChatMessage = TableRecord<'chat_messages'>;
 
 export type ConcertStatus = Concert['status'];
