@@ -32,6 +32,13 @@ const initialState: PlayerState = {
   durationMs: 0,
 };
 
+/** While previews play, a song without `previewUrl` is not playable. */
+function getPlayableIndexes({queue, isPreview}: PlayerState): number[] {
+  return (queue?.songs ?? []).flatMap((song, index) =>
+    isPreview && song.previewUrl === null ? [] : index,
+  );
+}
+
 export const playerSlice = createSlice({
   name: 'player',
   initialState,
@@ -78,14 +85,13 @@ export const playerSlice = createSlice({
       status === 'playing' || status === 'paused',
     selectProgressFraction: ({positionMs, durationMs}) =>
       durationMs > 0 ? positionMs / durationMs : 0,
-    /** Returns null at the end of the queue. While previews play, it skips the songs without one. */
-    selectNextIndex({queue, currentIndex, isPreview}): number | null {
-      const nextIndex = (queue?.songs ?? []).findIndex(
-        (song, index) =>
-          index > currentIndex && (!isPreview || song.previewUrl !== null),
-      );
-      return nextIndex === -1 ? null : nextIndex;
-    },
+    selectNextIndex: state =>
+      getPlayableIndexes(state).find(index => index > state.currentIndex) ??
+      null,
+    selectPreviousIndex: state =>
+      getPlayableIndexes(state)
+        .filter(index => index < state.currentIndex)
+        .at(-1) ?? null,
   },
 });
 
@@ -103,4 +109,5 @@ export const {
   selectIsSongLoaded,
   selectProgressFraction,
   selectNextIndex,
+  selectPreviousIndex,
 } = playerSlice.selectors;

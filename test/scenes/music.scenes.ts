@@ -2,10 +2,9 @@ import {range} from 'es-toolkit';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {getButton, getVisibleText, pressButton} from '../e2e/support/actions';
 import {
-  disableCapability,
-  failRequests,
   openArtist,
   openConcert,
+  openConcertOffline,
   openLinkPage,
   openMusicSettings,
   openOnboarding,
@@ -13,6 +12,10 @@ import {
   openPlaylist,
   playConcert,
 } from '../e2e/support/musicActions';
+import {
+  disableOptionalServices,
+  failRequests,
+} from '../e2e/support/networkActions';
 import {createLinkPath, linkMusicAccount} from '../fakes/musicAccounts';
 
 const LONG_NAME =
@@ -67,6 +70,14 @@ export const scenes = [
     },
   },
   {
+    name: 'settings-not-configured',
+    async open(fixtures) {
+      await disableOptionalServices(fixtures.page);
+      await openMusicSettings(fixtures);
+      await fixtures.page.getByText("Music isn't set up").waitFor();
+    },
+  },
+  {
     name: 'link-page',
     async open({page, stack, user}) {
       await page.goto(stack.url + (await createLinkPath(stack, user)));
@@ -90,6 +101,15 @@ export const scenes = [
     async open(fixtures) {
       await openArtist(fixtures, 'Unsigned Band');
       await scrollToText(fixtures.page, 'Find artist');
+    },
+  },
+  {
+    name: 'artist-offline',
+    async open(fixtures) {
+      await openArtist(fixtures, 'Wolf Alice');
+      await getButton(fixtures.page, 'Wrong artist?').waitFor();
+      await fixtures.context.setOffline(true);
+      await scrollToText(fixtures.page, 'Songs and albums need');
     },
   },
   {
@@ -203,11 +223,11 @@ export const scenes = [
     },
   },
   {
-    name: 'playlist-not-configured',
+    name: 'playlist-offline',
     async open(fixtures) {
-      await disableCapability(fixtures.page, 'music');
-      await openPlaylist(fixtures);
-      await fixtures.page.getByText("Music isn't set up").waitFor();
+      await openConcertOffline(fixtures);
+      await pressButton(fixtures.page, 'Playlist');
+      await fixtures.page.getByText('Connect to build').waitFor();
     },
   },
   {
@@ -221,6 +241,13 @@ export const scenes = [
       openForecast(fixtures, 'to get the forecast', {
         venue: {name: "Sam's garden"},
       }),
+  },
+  {
+    name: 'weather-loading',
+    async open(fixtures) {
+      await fixtures.page.route('**/api/weather?*', () => {});
+      await openForecast(fixtures, /^Weather$/);
+    },
   },
   {
     name: 'weather-error',

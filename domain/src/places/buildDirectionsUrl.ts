@@ -7,7 +7,7 @@ const DIRECTIONS_URL_PREFIXES = {
   google: 'https://www.google.com/maps/dir/?api=1&destination=',
 };
 
-/** Names the venue unless its location is exact, since a city's coordinates lead to the wrong door. */
+/** Names the venue unless its location is exact, since city-level coordinates would route to the city centre. */
 export function buildDirectionsUrl(
   {name, city, region, country, lat, lng, locationPrecision}: VenueSummary,
   provider: keyof typeof DIRECTIONS_URL_PREFIXES,

@@ -42,7 +42,7 @@ export function movePin(
   };
 }
 
-/** Tidies "leeds" and "Portland, ME", but keeps another name, such as "Cologne", that a later import matches by. */
+/** Normalises "leeds" and "Portland, ME", but keeps another name, such as "Cologne", that a later import matches by. */
 function chooseCityName(typedCity: string, datasetCity: string): string {
   const [typedName = ''] = typedCity.split(',');
   const isSameName =

@@ -1,6 +1,8 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {createTestServices, renderScreen} from '../../../test/app/renderScreen';
 import {addConcerts} from '../../../test/builders/addConcerts';
+import {LEEDS_VENUE} from '../../../test/builders/buildConcertInput';
 import {deleteConcert} from '../../database/mutations/updateConcert';
 import {MapScreen} from './MapScreen';
 
@@ -12,12 +14,12 @@ const PARIS_VENUE = {
   locationPrecision: 'city',
 };
 
-async function openLeedsPin() {
+async function openLeedsPin(otherVenue = PARIS_VENUE) {
   const services = await createTestServices();
   const [concertId] = await addConcerts(
     services.database,
     {},
-    {venue: PARIS_VENUE},
+    {venue: otherVenue},
   );
   const {navigationActions} = await renderScreen(MapScreen, services);
   const layout = {x: 0, y: 0, width: 390, height: 700};
@@ -27,7 +29,7 @@ async function openLeedsPin() {
     });
   }
   await userEvent.press(screen.getByRole('button', {name: 'Leeds pin'}));
-  await screen.findByText('Leeds · 1 show in 2024');
+  await screen.findByText(/1 show in 2024|2 shows/);
   return {database: services.database, concertId, navigationActions};
 }
 
@@ -46,4 +48,16 @@ test("closes the panel when its venue's last concert is deleted", async () => {
 
   await screen.findByText('1 venue · 1 city');
   expect(screen.queryByText('Brudenell Social Club')).not.toBeOnTheScreen();
+});
+
+test("Android's back button returns from a venue to its pin's list", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openLeedsPin({...LEEDS_VENUE, name: 'Stylus'});
+  await userEvent.press(await screen.findByText('Stylus'));
+  await screen.findByText('Leeds · 1 show in 2024');
+  const [, pressBackButton] = addListener.mock.lastCall;
+
+  await act(async () => pressBackButton());
+
+  expect(screen.getByText('2 venues · 2 shows')).toBeOnTheScreen();
 });

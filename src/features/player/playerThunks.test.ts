@@ -9,6 +9,7 @@ import {
   playNextSong,
   playPreviousSong,
   playQueue,
+  playQueueFromStart,
   seekToPosition,
   togglePlayback,
 } from './playerThunks';
@@ -133,6 +134,23 @@ test.each([
     });
   },
 );
+
+test('Previous skips a song that has no preview', async () => {
+  const {audioPlayer, dispatch} = createPlayer();
+  await dispatch(playQueue(QUEUE, 3));
+
+  await dispatch(playPreviousSong());
+
+  expect(audioPlayer.source).toBe('https://audio.test/Bros');
+});
+
+test('playing from the start skips a first song that has no preview', async () => {
+  const {audioPlayer, dispatch} = createPlayer();
+
+  await dispatch(playQueueFromStart({...QUEUE, songs: QUEUE.songs.slice(2)}));
+
+  expect(audioPlayer.source).toBe('https://audio.test/Blush');
+});
 
 test('a slow load does not replace a song that was selected later', async () => {
   const player = createPlayer();

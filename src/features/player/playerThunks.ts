@@ -7,6 +7,7 @@ import {
   queueCleared,
   selectIsSongLoaded,
   selectNextIndex,
+  selectPreviousIndex,
   songSelected,
   songStarted,
   statusChanged,
@@ -53,6 +54,16 @@ export function playQueue(queue: PlayerQueue, startIndex: number): PlayerThunk {
   };
 }
 
+/** Plays the first song or, if it needs a preview and has none, the first song that has one. */
+export function playQueueFromStart(queue: PlayerQueue): PlayerThunk {
+  return async (dispatch, getState) => {
+    await dispatch(playQueue(queue, 0));
+    if (getState().player.failure !== 'noPreview') return;
+    const index = queue.songs.findIndex(song => song.previewUrl !== null);
+    if (index !== -1) await dispatch(playQueue(queue, index));
+  };
+}
+
 export function playSongAt(index: number): PlayerThunk {
   return async (dispatch, getState) => {
     const {queue} = getState().player;
@@ -72,8 +83,10 @@ export function playNextSong(): PlayerThunk {
 export function playPreviousSong(): PlayerThunk {
   return (dispatch, getState) => {
     const {currentIndex, positionMs} = getState().player;
-    const isRestart = currentIndex === 0 || positionMs > RESTART_THRESHOLD_MS;
-    return dispatch(playSongAt(isRestart ? currentIndex : currentIndex - 1));
+    const previousIndex = selectPreviousIndex(getState());
+    const isRestart =
+      previousIndex === null || positionMs > RESTART_THRESHOLD_MS;
+    return dispatch(playSongAt(isRestart ? currentIndex : previousIndex));
   };
 }
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppDispatch, useIsOnline} from '../../store/hooks';
 import type {PlayerQueue} from '../../store/playerSlice';
-import {playQueue} from './playerThunks';
+import {playQueue, playQueueFromStart} from './playerThunks';
 
 /** Returns a function that starts a queue or, offline, shows the notice. */
 export function usePlayQueue(): (
@@ -13,8 +13,9 @@ export function usePlayQueue(): (
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const isOnline = useIsOnline();
-  return (queue, startIndex = 0) => {
-    if (isOnline) dispatch(playQueue(queue, startIndex));
-    else showToast({message: t('failures.offline')});
+  return (queue, startIndex) => {
+    if (!isOnline) showToast({message: t('failures.offline')});
+    else if (startIndex === undefined) dispatch(playQueueFromStart(queue));
+    else dispatch(playQueue(queue, startIndex));
   };
 }

@@ -25,7 +25,7 @@ export const playlistsApi = api.injectEndpoints({
           return {
             error: {
               code: getErrorCode(error),
-              message: 'The playlist draft failed',
+              message: 'A catalogue request for the playlist draft failed',
             },
           };
         }

@@ -33,6 +33,7 @@ export async function openConcertOffline(fixtures, overrides) {
   await openConcert(fixtures, overrides);
   await getButton(fixtures.page, 'Playlist').waitFor();
   await fixtures.context.setOffline(true);
+  await fixtures.page.waitForFunction(() => !navigator.onLine);
 }
 
 export async function openArtist({user, openApp}, name) {
@@ -81,17 +82,4 @@ export async function openLinkPage(page) {
   const linkPage = page.context().waitForEvent('page');
   await pressButton(page, 'Link Apple Music');
   return linkPage;
-}
-
-export function failRequests(page, urlPattern, code) {
-  return page.route(urlPattern, route =>
-    route.fulfill({status: 503, json: {code, message: code}}),
-  );
-}
-
-export function disableCapability(page, name) {
-  return page.route('**/api/capabilities', async route => {
-    const capabilities = await (await route.fetch()).json();
-    await route.fulfill({json: {...capabilities, [name]: false}});
-  });
 }

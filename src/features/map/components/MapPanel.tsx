@@ -1,12 +1,10 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {
-  useCallback,
   useEffect,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {BackHandler, View} from 'react-native';
+import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -15,6 +13,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {useHardwareBack} from '../../../components/useHardwareBack';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {MOTION_DURATION_MS, RADII} from '../../../theme/metrics';
 
@@ -29,6 +28,8 @@ interface MapPanelProps {
   /** Drags the panel. */
   header: ReactNode;
   heights: MapPanelHeights;
+  /** Replaces `onClose` for Android's back button. */
+  onBack?: () => void;
   onClose: () => void;
 }
 
@@ -36,6 +37,7 @@ interface MapPanelProps {
 export function MapPanel({
   header,
   heights: {collapsed, expanded},
+  onBack,
   onClose,
   children,
 }: PropsWithChildren<MapPanelProps>): ReactElement {
@@ -47,18 +49,7 @@ export function MapPanel({
     [height, collapsed],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onClose();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBack(onBack ?? onClose);
 
   const dragGesture = Gesture.Pan()
     .onChange(event =>

@@ -55,6 +55,7 @@ export function VenueConcertsPanel({
   return (
     <MapPanel
       heights={heights}
+      onBack={onBack}
       onClose={onClose}
       header={
         <PanelHeader

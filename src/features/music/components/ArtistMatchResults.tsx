@@ -48,12 +48,13 @@ export function ArtistMatchResults({
   if (artists.length > 0)
     return <ListCard>{artists.map(renderArtist)}</ListCard>;
   if (isSearching) return <ListSkeleton rowCount={3} />;
+  const emptyReason = text.trim() === '' ? 'noText' : 'noResults';
   return (
     <EmptyState
       icon="account-search-outline"
       tone="neutral"
-      title={t('match.emptyTitle')}
-      message={t('match.emptyMessage')}
+      title={t(`match.${emptyReason}.title`)}
+      message={t(`match.${emptyReason}.message`)}
     />
   );
 }

@@ -9,6 +9,7 @@ import {Button} from '../../../components/primitives/Button';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
+import {usePlatform} from '../../../platform/PlatformContext';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {setVenueLocation} from '../setVenueLocation';
 import {LocationResults} from './LocationResults';
@@ -29,6 +30,7 @@ export function VenueLocationForm({
 }): ReactElement {
   const {t} = useTranslation(['places', 'common']);
   const navigation = useAppNavigation();
+  const {haptics} = usePlatform();
   const runMutation = useDatabaseMutation();
   const [text, setText] = useState(
     venue.locationPrecision === 'none' ? venue.city : '',
@@ -42,7 +44,7 @@ export function VenueLocationForm({
   const coordinates = getCoordinates(location);
   const hasChanges = !isEqual(location, toVenueLocation(venue));
 
-  // The guard has to render as clean before the screen can go back.
+  // `DiscardGuard` must render with `hasUnsavedChanges` false before `goBack`.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -58,11 +60,12 @@ export function VenueLocationForm({
   }
 
   async function saveLocation(): Promise<void> {
-    setIsSaved(
-      await runMutation((database, nowMs) =>
-        setVenueLocation(database, venue.id, location, nowMs),
-      ),
+    const isWritten = await runMutation((database, nowMs) =>
+      setVenueLocation(database, venue.id, location, nowMs),
     );
+    if (!isWritten) return;
+    haptics.playSuccess();
+    setIsSaved(true);
   }
 
   return (
@@ -73,7 +76,6 @@ export function VenueLocationForm({
           label={t('editor.save')}
           disabled={!hasChanges}
           onPress={saveLocation}
-          style={styles.fill}
         />
       }>
       <View style={styles.content}>
@@ -121,7 +123,6 @@ export function VenueLocationForm({
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
   content: {
     flex: 1,
     gap: 12,

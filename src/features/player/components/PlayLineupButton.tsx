@@ -8,11 +8,14 @@ import {
   type LineupArtist,
 } from '../../music/fetchLineupSongs';
 import {useMusicAvailability} from '../../music/useMusicAvailability';
-import {playQueue} from '../playerThunks';
+import {playQueueFromStart} from '../playerThunks';
 import {PlayPauseButton} from './PlayerButtons';
-import {TransportButton, type TransportButtonLook} from './TransportButton';
+import {
+  TransportButton,
+  type TransportButtonAppearance,
+} from './TransportButton';
 
-const LOOK: TransportButtonLook = {variant: 'square', size: 52};
+const APPEARANCE: TransportButtonAppearance = {variant: 'square', size: 52};
 
 interface PlayLineupButtonProps {
   /** Names the lineup in the notice that it has no songs. */
@@ -42,7 +45,7 @@ export function PlayLineupButton({
     try {
       const {songs} = await dispatch(fetchLineupSongs(artists));
       if (songs.length === 0) showToast({message: t('noSongs', {title})});
-      else dispatch(playQueue({id: queueId, songs}, 0));
+      else dispatch(playQueueFromStart({id: queueId, songs}));
     } catch (error) {
       showToast({message: getErrorMessage(error, 'music')});
     }
@@ -50,12 +53,12 @@ export function PlayLineupButton({
   }
 
   if (availability === 'notConfigured') return null;
-  if (isQueueActive) return <PlayPauseButton {...LOOK} />;
+  if (isQueueActive) return <PlayPauseButton {...APPEARANCE} />;
   return (
     <TransportButton
-      {...LOOK}
+      {...APPEARANCE}
       icon="play"
-      label={t('playLineup', {title})}
+      label={t('playLineup')}
       isLoading={isLoading}
       onPress={playLineup}
     />

@@ -3,16 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectNextIndex} from '../../../store/playerSlice';
 import {playNextSong, playPreviousSong, togglePlayback} from '../playerThunks';
-import {TransportButton, type TransportButtonLook} from './TransportButton';
+import {
+  TransportButton,
+  type TransportButtonAppearance,
+} from './TransportButton';
 
-export function PlayPauseButton(look: TransportButtonLook): ReactElement {
+export function PlayPauseButton(
+  appearance: TransportButtonAppearance,
+): ReactElement {
   const {t} = useTranslation('player');
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.player.status);
   const action = status === 'playing' ? 'pause' : 'play';
   return (
     <TransportButton
-      {...look}
+      {...appearance}
       icon={action}
       label={t(action)}
       isLoading={status === 'loading'}
@@ -21,12 +26,14 @@ export function PlayPauseButton(look: TransportButtonLook): ReactElement {
   );
 }
 
-export function PreviousButton(look: TransportButtonLook): ReactElement {
+export function PreviousButton(
+  appearance: TransportButtonAppearance,
+): ReactElement {
   const {t} = useTranslation('player');
   const dispatch = useAppDispatch();
   return (
     <TransportButton
-      {...look}
+      {...appearance}
       icon="skip-previous"
       label={t('previous')}
       onPress={() => dispatch(playPreviousSong())}
@@ -34,13 +41,15 @@ export function PreviousButton(look: TransportButtonLook): ReactElement {
   );
 }
 
-export function NextButton(look: TransportButtonLook): ReactElement {
+export function NextButton(
+  appearance: TransportButtonAppearance,
+): ReactElement {
   const {t} = useTranslation('player');
   const dispatch = useAppDispatch();
   const nextIndex = useAppSelector(selectNextIndex);
   return (
     <TransportButton
-      {...look}
+      {...appearance}
       icon="skip-next"
       label={t('next')}
       isDisabled={nextIndex === null}

@@ -8,12 +8,12 @@ import {useTheme} from '../../../theme/ThemeContext';
 
 const ICON_SIZE_RATIO = 0.62;
 
-export interface TransportButtonLook {
+export interface TransportButtonAppearance {
   variant?: 'plain' | 'circle' | 'square';
   size?: number;
 }
 
-interface TransportButtonProps extends TransportButtonLook {
+interface TransportButtonProps extends TransportButtonAppearance {
   icon: IconName;
   label: string;
   /** Shows a spinner and ignores presses. */
