@@ -1,8 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import {pick} from 'es-toolkit';
-import {openDevPool} from '../../dev/postgres';
 import {findBestPlace} from '../../server/src/places/searchPlaces';
-import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
+import {printLineResults} from './printLineResults';
 
 const PRINTED_FIELDS = [
   'name',
@@ -15,16 +13,9 @@ const PRINTED_FIELDS = [
 ] as const;
 
 /** Prints one JSON line for each line of the file: its best match, or null. */
-export async function inspectPlaces(filePath: string): Promise<void> {
-  const text = decodeCsv(await readFile(filePath));
-  const lines = text.match(/.*(\r\n|\r|\n)|.+/g) ?? [];
-  const pool = await openDevPool();
-  try {
-    for (const line of lines) {
-      const place = await findBestPlace(pool, line, []);
-      console.log(JSON.stringify(place && pick(place, PRINTED_FIELDS)));
-    }
-  } finally {
-    await pool.end();
-  }
+export function inspectPlaces(filePath: string): Promise<void> {
+  return printLineResults(filePath, Infinity, async (line, pool) => {
+    const place = await findBestPlace(pool, line, []);
+    return place && pick(place, PRINTED_FIELDS);
+  });
 }

@@ -15,7 +15,7 @@ const coreConfigSchema = z.object({
     .url({protocol: /^https?$/})
     .transform(url => url.replace(/\/$/, '')),
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().positive().default(10),
   SECRET_KEY: z.string().min(32),
   FILES_DIRECTORY: z.string(),
   LOG_LEVEL: z

@@ -13,7 +13,7 @@ export function scheduleJob(
   {name, intervalMs, runJob}: Job,
 ): void {
   const controller = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let currentRun: Promise<void> | undefined;
 
   function startRun(): void {

@@ -125,6 +125,11 @@ export async function createPopulatedUser(api) {
       email: user.email,
     }),
   );
+  // Another test file's server would delete these rows once their windows end.
+  await api.server.pool.query(
+    `update rate_limits set window_ends_at = 'infinity' where strpos(key, $1) > 0`,
+    [user.id],
+  );
   const [{sessionId}] = (await user.sendRequest('GET', '/sessions')).json();
   return {
     ...user,
