@@ -129,6 +129,19 @@ test('names the columns that are left out', async ({page, openApp}) => {
   await expect(page.getByText('Column left out: Genre')).toBeVisible();
 });
 
+test('quotes a value of an unnamed column that is left out', async ({
+  page,
+  openApp,
+}) => {
+  await openApp('/import');
+
+  await previewCsv(page, ['Date,Venue,,Artist', '2019-03-14,Koko,Beak,Low']);
+
+  await expect(
+    page.getByText('Column left out: Column 3 (“Beak”)'),
+  ).toBeVisible();
+});
+
 test('fixes several rows at once', async ({page, openApp}) => {
   await openApp('/import');
   await previewCsv(page, [HEADER, '2019-03-14,Low,', '2019-03-15,Beak,']);
@@ -170,6 +183,26 @@ test('brings the rest of a file after an upgrade', async ({
   await page.reload();
 
   await previewCsv(page, buildCsvLines(53));
+  await pressButton(page, 'Import 3 shows');
+
+  await expect.poll(() => countSyncedConcerts(user)).toBe(53);
+});
+
+test('imports only the remaining rows after an upgrade from the report', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  const lines = buildCsvLines(53);
+  await openApp('/import');
+  await previewCsv(page, lines.with(2, lines[1]));
+  await pressButton(page, 'Keep row 3');
+  await pressButton(page, 'Import 50 shows');
+  await getButton(page, 'See my shows').waitFor();
+
+  await pressButton(page, 'Upgrade');
+  await pressButton(page, /^Subscribe for/);
+  await pressButton(page, 'Import the rest');
   await pressButton(page, 'Import 3 shows');
 
   await expect.poll(() => countSyncedConcerts(user)).toBe(53);

@@ -1,6 +1,6 @@
 import {buildCsvLines} from '../builders/planCsv';
 import {openSettingsTab} from '../e2e/support/accountActions';
-import {pressButton} from '../e2e/support/actions';
+import {getButton, pressButton} from '../e2e/support/actions';
 import {
   importCsvLines,
   pickCsv,
@@ -69,7 +69,7 @@ export const scenes = [
       '03/04/2018,Low,Union Chapel',
       '05/06/2019,Beak,Scala',
     ]);
-    await page.getByText("Your dates don't settle it").waitFor();
+    await page.getByText('Your dates can be read more than one way').waitFor();
   }),
   defineImportScene('mapping-column', async page => {
     await pickCsv(page, LOG_LINES);
@@ -80,6 +80,15 @@ export const scenes = [
   defineImportScene('preview-free-limit', page =>
     previewCsv(page, buildCsvLines(212)),
   ),
+  {
+    name: 'preview-large-file',
+    async open({page, user, openApp}) {
+      await user.grantPremium();
+      await openApp('/import');
+      await previewCsv(page, buildCsvLines(2000));
+      await getButton(page, 'Import 2,000 shows').waitFor();
+    },
+  },
   defineImportScene('preview-invalid-rows', async page => {
     await openRowFilter(page, 'To fix');
     await page.getByRole('checkbox', {name: 'Row 5'}).click();
@@ -118,6 +127,12 @@ export const scenes = [
       '1949,Billie Holiday,Carnegie Hall',
     ]);
     await pressButton(page, 'Finish without importing');
+  }),
+  defineImportScene('report-after-upgrade', async page => {
+    await importCsvLines(page, buildCsvLines(212));
+    await pressButton(page, 'Upgrade');
+    await pressButton(page, /^Subscribe for/);
+    await getButton(page, 'Import the rest').waitFor();
   }),
   defineImportScene('undo', async page => {
     await importCsvLines(page, LOG_LINES);

@@ -17,7 +17,20 @@ export function ImportScreen(): ReactElement {
     setStep('mapping');
   }
 
-  if (draft && report) return <ReportStep draft={draft} report={report} />;
+  function previewRemainingRows(importedDraft: ImportDraft): void {
+    // The kept duplicates are in the diary now, and must not be imported again.
+    setDraft({...importedDraft, keptRowNumbers: new Set()});
+    setReport(undefined);
+  }
+
+  if (draft && report)
+    return (
+      <ReportStep
+        draft={draft}
+        report={report}
+        onImportRest={() => previewRemainingRows(draft)}
+      />
+    );
   return (
     <>
       {step === 'pick' && <PickStep draft={draft} onOpenDraft={openDraft} />}

@@ -1,11 +1,15 @@
 import {i18n} from '../../i18n/i18n';
+import type {ImportDraft} from './importDraft';
 import {CsvImportError} from '@stublight/domain/csvImport/CsvImportError';
 import type {RowResult} from '@stublight/domain/csvImport/plan/planImport';
 import type {
   InvalidRow,
   RowWarning,
 } from '@stublight/domain/csvImport/rows/parsedRow';
-import type {CsvTable} from '@stublight/domain/csvImport/table/readCsvTable';
+import {
+  getColumnValues,
+  type CsvTable,
+} from '@stublight/domain/csvImport/table/readCsvTable';
 import {truncateText} from '@stublight/domain/csvImport/values/truncateText';
 import {
   MAX_IMPORT_BYTES,
@@ -40,6 +44,18 @@ export function getColumnLabel(table: CsvTable, columnIndex: number): string {
     abbreviateCell(table.headers[columnIndex] ?? '') ||
     t('mapping.unnamedColumn', {columnNumber: columnIndex + 1})
   );
+}
+
+/** Names each unmapped column that has values. One without a header is quoted by its first value. */
+export function listOmittedColumns({table, mapping}: ImportDraft): string[] {
+  return mapping.columns.flatMap(({field}, index) => {
+    const [value] = field === null ? getColumnValues(table, index) : [];
+    if (value === undefined) return [];
+    const label = getColumnLabel(table, index);
+    return table.headers[index]
+      ? label
+      : t('preview.columnWithSample', {label, value: abbreviateCell(value)});
+  });
 }
 
 export function formatFileError(error: unknown): string {

@@ -1,3 +1,8 @@
+import {addDays} from 'date-fns/addDays';
+import {format} from 'date-fns/format';
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
+import fc from 'fast-check';
 import {detectDateOrder} from './detectDateOrder';
 import {parseDate} from './parseDate';
 import {parseTimes} from './parseTimes';
@@ -124,8 +129,108 @@ test.each([
     'dates whose order does not matter',
     ['2018-03-04', '4 May 2018', '05/05/2018', '03/2018'],
   ],
+  [
+    'yearFirst',
+    'one year of the last century',
+    ['98-04-05', '19-03-04', '20-03-05', '21-03-06'],
+  ],
+  ['dayFirst', 'a trailing two-digit year', ['19-03-04', '25-04-98']],
+  ['dayFirst', 'a leading single digit', ['25/04/18', '3/4/18']],
+  [
+    'dayFirst',
+    'rows that are sorted only with the year last',
+    [
+      '25/04/18',
+      '03/06/18',
+      '14/11/18',
+      '02/02/19',
+      '19/03/19',
+      '07/08/19',
+      '21/01/20',
+    ],
+  ],
+  [
+    null,
+    'dates that read with the year first or last',
+    ['19-03-04', '21-11-20'],
+  ],
+  [null, 'an equal day and month with a two-digit year', ['05/05/18']],
   [null, 'only ambiguous dates', ['03/04/2018', '05.06.2019', '2018-12-25']],
   [null, 'evidence for both orders', ['25/04/2018', '04/25/2018']],
 ])('detects the order %s from %s', (expected, _name, values) => {
   expect(detectDateOrder(values)).toBe(expected);
+});
+
+// 1950 to 2029
+const concertDate = fc
+  .nat(29_000)
+  .map(dayCount => addDays(new Date(1950, 0, 1, 12), dayCount));
+
+test.each([
+  ['yyyy-MM-dd', 'monthFirst'],
+  ['yyyyMMdd', 'dayFirst'],
+  ['yy-MM-dd', 'yearFirst'],
+  ['d/M/yyyy', 'dayFirst'],
+  ['dd.MM.yy', 'dayFirst'],
+  ['M/d/yy h:mm a', 'monthFirst'],
+  ['d-MMM-yy', 'monthFirst'],
+  ['EEEE, do MMMM yyyy', 'monthFirst'],
+  ['MMM d, yyyy', 'dayFirst'],
+])('reads any date written as %s in a %s column', (pattern, order) => {
+  fc.assert(
+    fc.property(concertDate, date => {
+      expect(
+        parseDate(format(date, pattern), {order, maxYear: 2031}).date,
+      ).toBe(format(date, 'yyyy-MM-dd'));
+    }),
+    {seed: 1},
+  );
+});
+
+test.each([
+  ['dd/MM/yy', 'dayFirst'],
+  ['MM/dd/yy', 'monthFirst'],
+  ['yy-MM-dd', 'yearFirst'],
+])('detects any column of %s as %s, or asks', (pattern, order) => {
+  fc.assert(
+    fc.property(fc.array(concertDate, {minLength: 1}), dates => {
+      expect([order, null]).toContain(
+        detectDateOrder(dates.map(date => format(date, pattern))),
+      );
+    }),
+    {seed: 2, numRuns: 500},
+  );
+});
+
+test('any text gives a calendar date or null', () => {
+  const fragment = fc.oneof(
+    fc.nat(40).map(String),
+    fc.nat(99_999).map(String),
+    fc.constantFrom(
+      '/',
+      '-',
+      '.',
+      ' ',
+      ' - ',
+      ':',
+      "'",
+      'Feb',
+      'Dec',
+      'pm',
+      '2019',
+    ),
+    fc.string({unit: 'grapheme', maxLength: 1}),
+  );
+
+  fc.assert(
+    fc.property(
+      fc.string({unit: fragment}),
+      fc.constantFrom(DAY_FIRST, MONTH_FIRST),
+      (text, context) => {
+        const result = parseDate(text, context);
+        expect(result === null || isValid(parseISO(result.date))).toBe(true);
+      },
+    ),
+    {seed: 3, numRuns: 2_000},
+  );
 });

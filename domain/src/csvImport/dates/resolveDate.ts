@@ -4,6 +4,9 @@ import type {DateToken, TokenizedDate} from './tokenizeDate';
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** For a file in which no date depends on the order. */
+export const DEFAULT_DATE_ORDER: DateOrder = 'dayFirst';
+
 export interface DateContext {
   order: DateOrder;
   /** The latest year that two digits can mean. */

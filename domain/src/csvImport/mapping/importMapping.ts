@@ -61,7 +61,7 @@ export function findMappingError({
   if (dateOrder === null) {
     return new CsvImportError(
       'ambiguous_date_order',
-      `The values of column ${findColumnIndex(columns, 'date') + 1} do not settle whether the day or the month is first`,
+      `The values of column ${findColumnIndex(columns, 'date') + 1} do not settle whether the day, the month or the year is first`,
     );
   }
   return null;

@@ -117,6 +117,14 @@ test('asks for the date order when no value settles it', () => {
   expect(findMappingError(mapping).code).toBe('ambiguous_date_order');
 });
 
+test('stops asking for the date order when the date column is left out', () => {
+  const table = readCsvTable('Date,Year,Artist,Venue\n03/04,2019,Low,Koko');
+
+  const mapping = assignField(table, suggestMapping(table, 'GBP'), 0, null);
+
+  expect(findMappingError(mapping)).toBeNull();
+});
+
 test('moves a single-column field to the column that is assigned it', () => {
   const table = readCsvTable('Date,Artist,Venue,Room\n2019,Low,Koko,Upstairs');
 

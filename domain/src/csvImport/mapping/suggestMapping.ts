@@ -1,5 +1,6 @@
 import {uniq} from 'es-toolkit';
 import {detectDateOrder} from '../dates/detectDateOrder';
+import {DEFAULT_DATE_ORDER} from '../dates/resolveDate';
 import {suggestSeparators} from '../names/separators';
 import {getColumnValues, type CsvTable} from '../table/readCsvTable';
 import {countValues} from '../values/countValues';
@@ -8,7 +9,11 @@ import {detectRatingScale} from '../values/parseRating';
 import {parseStatus} from '../values/parseStatus';
 import {detectBlankValues} from '../values/placeholders';
 import {REPEATABLE_FIELDS, type ImportField} from './importFields';
-import type {ColumnMapping, ImportMapping} from './importMapping';
+import {
+  findColumnIndex,
+  type ColumnMapping,
+  type ImportMapping,
+} from './importMapping';
 import {suggestFields} from './suggestFields';
 
 const UNMAPPED_COLUMN: ColumnMapping = {
@@ -77,14 +82,16 @@ export function assignField(
   field: ImportField | null,
 ): ImportMapping {
   const isExclusive = field !== null && !REPEATABLE_FIELDS.includes(field);
+  const columns = mapping.columns.map((column, index) => {
+    if (index === columnIndex) return suggestColumn(table, columnIndex, field);
+    return isExclusive && column.field === field ? UNMAPPED_COLUMN : column;
+  });
+  const hasDateColumn = findColumnIndex(columns, 'date') !== -1;
   return {
     ...mapping,
+    columns,
+    dateOrder: hasDateColumn ? mapping.dateOrder : DEFAULT_DATE_ORDER,
     ...suggestFieldOptions(table, columnIndex, field, mapping.currency),
-    columns: mapping.columns.map((column, index) => {
-      if (index === columnIndex)
-        return suggestColumn(table, columnIndex, field);
-      return isExclusive && column.field === field ? UNMAPPED_COLUMN : column;
-    }),
   };
 }
 
@@ -94,7 +101,7 @@ export function suggestMapping(
 ): ImportMapping {
   const emptyMapping: ImportMapping = {
     columns: table.headers.map(() => UNMAPPED_COLUMN),
-    dateOrder: 'dayFirst',
+    dateOrder: DEFAULT_DATE_ORDER,
     ratingScale: 5,
     currency: defaultCurrency,
     statusesByValue: new Map(),

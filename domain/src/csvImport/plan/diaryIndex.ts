@@ -1,4 +1,9 @@
 import type {ConcertInput} from '../../concerts/concertInput';
+import {
+  formatDuplicateKey,
+  getConcertIdentity,
+  type ConcertIdentity,
+} from '../../concerts/duplicateKey';
 import type {NameNormalizer} from './groupRows';
 
 /** The normalized name of a merged artist or venue, and of the record that it is merged into. */
@@ -7,8 +12,8 @@ type NameAlias = [name: string, canonicalName: string];
 /** What an import has to know of the existing diary. */
 export interface DiaryIndex {
   artistNames: string[];
-  /** One for each headliner of each concert, with normalized names. */
-  concerts: {date: string; venueName: string; headlinerName: string}[];
+  /** One for each headliner of each concert. */
+  concerts: ConcertIdentity[];
   artistAliases: NameAlias[];
   venueAliases: NameAlias[];
 }
@@ -34,23 +39,23 @@ export function createDuplicateFinder(
 ): (input: ConcertInput, rowNumber: number) => DuplicateSource | null {
   const artistAliases = new Map(diary.artistAliases);
   const venueAliases = new Map(diary.venueAliases);
-  const buildKey = (
-    date: string,
-    venueName: string,
-    headlinerName: string,
-  ): string =>
-    `${date}\n${venueAliases.get(venueName) ?? venueName}\n${artistAliases.get(headlinerName) ?? headlinerName}`;
+  const buildKey = ({
+    date,
+    venueName,
+    headlinerName,
+  }: ConcertIdentity): string =>
+    formatDuplicateKey({
+      date,
+      venueName: venueAliases.get(venueName) ?? venueName,
+      headlinerName: artistAliases.get(headlinerName) ?? headlinerName,
+    });
 
   const sourcesByKey = new Map<string, DuplicateSource>();
-  for (const {date, venueName, headlinerName} of diary.concerts)
-    sourcesByKey.set(buildKey(date, venueName, headlinerName), 'diary');
+  for (const identity of diary.concerts)
+    sourcesByKey.set(buildKey(identity), 'diary');
 
-  return ({date, venue, lineup}, rowNumber) => {
-    const key = buildKey(
-      date,
-      normalizeName(venue.name),
-      normalizeName(lineup[0]?.artist.name ?? ''),
-    );
+  return (input, rowNumber) => {
+    const key = buildKey(getConcertIdentity(input, normalizeName));
     const source = sourcesByKey.get(key) ?? null;
     if (source === null) sourcesByKey.set(key, rowNumber);
     return source;

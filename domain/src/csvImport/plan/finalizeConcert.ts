@@ -11,13 +11,12 @@ import type {NameNormalizer} from './groupRows';
 import type {MergedConcert} from './mergeRows';
 
 function promoteFirstArtist(lineup: LineupEntryInput[]): LineupEntryInput[] {
-  if (lineup[0]?.role === 'headliner') return lineup;
   return lineup.map((entry, index) =>
     index === 0 ? {...entry, role: 'headliner'} : entry,
   );
 }
 
-/** Removes repeated names, and cuts what exceeds a record's limits, with a warning. */
+/** Removes repeated names. Supplies a missing headliner and cuts what exceeds a record's limits, each with a warning. */
 export function finalizeConcert(
   {input, warnings}: MergedConcert,
   normalizeName: NameNormalizer,
@@ -29,16 +28,22 @@ export function finalizeConcert(
   const companions = uniqBy(input.companions, name => normalizeName(name));
   const hasLongNotes = input.notes.length > MAX_NOTES_LENGTH;
 
-  const limitWarnings: RowWarning[] = [];
+  const lacksHeadliner = needsHeadliner && lineup[0]?.role !== 'headliner';
+  const addedWarnings: RowWarning[] = [];
+  if (lacksHeadliner && input.festivalName === null)
+    addedWarnings.push({
+      code: 'missing_headliner',
+      value: lineup[0]?.artist.name,
+    });
   if (lineup.length > MAX_LINEUP_SIZE)
-    limitWarnings.push({code: 'truncated', field: 'artist'});
+    addedWarnings.push({code: 'truncated', field: 'artist'});
   if (companions.length > MAX_COMPANION_COUNT)
-    limitWarnings.push({code: 'truncated', field: 'companions'});
-  if (hasLongNotes) limitWarnings.push({code: 'truncated', field: 'notes'});
+    addedWarnings.push({code: 'truncated', field: 'companions'});
+  if (hasLongNotes) addedWarnings.push({code: 'truncated', field: 'notes'});
   return {
     input: {
       ...input,
-      lineup: (needsHeadliner ? promoteFirstArtist(lineup) : lineup).slice(
+      lineup: (lacksHeadliner ? promoteFirstArtist(lineup) : lineup).slice(
         0,
         MAX_LINEUP_SIZE,
       ),
@@ -47,6 +52,6 @@ export function finalizeConcert(
         ? truncateText(input.notes, MAX_NOTES_LENGTH)
         : input.notes,
     },
-    warnings: warnings.concat(limitWarnings),
+    warnings: warnings.concat(addedWarnings),
   };
 }

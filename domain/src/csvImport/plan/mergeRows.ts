@@ -15,7 +15,9 @@ function findHeadlinerRows(
 ): ValidRow[] {
   const statedRows = rows.filter(row => row.role === 'headliner');
   if (statedRows.length > 0) return statedRows;
-  const unmarkedRows = rows.filter(row => row.role === null);
+  const unmarkedRows = rows.filter(
+    row => row.role === null && row.input.lineup[0]?.role === 'headliner',
+  );
   const candidates = unmarkedRows.length > 0 ? unmarkedRows : rows;
   return headlinerRow === 'first'
     ? candidates.slice(0, 1)

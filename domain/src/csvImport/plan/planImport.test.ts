@@ -78,6 +78,18 @@ test('adds the opener of a repeated headliner', () => {
   });
 });
 
+test('does not take a row with only an opener for the headliner', () => {
+  expect(getLineups(planSameDate('Artist,Opener', [',Beak', 'Low,']))).toEqual([
+    ['Low', 'Beak'],
+  ]);
+});
+
+test('warns when an opener replaces a missing headliner', () => {
+  expect(planSameDate('Artist,Opener', [',Beak']).warnings).toEqual([
+    {rowNumber: 2, code: 'missing_headliner', value: 'Beak'},
+  ]);
+});
+
 test('joins the distinct notes of a group', () => {
   expect(
     planSameDate('Artist,Notes', ['Low,Quiet', 'Beak,Loud', 'Slint,Loud'])

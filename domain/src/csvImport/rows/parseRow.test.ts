@@ -55,6 +55,7 @@ test.each([
   ['Went with', '"Mum, Dad & Sam"', {companions: ['Mum', 'Dad', 'Sam']}],
   ['With', 'Solo', {companions: []}],
   ['Status', "Didn't go", {status: 'missed'}],
+  ['Status', 'Missed（ill）', {status: 'missed'}],
   ['Cancelled?', 'yes', {status: 'cancelled'}],
   ['Attended', 'no', {status: 'missed'}],
   ['Not seen', 'Beak', {artists: ['Low', 'Beak'], unseenArtists: ['Beak']}],

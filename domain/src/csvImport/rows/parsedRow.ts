@@ -22,6 +22,7 @@ export interface RowWarning {
     | 'unreadable'
     | 'truncated'
     | 'extra_cells'
+    | 'missing_headliner'
     | 'unattended_rating'
     | 'festival_without_lineup'
     | 'conflicting_prices';

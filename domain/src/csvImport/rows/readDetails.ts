@@ -26,15 +26,11 @@ export function readStatus(
   {statusesByValue}: ImportMapping,
   isFuture: boolean,
 ): ConcertStatus {
-  const status = reader.parseOptional(
-    'status',
-    text => statusesByValue.get(text) ?? null,
-  );
-  const blankStatus =
-    reader.hasColumn('status') && reader.getText('status') === ''
-      ? statusesByValue.get('')
-      : null;
-  const statedStatus = status ?? blankStatus ?? 'attended';
+  const text = reader.getText('status');
+  const status = reader.hasColumn('status') ? statusesByValue.get(text) : null;
+  if (text !== '' && !status)
+    reader.warnings.push({code: 'unreadable', field: 'status', value: text});
+  const statedStatus = status ?? 'attended';
   return isFuture && statedStatus !== 'cancelled' ? 'upcoming' : statedStatus;
 }
 

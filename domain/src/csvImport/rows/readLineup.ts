@@ -22,7 +22,9 @@ function removeVenueSuffix(title: string, venueName: string): string {
   const [, artist, preposition, suffix = ''] =
     /^(.+) (@|at) (.+)$/s.exec(title) ?? [];
   if (artist === undefined) return title;
-  const isVenue = normalizeName(suffix).startsWith(normalizeName(venueName));
+  const isVenue =
+    venueName !== '' &&
+    normalizeName(suffix).startsWith(normalizeName(venueName));
   return isVenue || preposition === '@' ? artist : title;
 }
 

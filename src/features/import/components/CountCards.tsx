@@ -14,6 +14,9 @@ interface Count {
   color: ColorName;
 }
 
+/** The largest count that fits on one line when three cards share a row. */
+const MAX_THREE_CARD_COUNT = 999;
+
 /** Totals side by side, or as a list where they do not fit. */
 export function CountCards({counts}: {counts: Count[]}): ReactElement {
   const {formatNumber} = useFormatters();
@@ -23,7 +26,9 @@ export function CountCards({counts}: {counts: Count[]}): ReactElement {
     value: formatNumber(count),
     valueColor: count === 0 ? 'textSubtle' : color,
   }));
-  if (!isNarrow)
+  const isCrowded =
+    counts.length > 2 && counts.some(({count}) => count > MAX_THREE_CARD_COUNT);
+  if (!isNarrow && !isCrowded)
     return (
       <View style={styles.row}>
         {cards.map(card => (

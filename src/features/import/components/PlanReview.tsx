@@ -9,9 +9,10 @@ import type {DraftProps} from '../importDraft';
 import {filterRowResults, isDuplicateRow, type RowFilter} from '../rowFilters';
 import {FixSheet} from './FixSheet';
 import {PlanSummary} from './PlanSummary';
-import {RowCard, type RowAction} from './RowCard';
 import {RowList} from './RowList';
+import {RowResultCard, type RowAction} from './RowResultCard';
 import {StepScreen} from './StepScreen';
+import {DEFAULT_DATE_ORDER} from '@stublight/domain/csvImport/dates/resolveDate';
 import type {
   ImportPlan,
   RowResult,
@@ -125,7 +126,7 @@ export function PlanReview({
       <RowList
         results={results}
         renderResult={result => (
-          <RowCard
+          <RowResultCard
             result={result}
             action={getRowAction(result)}
             isSelected={
@@ -152,7 +153,7 @@ export function PlanReview({
       <FixSheet
         {...fixSheet}
         rows={editedRows}
-        dateOrder={draft.mapping.dateOrder ?? 'dayFirst'}
+        dateOrder={draft.mapping.dateOrder ?? DEFAULT_DATE_ORDER}
         onSave={saveFix}
       />
     </StepScreen>

@@ -6,7 +6,7 @@ import {ChipRow} from '../../../components/primitives/ChipRow';
 import {Separator} from '../../../components/primitives/Separator';
 import {formatRowNumbers} from '../formatRowNumbers';
 import type {ImportDraft} from '../importDraft';
-import {getColumnLabel} from '../importMessages';
+import {listOmittedColumns} from '../importMessages';
 import {
   PREVIEW_ROW_COUNT,
   ROW_FILTERS,
@@ -15,17 +15,9 @@ import {
 } from '../rowFilters';
 import {CountCards} from './CountCards';
 import {FreeLimitNotice} from './FreeLimitNotice';
-import type {RowAction} from './RowCard';
+import type {RowAction} from './RowResultCard';
 import {ImportStepTitle} from './StepScreen';
 import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
-
-function listOmittedColumns({table, mapping}: ImportDraft): string[] {
-  return mapping.columns.flatMap(({field}, index) =>
-    field === null && table.rows.some(row => row.cells[index])
-      ? getColumnLabel(table, index)
-      : [],
-  );
-}
 
 interface PlanSummaryProps {
   draft: ImportDraft;
@@ -48,6 +40,10 @@ export function PlanSummary({
   const {t} = useTranslation('csvImport', {keyPrefix: 'preview'});
   const {rows, titleRowNumbers} = draft.table;
   const omittedColumns = useMemo(() => listOmittedColumns(draft), [draft]);
+  const duplicateCount = resultsByFilter.duplicate.filter(
+    result => result.skipReason,
+  ).length;
+  const invalidCount = resultsByFilter.invalid.length;
   const filters = ROW_FILTERS.filter(
     candidate => resultsByFilter[candidate].length > 0,
   );
@@ -67,14 +63,13 @@ export function PlanSummary({
         counts={[
           {caption: t('ready'), count: plan.concerts.length, color: 'success'},
           {
-            caption: t('duplicates'),
-            count: resultsByFilter.duplicate.filter(result => result.skipReason)
-              .length,
+            caption: t('duplicates', {count: duplicateCount}),
+            count: duplicateCount,
             color: 'textSubtle',
           },
           {
-            caption: t('invalid'),
-            count: resultsByFilter.invalid.length,
+            caption: t('invalid', {count: invalidCount}),
+            count: invalidCount,
             color: 'warning',
           },
         ]}

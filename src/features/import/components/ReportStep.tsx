@@ -8,28 +8,35 @@ import {Separator} from '../../../components/primitives/Separator';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {usePlatform} from '../../../platform/PlatformContext';
+import {useIsPremium} from '../../../store/hooks';
 import {shareCsv} from '../../export/shareFiles';
 import type {ImportDraft} from '../importDraft';
 import type {ImportReport} from '../useImportCommit';
 import {CountCards} from './CountCards';
 import {FreeLimitNotice} from './FreeLimitNotice';
-import {RowCard} from './RowCard';
 import {RowList} from './RowList';
+import {RowResultCard} from './RowResultCard';
 import {ImportStepTitle, StepScreen} from './StepScreen';
 import {UndoImportSheet} from './UndoImportSheet';
 import {formatSkippedRowsCsv} from '@stublight/domain/csvImport/formatSkippedRowsCsv';
 import {listSkippedRows} from '@stublight/domain/csvImport/plan/planImport';
 
+interface ReportStepProps {
+  draft: ImportDraft;
+  report: ImportReport;
+  /** Offered after an upgrade, if the free limit skipped rows. */
+  onImportRest: () => void;
+}
+
 export function ReportStep({
   draft,
   report,
-}: {
-  draft: ImportDraft;
-  report: ImportReport;
-}): ReactElement {
+  onImportRest,
+}: ReportStepProps): ReactElement {
   const {t} = useTranslation('csvImport');
   const navigation = useAppNavigation();
   const platform = usePlatform();
+  const isPremium = useIsPremium();
   const showToast = useShowToast();
   const [undoSheet, openUndoSheet] = useSheet();
   const {importJobId, plan} = report;
@@ -38,6 +45,9 @@ export function ReportStep({
     [plan],
   );
   const importedRowCount = plan.rowResults.length - skippedResults.length;
+  const canImportRest =
+    isPremium &&
+    skippedResults.some(result => result.skipReason === 'free_limit');
 
   function saveSkippedRows(): void {
     const csv = formatSkippedRowsCsv(draft.table, listSkippedRows(plan), {
@@ -58,14 +68,22 @@ export function ReportStep({
       step="report"
       isScrollable={false}
       actions={
-        <Button
-          label={t('report.action')}
-          onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
-        />
+        canImportRest ? (
+          <Button
+            icon="tray-arrow-down"
+            label={t('report.importRest')}
+            onPress={onImportRest}
+          />
+        ) : (
+          <Button
+            label={t('report.action')}
+            onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
+          />
+        )
       }>
       <RowList
         results={skippedResults}
-        renderResult={result => <RowCard result={result} />}>
+        renderResult={result => <RowResultCard result={result} />}>
         <ImportStepTitle
           step="report"
           title={importJobId === null ? t('report.emptyTitle') : undefined}

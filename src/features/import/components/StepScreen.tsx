@@ -1,4 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
+import {compact} from 'es-toolkit';
 import {
   useCallback,
   type PropsWithChildren,
@@ -37,7 +38,7 @@ export function ImportStepTitle({
 }): ReactElement {
   const {t} = useTranslation(['csvImport', 'common']);
   const heading = title ?? t(`${step}.title`);
-  useAnnouncement(heading);
+  useAnnouncement(compact([heading, description]).join('. '));
   return (
     <StepTitle
       overline={t('common:step', getStepPosition(step))}

@@ -53,7 +53,7 @@ function getOutcomeIcon({skipReason, warnings}: RowResult): {
   };
 }
 
-interface RowCardProps {
+interface RowResultCardProps {
   result: RowResult;
   action?: RowAction;
   /** A boolean shows a checkbox. */
@@ -61,12 +61,12 @@ interface RowCardProps {
   onToggleSelection?: () => void;
 }
 
-export function RowCard({
+export function RowResultCard({
   result,
   action,
   isSelected,
   onToggleSelection,
-}: RowCardProps): ReactElement {
+}: RowResultCardProps): ReactElement {
   const {t} = useTranslation('csvImport');
   const {rowNumber} = result.row;
   const texts = getRowTexts(result.row, useFormatters());
