@@ -16,14 +16,11 @@ interface RestoredRecords {
   archivedStorageKeys: Map<unknown, string>;
 }
 
-/** The result is the same on every restore until that concert is deleted too. */
-function deriveUsableId(
-  concertId: string,
-  retiredConcertIds: ReadonlySet<string>,
-): string {
-  return retiredConcertIds.has(concertId)
-    ? deriveUsableId(deriveId('restored', concertId), retiredConcertIds)
-    : concertId;
+/** The result is the same on every restore until that record is deleted too. */
+function deriveUsableId(id: string, deletedIds: ReadonlySet<string>): string {
+  return deletedIds.has(id)
+    ? deriveUsableId(deriveId('restored', id), deletedIds)
+    : id;
 }
 
 function prepareConcert(concert: SyncedRecord, id: string): SyncedRecord {
@@ -54,14 +51,26 @@ function moveChild(
     : movedChild;
 }
 
+/** The server may have purged a deleted attachment's file, so its copy gets a new `storageKey` too. */
+function prepareAttachment(
+  attachment: SyncedRecord,
+  deletedIds: ReadonlySet<string>,
+): SyncedRecord {
+  const id = deriveUsableId(attachment.id, deletedIds);
+  return id === attachment.id
+    ? attachment
+    : {...attachment, id, storageKey: deriveId(id, 'file')};
+}
+
 /**
  * Returns the archive's undeleted records as this diary has to store them. The
  * server ignores a purged concert's id for good, and may purge a deleted one at
- * any time, so each of `retiredConcertIds` gets a new id, as do its children.
+ * any time, so a concert in `deletedIds` gets a new id, as do its children. So
+ * does an attachment in `deletedIds`.
  */
 export function prepareRestoredRecords(
   archived: RecordsByTable,
-  retiredConcertIds: ReadonlySet<string>,
+  deletedIds: ReadonlySet<string>,
 ): RestoredRecords {
   const records: RecordsByTable = {};
   for (const table of TABLE_NAMES)
@@ -73,7 +82,7 @@ export function prepareRestoredRecords(
 
   const concertIds = new Map<unknown, string>();
   records.concerts = records.concerts?.map(concert => {
-    const id = deriveUsableId(concert.id, retiredConcertIds);
+    const id = deriveUsableId(concert.id, deletedIds);
     concertIds.set(concert.id, id);
     return prepareConcert(concert, id);
   });
@@ -84,12 +93,10 @@ export function prepareRestoredRecords(
       const concertId = concertIds.get(child.concertId);
       if (concertId === undefined) return [];
       const movedChild = moveChild(table, child, concertId);
-      if (table === 'attachments')
-        archivedStorageKeys.set(
-          movedChild.storageKey,
-          String(child.storageKey),
-        );
-      return movedChild;
+      if (table !== 'attachments') return movedChild;
+      const attachment = prepareAttachment(movedChild, deletedIds);
+      archivedStorageKeys.set(attachment.storageKey, String(child.storageKey));
+      return attachment;
     });
   }
 

@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {strToU8, unzipSync, zipSync} from 'fflate';
 import sql from 'sql-template-tag';
 import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
@@ -21,6 +22,9 @@ import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectConcerts} from '../../database/queries/concertQueries';
 import {selectRecords} from '../../database/selectRows';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
+import {deleteAttachment} from '../attachments/attachmentMutations';
+import {selectAttachments} from '../attachments/attachmentQueries';
+import {deleteOrphanedFiles} from '../attachments/deleteAttachmentFiles';
 import {importCsv} from '../import/importCsv';
 import {exportArchive} from './exportArchive';
 import {restoreArchive} from './restoreArchive';
@@ -91,18 +95,25 @@ const selectAllTables = ({database}) =>
     ),
   );
 
+const buildPhotoFields = concertId => ({
+  concertId,
+  kind: 'photo',
+  fileName: 'a.jpg',
+  storageKey: createRandomId(),
+  mime: 'image/jpeg',
+  bytes: 5,
+  uploadState: 'uploaded',
+});
+
+const readAttachmentText = ({fileStorage}, attachment) =>
+  fileStorage.readText(
+    fileStorage.getDocumentUri(getAttachmentPath(attachment)),
+  );
+
 async function addConcertWithCover() {
   const [concertId] = await addConcerts(device.database, {notes: 'Archived'});
   const id = createRandomId();
-  const fields = {
-    concertId,
-    kind: 'photo',
-    fileName: 'a.jpg',
-    storageKey: createRandomId(),
-    mime: 'image/jpeg',
-    bytes: 5,
-    uploadState: 'uploaded',
-  };
+  const fields = buildPhotoFields(concertId);
   device.fileStorage.writeFile(
     device.fileStorage.getDocumentUri(getAttachmentPath(fields)),
     'photo',
@@ -121,9 +132,7 @@ async function readOnlyCover(target) {
     'attachments',
     sql`id = ${concert.coverAttachmentId} and concertId = ${concert.id}`,
   );
-  const content = await target.fileStorage.readText(
-    target.fileStorage.getDocumentUri(getAttachmentPath(cover)),
-  );
+  const content = await readAttachmentText(target, cover);
   return {content, uploadState: cover.uploadState};
 }
 
@@ -195,6 +204,58 @@ test('brings back a deleted concert with its cover', async () => {
   expect(await readOnlyCover(device)).toEqual({
     content: 'photo',
     uploadState: 'pending',
+  });
+});
+
+describe('a photo that was deleted from an existing concert', () => {
+  let concertId;
+  let zipBytes;
+
+  beforeEach(async () => {
+    concertId = await addConcertWithCover();
+    zipBytes = await exportZip();
+    const [concert] = await getConcerts(device);
+    await deleteAttachment(
+      device.database,
+      concert,
+      concert.coverAttachmentId,
+      Date.now(),
+    );
+    await deleteOrphanedFiles(device.database, device.fileStorage);
+    await device.syncRecords();
+  });
+
+  test('is back with its file after the next sync', async () => {
+    await restoreZip(device, zipBytes);
+    await device.syncRecords();
+
+    const [photo] = await selectAttachments(device.database, concertId);
+    expect(await readAttachmentText(device, photo)).toBe('photo');
+  });
+
+  test('is not added again by a second restore', async () => {
+    await restoreZip(device, zipBytes);
+
+    expect(await restoreZip(device, zipBytes)).toMatchObject({
+      addedFileCount: 0,
+    });
+  });
+
+  test('is left out and counted if the concert has 50 attachments', async () => {
+    await writeChanges(device.database, Date.now(), () =>
+      range(50).map(() =>
+        planCreation(
+          'attachments',
+          createRandomId(),
+          buildPhotoFields(concertId),
+        ),
+      ),
+    );
+
+    expect(await restoreZip(device, zipBytes)).toMatchObject({
+      addedFileCount: 0,
+      excessFileCount: 1,
+    });
   });
 });
 

@@ -9,10 +9,10 @@ import {
   selectRows,
   toSqlList,
 } from '../../database/selectRows';
-import type {FileStorage} from '../../platform/FileStorage';
 import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {RECORDS_FILE_NAME} from './exportArchive';
+import {restoreAttachments, type OmittedFileCounts} from './restoreAttachments';
 import {runWithTemporaryDirectory} from './shareFiles';
 import {
   ArchiveError,
@@ -30,11 +30,10 @@ import {TABLE_NAMES} from '@stublight/domain/records/tables';
 
 type ArchiveAdapters = Pick<PlatformAdapters, 'fileStorage' | 'zipArchiver'>;
 
-export interface RestoreReport {
+export interface RestoreReport extends OmittedFileCounts {
   addedConcertCount: number;
+  addedFileCount: number;
   invalidRecordCount: number;
-  /** The attachments left out because neither the archive nor the diary has their file. */
-  missingFileCount: number;
 }
 
 async function extractRecordsJson(
@@ -53,49 +52,17 @@ async function extractRecordsJson(
   }
 }
 
-async function selectRetiredConcertIds(
-  database: Database,
-): Promise<Set<string>> {
+/** Returns the ids of deleted attachments, and of deleted or purged concerts. */
+async function selectDeletedIds(database: Database): Promise<Set<string>> {
   const deletedRows = await selectRows<{id: string}>(
     database,
-    sql`select id from concerts where deletedAt is not null`,
+    sql`select id from concerts where deletedAt is not null
+        union all select id from attachments where deletedAt is not null`,
   );
   return new Set([
     ...deletedRows.map(row => row.id),
     ...(await selectPurgedConcertIds(database)),
   ]);
-}
-
-/**
- * Copies the archive's files, and returns the attachments that are new to the diary,
- * queued for upload. A stored attachment gets its file too: it may never have been uploaded.
- */
-async function restoreAttachments(
-  database: Database,
-  fileStorage: FileStorage,
-  attachments: Attachment[],
-  getArchivedUri: (attachment: Attachment) => string,
-): Promise<{records: Attachment[]; missingFileCount: number}> {
-  const storedRows = await selectRows<{id: string}>(
-    database,
-    sql`select id from attachments`,
-  );
-  const storedIds = new Set(storedRows.map(row => row.id));
-
-  const records: Attachment[] = [];
-  let missingFileCount = 0;
-  for (const attachment of attachments) {
-    const archivedUri = getArchivedUri(attachment);
-    const uri = fileStorage.getDocumentUri(getAttachmentPath(attachment));
-    const isArchived = await fileStorage.fileExists(archivedUri);
-    if (isArchived && !(await fileStorage.fileExists(uri)))
-      await fileStorage.copyFile(archivedUri, uri);
-
-    if (storedIds.has(attachment.id)) continue;
-    if (isArchived) records.push({...attachment, uploadState: 'pending'});
-    else missingFileCount += 1;
-  }
-  return {records, missingFileCount};
 }
 
 /** Returns the records that are new, and the merges that differ from what is stored. */
@@ -137,16 +104,16 @@ export function restoreArchive(
     return database.write(async () => {
       const {records, archivedStorageKeys} = prepareRestoredRecords(
         archive.records,
-        await selectRetiredConcertIds(database),
+        await selectDeletedIds(database),
       );
-      const attachments = await restoreAttachments(
+      const {addedAttachments, ...omittedFileCounts} = await restoreAttachments(
         database,
         fileStorage,
         records.attachments as Attachment[],
         ({storageKey, mime}) =>
           `${directoryUri}/${getAttachmentPath({storageKey: archivedStorageKeys.get(storageKey) ?? storageKey, mime})}`,
       );
-      const changedRecords: RecordsByTable = {attachments: attachments.records};
+      const changedRecords: RecordsByTable = {attachments: addedAttachments};
       for (const table of TABLE_NAMES)
         changedRecords[table] ??= await mergeWithStoredRecords(
           database,
@@ -159,7 +126,8 @@ export function restoreArchive(
       return {
         addedConcertCount: (await countStoredConcerts()) - previousConcertCount,
         invalidRecordCount: archive.invalidRecordCount,
-        missingFileCount: attachments.missingFileCount,
+        addedFileCount: addedAttachments.length,
+        ...omittedFileCounts,
       };
     });
   });

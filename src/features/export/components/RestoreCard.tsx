@@ -5,31 +5,35 @@ import {usePlatform} from '../../../platform/PlatformContext';
 import {restoreArchive, type RestoreReport} from '../restoreArchive';
 import {useFileTask, type TaskOutcome} from '../useFileTask';
 import {TaskCard} from './TaskCard';
+import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
+
+const OMISSIONS = [
+  {countName: 'invalidRecordCount', messageKey: 'invalidRecords'},
+  {countName: 'missingFileCount', messageKey: 'missingFiles'},
+  {countName: 'excessFileCount', messageKey: 'excessFiles'},
+] as const;
 
 export function RestoreCard(): ReactElement {
   const {t} = useTranslation('diaryExport', {keyPrefix: 'restore'});
   const database = useDatabase();
   const platform = usePlatform();
 
-  function describeReport({
-    addedConcertCount,
-    invalidRecordCount,
-    missingFileCount,
-  }: RestoreReport): TaskOutcome[] {
-    const outcomes: TaskOutcome[] = [
-      {tone: 'success', message: t('done', {count: addedConcertCount})},
-    ];
-    if (invalidRecordCount > 0)
-      outcomes.push({
-        tone: 'warning',
-        message: t('invalidRecords', {count: invalidRecordCount}),
-      });
-    if (missingFileCount > 0)
-      outcomes.push({
-        tone: 'warning',
-        message: t('missingFiles', {count: missingFileCount}),
-      });
-    return outcomes;
+  function describeReport(report: RestoreReport): TaskOutcome[] {
+    const {addedConcertCount, addedFileCount} = report;
+    const message =
+      addedConcertCount === 0 && addedFileCount > 0
+        ? t('addedFiles', {count: addedFileCount})
+        : t('done', {count: addedConcertCount});
+    const warnings = OMISSIONS.filter(
+      ({countName}) => report[countName] > 0,
+    ).map(({countName, messageKey}): TaskOutcome => ({
+      tone: 'warning',
+      message: t(messageKey, {
+        count: report[countName],
+        maxFileCount: MAX_ATTACHMENTS_PER_CONCERT,
+      }),
+    }));
+    return [{tone: 'success', message}, ...warnings];
   }
 
   const task = useFileTask(async () => {
