@@ -1,4 +1,5 @@
 import {FAKE_ARTISTS} from '../../dev/fakes/music/fakeCatalog';
+import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {buildLineup} from '@stublight/domain/concerts/concertInput';
@@ -7,8 +8,8 @@ const IDLES = {
   name: 'IDLES',
   catalogId: FAKE_ARTISTS.find(artist => artist.name === 'IDLES').id,
 };
-const SHARED_LINEUPS = ['2022-03-04', '2024-11-23'].map(date => ({
-  date,
+const SHARED_LINEUPS = [30, 60].map(ageDayCount => ({
+  date: buildRelativeSchedule(-24 * ageDayCount).date,
   lineup: buildLineup([IDLES, {name: 'Sprints'}]),
 }));
 const getTopPick = page => getButton(page, /^Top pick Sprints/);

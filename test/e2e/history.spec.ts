@@ -9,6 +9,7 @@ import {
   pickCalendarDate,
   pressButton,
 } from './support/actions';
+import {disableToastTimeout} from './support/disableToastTimeout';
 import {expect, test} from './support/fixtures';
 import {
   chooseMergeTarget,
@@ -232,6 +233,7 @@ test.describe('Artist Page', () => {
   });
 
   test('Undo separates merged artists', async ({page}) => {
+    await disableToastTimeout(page);
     await chooseMergeTarget(page, 'Osees');
     await pressButton(page, 'Merge');
     await page.getByText('Seen 3 times').waitFor();
@@ -338,6 +340,7 @@ test.describe('Wishlist', () => {
   });
 
   test('Undo restores a removed item with its note', async ({page}) => {
+    await disableToastTimeout(page);
     await pressButton(page, 'More for Mitski');
     await pressButton(page, 'Remove from wishlist');
     await page.getByText('Your wishlist is empty').waitFor();

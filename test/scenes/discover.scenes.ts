@@ -1,5 +1,6 @@
 import {getButton, pressButton} from '../e2e/support/actions';
 import {openWishlist} from '../e2e/support/profileActions';
+import {defineLoadingScene} from './defineLoadingScene';
 
 const WISHLIST_NOTES = {
   Björk: 'Anywhere in Europe',
@@ -32,6 +33,7 @@ export const scenes = [
       await openDiscover(fixtures, 'Pick 1');
     },
   },
+  defineLoadingScene('recommendations-loading', '/discover'),
   {
     name: 'recommendations-empty',
     async open(fixtures) {

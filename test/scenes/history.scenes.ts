@@ -6,6 +6,7 @@ import {
   getProfilePath,
   submitNewName,
 } from '../e2e/support/profileActions';
+import {defineLoadingScene} from './defineLoadingScene';
 
 const LONG_NAME =
   'The World Is a Beautiful Place & I Am No Longer Afraid to Die';
@@ -59,6 +60,7 @@ export const scenes = [
     await page.getByRole('checkbox', {name: 'Missed'}).click();
   }),
   defineSearchScene('search-sort', page => pressButton(page, /^Sort/)),
+  defineLoadingScene('search-loading', '/search'),
   {
     name: 'search-empty',
     async open({page, openApp}) {
@@ -92,6 +94,7 @@ export const scenes = [
       await openProfile(fixtures, 'artists', LONG_NAME);
     },
   },
+  defineLoadingScene('artist-loading', '/artist/unknown'),
   {
     name: 'artist-missing',
     async open({page, openApp}) {

@@ -1,6 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import {useIsFocused} from '@react-navigation/native';
 import {startOfHour} from 'date-fns/startOfHour';
+import {noop} from 'es-toolkit';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
@@ -46,6 +47,8 @@ export function useRecommendationFeed(): RecommendationFeed | undefined {
     const controller = new AbortController();
     refreshCache(controller.signal).then(
       hasChanged => hasChanged && setCacheVersion(version => version + 1),
+      // If the cache cannot be written, the feed keeps its stored entries.
+      noop,
     );
     return () => controller.abort();
   }, [canRefresh, seedKey]);

@@ -5,6 +5,7 @@ import {SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Screen, ScrollScreen} from '../../components/layout/Screen';
 import {CardListSkeleton} from '../../components/lists/CardList';
 import type {MergeableTable} from '../../database/queries/mergeSql';
+import {useIsFirstSync} from '../../store/hooks';
 import {RADII} from '../../theme/metrics';
 
 interface ProfileFallbackProps {
@@ -18,7 +19,8 @@ export function ProfileFallback({
   isLoading,
 }: ProfileFallbackProps): ReactElement {
   const {t} = useTranslation(table);
-  if (isLoading) {
+  const isFirstSync = useIsFirstSync();
+  if (isLoading || isFirstSync) {
     return (
       <Screen title={t('title')}>
         <CardListSkeleton>

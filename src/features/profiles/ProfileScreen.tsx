@@ -48,7 +48,10 @@ export function ProfileScreen({
       artwork={<ArtistImage artist={profile} />}
       heroContent={
         <>
-          <Badge label={t('attendedCount', {count: history.attendedCount})} />
+          <Badge
+            tone="overlay"
+            label={t('attendedCount', {count: history.attendedCount})}
+          />
           <HeroTitle title={name} subtitle={subtitle} />
         </>
       }

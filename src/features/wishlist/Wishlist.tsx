@@ -8,6 +8,7 @@ import {IconButton} from '../../components/primitives/IconButton';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
+import {useIsFirstSync} from '../../store/hooks';
 import {useWishlistActions} from './useWishlistActions';
 import {WishlistEntryMenu} from './WishlistEntryMenu';
 
@@ -20,6 +21,7 @@ interface WishlistProps {
 export function Wishlist({entries, onAdd}: WishlistProps): ReactElement {
   const {t} = useTranslation('wishlist');
   const navigation = useAppNavigation();
+  const isFirstSync = useIsFirstSync();
   const {openConcertForm} = useWishlistActions();
   const [menuSheet, openMenuSheet] = useSheet();
   const [menuEntry, setMenuEntry] = useState<WishlistEntry>();
@@ -54,7 +56,8 @@ export function Wishlist({entries, onAdd}: WishlistProps): ReactElement {
     );
   }
 
-  if (entries === undefined) return <CardListSkeleton />;
+  if (entries === undefined || (isFirstSync && entries.length === 0))
+    return <CardListSkeleton />;
   return (
     <>
       <CardList

@@ -5,7 +5,7 @@ import {SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {CardList, CardListSkeleton} from '../../../components/lists/CardList';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useIsPremium} from '../../../store/hooks';
+import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
 import {RADII} from '../../../theme/metrics';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {useRecommendationFeed} from '../useRecommendationFeed';
@@ -17,10 +17,14 @@ export function Recommendations(): ReactElement {
   const {t} = useTranslation('discover');
   const navigation = useAppNavigation();
   const isPremium = useIsPremium();
+  const isFirstSync = useIsFirstSync();
   const feed = useRecommendationFeed();
   const {restoreArtists} = useRecommendationActions();
 
-  if (feed === undefined) {
+  if (
+    feed === undefined ||
+    (isFirstSync && feed.recommendations.length === 0)
+  ) {
     return (
       <CardListSkeleton>
         <SkeletonBlock height={196} borderRadius={RADII.ticket} />

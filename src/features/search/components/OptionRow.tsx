@@ -1,11 +1,7 @@
 import type {ReactElement} from 'react';
 import {Icon} from '../../../components/primitives/Icon';
 import {ListRow} from '../../../components/primitives/ListRow';
-
-const ICONS = {
-  radio: {checked: 'radiobox-marked', unchecked: 'radiobox-blank'},
-  checkbox: {checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline'},
-} as const;
+import {RadioIcon} from '../../../components/primitives/RadioIcon';
 
 interface OptionRowProps {
   role: 'radio' | 'checkbox';
@@ -18,17 +14,20 @@ export function OptionRow({
   isChecked,
   ...rowProps
 }: OptionRowProps): ReactElement {
-  const {checked, unchecked} = ICONS[rowProps.role];
   return (
     <ListRow
       {...rowProps}
       aria-checked={isChecked}
       trailing={
-        <Icon
-          name={isChecked ? checked : unchecked}
-          size={24}
-          color={isChecked ? 'accentText' : 'textSubtle'}
-        />
+        rowProps.role === 'radio' ? (
+          <RadioIcon isSelected={isChecked} />
+        ) : (
+          <Icon
+            name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={24}
+            color={isChecked ? 'accentText' : 'textSubtle'}
+          />
+        )
       }
     />
   );

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {ListSkeleton} from '../../../components/feedback/Skeleton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useIsFirstSync} from '../../../store/hooks';
 
 interface SearchEmptyStateProps {
   text: string;
@@ -16,6 +18,7 @@ export function SearchEmptyState({
 }: SearchEmptyStateProps): ReactElement {
   const {t} = useTranslation('search');
   const navigation = useAppNavigation();
+  const isFirstSync = useIsFirstSync();
   if (hasFilters) {
     return (
       <EmptyState
@@ -37,6 +40,7 @@ export function SearchEmptyState({
       />
     );
   }
+  if (isFirstSync) return <ListSkeleton />;
   return (
     <EmptyState
       icon="ticket-confirmation-outline"
