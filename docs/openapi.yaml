@@ -571,6 +571,7 @@ paths:
                       - wishlist_items
                       - chat_messages
                   additionalProperties:
+                    maxItems: 5000
                     type: array
                     items:
                       type: object
@@ -2256,6 +2257,8 @@ paths:
                                   - next
                                   - bestRated
                                   - worstRated
+                                  - mostExpensive
+                                  - cheapest
                               - type: 'null'
                           limit:
                             anyOf:

@@ -36,7 +36,7 @@ const syncMetadataSchema = z.object({
   updatedAt: epochMsSchema,
   deletedAt: epochMsSchema.nullable(),
   /** The last write of each field group, keyed by the group's first field. */
-  fieldTimestamps: z.record(z.string().regex(/^\w+$/), epochMsSchema),
+  fieldTimestamps: z.record(z.string().regex(/^\w{1,40}$/), epochMsSchema),
 });
 
 const preferencesSchema = syncMetadataSchema.extend({

@@ -1,9 +1,11 @@
+import {isPlainObject} from 'es-toolkit';
 import {z} from 'zod';
 import type {SyncedRecord, TableName} from './recordTypes';
 import {TABLE_NAMES} from './tables';
 
 export const MAX_PUSH_RECORD_COUNT = 5_000;
 export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
+const MAX_FIELD_TIMESTAMP_COUNT = 50;
 
 export type RecordsByTable = Partial<Record<TableName, SyncedRecord[]>>;
 
@@ -18,10 +20,26 @@ export function countRecords(
 
 const tableNameSchema = z.enum(TABLE_NAMES);
 
+/** Validation allocates an issue for each bad entry, so the entries are counted first. */
+const pushedRecordSchema = z
+  .looseObject({id: z.string()})
+  .refine(
+    ({fieldTimestamps}) =>
+      !isPlainObject(fieldTimestamps) ||
+      Object.keys(fieldTimestamps).length <= MAX_FIELD_TIMESTAMP_COUNT,
+    {
+      path: ['fieldTimestamps'],
+      error: `Must hold at most ${MAX_FIELD_TIMESTAMP_COUNT} entries`,
+    },
+  );
+
 /** Checks only the envelope: a malformed record is rejected by id, not with its request. */
 export const pushRequestSchema = z.object({
   records: z
-    .partialRecord(tableNameSchema, z.array(z.looseObject({id: z.string()})))
+    .partialRecord(
+      tableNameSchema,
+      z.array(pushedRecordSchema).max(MAX_PUSH_RECORD_COUNT),
+    )
     .refine(
       records => countRecords(records) <= MAX_PUSH_RECORD_COUNT,
       `Must hold at most ${MAX_PUSH_RECORD_COUNT} records`,
