@@ -1,3 +1,4 @@
+import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 import type {Queryable} from '../../database/createPool';
 import type {AssistantProvider, ExtractionContext} from '../AssistantProvider';
 import {loadKnownNames} from './concerts/loadKnownNames';
@@ -8,6 +9,11 @@ import {parseQuestion} from './questions/parseQuestion';
 import {parsePrintedText} from './scans/parsePrintedText';
 import {recognizeLines} from './scans/recognizeLines';
 import {tokenize} from './text/sentence';
+
+/** NFKC expands a ligature to as many as 18 characters, and the parser's work grows with them. */
+function limitExpansion(description: string): string {
+  return description.normalize('NFKC').slice(0, 2 * MAX_DESCRIPTION_LENGTH);
+}
 
 /** Reads English text by rules and dictionaries, without a language model. */
 export function createBuiltInProvider(database: Queryable): AssistantProvider {
@@ -25,7 +31,7 @@ export function createBuiltInProvider(database: Queryable): AssistantProvider {
 
   return {
     readDescription: async (text, context) =>
-      parseDescription(await loadParseContext(text, context)),
+      parseDescription(await loadParseContext(limitExpansion(text), context)),
 
     readImage: async (jpeg, context) => {
       const lines = await recognizeLines(jpeg);

@@ -1,6 +1,7 @@
 import {range, takeRightWhile, takeWhile} from 'es-toolkit';
 import {joinKeys, type Sentence, type Token} from './sentence';
 
+/** No name is longer. It bounds each search, whose cost would otherwise be cubic in a long list. */
 const MAX_PHRASE_WORD_COUNT = 14;
 
 /** Grammar words that continue a name when another of its words follows: "Kings of Leon". */
@@ -47,7 +48,7 @@ export function findPrefixLength(
   isMatch: (prefix: Token[]) => boolean,
 ): number {
   return (
-    range(tokens.length, 0, -1).find(length =>
+    range(Math.min(tokens.length, MAX_PHRASE_WORD_COUNT), 0, -1).find(length =>
       isMatch(tokens.slice(0, length)),
     ) ?? 0
   );
@@ -58,9 +59,11 @@ export function findSuffixIndex(
   tokens: Token[],
   isMatch: (suffix: Token[]) => boolean,
 ): number {
+  const firstIndex = Math.max(1, tokens.length - MAX_PHRASE_WORD_COUNT);
   return (
-    range(1, tokens.length).find(index => isMatch(tokens.slice(index))) ??
-    tokens.length
+    range(firstIndex, tokens.length).find(index =>
+      isMatch(tokens.slice(index)),
+    ) ?? tokens.length
   );
 }
 
