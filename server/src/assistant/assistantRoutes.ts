@@ -11,7 +11,6 @@ import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {requirePremium} from '../billing/premiumStatus';
 import {enforceRateLimit} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';
-import {hashToken} from '../secrets';
 import {getOrGenerateBio} from './artistBios';
 import {isModelTask} from './assistantConfig';
 import {createAssistantProvider} from './createAssistantProvider';
@@ -28,7 +27,7 @@ export const assistantRoutes: FastifyPluginAsyncZod = async server => {
   server.addHook('onRequest', async ({method, session}) => {
     if (method !== 'POST') return;
     await enforceRateLimit(pool, {
-      key: `assistant:${hashToken(session.userId)}`,
+      key: `assistant:${session.userId}`,
       maxRequestCount: MAX_REQUESTS_PER_HOUR,
       windowSeconds: secondsInHour,
     });

@@ -1,5 +1,5 @@
 import {MAX_SCAN_PIXELS} from '@stublight/domain/assistant/extractionSchemas';
-import {fileTypeFromBuffer} from 'file-type';
+import {detectFileFormat} from '@stublight/domain/attachments/fileFormats';
 import {resizeToJpeg} from '../../files/resizeToJpeg';
 import {HttpError} from '../../http/HttpError';
 
@@ -9,7 +9,7 @@ const SCAN_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 export async function decodeScanImage(body: unknown): Promise<Buffer> {
   const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
   try {
-    const {mime = 'unknown'} = (await fileTypeFromBuffer(bytes)) ?? {};
+    const mime = detectFileFormat(bytes)?.mime ?? 'unknown';
     if (!SCAN_MIME_TYPES.includes(mime))
       throw new Error(`type ${mime} is not in ${SCAN_MIME_TYPES.join(', ')}`);
     return await resizeToJpeg(bytes, {
