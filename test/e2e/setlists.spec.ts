@@ -136,3 +136,11 @@ test('Concert Detail marks only the song heard for the first time', async ({
     '01SmileFirst time live',
   );
 });
+
+test("a tap on a switch's label toggles it", async ({editorPage: page}) => {
+  await pressButton(page, '2, Bros');
+
+  await page.getByRole('dialog').getByText('Encore').click();
+
+  await expect(page.getByRole('switch', {name: 'Encore'})).toBeChecked();
+});

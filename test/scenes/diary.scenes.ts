@@ -149,6 +149,7 @@ export const scenes = [
   },
   {
     name: 'form-time',
+    isMain: true,
     async open({page, openApp}) {
       await openApp('/add');
       await pressButton(page, 'Time');

@@ -125,6 +125,9 @@ export const scenes = [
     async open({page, context}) {
       await page.goto('/s/unknown');
       await getButton(page, 'Close').waitFor();
+      await page.evaluate(() =>
+        Promise.all([...document.fonts].map(font => font.load())),
+      );
       await context.setOffline(true);
       await page.getByText("You're offline").waitFor();
     },

@@ -3,8 +3,11 @@ import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADII} from '../../theme/metrics';
+import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {AppText} from '../primitives/AppText';
 import {Touchable} from '../primitives/Touchable';
+
+const MAX_NARROW_COLUMN_COUNT = 4;
 
 interface OptionGridProps {
   label: string;
@@ -24,7 +27,11 @@ export function OptionGrid({
 }: OptionGridProps): ReactElement {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
-  const rowLength = Math.min(columnCount, Math.ceil(columnCount / fontScale));
+  const isNarrow = useIsNarrowLayout();
+  const rowLength = Math.min(
+    isNarrow ? MAX_NARROW_COLUMN_COUNT : columnCount,
+    Math.ceil(columnCount / fontScale),
+  );
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {chunk(options, rowLength).map((rowOptions, rowIndex) => (
@@ -44,6 +51,7 @@ export function OptionGrid({
                 ]}>
                 <AppText
                   variant="label"
+                  align="center"
                   color={isSelected ? 'onAccentFill' : 'text'}>
                   {option.label}
                 </AppText>

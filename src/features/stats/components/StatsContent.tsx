@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
 import type {Stats} from '../selectStats';
@@ -11,6 +10,7 @@ import {Milestones} from './Milestones';
 import {MonthChart, WeekdayChart, YearChart} from './PeriodCharts';
 import {Rankings} from './Rankings';
 import {SpendingCard} from './SpendingCard';
+import {StatsSkeleton} from './StatsSkeleton';
 import {Totals} from './Totals';
 
 export function StatsContent({
@@ -23,16 +23,8 @@ export function StatsContent({
   const isPremium = useIsPremium();
   const isFirstSync = useIsFirstSync();
 
-  if (stats === undefined || (stats.concertCount === 0 && isFirstSync)) {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={96} />
-        <SkeletonBlock height={96} />
-        <SkeletonBlock height={190} />
-        <SkeletonBlock height={190} />
-      </Skeleton>
-    );
-  }
+  if (stats === undefined || (stats.concertCount === 0 && isFirstSync))
+    return <StatsSkeleton />;
   if (stats.concertCount === 0) {
     return (
       <EmptyState
