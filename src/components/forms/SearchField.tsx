@@ -15,7 +15,7 @@ interface SearchFieldProps extends AppTextInputProps {
 
 export function SearchField(fieldProps: SearchFieldProps): ReactElement {
   const {t} = useTranslation(['search', 'common']);
-  const {label, value, onChangeText} = fieldProps;
+  const {label, value, onChangeText, maxLength = MAX_QUERY_LENGTH} = fieldProps;
   return (
     <TextField
       isLabelHidden
@@ -24,11 +24,9 @@ export function SearchField(fieldProps: SearchFieldProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      maxLength={MAX_QUERY_LENGTH}
+      maxLength={maxLength}
       warning={
-        value.length >= MAX_QUERY_LENGTH
-          ? t('queryAtLimit', {maxLength: MAX_QUERY_LENGTH})
-          : undefined
+        value.length >= maxLength ? t('queryAtLimit', {maxLength}) : undefined
       }
       trailing={
         value !== '' && (

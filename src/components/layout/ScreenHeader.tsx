@@ -6,11 +6,12 @@ import {MIN_TOUCH_SIZE, SCREEN_GUTTER} from '../../theme/metrics';
 import {AppText} from '../primitives/AppText';
 import {IconButton} from '../primitives/IconButton';
 import {useAppNavigation} from '../useAppNavigation';
+import {useHardwareBack} from '../useHardwareBack';
 
 export interface ScreenHeaderProps {
   title: string;
   backButton?: 'back' | 'close';
-  /** Replaces `navigation.goBack`. */
+  /** Replaces `navigation.goBack`, for Android's back button too. */
   onBack?: () => void;
   headerAction?: ReactNode;
 }
@@ -24,6 +25,7 @@ export function ScreenHeader({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  useHardwareBack(onBack);
   return (
     <View style={[styles.header, {marginTop: insets.top}]}>
       <IconButton

@@ -16,6 +16,7 @@ import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps} from '../../routes';
 import {useIsOnline} from '../../store/hooks';
 import {SCREEN_GUTTER} from '../../theme/metrics';
+import {useMusicAvailability} from '../music/useMusicAvailability';
 import {ShareableTicket} from './components/ShareableTicket';
 import {SharedNotice} from './SharedNotice';
 import {useTicketSharing} from './useTicketSharing';
@@ -39,6 +40,7 @@ function ShareConcertContent({
   const {t} = useTranslation('sharing');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const isMusicConfigured = useMusicAvailability() !== 'notConfigured';
   const ticketRef = useRef<View>(null);
   const trackCount = useDatabaseQuery(countPlaylistTracks, concert.id);
   const [shareTicket, {activeMode, error}] = useTicketSharing(
@@ -82,7 +84,7 @@ function ShareConcertContent({
               title={t('privacy.title')}
               subtitle={t('privacy.subtitle')}
             />
-            {trackCount !== undefined && (
+            {isMusicConfigured && trackCount !== undefined && (
               <ListRow
                 icon="playlist-music"
                 title={t('playlist.title')}

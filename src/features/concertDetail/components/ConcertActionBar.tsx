@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useMusicAvailability} from '../../music/useMusicAvailability';
 import {PlayConcertButton} from '../../player/PlayConcertButton';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
@@ -15,16 +16,19 @@ export function ConcertActionBar({
   const {t} = useTranslation('concertDetail');
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowLayout();
+  const isMusicConfigured = useMusicAvailability() !== 'notConfigured';
   const concertId = concert.id;
   return (
     <View style={styles.bar}>
-      <Button
-        variant="secondary"
-        icon={isNarrow ? undefined : 'playlist-music'}
-        label={t('playlist')}
-        onPress={() => navigation.navigate('Playlist', {concertId})}
-        style={styles.button}
-      />
+      {isMusicConfigured && (
+        <Button
+          variant="secondary"
+          icon={isNarrow ? undefined : 'playlist-music'}
+          label={t('playlist')}
+          onPress={() => navigation.navigate('Playlist', {concertId})}
+          style={styles.button}
+        />
+      )}
       <Button
         variant="secondary"
         icon={isNarrow ? undefined : 'export-variant'}
