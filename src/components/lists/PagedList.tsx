@@ -3,10 +3,9 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {range} from 'es-toolkit';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import type {Page, PageRange} from '../../database/queries/pageQueries';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {RADII} from '../../theme/metrics';
 import {SkeletonBlock} from '../feedback/Skeleton';
-import {useCurrentMinute} from '../useCurrentMinute';
 import {CardList, CardListSkeleton} from './CardList';
 
 /** More rows than a screen shows. */
@@ -54,11 +53,10 @@ export function PagedList<Query, Item>({
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [queryKey]);
 
-  const page = useDatabaseQuery(
+  const page = useTimeDependentQuery(
     selectPage,
     query,
     getPageRange(position.blockIndex),
-    useCurrentMinute(),
   );
   const totalCount = page?.totalCount ?? 0;
   const rowIndexes = useMemo(() => range(totalCount), [totalCount]);

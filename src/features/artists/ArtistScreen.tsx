@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SheetAction} from '../../components/sheets/ActionSheet';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {useCapabilities} from '../../store/capabilitiesApi';
 import {ArtistBioSection} from '../bios/ArtistBioSection';
@@ -23,10 +22,9 @@ export function ArtistScreen({
 }: ScreenProps<'Artist'>): ReactElement {
   const {t} = useTranslation('artists');
   const hasCatalog = useCapabilities()?.music;
-  const details = useDatabaseQuery(
+  const details = useTimeDependentQuery(
     selectArtistDetails,
     route.params.artistId,
-    useCurrentMinute(),
   );
   if (!details)
     return (

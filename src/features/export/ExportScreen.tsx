@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {OfflineNotice} from '../../components/feedback/Notice';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {StepTitle} from '../../components/layout/StepTitle';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {countConcerts} from '../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {useAppDispatch, useIsOnline} from '../../store/hooks';
 import {ArchiveCard} from './components/ArchiveCard';
 import {RestoreCard} from './components/RestoreCard';
@@ -17,7 +16,7 @@ export function ExportScreen(): ReactElement {
   const {t} = useTranslation('diaryExport');
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const concertCount = useDatabaseQuery(countConcerts, {}, useCurrentMinute());
+  const concertCount = useTimeDependentQuery(countConcerts, {});
   const csvTask = useFileTask(() => dispatch(exportCsv(Date.now())));
   return (
     <ScrollScreen title={t('title')}>

@@ -5,7 +5,6 @@ import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import type {SheetState} from '../../components/sheets/Sheet';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {
   mergeProfile,
@@ -13,7 +12,7 @@ import {
 } from '../../database/mutations/profileMutations';
 import type {MergeableTable} from '../../database/queries/mergeSql';
 import type {Profile} from '../../database/queries/profileQueries';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {formatProfileName} from './formatProfileName';
 import {selectMergeSummary} from './selectMergeSummary';
 
@@ -35,12 +34,7 @@ export function MergeSheet({
   const {t} = useTranslation([table, 'artists', 'search', 'common']);
   const runMutation = useDatabaseMutation();
   const showToast = useShowToast();
-  const summary = useDatabaseQuery(
-    selectMergeSummary,
-    table,
-    source.id,
-    useCurrentMinute(),
-  );
+  const summary = useTimeDependentQuery(selectMergeSummary, table, source.id);
 
   function undoMerge(): void {
     runMutation((database, nowMs) =>

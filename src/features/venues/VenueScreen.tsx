@@ -4,8 +4,7 @@ import {StyleSheet} from 'react-native';
 import {formatVenueLocation} from '../../components/concerts/formatVenueLocation';
 import {Section} from '../../components/layout/Section';
 import {Button} from '../../components/primitives/Button';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {VenueMapSection} from '../map/VenueMapSection';
 import {openDirections} from '../places/openDirections';
@@ -20,10 +19,9 @@ export function VenueScreen({
   navigation,
 }: ScreenProps<'Venue'>): ReactElement {
   const {t} = useTranslation('venues');
-  const details = useDatabaseQuery(
+  const details = useTimeDependentQuery(
     selectVenueDetails,
     route.params.venueId,
-    useCurrentMinute(),
   );
   if (!details)
     return <ProfileFallback table="venues" isLoading={details === undefined} />;

@@ -17,6 +17,8 @@ export function RowList({
 }: PropsWithChildren<RowListProps>): ReactElement {
   return (
     <FlashList
+      // Focusable, so that a keyboard can scroll rows that have no button.
+      tabIndex={0}
       data={results}
       keyExtractor={({row}) => String(row.rowNumber)}
       renderItem={({item}) => (

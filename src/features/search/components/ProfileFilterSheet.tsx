@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/feedback/Notice';
 import {SearchField} from '../../../components/forms/SearchField';
 import {Sheet} from '../../../components/sheets/Sheet';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
 import {selectProfilePage} from '../../../database/queries/profileQueries';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {buildProfileFilter} from '../../profiles/buildProfileFilter';
 import {ProfileRow} from '../../profiles/ProfileRow';
 import type {FilterSheetProps} from './FilterSheetProps';
@@ -21,11 +20,10 @@ interface ProfilePickerProps {
 function ProfilePicker({table, onSelect}: ProfilePickerProps): ReactElement {
   const {t} = useTranslation('search');
   const [text, setText] = useState('');
-  const page = useDatabaseQuery(
+  const page = useTimeDependentQuery(
     selectProfilePage,
     {table, text},
     SUGGESTION_RANGE,
-    useCurrentMinute(),
   );
   return (
     <>
