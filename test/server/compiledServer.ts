@@ -3,11 +3,11 @@ import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import {inject} from 'vitest';
 import {startFakeInbox} from '../../dev/fakes/inbox/startFakeInbox';
 import {signInByEmail} from '../../dev/signInByEmail';
 import {sendApiRequest} from '../../src/store/sendApiRequest';
+import {findFreePort} from './findFreePort';
 import {createUniqueEmail} from './testApi';
 
 /** `globalSetup.ts` builds it. */
@@ -23,7 +23,7 @@ const PEAK_MEMORY_REPORTER_URL =
 /** Runs the production entry point in a child process, with a fake inbox, on the test run's database. */
 export async function startCompiledServer(environmentOverrides = {}) {
   const inbox = await startFakeInbox(0);
-  const port = await getPort({host: '127.0.0.1'});
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const filesDirectory = await mkdtemp(
     path.join(os.tmpdir(), 'stublight-files-'),
