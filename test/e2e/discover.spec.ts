@@ -2,6 +2,7 @@ import {FAKE_ARTISTS} from '../../dev/fakes/music/fakeCatalog';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
+import {relaunchOffline} from './support/networkActions';
 import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
 const IDLES = {
@@ -95,13 +96,12 @@ test.describe('with premium', () => {
     await expect(page.getByText('Not seen yet')).toBeVisible();
   });
 
-  test('cached similar artists show after a launch without the API', async ({
+  test('cached similar artists show after an offline launch', async ({
     page,
   }) => {
     await getSimilarArtist(page).waitFor();
-    await page.route('**/api/**', route => route.abort());
 
-    await page.reload();
+    await relaunchOffline(page);
 
     await expect(getSimilarArtist(page)).toBeVisible();
   });

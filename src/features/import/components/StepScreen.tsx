@@ -1,13 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {compact} from 'es-toolkit';
-import {
-  useCallback,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {type PropsWithChildren, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler} from 'react-native';
 import {ProgressBar} from '../../../components/feedback/ProgressBar';
 import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {Screen, ScrollScreen} from '../../../components/layout/Screen';
@@ -67,20 +60,6 @@ export function StepScreen({
   const {t} = useTranslation(['csvImport', 'common']);
   const position = getStepPosition(step);
   const Layout = isScrollable ? ScrollScreen : Screen;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack) return undefined;
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onBack();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 
   return (
     <Layout
