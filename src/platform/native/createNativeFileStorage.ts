@@ -6,6 +6,7 @@ import {
   read,
   readdir,
   readFile,
+  stat,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {fromBase64} from '@exodus/bytes/base64.js';
@@ -39,10 +40,12 @@ export function createNativeFileStorage(): FileStorage {
     getCacheUri: relativePath =>
       convertPathToUri(`${CACHE_DIRECTORY}/${relativePath}`),
     fileExists: uri => exists(convertUriToPath(uri)),
-    readBytes: async (uri, maxByteCount) => {
+    readBytes: async (uri, maxByteCount = Infinity) => {
       const path = convertUriToPath(uri);
+      const {size} = await stat(path);
+      // On Android `read` rejects for an empty file.
       return fromBase64(
-        maxByteCount === undefined
+        size <= maxByteCount
           ? await readFile(path, 'base64')
           : await read(path, maxByteCount, 0, 'base64'),
       );
