@@ -1,10 +1,14 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {useShowToast} from '../../components/feedback/ToastProvider';
+import {useAppNavigation} from '../../components/useAppNavigation';
 import {isDatabaseOwner} from '../../database/databaseOwner';
 import {useAppDispatch} from '../../store/hooks';
 import {countUnsyncedItems} from '../account/unsyncedQueries';
 import type {AccountSwitchSheetProps} from './components/AccountSwitchSheet';
+import {revokeToken} from './revokeToken';
 import {startSession} from './startSession';
 import type {Session} from '@stublight/domain/account/authSchemas';
 
@@ -15,11 +19,24 @@ interface SessionStart {
 }
 
 export function useSessionStart(): SessionStart {
+  const {t} = useTranslation('auth');
   const database = useDatabase();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
   const [pendingSession, setPendingSession] = useState<Session | null>(null);
 
-  async function requestSessionStart(session: Session): Promise<void> {
+  function discardSession(session: Session): void {
+    dispatch(revokeToken(session.token));
+    navigation.popTo('SignIn');
+  }
+
+  function handleStartFailure(session: Session): void {
+    showToast({message: t('startFailed')});
+    discardSession(session);
+  }
+
+  async function startOrConfirmSession(session: Session): Promise<void> {
     const isOwner = await isDatabaseOwner(database, session.account.id);
     const unsyncedCounts = await countUnsyncedItems(database);
     if (isOwner || unsyncedCounts.length === 0)
@@ -29,10 +46,14 @@ export function useSessionStart(): SessionStart {
   }
 
   return {
-    requestSessionStart,
+    requestSessionStart: session =>
+      startOrConfirmSession(session).catch(() => handleStartFailure(session)),
     sheetProps: {
       session: pendingSession,
       onClose: () => setPendingSession(null),
+      onConfirm: session =>
+        dispatch(startSession(session)).catch(() => handleStartFailure(session)),
+      onCancel: discardSession,
     },
   };
 }

@@ -4,35 +4,31 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {useDeferredSheetAction} from '../../../components/sheets/useDeferredSheetAction';
-import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useAppDispatch} from '../../../store/hooks';
-import {revokeToken} from '../revokeToken';
-import {startSession} from '../startSession';
 import type {Session} from '@stublight/domain/account/authSchemas';
 
 export interface AccountSwitchSheetProps {
   /** The session that awaits confirmation. Null closes the sheet. */
   session: Session | null;
   onClose: () => void;
+  onConfirm: (session: Session) => void;
+  onCancel: (session: Session) => void;
 }
 
 export function AccountSwitchSheet({
   session,
   onClose,
+  onConfirm,
+  onCancel,
 }: AccountSwitchSheetProps): ReactElement {
   const {t} = useTranslation('auth', {keyPrefix: 'switchAccount'});
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const {closeThenRun, onHidden} = useDeferredSheetAction(onClose);
 
   function confirmSwitch(): void {
-    if (session) closeThenRun(() => dispatch(startSession(session)));
+    if (session) closeThenRun(() => onConfirm(session));
   }
 
   function cancelSwitch(): void {
-    if (!session) return;
-    dispatch(revokeToken(session.token));
-    closeThenRun(() => navigation.popTo('SignIn'));
+    if (session) closeThenRun(() => onCancel(session));
   }
 
   return (

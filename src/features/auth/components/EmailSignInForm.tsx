@@ -16,6 +16,8 @@ export function EmailSignInForm(): ReactElement {
   const [requestEmailCode, {isLoading}] = useRequestEmailCodeMutation();
 
   async function submitEmail(): Promise<void> {
+    // A second request would invalidate the code of the first.
+    if (isLoading) return;
     const {data: email} = emailSchema.safeParse(emailText);
     if (email === undefined) return setErrorMessage(t('invalidEmail'));
     setErrorMessage(undefined);

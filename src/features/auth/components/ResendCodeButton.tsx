@@ -1,3 +1,4 @@
+import {millisecondsInSecond} from 'date-fns/constants';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
@@ -11,14 +12,14 @@ export function ResendCodeButton({email}: {email: string}): ReactElement {
   const {t} = useTranslation('auth');
   const showToast = useShowToast();
   const [requestEmailCode, {isLoading}] = useRequestEmailCodeMutation();
-  const [remainingSeconds, setRemainingSeconds] =
-    useState(RESEND_DELAY_SECONDS);
+  const [nowMs, setNowMs] = useState(Date.now);
+  const [sentAt, setSentAt] = useState(nowMs);
+  // Counting ticks would stall, since timers pause while the user is in the mail app.
+  const remainingSeconds =
+    RESEND_DELAY_SECONDS - Math.trunc((nowMs - sentAt) / millisecondsInSecond);
 
   useEffect(() => {
-    const timer = setInterval(
-      () => setRemainingSeconds(seconds => Math.max(0, seconds - 1)),
-      1000,
-    );
+    const timer = setInterval(() => setNowMs(Date.now()), millisecondsInSecond);
     return () => clearInterval(timer);
   }, []);
 
@@ -27,7 +28,7 @@ export function ResendCodeButton({email}: {email: string}): ReactElement {
     showToast({
       message: error ? getErrorMessage(error, 'auth') : t('codeResent'),
     });
-    if (!error) setRemainingSeconds(RESEND_DELAY_SECONDS);
+    if (!error) setSentAt(Date.now());
   }
 
   return (
