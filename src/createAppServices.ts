@@ -1,5 +1,5 @@
-import {createDatabase} from './database/createDatabase';
 import {setDatabaseOwner} from './database/databaseOwner';
+import {openDatabase} from './database/openDatabase';
 import type {PlatformAdapters} from './platform/PlatformAdapters';
 import {createStore} from './store/createStore';
 import {loadPersistedState, persistStateChanges} from './store/persistence';
@@ -14,18 +14,13 @@ export async function createAppServices(
   platform: PlatformAdapters,
   apiUrl: string,
 ): Promise<AppServices> {
-  const services = {
-    apiUrl,
-    platform,
-    database: createDatabase(platform.createDatabaseAdapter),
-  };
-  const store = createStore(
-    services,
-    await loadPersistedState(platform.secureStorage),
-  );
+  const persistedState = await loadPersistedState(platform.secureStorage);
+  const database = await openDatabase(platform.createDatabaseAdapter);
+  const services = {apiUrl, platform, database};
+  const store = createStore(services, persistedState);
   const {account} = store.getState().session;
   // The iOS keychain outlives a reinstall, so a session can meet a new database.
-  if (account) await setDatabaseOwner(services.database, account.id);
+  if (account) await setDatabaseOwner(database, account.id);
   persistStateChanges(store, platform.secureStorage);
   trackConnectivity(store.dispatch);
   return {...services, store};

@@ -5,4 +5,5 @@ import type {SchemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
 export type DatabaseAdapterFactory = (options: {
   schema: AppSchema;
   migrations: SchemaMigrations;
+  onSetUpError?: (error: Error) => void;
 }) => DatabaseAdapter;

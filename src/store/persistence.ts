@@ -1,4 +1,5 @@
 import type {SecureStorage} from '../platform/SecureStorage';
+import {createTaskScheduler} from '../sync/createTaskScheduler';
 import {deviceStorage} from './keyValueStorage';
 import {sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
@@ -26,17 +27,27 @@ export async function loadPersistedState(
   };
 }
 
+/** Retries a failed write: the iOS keychain refuses one while the phone is locked. */
+function persistSlice(
+  store: AppStore,
+  key: keyof RootState,
+  storage: Pick<SecureStorage, 'setItem'>,
+): void {
+  let sliceState = store.getState()[key];
+  const writeScheduler = createTaskScheduler(() =>
+    storage.setItem(key, JSON.stringify(sliceState)),
+  );
+  store.subscribe(() => {
+    if (store.getState()[key] === sliceState) return;
+    sliceState = store.getState()[key];
+    writeScheduler.runNow();
+  });
+}
+
 export function persistStateChanges(
   store: AppStore,
   secureStorage: SecureStorage,
 ): void {
-  let previousState = store.getState();
-  store.subscribe(() => {
-    const state = store.getState();
-    if (state.session !== previousState.session)
-      secureStorage.setItem(SESSION_KEY, JSON.stringify(state.session));
-    if (state.settings !== previousState.settings)
-      deviceStorage.setItem(SETTINGS_KEY, JSON.stringify(state.settings));
-    previousState = state;
-  });
+  persistSlice(store, SESSION_KEY, secureStorage);
+  persistSlice(store, SETTINGS_KEY, deviceStorage);
 }

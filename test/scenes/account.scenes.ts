@@ -97,6 +97,13 @@ export const scenes = [
     },
   },
   {
+    name: 'devices-loading',
+    async open(fixtures) {
+      await fixtures.page.route('**/api/sessions', () => {});
+      await openSettings(fixtures, 'Account', 'Devices');
+    },
+  },
+  {
     name: 'devices-offline',
     async open(fixtures) {
       await openSettings(fixtures, 'Account', 'Devices');

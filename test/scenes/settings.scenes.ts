@@ -52,6 +52,15 @@ export const scenes = [
   buildScreenScene('about', 'About'),
   buildScreenScene('privacy', 'About', 'Privacy'),
   {
+    name: 'launch-failure',
+    isMain: true,
+    async open({page}) {
+      await page.addInitScript(() => localStorage.setItem('session', '{'));
+      await page.goto('/');
+      await getButton(page, 'Try again').waitFor();
+    },
+  },
+  {
     name: 'crash',
     async open(fixtures) {
       await fixtures.page.route('**/api/sessions', route =>
