@@ -1,5 +1,5 @@
 import type {SecureStorage} from '../platform/SecureStorage';
-import {createTaskScheduler} from '../sync/createTaskScheduler';
+import {createTaskScheduler} from './createTaskScheduler';
 import {deviceStorage} from './keyValueStorage';
 import {sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';

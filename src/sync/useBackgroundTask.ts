@@ -1,7 +1,10 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {AppState} from 'react-native';
-import {createTaskScheduler, type TaskScheduler} from './createTaskScheduler';
+import {
+  createTaskScheduler,
+  type TaskScheduler,
+} from '../store/createTaskScheduler';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 
 interface BackgroundTaskOptions {

@@ -36,5 +36,7 @@ test('counts the time in the background towards the resend delay', async () => {
 
   jest.spyOn(Date, 'now').mockImplementation(() => getNowMs() + 30_000);
 
-  expect(await screen.findByRole('button', {name: 'Send a new code'})).toBeEnabled();
+  expect(
+    await screen.findByRole('button', {name: 'Send a new code'}),
+  ).toBeEnabled();
 });

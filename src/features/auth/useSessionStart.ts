@@ -52,7 +52,9 @@ export function useSessionStart(): SessionStart {
       session: pendingSession,
       onClose: () => setPendingSession(null),
       onConfirm: session =>
-        dispatch(startSession(session)).catch(() => handleStartFailure(session)),
+        dispatch(startSession(session)).catch(() =>
+          handleStartFailure(session),
+        ),
       onCancel: discardSession,
     },
   };

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {ScrollScreen} from '../../components/layout/Screen';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {useIsFirstSync} from '../../store/hooks';
 import {selectLinkedConcertId} from './selectLinkedConcertId';
@@ -16,11 +15,7 @@ function ConcertLookup({
 }: ScreenProps<'ConcertLookup'> & {isFirstSync: boolean}): ReactElement {
   const {t} = useTranslation('widgets');
   const name = String(route.params?.name ?? '').trim();
-  const concertId = useDatabaseQuery(
-    selectLinkedConcertId,
-    name,
-    useCurrentMinute(),
-  );
+  const concertId = useTimeDependentQuery(selectLinkedConcertId, name);
   const hasNoMatch = concertId === null && !isFirstSync;
 
   useEffect(() => {

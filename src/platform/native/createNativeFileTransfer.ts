@@ -1,6 +1,6 @@
 import {downloadFile} from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
-import type {FileTransfer} from '../FileTransfer';
+import type {FileRequest, FileTransfer} from '../FileTransfer';
 import {
   convertUriToPath,
   replaceFile,
@@ -9,6 +9,25 @@ import {
 
 /** The longest time without data, so a slow connection can still finish a large file. */
 const IDLE_TIMEOUT_MS = 60_000;
+
+/** Resolves with the HTTP status. */
+function downloadToPath(
+  {url, headers}: FileRequest,
+  path: string,
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      cacheable: false,
+      connectionTimeout: IDLE_TIMEOUT_MS,
+      readTimeout: IDLE_TIMEOUT_MS,
+      // When iOS could resume an interrupted download, `promise` never settles.
+      resumable: () => reject(new Error('The download was interrupted')),
+    }).promise.then(({statusCode}) => resolve(statusCode), reject);
+  });
+}
 
 export function createNativeFileTransfer(): FileTransfer {
   return {
@@ -21,19 +40,12 @@ export function createNativeFileTransfer(): FileTransfer {
       );
       return {status: response.info().status, bodyText: await response.text()};
     },
-    downloadFile: ({url, headers, fileUri}) =>
+    downloadFile: request =>
       runWithTemporaryPath(async temporaryPath => {
-        const {statusCode} = await downloadFile({
-          fromUrl: url,
-          toFile: temporaryPath,
-          headers,
-          cacheable: false,
-          connectionTimeout: IDLE_TIMEOUT_MS,
-          readTimeout: IDLE_TIMEOUT_MS,
-        }).promise;
-        if (statusCode === 200)
-          await replaceFile(temporaryPath, convertUriToPath(fileUri));
-        return statusCode;
+        const status = await downloadToPath(request, temporaryPath);
+        if (status === 200)
+          await replaceFile(temporaryPath, convertUriToPath(request.fileUri));
+        return status;
       }),
   };
 }

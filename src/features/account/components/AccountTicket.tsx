@@ -8,9 +8,8 @@ import {
   TicketValues,
 } from '../../../components/concerts/TicketCard';
 import {AppText} from '../../../components/primitives/AppText';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {countConcerts} from '../../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {useAccount} from '../../../store/hooks';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
@@ -19,7 +18,7 @@ export function AccountTicket(): ReactElement | null {
   const {t} = useTranslation('account');
   const {formatDate, formatNumber} = useFormatters();
   const account = useAccount();
-  const concertCount = useDatabaseQuery(countConcerts, {}, useCurrentMinute());
+  const concertCount = useTimeDependentQuery(countConcerts, {});
   if (account === null) return null;
 
   return (
