@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
-import {AppState} from 'react-native';
+import {AppState, StatusBar} from 'react-native';
 import {i18n} from '../../i18n/i18n';
 import {FailureLayout} from './components/FailureLayout';
 
@@ -21,10 +21,13 @@ export function LaunchFailureScreen({
   }, [onRetry]);
 
   return (
-    <FailureLayout
-      title={t('title')}
-      message={t('message')}
-      action={{label: i18n.t('retry'), onPress: () => onRetry()}}
-    />
+    <>
+      <StatusBar barStyle="light-content" />
+      <FailureLayout
+        title={t('title')}
+        message={t('message')}
+        action={{label: i18n.t('retry'), onPress: () => onRetry()}}
+      />
+    </>
   );
 }

@@ -41,9 +41,9 @@ export function PaywallScreen({
       footer={!isNarrow && <PurchasePanel flow={flow} />}>
       <PremiumTicket
         title={t(feature ? `features.${feature}.headline` : 'headline')}
-        highlightedFeature={feature}
-      />
-      {isNarrow && <PurchasePanel flow={flow} />}
+        highlightedFeature={feature}>
+        {isNarrow && <PurchasePanel flow={flow} />}
+      </PremiumTicket>
     </ScrollScreen>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 
 interface FailureLayoutProps {
@@ -14,6 +15,7 @@ interface FailureLayoutProps {
 export function FailureLayout(props: FailureLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(props.title);
   return (
     <ScrollView
       style={styles.screen}

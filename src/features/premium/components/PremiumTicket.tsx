@@ -1,5 +1,5 @@
 import {sortBy} from 'es-toolkit';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
@@ -32,11 +32,14 @@ interface PremiumTicketProps {
   title: string;
   /** Comes first in the list. */
   highlightedFeature?: PremiumFeature;
+  /** Comes before the list. */
+  children?: ReactNode;
 }
 
 export function PremiumTicket({
   title,
   highlightedFeature,
+  children,
 }: PremiumTicketProps): ReactElement {
   const {t} = useTranslation('premium');
   const {formatNumber} = useFormatters();
@@ -64,8 +67,9 @@ export function PremiumTicket({
           </AppText>
         </ArtworkBanner>
       }>
+      {children ? <View style={styles.rows}>{children}</View> : null}
       {/* Focusable, so that a keyboard can scroll the list. */}
-      <View role="list" tabIndex={0} style={styles.features}>
+      <View role="list" tabIndex={0} style={styles.rows}>
         {features.map(({name, icon}) => (
           <View key={name} accessible role="listitem" style={styles.feature}>
             <Icon name={icon} size={24} color="emphasis" />
@@ -84,7 +88,7 @@ export function PremiumTicket({
 
 const styles = StyleSheet.create({
   banner: {minHeight: 124},
-  features: {gap: 12, paddingVertical: 4},
+  rows: {gap: 12, paddingVertical: 4},
   feature: {flexDirection: 'row', alignItems: 'center', gap: 14},
   text: {flex: 1},
 });
