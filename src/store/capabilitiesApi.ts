@@ -1,16 +1,28 @@
 import {api} from './api';
+import {deviceStorage} from './keyValueStorage';
 import type {Capabilities} from '@stublight/domain/capabilities';
+
+const CAPABILITIES_KEY = 'capabilities';
 
 export const capabilitiesApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** A failed request, as in an offline launch, falls back to the last stored response. */
     getCapabilities: builder.query<Capabilities, void>({
-      query: () => ({path: '/capabilities'}),
+      async queryFn(_argument, _queryApi, _options, sendRequest) {
+        const {data, error} = await sendRequest({path: '/capabilities'});
+        if (error) {
+          const json = await deviceStorage.getItem(CAPABILITIES_KEY);
+          return json === null ? {error} : {data: JSON.parse(json)};
+        }
+        await deviceStorage.setItem(CAPABILITIES_KEY, JSON.stringify(data));
+        return {data: data as Capabilities};
+      },
       keepUnusedDataFor: Infinity,
     }),
   }),
 });
 
-/** Returns undefined until the server has answered, as it has not after an offline launch. */
+/** Returns undefined until the first request since launch has ended. */
 export function useCapabilities(): Capabilities | undefined {
   return capabilitiesApi.useGetCapabilitiesQuery().data;
 }

@@ -119,6 +119,20 @@ test.describe('Scan', () => {
     await expect(getButton(page, 'Choose from gallery')).toBeEnabled();
   });
 
+  test('keeps the image when another device has used the quota', async ({
+    page,
+    pool,
+    user,
+  }) => {
+    await page.getByText('3 of 3 free').waitFor();
+    await exhaustExtractionQuota(pool, user.id);
+
+    await pickScanImage(page, await buildTicketImage());
+    await pressButton(page, 'Add it yourself');
+
+    await expect(page.getByText('Your picture will be attached')).toBeVisible();
+  });
+
   test('keeps the image when the scan fails', async ({page}) => {
     await page.route('**/assistant/scans*', route => route.abort());
 

@@ -286,6 +286,21 @@ test.describe('playlists', () => {
     ).toBeVisible();
   });
 
+  test('an empty playlist gets songs once its headliner is matched', async ({
+    page,
+    user,
+    openApp,
+  }) => {
+    await openPlaylist({page, user, openApp}, {artists: ['Unsigned Band']});
+    await pressButton(page, 'Find the headliner');
+    await page.getByLabel('Search Apple Music').fill('Pulp');
+    await page.getByRole('radio', {name: /^Pulp/}).click();
+
+    await pressButton(page, 'Playlist');
+
+    await expect(page.getByText('Common People')).toBeVisible();
+  });
+
   test('saves the checked songs in setlist order', async ({
     page,
     stack,

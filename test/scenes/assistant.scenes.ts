@@ -177,6 +177,14 @@ export const scenes = [
     },
   },
   {
+    name: 'bio-loading',
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await fixtures.page.route('**/assistant/bios', () => {});
+      await openBio(fixtures, 'Wolf Alice', /^About$/);
+    },
+  },
+  {
     name: 'bio-error',
     async open(fixtures) {
       await fixtures.user.grantPremium();

@@ -1,4 +1,5 @@
 import {api} from '../../store/api';
+import {writeCachedBio} from './bioCache';
 import {ASSISTANT_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
 import type {
   ArtistBio,
@@ -14,6 +15,10 @@ export const {useRequestBioMutation} = api.injectEndpoints({
         body,
         timeoutMs: ASSISTANT_TIMEOUT_MS,
       }),
+      async transformResponse(bio: ArtistBio, _meta, {artistName}) {
+        await writeCachedBio(artistName, bio);
+        return bio;
+      },
     }),
   }),
 });

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {readCachedBio, writeCachedBio} from './bioCache';
+import {readCachedBio} from './bioCache';
 import {useRequestBioMutation} from './biosApi';
 import type {ArtistBio} from '@stublight/domain/assistant/bioSchemas';
 
@@ -22,11 +22,7 @@ export function useArtistBio(
 
   function loadBio(): Promise<void> {
     return requestBio({artistName, isRefresh: Boolean(bio)}).then(
-      async ({data}) => {
-        if (data === undefined) return;
-        setBio(data);
-        await writeCachedBio(artistName, data);
-      },
+      ({data}) => data && setBio(data),
     );
   }
   const loadMissingBio = useEffectEvent(loadBio);

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {selectConcerts} from '../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 
 const GENERAL_SUGGESTIONS = [
   'mostSeen',
@@ -13,11 +12,10 @@ const GENERAL_SUGGESTIONS = [
 
 export function useSuggestedQuestions(): string[] {
   const {t} = useTranslation('chat');
-  const latestConcerts = useDatabaseQuery(
-    selectConcerts,
-    {filter: {statuses: ['attended']}, limit: 1},
-    useCurrentMinute(),
-  );
+  const latestConcerts = useTimeDependentQuery(selectConcerts, {
+    filter: {statuses: ['attended']},
+    limit: 1,
+  });
   return [
     ...(latestConcerts ?? []).map(({headliner}) =>
       t('suggestions.lastSeen', {artist: headliner.name}),

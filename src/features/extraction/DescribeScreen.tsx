@@ -56,7 +56,7 @@ export function DescribeScreen(): ReactElement {
             onPress={submitDescription}
           />
         ) : (
-          <ManualEntryButton notes={description} />
+          <ManualEntryButton draft={{values: {notes: description}}} />
         )
       }>
       <StepTitle title={t('heading')} description={t('description')} />

@@ -16,7 +16,7 @@ import {scanImage} from './scanImage';
 import {useExtraction} from './useExtraction';
 import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 
-type PickerProblem = 'denied' | 'unavailable' | 'pickerFailed' | 'tooLarge';
+type PickerError = 'denied' | 'unavailable' | 'pickerFailed' | 'tooLarge';
 
 export function ScanScreen(): ReactElement {
   const {t} = useTranslation('extraction', {keyPrefix: 'scan'});
@@ -24,16 +24,18 @@ export function ScanScreen(): ReactElement {
   const {imagePicker} = usePlatform();
   const {remainingCount, isAvailable, isExtracting, openDraft} =
     useExtraction();
-  const [imageUri, setImageUri] = useState<string>();
-  const [problem, setProblem] = useState<PickerProblem>();
-  const hasCamera = problem !== 'denied' && problem !== 'unavailable';
-  useAnnouncement(isExtracting ? t('readingHeading') : problem && t(problem));
+  const [image, setImage] = useState<PickedFile>();
+  const [pickerError, setPickerError] = useState<PickerError>();
+  const hasCamera = pickerError !== 'denied' && pickerError !== 'unavailable';
+  useAnnouncement(
+    isExtracting ? t('readingHeading') : pickerError && t(pickerError),
+  );
 
   async function readImage(ticketImage: PickedFile): Promise<void> {
     if (ticketImage.byteCount > MAX_ATTACHMENT_BYTES)
-      return setProblem('tooLarge');
-    setProblem(undefined);
-    setImageUri(ticketImage.uri);
+      return setPickerError('tooLarge');
+    setPickerError(undefined);
+    setImage(ticketImage);
     await openDraft({
       source: 'scan',
       ticketImage,
@@ -45,7 +47,7 @@ export function ScanScreen(): ReactElement {
   async function takePhoto(): Promise<void> {
     const result = await imagePicker.takePhoto();
     if (result.status === 'captured') await readImage(result.file);
-    else if (result.status !== 'cancelled') setProblem(result.status);
+    else if (result.status !== 'cancelled') setPickerError(result.status);
   }
 
   async function pickImage(): Promise<void> {
@@ -53,7 +55,7 @@ export function ScanScreen(): ReactElement {
     if (file) await readImage(file);
   }
 
-  const reportPickerFailure = (): void => setProblem('pickerFailed');
+  const reportPickerFailure = (): void => setPickerError('pickerFailed');
   const pickerButtons = (
     <>
       <Button
@@ -77,18 +79,24 @@ export function ScanScreen(): ReactElement {
     <ScrollScreen
       title={t('title')}
       backButton="close"
-      footer={isAvailable ? pickerButtons : <ManualEntryButton />}>
+      footer={
+        isAvailable ? (
+          pickerButtons
+        ) : (
+          <ManualEntryButton draft={{values: {}, ticketImage: image}} />
+        )
+      }>
       <StepTitle
         title={t(isExtracting ? 'readingHeading' : 'heading')}
         description={t(isExtracting ? 'readingDescription' : 'description')}
       />
       <AvailabilityNotice remainingCount={remainingCount} />
-      {problem && (
+      {pickerError && (
         <Notice
           tone="warning"
-          message={t(problem)}
+          message={t(pickerError)}
           action={
-            problem === 'denied'
+            pickerError === 'denied'
               ? {
                   label: t('openSettings'),
                   onPress: () => Linking.openSettings(),
@@ -97,7 +105,7 @@ export function ScanScreen(): ReactElement {
           }
         />
       )}
-      <ScanFrame imageUri={isExtracting ? imageUri : undefined} />
+      <ScanFrame imageUri={isExtracting ? image?.uri : undefined} />
     </ScrollScreen>
   );
 }

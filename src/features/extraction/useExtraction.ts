@@ -35,35 +35,33 @@ export function useExtraction(): ExtractionState {
   const remainingCount = isPremium ? null : (quota?.remainingCount ?? null);
 
   function openForm(draft: ConcertDraft): void {
-    if (navigation.isFocused()) navigation.replace('AddConcert', {draft});
+    navigation.replace('AddConcert', {draft});
   }
 
-  async function openDraft({
-    source,
-    ticketImage,
-    fallbackValues,
-    extract,
-  }: ExtractionInput): Promise<void> {
-    setIsExtracting(true);
-    try {
+  function handleFailure(
+    error: unknown,
+    {ticketImage, fallbackValues}: ExtractionInput,
+  ): void {
+    showToast({message: getErrorMessage(error, 'extraction')});
+    if (getErrorCode(error) === 'extraction_quota_exceeded') refetchQuota();
+    else
       openForm({
-        ...(await extract(getDeviceLocalDate(Date.now()))),
-        source,
+        values: fallbackValues,
+        source: 'failedExtraction',
         ticketImage,
       });
+  }
+
+  async function openDraft(input: ExtractionInput): Promise<void> {
+    const {source, ticketImage, extract} = input;
+    setIsExtracting(true);
+    // The user can close the screen during the request.
+    try {
+      const extraction = await extract(getDeviceLocalDate(Date.now()));
+      if (navigation.isFocused())
+        openForm({...extraction, source, ticketImage});
     } catch (error) {
-      showToast({message: getErrorMessage(error, 'extraction')});
-      if (
-        getErrorCode(error) === 'extraction_quota_exceeded' &&
-        navigation.isFocused()
-      )
-        refetchQuota();
-      else
-        openForm({
-          values: fallbackValues,
-          source: 'failedExtraction',
-          ticketImage,
-        });
+      if (navigation.isFocused()) handleFailure(error, input);
     }
     setIsExtracting(false);
   }

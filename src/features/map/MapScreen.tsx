@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {countConcerts} from '../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../store/hooks';
 import {MapFilterChips} from './components/MapFilterChips';
 import {MapSkeleton} from './components/MapSkeleton';
@@ -17,23 +17,18 @@ import {selectMapData, type MapFilter} from './selectMapData';
 export function MapScreen(): ReactElement {
   const {t} = useTranslation('map');
   const navigation = useAppNavigation();
-  const nowMs = useCurrentMinute();
   const isFirstSync = useIsFirstSync();
   const [isListShown, setIsListShown] = useState(false);
   const [chosenFilter, setChosenFilter] = useState<MapFilter>('all');
-  const attendedCount = useDatabaseQuery(
-    countConcerts,
-    {statuses: ['attended']},
-    nowMs,
-  );
-  const upcomingCount = useDatabaseQuery(
-    countConcerts,
-    {statuses: ['upcoming']},
-    nowMs,
-  );
+  const attendedCount = useTimeDependentQuery(countConcerts, {
+    statuses: ['attended'],
+  });
+  const upcomingCount = useTimeDependentQuery(countConcerts, {
+    statuses: ['upcoming'],
+  });
   const canFilter = Boolean(attendedCount && upcomingCount);
   const filter = canFilter ? chosenFilter : 'all';
-  const data = useDatabaseQuery(selectMapData, nowMs, filter);
+  const data = useTimeDependentQuery(selectMapData, filter);
 
   if (!data?.venues.length) {
     return (
@@ -42,16 +37,18 @@ export function MapScreen(): ReactElement {
         {data === undefined || isFirstSync ? (
           <MapSkeleton />
         ) : (
-          <EmptyState
-            icon="map-marker-multiple-outline"
-            title={t('empty.title')}
-            message={t('empty.message')}
-            action={{
-              label: t('empty.action'),
-              icon: 'plus',
-              onPress: () => navigation.navigate('AddConcert'),
-            }}
-          />
+          <ScrollView contentContainerStyle={styles.emptyContent}>
+            <EmptyState
+              icon="map-marker-multiple-outline"
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{
+                label: t('empty.action'),
+                icon: 'plus',
+                onPress: () => navigation.navigate('AddConcert'),
+              }}
+            />
+          </ScrollView>
         )}
       </>
     );
@@ -79,3 +76,7 @@ export function MapScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  emptyContent: {flexGrow: 1},
+});

@@ -6,14 +6,14 @@ import {
 } from '../../../test/builders/buildConcertInput';
 import {selectMapData} from './selectMapData';
 
-async function selectMapOf(concerts, filter) {
+async function buildMapData(concerts, filter = 'all') {
   const database = await createMemoryDatabase();
   await addConcerts(database, ...concerts);
-  return selectMapData(database, Date.now(), filter);
+  return selectMapData(database, filter, Date.now());
 }
 
 test('gives venues that share a point one pin', async () => {
-  const {pins} = await selectMapOf([
+  const {pins} = await buildMapData([
     {},
     {},
     {venue: {...LEEDS_VENUE, name: 'Stylus'}},
@@ -28,14 +28,14 @@ test('gives venues that share a point one pin', async () => {
 });
 
 test('counts an unlocated venue and gives it no pin', async () => {
-  expect(await selectMapOf([{venue: {name: 'The Shed'}}])).toMatchObject({
+  expect(await buildMapData([{venue: {name: 'The Shed'}}])).toMatchObject({
     pins: [],
     unlocatedVenueCount: 1,
   });
 });
 
 test('leaves out missed and cancelled concerts', async () => {
-  const {venues} = await selectMapOf([
+  const {venues} = await buildMapData([
     {status: 'missed'},
     {status: 'cancelled'},
   ]);
@@ -44,7 +44,7 @@ test('leaves out missed and cancelled concerts', async () => {
 });
 
 test('counts only upcoming concerts under the upcoming filter', async () => {
-  const {pins} = await selectMapOf(
+  const {pins} = await buildMapData(
     [{}, {}, buildRelativeSchedule(48)],
     'upcoming',
   );

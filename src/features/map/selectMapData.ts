@@ -53,8 +53,8 @@ function groupIntoPins(venues: MapVenue[]): MapPin[] {
 
 export async function selectMapData(
   database: Database,
+  filter: MapFilter,
   nowMs: number,
-  filter: MapFilter = 'all',
 ): Promise<MapData> {
   const venues = await selectTopVenues(
     database,

@@ -5,8 +5,7 @@ import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {CardList, CardListSkeleton} from '../../components/lists/CardList';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {useIsOnline} from '../../store/hooks';
 import {MapVenueRow} from '../map/components/MapVenueRow';
 import {selectMapData} from '../map/selectMapData';
@@ -15,7 +14,7 @@ function UnlocatedVenueList(): ReactElement {
   const {t} = useTranslation('places');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const data = useDatabaseQuery(selectMapData, useCurrentMinute());
+  const data = useTimeDependentQuery(selectMapData, 'all');
 
   if (data === undefined) return <CardListSkeleton />;
   if (data.unlocatedVenueCount === 0) {

@@ -2,6 +2,7 @@ import {compact} from 'es-toolkit';
 import sql, {join} from 'sql-template-tag';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {countConcerts} from '../../../database/queries/concertQueries';
+import {t} from './answerFormatters';
 import type {Answer, AnswerContext, AnswerScope} from './AnswerScope';
 import {applySelection} from './applySelection';
 import {
@@ -12,7 +13,6 @@ import {
 import {resolveName, type ResolvedName} from './resolveName';
 import {selectIds} from './selectIds';
 import {answerSubject} from './subjectAnswers';
-import {t} from './wording';
 import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 

@@ -2,8 +2,6 @@ import {compact, sumBy, uniq} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectSpending} from '../../../database/queries/rankingQueries';
-import type {Answer, AnswerScope, Selection} from './AnswerScope';
-import {selectCitedIds} from './selectCitedIds';
 import {
   formatConcertCount,
   formatConditions,
@@ -11,7 +9,9 @@ import {
   formatStars,
   joinSentences,
   t,
-} from './wording';
+} from './answerFormatters';
+import type {Answer, AnswerScope, Selection} from './AnswerScope';
+import {selectCitedIds} from './selectCitedIds';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
 import {
   getConcertTitle,

@@ -1,6 +1,12 @@
 import {takeWhile} from 'es-toolkit';
 import {join} from 'sql-template-tag';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
+import {
+  formatConcertCount,
+  formatConditions,
+  formatNamedArtists,
+  t,
+} from './answerFormatters';
 import type {Answer, AnswerScope} from './AnswerScope';
 import {selectCitedIds} from './selectCitedIds';
 import {
@@ -8,12 +14,6 @@ import {
   type Subject,
   type SubjectCount,
 } from './selectSubjectCounts';
-import {
-  formatConcertCount,
-  formatConditions,
-  formatNamedArtists,
-  t,
-} from './wording';
 
 /** Names of the maximum length stay within `MAX_CHAT_MESSAGE_LENGTH`. */
 const MAX_LISTED_NAME_COUNT = 10;

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {ListSkeleton} from '../../../components/feedback/Skeleton';
 import {Button} from '../../../components/primitives/Button';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {selectConcerts} from '../../../database/queries/concertQueries';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 
 const INITIAL_CARD_COUNT = 3;
 const PAGE_SIZE = 20;
@@ -20,11 +19,7 @@ export function CitedConcerts({
   const {t} = useTranslation('chat');
   const [cardCount, setCardCount] = useState(INITIAL_CARD_COUNT);
   const ids = concertIds.slice(0, cardCount);
-  const concerts = useDatabaseQuery(
-    selectConcerts,
-    {filter: {ids}},
-    useCurrentMinute(),
-  );
+  const concerts = useTimeDependentQuery(selectConcerts, {filter: {ids}});
   const nextPageSize = Math.min(PAGE_SIZE, concertIds.length - ids.length);
 
   if (concerts === undefined) return <ListSkeleton rowCount={ids.length} />;
@@ -37,7 +32,7 @@ export function CitedConcerts({
         <Button
           isCompact
           variant="secondary"
-          label={t('showAll', {count: nextPageSize})}
+          label={t('showMore', {count: nextPageSize})}
           onPress={() => setCardCount(cardCount + PAGE_SIZE)}
         />
       )}

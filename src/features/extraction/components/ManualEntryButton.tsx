@@ -2,11 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import type {ConcertDraft} from '../../../routes';
 
 export function ManualEntryButton({
-  notes = '',
+  draft,
 }: {
-  notes?: string;
+  draft: ConcertDraft;
 }): ReactElement {
   const {t} = useTranslation('extraction');
   const navigation = useAppNavigation();
@@ -15,9 +16,7 @@ export function ManualEntryButton({
       variant="secondary"
       icon="pencil-outline"
       label={t('addManually')}
-      onPress={() =>
-        navigation.replace('AddConcert', {draft: {values: {notes}}})
-      }
+      onPress={() => navigation.replace('AddConcert', {draft})}
     />
   );
 }

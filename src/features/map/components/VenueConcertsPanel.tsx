@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {PagedList} from '../../../components/lists/PagedList';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectConcertPage} from '../../../database/queries/pageQueries';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {
   MAP_FILTER_STATUSES,
   type MapFilter,
@@ -38,11 +37,11 @@ export function VenueConcertsPanel({
     filter: {venueIds: [venue.id], statuses: MAP_FILTER_STATUSES[filter]},
   };
   const [firstConcert] =
-    useDatabaseQuery(
-      selectConcerts,
-      {...query, order: 'oldest', limit: 1},
-      useCurrentMinute(),
-    ) ?? [];
+    useTimeDependentQuery(selectConcerts, {
+      ...query,
+      order: 'oldest',
+      limit: 1,
+    }) ?? [];
   const count = venue.concertCount;
   const countText =
     firstConcert?.status === 'attended'

@@ -8,6 +8,7 @@ import {Button} from '../../../components/primitives/Button';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
 import {useDeferredSheetAction} from '../../../components/sheets/useDeferredSheetAction';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {closePlayer} from '../playerThunks';
 import {AppleMusicButton} from './AppleMusicButton';
 import {CoverImage} from './CoverImage';
@@ -81,5 +82,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 24,
   },
-  actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -SCREEN_GUTTER,
+  },
 });

@@ -1,7 +1,6 @@
 import {xor} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Notice} from '../../../components/feedback/Notice';
 import {Screen, ScrollScreen} from '../../../components/layout/Screen';
 import {Button} from '../../../components/primitives/Button';
@@ -11,6 +10,7 @@ import {getLineupArtists} from '../../music/fetchLineupSongs';
 import {useMusicAvailability} from '../../music/useMusicAvailability';
 import {SongList} from '../../player/components/SongList';
 import {playlistsApi} from '../playlistsApi';
+import {EmptyDraftState} from './EmptyDraftState';
 import {MissingSongsNotice} from './MissingSongsNotice';
 import {PlaylistHeader} from './PlaylistHeader';
 import {SongCheckbox} from './SongCheckbox';
@@ -60,12 +60,7 @@ export function PlaylistReview({
       <ScrollScreen title={t('newTitle')} onBack={onBack}>
         {sourceChips}
         {draft ? (
-          <EmptyState
-            icon="playlist-remove"
-            tone="neutral"
-            title={t('empty.title')}
-            message={t(`empty.${source}`)}
-          />
+          <EmptyDraftState concert={concert} source={source} />
         ) : (
           <SongListFallback query={draftQuery} offlineMessage={t('offline')} />
         )}
