@@ -14,6 +14,7 @@ import {
 
 async function expectNoMusicOrWeather(page) {
   await getButton(page, /^Get directions/).waitFor();
+  await expect(getButton(page, 'Playlist')).toBeHidden();
   await expect(getButton(page, 'Play top songs')).toBeHidden();
   await expect(page.getByRole('heading', {name: 'Weather'})).toBeHidden();
 }
@@ -21,7 +22,17 @@ async function expectNoMusicOrWeather(page) {
 test.describe('on a server without optional services', () => {
   test.beforeEach(({page}) => disableOptionalServices(page));
 
-  test('a concert offers no music or weather, also after an offline launch', async ({
+  test('a concert offers no music or weather', async ({
+    page,
+    user,
+    openApp,
+  }) => {
+    await openConcert({user, openApp}, buildRelativeSchedule(72));
+
+    await expectNoMusicOrWeather(page);
+  });
+
+  test('an offline launch offers no music or weather', async ({
     page,
     user,
     openApp,

@@ -8,6 +8,7 @@ import {StepTitle} from '../../components/layout/StepTitle';
 import {Button} from '../../components/primitives/Button';
 import type {PickedFile} from '../../platform/PickedFile';
 import {usePlatform} from '../../platform/PlatformContext';
+import type {ConcertDraft} from '../../routes';
 import {useAppDispatch} from '../../store/hooks';
 import {AvailabilityNotice} from './components/AvailabilityNotice';
 import {ManualEntryButton} from './components/ManualEntryButton';
@@ -55,6 +56,9 @@ export function ScanScreen(): ReactElement {
     if (file) await readImage(file);
   }
 
+  const manualDraft: ConcertDraft = image
+    ? {values: {}, source: 'failedExtraction', ticketImage: image}
+    : {values: {}};
   const reportPickerFailure = (): void => setPickerError('pickerFailed');
   const pickerButtons = (
     <>
@@ -80,11 +84,7 @@ export function ScanScreen(): ReactElement {
       title={t('title')}
       backButton="close"
       footer={
-        isAvailable ? (
-          pickerButtons
-        ) : (
-          <ManualEntryButton draft={{values: {}, ticketImage: image}} />
-        )
+        isAvailable ? pickerButtons : <ManualEntryButton draft={manualDraft} />
       }>
       <StepTitle
         title={t(isExtracting ? 'readingHeading' : 'heading')}

@@ -3,10 +3,9 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
-import {TextField} from '../../../components/forms/TextField';
+import {SearchField} from '../../../components/forms/SearchField';
 import {Screen} from '../../../components/layout/Screen';
 import {Button} from '../../../components/primitives/Button';
-import {IconButton} from '../../../components/primitives/IconButton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {usePlatform} from '../../../platform/PlatformContext';
@@ -28,7 +27,7 @@ export function VenueLocationForm({
 }: {
   venue: VenueSummary;
 }): ReactElement {
-  const {t} = useTranslation(['places', 'common']);
+  const {t} = useTranslation('places');
   const navigation = useAppNavigation();
   const {haptics} = usePlatform();
   const runMutation = useDatabaseMutation();
@@ -79,27 +78,11 @@ export function VenueLocationForm({
         />
       }>
       <View style={styles.content}>
-        <TextField
-          isLabelHidden
+        <SearchField
           label={t('editor.search')}
-          placeholder={t('editor.search')}
-          icon="magnify"
-          autoCorrect={false}
-          enterKeyHint="search"
           maxLength={MAX_URL_LENGTH}
           value={text}
           onChangeText={setText}
-          trailing={
-            text !== '' && (
-              <IconButton
-                variant="plain"
-                color="textSubtle"
-                icon="close-circle"
-                label={t('common:clear')}
-                onPress={() => setText('')}
-              />
-            )
-          }
         />
         {coordinates && text === '' ? (
           <PinEditor

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/feedback/Notice';
 import {Screen, ScrollScreen} from '../../../components/layout/Screen';
 import {Button} from '../../../components/primitives/Button';
-import {useHardwareBack} from '../../../components/useHardwareBack';
 import {SongListFallback} from '../../music/components/SongListFallback';
 import {getLineupArtists} from '../../music/fetchLineupSongs';
 import {useMusicAvailability} from '../../music/useMusicAvailability';
@@ -39,7 +38,6 @@ export function PlaylistReview({
 }: PlaylistReviewProps): ReactElement {
   const {t} = useTranslation('playlists');
   const availability = useMusicAvailability();
-  useHardwareBack(onBack);
   const hasSetlist = setlist.length > 0;
   const [chosenSource, setChosenSource] = useState<PlaylistSource>('setlist');
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
