@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {SyncedRecord, TableName} from './recordTypes';
 import {TABLE_NAMES} from './tables';
 
-export const MAX_PUSH_RECORD_COUNT = 5_000;
+const MAX_PUSH_RECORD_COUNT = 5_000;
 export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
 const MAX_FIELD_TIMESTAMP_COUNT = 50;
 
