@@ -8,7 +8,7 @@ const PORT_RANGE_COUNT = 2_000;
  * Returns a port that stays free until a server listens on it: it is below the
  * system's ephemeral ports, in a range that depends on the process id.
  */
-export function findFreePort() {
+export function findFreePort(): Promise<number> {
   const minPort =
     FIRST_PORT + (process.pid % PORT_RANGE_COUNT) * PORTS_PER_PROCESS;
   return getPort({

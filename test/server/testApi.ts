@@ -2,11 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import {inject} from 'vitest';
 import {grantPremium} from '../../dev/grantPremium';
 import {signInByEmail} from '../../dev/signInByEmail';
 import {startDevApi} from '../../dev/startDevApi';
+import {findFreePort} from './findFreePort';
 
 export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;
@@ -18,7 +18,7 @@ export async function startTestApi(environment = {}) {
     path.join(os.tmpdir(), 'stublight-files-'),
   );
   const api = await startDevApi({
-    port: await getPort({host: '127.0.0.1'}),
+    port: await findFreePort(),
     databaseUrl: inject('databaseUrl'),
     filesDirectory,
     environment,

@@ -1,10 +1,10 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import {createTemporaryDatabase, dropDatabase} from '../../../dev/postgres';
 import {createViteConfig} from '../../../dev/preview/createViteConfig';
 import {startDevApi} from '../../../dev/startDevApi';
+import {findFreePort} from '../../server/findFreePort';
 
 /** Starts the API on a new database, and serves a production build of the preview. */
 export default async function startStack() {
@@ -13,13 +13,13 @@ export default async function startStack() {
     path.join(os.tmpdir(), 'stublight-files-'),
   );
   const api = await startDevApi({
-    port: await getPort({host: '127.0.0.1'}),
+    port: await findFreePort(),
     databaseUrl,
     filesDirectory,
   });
 
   const vite = await import('vite');
-  const previewPort = await getPort({host: '127.0.0.1'});
+  const previewPort = await findFreePort();
   const viteConfig = createViteConfig(api, previewPort, 'production');
   await vite.build(viteConfig);
   const preview = await vite.preview(viteConfig);
