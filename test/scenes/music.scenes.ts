@@ -246,7 +246,7 @@ export const scenes = [
     name: 'weather-loading',
     async open(fixtures) {
       await fixtures.page.route('**/api/weather?*', () => {});
-      await openForecast(fixtures, /^Weather$/);
+      await openForecast(fixtures, /^Reminders$/);
     },
   },
   {
