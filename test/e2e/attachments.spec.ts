@@ -12,6 +12,7 @@ import {
   getVisibleText,
   pressButton,
 } from './support/actions';
+import {disableToastTimeout} from './support/disableToastTimeout';
 import {expect, test as baseTest} from './support/fixtures';
 import {
   attachFiles,
@@ -132,6 +133,7 @@ test('Undo restores a deleted concert with its attachments', async ({
   await context.setOffline(true);
   await attachFiles(page, 'Choose photos', await buildPhotoFile());
   await getButton(page, /^Photo, crowd.jpg/).waitFor();
+  await disableToastTimeout(page);
   await deleteOpenConcert(page);
 
   await pressButton(page, 'Undo');

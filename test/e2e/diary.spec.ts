@@ -8,6 +8,7 @@ import {
   pressButtonTwice,
   signInThroughForm,
 } from './support/actions';
+import {disableToastTimeout} from './support/disableToastTimeout';
 import {expect, test} from './support/fixtures';
 
 /** Resolves once the server's only concert has `expectedFields`. */
@@ -126,6 +127,7 @@ test('the diary opens without the API after the first sign-in', async ({
 test('Undo restores a deleted concert', async ({page, user, openApp}) => {
   const [concertId] = await user.addConcerts({});
   await openApp(`/concert/${concertId}`);
+  await disableToastTimeout(page);
   await deleteOpenConcert(page);
 
   await pressButton(page, 'Undo');

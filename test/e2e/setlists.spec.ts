@@ -1,4 +1,5 @@
 import {getButton, getVisibleText, pressButton} from './support/actions';
+import {disableToastTimeout} from './support/disableToastTimeout';
 import {expect, test as baseTest} from './support/fixtures';
 import {addConcertWithSetlists} from './support/mediaActions';
 
@@ -111,6 +112,7 @@ test('Undo puts a removed song back in its position', async ({
   editorPage: page,
 }) => {
   await pressButton(page, '1, Smile');
+  await disableToastTimeout(page);
   await pressButton(page, 'Remove song');
   await expectSongs(page, ['1, Bros']);
 

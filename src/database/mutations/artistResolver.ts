@@ -8,7 +8,7 @@ import {
 } from './recordChanges';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {deriveArtistId} from '@stublight/domain/records/nameIds';
 
 /** Returns the artist's canonical id, with the changes that create or complete its record. */
 export type ArtistResolver = (input: ArtistInput) => {
@@ -62,10 +62,9 @@ export async function loadArtistResolver(
 
     const name = input.name.trim();
     const hasNamesake = index.getNamesakes(name).length > 0;
-    const artistId = index.deriveUnusedId([
-      normalizeName(name),
-      hasNamesake ? (input.catalogId ?? '') : '',
-    ]);
+    const artistId = index.deriveUnusedId(
+      deriveArtistId(name, hasNamesake ? (input.catalogId ?? '') : ''),
+    );
     index.addRecord({id: artistId, name, ...catalogFields});
     return {
       artistId,

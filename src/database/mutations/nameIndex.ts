@@ -17,8 +17,8 @@ export interface NameIndex<Summary> {
   getCanonicalRecord(id: string): Summary | undefined;
   /** Includes merged records, so that an old spelling leads to its canonical record. */
   getNamesakes(name: string): Summary[];
-  /** Derives an id from `keyParts` that no namesake or renamed record holds. */
-  deriveUnusedId(keyParts: string[]): string;
+  /** Returns `id`, or an id derived from it if a namesake or a renamed record holds it. */
+  deriveUnusedId(id: string): string;
   addRecord(record: Summary): void;
 }
 
@@ -58,9 +58,8 @@ export async function loadNameIndex<Summary extends NamedRecord>(
     recordsByName.set(name, [...(recordsByName.get(name) ?? []), record]);
   }
 
-  function deriveUnusedId(keyParts: string[]): string {
-    const id = deriveId(table, ...keyParts);
-    return recordsById.has(id) ? deriveUnusedId([id]) : id;
+  function deriveUnusedId(id: string): string {
+    return recordsById.has(id) ? deriveUnusedId(deriveId(id)) : id;
   }
 
   records.forEach(addRecord);

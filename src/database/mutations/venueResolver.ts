@@ -10,10 +10,8 @@ import {
 import {areDifferentRegions} from '@stublight/domain/concerts/areDifferentRegions';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
 import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {
-  normalizeName,
-  normalizeText,
-} from '@stublight/domain/text/normalizeText';
+import {deriveVenueId} from '@stublight/domain/records/nameIds';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 
 /** Returns the canonical venue, with the changes that create or complete its record. */
 export type VenueResolver = (input: VenueInput) => {
@@ -96,11 +94,12 @@ export async function loadVenueResolver(
     );
     const newVenue = {
       ...fields,
-      id: index.deriveUnusedId([
-        normalizeName(fields.name),
-        city,
-        hasNamesake ? (fields.placeId ?? normalizeText(fields.region)) : '',
-      ]),
+      id: index.deriveUnusedId(
+        deriveVenueId(
+          fields,
+          hasNamesake ? (fields.placeId ?? normalizeText(fields.region)) : '',
+        ),
+      ),
     };
     index.addRecord(newVenue);
     return {

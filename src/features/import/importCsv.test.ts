@@ -15,6 +15,7 @@ import {selectRecords} from '../../database/selectRows';
 import {commitImport} from './commitImport';
 import {importCsv} from './importCsv';
 import {undoImport} from './undoImport';
+import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
 import {DIARY_CSV_HEADERS} from '@stublight/domain/csvExport/formatDiaryCsv';
 import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
 import {createRandomId} from '@stublight/domain/records/recordIds';
@@ -75,6 +76,39 @@ test('importing again adds nothing after a venue was merged', async () => {
 
   expect(await getHeadliners()).toEqual(['Low', 'Slint']);
 });
+
+test('importing again adds nothing after an artist and a venue were renamed', async () => {
+  await importText(CSV);
+  const [{headliner, venueId}] = await getConcerts();
+  await writeChanges(database, LATER_MS, () => [
+    planUserEdit('artists', headliner.id, {name: 'Low (Duluth)'}),
+    planUserEdit('venues', venueId, {name: 'Camden Palace'}),
+  ]);
+
+  await importText(CSV);
+
+  expect(await getHeadliners()).toEqual(['Low (Duluth)', 'Slint']);
+});
+
+test.each([
+  ['7:30', '10:30', '19:30', '22:30'],
+  ['9:00', '1:30', '21:00', '01:30'],
+  ['8:00', '12:15', '20:00', '00:15'],
+  ['07:30', '10:30', '07:30', '10:30'],
+  ['9:00', '17:00', '09:00', '17:00'],
+  ['7:30 am', '10:30', '07:30', '10:30'],
+])(
+  'reads the times %s to %s as %s to %s',
+  async (startText, endText, startTime, endTime) => {
+    await importText(
+      `Date,Artist,Venue,Start time,End time\n2019-03-14,Low,Koko,${startText},${endText}`,
+    );
+
+    expect((await getConcerts()).map(toScheduleInput)).toMatchObject([
+      {startTime, endTime},
+    ]);
+  },
+);
 
 test('a cancelled import writes nothing', async () => {
   const plan = planSuggestedImport(buildCsvLines(600).join('\n'), {

@@ -26,6 +26,19 @@ async function selectNameAliases(
   return rows.map(row => [row.name, row.canonicalName]);
 }
 
+/** Only an edit gives `name` a timestamp. */
+async function selectRenamedRecords(
+  database: Database,
+): Promise<Map<string, string>> {
+  const isRenamed = sql`instr(fieldTimestamps, '"name"') > 0`;
+  const rows = await selectRows<{id: string; normalizedName: string}>(
+    database,
+    sql`select id, normalizedName from artists where ${isRenamed}
+        union all select id, normalizedName from venues where ${isRenamed}`,
+  );
+  return new Map(rows.map(row => [row.id, row.normalizedName]));
+}
+
 async function selectConcertNames(
   database: Database,
 ): Promise<DiaryIndex['concerts']> {
@@ -72,5 +85,11 @@ export async function selectDiaryIndex(
       selectNameAliases(database, 'artists'),
       selectNameAliases(database, 'venues'),
     ]);
-  return {artistNames, concerts, artistAliases, venueAliases};
+  return {
+    artistNames,
+    concerts,
+    artistAliases,
+    venueAliases,
+    renamedRecords: await selectRenamedRecords(database),
+  };
 }

@@ -4,6 +4,7 @@ import {
   getConcertIdentity,
   type ConcertIdentity,
 } from '../../concerts/duplicateKey';
+import {deriveArtistId, deriveVenueId} from '../../records/nameIds';
 import type {NameNormalizer} from './groupRows';
 
 /** The normalized name of a merged artist or venue, and of the record that it is merged into. */
@@ -16,6 +17,8 @@ export interface DiaryIndex {
   concerts: ConcertIdentity[];
   artistAliases: NameAlias[];
   venueAliases: NameAlias[];
+  /** The normalized name of each renamed artist and venue, by id. */
+  renamedRecords: Map<string, string>;
 }
 
 export const EMPTY_DIARY_INDEX: DiaryIndex = {
@@ -23,6 +26,7 @@ export const EMPTY_DIARY_INDEX: DiaryIndex = {
   concerts: [],
   artistAliases: [],
   venueAliases: [],
+  renamedRecords: new Map(),
 };
 
 /** The diary, or the number of an earlier row. */
@@ -30,8 +34,8 @@ export type DuplicateSource = 'diary' | number;
 
 /**
  * Returns a function that registers each concert of a file in turn, and returns
- * where its date, venue and headliner occurred before. It follows merges, so a
- * file still matches the diary after the user merged its spellings into others.
+ * where its date, venue and headliner occurred before. It follows merges and
+ * renames, so a file still matches the diary after the user corrected its spellings.
  */
 export function createDuplicateFinder(
   diary: DiaryIndex,
@@ -54,8 +58,25 @@ export function createDuplicateFinder(
   for (const identity of diary.concerts)
     sourcesByKey.set(buildKey(identity), 'diary');
 
+  function isRenamedInDiary(
+    {date, venueName, headlinerName}: ConcertIdentity,
+    {venue}: ConcertInput,
+  ): boolean {
+    const {renamedRecords} = diary;
+    if (renamedRecords.size === 0) return false;
+    const key = buildKey({
+      date,
+      venueName: renamedRecords.get(deriveVenueId(venue)) ?? venueName,
+      headlinerName:
+        renamedRecords.get(deriveArtistId(headlinerName)) ?? headlinerName,
+    });
+    return sourcesByKey.get(key) === 'diary';
+  }
+
   return (input, rowNumber) => {
-    const key = buildKey(getConcertIdentity(input, normalizeName));
+    const identity = getConcertIdentity(input, normalizeName);
+    if (isRenamedInDiary(identity, input)) return 'diary';
+    const key = buildKey(identity);
     const source = sourcesByKey.get(key) ?? null;
     if (source === null) sourcesByKey.set(key, rowNumber);
     return source;

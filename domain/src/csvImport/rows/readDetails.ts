@@ -1,6 +1,7 @@
 import type {ConcertInput} from '../../concerts/concertInput';
 import {hasKnownDay, parsePartialDate} from '../../concerts/concertSchedule';
 import type {ConcertStatus} from '../../records/recordTypes';
+import {isBareEveningTime, toEveningTimes} from '../dates/eveningTimes';
 import type {ParsedDate} from '../dates/parseDate';
 import {parseTimes} from '../dates/parseTimes';
 import type {ImportMapping} from '../mapping/importMapping';
@@ -18,7 +19,10 @@ export function readTimes(
   const startTime = hasKnownDay(parsePartialDate(date))
     ? (startTimes[0] ?? null)
     : null;
-  return {startTime, endTime: startTime && endTime};
+  if (startTime === null) return {startTime, endTime: null};
+  return isBareEveningTime(reader.getText('startTime'))
+    ? toEveningTimes(startTime, endTime)
+    : {startTime, endTime};
 }
 
 export function readStatus(
