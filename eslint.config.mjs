@@ -46,6 +46,7 @@ export default defineConfig(
     languageOptions: {globals: globals.node},
     plugins: {'import-x': importX},
     settings: {
+      'import-x/internal-regex': '^@stublight/',
       'import-x/extensions': ['.ts', '.tsx'],
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
@@ -55,7 +56,10 @@ export default defineConfig(
       'import-x/no-duplicates': 'error',
       'import-x/order': [
         'error',
-        {alphabetize: {order: 'asc', caseInsensitive: true}},
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: {order: 'asc', caseInsensitive: true},
+        },
       ],
       '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_'}],
     },

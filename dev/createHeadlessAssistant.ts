@@ -1,6 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import type {Pool} from 'pg';
 import {NIL as NIL_UUID} from 'uuid';
+import type {Extraction} from '@stublight/domain/assistant/extractionSchemas';
+import {toPartialDate} from '@stublight/domain/concerts/concertSchedule';
+import {getDeviceTimezone, toEpochMs} from '@stublight/domain/time/timezones';
 import type {ConcertFacts} from '../server/src/assistant/AssistantProvider';
 import {createBuiltInProvider} from '../server/src/assistant/builtIn/createBuiltInProvider';
 import {
@@ -13,9 +16,6 @@ import {answerHistoryQuery} from '../src/features/chat/answers/answerHistoryQuer
 import {removeEmphasis} from '../src/features/chat/answers/emphasis';
 import {selectDiaryNames} from '../src/features/chat/answers/selectDiaryNames';
 import {createFormatters} from '../src/i18n/createFormatters';
-import type {Extraction} from '@stublight/domain/assistant/extractionSchemas';
-import {toPartialDate} from '@stublight/domain/concerts/concertSchedule';
-import {getDeviceTimezone, toEpochMs} from '@stublight/domain/time/timezones';
 
 export interface PlainAnswer {
   text: string;

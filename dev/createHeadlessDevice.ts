@@ -1,8 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {RecordRejection} from '@stublight/domain/records/syncSchemas';
 import {syncRecords} from '../src/sync/syncRecords';
 import {createSyncTransport} from '../src/sync/syncTransport';
 import {createMemoryDatabase} from './database/createMemoryDatabase';
-import type {RecordRejection} from '@stublight/domain/records/syncSchemas';
 
 interface HeadlessDevice {
   database: Database;

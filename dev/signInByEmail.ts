@@ -1,7 +1,7 @@
+import type {Session} from '@stublight/domain/account/authSchemas';
 import {sendApiRequest} from '../src/store/sendApiRequest';
 import {readSignInCode} from './fakes/inbox/readSignInCode';
 import type {DevApi} from './startDevApi';
-import type {Session} from '@stublight/domain/account/authSchemas';
 
 /** Signs in as a user does, with the code read from the fake inbox. */
 export async function signInByEmail(

@@ -1,10 +1,10 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {inspectCsv} from './inspect/inspectCsv';
 import {inspectDescriptions} from './inspect/inspectDescriptions';
 import {inspectPlaces} from './inspect/inspectPlaces';
 import {inspectQuestions} from './inspect/inspectQuestions';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 const INSPECTORS = new Map([
   ['csv', inspectCsv],

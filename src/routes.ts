@@ -1,8 +1,8 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {PickedFile} from './platform/PickedFile';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
+import type {PickedFile} from './platform/PickedFile';
 
 export type PremiumFeature =
   'extraction' | 'chat' | 'bios' | 'recommendations' | 'yearStats' | 'import';

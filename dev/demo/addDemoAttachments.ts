@@ -1,13 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
 import sharp from 'sharp';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {planCreation} from '../../src/database/mutations/recordChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
 import {selectHomeFeed} from '../../src/features/home/selectHomeFeed';
 import {drawArtistImage} from '../fakes/music/drawArtistImage';
 import {renderPrintedImage} from '../renderPrintedImage';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {createRandomId} from '@stublight/domain/records/recordIds';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 const PHOTO_FILE_NAMES = ['opener.jpg', 'front-row.jpg', 'encore.jpg'];
 

@@ -1,6 +1,4 @@
 import {range, uniq} from 'es-toolkit';
-import {DEMO_HEADLINERS, DEMO_SUPPORT_ARTISTS} from './demoArtists';
-import {DEMO_FESTIVAL_VENUE, DEMO_VENUES} from './demoVenues';
 import {
   buildLineup,
   CONCERT_INPUT_DEFAULTS,
@@ -12,6 +10,8 @@ import {
   getLocalYear,
   toUtcDate,
 } from '@stublight/domain/time/localDates';
+import {DEMO_HEADLINERS, DEMO_SUPPORT_ARTISTS} from './demoArtists';
+import {DEMO_FESTIVAL_VENUE, DEMO_VENUES} from './demoVenues';
 
 const CANDIDATE_DATE_COUNT = 160;
 const HISTORY_DAY_COUNT = 15 * 365;

@@ -1,13 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
+import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {loadConcertPlanner} from '../../src/database/mutations/createConcert';
 import {planSetlistCreation} from '../../src/database/mutations/setlistChanges';
 import {addWishlistItem} from '../../src/database/mutations/wishlistMutations';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
 import {buildDemoConcerts} from './buildDemoConcerts';
 import {DEMO_HEADLINERS} from './demoArtists';
-import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
-import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 const WISHLIST = [
   {name: 'Björk', note: 'Anywhere in Europe'},

@@ -1,9 +1,9 @@
 import {readFile} from 'node:fs/promises';
-import {describeImportPlan} from './describeImportPlan';
-import type {InspectOptions} from './InspectOptions';
 import {CsvImportError} from '@stublight/domain/csvImport/CsvImportError';
 import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
 import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
+import {describeImportPlan} from './describeImportPlan';
+import type {InspectOptions} from './InspectOptions';
 
 /** Prints what a premium account with an empty diary would import under the suggested mapping. */
 export async function inspectCsv(

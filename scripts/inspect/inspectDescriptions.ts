@@ -1,7 +1,7 @@
+import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 import {createHeadlessAssistant} from '../../dev/createHeadlessAssistant';
 import type {InspectOptions} from './InspectOptions';
 import {printLineResults} from './printLineResults';
-import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 
 export function inspectDescriptions(
   filePath: string,

@@ -1,10 +1,10 @@
 import {readFile} from 'node:fs/promises';
+import {MAX_QUESTION_LENGTH} from '@stublight/domain/assistant/historyQuery';
 import {createHeadlessAssistant} from '../../dev/createHeadlessAssistant';
 import {createMemoryDatabase} from '../../dev/database/createMemoryDatabase';
 import {importCsv} from '../../src/features/import/importCsv';
 import type {InspectOptions} from './InspectOptions';
 import {printLineResults} from './printLineResults';
-import {MAX_QUESTION_LENGTH} from '@stublight/domain/assistant/historyQuery';
 
 export async function inspectQuestions(
   filePath: string,

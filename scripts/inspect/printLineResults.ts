@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import type {Pool} from 'pg';
-import {openDevPool} from '../../dev/postgres';
 import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
+import {openDevPool} from '../../dev/postgres';
 
 /** Prints one line of JSON for each line of the file. */
 export async function printLineResults(

@@ -1,7 +1,7 @@
 import {Database, Model} from '@nozbe/watermelondb';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import type {DatabaseAdapterFactory} from '../platform/DatabaseAdapterFactory';
 import {migrations, schema} from './schema';
-import {TABLE_NAMES} from '@stublight/domain/records/tables';
 
 // Reads return plain records, so the models declare no fields.
 const modelClasses = TABLE_NAMES.map(

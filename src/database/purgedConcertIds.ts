@@ -1,7 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
-import {selectRows} from './selectRows';
 import type {PullResponse} from '@stublight/domain/records/syncSchemas';
+import {selectRows} from './selectRows';
 
 // One entry for each pulled page keeps every value small.
 const KEY_PREFIX = 'purgedConcertIds:';

@@ -1,10 +1,10 @@
-import {getFieldColumns} from './columns';
-import {getDerivedColumns} from './derivedColumns';
 import type {
   SyncedRecord,
   TableName,
   TableRecord,
 } from '@stublight/domain/records/recordTypes';
+import {getFieldColumns} from './columns';
+import {getDerivedColumns} from './derivedColumns';
 
 export type DatabaseRow = Record<string, string | number | boolean | null>;
 

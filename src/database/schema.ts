@@ -1,9 +1,9 @@
 import {appSchema, tableSchema, type TableSchema} from '@nozbe/watermelondb';
 import {schemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
-import {getFieldColumns} from './columns';
-import {getDerivedColumns} from './derivedColumns';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {getFieldColumns} from './columns';
+import {getDerivedColumns} from './derivedColumns';
 
 const INDEXED_COLUMNS = [
   'concertId',

@@ -1,10 +1,10 @@
 import {Q, type Database} from '@nozbe/watermelondb';
 import sql, {raw, type Sql} from 'sql-template-tag';
-import {toRecord, type DatabaseRow} from './rowMapping';
 import type {
   TableName,
   TableRecord,
 } from '@stublight/domain/records/recordTypes';
+import {toRecord, type DatabaseRow} from './rowMapping';
 
 export const NO_LIMIT = -1;
 

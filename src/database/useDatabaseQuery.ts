@@ -3,8 +3,8 @@ import {useDatabase} from '@nozbe/watermelondb/react';
 import {NavigationContext} from '@react-navigation/native';
 import {isEqual} from 'es-toolkit';
 import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {getCurrentMinute, subscribeToMinutes} from '../minuteClock';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {getCurrentMinute, subscribeToMinutes} from '../minuteClock';
 
 interface ObservedQuery<Result> {
   runQuery: (database: Database) => Promise<Result>;

@@ -1,8 +1,8 @@
 import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import type {ApiErrorBody} from '@stublight/domain/apiErrors';
 import {handleSessionError} from './handleSessionError';
 import {sendApiRequest, type ApiError, type ApiRequest} from './sendApiRequest';
 import type {SessionState} from './sessionSlice';
-import type {ApiErrorBody} from '@stublight/domain/apiErrors';
 
 const sendSessionRequest: BaseQueryFn<
   ApiRequest,

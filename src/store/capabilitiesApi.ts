@@ -1,6 +1,6 @@
+import type {Capabilities} from '@stublight/domain/capabilities';
 import {api} from './api';
 import {deviceStorage} from './keyValueStorage';
-import type {Capabilities} from '@stublight/domain/capabilities';
 
 const CAPABILITIES_KEY = 'capabilities';
 

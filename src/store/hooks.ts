@@ -1,7 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
+import type {Account} from '@stublight/domain/account/accountSchemas';
 import {usePlatform} from '../platform/PlatformContext';
 import type {AppDispatch, RootState} from './storeTypes';
-import type {Account} from '@stublight/domain/account/accountSchemas';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,7 +1,7 @@
+import type {Account} from '@stublight/domain/account/accountSchemas';
 import {api} from './api';
 import {accountReceived} from './sessionSlice';
 import type {AppThunk} from './storeTypes';
-import type {Account} from '@stublight/domain/account/accountSchemas';
 
 const {endpoints} = api.injectEndpoints({
   endpoints: builder => ({

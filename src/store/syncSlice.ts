@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {sessionEnded} from './sessionSlice';
 import type {RecordRejection} from '@stublight/domain/records/syncSchemas';
+import {sessionEnded} from './sessionSlice';
 
 interface SyncState {
   isOnline: boolean;

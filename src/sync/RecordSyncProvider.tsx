@@ -4,10 +4,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {useAppDispatch, useCanReachApi} from '../store/hooks';
 import {runRecordSync} from './runRecordSync';
 import {useBackgroundTask} from './useBackgroundTask';
-import {TABLE_NAMES} from '@stublight/domain/records/tables';
 
 const SYNC_INTERVAL_MS = 30_000;
 

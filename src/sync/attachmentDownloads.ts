@@ -1,14 +1,14 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {noop} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import {isImage} from '@stublight/domain/attachments/fileFormats';
+import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import {selectRecords} from '../database/selectRows';
 import {ApiError} from '../store/sendApiRequest';
 import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
 import {runTransfers} from './runTransfers';
 import {sendFileRequest} from './sendFileRequest';
-import {isImage} from '@stublight/domain/attachments/fileFormats';
-import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 
 /** Lets the cover, the viewer and the background task share one download of a file. */
 const activeDownloadsByUri = new Map<string, Promise<number>>();

@@ -1,5 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {planAutomaticEdit} from '../database/mutations/recordChanges';
 import {writeChanges} from '../database/mutations/writeChanges';
 import {selectRecords} from '../database/selectRows';
@@ -7,7 +8,6 @@ import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath} from './attachmentPaths';
 import {runTransfers} from './runTransfers';
 import {sendFileRequest} from './sendFileRequest';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 const TRANSIENT_STATUSES = [408, 429, 502, 503, 504];
 

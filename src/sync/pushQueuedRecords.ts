@@ -1,13 +1,13 @@
 import type {SyncTableChangeSet} from '@nozbe/watermelondb/sync';
-import {toRecord} from '../database/rowMapping';
-import {splitIntoPushPages} from './splitIntoPushPages';
-import type {SyncTransport} from './syncTransport';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import type {
   RecordRejection,
   RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {toRecord} from '../database/rowMapping';
+import {splitIntoPushPages} from './splitIntoPushPages';
+import type {SyncTransport} from './syncTransport';
 
 export type ChangeSet = Partial<Record<TableName, SyncTableChangeSet>>;
 type IdsByTable = Partial<Record<TableName, string[]>>;

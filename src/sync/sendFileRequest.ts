@@ -1,8 +1,8 @@
+import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import {ApiError} from '../store/sendApiRequest';
 import {sessionExpired} from '../store/sessionSlice';
 import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
-import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 
 /** Transfers an attachment's file and resolves with the HTTP status. No response, or a 401, rejects. */
 export function sendFileRequest(

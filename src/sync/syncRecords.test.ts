@@ -1,5 +1,6 @@
 import {hasUnsyncedChanges} from '@nozbe/watermelondb/sync';
 import {range} from 'es-toolkit';
+import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import {createHeadlessDevice} from '../../dev/createHeadlessDevice';
 import {runInTransaction} from '../../server/src/database/runInTransaction';
 import {purgeConcerts} from '../../server/src/sync/purgedConcerts';
@@ -12,7 +13,6 @@ import {
 } from '../database/mutations/updateConcert';
 import {countConcerts, selectConcert} from '../database/queries/concertQueries';
 import {createFormatters} from '../i18n/createFormatters';
-import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 
 const api = setUpTestApi();
 let user;

@@ -10,6 +10,16 @@ import {
 } from '@nozbe/watermelondb/sync';
 import {noop} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
+import {mergeWithServerRecord} from '@stublight/domain/records/mergeRecords';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+import type {
+  PullResponse,
+  RecordRejection,
+} from '@stublight/domain/records/syncSchemas';
+import {
+  CONCERT_CHILD_TABLES,
+  TABLE_NAMES,
+} from '@stublight/domain/records/tables';
 import {storePurgedConcertIds} from '../database/purgedConcertIds';
 import {toDatabaseRow, toRecord} from '../database/rowMapping';
 import {selectRows, toSqlList} from '../database/selectRows';
@@ -24,16 +34,6 @@ import {
   type PushOutcome,
 } from './pushQueuedRecords';
 import type {SyncTransport} from './syncTransport';
-import {mergeWithServerRecord} from '@stublight/domain/records/mergeRecords';
-import type {TableName} from '@stublight/domain/records/recordTypes';
-import type {
-  PullResponse,
-  RecordRejection,
-} from '@stublight/domain/records/syncSchemas';
-import {
-  CONCERT_CHILD_TABLES,
-  TABLE_NAMES,
-} from '@stublight/domain/records/tables';
 
 const resolveConflict: SyncConflictResolver = (
   tableName,

@@ -1,9 +1,9 @@
-import {sendApiRequest, type ApiConnection} from '../store/sendApiRequest';
 import type {
   PullResponse,
   PushResponse,
   RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
+import {sendApiRequest, type ApiConnection} from '../store/sendApiRequest';
 
 export interface SyncTransport {
   pullRecords(since: number): Promise<PullResponse>;

@@ -1,11 +1,11 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {AppState} from 'react-native';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {
   createTaskScheduler,
   type TaskScheduler,
 } from '../store/createTaskScheduler';
-import type {TableName} from '@stublight/domain/records/recordTypes';
 
 interface BackgroundTaskOptions {
   /** A module-level constant: a new array restarts the task. */

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {useAccount} from '../store/hooks';
 import {useBackgroundTask} from './useBackgroundTask';
-import type {TableName} from '@stublight/domain/records/recordTypes';
 
 /**
  * A background task that also runs on sign-in and sign-out, since a database

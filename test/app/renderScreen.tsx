@@ -1,12 +1,12 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {configure, renderAsync} from '@testing-library/react-native';
+import {createRandomId} from '@stublight/domain/records/recordIds';
 import {AppProviders} from '../../src/AppProviders';
 import {createAppServices} from '../../src/createAppServices';
 import {sessionStarted} from '../../src/store/sessionSlice';
 import {connectivityChanged} from '../../src/store/syncSlice';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
-import {createRandomId} from '@stublight/domain/records/recordIds';
 
 configure({asyncUtilTimeout: 15_000});
 

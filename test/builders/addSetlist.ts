@@ -1,7 +1,7 @@
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {planSetlistCreation} from '../../src/database/mutations/setlistChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
 import {selectConcert} from '../../src/database/queries/concertQueries';
-import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 
 export async function addSetlist(database, concertId, text, lineupIndex = 0) {
   const {lineup} = await selectConcert(database, concertId, Date.now());

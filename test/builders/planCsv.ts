@@ -1,9 +1,9 @@
-import {describeImportPlan} from '../../scripts/inspect/describeImportPlan';
 import {suggestMapping} from '@stublight/domain/csvImport/mapping/suggestMapping';
 import {buildFileConcerts} from '@stublight/domain/csvImport/plan/buildFileConcerts';
 import {EMPTY_DIARY_INDEX} from '@stublight/domain/csvImport/plan/diaryIndex';
 import {planImport} from '@stublight/domain/csvImport/plan/planImport';
 import {readCsvTable} from '@stublight/domain/csvImport/table/readCsvTable';
+import {describeImportPlan} from '../../scripts/inspect/describeImportPlan';
 
 /** Returns `{concerts, skippedRows, warnings}` for a file of `lines`, on 1 June 2026. */
 export function planCsv(

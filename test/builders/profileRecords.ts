@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 import {mergeProfile} from '../../src/database/mutations/profileMutations';
 import {planSetlistCreation} from '../../src/database/mutations/setlistChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
 import {selectRecords} from '../../src/database/selectRows';
-import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
 /** `table` is `artists` or `venues`. */
 export async function findProfileId(database, table, name) {

@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {
   buildPdfFile,
@@ -19,7 +20,6 @@ import {
   chooseFiles,
   uploadAttachments,
 } from './support/mediaActions';
-import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 
 const test = baseTest.extend({
   concertId: async ({user}, provide) =>

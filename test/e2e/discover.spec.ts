@@ -1,9 +1,9 @@
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 import {FAKE_ARTISTS} from '../../dev/fakes/music/fakeCatalog';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {relaunchOffline} from './support/networkActions';
-import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
 const IDLES = {
   name: 'IDLES',

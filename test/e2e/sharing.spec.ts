@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {detectFileFormat} from '@stublight/domain/attachments/fileFormats';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {
   fillConcertForm,
@@ -8,7 +9,6 @@ import {
 } from './support/actions';
 import {expect, test as baseTest} from './support/fixtures';
 import {createShareLink} from './support/mediaActions';
-import {detectFileFormat} from '@stublight/domain/attachments/fileFormats';
 
 const test = baseTest.extend({
   sharedConcert: async ({stack, user}, provide) => {

@@ -1,9 +1,9 @@
 import {range} from 'es-toolkit';
+import {createRandomId} from '@stublight/domain/records/recordIds';
 import {planCreation} from '../../src/database/mutations/recordChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
 import {getButton, pressButton} from '../e2e/support/actions';
 import {createShareLink} from '../e2e/support/mediaActions';
-import {createRandomId} from '@stublight/domain/records/recordIds';
 
 const CONCERT = {
   artists: ['Fontaines D.C.', 'Wunderhorse'],

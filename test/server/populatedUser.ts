@@ -1,4 +1,6 @@
 import {readdir} from 'node:fs/promises';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+import {createStampedRecord} from '@stublight/domain/records/stampRecords';
 import {requestFakeCredential} from '../../dev/fakes/identity/requestFakeCredential';
 import {FAKE_SONGS} from '../../dev/fakes/music/fakeCatalog';
 import {buildStoreTransaction} from '../../dev/fakes/store/buildStoreTransaction';
@@ -9,8 +11,6 @@ import {buildAttachment, buildConcertRecords} from '../builders/buildRecords';
 import {createLinkPath, linkMusicAccount} from '../fakes/musicAccounts';
 import {createTestUser} from './testApi';
 import {uploadFile} from './testFiles';
-import {createRandomId} from '@stublight/domain/records/recordIds';
-import {createStampedRecord} from '@stublight/domain/records/stampRecords';
 
 export const PRIVATE_TEXT = 'Cried during the encore';
 

@@ -1,5 +1,5 @@
-import {sendApiRequest} from '../../../src/store/sendApiRequest';
 import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
+import {sendApiRequest} from '../../../src/store/sendApiRequest';
 
 export interface CredentialRequest {
   provider: PlatformCredential['provider'];

@@ -2,10 +2,10 @@ import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import {once} from 'es-toolkit';
 import Fastify, {type FastifyReply, type FastifyRequest} from 'fastify';
 import {exportJWK, generateKeyPair, jwtVerify, SignJWT} from 'jose';
+import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
 import {hashToken} from '../../../server/src/secrets';
 import type {FakeService} from '../FakeService';
 import type {CredentialRequest} from './requestFakeCredential';
-import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
 
 const KEY_ID = 'FAKEKEY123';
 const TEAM_ID = 'FAKETEAM12';

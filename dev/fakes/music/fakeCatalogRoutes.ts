@@ -1,5 +1,6 @@
 import {sortBy} from 'es-toolkit';
 import type {FastifyPluginAsync} from 'fastify';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {
   buildPage,
   sendError,
@@ -13,7 +14,6 @@ import {
   FAKE_SONGS,
   type FakeArtist,
 } from './fakeCatalog';
-import {normalizeText} from '@stublight/domain/text/normalizeText';
 
 const MAX_SEARCH_LIMIT = 25;
 const SIMILAR_ARTIST_COUNT = 4;

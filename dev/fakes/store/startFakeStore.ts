@@ -1,4 +1,5 @@
 import Fastify from 'fastify';
+import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
 import {sendApiRequest} from '../../../src/store/sendApiRequest';
 import type {FakeService} from '../FakeService';
 import {
@@ -8,7 +9,6 @@ import {
 } from './buildStoreTransaction';
 import {createStoreSigner, type StoreSigner} from './createStoreSigner';
 import {renderStorePage, type StoreCustomer} from './renderStorePage';
-import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
 
 const PRODUCTS = [
   {id: PREMIUM_PRODUCT_IDS.yearly, displayPrice: '£19.99', price: 19.99},

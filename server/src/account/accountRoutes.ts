@@ -1,8 +1,8 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   accountDeletionSchema,
   accountSchema,
 } from '@stublight/domain/account/accountSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {revokeAppleToken} from '../auth/appleTokens';
 import {selectEncryptedAppleTokens} from '../auth/platformIdentities';
 import {decryptToken} from '../secrets';

@@ -1,9 +1,9 @@
+import {z} from 'zod';
 import {uncertainFieldSchema} from '@stublight/domain/assistant/extractionSchemas';
 import type {
   HistoryQuery,
   QuestionRequest,
 } from '@stublight/domain/assistant/historyQuery';
-import {z} from 'zod';
 
 /** What a description or an image states. `buildExtraction` checks each value's format and range. */
 export const concertFactsSchema = z.object({

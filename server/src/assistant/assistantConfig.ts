@@ -1,5 +1,5 @@
-import {MAX_MODEL_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
 import {z} from 'zod';
+import {MAX_MODEL_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
 
 const ASSISTANT_TASKS = ['descriptions', 'scans', 'questions', 'bios'] as const;
 

@@ -1,3 +1,5 @@
+import {secondsInHour} from 'date-fns/constants';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   artistBioSchema,
   bioRequestSchema,
@@ -6,8 +8,6 @@ import {
   questionRequestSchema,
   questionResponseSchema,
 } from '@stublight/domain/assistant/historyQuery';
-import {secondsInHour} from 'date-fns/constants';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {requirePremium} from '../billing/premiumStatus';
 import {enforceRateLimit} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';

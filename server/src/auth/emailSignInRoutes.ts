@@ -1,11 +1,11 @@
+import {secondsInHour} from 'date-fns/constants';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {createTransport} from 'nodemailer';
 import {
   emailCodeRequestSchema,
   emailVerifyRequestSchema,
   sessionSchema,
 } from '@stublight/domain/account/authSchemas';
-import {secondsInHour} from 'date-fns/constants';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
-import {createTransport} from 'nodemailer';
 import {findOrCreateUserId, getAccount} from '../account/accounts';
 import {enforceRateLimit} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';

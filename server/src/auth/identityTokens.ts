@@ -1,4 +1,3 @@
-import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
 import {
   createRemoteJWKSet,
   errors,
@@ -6,6 +5,7 @@ import {
   type JWTVerifyGetKey,
   type JWTVerifyOptions,
 } from 'jose';
+import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
 import type {Config} from '../config';
 import {HttpError} from '../http/HttpError';
 import {hashToken} from '../secrets';

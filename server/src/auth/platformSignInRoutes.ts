@@ -1,9 +1,9 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   platformSignInRequestSchema,
   sessionSchema,
   type PlatformCredential,
 } from '@stublight/domain/account/authSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {getAccount} from '../account/accounts';
 import type {Config} from '../config';
 import {encryptToken} from '../secrets';

@@ -1,7 +1,7 @@
-import {deviceSchema} from '@stublight/domain/account/accountSchemas';
-import {idSchema} from '@stublight/domain/records/recordSchemas';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {z} from 'zod';
+import {deviceSchema} from '@stublight/domain/account/accountSchemas';
+import {idSchema} from '@stublight/domain/records/recordSchemas';
 import {revokeSession, selectDevices} from './sessions';
 
 export const sessionRoutes: FastifyPluginAsyncZod = async server => {

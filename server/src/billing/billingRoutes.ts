@@ -1,10 +1,10 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {accountSchema} from '@stublight/domain/account/accountSchemas';
 import {
   storeNotificationSchema,
   subscriptionSchema,
   transactionRequestSchema,
 } from '@stublight/domain/billing/billingSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {getAccount} from '../account/accounts';
 import {HttpError} from '../http/HttpError';
 import {createAppStoreVerifier} from './createAppStoreVerifier';

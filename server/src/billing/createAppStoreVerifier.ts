@@ -1,6 +1,6 @@
 import {Environment, SignedDataVerifier} from '@apple/app-store-server-library';
-import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
 import {z} from 'zod';
+import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
 import type {Config} from '../config';
 import {HttpError} from '../http/HttpError';
 import {isAppStoreConfigured} from './billingConfig';

@@ -1,8 +1,8 @@
+import type {Pool} from 'pg';
 import {
   findPremiumPlan,
   type Subscription,
 } from '@stublight/domain/billing/billingSchemas';
-import type {Pool} from 'pg';
 import type {Config} from '../config';
 import {getOnlyRow} from '../database/getOnlyRow';
 import {runInTransaction} from '../database/runInTransaction';

@@ -1,5 +1,5 @@
-import {capabilitiesSchema} from '@stublight/domain/capabilities';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {capabilitiesSchema} from '@stublight/domain/capabilities';
 import {isLanguageModelConfigured} from '../assistant/assistantConfig';
 import {
   isAppleSignInConfigured,

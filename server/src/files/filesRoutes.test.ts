@@ -1,9 +1,9 @@
 import http from 'node:http';
 import {Readable} from 'node:stream';
-import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
-import {createRandomId} from '@stublight/domain/records/recordIds';
 import {noop} from 'es-toolkit';
 import sharp from 'sharp';
+import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
+import {createRandomId} from '@stublight/domain/records/recordIds';
 import {
   buildPdfFile,
   buildPhotoFile,

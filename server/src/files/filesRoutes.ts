@@ -1,10 +1,10 @@
 import {createReadStream, existsSync} from 'node:fs';
 import {stat} from 'node:fs/promises';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   fileParamsSchema,
   fileQuerySchema,
 } from '@stublight/domain/attachments/fileSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {HttpError} from '../http/HttpError';
 import {createThumbnail} from './createThumbnail';
 import {readFileFormat} from './readFileFormat';

@@ -1,8 +1,8 @@
 import {mkdir, rename, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Readable} from 'node:stream';
-import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 import type {Pool} from 'pg';
+import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 import type {Queryable} from '../database/createPool';
 import {runInTransaction} from '../database/runInTransaction';
 import {HttpError} from '../http/HttpError';

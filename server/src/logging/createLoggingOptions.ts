@@ -1,10 +1,10 @@
-import {redactError} from '@stublight/domain/redactError';
 import {
   LogController,
   type FastifyReply,
   type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify';
+import {redactError} from '@stublight/domain/redactError';
 
 /** Writes one line a request. It names the route's pattern, because a URL can hold a token or a search. */
 class RouteLogController extends LogController {

@@ -1,6 +1,6 @@
-import type {Album, AlbumSummary} from '@stublight/domain/music/catalogSchemas';
 import {orderBy} from 'es-toolkit';
 import {z} from 'zod';
+import type {Album, AlbumSummary} from '@stublight/domain/music/catalogSchemas';
 import {HttpError} from '../http/HttpError';
 import type {CatalogContext} from './catalogContext';
 import {albumResourceSchema} from './catalogResources';

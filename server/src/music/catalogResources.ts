@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {MAX_NAME_LENGTH, MAX_URL_LENGTH} from '@stublight/domain/limits';
 import {
   catalogIdSchema,
@@ -6,7 +7,6 @@ import {
   type Song,
 } from '@stublight/domain/music/catalogSchemas';
 import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
-import {z} from 'zod';
 
 const ARTIST_IMAGE_PIXELS = 900;
 const COVER_PIXELS = 600;

@@ -1,3 +1,6 @@
+import type {FastifyRequest} from 'fastify';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {z} from 'zod';
 import {
   albumSchema,
   artistMatchRequestSchema,
@@ -12,9 +15,6 @@ import {
   songMatchRequestSchema,
   topSongsRequestSchema,
 } from '@stublight/domain/music/playlistSchemas';
-import type {FastifyRequest} from 'fastify';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
-import {z} from 'zod';
 import {getAlbum, getArtistAlbums} from './catalogAlbums';
 import {
   findCatalogArtist,

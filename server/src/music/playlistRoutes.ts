@@ -1,6 +1,6 @@
-import {libraryPlaylistSchema} from '@stublight/domain/music/playlistSchemas';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {z} from 'zod';
+import {libraryPlaylistSchema} from '@stublight/domain/music/playlistSchemas';
 import {HttpError} from '../http/HttpError';
 import {decryptToken} from '../secrets';
 import {getMusicClient} from './musicClient';

@@ -1,5 +1,5 @@
-import type {LibraryPlaylist} from '@stublight/domain/music/playlistSchemas';
 import {z} from 'zod';
+import type {LibraryPlaylist} from '@stublight/domain/music/playlistSchemas';
 import {HttpError} from '../http/HttpError';
 import {
   parseProviderResponse,

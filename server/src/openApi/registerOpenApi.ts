@@ -1,8 +1,8 @@
 import swagger from '@fastify/swagger';
-import {apiErrorBodySchema} from '@stublight/domain/apiErrors';
 import type {FastifyInstance} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {z} from 'zod';
+import {apiErrorBodySchema} from '@stublight/domain/apiErrors';
 
 /** Makes `server.swagger()` describe every route that is registered afterwards. */
 export async function registerOpenApi(server: FastifyInstance): Promise<void> {

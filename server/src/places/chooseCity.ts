@@ -1,5 +1,5 @@
-import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import {clamp, orderBy} from 'es-toolkit';
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {CityMatch} from './cityQueries';
 import {
   isInUsualCountry,

@@ -1,8 +1,8 @@
 import findTimezone from '@photostructure/tz-lookup';
+import {pick} from 'es-toolkit';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
 import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {Place, TypedVenue} from '@stublight/domain/places/placeSchemas';
-import {pick} from 'es-toolkit';
 import type {Queryable} from '../database/createPool';
 import {findCountryName, isAreaKey} from './areas';
 import {chooseCity} from './chooseCity';

@@ -1,5 +1,5 @@
-import type {Place, TypedVenue} from '@stublight/domain/places/placeSchemas';
 import {compact, uniqBy} from 'es-toolkit';
+import type {Place, TypedVenue} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 import {locateVenue} from './locateVenue';
 import type {UsualPlace} from './usualPlaces';

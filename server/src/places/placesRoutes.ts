@@ -1,10 +1,10 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   locateRequestSchema,
   locateResponseSchema,
   placeSearchQuerySchema,
   placeSearchResponseSchema,
 } from '@stublight/domain/places/placeSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {findCountryName} from './areas';
 import {locateVenues} from './locateVenues';
 import {searchPlaces} from './searchPlaces';

@@ -1,5 +1,5 @@
-import type {Place} from '@stublight/domain/places/placeSchemas';
 import {orderBy, uniqBy} from 'es-toolkit';
+import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 import {isAreaKey} from './areas';
 import {getCityLikelihood} from './chooseCity';

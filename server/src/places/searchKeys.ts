@@ -1,5 +1,5 @@
-import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {distance} from 'fastest-levenshtein';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 
 const CANONICAL_SPELLINGS = new Map([
   ['02', 'o2'],

@@ -1,9 +1,9 @@
+import {compact, uniqBy} from 'es-toolkit';
 import {getPlaceKey} from '@stublight/domain/places/placeConversions';
 import type {
   Place,
   PlaceSearchQuery,
 } from '@stublight/domain/places/placeSchemas';
-import {compact, uniqBy} from 'es-toolkit';
 import type {Queryable} from '../database/createPool';
 import {isCountryOrState} from './areas';
 import {chooseCity} from './chooseCity';

@@ -1,5 +1,5 @@
-import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import {orderBy} from 'es-toolkit';
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {Queryable} from '../database/createPool';
 import {matchCities} from './matchCities';
 import {matchVenueName, type NameMatch} from './matchVenueName';

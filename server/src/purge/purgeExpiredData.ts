@@ -1,6 +1,6 @@
-import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 import {millisecondsInDay} from 'date-fns/constants';
 import type {Pool, PoolClient} from 'pg';
+import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 import {getOnlyRow} from '../database/getOnlyRow';
 import {runInTransaction} from '../database/runInTransaction';
 import {deleteTemporaryFiles} from '../files/temporaryFiles';

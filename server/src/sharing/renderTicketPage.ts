@@ -1,3 +1,6 @@
+import {format, parseISO} from 'date-fns';
+import {compact} from 'es-toolkit';
+import sharp from 'sharp';
 import {
   CROWD_VIEW_BOX,
   generateArtwork,
@@ -10,9 +13,6 @@ import {
 } from '@stublight/domain/concerts/concertSchedule';
 import type {DatePrecision} from '@stublight/domain/records/recordTypes';
 import type {SharedTicket} from '@stublight/domain/sharing/sharingSchemas';
-import {format, parseISO} from 'date-fns';
-import {compact} from 'es-toolkit';
-import sharp from 'sharp';
 import {renderTemplate} from '../http/renderTemplate';
 
 const MAX_NAMED_ARTIST_COUNT = 2;

@@ -1,5 +1,5 @@
-import type {TableRecord} from '@stublight/domain/records/recordTypes';
 import {compact, sortBy, uniq} from 'es-toolkit';
+import type {TableRecord} from '@stublight/domain/records/recordTypes';
 import type {Queryable} from '../database/createPool';
 import {selectRecords} from '../sync/recordSql';
 

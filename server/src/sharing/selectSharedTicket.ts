@@ -1,3 +1,4 @@
+import type {Pool} from 'pg';
 import {
   toScheduleInput,
   type ConcertSchedule,
@@ -5,7 +6,6 @@ import {
 import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 import type {Concert} from '@stublight/domain/records/recordTypes';
 import type {SharedTicket} from '@stublight/domain/sharing/sharingSchemas';
-import type {Pool} from 'pg';
 import {selectCanonicalRecords} from './selectCanonicalRecords';
 
 const TOKEN_PATTERN = /^[\w-]+$/;

@@ -1,4 +1,6 @@
 import fastifyStatic from '@fastify/static';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {z} from 'zod';
 import {apiErrorBodySchema} from '@stublight/domain/apiErrors';
 import {
   sharedTicketParamsSchema,
@@ -6,8 +8,6 @@ import {
   sharedTicketSchema,
   type SharedTicket,
 } from '@stublight/domain/sharing/sharingSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
-import {z} from 'zod';
 import {HttpError} from '../http/HttpError';
 import {renderTemplate} from '../http/renderTemplate';
 import {PUBLIC_DIRECTORY} from '../paths';

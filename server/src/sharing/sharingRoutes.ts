@@ -1,8 +1,8 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   shareLinkSchema,
   shareParamsSchema,
 } from '@stublight/domain/sharing/sharingSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {sharedTicketRoutes} from './sharedTicketRoutes';
 import {buildShareUrl, clearShareToken, ensureShareToken} from './shareTokens';
 

@@ -1,3 +1,4 @@
+import type {z} from 'zod';
 import {
   isConcertDateInRange,
   MIN_CONCERT_DATE,
@@ -15,7 +16,6 @@ import type {
 } from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {addLocalDays} from '@stublight/domain/time/localDates';
-import type {z} from 'zod';
 
 /** A device's date can lead the server's through its timezone and a fast clock. */
 const DATE_TOLERANCE_DAYS = 2;

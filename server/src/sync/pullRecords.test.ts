@@ -1,6 +1,6 @@
+import {range, uniqBy} from 'es-toolkit';
 import {applyUserEdit} from '@stublight/domain/records/stampRecords';
 import {countRecords} from '@stublight/domain/records/syncSchemas';
-import {range, uniqBy} from 'es-toolkit';
 import {
   buildConcertRecords,
   combineRecords,

@@ -1,3 +1,5 @@
+import {compact, difference, uniq} from 'es-toolkit';
+import type {Pool, PoolClient} from 'pg';
 import type {
   SyncedRecord,
   TableName,
@@ -11,8 +13,6 @@ import {
   CONCERT_CHILD_TABLES,
   TABLE_NAMES,
 } from '@stublight/domain/records/tables';
-import {compact, difference, uniq} from 'es-toolkit';
-import type {Pool, PoolClient} from 'pg';
 import {getOnlyRow} from '../database/getOnlyRow';
 import {runInTransaction} from '../database/runInTransaction';
 import {selectRecords} from './recordSql';

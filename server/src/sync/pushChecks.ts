@@ -1,3 +1,5 @@
+import {snakeCase, uniq} from 'es-toolkit';
+import type {PoolClient} from 'pg';
 import {
   FREE_IMPORT_ROW_COUNT,
   MAX_ATTACHMENTS_PER_CONCERT,
@@ -11,8 +13,6 @@ import type {
   RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
 import {getForeignKeys} from '@stublight/domain/records/tables';
-import {snakeCase, uniq} from 'es-toolkit';
-import type {PoolClient} from 'pg';
 import {getPremiumStatus} from '../billing/premiumStatus';
 import type {Config} from '../config';
 import {selectExistingIds} from './recordSql';

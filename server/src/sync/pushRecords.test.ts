@@ -1,6 +1,6 @@
+import {range} from 'es-toolkit';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {applyUserEdit} from '@stublight/domain/records/stampRecords';
-import {range} from 'es-toolkit';
 import {
   buildArtist,
   buildAttachment,

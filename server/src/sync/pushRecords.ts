@@ -1,3 +1,5 @@
+import {isEqual, uniq} from 'es-toolkit';
+import type {Pool, PoolClient} from 'pg';
 import {groupIntoSyncUnits} from '@stublight/domain/records/groupIntoSyncUnits';
 import {mergeWithServerRecord} from '@stublight/domain/records/mergeRecords';
 import type {
@@ -14,8 +16,6 @@ import {
   CONCERT_CHILD_TABLES,
   TABLE_NAMES,
 } from '@stublight/domain/records/tables';
-import {isEqual, uniq} from 'es-toolkit';
-import type {Pool, PoolClient} from 'pg';
 import type {Config} from '../config';
 import {runInTransaction} from '../database/runInTransaction';
 import {parsePushedRecords} from './parsePushedRecords';

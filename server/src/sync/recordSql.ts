@@ -1,10 +1,10 @@
+import {memoize, snakeCase} from 'es-toolkit';
+import type {PoolClient} from 'pg';
 import type {
   SyncedRecord,
   TableName,
 } from '@stublight/domain/records/recordTypes';
 import {getFieldNames} from '@stublight/domain/records/tables';
-import {memoize, snakeCase} from 'es-toolkit';
-import type {PoolClient} from 'pg';
 import type {Queryable} from '../database/createPool';
 
 // Table and column names come from the record schemas, never from a request.

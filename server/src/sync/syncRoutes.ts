@@ -1,3 +1,4 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   MAX_PUSH_BYTES,
   pullQuerySchema,
@@ -5,7 +6,6 @@ import {
   pushResponseSchema,
   type PullResponse,
 } from '@stublight/domain/records/syncSchemas';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {pullRecords} from './pullRecords';
 import {pushRecords} from './pushRecords';
 

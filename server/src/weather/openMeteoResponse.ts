@@ -1,10 +1,10 @@
+import {secondsToMilliseconds} from 'date-fns';
+import {findKey} from 'es-toolkit';
+import {z} from 'zod';
 import type {
   ForecastHour,
   WeatherCondition,
 } from '@stublight/domain/weather/forecastSchemas';
-import {secondsToMilliseconds} from 'date-fns';
-import {findKey} from 'es-toolkit';
-import {z} from 'zod';
 
 const WMO_CODES = {
   clear: [0, 1],

@@ -1,11 +1,11 @@
+import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {z} from 'zod';
 import {
   forecastHourSchema,
   forecastRequestSchema,
   type ForecastRequest,
 } from '@stublight/domain/weather/forecastSchemas';
-import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
-import {z} from 'zod';
 import {createResponseCache} from '../http/createResponseCache';
 import {enforceRateLimit} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import {getInitials} from '@stublight/domain/artwork';
 import {RADII} from '../../theme/metrics';
 import {AppText} from '../primitives/AppText';
 import {StageArtwork} from './StageArtwork';
-import {getInitials} from '@stublight/domain/artwork';
 
 interface ArtistImageProps {
   artist: {name: string; imageUrl?: string | null};

@@ -1,12 +1,12 @@
 import {memo, useId, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
-import {useTheme} from '../../theme/ThemeContext';
 import {
   CROWD_VIEW_BOX,
   generateArtwork,
   generateCrowdPath,
 } from '@stublight/domain/artwork';
+import {useTheme} from '../../theme/ThemeContext';
 
 interface StageArtworkProps {
   /** Seeds the colours and the beams. */

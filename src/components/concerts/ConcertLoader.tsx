@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {selectConcert} from '../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../store/hooks';
@@ -7,7 +8,6 @@ import {RADII} from '../../theme/metrics';
 import {EmptyState} from '../feedback/EmptyState';
 import {ListSkeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {ScrollScreen} from '../layout/Screen';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 interface ConcertLoaderProps {
   concertId: string;

@@ -1,6 +1,10 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {useFormatters} from '../../i18n/useFormatters';
 import {ArtistImage} from '../artwork/ArtistImage';
 import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
@@ -11,10 +15,6 @@ import {useAppNavigation} from '../useAppNavigation';
 import {formatDaysUntil} from './formatTimeUntil';
 import {RatingStars} from './RatingStars';
 import {useDaysUntil} from './useDaysUntil';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 /** From this many days ahead, a date without its year would be ambiguous. */
 const MIN_DAY_COUNT_WITH_YEAR = 300;

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 import {
   deleteConcert,
   restoreConcert,
@@ -8,7 +9,6 @@ import {useShowToast} from '../feedback/ToastProvider';
 import {ConfirmSheet} from '../sheets/ConfirmSheet';
 import type {SheetState} from '../sheets/Sheet';
 import {useDatabaseMutation} from '../useDatabaseMutation';
-import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 
 interface DeleteConcertSheetProps extends SheetState {
   concertId: string;

@@ -2,11 +2,11 @@ import {range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {MAX_RATING} from '@stublight/domain/limits';
 import {usePlatform} from '../../platform/PlatformContext';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
 import {Icon} from '../primitives/Icon';
 import {Touchable} from '../primitives/Touchable';
-import {MAX_RATING} from '@stublight/domain/limits';
 
 const STAR_VALUES = range(1, MAX_RATING + 1);
 

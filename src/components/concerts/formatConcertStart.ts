@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import type {Formatters} from '../../i18n/createFormatters';
 import {getForeignTimezoneLabel} from './getForeignTimezoneLabel';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 /** Returns "Fri 15 Jan · 19:30 · Paris time", or as much of it as applies. */
 export function formatConcertStart(

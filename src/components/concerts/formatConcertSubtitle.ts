@@ -1,6 +1,6 @@
 import {compact} from 'es-toolkit';
-import {i18n} from '../../i18n/i18n';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {i18n} from '../../i18n/i18n';
 
 const MAX_NAMED_ARTIST_COUNT = 2;
 

@@ -1,8 +1,8 @@
 import {daysInWeek, daysInYear, monthsInYear} from 'date-fns/constants';
-import {i18n} from '../../i18n/i18n';
 import type {ConcertSchedule} from '@stublight/domain/concerts/concertSchedule';
 import {countDaysBetween} from '@stublight/domain/time/localDates';
 import {toWallClock} from '@stublight/domain/time/timezones';
+import {i18n} from '../../i18n/i18n';
 
 const DAYS_IN_MONTH = daysInYear / monthsInYear;
 

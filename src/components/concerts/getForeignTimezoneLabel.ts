@@ -1,9 +1,9 @@
-import {i18n} from '../../i18n/i18n';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {
   getDeviceTimezone,
   getUtcOffsetMinutes,
 } from '@stublight/domain/time/timezones';
+import {i18n} from '../../i18n/i18n';
 
 /** Returns "Paris time" when the concert's clock differs from the device's, otherwise null. */
 export function getForeignTimezoneLabel({

@@ -4,15 +4,15 @@ import {parseISO} from 'date-fns/parseISO';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  getMaxConcertDate,
+  MIN_CONCERT_DATE,
+} from '@stublight/domain/concerts/concertSchedule';
 import {useFormatters} from '../../i18n/useFormatters';
 import {Chip} from '../primitives/Chip';
 import {IconButton} from '../primitives/IconButton';
 import {DayGrid} from './DayGrid';
 import {PartialDatePicker} from './PartialDatePicker';
-import {
-  getMaxConcertDate,
-  MIN_CONCERT_DATE,
-} from '@stublight/domain/concerts/concertSchedule';
 
 interface CalendarProps {
   /** `YYYY-MM-DD`, or empty. */

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {parsePartialDate} from '@stublight/domain/concerts/concertSchedule';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {Chip} from '../primitives/Chip';
 import {ChipGroup} from '../primitives/ChipRow';
 import {Sheet, type SheetState} from '../sheets/Sheet';
 import {useCurrentMinute} from '../useCurrentMinute';
 import {Calendar} from './Calendar';
 import {PartialDatePicker} from './PartialDatePicker';
-import {parsePartialDate} from '@stublight/domain/concerts/concertSchedule';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 const PRECISIONS = ['day', 'month', 'year'] as const;
 

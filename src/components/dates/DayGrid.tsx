@@ -2,11 +2,11 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {omit} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import DateTimePicker from 'react-native-ui-datepicker';
+import {getFirstWeekday} from '@stublight/domain/time/getFirstWeekday';
 import {usePlatform} from '../../platform/PlatformContext';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII} from '../../theme/metrics';
 import {TYPOGRAPHY} from '../../theme/typography';
-import {getFirstWeekday} from '@stublight/domain/time/getFirstWeekday';
 
 interface DayGridProps {
   /** `YYYY-MM` */

@@ -1,11 +1,11 @@
 import {range} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MIN_CONCERT_YEAR} from '@stublight/domain/limits';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {useFormatters} from '../../i18n/useFormatters';
 import {Field} from '../forms/Field';
 import {OptionGrid} from './OptionGrid';
-import {MIN_CONCERT_YEAR} from '@stublight/domain/limits';
-import {getLocalYear} from '@stublight/domain/time/localDates';
 
 const DECADE_LENGTH = 10;
 

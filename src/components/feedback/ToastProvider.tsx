@@ -9,11 +9,11 @@ import {
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {Snackbar} from 'react-native-paper';
+import {UNDO_TIMEOUT_MS} from '@stublight/domain/limits';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADII, SCREEN_GUTTER} from '../../theme/metrics';
 import {TYPOGRAPHY} from '../../theme/typography';
 import {AppText} from '../primitives/AppText';
-import {UNDO_TIMEOUT_MS} from '@stublight/domain/limits';
 
 interface Toast {
   message: string;

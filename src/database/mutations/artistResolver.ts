@@ -1,4 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {deriveArtistId} from '@stublight/domain/records/nameIds';
 import {ARTIST_SUMMARY_COLUMNS} from '../queries/summaryColumns';
 import {loadNameIndex} from './nameIndex';
 import {
@@ -6,9 +9,6 @@ import {
   planCreation,
   type RecordChange,
 } from './recordChanges';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {deriveArtistId} from '@stublight/domain/records/nameIds';
 
 /** Returns the artist's canonical id, with the changes that create or complete its record. */
 export type ArtistResolver = (input: ArtistInput) => {

@@ -1,9 +1,9 @@
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {selectConcert} from '../queries/concertQueries';
 import {planUserEdit} from './recordChanges';
 import {writeChanges} from './writeChanges';
-import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
 let database;
 

@@ -1,10 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import {pick} from 'es-toolkit';
-import {loadArtistResolver} from './artistResolver';
-import {planLineupEntryCreation, resolveLineup} from './lineupChanges';
-import {planCreation, type RecordChange} from './recordChanges';
-import {loadVenueResolver} from './venueResolver';
-import {writeChanges} from './writeChanges';
 import {
   CONCERT_DETAIL_FIELDS,
   type ConcertInput,
@@ -16,6 +11,11 @@ import {
 } from '@stublight/domain/concerts/concertStatus';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {getDeviceTimezone} from '@stublight/domain/time/timezones';
+import {loadArtistResolver} from './artistResolver';
+import {planLineupEntryCreation, resolveLineup} from './lineupChanges';
+import {planCreation, type RecordChange} from './recordChanges';
+import {loadVenueResolver} from './venueResolver';
+import {writeChanges} from './writeChanges';
 
 export interface ConcertPlan {
   concertId: string;

@@ -1,5 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
+import {deriveId} from '@stublight/domain/records/recordIds';
+import type {RecordFields} from '@stublight/domain/records/recordTypes';
 import {LINEUP_SQL} from '../queries/lineupSql';
 import {selectRows} from '../selectRows';
 import {loadArtistResolver, type ArtistResolver} from './artistResolver';
@@ -10,9 +13,6 @@ import {
   planUserEdit,
   type RecordChange,
 } from './recordChanges';
-import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
-import {deriveId} from '@stublight/domain/records/recordIds';
-import type {RecordFields} from '@stublight/domain/records/recordTypes';
 
 type LineupFields = RecordFields<'concert_artists'>;
 

@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
 import {compact, uniq} from 'es-toolkit';
 import sql, {raw, type Sql} from 'sql-template-tag';
-import {buildAliasesSql, type MergeableTable} from '../queries/mergeSql';
-import {selectRows, toSqlList} from '../selectRows';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {buildAliasesSql, type MergeableTable} from '../queries/mergeSql';
+import {selectRows, toSqlList} from '../selectRows';
 
 interface NamedRecord {
   id: string;

@@ -1,6 +1,6 @@
-import {planCreation, planUserEdit, type RecordChange} from './recordChanges';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
+import {planCreation, planUserEdit, type RecordChange} from './recordChanges';
 
 export function planSetlistCreation(
   concertId: string,

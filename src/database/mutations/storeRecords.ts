@@ -1,7 +1,7 @@
 import {Q, type Database, type Model} from '@nozbe/watermelondb';
-import {toDatabaseRow, type DatabaseRow} from '../rowMapping';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {toDatabaseRow, type DatabaseRow} from '../rowMapping';
 
 function prepareRowUpdate(
   model: Model,

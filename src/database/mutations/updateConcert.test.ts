@@ -1,12 +1,12 @@
+import {
+  buildLineup,
+  toConcertInput,
+} from '@stublight/domain/concerts/concertInput';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {buildRelativeSchedule} from '../../../test/builders/buildConcertInput';
 import {selectConcert} from '../queries/concertQueries';
 import {editConcertFields, updateConcert} from './updateConcert';
-import {
-  buildLineup,
-  toConcertInput,
-} from '@stublight/domain/concerts/concertInput';
 
 let database;
 

@@ -1,10 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import {isEqual, pick} from 'es-toolkit';
-import {planLineupUpdate} from './lineupChanges';
-import {pickChangedFields} from './pickChangedFields';
-import {planDeletion, planUserEdit} from './recordChanges';
-import {loadVenueResolver} from './venueResolver';
-import {writeChanges} from './writeChanges';
 import {
   CONCERT_DETAIL_FIELDS,
   toConcertInput,
@@ -20,6 +15,11 @@ import type {
   VenueSummary,
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {RecordFields} from '@stublight/domain/records/recordTypes';
+import {planLineupUpdate} from './lineupChanges';
+import {pickChangedFields} from './pickChangedFields';
+import {planDeletion, planUserEdit} from './recordChanges';
+import {loadVenueResolver} from './venueResolver';
+import {writeChanges} from './writeChanges';
 
 type ConcertEdit = Partial<RecordFields<'concerts'>>;
 

@@ -1,5 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
 import {omit} from 'es-toolkit';
+import {areDifferentRegions} from '@stublight/domain/concerts/areDifferentRegions';
+import type {VenueInput} from '@stublight/domain/concerts/concertInput';
+import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {deriveVenueId} from '@stublight/domain/records/nameIds';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {VENUE_SUMMARY_COLUMNS} from '../queries/summaryColumns';
 import {loadNameIndex} from './nameIndex';
 import {
@@ -7,11 +12,6 @@ import {
   planCreation,
   type RecordChange,
 } from './recordChanges';
-import {areDifferentRegions} from '@stublight/domain/concerts/areDifferentRegions';
-import type {VenueInput} from '@stublight/domain/concerts/concertInput';
-import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {deriveVenueId} from '@stublight/domain/records/nameIds';
-import {normalizeText} from '@stublight/domain/text/normalizeText';
 
 /** Returns the canonical venue, with the changes that create or complete its record. */
 export type VenueResolver = (input: VenueInput) => {

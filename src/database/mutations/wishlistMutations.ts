@@ -1,4 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import {deriveId} from '@stublight/domain/records/recordIds';
 import {
   selectWishlistEntry,
   type WishlistEntry,
@@ -6,8 +8,6 @@ import {
 import {loadArtistResolver} from './artistResolver';
 import {planCreation, planDeletion, planUserEdit} from './recordChanges';
 import {writeChanges} from './writeChanges';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
-import {deriveId} from '@stublight/domain/records/recordIds';
 
 /** An artist who is already on the wishlist keeps their item and its note. */
 export function addWishlistItem(

@@ -1,9 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {mapValues, uniq} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {selectRecords, toSqlList} from '../selectRows';
-import type {RecordChange} from './recordChanges';
-import {storeRecords} from './storeRecords';
 import type {
   SyncedRecord,
   TableName,
@@ -15,6 +12,9 @@ import {
 } from '@stublight/domain/records/stampRecords';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
+import {selectRecords, toSqlList} from '../selectRows';
+import type {RecordChange} from './recordChanges';
+import {storeRecords} from './storeRecords';
 
 function sanitizeValue(value: unknown): unknown {
   if (Array.isArray(value)) return value.map(sanitizeValue);

@@ -1,8 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import type {Artist} from '@stublight/domain/records/recordTypes';
 import {selectRecords} from '../selectRows';
 import {buildCanonicalIdSql} from './mergeSql';
-import type {Artist} from '@stublight/domain/records/recordTypes';
 
 /** Returns the canonical artist of `artistId`, or null for an unknown id. */
 export async function selectArtist(

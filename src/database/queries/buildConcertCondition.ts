@@ -1,5 +1,8 @@
 import {uniq} from 'es-toolkit';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {joinNormalizedValues} from '../derivedColumns';
 import {toSqlList} from '../selectRows';
 import {LINEUP_SQL} from './lineupSql';
@@ -8,9 +11,6 @@ import {
   buildMergedIdsSql,
   type MergeableTable,
 } from './mergeSql';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
-import {normalizeText} from '@stublight/domain/text/normalizeText';
 
 type Filter = Required<ConcertFilter>;
 type ConditionBuilders = {

@@ -1,8 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {type Sql} from 'sql-template-tag';
-import {NO_LIMIT, selectCount, selectRecords} from '../selectRows';
-import {buildConcertCondition} from './buildConcertCondition';
-import {resolveConcerts} from './resolveConcerts';
 import type {
   ConcertFilter,
   ConcertOrder,
@@ -14,6 +11,9 @@ import {
 import {parsePartialDate} from '@stublight/domain/concerts/concertSchedule';
 import {getDuplicateKey} from '@stublight/domain/concerts/duplicateKey';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {NO_LIMIT, selectCount, selectRecords} from '../selectRows';
+import {buildConcertCondition} from './buildConcertCondition';
+import {resolveConcerts} from './resolveConcerts';
 
 export interface ConcertQuery {
   filter: ConcertFilter;

@@ -1,5 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {type Sql} from 'sql-template-tag';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {
   NO_LIMIT,
   selectCount,
@@ -10,7 +11,6 @@ import {
 import {buildConcertCondition} from './buildConcertCondition';
 import {CONCERT_ORDER_SQL, type ConcertQuery} from './concertQueries';
 import {resolveConcerts} from './resolveConcerts';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface PageRange {
   offset: number;

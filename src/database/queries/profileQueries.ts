@@ -1,15 +1,15 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
-import {selectRows} from '../selectRows';
-import {buildConcertCondition} from './buildConcertCondition';
-import {LINEUP_SQL} from './lineupSql';
-import {buildAliasesSql, type MergeableTable} from './mergeSql';
-import {selectPage, type Page, type PageRange} from './pageQueries';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {
   normalizeName,
   normalizeText,
 } from '@stublight/domain/text/normalizeText';
+import {selectRows} from '../selectRows';
+import {buildConcertCondition} from './buildConcertCondition';
+import {LINEUP_SQL} from './lineupSql';
+import {buildAliasesSql, type MergeableTable} from './mergeSql';
+import {selectPage, type Page, type PageRange} from './pageQueries';
 
 /** A canonical artist or venue, in the code that treats the two alike. */
 export interface Profile {

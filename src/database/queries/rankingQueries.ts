@@ -1,11 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {type Sql} from 'sql-template-tag';
-import {selectRows} from '../selectRows';
-import {buildConcertCondition} from './buildConcertCondition';
-import {LINEUP_SQL} from './lineupSql';
-import {buildAliasesSql} from './mergeSql';
-import {selectPage, type Page} from './pageQueries';
-import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {
   ArtistSummary,
@@ -19,6 +13,12 @@ import {
   type NameCount,
   type CityCount,
 } from '@stublight/domain/stats/rankings';
+import {selectRows} from '../selectRows';
+import {buildConcertCondition} from './buildConcertCondition';
+import {LINEUP_SQL} from './lineupSql';
+import {buildAliasesSql} from './mergeSql';
+import {selectPage, type Page} from './pageQueries';
+import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 
 // Each query counts the concerts that match `filter`, most frequent first.
 

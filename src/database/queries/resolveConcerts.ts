@@ -1,10 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {groupBy, uniq} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {selectRows, toSqlList} from '../selectRows';
-import {LINEUP_SQL} from './lineupSql';
-import {buildAliasesSql} from './mergeSql';
-import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 import {getConcertStatus} from '@stublight/domain/concerts/concertStatus';
 import type {
   ArtistSummary,
@@ -13,6 +9,10 @@ import type {
   VenueSummary,
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {Concert, LineupRole} from '@stublight/domain/records/recordTypes';
+import {selectRows, toSqlList} from '../selectRows';
+import {LINEUP_SQL} from './lineupSql';
+import {buildAliasesSql} from './mergeSql';
+import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 
 type LineupRow = ArtistSummary & {
   concertId: string;

@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {VISIBLE_AFTER_START_MS} from '@stublight/domain/reminders/countdownWindow';
 import {selectRecords} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {resolveConcerts} from './resolveConcerts';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {VISIBLE_AFTER_START_MS} from '@stublight/domain/reminders/countdownWindow';
 
 /** Selects the concerts that are upcoming or have only just started, in `startAt` order. */
 export async function selectCurrentConcerts(

@@ -1,9 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {uniqBy} from 'es-toolkit';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
-import {selectRows} from '../selectRows';
-import {buildAliasesSql, type MergeableTable} from './mergeSql';
-import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 import type {
   ArtistSummary,
   VenueSummary,
@@ -12,6 +9,9 @@ import {
   normalizeName,
   normalizeText,
 } from '@stublight/domain/text/normalizeText';
+import {selectRows} from '../selectRows';
+import {buildAliasesSql, type MergeableTable} from './mergeSql';
+import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 
 const SUGGESTION_COUNT = 4;
 const RECENT_CONCERT_COUNT = 200;

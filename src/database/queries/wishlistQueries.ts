@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
 import {compact, uniq} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {selectRows} from '../selectRows';
 import {buildAliasesSql} from './mergeSql';
 import {ARTIST_SUMMARY_COLUMNS} from './summaryColumns';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 /** One artist on the wishlist. After a merge it can stand for several items. */
 export interface WishlistEntry {

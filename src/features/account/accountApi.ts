@@ -1,8 +1,8 @@
-import {api} from '../../store/api';
 import type {
   AccountDeletion,
   Device,
 } from '@stublight/domain/account/accountSchemas';
+import {api} from '../../store/api';
 
 /** Erasing a large diary and its files can outlast the default timeout. */
 const DELETION_TIMEOUT_MS = 120_000;

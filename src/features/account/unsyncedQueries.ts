@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
-import {resolveConcerts} from '../../database/queries/resolveConcerts';
-import {selectCount, selectRecords} from '../../database/selectRows';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import {CONCERT_CHILD_TABLES} from '@stublight/domain/records/tables';
+import {resolveConcerts} from '../../database/queries/resolveConcerts';
+import {selectCount, selectRecords} from '../../database/selectRows';
 
 function buildQueuedIdsSql(table: TableName, column = 'id'): Sql {
   return sql`select ${raw(column)} from ${raw(table)} where _status in ('created', 'updated')`;

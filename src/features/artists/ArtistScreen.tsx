@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 import type {SheetAction} from '../../components/sheets/ActionSheet';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
@@ -14,7 +15,6 @@ import {WishlistButton} from '../wishlist/WishlistButton';
 import {WishlistSection} from '../wishlist/WishlistSection';
 import {MostHeardSongsSection} from './MostHeardSongsSection';
 import {selectArtistDetails} from './selectArtistDetails';
-import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
 export function ArtistScreen({
   route,

@@ -1,5 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {selectArtist} from '../../database/queries/artistQueries';
 import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
 import {buildMergedIdsSql} from '../../database/queries/mergeSql';
@@ -13,7 +14,6 @@ import {
   selectProfileHistory,
   type ProfileHistory,
 } from '../profiles/selectProfileHistory';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface HeardSong {
   title: string;

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {DarkScreen} from '../../components/layout/DarkScreen';
@@ -10,7 +11,6 @@ import {selectAttachments} from './attachmentQueries';
 import {AttachmentMenu} from './components/AttachmentMenu';
 import {AttachmentPager} from './components/AttachmentPager';
 import {ViewerFooter} from './components/ViewerFooter';
-import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 
 interface Selection {
   attachmentId: string;

@@ -1,6 +1,8 @@
 import {uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
+import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
@@ -17,8 +19,6 @@ import {AddAttachmentSheet} from './components/AddAttachmentSheet';
 import {AttachmentGrid} from './components/AttachmentGrid';
 import {AdditionNotices, UploadNotice} from './components/AttachmentNotices';
 import {useAddAttachments} from './useAddAttachments';
-import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
-import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 
 interface AttachmentGroupsProps {
   concert: Concert;

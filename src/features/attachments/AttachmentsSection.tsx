@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {Section} from '../../components/layout/Section';
 import {AppText} from '../../components/primitives/AppText';
 import {Card} from '../../components/primitives/Card';
@@ -10,7 +11,6 @@ import {AddAttachmentSheet} from './components/AddAttachmentSheet';
 import {AttachmentGrid} from './components/AttachmentGrid';
 import {AdditionNotices, UploadNotice} from './components/AttachmentNotices';
 import {useAddAttachments} from './useAddAttachments';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 const MAX_TILE_COUNT = 6;
 

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {ArtistImage} from '../../components/artwork/ArtistImage';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
-import {selectAttachments} from './attachmentQueries';
-import {AttachmentImage} from './components/AttachmentImage';
 import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {ArtistImage} from '../../components/artwork/ArtistImage';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {selectAttachments} from './attachmentQueries';
+import {AttachmentImage} from './components/AttachmentImage';
 
 /** The thumbnail shows while the original downloads. */
 function CoverPhoto({

@@ -1,3 +1,4 @@
+import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 import {createAttachmentDevice} from '../../../test/app/createAttachmentDevice';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {
@@ -10,7 +11,6 @@ import {deleteConcert} from '../../database/mutations/updateConcert';
 import {addAttachment} from './addAttachment';
 import {deleteAttachment} from './attachmentMutations';
 import {deleteOrphanedFiles} from './deleteAttachmentFiles';
-import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 
 let device;
 let concertId;

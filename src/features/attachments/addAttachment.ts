@@ -1,15 +1,3 @@
-import {planCreation} from '../../database/mutations/recordChanges';
-import {writeChanges} from '../../database/mutations/writeChanges';
-import type {FileStorage} from '../../platform/FileStorage';
-import type {PickedFile} from '../../platform/PickedFile';
-import type {PlatformAdapters} from '../../platform/PlatformAdapters';
-import type {AppThunk} from '../../store/storeTypes';
-import {
-  getAttachmentPath,
-  type AttachmentFileKey,
-} from '../../sync/attachmentPaths';
-import {selectAttachments} from './attachmentQueries';
-import {deleteOrphanedFiles} from './deleteAttachmentFiles';
 import {
   detectFileFormat,
   FILE_HEADER_BYTE_COUNT,
@@ -24,6 +12,18 @@ import {
 } from '@stublight/domain/limits';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
+import {planCreation} from '../../database/mutations/recordChanges';
+import {writeChanges} from '../../database/mutations/writeChanges';
+import type {FileStorage} from '../../platform/FileStorage';
+import type {PickedFile} from '../../platform/PickedFile';
+import type {PlatformAdapters} from '../../platform/PlatformAdapters';
+import type {AppThunk} from '../../store/storeTypes';
+import {
+  getAttachmentPath,
+  type AttachmentFileKey,
+} from '../../sync/attachmentPaths';
+import {selectAttachments} from './attachmentQueries';
+import {deleteOrphanedFiles} from './deleteAttachmentFiles';
 
 class AttachmentError extends Error {
   readonly code: string;

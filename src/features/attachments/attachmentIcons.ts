@@ -1,5 +1,5 @@
-import type {IconName} from '../../components/primitives/Icon';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
+import type {IconName} from '../../components/primitives/Icon';
 
 export const KIND_ICONS: Record<Attachment['kind'], IconName> = {
   ticket: 'ticket-confirmation-outline',

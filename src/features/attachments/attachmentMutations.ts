@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 import {
   planDeletion,
   planUserEdit,
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 
 /** `deleteOrphanedFiles` removes the files afterwards. */
 export function deleteAttachment(

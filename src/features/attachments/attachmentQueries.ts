@@ -1,7 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
-import {selectRecords} from '../../database/selectRows';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
+import {selectRecords} from '../../database/selectRows';
 
 /** Returns tickets, then photos, then documents, each oldest first. */
 export function selectAttachments(

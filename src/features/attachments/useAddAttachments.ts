@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {PickedFile} from '../../platform/PickedFile';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAppDispatch} from '../../store/hooks';
 import {addAttachment} from './addAttachment';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 export interface AdditionStatus {
   /** The file that is being stored, counted from 1. */

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useAppDispatch, useCanReachApi} from '../../store/hooks';
-import {ensureAttachmentFile} from '../../sync/attachmentDownloads';
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
+import {useAppDispatch, useCanReachApi} from '../../store/hooks';
+import {ensureAttachmentFile} from '../../sync/attachmentDownloads';
 
 /** Both fields are undefined while the file loads. */
 interface FileOutcome {

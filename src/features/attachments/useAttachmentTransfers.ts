@@ -1,5 +1,6 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {millisecondsInHour} from 'date-fns/constants';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAccount, useAppDispatch, useCanReachApi} from '../../store/hooks';
 import {downloadUpcomingTickets} from '../../sync/attachmentDownloads';
@@ -9,7 +10,6 @@ import {
 } from '../../sync/attachmentUploads';
 import {useBackgroundTask} from '../../sync/useBackgroundTask';
 import {deleteOrphanedFiles} from './deleteAttachmentFiles';
-import type {TableName} from '@stublight/domain/records/recordTypes';
 
 const NO_TABLES: TableName[] = [];
 const ATTACHMENT_TABLES: TableName[] = ['attachments'];

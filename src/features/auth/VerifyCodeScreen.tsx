@@ -1,5 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_TTL_MINUTES,
+} from '@stublight/domain/account/authSchemas';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {StepTitle} from '../../components/layout/StepTitle';
 import {Button} from '../../components/primitives/Button';
@@ -11,10 +15,6 @@ import {AccountSwitchSheet} from './components/AccountSwitchSheet';
 import {CodeInput} from './components/CodeInput';
 import {ResendCodeButton} from './components/ResendCodeButton';
 import {useSessionStart} from './useSessionStart';
-import {
-  SIGN_IN_CODE_LENGTH,
-  SIGN_IN_CODE_TTL_MINUTES,
-} from '@stublight/domain/account/authSchemas';
 
 export function VerifyCodeScreen({
   route,

@@ -1,10 +1,10 @@
-import {api} from '../../store/api';
 import type {
   EmailCodeRequest,
   EmailVerifyRequest,
   PlatformSignInRequest,
   Session,
 } from '@stublight/domain/account/authSchemas';
+import {api} from '../../store/api';
 
 const authApi = api.injectEndpoints({
   endpoints: builder => ({

@@ -1,10 +1,10 @@
+import type {Session} from '@stublight/domain/account/authSchemas';
 import {isDatabaseOwner, setDatabaseOwner} from '../../database/databaseOwner';
 import {capabilitiesApi} from '../../store/capabilitiesApi';
 import {sessionStarted} from '../../store/sessionSlice';
 import type {AppThunk} from '../../store/storeTypes';
 import {requestFullSync} from '../../sync/fullSync';
 import {clearDeviceData} from './clearDeviceData';
-import type {Session} from '@stublight/domain/account/authSchemas';
 
 /** Keeps the device's data, with its unsynced queue, only if it belongs to the session's account. */
 export function startSession(session: Session): AppThunk<Promise<void>> {

@@ -2,6 +2,7 @@ import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import type {Session} from '@stublight/domain/account/authSchemas';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {isDatabaseOwner} from '../../database/databaseOwner';
@@ -10,7 +11,6 @@ import {countUnsyncedItems} from '../account/unsyncedQueries';
 import type {AccountSwitchSheetProps} from './components/AccountSwitchSheet';
 import {revokeToken} from './revokeToken';
 import {startSession} from './startSession';
-import type {Session} from '@stublight/domain/account/authSchemas';
 
 interface SessionStart {
   /** Starts `session`, or opens the sheet if that would discard another account's unsynced changes. */

@@ -1,6 +1,8 @@
 import {differenceInHours} from 'date-fns/differenceInHours';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BIO_REFRESH_INTERVAL_HOURS} from '@stublight/domain/assistant/bioSchemas';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../components/useAppNavigation';
@@ -10,8 +12,6 @@ import {useCapabilities} from '../../store/capabilitiesApi';
 import {useIsOnline, useIsPremium} from '../../store/hooks';
 import {BioCard, BioSkeleton} from './components/BioCard';
 import {useArtistBio} from './useArtistBio';
-import {BIO_REFRESH_INTERVAL_HOURS} from '@stublight/domain/assistant/bioSchemas';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 function BioSection({artistName}: {artistName: string}): ReactElement | null {
   const {t} = useTranslation(['bios', 'common']);

@@ -1,6 +1,6 @@
-import {accountStorage} from '../../store/keyValueStorage';
 import type {ArtistBio} from '@stublight/domain/assistant/bioSchemas';
 import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {accountStorage} from '../../store/keyValueStorage';
 
 // The server keeps every bio, so a storage failure only costs a request.
 

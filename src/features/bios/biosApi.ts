@@ -1,10 +1,10 @@
-import {api} from '../../store/api';
-import {writeCachedBio} from './bioCache';
 import {ASSISTANT_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
 import type {
   ArtistBio,
   BioRequest,
 } from '@stublight/domain/assistant/bioSchemas';
+import {api} from '../../store/api';
+import {writeCachedBio} from './bioCache';
 
 export const {useRequestBioMutation} = api.injectEndpoints({
   endpoints: builder => ({

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
+import type {ArtistBio} from '@stublight/domain/assistant/bioSchemas';
 import {readCachedBio} from './bioCache';
 import {useRequestBioMutation} from './biosApi';
-import type {ArtistBio} from '@stublight/domain/assistant/bioSchemas';
 
 interface ArtistBioState {
   /** Undefined while the cache is read, and null if it has no bio. */

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../components/useAppNavigation';
@@ -16,7 +17,6 @@ import {ClearChatButton} from './components/ClearChatButton';
 import {MessageList} from './components/MessageList';
 import {useQuestionSubmission} from './useQuestionSubmission';
 import {useSuggestedQuestions} from './useSuggestedQuestions';
-import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 
 function Chat({messages}: {messages: ChatMessage[]}): ReactElement {
   const {t} = useTranslation('chat');

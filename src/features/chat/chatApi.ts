@@ -1,9 +1,9 @@
-import {api} from '../../store/api';
 import {ASSISTANT_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
 import type {
   QuestionRequest,
   QuestionResponse,
 } from '@stublight/domain/assistant/historyQuery';
+import {api} from '../../store/api';
 
 export const {useReadQuestionMutation} = api.injectEndpoints({
   endpoints: builder => ({

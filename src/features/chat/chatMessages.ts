@@ -1,5 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import {
   planCreation,
   planDeletion,
@@ -8,8 +10,6 @@ import {
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectRecords} from '../../database/selectRows';
 import type {Answer} from './answers/AnswerScope';
-import {createRandomId} from '@stublight/domain/records/recordIds';
-import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 
 /** Oldest first. A question and its answer share `createdAt`, so the role orders them. */
 export function selectChatMessages(database: Database): Promise<ChatMessage[]> {

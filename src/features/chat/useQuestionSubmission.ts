@@ -1,6 +1,9 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {MAX_PREVIOUS_QUESTION_COUNT} from '@stublight/domain/assistant/historyQuery';
+import type {ChatMessage} from '@stublight/domain/records/recordTypes';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {useFormatters} from '../../i18n/useFormatters';
 import {answerHistoryQuery} from './answers/answerHistoryQuery';
@@ -8,9 +11,6 @@ import {removeEmphasis} from './answers/emphasis';
 import {selectDiaryNames} from './answers/selectDiaryNames';
 import {useReadQuestionMutation} from './chatApi';
 import {addChatExchange} from './chatMessages';
-import {MAX_PREVIOUS_QUESTION_COUNT} from '@stublight/domain/assistant/historyQuery';
-import type {ChatMessage} from '@stublight/domain/records/recordTypes';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 interface QuestionSubmission {
   /** The question that awaits its answer. */

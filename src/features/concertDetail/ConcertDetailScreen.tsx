@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {HeroScreen} from '../../components/layout/HeroScreen';
 import {useSheet} from '../../components/sheets/useSheet';
@@ -18,7 +19,6 @@ import {ConcertTicket} from './components/ConcertTicket';
 import {ConcertToolbarActions} from './components/ConcertToolbarActions';
 import {LineupSection} from './components/LineupSection';
 import {NotesSection} from './components/NotesSection';
-import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 
 export function ConcertDetailScreen({
   route,

@@ -1,6 +1,7 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {Notice} from '../../components/feedback/Notice';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {createConcert} from '../../database/mutations/createConcert';
@@ -12,7 +13,6 @@ import {useAppDispatch} from '../../store/hooks';
 import {addAttachment} from '../attachments/addAttachment';
 import {ConcertForm} from './components/ConcertForm';
 import {toSubmittedInput, type ConcertFormValues} from './concertFormValues';
-import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 
 export function AddConcertScreen({
   route,

@@ -1,13 +1,13 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState, type ReactElement} from 'react';
+import {toConcertInput} from '@stublight/domain/concerts/concertInput';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {updateConcert} from '../../database/mutations/updateConcert';
 import type {ScreenProps} from '../../routes';
 import {ConcertForm} from './components/ConcertForm';
 import {toSubmittedInput, type ConcertFormValues} from './concertFormValues';
-import {toConcertInput} from '@stublight/domain/concerts/concertInput';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 function EditConcertForm({
   concert,

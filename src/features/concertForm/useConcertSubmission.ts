@@ -1,5 +1,6 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState} from 'react';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import type {SheetState} from '../../components/sheets/Sheet';
 import {useSheet} from '../../components/sheets/useSheet';
 import {selectDuplicateConcerts} from '../../database/queries/concertQueries';
@@ -11,7 +12,6 @@ import {
   toSubmittedInput,
   type ConcertFormValues,
 } from './concertFormValues';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 interface ConcertSubmission {
   hasSaveFailed: boolean;

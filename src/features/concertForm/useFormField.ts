@@ -1,7 +1,5 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {ConcertFormValues} from './concertFormValues';
-import type {FormErrorCode} from './validateConcertForm';
 import {
   MAX_COMPANION_COUNT,
   MAX_LINEUP_SIZE,
@@ -10,6 +8,8 @@ import {
   MAX_YEARS_AHEAD,
   MIN_CONCERT_YEAR,
 } from '@stublight/domain/limits';
+import type {ConcertFormValues} from './concertFormValues';
+import type {FormErrorCode} from './validateConcertForm';
 
 const MESSAGE_LIMITS = {
   MAX_COMPANION_COUNT,

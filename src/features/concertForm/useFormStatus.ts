@@ -1,7 +1,7 @@
 import {useFormContext, useWatch} from 'react-hook-form';
+import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {useCurrentMinute} from '../../components/useCurrentMinute';
 import {getFormStatus, type ConcertFormValues} from './concertFormValues';
-import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 
 /** Returns the status that the form's values would show, or that they would with `assumedStatus` chosen. */
 export function useFormStatus(assumedStatus?: ConcertStatus): ConcertStatus {

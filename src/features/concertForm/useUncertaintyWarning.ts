@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import type messages from '../../i18n/en/concertForm.json';
 import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
+import type messages from '../../i18n/en/concertForm.json';
 
 /** The fields of a draft that the extractor read with low confidence. */
 export const UncertainFieldsContext = createContext<(keyof ConcertInput)[]>([]);

@@ -1,12 +1,5 @@
 import {pickBy} from 'es-toolkit';
 import type {z} from 'zod';
-import type messages from '../../i18n/en/concertForm.json';
-import {
-  appendArtists,
-  appendCompanions,
-  getFormStatus,
-  type ConcertFormValues,
-} from './concertFormValues';
 import {
   hasKnownDay,
   isConcertDateInRange,
@@ -18,6 +11,13 @@ import {recordSchemas} from '@stublight/domain/records/recordSchemas';
 import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
 import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import type messages from '../../i18n/en/concertForm.json';
+import {
+  appendArtists,
+  appendCompanions,
+  getFormStatus,
+  type ConcertFormValues,
+} from './concertFormValues';
 
 export type FormErrorCode = keyof typeof messages.errors;
 type FormErrorCodes = Partial<Record<keyof ConcertFormValues, FormErrorCode>>;

@@ -1,9 +1,9 @@
 import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import {redactError} from '@stublight/domain/redactError';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAppSelector} from '../../store/hooks';
 import {CrashScreen} from './CrashScreen';
-import {redactError} from '@stublight/domain/redactError';
 
 export function CrashBoundary({children}: PropsWithChildren): ReactElement {
   const {crashReporter, hideLaunchScreen} = usePlatform();

@@ -1,8 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {loadArtistResolver} from '../../database/mutations/artistResolver';
 import {planUserEdit} from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 /** A similar artist from the catalogue has no record until the user acts on it. */
 export async function findOrCreateArtistId(

@@ -1,9 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import type {Appearance} from '@stublight/domain/recommendations/appearances';
 import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
 import {LINEUP_SQL} from '../../database/queries/lineupSql';
 import {selectRows} from '../../database/selectRows';
-import type {Appearance} from '@stublight/domain/recommendations/appearances';
 
 interface AppearanceRow extends Pick<
   Appearance,

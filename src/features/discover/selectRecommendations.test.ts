@@ -1,3 +1,4 @@
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {buildRelativeSchedule} from '../../../test/builders/buildConcertInput';
@@ -9,7 +10,6 @@ import {
   setArtistsDismissed,
 } from './recommendationMutations';
 import {selectRecommendations} from './selectRecommendations';
-import {buildLineup} from '@stublight/domain/concerts/concertInput';
 
 const SHAME = {name: 'Shame', catalogId: '2'};
 const SIMILAR_TO_IDLES = {1: {artists: [SHAME]}};

@@ -1,13 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {keyBy} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
-import {loadArtistResolver} from '../../database/mutations/artistResolver';
-import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
-import {LINEUP_SQL} from '../../database/queries/lineupSql';
-import {buildAliasesSql} from '../../database/queries/mergeSql';
-import {ARTIST_SUMMARY_COLUMNS} from '../../database/queries/summaryColumns';
-import {selectRows, toSqlList} from '../../database/selectRows';
-import {selectAppearances} from './selectAppearances';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
@@ -16,6 +9,13 @@ import {
 } from '@stublight/domain/recommendations/appearances';
 import {recommendArtists} from '@stublight/domain/recommendations/recommendArtists';
 import type {RecommendationReason} from '@stublight/domain/recommendations/recommendationReason';
+import {loadArtistResolver} from '../../database/mutations/artistResolver';
+import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
+import {LINEUP_SQL} from '../../database/queries/lineupSql';
+import {buildAliasesSql} from '../../database/queries/mergeSql';
+import {ARTIST_SUMMARY_COLUMNS} from '../../database/queries/summaryColumns';
+import {selectRows, toSqlList} from '../../database/selectRows';
+import {selectAppearances} from './selectAppearances';
 
 export interface Recommendation {
   /** The id that `artist` has, or would get if it were saved. */

@@ -1,9 +1,9 @@
 import {millisecondsInWeek} from 'date-fns/constants';
 import {pick} from 'es-toolkit';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {accountStorage} from '../../store/keyValueStorage';
 import type {AppThunk} from '../../store/storeTypes';
 import {fetchSimilarArtists} from '../music/fetchSimilarArtists';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 /** Keyed by catalogue id. */
 type SimilarArtistCache = Record<

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
@@ -6,7 +7,6 @@ import {
   findOrCreateArtistId,
   setArtistsDismissed,
 } from './recommendationMutations';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 interface RecommendationActions {
   openArtist(artist: ArtistInput): void;

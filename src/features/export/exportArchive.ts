@@ -1,15 +1,15 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
+import {formatArchiveJson} from '@stublight/domain/archive/archiveFormat';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
+import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {selectRecords} from '../../database/selectRows';
 import type {AppThunk} from '../../store/storeTypes';
 import {ensureAttachmentFile} from '../../sync/attachmentDownloads';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {buildDiaryCsv, buildExportFileName} from './exportCsv';
 import {runWithTemporaryDirectory} from './shareFiles';
-import {formatArchiveJson} from '@stublight/domain/archive/archiveFormat';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
-import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
-import {TABLE_NAMES} from '@stublight/domain/records/tables';
 
 export const RECORDS_FILE_NAME = 'diary.json';
 const CSV_FILE_NAME = 'concerts.csv';

@@ -1,5 +1,8 @@
 import {omit} from 'es-toolkit';
 import fc from 'fast-check';
+import {toConcertInput} from '@stublight/domain/concerts/concertInput';
+import {formatDiaryCsv} from '@stublight/domain/csvExport/formatDiaryCsv';
+import {normalizeName} from '@stublight/domain/text/normalizeText';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {
@@ -9,9 +12,6 @@ import {
 import {selectConcerts} from '../../database/queries/concertQueries';
 import {importCsv} from '../import/importCsv';
 import {buildDiaryCsv} from './exportCsv';
-import {toConcertInput} from '@stublight/domain/concerts/concertInput';
-import {formatDiaryCsv} from '@stublight/domain/csvExport/formatDiaryCsv';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
 
 const FRAGMENTS = [
   'a',

@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
-import {selectConcerts} from '../../database/queries/concertQueries';
-import type {AppThunk} from '../../store/storeTypes';
-import {shareCsv} from './shareFiles';
 import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import {formatDiaryCsv} from '@stublight/domain/csvExport/formatDiaryCsv';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {selectConcerts} from '../../database/queries/concertQueries';
+import type {AppThunk} from '../../store/storeTypes';
+import {shareCsv} from './shareFiles';
 
 export function buildExportFileName(nowMs: number, extension: string): string {
   return `stublight-${getDeviceLocalDate(nowMs)}.${extension}`;

@@ -1,6 +1,8 @@
 import {range} from 'es-toolkit';
 import {strToU8, unzipSync, zipSync} from 'fflate';
 import sql from 'sql-template-tag';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
 import {writeDemoDiary} from '../../../dev/demo/writeDemoDiary';
 import {runInTransaction} from '../../../server/src/database/runInTransaction';
@@ -28,8 +30,6 @@ import {deleteOrphanedFiles} from '../attachments/deleteAttachmentFiles';
 import {importCsv} from '../import/importCsv';
 import {exportArchive} from './exportArchive';
 import {restoreArchive} from './restoreArchive';
-import {createRandomId} from '@stublight/domain/records/recordIds';
-import {TABLE_NAMES} from '@stublight/domain/records/tables';
 
 const api = setUpTestApi();
 let device;

@@ -1,19 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {isEqual, uniqBy} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {storeRecords} from '../../database/mutations/storeRecords';
-import {selectPurgedConcertIds} from '../../database/purgedConcertIds';
-import {
-  selectCount,
-  selectRecords,
-  selectRows,
-  toSqlList,
-} from '../../database/selectRows';
-import type {PlatformAdapters} from '../../platform/PlatformAdapters';
-import {getAttachmentPath} from '../../sync/attachmentPaths';
-import {RECORDS_FILE_NAME} from './exportArchive';
-import {restoreAttachments, type OmittedFileCounts} from './restoreAttachments';
-import {runWithTemporaryDirectory} from './shareFiles';
 import {
   ArchiveError,
   parseArchiveJson,
@@ -27,6 +14,19 @@ import type {
 } from '@stublight/domain/records/recordTypes';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {storeRecords} from '../../database/mutations/storeRecords';
+import {selectPurgedConcertIds} from '../../database/purgedConcertIds';
+import {
+  selectCount,
+  selectRecords,
+  selectRows,
+  toSqlList,
+} from '../../database/selectRows';
+import type {PlatformAdapters} from '../../platform/PlatformAdapters';
+import {getAttachmentPath} from '../../sync/attachmentPaths';
+import {RECORDS_FILE_NAME} from './exportArchive';
+import {restoreAttachments, type OmittedFileCounts} from './restoreAttachments';
+import {runWithTemporaryDirectory} from './shareFiles';
 
 type ArchiveAdapters = Pick<PlatformAdapters, 'fileStorage' | 'zipArchiver'>;
 

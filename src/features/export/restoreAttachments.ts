@@ -1,11 +1,11 @@
 import type {Database} from '@nozbe/watermelondb';
 import {countBy} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {selectRows} from '../../database/selectRows';
 import type {FileStorage} from '../../platform/FileStorage';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
-import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 export interface OmittedFileCounts {
   /** The attachments left out because neither the archive nor the diary has their file. */

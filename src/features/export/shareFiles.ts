@@ -1,5 +1,5 @@
-import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 import {createRandomId} from '@stublight/domain/records/recordIds';
+import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 
 /** Passes `runTask` an unused directory in the cache, and deletes it afterwards, so that no copy of the diary stays behind. */
 export async function runWithTemporaryDirectory<Result>(

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
@@ -13,7 +14,6 @@ import {AvailabilityNotice} from './components/AvailabilityNotice';
 import {ManualEntryButton} from './components/ManualEntryButton';
 import {useReadDescriptionMutation} from './extractionApi';
 import {useExtraction} from './useExtraction';
-import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 
 export function DescribeScreen(): ReactElement {
   const {t} = useTranslation('extraction', {keyPrefix: 'describe'});

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
+import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 import {Notice} from '../../components/feedback/Notice';
 import {useAnnouncement} from '../../components/feedback/useAnnouncement';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -15,7 +16,6 @@ import {ManualEntryButton} from './components/ManualEntryButton';
 import {ScanFrame} from './components/ScanFrame';
 import {scanImage} from './scanImage';
 import {useExtraction} from './useExtraction';
-import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
 
 type PickerError = 'denied' | 'unavailable' | 'pickerFailed' | 'tooLarge';
 

@@ -1,10 +1,10 @@
-import {api} from '../../store/api';
 import {ASSISTANT_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
 import type {
   DescriptionRequest,
   Extraction,
   ExtractionQuota,
 } from '@stublight/domain/assistant/extractionSchemas';
+import {api} from '../../store/api';
 
 export const {useGetExtractionQuotaQuery, useReadDescriptionMutation} =
   api.injectEndpoints({

@@ -1,10 +1,10 @@
-import {ApiError} from '../../store/sendApiRequest';
-import type {AppThunk} from '../../store/storeTypes';
 import {apiErrorBodySchema} from '@stublight/domain/apiErrors';
 import {
   MAX_SCAN_PIXELS,
   type Extraction,
 } from '@stublight/domain/assistant/extractionSchemas';
+import {ApiError} from '../../store/sendApiRequest';
+import type {AppThunk} from '../../store/storeTypes';
 
 function rethrowAs(code: string): (error: unknown) => never {
   return error => {

@@ -1,4 +1,6 @@
 import {useState} from 'react';
+import type {Extraction} from '@stublight/domain/assistant/extractionSchemas';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
@@ -6,8 +8,6 @@ import type {ConcertDraft} from '../../routes';
 import {getErrorCode} from '../../store/getErrorCode';
 import {useIsOnline, useIsPremium} from '../../store/hooks';
 import {useGetExtractionQuotaQuery} from './extractionApi';
-import type {Extraction} from '@stublight/domain/assistant/extractionSchemas';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 interface ExtractionInput extends Pick<ConcertDraft, 'ticketImage'> {
   source: 'description' | 'scan';

@@ -1,11 +1,11 @@
 import type {Database} from '@nozbe/watermelondb';
 import {millisecondsInDay} from 'date-fns/constants';
-import {selectConcerts} from '../../database/queries/concertQueries';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
 import {getConcertEndAt} from '@stublight/domain/concerts/concertStatus';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {addLocalDays} from '@stublight/domain/time/localDates';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {selectConcerts} from '../../database/queries/concertQueries';
 
 const MAX_UPCOMING_COUNT = 12;
 const RECENT_COUNT = 5;

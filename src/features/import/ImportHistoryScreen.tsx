@@ -2,6 +2,7 @@ import type {Database} from '@nozbe/watermelondb';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import sql from 'sql-template-tag';
+import type {ImportJob} from '@stublight/domain/records/recordTypes';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -9,7 +10,6 @@ import {useAppNavigation} from '../../components/useAppNavigation';
 import {selectRecords} from '../../database/selectRows';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {ImportJobCard} from './components/ImportJobCard';
-import type {ImportJob} from '@stublight/domain/records/recordTypes';
 
 function selectImportJobs(database: Database): Promise<ImportJob[]> {
   return selectRecords(

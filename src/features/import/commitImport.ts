@@ -1,11 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import {chunk, delay} from 'es-toolkit';
-import {loadConcertPlanner} from '../../database/mutations/createConcert';
-import {
-  planCreation,
-  type RecordChange,
-} from '../../database/mutations/recordChanges';
-import {writeChanges} from '../../database/mutations/writeChanges';
 import {
   listSkippedRows,
   type ImportPlan,
@@ -13,6 +7,12 @@ import {
 import {truncateText} from '@stublight/domain/csvImport/values/truncateText';
 import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {createRandomId} from '@stublight/domain/records/recordIds';
+import {loadConcertPlanner} from '../../database/mutations/createConcert';
+import {
+  planCreation,
+  type RecordChange,
+} from '../../database/mutations/recordChanges';
+import {writeChanges} from '../../database/mutations/writeChanges';
 
 const SLICE_CONCERT_COUNT = 250;
 

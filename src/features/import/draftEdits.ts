@@ -1,10 +1,10 @@
 import {pick} from 'es-toolkit';
-import type {ImportDraft} from './importDraft';
 import type {RowResult} from '@stublight/domain/csvImport/plan/planImport';
 import type {
   InvalidRow,
   RowFix,
 } from '@stublight/domain/csvImport/rows/parsedRow';
+import type {ImportDraft} from './importDraft';
 
 /** Replaces only the values that are at fault in each row. */
 export function applyRowFix(

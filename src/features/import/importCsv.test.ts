@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import sql from 'sql-template-tag';
+import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
+import {DIARY_CSV_HEADERS} from '@stublight/domain/csvExport/formatDiaryCsv';
+import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+import {recordSchemas} from '@stublight/domain/records/recordSchemas';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {buildCsvLines} from '../../../test/builders/planCsv';
@@ -15,12 +21,6 @@ import {selectRecords} from '../../database/selectRows';
 import {commitImport} from './commitImport';
 import {importCsv} from './importCsv';
 import {undoImport} from './undoImport';
-import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
-import {DIARY_CSV_HEADERS} from '@stublight/domain/csvExport/formatDiaryCsv';
-import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
-import {createRandomId} from '@stublight/domain/records/recordIds';
-import {recordSchemas} from '@stublight/domain/records/recordSchemas';
-import {TABLE_NAMES} from '@stublight/domain/records/tables';
 
 const NOW_MS = Date.UTC(2026, 5, 1);
 const LATER_MS = NOW_MS + 60_000;

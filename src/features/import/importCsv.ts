@@ -1,10 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
-import {commitImport} from './commitImport';
-import {selectDiaryIndex} from './selectDiaryIndex';
 import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
 import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
 import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {commitImport} from './commitImport';
+import {selectDiaryIndex} from './selectDiaryIndex';
 
 /** Imports a file under the suggested mapping, without the screens. */
 export async function importCsv(

@@ -1,5 +1,3 @@
-import type {FileStorage} from '../../platform/FileStorage';
-import type {PickedFile} from '../../platform/PickedFile';
 import type {ImportMapping} from '@stublight/domain/csvImport/mapping/importMapping';
 import {suggestMapping} from '@stublight/domain/csvImport/mapping/suggestMapping';
 import type {RowFix} from '@stublight/domain/csvImport/rows/parsedRow';
@@ -9,6 +7,8 @@ import {
   type CsvTable,
 } from '@stublight/domain/csvImport/table/readCsvTable';
 import {MAX_IMPORT_BYTES} from '@stublight/domain/limits';
+import type {FileStorage} from '../../platform/FileStorage';
+import type {PickedFile} from '../../platform/PickedFile';
 
 interface CsvFile {
   fileName: string;

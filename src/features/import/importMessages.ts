@@ -1,5 +1,3 @@
-import {i18n} from '../../i18n/i18n';
-import type {ImportDraft} from './importDraft';
 import {CsvImportError} from '@stublight/domain/csvImport/CsvImportError';
 import type {RowResult} from '@stublight/domain/csvImport/plan/planImport';
 import type {
@@ -18,6 +16,8 @@ import {
   MAX_YEARS_AHEAD,
   MIN_CONCERT_YEAR,
 } from '@stublight/domain/limits';
+import {i18n} from '../../i18n/i18n';
+import type {ImportDraft} from './importDraft';
 
 const t = i18n.getFixedT(null, 'csvImport');
 

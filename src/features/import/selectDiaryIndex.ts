@@ -1,16 +1,16 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {raw} from 'sql-template-tag';
+import {
+  toPartialDate,
+  type ConcertDate,
+} from '@stublight/domain/concerts/concertSchedule';
+import type {DiaryIndex} from '@stublight/domain/csvImport/plan/diaryIndex';
 import {LINEUP_SQL} from '../../database/queries/lineupSql';
 import {
   buildAliasesSql,
   type MergeableTable,
 } from '../../database/queries/mergeSql';
 import {selectRows} from '../../database/selectRows';
-import {
-  toPartialDate,
-  type ConcertDate,
-} from '@stublight/domain/concerts/concertSchedule';
-import type {DiaryIndex} from '@stublight/domain/csvImport/plan/diaryIndex';
 
 async function selectNameAliases(
   database: Database,

@@ -1,9 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {join, raw} from 'sql-template-tag';
+import {CONCERT_CHILD_TABLES} from '@stublight/domain/records/tables';
 import {planDeletion} from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectRows} from '../../database/selectRows';
-import {CONCERT_CHILD_TABLES} from '@stublight/domain/records/tables';
 
 export interface UndoPlan {
   deletedConcertIds: string[];

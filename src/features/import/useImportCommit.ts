@@ -1,8 +1,8 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useEffect, useRef, useState} from 'react';
+import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
 import {usePlatform} from '../../platform/PlatformContext';
 import {commitImport} from './commitImport';
-import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
 
 export interface ImportReport {
   /** Null if every row was skipped, so that nothing was written. */

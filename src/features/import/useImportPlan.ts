@@ -1,14 +1,14 @@
 import {useMemo, useState} from 'react';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
-import {useIsPremium} from '../../store/hooks';
-import type {ImportDraft} from './importDraft';
-import {selectDiaryIndex} from './selectDiaryIndex';
 import {buildFileConcerts} from '@stublight/domain/csvImport/plan/buildFileConcerts';
 import {
   planImport,
   type ImportPlan,
 } from '@stublight/domain/csvImport/plan/planImport';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useIsPremium} from '../../store/hooks';
+import type {ImportDraft} from './importDraft';
+import {selectDiaryIndex} from './selectDiaryIndex';
 
 /** Returns what importing `draft` would do now, or undefined while the diary loads. */
 export function useImportPlan({

@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
+import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {getCoordinates} from '@stublight/domain/places/venueLocation';
 import {Section} from '../../components/layout/Section';
 import {Card} from '../../components/primitives/Card';
 import {ListCard} from '../../components/primitives/ListCard';
@@ -10,8 +12,6 @@ import {useAppNavigation} from '../../components/useAppNavigation';
 import {openDirections} from '../places/openDirections';
 import {CenterMarker} from './components/CenterMarker';
 import {ThemedMap} from './components/ThemedMap';
-import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {getCoordinates} from '@stublight/domain/places/venueLocation';
 
 const ZOOM = 7;
 

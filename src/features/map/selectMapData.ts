@@ -1,5 +1,4 @@
 import type {Database} from '@nozbe/watermelondb';
-import {selectTopVenues} from '../../database/queries/rankingQueries';
 import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
@@ -8,6 +7,7 @@ import {
   rankCountries,
   type Counted,
 } from '@stublight/domain/stats/rankings';
+import {selectTopVenues} from '../../database/queries/rankingQueries';
 
 export type MapVenue = Counted<VenueSummary>;
 

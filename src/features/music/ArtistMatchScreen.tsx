@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {SearchField} from '../../components/forms/SearchField';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -11,7 +12,6 @@ import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {ArtistMatchResults} from './components/ArtistMatchResults';
 import {setArtistMatch} from './matchArtists';
-import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 
 export function ArtistMatchScreen({
   route,

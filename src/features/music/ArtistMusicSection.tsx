@@ -1,6 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {Section} from '../../components/layout/Section';
@@ -10,7 +11,6 @@ import {AlbumStrip} from './components/AlbumStrip';
 import {TopSongList} from './components/TopSongList';
 import {musicApi} from './musicApi';
 import {useMusicAvailability} from './useMusicAvailability';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 export function ArtistMusicSection({
   artist,

@@ -1,9 +1,5 @@
 import {zip} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {selectRows, toSqlList} from '../../database/selectRows';
-import type {AppThunk} from '../../store/storeTypes';
-import {matchArtistBatch, selectUnmatchedArtists} from './matchArtists';
-import {musicApi} from './musicApi';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {
   MAX_CATALOG_BATCH_SIZE,
@@ -16,6 +12,10 @@ import {
   type PlaylistDraft,
 } from '@stublight/domain/music/playlistDraft';
 import type {LineupRole} from '@stublight/domain/records/recordTypes';
+import {selectRows, toSqlList} from '../../database/selectRows';
+import type {AppThunk} from '../../store/storeTypes';
+import {matchArtistBatch, selectUnmatchedArtists} from './matchArtists';
+import {musicApi} from './musicApi';
 
 export interface LineupArtist {
   id: string;

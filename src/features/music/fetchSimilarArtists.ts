@@ -1,6 +1,6 @@
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import type {AppThunk} from '../../store/storeTypes';
 import {musicApi} from './musicApi';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 /** Rejects with `{code, message}` when the catalogue is unreachable or not configured. */
 export function fetchSimilarArtists(

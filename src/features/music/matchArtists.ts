@@ -1,6 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import {zip} from 'es-toolkit';
 import sql, {empty} from 'sql-template-tag';
+import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
+import type {Artist} from '@stublight/domain/records/recordTypes';
 import {
   planAutomaticEdit,
   planUserEdit,
@@ -9,8 +11,6 @@ import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectRows, toSqlList} from '../../database/selectRows';
 import type {AppThunk} from '../../store/storeTypes';
 import {musicApi} from './musicApi';
-import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
-import type {Artist} from '@stublight/domain/records/recordTypes';
 
 type UnmatchedArtist = Pick<Artist, 'id' | 'name'>;
 

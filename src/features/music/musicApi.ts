@@ -1,4 +1,3 @@
-import {api} from '../../store/api';
 import type {
   Album,
   ArtistMusic,
@@ -6,6 +5,7 @@ import type {
   Song,
 } from '@stublight/domain/music/catalogSchemas';
 import type {SongQuery} from '@stublight/domain/music/playlistSchemas';
+import {api} from '../../store/api';
 
 export const musicApi = api.injectEndpoints({
   endpoints: builder => ({

@@ -1,8 +1,8 @@
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {useCapabilities} from '../../store/capabilitiesApi';
 import {useAppDispatch, useCanReachApi} from '../../store/hooks';
 import {useBackgroundTask} from '../../sync/useBackgroundTask';
 import {matchAllArtists} from './matchAllArtists';
-import type {TableName} from '@stublight/domain/records/recordTypes';
 
 const WATCHED_TABLES: TableName[] = ['artists'];
 

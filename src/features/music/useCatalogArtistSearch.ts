@@ -1,13 +1,13 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
-import {useDebouncedValue} from '../../components/useDebouncedValue';
-import {getErrorMessage} from '../../i18n/getErrorMessage';
-import {musicApi} from './musicApi';
-import {useMusicAvailability} from './useMusicAvailability';
 import {
   catalogNameSchema,
   type CatalogArtist,
 } from '@stublight/domain/music/catalogSchemas';
+import {useDebouncedValue} from '../../components/useDebouncedValue';
+import {getErrorMessage} from '../../i18n/getErrorMessage';
+import {musicApi} from './musicApi';
+import {useMusicAvailability} from './useMusicAvailability';
 
 const DEBOUNCE_MS = 250;
 

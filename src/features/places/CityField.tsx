@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {TextField} from '../../components/forms/TextField';
-import {PlaceList} from './components/PlaceList';
-import {formatFullLocation} from './formatFullLocation';
-import {usePlaceResults} from './usePlaceResults';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
 import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {toVenueLocation} from '@stublight/domain/places/placeConversions';
 import type {Place} from '@stublight/domain/places/placeSchemas';
+import {TextField} from '../../components/forms/TextField';
+import {PlaceList} from './components/PlaceList';
+import {formatFullLocation} from './formatFullLocation';
+import {usePlaceResults} from './usePlaceResults';
 
 const MAX_SUGGESTION_COUNT = 4;
 

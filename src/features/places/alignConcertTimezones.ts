@@ -1,14 +1,14 @@
 import type {Database} from '@nozbe/watermelondb';
 import {chunk} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {planAutomaticEdit} from '../../database/mutations/recordChanges';
-import {writeChanges} from '../../database/mutations/writeChanges';
-import {buildAliasesSql} from '../../database/queries/mergeSql';
-import {selectRows, toSqlList} from '../../database/selectRows';
 import {
   changeScheduleTimezone,
   type ConcertSchedule,
 } from '@stublight/domain/concerts/concertSchedule';
+import {planAutomaticEdit} from '../../database/mutations/recordChanges';
+import {writeChanges} from '../../database/mutations/writeChanges';
+import {buildAliasesSql} from '../../database/queries/mergeSql';
+import {selectRows, toSqlList} from '../../database/selectRows';
 
 type MisalignedConcert = ConcertSchedule & {id: string; venueTimezone: string};
 

@@ -2,10 +2,6 @@ import type {Database} from '@nozbe/watermelondb';
 import {subDays} from 'date-fns/subDays';
 import {chunk, zip} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {planAutomaticEdit} from '../../database/mutations/recordChanges';
-import {writeChanges} from '../../database/mutations/writeChanges';
-import {VENUE_SUMMARY_COLUMNS} from '../../database/queries/summaryColumns';
-import {selectRows, toSqlList} from '../../database/selectRows';
 import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
   MAX_LOCATE_BATCH_SIZE,
@@ -17,6 +13,10 @@ import {
   buildLocatedFields,
   toTypedVenue,
 } from '@stublight/domain/places/venueLocation';
+import {planAutomaticEdit} from '../../database/mutations/recordChanges';
+import {writeChanges} from '../../database/mutations/writeChanges';
+import {VENUE_SUMMARY_COLUMNS} from '../../database/queries/summaryColumns';
+import {selectRows, toSqlList} from '../../database/selectRows';
 
 type SendLocateRequest = (venues: TypedVenue[]) => Promise<LocateResponse>;
 

@@ -1,10 +1,10 @@
-import {api} from '../../store/api';
 import type {
   LocateResponse,
   PlaceSearchQuery,
   PlaceSearchResponse,
   TypedVenue,
 } from '@stublight/domain/places/placeSchemas';
+import {api} from '../../store/api';
 
 export const placesApi = api.injectEndpoints({
   endpoints: builder => ({

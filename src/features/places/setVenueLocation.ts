@@ -1,7 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {VenueLocation} from '@stublight/domain/places/placeConversions';
 import {planUserEdit} from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import type {VenueLocation} from '@stublight/domain/places/placeConversions';
 
 export function setVenueLocation(
   database: Database,

@@ -1,7 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
-import {useDebouncedValue} from '../../components/useDebouncedValue';
-import {useIsOnline} from '../../store/hooks';
-import {placesApi} from './placesApi';
 import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {
   MIN_PLACE_SEARCH_LENGTH,
@@ -9,6 +6,9 @@ import {
   type PlaceSearchQuery,
 } from '@stublight/domain/places/placeSchemas';
 import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
+import {useDebouncedValue} from '../../components/useDebouncedValue';
+import {useIsOnline} from '../../store/hooks';
+import {placesApi} from './placesApi';
 
 const DEBOUNCE_MS = 200;
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {usePlaceResults} from './usePlaceResults';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
 import {toVenueInput} from '@stublight/domain/places/placeConversions';
+import {usePlaceResults} from './usePlaceResults';
 
 /** `notice` is user text for an offline or failed search. */
 export function usePlaceSearch(text: string): {

@@ -1,10 +1,10 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {useCanReachApi} from '../../store/hooks';
 import {useBackgroundTask} from '../../sync/useBackgroundTask';
 import {alignConcertTimezones} from './alignConcertTimezones';
 import {locatePendingVenues} from './locatePendingVenues';
 import {placesApi} from './placesApi';
-import type {TableName} from '@stublight/domain/records/recordTypes';
 
 const LOCATED_TABLES: TableName[] = ['venues'];
 const ALIGNED_TABLES: TableName[] = ['venues', 'concerts'];

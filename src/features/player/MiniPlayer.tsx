@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import {AppText} from '../../components/primitives/AppText';
 import {Touchable} from '../../components/primitives/Touchable';
 import {useSheet} from '../../components/sheets/useSheet';
@@ -12,7 +13,6 @@ import {CoverImage} from './components/CoverImage';
 import {MiniProgressBar} from './components/MiniProgressBar';
 import {NextButton, PlayPauseButton} from './components/PlayerButtons';
 import {PlayerSheet} from './components/PlayerSheet';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 /** The bar stays on every screen, and the sheet shows its text at full size. */
 const MAX_FONT_SCALE = 1.4;

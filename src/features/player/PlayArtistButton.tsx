@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {PlayLineupButton} from './components/PlayLineupButton';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {PlayLineupButton} from './components/PlayLineupButton';
 
 export function PlayArtistButton({
   artist: {id, name},

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {getLineupArtists} from '../music/fetchLineupSongs';
-import {PlayLineupButton} from './components/PlayLineupButton';
 import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {getLineupArtists} from '../music/fetchLineupSongs';
+import {PlayLineupButton} from './components/PlayLineupButton';
 
 export function PlayConcertButton({
   concert,

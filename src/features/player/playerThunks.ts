@@ -1,5 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {attemptAsync} from 'es-toolkit';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import type {AudioPlayer, PlaybackEvent} from '../../platform/AudioPlayer';
 import {
   playbackFailed,
@@ -15,7 +16,6 @@ import {
 } from '../../store/playerSlice';
 import type {AppThunk} from '../../store/storeTypes';
 import {runPlayerCommand} from './runPlayerCommand';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 /** Past this position, Previous restarts the current song. */
 const RESTART_THRESHOLD_MS = 3_000;

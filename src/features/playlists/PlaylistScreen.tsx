@@ -1,5 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useSheet} from '../../components/sheets/useSheet';
@@ -13,8 +15,6 @@ import {StoredPlaylist} from './components/StoredPlaylist';
 import {selectPlaylistTracks, storePlaylist} from './playlistRecords';
 import {selectSetlistQueries} from './selectSetlistQueries';
 import {useLibrarySave} from './useLibrarySave';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 export function PlaylistScreen({route}: ScreenProps<'Playlist'>): ReactElement {
   return (

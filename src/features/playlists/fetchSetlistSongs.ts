@@ -1,6 +1,4 @@
 import {compact} from 'es-toolkit';
-import type {AppThunk} from '../../store/storeTypes';
-import {musicApi} from '../music/musicApi';
 import {MAX_CATALOG_BATCH_SIZE} from '@stublight/domain/music/catalogSchemas';
 import {mapInBatches} from '@stublight/domain/music/mapInBatches';
 import {
@@ -8,6 +6,8 @@ import {
   type PlaylistDraft,
 } from '@stublight/domain/music/playlistDraft';
 import type {SongQuery} from '@stublight/domain/music/playlistSchemas';
+import type {AppThunk} from '../../store/storeTypes';
+import {musicApi} from '../music/musicApi';
 
 export function fetchSetlistSongs(
   setlist: SongQuery[],

@@ -1,5 +1,5 @@
-import {i18n} from '../../i18n/i18n';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {i18n} from '../../i18n/i18n';
 
 export function getPlaylistName({
   festivalName,

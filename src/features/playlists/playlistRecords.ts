@@ -1,6 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import {differenceBy, isEqual} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
+import {deriveId} from '@stublight/domain/records/recordIds';
+import type {PlaylistTrack} from '@stublight/domain/records/recordTypes';
 import {
   planCreation,
   planDeletion,
@@ -8,9 +11,6 @@ import {
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectRecords} from '../../database/selectRows';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
-import {deriveId} from '@stublight/domain/records/recordIds';
-import type {PlaylistTrack} from '@stublight/domain/records/recordTypes';
 
 function getCatalogId(song: Song): string {
   return song.catalogId;

@@ -1,13 +1,13 @@
-import {api} from '../../store/api';
-import {getErrorCode} from '../../store/getErrorCode';
-import type {AppDispatch} from '../../store/storeTypes';
-import {fetchLineupSongs, type LineupArtist} from '../music/fetchLineupSongs';
-import {fetchSetlistSongs} from './fetchSetlistSongs';
 import type {PlaylistDraft} from '@stublight/domain/music/playlistDraft';
 import type {
   LibraryPlaylist,
   SongQuery,
 } from '@stublight/domain/music/playlistSchemas';
+import {api} from '../../store/api';
+import {getErrorCode} from '../../store/getErrorCode';
+import type {AppDispatch} from '../../store/storeTypes';
+import {fetchLineupSongs, type LineupArtist} from '../music/fetchLineupSongs';
+import {fetchSetlistSongs} from './fetchSetlistSongs';
 
 type DraftSource = {setlist: SongQuery[]} | {artists: LineupArtist[]};
 

@@ -1,7 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
-import {selectConcertSetlists} from '../setlists/setlistQueries';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import type {SongQuery} from '@stublight/domain/music/playlistSchemas';
+import {selectConcertSetlists} from '../setlists/setlistQueries';
 
 /** Lists each artist's setlist in order, headliner first. */
 export async function selectSetlistQueries(

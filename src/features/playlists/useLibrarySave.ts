@@ -1,6 +1,7 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {noop} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {useAnnouncement} from '../../components/feedback/useAnnouncement';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {editConcertFields} from '../../database/mutations/updateConcert';
@@ -12,7 +13,6 @@ import {refreshAccount} from '../../store/refreshAccount';
 import {getPlaylistName} from './getPlaylistName';
 import {selectPlaylistTracks} from './playlistRecords';
 import {playlistsApi} from './playlistsApi';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface LibrarySave {
   /** Sends the concert's stored playlist to the user's library. */

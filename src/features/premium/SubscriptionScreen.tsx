@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {AppText} from '../../components/primitives/AppText';
 import {Button} from '../../components/primitives/Button';
@@ -12,7 +13,6 @@ import type {ScreenProps} from '../../routes';
 import {useIsPremium} from '../../store/hooks';
 import {PremiumTicket} from './components/PremiumTicket';
 import {useGetSubscriptionQuery} from './premiumApi';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 const MANAGE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 

@@ -1,9 +1,9 @@
 import {monthsInYear} from 'date-fns/constants';
-import type {StoreProduct} from '../../platform/Billing';
 import {
   PREMIUM_PRODUCT_IDS,
   type PremiumPlan,
 } from '@stublight/domain/billing/billingSchemas';
+import type {StoreProduct} from '../../platform/Billing';
 
 export interface PlanOffer extends StoreProduct {
   plan: PremiumPlan;

@@ -1,11 +1,11 @@
-import {api} from '../../store/api';
-import type {ThunkServices} from '../../store/storeTypes';
-import {buildPlanOffers, type PlanOffer} from './buildPlanOffers';
 import type {Account} from '@stublight/domain/account/accountSchemas';
 import type {
   Subscription,
   TransactionRequest,
 } from '@stublight/domain/billing/billingSchemas';
+import {api} from '../../store/api';
+import type {ThunkServices} from '../../store/storeTypes';
+import {buildPlanOffers, type PlanOffer} from './buildPlanOffers';
 
 export const premiumApi = api.injectEndpoints({
   endpoints: builder => ({

@@ -1,6 +1,8 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
+import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
 import {TextField} from '../../components/forms/TextField';
 import {Button} from '../../components/primitives/Button';
 import {Sheet, type SheetState} from '../../components/sheets/Sheet';
@@ -15,8 +17,6 @@ import {
 } from '../../database/queries/profileQueries';
 import {formatProfileName} from './formatProfileName';
 import {MergeSheet} from './MergeSheet';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
-import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
 
 interface RenameSheetProps extends SheetState {
   table: MergeableTable;

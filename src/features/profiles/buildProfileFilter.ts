@@ -1,5 +1,5 @@
-import type {MergeableTable} from '../../database/queries/mergeSql';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {MergeableTable} from '../../database/queries/mergeSql';
 
 /** Matches the concerts of an artist or a venue, whatever their status. */
 export function buildProfileFilter(

@@ -1,13 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
 import {compact, last, mean} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import type {ConcertDate} from '@stublight/domain/concerts/concertSchedule';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
 import type {MergeableTable} from '../../database/queries/mergeSql';
 import {selectConcertPage, type Page} from '../../database/queries/pageQueries';
 import {selectRows} from '../../database/selectRows';
 import {buildAttendanceFilter, buildProfileFilter} from './buildProfileFilter';
-import type {ConcertDate} from '@stublight/domain/concerts/concertSchedule';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface ProfileHistory {
   attendedCount: number;

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../components/artwork/ArtistImage';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {AppText} from '../../components/primitives/AppText';
@@ -12,7 +13,6 @@ import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {restoreConcert} from '../../database/mutations/updateConcert';
 import {useFormatters} from '../../i18n/useFormatters';
 import type {DeletedConcert} from './selectDeletedConcertPage';
-import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 
 const MAX_WARNING_DAY_COUNT = 3;
 

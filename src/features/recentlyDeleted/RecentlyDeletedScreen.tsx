@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {PagedList} from '../../components/lists/PagedList';
 import {DeletedConcertCard} from './DeletedConcertCard';
 import {selectDeletedConcertPage} from './selectDeletedConcertPage';
-import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 
 const RETENTION = {retentionDayCount: PURGE_AFTER_DAYS};
 

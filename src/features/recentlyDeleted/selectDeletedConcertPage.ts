@@ -1,12 +1,12 @@
 import type {Database} from '@nozbe/watermelondb';
 import {millisecondsInDay} from 'date-fns/constants';
 import sql from 'sql-template-tag';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {
   selectConcertPageWhere,
   type Page,
   type PageRange,
 } from '../../database/queries/pageQueries';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export interface DeletedConcert {
   concert: ResolvedConcert;

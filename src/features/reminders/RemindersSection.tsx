@@ -1,5 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  listAvailableReminders,
+  listConcertReminders,
+} from '@stublight/domain/reminders/concertReminders';
+import {toWallClock} from '@stublight/domain/time/timezones';
 import {Section} from '../../components/layout/Section';
 import {AppText} from '../../components/primitives/AppText';
 import {ListCard} from '../../components/primitives/ListCard';
@@ -13,12 +19,6 @@ import {AddToCalendarRow} from './components/AddToCalendarRow';
 import {PermissionNotice} from './components/PermissionNotice';
 import {ReminderRow} from './components/ReminderRow';
 import {selectReminderSettings} from './reminderQueries';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {
-  listAvailableReminders,
-  listConcertReminders,
-} from '@stublight/domain/reminders/concertReminders';
-import {toWallClock} from '@stublight/domain/time/timezones';
 
 export function RemindersSection({
   concert,

@@ -1,14 +1,14 @@
 import {compact} from 'es-toolkit';
 import {createEvent, type DateArray, type DateTime} from 'ics';
-import {formatVenueLocation} from '../../components/concerts/formatVenueLocation';
-import {i18n} from '../../i18n/i18n';
-import {getConcertUrl} from '../deepLinks/deepLinkUrls';
 import {getConcertEndAt} from '@stublight/domain/concerts/concertStatus';
 import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import {addLocalDays, toUtcDate} from '@stublight/domain/time/localDates';
+import {formatVenueLocation} from '../../components/concerts/formatVenueLocation';
+import {i18n} from '../../i18n/i18n';
+import {getConcertUrl} from '../deepLinks/deepLinkUrls';
 
 function toDateArray(localDate: string): DateArray {
   const date = toUtcDate(localDate);

@@ -1,3 +1,4 @@
+import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {createFakeNotifier} from '../../../test/fakes/createFakeNotifier';
@@ -14,7 +15,6 @@ import {
   setReminderDefaultHours,
 } from './reminderMutations';
 import {requestReminderPermission} from './requestReminderPermission';
-import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 
 const DEVICE_INFO = {locale: 'en-GB', uses24HourClock: true};
 

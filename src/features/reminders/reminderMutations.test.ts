@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
+import {mergeRecords} from '@stublight/domain/records/mergeRecords';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {selectRecords} from '../../database/selectRows';
 import {setReminderDefaultHours} from './reminderMutations';
-import {mergeRecords} from '@stublight/domain/records/mergeRecords';
 
 async function chooseOnNewDevice(hours, isoTime) {
   const database = await createMemoryDatabase();

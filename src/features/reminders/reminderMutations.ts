@@ -1,4 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
+import {deriveId} from '@stublight/domain/records/recordIds';
+import type {Reminder} from '@stublight/domain/records/recordTypes';
+import {DEFAULT_REMINDER_HOURS} from '@stublight/domain/reminders/concertReminders';
 import {
   planCreation,
   planDeletion,
@@ -6,9 +9,6 @@ import {
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {PREFERENCES_ID} from './reminderQueries';
-import {deriveId} from '@stublight/domain/records/recordIds';
-import type {Reminder} from '@stublight/domain/records/recordTypes';
-import {DEFAULT_REMINDER_HOURS} from '@stublight/domain/reminders/concertReminders';
 
 type ReminderKey = Pick<Reminder, 'concertId' | 'offsetMinutes'>;
 

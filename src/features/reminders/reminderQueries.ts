@@ -1,12 +1,12 @@
 import type {Database} from '@nozbe/watermelondb';
 import {groupBy, mapValues} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {selectRecords, toSqlList} from '../../database/selectRows';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import {
   DEFAULT_REMINDER_HOURS,
   type ReminderSettings,
 } from '@stublight/domain/reminders/concertReminders';
+import {selectRecords, toSqlList} from '../../database/selectRows';
 
 /** An account has one preferences record, with this id on every device. */
 export const PREFERENCES_ID = deriveId('preferences');

@@ -1,4 +1,11 @@
 import type {Database} from '@nozbe/watermelondb';
+import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {deriveId} from '@stublight/domain/records/recordIds';
+import {getCountdownWindow} from '@stublight/domain/reminders/countdownWindow';
+import {
+  planNotifications,
+  type PlannedNotification,
+} from '@stublight/domain/reminders/planNotifications';
 import {formatConcertStart} from '../../components/concerts/formatConcertStart';
 import {
   countDaysUntil,
@@ -9,13 +16,6 @@ import type {Formatters} from '../../i18n/createFormatters';
 import {i18n} from '../../i18n/i18n';
 import type {NotificationContent} from '../../platform/Notifier';
 import {selectReminderSettings} from './reminderQueries';
-import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
-import {deriveId} from '@stublight/domain/records/recordIds';
-import {getCountdownWindow} from '@stublight/domain/reminders/countdownWindow';
-import {
-  planNotifications,
-  type PlannedNotification,
-} from '@stublight/domain/reminders/planNotifications';
 
 const MAX_CONCERT_COUNT = 200;
 

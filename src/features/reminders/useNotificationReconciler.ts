@@ -1,8 +1,8 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {useAppDispatch} from '../../store/hooks';
 import {useSessionTask} from '../../sync/useSessionTask';
 import {reconcileNotifications} from './reconcileNotifications';
-import type {TableName} from '@stublight/domain/records/recordTypes';
 
 const SOURCE_TABLES: TableName[] = [
   'preferences',

@@ -2,6 +2,7 @@ import {isEqual, omit} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/primitives/SegmentedControl';
@@ -12,7 +13,6 @@ import {FilterBar} from './components/FilterBar';
 import {ProfileResults} from './components/ProfileResults';
 import {SearchEmptyState} from './components/SearchEmptyState';
 import {getActiveKeys} from './filterChips';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
 const SEGMENTS = ['concerts', 'artists', 'venues'] as const;
 

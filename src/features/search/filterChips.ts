@@ -1,10 +1,10 @@
 import {compact, isEqual, omit, pick} from 'es-toolkit';
-import type {Formatters} from '../../i18n/createFormatters';
-import {i18n} from '../../i18n/i18n';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {MAX_RATING} from '@stublight/domain/limits';
 import {addLocalDays, getLocalYear} from '@stublight/domain/time/localDates';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import type {Formatters} from '../../i18n/createFormatters';
+import {i18n} from '../../i18n/i18n';
 
 type Filter = Required<ConcertFilter>;
 type FilterKey = keyof Filter;

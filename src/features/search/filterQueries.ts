@@ -1,7 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
-import {selectRows, toSqlList} from '../../database/selectRows';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {selectRows, toSqlList} from '../../database/selectRows';
 
 /** Returns the names of the artists and venues in a filter, keyed by id. */
 export async function selectFilterNames(

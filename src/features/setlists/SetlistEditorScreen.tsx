@@ -2,6 +2,8 @@ import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
@@ -16,8 +18,6 @@ import {EditableSetlist} from './components/EditableSetlist';
 import {SongComposer} from './components/SongComposer';
 import {selectSetlistItems} from './setlistQueries';
 import {useSetlistActions} from './useSetlistActions';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 
 interface SetlistEditorProps {
   concert: ResolvedConcert;

@@ -1,5 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {Section} from '../../components/layout/Section';
 import {AppText} from '../../components/primitives/AppText';
 import {Card} from '../../components/primitives/Card';
@@ -7,10 +11,6 @@ import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {SetlistCard} from './components/SetlistCard';
 import {selectConcertSetlists} from './setlistQueries';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 export function SetlistSection({
   concert,

@@ -1,13 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {uniqBy} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
-import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
-import {countConcerts} from '../../database/queries/concertQueries';
-import {
-  buildAliasesSql,
-  buildMergedIdsSql,
-} from '../../database/queries/mergeSql';
-import {selectRecords, selectRows} from '../../database/selectRows';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {
   ArtistSummary,
@@ -16,6 +9,13 @@ import type {
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {SetlistItem} from '@stublight/domain/records/recordTypes';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
+import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
+import {countConcerts} from '../../database/queries/concertQueries';
+import {
+  buildAliasesSql,
+  buildMergedIdsSql,
+} from '../../database/queries/mergeSql';
+import {selectRecords, selectRows} from '../../database/selectRows';
 
 const MAX_SUGGESTION_COUNT = 12;
 

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {
@@ -11,7 +12,6 @@ import {
 } from '../../database/mutations/setlistChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectSetlistItems, type SetlistKey} from './setlistQueries';
-import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 
 /** Each action saves at once, and resolves with whether it succeeded. */
 export interface SetlistActions {

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {StepTitle} from '../../components/layout/StepTitle';
@@ -7,7 +8,6 @@ import {AppText} from '../../components/primitives/AppText';
 import {Card} from '../../components/primitives/Card';
 import {ListCard} from '../../components/primitives/ListCard';
 import {CrashReportsRow} from './components/CrashReportsRow';
-import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 
 const TOPICS = [
   {name: 'storage', icon: 'lock-outline'},

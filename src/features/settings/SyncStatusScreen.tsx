@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {getDeviceTimezone, toWallClock} from '@stublight/domain/time/timezones';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Notice} from '../../components/feedback/Notice';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -15,7 +16,6 @@ import {RejectionNotices} from './components/RejectionNotices';
 import {SyncButton} from './components/SyncButton';
 import {UnsyncedConcertList} from './components/UnsyncedConcertList';
 import {useSyncSummary} from './useSyncSummary';
-import {getDeviceTimezone, toWallClock} from '@stublight/domain/time/timezones';
 
 function LastSyncTime({epochMs}: {epochMs: number}): ReactElement {
   const {t} = useTranslation('settings');

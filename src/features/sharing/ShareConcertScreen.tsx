@@ -3,6 +3,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import sql from 'sql-template-tag';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
@@ -20,7 +21,6 @@ import {useMusicAvailability} from '../music/useMusicAvailability';
 import {ShareableTicket} from './components/ShareableTicket';
 import {SharedNotice} from './SharedNotice';
 import {useTicketSharing} from './useTicketSharing';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 function countPlaylistTracks(
   database: Database,

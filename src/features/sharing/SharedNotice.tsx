@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {Notice} from '../../components/feedback/Notice';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
@@ -7,7 +8,6 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {useSyncNow} from '../../sync/RecordSyncProvider';
 import {useRevokeShareLinkMutation} from './sharingApi';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export function SharedNotice({
   concert,

@@ -1,5 +1,5 @@
-import {api} from '../../store/api';
 import type {ShareLink} from '@stublight/domain/sharing/sharingSchemas';
+import {api} from '../../store/api';
 
 export const {useCreateShareLinkMutation, useRevokeShareLinkMutation} =
   api.injectEndpoints({

@@ -1,14 +1,14 @@
 import {useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {View} from 'react-native';
-import {useFormatters} from '../../i18n/useFormatters';
-import {usePlatform} from '../../platform/PlatformContext';
-import {useSyncNow} from '../../sync/RecordSyncProvider';
-import {useCreateShareLinkMutation} from './sharingApi';
 import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {useFormatters} from '../../i18n/useFormatters';
+import {usePlatform} from '../../platform/PlatformContext';
+import {useSyncNow} from '../../sync/RecordSyncProvider';
+import {useCreateShareLinkMutation} from './sharingApi';
 
 type ShareMode = 'linkAndImage' | 'imageOnly';
 

@@ -1,5 +1,17 @@
 import type {Database} from '@nozbe/watermelondb';
 import {sumBy} from 'es-toolkit';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {
+  ArtistSummary,
+  VenueSummary,
+} from '@stublight/domain/concerts/resolvedConcert';
+import {getMilestoneOrdinals} from '@stublight/domain/stats/milestones';
+import {
+  rankCities,
+  type CityCount,
+  type Counted,
+  type NameCount,
+} from '@stublight/domain/stats/rankings';
 import {
   selectSpending,
   selectTopArtistPage,
@@ -18,18 +30,6 @@ import {
   type Milestone,
   type PeriodCount,
 } from './statsQueries';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {
-  ArtistSummary,
-  VenueSummary,
-} from '@stublight/domain/concerts/resolvedConcert';
-import {getMilestoneOrdinals} from '@stublight/domain/stats/milestones';
-import {
-  rankCities,
-  type CityCount,
-  type Counted,
-  type NameCount,
-} from '@stublight/domain/stats/rankings';
 
 const SHORT_RANKING_LENGTH = 5;
 

@@ -1,16 +1,16 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {join, raw} from 'sql-template-tag';
-import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
-import {selectConcerts} from '../../database/queries/concertQueries';
-import {buildSeenLineupSql} from '../../database/queries/rankingQueries';
-import {ARTIST_SUMMARY_COLUMNS} from '../../database/queries/summaryColumns';
-import {selectCount, selectRows} from '../../database/selectRows';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {
   ArtistSummary,
   ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {Counted} from '@stublight/domain/stats/rankings';
+import {buildConcertCondition} from '../../database/queries/buildConcertCondition';
+import {selectConcerts} from '../../database/queries/concertQueries';
+import {buildSeenLineupSql} from '../../database/queries/rankingQueries';
+import {ARTIST_SUMMARY_COLUMNS} from '../../database/queries/summaryColumns';
+import {selectCount, selectRows} from '../../database/selectRows';
 
 export const ATTENDED_FILTER: ConcertFilter = {statuses: ['attended']};
 

@@ -1,4 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
+import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
   selectProfilePage,
   type CountedProfile,
@@ -8,7 +9,6 @@ import {
   selectProfileHistory,
   type ProfileHistory,
 } from '../profiles/selectProfileHistory';
-import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 interface VenueDetails {
   venue: VenueSummary;

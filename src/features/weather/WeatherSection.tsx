@@ -2,6 +2,11 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {millisecondsInMinute} from 'date-fns/constants';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  getForecastWindow,
+  isInForecastRange,
+} from '@stublight/domain/weather/forecastWindow';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Section} from '../../components/layout/Section';
@@ -13,11 +18,6 @@ import {useIsOnline} from '../../store/hooks';
 import {RADII} from '../../theme/metrics';
 import {ForecastCard} from './components/ForecastCard';
 import {weatherApi} from './weatherApi';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {
-  getForecastWindow,
-  isInForecastRange,
-} from '@stublight/domain/weather/forecastWindow';
 
 const REFRESH_INTERVAL_MS = 30 * millisecondsInMinute;
 

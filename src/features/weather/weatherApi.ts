@@ -1,8 +1,8 @@
-import {api} from '../../store/api';
 import type {
   ForecastHour,
   ForecastRequest,
 } from '@stublight/domain/weather/forecastSchemas';
+import {api} from '../../store/api';
 
 export const weatherApi = api.injectEndpoints({
   endpoints: builder => ({

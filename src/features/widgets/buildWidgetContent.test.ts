@@ -1,5 +1,5 @@
-import {buildWidgetContent} from './buildWidgetContent';
 import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
+import {buildWidgetContent} from './buildWidgetContent';
 
 const CONCERT = {
   localDate: '2030-01-15',

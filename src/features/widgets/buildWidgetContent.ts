@@ -1,16 +1,16 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {upperFirst} from 'es-toolkit';
 import {
+  findCurrentConcert,
+  type DiarySnapshot,
+  type SnapshotConcert,
+} from '@stublight/domain/widgets/diarySnapshot';
+import {
   countDaysUntil,
   formatDaysUntil,
 } from '../../components/concerts/formatTimeUntil';
 import {i18n} from '../../i18n/i18n';
 import {ADD_CONCERT_URL} from '../deepLinks/deepLinkUrls';
-import {
-  findCurrentConcert,
-  type DiarySnapshot,
-  type SnapshotConcert,
-} from '@stublight/domain/widgets/diarySnapshot';
 
 export interface WidgetContent {
   url: string;

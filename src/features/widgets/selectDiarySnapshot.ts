@@ -1,11 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import {uniq} from 'es-toolkit';
-import {formatConcertStart} from '../../components/concerts/formatConcertStart';
-import {selectConcerts} from '../../database/queries/concertQueries';
-import {selectCurrentConcerts} from '../../database/queries/selectCurrentConcerts';
-import type {Formatters} from '../../i18n/createFormatters';
-import {i18n} from '../../i18n/i18n';
-import {getConcertUrl} from '../deepLinks/deepLinkUrls';
 import {
   getConcertTitle,
   type ResolvedConcert,
@@ -16,6 +10,12 @@ import {
   type DiarySnapshot,
   type SnapshotConcert,
 } from '@stublight/domain/widgets/diarySnapshot';
+import {formatConcertStart} from '../../components/concerts/formatConcertStart';
+import {selectConcerts} from '../../database/queries/concertQueries';
+import {selectCurrentConcerts} from '../../database/queries/selectCurrentConcerts';
+import type {Formatters} from '../../i18n/createFormatters';
+import {i18n} from '../../i18n/i18n';
+import {getConcertUrl} from '../deepLinks/deepLinkUrls';
 
 const MAX_CURRENT_CONCERT_COUNT = 20;
 /** Each name multiplies Siri's phrases, of which an app may have 1,000. */

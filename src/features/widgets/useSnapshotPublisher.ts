@@ -1,12 +1,12 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useEffect} from 'react';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
 import {useFormatters} from '../../i18n/useFormatters';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAccount} from '../../store/hooks';
 import {useSessionTask} from '../../sync/useSessionTask';
 import {selectDiarySnapshot} from './selectDiarySnapshot';
-import type {TableName} from '@stublight/domain/records/recordTypes';
-import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
 
 const SOURCE_TABLES: TableName[] = [
   'concerts',

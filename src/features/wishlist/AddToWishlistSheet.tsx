@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {SearchField} from '../../components/forms/SearchField';
 import {ListCard} from '../../components/primitives/ListCard';
 import {Sheet, type SheetState} from '../../components/sheets/Sheet';
 import {ArtistSuggestions} from '../concertForm/components/ArtistSuggestions';
 import {useWishlistActions} from './useWishlistActions';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 export function AddToWishlistSheet(sheetState: SheetState): ReactElement {
   const {t} = useTranslation('wishlist');

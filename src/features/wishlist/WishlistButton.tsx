@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {Button} from '../../components/primitives/Button';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
 import {useWishlistActions} from './useWishlistActions';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 interface WishlistButtonProps {
   artist: ArtistSummary;

@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
 import {TextField} from '../../components/forms/TextField';
 import {Button} from '../../components/primitives/Button';
 import {Sheet, type SheetState} from '../../components/sheets/Sheet';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {editWishlistNote} from '../../database/mutations/wishlistMutations';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
-import {MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
 
 /** Keeps unsaved text for its next opening. */
 export function WishlistNoteSheet({

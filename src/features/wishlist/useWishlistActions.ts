@@ -1,4 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {
+  buildLineup,
+  type ArtistInput,
+} from '@stublight/domain/concerts/concertInput';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
@@ -9,10 +13,6 @@ import {
 } from '../../database/mutations/wishlistMutations';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
 import {usePlatform} from '../../platform/PlatformContext';
-import {
-  buildLineup,
-  type ArtistInput,
-} from '@stublight/domain/concerts/concertInput';
 
 interface WishlistActions {
   addArtist(artist: ArtistInput): void;

@@ -17,9 +17,9 @@ import {
   type ReactElement,
 } from 'react';
 import type {NativeSyntheticEvent} from 'react-native';
+import type {MapCamera} from '@stublight/domain/places/fitCamera';
 import {MAX_MAP_ZOOM, PIN_SOURCE_ID, type MapViewProps} from '../MapView';
 import {loadBasemapUrl} from './loadBasemapUrl';
-import type {MapCamera} from '@stublight/domain/places/fitCamera';
 
 function toCameraStop({center, zoom}: MapCamera): {
   center: [number, number];

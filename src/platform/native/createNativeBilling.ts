@@ -1,6 +1,6 @@
+import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
 import type {Billing, PurchaseResult} from '../Billing';
 import NativeStoreKit, {type Spec} from './specs/NativeStoreKit';
-import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
 
 function getStoreKit(): Spec {
   if (!NativeStoreKit) throw new Error('NativeStoreKit exists only on iOS');

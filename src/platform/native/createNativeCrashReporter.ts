@@ -6,8 +6,8 @@ import {
   setCrashlyticsCollectionEnabled,
 } from '@react-native-firebase/crashlytics';
 import {noop} from 'es-toolkit';
-import type {CrashReporter} from '../CrashReporter';
 import {redactError, type RedactedError} from '@stublight/domain/redactError';
+import type {CrashReporter} from '../CrashReporter';
 
 function toError({name, code = name, stack}: RedactedError): Error {
   return Object.assign(new Error(code), {name, stack});

@@ -2,11 +2,11 @@ import {appleAuth} from '@invertase/react-native-apple-authentication';
 import {GoogleSignin} from '@react-native-google-signin/google-signin';
 import {Platform} from 'react-native';
 import Config from 'react-native-config';
-import type {IdentityProvider, IdentityProviderName} from '../IdentityProvider';
 import {
   platformCredentialSchema,
   type PlatformCredential,
 } from '@stublight/domain/account/authSchemas';
+import type {IdentityProvider, IdentityProviderName} from '../IdentityProvider';
 
 async function requestAppleCredential(): Promise<PlatformCredential | null> {
   try {

@@ -1,6 +1,6 @@
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import type {PlaybackControls, PlaybackListener} from '../AudioPlayer';
 import NativeMusicKitPlayer from './specs/NativeMusicKitPlayer';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 const POLL_INTERVAL_MS = 500;
 

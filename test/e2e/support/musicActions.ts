@@ -1,9 +1,9 @@
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {readSignInCode} from '../../../dev/fakes/inbox/readSignInCode';
 import {planSetlistCreation} from '../../../src/database/mutations/setlistChanges';
 import {writeChanges} from '../../../src/database/mutations/writeChanges';
 import {selectConcert} from '../../../src/database/queries/concertQueries';
 import {getButton, pressButton, requestSignInCode} from './actions';
-import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 
 /** Takes the overrides of `buildConcertInput`, and `setlist`: the headliner's titles. */
 async function addConcertWithSetlist(user, {setlist = [], ...overrides} = {}) {

@@ -1,9 +1,9 @@
 import {groupBy, isEqual} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {selectConcerts} from '../../../src/database/queries/concertQueries';
-import {selectRecords} from '../../../src/database/selectRows';
 import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {selectConcerts} from '../../../src/database/queries/concertQueries';
+import {selectRecords} from '../../../src/database/selectRows';
 
 export async function selectRecordsById(database) {
   const tables = await Promise.all(

@@ -1,5 +1,11 @@
 import {range} from 'es-toolkit';
 import {
+  buildLineup,
+  toConcertInput,
+} from '@stublight/domain/concerts/concertInput';
+import {changeScheduleTimezone} from '@stublight/domain/concerts/concertSchedule';
+import {createRandomId} from '@stublight/domain/records/recordIds';
+import {
   createConcert,
   loadConcertPlanner,
 } from '../../../src/database/mutations/createConcert';
@@ -16,12 +22,6 @@ import {
 } from '../../../src/database/mutations/updateConcert';
 import {writeChanges} from '../../../src/database/mutations/writeChanges';
 import {buildConcertInput} from '../../builders/buildConcertInput';
-import {
-  buildLineup,
-  toConcertInput,
-} from '@stublight/domain/concerts/concertInput';
-import {changeScheduleTimezone} from '@stublight/domain/concerts/concertSchedule';
-import {createRandomId} from '@stublight/domain/records/recordIds';
 
 const ARTIST_NAMES = [
   'Pulp',

@@ -1,3 +1,5 @@
+import {compact, omitBy, uniq} from 'es-toolkit';
+import {z} from 'zod';
 import {
   extractionSchema,
   type Extraction,
@@ -14,8 +16,6 @@ import {
 } from '@stublight/domain/limits';
 import {toMinorUnits} from '@stublight/domain/money';
 import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
-import {compact, omitBy, uniq} from 'es-toolkit';
-import {z} from 'zod';
 import type {Queryable} from '../../database/createPool';
 import type {CatalogContext} from '../../music/catalogContext';
 import type {ConcertFacts, ExtractionContext} from '../AssistantProvider';

@@ -1,6 +1,6 @@
-import {MAX_SCAN_BYTES} from '@stublight/domain/assistant/extractionSchemas';
 import {countBy, range} from 'es-toolkit';
 import sharp from 'sharp';
+import {MAX_SCAN_BYTES} from '@stublight/domain/assistant/extractionSchemas';
 import {createHeadlessDevice} from '../../../../dev/createHeadlessDevice';
 import {addConcerts} from '../../../../test/builders/addConcerts';
 import {buildTicketImage} from '../../../../test/builders/buildTicketImage';

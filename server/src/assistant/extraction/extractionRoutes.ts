@@ -1,3 +1,5 @@
+import type {FastifyRequest} from 'fastify';
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   descriptionRequestSchema,
   extractionQuotaSchema,
@@ -6,8 +8,6 @@ import {
   scanQuerySchema,
   type Extraction,
 } from '@stublight/domain/assistant/extractionSchemas';
-import type {FastifyRequest} from 'fastify';
-import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {getPremiumStatus} from '../../billing/premiumStatus';
 import {HttpError} from '../../http/HttpError';
 import {getCatalogContext} from '../../music/catalogContext';

@@ -1,5 +1,5 @@
-import {createTextSchema} from '@stublight/domain/text/storableText';
 import {z} from 'zod';
+import {createTextSchema} from '@stublight/domain/text/storableText';
 import type {AssistantConfig} from '../assistantConfig';
 import {BIO_PROMPT} from './prompts';
 import {requestCompletion} from './requestCompletion';

@@ -1,6 +1,6 @@
+import {compact, uniq} from 'es-toolkit';
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import {deriveId} from '@stublight/domain/records/recordIds';
-import {compact, uniq} from 'es-toolkit';
 import {toSearchKey, toVenueKey} from '../searchKeys';
 import type {PlaceVenue} from '../venueQueries';
 

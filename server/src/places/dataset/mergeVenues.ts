@@ -1,5 +1,5 @@
-import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import {groupBy, pick, union, uniqBy} from 'es-toolkit';
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {PlaceVenue} from '../venueQueries';
 
 /**

@@ -1,9 +1,9 @@
-import {MAX_NAME_LENGTH, MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
-import {coordinatesSchema} from '@stublight/domain/places/coordinates';
-import {createTextSchema} from '@stublight/domain/text/storableText';
 import countries from 'i18n-iso-countries';
 import Papa from 'papaparse';
 import {z} from 'zod';
+import {MAX_NAME_LENGTH, MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
+import {coordinatesSchema} from '@stublight/domain/places/coordinates';
+import {createTextSchema} from '@stublight/domain/text/storableText';
 
 const REQUIRED_COLUMNS = ['name', 'country_code', 'lat', 'lng'];
 const FIRST_DATA_ROW_NUMBER = 2;

@@ -1,6 +1,6 @@
 import findTimezone from '@photostructure/tz-lookup';
-import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import {groupBy, uniq} from 'es-toolkit';
+import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {Queryable} from '../../database/createPool';
 import {getCountryName} from '../areas';
 import {

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {StageArtwork} from '../../../components/artwork/StageArtwork';
 import {
@@ -12,7 +13,6 @@ import {countConcerts} from '../../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {useAccount} from '../../../store/hooks';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 export function AccountTicket(): ReactElement | null {
   const {t} = useTranslation('account');

@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Device} from '@stublight/domain/account/accountSchemas';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {ListRow} from '../../../components/primitives/ListRow';
@@ -8,8 +10,6 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {useRevokeSessionMutation} from '../accountApi';
-import type {Device} from '@stublight/domain/account/accountSchemas';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 export function DeviceRow({device}: {device: Device}): ReactElement {
   const {t} = useTranslation('account', {keyPrefix: 'devices'});

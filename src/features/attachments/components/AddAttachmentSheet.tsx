@@ -2,6 +2,7 @@ import {compact} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
+import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {Button} from '../../../components/primitives/Button';
 import {ActionSheet} from '../../../components/sheets/ActionSheet';
@@ -11,7 +12,6 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import type {PickedFile} from '../../../platform/PickedFile';
 import {usePlatform} from '../../../platform/PlatformContext';
 import type {AddFiles} from '../useAddAttachments';
-import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
 
 const SOURCES = [
   {

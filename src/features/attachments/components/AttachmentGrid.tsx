@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AttachmentTile, OverflowTile} from './AttachmentTile';
 import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
+import {AttachmentTile, OverflowTile} from './AttachmentTile';
 
 const CELL_PADDING = 4;
 

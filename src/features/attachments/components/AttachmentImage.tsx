@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet} from 'react-native';
-import {useAttachmentFile} from '../useAttachmentFile';
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
+import {useAttachmentFile} from '../useAttachmentFile';
 
 interface AttachmentImageProps {
   attachment: Attachment;

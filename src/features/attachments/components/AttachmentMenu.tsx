@@ -1,6 +1,8 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isImage} from '@stublight/domain/attachments/fileFormats';
+import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {
@@ -13,8 +15,6 @@ import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {editConcertFields} from '../../../database/mutations/updateConcert';
 import {KIND_ICONS} from '../attachmentIcons';
 import {deleteAttachment, setAttachmentKind} from '../attachmentMutations';
-import {isImage} from '@stublight/domain/attachments/fileFormats';
-import type {Attachment, Concert} from '@stublight/domain/records/recordTypes';
 
 function getOtherKind(attachment: Attachment): Attachment['kind'] {
   if (attachment.kind !== 'ticket') return 'ticket';

@@ -1,12 +1,12 @@
 import {countBy, groupBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {Notice} from '../../../components/feedback/Notice';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {requeueFailedUploads} from '../../../sync/attachmentUploads';
 import {UPLOAD_STATE_ICONS} from '../attachmentIcons';
 import type {AdditionStatus} from '../useAddAttachments';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 export function AdditionNotices({
   progress,

@@ -1,6 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {isImage} from '@stublight/domain/attachments/fileFormats';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {
   ErrorState,
@@ -13,8 +15,6 @@ import {useTheme} from '../../../theme/ThemeContext';
 import {useAttachmentFile} from '../useAttachmentFile';
 import {AttachmentImage} from './AttachmentImage';
 import {ZoomableImage, type ZoomProps} from './ZoomableImage';
-import {isImage} from '@stublight/domain/attachments/fileFormats';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 export function AttachmentPage({
   attachment,

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {AttachmentPage} from './AttachmentPage';
 import type {Size} from './ZoomableImage';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 /** Only the current page and its neighbours mount, and so download their originals. */
 const MOUNTED_PAGE_COUNT = 3;

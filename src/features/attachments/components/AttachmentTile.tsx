@@ -2,6 +2,8 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isImage} from '@stublight/domain/attachments/fileFormats';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {AppText} from '../../../components/primitives/AppText';
 import {Icon, type IconName} from '../../../components/primitives/Icon';
 import {Touchable} from '../../../components/primitives/Touchable';
@@ -10,8 +12,6 @@ import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
 import {KIND_ICONS, UPLOAD_STATE_ICONS} from '../attachmentIcons';
 import {AttachmentImage} from './AttachmentImage';
-import {isImage} from '@stublight/domain/attachments/fileFormats';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 const MAX_TILE_FONT_SCALE = 1.3;
 

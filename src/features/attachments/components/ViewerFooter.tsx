@@ -1,6 +1,7 @@
 import {useTransition, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
@@ -11,7 +12,6 @@ import {usePlatform} from '../../../platform/PlatformContext';
 import {useAppDispatch} from '../../../store/hooks';
 import {ensureAttachmentFile} from '../../../sync/attachmentDownloads';
 import {UPLOAD_STATE_ICONS} from '../attachmentIcons';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
 
 interface ViewerFooterProps {
   attachment: Attachment;

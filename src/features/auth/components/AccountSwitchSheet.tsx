@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Session} from '@stublight/domain/account/authSchemas';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {useDeferredSheetAction} from '../../../components/sheets/useDeferredSheetAction';
-import type {Session} from '@stublight/domain/account/authSchemas';
 
 export interface AccountSwitchSheetProps {
   /** The session that awaits confirmation. Null closes the sheet. */

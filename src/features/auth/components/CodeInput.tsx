@@ -2,10 +2,10 @@ import {range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {SIGN_IN_CODE_LENGTH} from '@stublight/domain/account/authSchemas';
 import {Field} from '../../../components/forms/Field';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
-import {SIGN_IN_CODE_LENGTH} from '@stublight/domain/account/authSchemas';
 
 interface CodeInputProps {
   code: string;

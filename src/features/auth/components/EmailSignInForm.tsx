@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {emailSchema} from '@stublight/domain/account/authSchemas';
 import {TextField} from '../../../components/forms/TextField';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
 import {useRequestEmailCodeMutation} from '../authApi';
-import {emailSchema} from '@stublight/domain/account/authSchemas';
 
 export function EmailSignInForm(): ReactElement {
   const {t} = useTranslation('auth');

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ArtistBio} from '@stublight/domain/assistant/bioSchemas';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {Icon} from '../../../components/primitives/Icon';
-import type {ArtistBio} from '@stublight/domain/assistant/bioSchemas';
 
 export function BioCard({
   artistName,

@@ -1,11 +1,11 @@
 import {compact, sortBy} from 'es-toolkit';
-import {i18n} from '../../../i18n/i18n';
-import type {AnswerScope} from './AnswerScope';
 import type {
   HistoryQuery,
   NameKind,
 } from '@stublight/domain/assistant/historyQuery';
 import {addLocalDays} from '@stublight/domain/time/localDates';
+import {i18n} from '../../../i18n/i18n';
+import type {AnswerScope} from './AnswerScope';
 
 export const t = i18n.getFixedT(null, 'chat');
 

@@ -1,3 +1,4 @@
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {createMemoryDatabase} from '../../../../dev/database/createMemoryDatabase';
 import {parseQuestion} from '../../../../server/src/assistant/builtIn/questions/parseQuestion';
 import {addConcerts} from '../../../../test/builders/addConcerts';
@@ -8,7 +9,6 @@ import {createFormatters} from '../../../i18n/createFormatters';
 import {answerHistoryQuery} from './answerHistoryQuery';
 import {removeEmphasis} from './emphasis';
 import {selectDiaryNames} from './selectDiaryNames';
-import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 
 const PARADISO = {name: 'Paradiso', city: 'Amsterdam', country: 'Netherlands'};
 const formatters = createFormatters({locale: 'en-GB', uses24HourClock: true});

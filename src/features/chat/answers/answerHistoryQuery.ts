@@ -1,5 +1,7 @@
 import {compact} from 'es-toolkit';
 import sql, {join} from 'sql-template-tag';
+import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {countConcerts} from '../../../database/queries/concertQueries';
 import {t} from './answerFormatters';
@@ -13,8 +15,6 @@ import {
 import {resolveName, type ResolvedName} from './resolveName';
 import {selectIds} from './selectIds';
 import {answerSubject} from './subjectAnswers';
-import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
 /** The subjects that the description of one concert already names. */
 const DESCRIBED_SUBJECTS: HistoryQuery['subject'][] = [

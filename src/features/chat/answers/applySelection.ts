@@ -1,11 +1,11 @@
 import {groupBy, sortBy} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {MAX_CITED_CONCERT_COUNT} from '@stublight/domain/limits';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectRows} from '../../../database/selectRows';
 import type {AnswerScope, Selection} from './AnswerScope';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {MAX_CITED_CONCERT_COUNT} from '@stublight/domain/limits';
 
 /** The highest `score` of each `unit` wins, since prices in two currencies do not compare. */
 const SCORED_SELECTIONS: Partial<Record<Selection, {score: Sql; unit: Sql}>> = {

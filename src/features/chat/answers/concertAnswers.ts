@@ -1,5 +1,10 @@
 import {compact, sumBy, uniq} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectSpending} from '../../../database/queries/rankingQueries';
 import {
@@ -12,11 +17,6 @@ import {
 } from './answerFormatters';
 import type {Answer, AnswerScope, Selection} from './AnswerScope';
 import {selectCitedIds} from './selectCitedIds';
-import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 function describeConcert(
   scope: AnswerScope,

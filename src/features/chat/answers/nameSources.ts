@@ -1,5 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {raw, type Sql} from 'sql-template-tag';
+import type {NameKind} from '@stublight/domain/assistant/historyQuery';
+import {NAME_KEY_REPLACEMENTS} from '@stublight/domain/assistant/nameKey';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {
   buildAliasesSql,
   type MergeableTable,
@@ -7,9 +10,6 @@ import {
 import {selectTopCompanions} from '../../../database/queries/rankingQueries';
 import {selectRows, toSqlList} from '../../../database/selectRows';
 import {selectIds} from './selectIds';
-import type {NameKind} from '@stublight/domain/assistant/historyQuery';
-import {NAME_KEY_REPLACEMENTS} from '@stublight/domain/assistant/nameKey';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
 export interface NameCandidate {
   name: string;

@@ -2,7 +2,6 @@ import type {Database} from '@nozbe/watermelondb';
 import {maxBy, uniq, without} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import sql, {join} from 'sql-template-tag';
-import {NAME_SOURCES, type NameCandidate} from './nameSources';
 import type {
   NameCondition,
   NameKind,
@@ -10,6 +9,7 @@ import type {
 import {toNameKey} from '@stublight/domain/assistant/nameKey';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {NAME_SOURCES, type NameCandidate} from './nameSources';
 
 export interface ResolvedName {
   kind: NameKind;

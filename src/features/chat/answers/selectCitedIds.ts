@@ -1,8 +1,8 @@
 import sql, {type Sql} from 'sql-template-tag';
+import {MAX_CITED_CONCERT_COUNT} from '@stublight/domain/limits';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import type {AnswerScope} from './AnswerScope';
 import {selectIds} from './selectIds';
-import {MAX_CITED_CONCERT_COUNT} from '@stublight/domain/limits';
 
 /** Returns the scope's concerts that meet `condition`, the nearest to now first. */
 export function selectCitedIds(

@@ -1,13 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
 import {orderBy, uniq} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {NAME_SOURCES} from './nameSources';
 import {
   MAX_DIARY_NAME_COUNT,
   NAME_KINDS,
   type DiaryName,
 } from '@stublight/domain/assistant/historyQuery';
 import {toNameKey} from '@stublight/domain/assistant/nameKey';
+import {NAME_SOURCES} from './nameSources';
 
 /** Returns the diary's names that occur in `question`, the longest first. */
 export async function selectDiaryNames(

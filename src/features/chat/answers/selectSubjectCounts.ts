@@ -1,4 +1,7 @@
 import sql from 'sql-template-tag';
+import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {NameCount} from '@stublight/domain/stats/rankings';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {
   selectTopArtists,
@@ -10,9 +13,6 @@ import {
 } from '../../../database/queries/rankingQueries';
 import {NO_LIMIT, selectRows} from '../../../database/selectRows';
 import type {AnswerScope} from './AnswerScope';
-import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {NameCount} from '@stublight/domain/stats/rankings';
 
 export type Subject = Exclude<HistoryQuery['subject'], 'concerts'>;
 

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {MAX_QUESTION_LENGTH} from '@stublight/domain/assistant/historyQuery';
 import {TextField} from '../../../components/forms/TextField';
 import {Chip} from '../../../components/primitives/Chip';
 import {ChipRow} from '../../../components/primitives/ChipRow';
 import {IconButton} from '../../../components/primitives/IconButton';
-import {MAX_QUESTION_LENGTH} from '@stublight/domain/assistant/historyQuery';
 
 interface ChatComposerProps {
   text: string;

@@ -1,11 +1,11 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {AnswerMessage} from './AnswerMessage';
 import {QuestionBubble} from './QuestionBubble';
-import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 
 type ListItem = ChatMessage | {id: 'pending'; role: 'pending'; text: string};
 

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useMusicAvailability} from '../../music/useMusicAvailability';
 import {PlayConcertButton} from '../../player/PlayConcertButton';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export function ConcertActionBar({
   concert,

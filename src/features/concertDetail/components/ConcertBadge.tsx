@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {formatDaysUntil} from '../../../components/concerts/formatTimeUntil';
 import {useDaysUntil} from '../../../components/concerts/useDaysUntil';
 import {Badge} from '../../../components/primitives/Badge';
 import {countConcerts} from '../../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 /** The concert's status, or what it meant in the user's history. */
 export function ConcertBadge({

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {formatConcertSubtitle} from '../../../components/concerts/formatConcertSubtitle';
 import {RatingInput} from '../../../components/concerts/RatingStars';
 import {HeroTitle} from '../../../components/layout/HeroTitle';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {editConcertFields} from '../../../database/mutations/updateConcert';
 import {ConcertBadge} from './ConcertBadge';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 export function ConcertHeadline({
   concert,

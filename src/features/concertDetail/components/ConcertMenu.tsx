@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {DeleteConcertSheet} from '../../../components/concerts/DeleteConcertSheet';
 import {ActionSheet} from '../../../components/sheets/ActionSheet';
 import type {SheetState} from '../../../components/sheets/Sheet';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 export function ConcertMenu({
   concert,

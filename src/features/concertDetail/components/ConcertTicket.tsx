@@ -2,6 +2,9 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
 import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
 import {
@@ -15,9 +18,6 @@ import {useAppNavigation} from '../../../components/useAppNavigation';
 import {countConcerts} from '../../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export function ConcertTicket({
   concert,

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {editConcertFields} from '../../../database/mutations/updateConcert';
 import {usePlatform} from '../../../platform/PlatformContext';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export function ConcertToolbarActions({
   concert,

@@ -1,5 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {Section} from '../../../components/layout/Section';
 import {Button} from '../../../components/primitives/Button';
@@ -7,8 +9,6 @@ import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {NextDayButton} from './NextDayButton';
-import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 const COLLAPSED_ENTRY_COUNT = 6;
 

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {addLocalDays} from '@stublight/domain/time/localDates';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {buildNextDayDraft} from '../buildNextDayDraft';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {addLocalDays} from '@stublight/domain/time/localDates';
 
 /** Adds a festival's next day, or opens it once it is in the diary. */
 export function NextDayButton({

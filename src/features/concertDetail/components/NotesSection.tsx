@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {Section} from '../../../components/layout/Section';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export function NotesSection({
   concert,

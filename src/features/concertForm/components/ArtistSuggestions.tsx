@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import {normalizeName} from '@stublight/domain/text/normalizeText';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {IconTile} from '../../../components/primitives/IconTile';
 import {ListRow} from '../../../components/primitives/ListRow';
@@ -8,8 +10,6 @@ import {selectArtistSuggestions} from '../../../database/queries/suggestionQueri
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useCatalogArtistSearch} from '../../music/useCatalogArtistSearch';
 import {SuggestionNotice} from './SuggestionNotice';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
 
 const MAX_SUGGESTION_COUNT = 5;
 

@@ -1,6 +1,7 @@
 import {union, xor} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {Field} from '../../../components/forms/Field';
 import {TextField} from '../../../components/forms/TextField';
 import {Chip} from '../../../components/primitives/Chip';
@@ -10,7 +11,6 @@ import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {appendCompanions} from '../concertFormValues';
 import {useFormField} from '../useFormField';
 import type {SectionProps} from './OptionalTextFields';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 
 const MAX_SUGGESTION_COUNT = 6;
 

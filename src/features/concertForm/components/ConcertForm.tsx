@@ -9,6 +9,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
+import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
 import {Notice} from '../../../components/feedback/Notice';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormScreen} from '../../../components/forms/FormScreen';
@@ -25,7 +26,6 @@ import {OptionalSections, type SectionName} from './OptionalSections';
 import {OutcomeFields} from './OutcomeFields';
 import {ScheduleField} from './ScheduleField';
 import {VenueField} from './VenueField';
-import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
 
 const resolveFormValues: Resolver<ConcertFormValues> = values => {
   const errorCodes = validateConcertForm(values, Date.now());

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
 import {useDeferredSheetAction} from '../../../components/sheets/useDeferredSheetAction';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 interface DuplicateSheetProps extends SheetState {
   concert: ResolvedConcert;

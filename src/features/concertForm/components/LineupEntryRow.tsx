@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
-import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
 
 interface LineupEntryRowProps {
   entry: LineupEntryInput;

@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import type {
+  ArtistInput,
+  LineupEntryInput,
+} from '@stublight/domain/concerts/concertInput';
+import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {AppTextInput} from '../../../components/forms/AppTextInput';
 import {Field, getFieldTone} from '../../../components/forms/Field';
 import {Icon} from '../../../components/primitives/Icon';
@@ -15,11 +20,6 @@ import {useUncertaintyWarning} from '../useUncertaintyWarning';
 import {ArtistSuggestions} from './ArtistSuggestions';
 import {LineupEntryRow} from './LineupEntryRow';
 import {PasteLineupSheet} from './PasteLineupSheet';
-import type {
-  ArtistInput,
-  LineupEntryInput,
-} from '@stublight/domain/concerts/concertInput';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 
 export function LineupField({
   onFirstArtistAdded,

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {Field} from '../../../components/forms/Field';
 import {TextField} from '../../../components/forms/TextField';
 import {ListCard} from '../../../components/primitives/ListCard';
@@ -7,7 +8,6 @@ import {ListRow} from '../../../components/primitives/ListRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 
 export interface SectionProps {
   concertId: string | undefined;

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {RatingInput} from '../../../components/concerts/RatingStars';
 import {Field} from '../../../components/forms/Field';
 import {Chip} from '../../../components/primitives/Chip';
 import {ChipGroup} from '../../../components/primitives/ChipRow';
 import {useFormField} from '../useFormField';
 import {useFormStatus} from '../useFormStatus';
-import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 
 const FUTURE_STATUSES: ConcertStatus[] = ['upcoming', 'cancelled'];
 const PAST_STATUSES: ConcertStatus[] = ['attended', 'missed', 'cancelled'];

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {parseLineupText} from '@stublight/domain/concerts/parseLineupText';
 import {TextField} from '../../../components/forms/TextField';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
-import {parseLineupText} from '@stublight/domain/concerts/parseLineupText';
 
 export function PasteLineupSheet({
   onAdd,

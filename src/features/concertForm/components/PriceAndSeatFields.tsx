@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {AppTextInput} from '../../../components/forms/AppTextInput';
 import {TextField} from '../../../components/forms/TextField';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
 import type {SectionProps} from './OptionalTextFields';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 
 const CURRENCY_INPUT_WIDTH = 72;
 

@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  hasKnownDay,
+  parsePartialDate,
+} from '@stublight/domain/concerts/concertSchedule';
 import {DateSheet} from '../../../components/dates/DateSheet';
 import {TimeSheet} from '../../../components/dates/TimeSheet';
 import {Field, getFieldTone} from '../../../components/forms/Field';
@@ -9,10 +13,6 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
-import {
-  hasKnownDay,
-  parsePartialDate,
-} from '@stublight/domain/concerts/concertSchedule';
 
 export function ScheduleField(): ReactElement {
   const {t} = useTranslation('concertForm');

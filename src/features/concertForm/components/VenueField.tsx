@@ -1,6 +1,8 @@
 import {useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, type TextInput} from 'react-native';
+import type {VenueInput} from '@stublight/domain/concerts/concertInput';
+import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
 import {Field, getFieldTone} from '../../../components/forms/Field';
 import {TextField} from '../../../components/forms/TextField';
@@ -11,8 +13,6 @@ import {CityField} from '../../places/CityField';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
 import {VenueSuggestions} from './VenueSuggestions';
-import type {VenueInput} from '@stublight/domain/concerts/concertInput';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 
 export function VenueField({
   inputRef,

@@ -1,5 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
+import type {VenueInput} from '@stublight/domain/concerts/concertInput';
+import {normalizeName} from '@stublight/domain/text/normalizeText';
 import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
@@ -7,8 +9,6 @@ import {selectVenueSuggestions} from '../../../database/queries/suggestionQuerie
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {usePlaceSearch} from '../../places/usePlaceSearch';
 import {SuggestionNotice} from './SuggestionNotice';
-import type {VenueInput} from '@stublight/domain/concerts/concertInput';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
 
 const MAX_SUGGESTION_COUNT = 5;
 

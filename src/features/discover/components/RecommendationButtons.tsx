@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {useWishlistActions} from '../../wishlist/useWishlistActions';
 import {useRecommendationActions} from '../useRecommendationActions';
-import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 
 interface RecommendationButtonsProps {
   artist: ArtistInput;

@@ -1,11 +1,11 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {restoreArchive, type RestoreReport} from '../restoreArchive';
 import {useFileTask, type TaskOutcome} from '../useFileTask';
 import {TaskCard} from './TaskCard';
-import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
 
 const OMISSIONS = [
   {countName: 'invalidRecordCount', messageKey: 'invalidRecords'},

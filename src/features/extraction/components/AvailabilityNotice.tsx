@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FREE_EXTRACTIONS_PER_MONTH} from '@stublight/domain/limits';
 import {Notice, OfflineNotice} from '../../../components/feedback/Notice';
 import {PremiumPrompt} from '../../../components/feedback/PremiumPrompt';
 import {useIsOnline} from '../../../store/hooks';
-import {FREE_EXTRACTIONS_PER_MONTH} from '@stublight/domain/limits';
 
 /** Says why extraction is unavailable, or how many free ones are left. */
 export function AvailabilityNotice({

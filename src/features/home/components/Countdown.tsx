@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {countDaysUntil} from '../../../components/concerts/formatTimeUntil';
-import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
-import {AppText} from '../../../components/primitives/AppText';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import type {ConcertSchedule} from '@stublight/domain/concerts/concertSchedule';
 import {
   getCountdownParts,
   type CountdownParts,
 } from '@stublight/domain/concerts/countdown';
+import {countDaysUntil} from '../../../components/concerts/formatTimeUntil';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
+import {AppText} from '../../../components/primitives/AppText';
+import {useCurrentMinute} from '../../../components/useCurrentMinute';
 
 function CountdownPart({
   unit,

@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {formatConcertStart} from '../../../components/concerts/formatConcertStart';
 import {TicketCard} from '../../../components/concerts/TicketCard';
@@ -13,10 +17,6 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {selectAttachments} from '../../attachments/attachmentQueries';
 import {ConcertCover} from '../../attachments/ConcertCover';
 import {Countdown} from './Countdown';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 export function FeaturedTicket({
   concert,

@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {AppText} from '../../../components/primitives/AppText';
 import {Separator} from '../../../components/primitives/Separator';
@@ -8,11 +13,6 @@ import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {RADII, SCREEN_GUTTER} from '../../../theme/metrics';
 import {ConcertCover} from '../../attachments/ConcertCover';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
-import {getLocalYear} from '@stublight/domain/time/localDates';
 
 export function OnThisDayStrip({
   concerts,

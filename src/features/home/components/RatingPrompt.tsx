@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {RatingInput} from '../../../components/concerts/RatingStars';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {AppText} from '../../../components/primitives/AppText';
@@ -8,10 +12,6 @@ import {Card} from '../../../components/primitives/Card';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {editConcertFields} from '../../../database/mutations/updateConcert';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 export function RatingPrompt({
   concert,

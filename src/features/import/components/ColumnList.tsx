@@ -2,6 +2,10 @@ import {uniq} from 'es-toolkit';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  getColumnValues,
+  type CsvTable,
+} from '@stublight/domain/csvImport/table/readCsvTable';
 import {AppText} from '../../../components/primitives/AppText';
 import {Badge} from '../../../components/primitives/Badge';
 import {Icon} from '../../../components/primitives/Icon';
@@ -11,10 +15,6 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import type {MappingProps} from '../importDraft';
 import {abbreviateCell, getColumnLabel} from '../importMessages';
 import {ColumnSheet} from './ColumnSheet';
-import {
-  getColumnValues,
-  type CsvTable,
-} from '@stublight/domain/csvImport/table/readCsvTable';
 
 const SAMPLE_CELL_COUNT = 3;
 

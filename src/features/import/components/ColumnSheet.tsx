@@ -1,14 +1,6 @@
 import {uniq, xor} from 'es-toolkit';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../../components/forms/Field';
-import {Button} from '../../../components/primitives/Button';
-import {Chip} from '../../../components/primitives/Chip';
-import {ChipGroup} from '../../../components/primitives/ChipRow';
-import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
-import type {MappingProps} from '../importDraft';
-import {getColumnLabel} from '../importMessages';
-import {OptionPicker} from './OptionPicker';
 import {IMPORT_FIELDS} from '@stublight/domain/csvImport/mapping/importFields';
 import type {ColumnMapping} from '@stublight/domain/csvImport/mapping/importMapping';
 import {assignField} from '@stublight/domain/csvImport/mapping/suggestMapping';
@@ -18,6 +10,14 @@ import {
   detectBlankValues,
   findFrequentValues,
 } from '@stublight/domain/csvImport/values/placeholders';
+import {Field} from '../../../components/forms/Field';
+import {Button} from '../../../components/primitives/Button';
+import {Chip} from '../../../components/primitives/Chip';
+import {ChipGroup} from '../../../components/primitives/ChipRow';
+import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
+import type {MappingProps} from '../importDraft';
+import {getColumnLabel} from '../importMessages';
+import {OptionPicker} from './OptionPicker';
 
 const FIELD_OPTIONS = ['none', ...IMPORT_FIELDS] as const;
 

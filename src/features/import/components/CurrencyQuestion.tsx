@@ -1,6 +1,8 @@
 import {uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
+import {COMMON_CURRENCIES} from '@stublight/domain/csvImport/values/parsePrice';
 import {SelectButton} from '../../../components/forms/SelectButton';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
@@ -9,8 +11,6 @@ import {useDefaultCurrency} from '../../../store/hooks';
 import type {MappingProps} from '../importDraft';
 import {OptionPicker} from './OptionPicker';
 import {QuestionCard} from './QuestionCard';
-import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
-import {COMMON_CURRENCIES} from '@stublight/domain/csvImport/values/parsePrice';
 
 export function CurrencyQuestion({
   mapping,

@@ -1,9 +1,5 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
-import {useFormatters} from '../../../i18n/useFormatters';
-import type {MappingProps} from '../importDraft';
-import {QuestionCard, RadioChips} from './QuestionCard';
 import {parsePartialDate} from '@stublight/domain/concerts/concertSchedule';
 import {findOrderedDate} from '@stublight/domain/csvImport/dates/detectDateOrder';
 import {DATE_ORDERS} from '@stublight/domain/csvImport/dates/resolveDate';
@@ -12,6 +8,10 @@ import {createConcertDateParser} from '@stublight/domain/csvImport/rows/readDate
 import {getColumnValues} from '@stublight/domain/csvImport/table/readCsvTable';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import {useFormatters} from '../../../i18n/useFormatters';
+import type {MappingProps} from '../importDraft';
+import {QuestionCard, RadioChips} from './QuestionCard';
 
 /** Shows only for a column with a date whose order matters. */
 export function DateOrderQuestion({

@@ -1,10 +1,6 @@
 import {pickBy, uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextField} from '../../../components/forms/TextField';
-import {Button} from '../../../components/primitives/Button';
-import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
-import {abbreviateCell, LIMIT_VALUES} from '../importMessages';
 import type {DateOrder} from '@stublight/domain/csvImport/dates/resolveDate';
 import {
   REQUIRED_FIELDS,
@@ -16,6 +12,10 @@ import type {
 } from '@stublight/domain/csvImport/rows/parsedRow';
 import {createConcertDateParser} from '@stublight/domain/csvImport/rows/readDate';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {TextField} from '../../../components/forms/TextField';
+import {Button} from '../../../components/primitives/Button';
+import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
+import {abbreviateCell, LIMIT_VALUES} from '../importMessages';
 
 const FIELD_ICONS = {
   artist: 'microphone-variant',

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FREE_IMPORT_ROW_COUNT} from '@stublight/domain/limits';
 import {Notice} from '../../../components/feedback/Notice';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useIsPremium} from '../../../store/hooks';
-import {FREE_IMPORT_ROW_COUNT} from '@stublight/domain/limits';
 
 /** Tells a free account of its limit, unless the file's `rowCount` is within it. */
 export function FreeLimitNotice({

@@ -1,9 +1,9 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {MappingProps} from '../importDraft';
-import {QuestionCard, RadioChips} from './QuestionCard';
 import {findSampleLineup} from '@stublight/domain/csvImport/mapping/findSampleLineup';
 import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
+import type {MappingProps} from '../importDraft';
+import {QuestionCard, RadioChips} from './QuestionCard';
 
 const HEADLINER_ROWS = ['first', 'last'] as const;
 

@@ -2,6 +2,8 @@ import {groupBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ImportJob} from '@stublight/domain/records/recordTypes';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
@@ -10,8 +12,6 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {formatRowNumbers} from '../formatRowNumbers';
 import {UndoImportSheet} from './UndoImportSheet';
-import type {ImportJob} from '@stublight/domain/records/recordTypes';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 function SkippedRowsByReason({
   errors,

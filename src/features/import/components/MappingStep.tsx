@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {findMappingError} from '@stublight/domain/csvImport/mapping/importMapping';
 import {Notice} from '../../../components/feedback/Notice';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {SwitchRow} from '../../../components/forms/SwitchRow';
@@ -19,7 +20,6 @@ import {HeadlinerQuestion} from './HeadlinerQuestion';
 import {RatingScaleQuestion} from './RatingScaleQuestion';
 import {StatusQuestion} from './StatusQuestion';
 import {ImportStepTitle, StepScreen} from './StepScreen';
-import {findMappingError} from '@stublight/domain/csvImport/mapping/importMapping';
 
 interface MappingStepProps extends DraftProps {
   onBack: () => void;

@@ -1,6 +1,15 @@
 import {xor} from 'es-toolkit';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DEFAULT_DATE_ORDER} from '@stublight/domain/csvImport/dates/resolveDate';
+import type {
+  ImportPlan,
+  RowResult,
+} from '@stublight/domain/csvImport/plan/planImport';
+import type {
+  InvalidRow,
+  RowFix,
+} from '@stublight/domain/csvImport/rows/parsedRow';
 import {Notice} from '../../../components/feedback/Notice';
 import {Button} from '../../../components/primitives/Button';
 import {useSheet} from '../../../components/sheets/useSheet';
@@ -12,15 +21,6 @@ import {PlanSummary} from './PlanSummary';
 import {RowList} from './RowList';
 import {RowResultCard, type RowAction} from './RowResultCard';
 import {StepScreen} from './StepScreen';
-import {DEFAULT_DATE_ORDER} from '@stublight/domain/csvImport/dates/resolveDate';
-import type {
-  ImportPlan,
-  RowResult,
-} from '@stublight/domain/csvImport/plan/planImport';
-import type {
-  InvalidRow,
-  RowFix,
-} from '@stublight/domain/csvImport/rows/parsedRow';
 
 export interface PlanReviewProps extends DraftProps {
   plan: ImportPlan;

@@ -1,5 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
 import {Notice} from '../../../components/feedback/Notice';
 import {Chip} from '../../../components/primitives/Chip';
 import {ChipRow} from '../../../components/primitives/ChipRow';
@@ -17,7 +18,6 @@ import {CountCards} from './CountCards';
 import {FreeLimitNotice} from './FreeLimitNotice';
 import type {RowAction} from './RowResultCard';
 import {ImportStepTitle} from './StepScreen';
-import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
 
 interface PlanSummaryProps {
   draft: ImportDraft;

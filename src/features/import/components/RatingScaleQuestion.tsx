@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {MappingProps} from '../importDraft';
-import {QuestionCard, RadioChips} from './QuestionCard';
 import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
 import {RATING_SCALES} from '@stublight/domain/csvImport/values/parseRating';
+import type {MappingProps} from '../importDraft';
+import {QuestionCard, RadioChips} from './QuestionCard';
 
 export function RatingScaleQuestion({
   mapping,

@@ -1,5 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatSkippedRowsCsv} from '@stublight/domain/csvImport/formatSkippedRowsCsv';
+import {listSkippedRows} from '@stublight/domain/csvImport/plan/planImport';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
@@ -18,8 +20,6 @@ import {RowList} from './RowList';
 import {RowResultCard} from './RowResultCard';
 import {ImportStepTitle, StepScreen} from './StepScreen';
 import {UndoImportSheet} from './UndoImportSheet';
-import {formatSkippedRowsCsv} from '@stublight/domain/csvImport/formatSkippedRowsCsv';
-import {listSkippedRows} from '@stublight/domain/csvImport/plan/planImport';
 
 interface ReportStepProps {
   draft: ImportDraft;

@@ -1,8 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SCREEN_GUTTER} from '../../../theme/metrics';
 import type {RowResult} from '@stublight/domain/csvImport/plan/planImport';
+import {SCREEN_GUTTER} from '../../../theme/metrics';
 
 interface RowListProps {
   results: RowResult[];

@@ -2,6 +2,12 @@ import {compact, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {parsePartialDate} from '@stublight/domain/concerts/concertSchedule';
+import type {RowResult} from '@stublight/domain/csvImport/plan/planImport';
+import type {
+  InvalidRow,
+  ParsedRow,
+} from '@stublight/domain/csvImport/rows/parsedRow';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {Icon, type IconName} from '../../../components/primitives/Icon';
@@ -12,12 +18,6 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import type {ColorName} from '../../../theme/colors';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {formatRowMessages} from '../importMessages';
-import {parsePartialDate} from '@stublight/domain/concerts/concertSchedule';
-import type {RowResult} from '@stublight/domain/csvImport/plan/planImport';
-import type {
-  InvalidRow,
-  ParsedRow,
-} from '@stublight/domain/csvImport/rows/parsedRow';
 
 export interface RowAction {
   label: string;

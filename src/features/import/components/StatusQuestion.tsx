@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
+import {IMPORT_STATUSES} from '@stublight/domain/csvImport/values/parseStatus';
 import {Field} from '../../../components/forms/Field';
 import type {MappingProps} from '../importDraft';
 import {abbreviateCell} from '../importMessages';
 import {QuestionCard, RadioChips} from './QuestionCard';
-import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
-import {IMPORT_STATUSES} from '@stublight/domain/csvImport/values/parseStatus';
 
 /** A column with more distinct values is free text. Its rarer values get warnings in the preview. */
 const MAX_LISTED_VALUE_COUNT = 20;

@@ -8,18 +8,18 @@ import {
   type Ref,
 } from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
-import {MAX_MAP_ZOOM, type MapViewHandle} from '../../../platform/MapView';
-import {usePlatform} from '../../../platform/PlatformContext';
-import {useTheme} from '../../../theme/ThemeContext';
-import {buildPinOverlay} from '../buildPinOverlay';
-import type {MapPin} from '../selectMapData';
-import {ThemedMap} from './ThemedMap';
 import {
   fitCamera,
   fitCameraToMost,
   type MapCamera,
   type MapViewport,
 } from '@stublight/domain/places/fitCamera';
+import {MAX_MAP_ZOOM, type MapViewHandle} from '../../../platform/MapView';
+import {usePlatform} from '../../../platform/PlatformContext';
+import {useTheme} from '../../../theme/ThemeContext';
+import {buildPinOverlay} from '../buildPinOverlay';
+import type {MapPin} from '../selectMapData';
+import {ThemedMap} from './ThemedMap';
 
 const MAX_OVERVIEW_ZOOM = 7;
 const CAMERA_DURATION_MS = 300;

@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {PagedList} from '../../../components/lists/PagedList';
 import {useAppNavigation} from '../../../components/useAppNavigation';
@@ -14,7 +15,6 @@ import {
 } from '../selectMapData';
 import {MapPanel, type MapPanelHeights} from './MapPanel';
 import {PanelHeader} from './PanelHeader';
-import {getLocalYear} from '@stublight/domain/time/localDates';
 
 interface VenueConcertsPanelProps {
   venue: MapVenue;

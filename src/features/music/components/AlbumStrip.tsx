@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import type {AlbumSummary} from '@stublight/domain/music/catalogSchemas';
 import {AppText} from '../../../components/primitives/AppText';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {CoverImage} from '../../player/components/CoverImage';
-import type {AlbumSummary} from '@stublight/domain/music/catalogSchemas';
 
 const COVER_SIZE = 140;
 

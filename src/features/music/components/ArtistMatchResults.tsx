@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {ErrorState} from '../../../components/feedback/ErrorState';
@@ -9,7 +10,6 @@ import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {RadioIcon} from '../../../components/primitives/RadioIcon';
 import {useCatalogArtistSearch} from '../useCatalogArtistSearch';
-import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 
 interface ArtistMatchResultsProps {
   text: string;

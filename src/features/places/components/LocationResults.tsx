@@ -1,12 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/feedback/EmptyState';
-import {Notice, OfflineNotice} from '../../../components/feedback/Notice';
-import {ListSkeleton} from '../../../components/feedback/Skeleton';
-import {RowCard} from '../../../components/lists/RowCard';
-import {getErrorMessage} from '../../../i18n/getErrorMessage';
-import {usePlaceResults} from '../usePlaceResults';
-import {PlaceList} from './PlaceList';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
 import {
   formatCoordinates,
@@ -14,6 +7,13 @@ import {
   parseCoordinates,
 } from '@stublight/domain/places/parseCoordinates';
 import type {Place} from '@stublight/domain/places/placeSchemas';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Notice, OfflineNotice} from '../../../components/feedback/Notice';
+import {ListSkeleton} from '../../../components/feedback/Skeleton';
+import {RowCard} from '../../../components/lists/RowCard';
+import {getErrorMessage} from '../../../i18n/getErrorMessage';
+import {usePlaceResults} from '../usePlaceResults';
+import {PlaceList} from './PlaceList';
 
 interface LocationResultsProps {
   text: string;

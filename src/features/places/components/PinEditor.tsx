@@ -2,17 +2,17 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {Card} from '../../../components/primitives/Card';
-import {ListRow} from '../../../components/primitives/ListRow';
-import {CenterMarker} from '../../map/components/CenterMarker';
-import {ThemedMap} from '../../map/components/ThemedMap';
-import {formatFullLocation} from '../formatFullLocation';
 import {
   getDistanceKm,
   type Coordinates,
 } from '@stublight/domain/places/coordinates';
 import {formatCoordinates} from '@stublight/domain/places/parseCoordinates';
 import type {VenueLocation} from '@stublight/domain/places/placeConversions';
+import {Card} from '../../../components/primitives/Card';
+import {ListRow} from '../../../components/primitives/ListRow';
+import {CenterMarker} from '../../map/components/CenterMarker';
+import {ThemedMap} from '../../map/components/ThemedMap';
+import {formatFullLocation} from '../formatFullLocation';
 
 const INITIAL_ZOOM = 9;
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
+import {getPlaceKey} from '@stublight/domain/places/placeConversions';
+import type {Place} from '@stublight/domain/places/placeSchemas';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {formatFullLocation} from '../formatFullLocation';
-import {getPlaceKey} from '@stublight/domain/places/placeConversions';
-import type {Place} from '@stublight/domain/places/placeSchemas';
 
 interface PlaceListProps {
   places: Place[];

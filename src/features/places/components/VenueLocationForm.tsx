@@ -2,6 +2,14 @@ import {isEqual} from 'es-toolkit';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {MAX_URL_LENGTH} from '@stublight/domain/limits';
+import type {Coordinates} from '@stublight/domain/places/coordinates';
+import {
+  toVenueLocation,
+  type VenueLocation,
+} from '@stublight/domain/places/placeConversions';
+import {getCoordinates, movePin} from '@stublight/domain/places/venueLocation';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {SearchField} from '../../../components/forms/SearchField';
 import {Screen} from '../../../components/layout/Screen';
@@ -13,14 +21,6 @@ import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {setVenueLocation} from '../setVenueLocation';
 import {LocationResults} from './LocationResults';
 import {PinEditor} from './PinEditor';
-import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {MAX_URL_LENGTH} from '@stublight/domain/limits';
-import type {Coordinates} from '@stublight/domain/places/coordinates';
-import {
-  toVenueLocation,
-  type VenueLocation,
-} from '@stublight/domain/places/placeConversions';
-import {getCoordinates, movePin} from '@stublight/domain/places/venueLocation';
 
 export function VenueLocationForm({
   venue,

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import {Notice} from '../../../components/feedback/Notice';
 import {AppText} from '../../../components/primitives/AppText';
 import {Badge} from '../../../components/primitives/Badge';
@@ -15,7 +16,6 @@ import {CoverImage} from './CoverImage';
 import {NextButton, PlayPauseButton, PreviousButton} from './PlayerButtons';
 import {SeekBar} from './SeekBar';
 import {UpNextList} from './UpNextList';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 const COVER_HEIGHT_RATIO = 0.27;
 

@@ -1,11 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import type {PlayerQueue} from '../../../store/playerSlice';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {usePlayQueue} from '../usePlayQueue';
 import {SongRow} from './SongRow';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 interface SongListProps {
   queue: PlayerQueue;

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
 import {Icon} from '../../../components/primitives/Icon';
@@ -9,7 +10,6 @@ import {useAppSelector} from '../../../store/hooks';
 import {selectCurrentSong} from '../../../store/playerSlice';
 import {formatPlaybackTime} from '../formatPlaybackTime';
 import {CoverImage} from './CoverImage';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 interface SongRowProps {
   song: Song;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import type {PlaylistSource} from './SourceChips';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 interface EmptyDraftStateProps {
   concert: ResolvedConcert;

@@ -1,6 +1,8 @@
 import {compact, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {RADII} from '../../../theme/metrics';
@@ -9,8 +11,6 @@ import {
   SongListHeader,
 } from '../../player/components/SongListHeader';
 import {getPlaylistName} from '../getPlaylistName';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 const TILE_COUNT = 4;
 

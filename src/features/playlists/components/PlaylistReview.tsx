@@ -1,6 +1,12 @@
 import {xor} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
+import {
+  MAX_PLAYLIST_SONG_COUNT,
+  type SongQuery,
+} from '@stublight/domain/music/playlistSchemas';
 import {Notice} from '../../../components/feedback/Notice';
 import {Screen, ScrollScreen} from '../../../components/layout/Screen';
 import {Button} from '../../../components/primitives/Button';
@@ -14,12 +20,6 @@ import {MissingSongsNotice} from './MissingSongsNotice';
 import {PlaylistHeader} from './PlaylistHeader';
 import {SongCheckbox} from './SongCheckbox';
 import {SourceChips, type PlaylistSource} from './SourceChips';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
-import {
-  MAX_PLAYLIST_SONG_COUNT,
-  type SongQuery,
-} from '@stublight/domain/music/playlistSchemas';
 
 interface PlaylistReviewProps {
   concert: ResolvedConcert;

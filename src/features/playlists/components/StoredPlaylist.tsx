@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {Song} from '@stublight/domain/music/catalogSchemas';
 import {Notice, OfflineNotice} from '../../../components/feedback/Notice';
 import {Screen} from '../../../components/layout/Screen';
 import {Button} from '../../../components/primitives/Button';
@@ -10,8 +12,6 @@ import {SongList} from '../../player/components/SongList';
 import type {LibrarySave} from '../useLibrarySave';
 import {LibrarySaveButton} from './LibrarySaveButton';
 import {PlaylistHeader} from './PlaylistHeader';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 interface StoredPlaylistProps {
   concert: ResolvedConcert;

@@ -2,6 +2,11 @@ import {sortBy} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  FREE_EXTRACTIONS_PER_MONTH,
+  FREE_IMPORT_ROW_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+} from '@stublight/domain/limits';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {StageArtwork} from '../../../components/artwork/StageArtwork';
 import {TicketCard} from '../../../components/concerts/TicketCard';
@@ -10,11 +15,6 @@ import {Icon, type IconName} from '../../../components/primitives/Icon';
 import {useFormatters} from '../../../i18n/useFormatters';
 import type {PremiumFeature} from '../../../routes';
 import {useCapabilities} from '../../../store/capabilitiesApi';
-import {
-  FREE_EXTRACTIONS_PER_MONTH,
-  FREE_IMPORT_ROW_COUNT,
-  MAX_IMPORT_ROW_COUNT,
-} from '@stublight/domain/limits';
 
 /** Gives amber artwork. */
 const ARTWORK_SEED = 'premium';

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ConcertReminder} from '@stublight/domain/reminders/concertReminders';
 import {ActionSheet} from '../../../components/sheets/ActionSheet';
 import type {SheetState} from '../../../components/sheets/Sheet';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
@@ -9,7 +10,6 @@ import {formatFireAt} from '../formatFireAt';
 import {formatReminderOffset} from '../formatReminderOffset';
 import {addReminder} from '../reminderMutations';
 import {requestReminderPermission} from '../requestReminderPermission';
-import type {ConcertReminder} from '@stublight/domain/reminders/concertReminders';
 
 interface AddReminderSheetProps extends SheetState {
   concertId: string;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {buildCalendarFile} from '../buildCalendarFile';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 
 export function AddToCalendarRow({
   concert,

@@ -1,13 +1,13 @@
 import {minutesInHour} from 'date-fns/constants';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {REMINDER_HOUR_OPTIONS} from '@stublight/domain/reminders/concertReminders';
 import {OptionGrid} from '../../../components/dates/OptionGrid';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {formatReminderOffset} from '../formatReminderOffset';
 import {setReminderDefaultHours} from '../reminderMutations';
 import {selectReminderSettings} from '../reminderQueries';
-import {REMINDER_HOUR_OPTIONS} from '@stublight/domain/reminders/concertReminders';
 
 const OFF_VALUE = 'off';
 

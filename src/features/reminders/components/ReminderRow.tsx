@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ConcertReminder} from '@stublight/domain/reminders/concertReminders';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
@@ -8,7 +9,6 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {formatFireAt} from '../formatFireAt';
 import {formatReminderOffset} from '../formatReminderOffset';
 import {removeReminder} from '../reminderMutations';
-import type {ConcertReminder} from '@stublight/domain/reminders/concertReminders';
 
 interface ReminderRowProps {
   concertId: string;

@@ -1,17 +1,17 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ConcertRow} from '../../../components/concerts/ConcertRow';
-import {PagedList} from '../../../components/lists/PagedList';
-import {Separator} from '../../../components/primitives/Separator';
-import {selectConcertPage} from '../../../database/queries/pageQueries';
-import {ResultsHeader} from './ResultsHeader';
 import type {
   ConcertFilter,
   ConcertOrder,
 } from '@stublight/domain/concerts/concertFilter';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {getLocalYear} from '@stublight/domain/time/localDates';
+import {ConcertRow} from '../../../components/concerts/ConcertRow';
+import {PagedList} from '../../../components/lists/PagedList';
+import {Separator} from '../../../components/primitives/Separator';
+import {selectConcertPage} from '../../../database/queries/pageQueries';
+import {ResultsHeader} from './ResultsHeader';
 
 const ORDERS: ConcertOrder[] = ['newest', 'oldest', 'rating'];
 

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {Calendar} from '../../../components/dates/Calendar';
 import {OptionGrid} from '../../../components/dates/OptionGrid';
 import {Field} from '../../../components/forms/Field';
@@ -12,7 +13,6 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {buildYearFilter, includesFilter} from '../filterChips';
 import {selectConcertYears} from '../filterQueries';
 import type {FilterSheetProps} from './FilterSheetProps';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 
 const BOUNDS = ['fromDate', 'toDate'] as const;
 type Bound = (typeof BOUNDS)[number];

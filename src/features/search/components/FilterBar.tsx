@@ -2,6 +2,7 @@ import {omit} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {Chip} from '../../../components/primitives/Chip';
 import {ChipRow} from '../../../components/primitives/ChipRow';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
@@ -13,7 +14,6 @@ import type {FilterSheetProps} from './FilterSheetProps';
 import {ProfileFilterSheet} from './ProfileFilterSheet';
 import {RatingFilterSheet} from './RatingFilterSheet';
 import {StatusFilterSheet} from './StatusFilterSheet';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 
 const SHEET_NAMES = ['dates', 'artists', 'venues', 'status', 'rating'] as const;
 type SheetName = (typeof SHEET_NAMES)[number];

@@ -1,5 +1,5 @@
-import type {SheetState} from '../../../components/sheets/Sheet';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {SheetState} from '../../../components/sheets/Sheet';
 
 export interface FilterSheetProps extends SheetState {
   title: string;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ConcertOrder} from '@stublight/domain/concerts/concertFilter';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {useSheet} from '../../../components/sheets/useSheet';
 import type {ProfileOrder} from '../../../database/queries/profileQueries';
 import {OptionSheet} from './OptionSheet';
-import type {ConcertOrder} from '@stublight/domain/concerts/concertFilter';
 
 interface ResultsHeaderProps<Order> {
   countText: string;

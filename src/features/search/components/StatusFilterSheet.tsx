@@ -1,13 +1,13 @@
 import {xor} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {recordSchemas} from '@stublight/domain/records/recordSchemas';
+import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {Sheet} from '../../../components/sheets/Sheet';
 import type {FilterSheetProps} from './FilterSheetProps';
 import {OptionRow} from './OptionRow';
-import {recordSchemas} from '@stublight/domain/records/recordSchemas';
-import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 
 export function StatusFilterSheet({
   filter: {statuses = []},

@@ -2,6 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import type {AnimatedRef} from 'react-native-reanimated';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
+import type {SetlistItem} from '@stublight/domain/records/recordTypes';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Button} from '../../../components/primitives/Button';
 import {IconButton} from '../../../components/primitives/IconButton';
@@ -11,8 +13,6 @@ import {PasteSetlistSheet} from './PasteSetlistSheet';
 import {SetlistHeading} from './SetlistHeading';
 import {SongSheet} from './SongSheet';
 import {SortableSongList} from './SortableSongList';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
-import type {SetlistItem} from '@stublight/domain/records/recordTypes';
 
 interface EditableSetlistProps {
   artist: ArtistSummary;

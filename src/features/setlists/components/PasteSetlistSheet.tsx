@@ -1,15 +1,15 @@
 import {useState, useTransition, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/feedback/Notice';
-import {TextField} from '../../../components/forms/TextField';
-import {Button} from '../../../components/primitives/Button';
-import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
-import type {SetlistActions} from '../useSetlistActions';
 import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
 import {
   parseSetlistText,
   type SetlistSong,
 } from '@stublight/domain/setlists/parseSetlistText';
+import {Notice} from '../../../components/feedback/Notice';
+import {TextField} from '../../../components/forms/TextField';
+import {Button} from '../../../components/primitives/Button';
+import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
+import type {SetlistActions} from '../useSetlistActions';
 
 interface PasteSetlistSheetProps extends SheetState {
   existingSongs: SetlistSong[];

@@ -1,8 +1,8 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {ListRow} from '../../../components/primitives/ListRow';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 export function SetlistHeading({
   artist,

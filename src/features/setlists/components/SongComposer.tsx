@@ -1,6 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
+import {
+  parseSetlistText,
+  type SetlistSong,
+} from '@stublight/domain/setlists/parseSetlistText';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {TextField} from '../../../components/forms/TextField';
 import {Chip} from '../../../components/primitives/Chip';
@@ -9,11 +14,6 @@ import {IconButton} from '../../../components/primitives/IconButton';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {selectSongSuggestions, type SetlistKey} from '../setlistQueries';
 import type {SetlistActions} from '../useSetlistActions';
-import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
-import {
-  parseSetlistText,
-  type SetlistSong,
-} from '@stublight/domain/setlists/parseSetlistText';
 
 interface SongComposerProps {
   setlistKey: SetlistKey;

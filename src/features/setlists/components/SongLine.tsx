@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
 import type {ColorName} from '../../../theme/colors';
-import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 
 interface SongLineProps {
   song: SetlistSong;

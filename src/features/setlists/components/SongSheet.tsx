@@ -1,6 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {MAX_NAME_LENGTH, MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
+import type {SetlistItem} from '@stublight/domain/records/recordTypes';
+import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {TextField} from '../../../components/forms/TextField';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
@@ -10,9 +13,6 @@ import {ListRow} from '../../../components/primitives/ListRow';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {pickChangedFields} from '../../../database/mutations/pickChangedFields';
 import type {SetlistActions} from '../useSetlistActions';
-import {MAX_NAME_LENGTH, MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
-import type {SetlistItem} from '@stublight/domain/records/recordTypes';
-import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 
 interface SongSheetProps {
   /** The song as it was when the sheet opened. */

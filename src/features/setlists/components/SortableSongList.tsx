@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import type {AnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import type {SetlistItem} from '@stublight/domain/records/recordTypes';
 import {Card} from '../../../components/primitives/Card';
 import {Icon} from '../../../components/primitives/Icon';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {SongLine} from './SongLine';
-import type {SetlistItem} from '@stublight/domain/records/recordTypes';
 
 const HANDLE_SIZE = 48;
 

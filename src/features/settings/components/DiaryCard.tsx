@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useSyncSummary} from '../useSyncSummary';
-import {PURGE_AFTER_DAYS} from '@stublight/domain/limits';
 
 const LINKS = [
   {route: 'Import', icon: 'file-table-outline'},

@@ -1,13 +1,13 @@
 import {uniq, without} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/feedback/Notice';
-import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useAppSelector} from '../../../store/hooks';
 import {
   FREE_IMPORT_ROW_COUNT,
   MAX_ATTACHMENTS_PER_CONCERT,
 } from '@stublight/domain/limits';
+import {Notice} from '../../../components/feedback/Notice';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useAppSelector} from '../../../store/hooks';
 
 /** Explains each reason for which the server refused records, and what to do about it. */
 export function RejectionNotices(): ReactElement[] {

@@ -2,6 +2,11 @@ import {compact} from 'es-toolkit';
 import type {ReactElement, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {formatConcertSubtitle} from '../../../components/concerts/formatConcertSubtitle';
@@ -14,11 +19,6 @@ import {Icon} from '../../../components/primitives/Icon';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
-import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
-import {
-  getConcertTitle,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
 
 interface ShareableTicketProps {
   concert: ResolvedConcert;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {AppText} from '../../../components/primitives/AppText';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {TitledCard} from './TitledCard';
-import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 
 const ITEM_WIDTH = 92;
 

@@ -2,13 +2,13 @@ import {daysInWeek, monthsInYear} from 'date-fns/constants';
 import {compact, range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getFirstWeekday} from '@stublight/domain/time/getFirstWeekday';
+import {addLocalDays} from '@stublight/domain/time/localDates';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {buildYearFilter, getPeriodCount, type Stats} from '../selectStats';
 import {useOpenConcerts} from '../useOpenConcerts';
 import {ChartCard} from './ChartCard';
-import {getFirstWeekday} from '@stublight/domain/time/getFirstWeekday';
-import {addLocalDays} from '@stublight/domain/time/localDates';
 
 const MIN_YEAR_BAR_COUNT = 5;
 const SAMPLE_SUNDAY = '2023-01-01';

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {NameCount} from '@stublight/domain/stats/rankings';
 import {AppText} from '../../../components/primitives/AppText';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {TitledCard} from './TitledCard';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {NameCount} from '@stublight/domain/stats/rankings';
 
 interface RankingItem extends NameCount {
   detail?: string;

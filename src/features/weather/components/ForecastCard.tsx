@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, ScrollView, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {ForecastHour} from '@stublight/domain/weather/forecastSchemas';
 import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
 import {Notice} from '../../../components/feedback/Notice';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
@@ -12,8 +14,6 @@ import {Touchable} from '../../../components/primitives/Touchable';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {ForecastSummary} from './ForecastSummary';
 import {HourColumn} from './HourColumn';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import type {ForecastHour} from '@stublight/domain/weather/forecastSchemas';
 
 /** Open-Meteo's licence, CC BY 4.0, requires this link beside each forecast. */
 const ATTRIBUTION_URL = 'https://open-meteo.com/';

@@ -2,14 +2,14 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/primitives/AppText';
-import {useUnits} from '../../../store/hooks';
-import {WeatherIcon} from './WeatherIcon';
 import type {ForecastHour} from '@stublight/domain/weather/forecastSchemas';
 import {
   convertTemperature,
   convertWindSpeed,
 } from '@stublight/domain/weather/weatherUnits';
+import {AppText} from '../../../components/primitives/AppText';
+import {useUnits} from '../../../store/hooks';
+import {WeatherIcon} from './WeatherIcon';
 
 interface ForecastSummaryProps {
   hour: ForecastHour;

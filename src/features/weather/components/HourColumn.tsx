@@ -2,6 +2,9 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {toWallClock} from '@stublight/domain/time/timezones';
+import type {ForecastHour} from '@stublight/domain/weather/forecastSchemas';
+import {convertTemperature} from '@stublight/domain/weather/weatherUnits';
 import {AppText} from '../../../components/primitives/AppText';
 import {Icon} from '../../../components/primitives/Icon';
 import {useFormatters} from '../../../i18n/useFormatters';
@@ -9,9 +12,6 @@ import {useUnits} from '../../../store/hooks';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
 import {WeatherIcon} from './WeatherIcon';
-import {toWallClock} from '@stublight/domain/time/timezones';
-import type {ForecastHour} from '@stublight/domain/weather/forecastSchemas';
-import {convertTemperature} from '@stublight/domain/weather/weatherUnits';
 
 const LIKELY_PRECIPITATION_PERCENT = 50;
 

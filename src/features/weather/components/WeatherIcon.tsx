@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {Icon, type IconName} from '../../../components/primitives/Icon';
-import type {ColorName} from '../../../theme/colors';
 import type {
   ForecastHour,
   WeatherCondition,
 } from '@stublight/domain/weather/forecastSchemas';
+import {Icon, type IconName} from '../../../components/primitives/Icon';
+import type {ColorName} from '../../../theme/colors';
 
 const ICONS: Record<
   WeatherCondition,

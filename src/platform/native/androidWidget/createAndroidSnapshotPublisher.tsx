@@ -5,11 +5,11 @@ import {
   type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
+import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
 import {buildWidgetContent} from '../../../features/widgets/buildWidgetContent';
 import {deviceStorage} from '../../../store/keyValueStorage';
 import type {SnapshotPublisher} from '../../SnapshotPublisher';
 import {NextConcertWidget} from './NextConcertWidget';
-import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
 
 /** The class name of the widget's provider in the Android project. */
 const WIDGET_NAME = 'NextConcertWidget';

@@ -1,8 +1,8 @@
-import {parseMinorUnits, toMajorUnits} from '@stublight/domain/money';
-import {countDaysBetween} from '@stublight/domain/time/localDates';
 import {en as chrono} from 'chrono-node';
 import {format} from 'date-fns';
 import {capitalize, compact, sortBy, uniq} from 'es-toolkit';
+import {parseMinorUnits, toMajorUnits} from '@stublight/domain/money';
+import {countDaysBetween} from '@stublight/domain/time/localDates';
 import type {ConcertFacts} from '../../AssistantProvider';
 import type {DateContext, DateRange, DateRule} from '../dates/dateRanges';
 import {findDates} from '../dates/findDates';

@@ -1,5 +1,5 @@
-import type {UncertainField} from '@stublight/domain/assistant/extractionSchemas';
 import {uniq, upperFirst} from 'es-toolkit';
+import type {UncertainField} from '@stublight/domain/assistant/extractionSchemas';
 import type {ConcertFacts} from '../../AssistantProvider';
 import {getTokenText, type Sentence, type Token} from '../text/sentence';
 import {createWordSet} from '../text/words';

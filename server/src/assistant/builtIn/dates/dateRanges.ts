@@ -1,11 +1,11 @@
+import {minBy, range} from 'es-toolkit';
+import {z} from 'zod';
 import {
   addLocalDays,
   countDaysBetween,
   getLocalYear,
   toUtcDate,
 } from '@stublight/domain/time/localDates';
-import {minBy, range} from 'es-toolkit';
-import {z} from 'zod';
 import {splitWords, wordPattern} from '../text/words';
 
 export interface DateContext {

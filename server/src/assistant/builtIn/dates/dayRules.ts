@@ -1,7 +1,7 @@
-import {addLocalDays} from '@stublight/domain/time/localDates';
 import {en as chrono} from 'chrono-node';
 import {format} from 'date-fns';
 import {range} from 'es-toolkit';
+import {addLocalDays} from '@stublight/domain/time/localDates';
 import {COUNT, wordPattern} from '../text/words';
 import {
   buildDayRange,

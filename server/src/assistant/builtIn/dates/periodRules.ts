@@ -1,5 +1,5 @@
-import {addLocalDays, getLocalYear} from '@stublight/domain/time/localDates';
 import {add, format} from 'date-fns';
+import {addLocalDays, getLocalYear} from '@stublight/domain/time/localDates';
 import {COUNT, parseCount, wordPattern} from '../text/words';
 import {
   buildMonthRange,

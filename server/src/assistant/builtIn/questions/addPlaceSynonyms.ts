@@ -1,6 +1,6 @@
-import type {NameCondition} from '@stublight/domain/assistant/historyQuery';
 import {uniq} from 'es-toolkit';
 import countries from 'i18n-iso-countries';
+import type {NameCondition} from '@stublight/domain/assistant/historyQuery';
 import type {Queryable} from '../../../database/createPool';
 import {
   getAreaCodes,

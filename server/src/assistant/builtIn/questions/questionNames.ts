@@ -1,3 +1,4 @@
+import {intersection, sumBy, union, without} from 'es-toolkit';
 import {
   NAME_KINDS,
   type DiaryName,
@@ -5,7 +6,6 @@ import {
   type NameKind,
 } from '@stublight/domain/assistant/historyQuery';
 import {toNameKey} from '@stublight/domain/assistant/nameKey';
-import {intersection, sumBy, union, without} from 'es-toolkit';
 import {isCalendarWord} from '../dates/dateRanges';
 import {
   claimName,

@@ -1,5 +1,5 @@
-import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import {minBy} from 'es-toolkit';
+import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import {CONCERT_NOUNS, wordPattern} from '../text/words';
 
 type Subject = HistoryQuery['subject'];
