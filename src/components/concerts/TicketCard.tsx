@@ -1,4 +1,9 @@
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {createThemedStyles} from '../../theme/createThemedStyles';
@@ -39,17 +44,24 @@ export function TicketCard({
   );
 }
 
-/** Labelled monospace values, spread across a ticket and wrapping when they must. */
+/** Labelled monospace values, spread across a ticket, or in two columns if one line is too short. */
 export function TicketValues({
   values,
 }: {
   values: {label: string; value: string}[];
 }): ReactElement {
   const styles = useStyles();
+  const [hasWrapped, setHasWrapped] = useState(false);
   return (
     <View style={styles.values}>
       {values.map(({label, value}) => (
-        <View key={label} accessible style={styles.value}>
+        <View
+          key={label}
+          accessible
+          onLayout={event =>
+            event.nativeEvent.layout.y > 0 && setHasWrapped(true)
+          }
+          style={[styles.value, hasWrapped && styles.column]}>
           <AppText variant="overline" color="textSubtle">
             {label}
           </AppText>
@@ -89,5 +101,6 @@ const useStyles = createThemedStyles(colors => ({
     rowGap: 10,
   },
   value: {maxWidth: '100%', gap: 2},
+  column: {minWidth: '46%'},
   valueText: {textTransform: 'uppercase'},
 }));
