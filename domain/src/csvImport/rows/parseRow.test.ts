@@ -1,5 +1,5 @@
 import {planCsv} from '../../../../test/builders/planCsv';
-import {detectRatingScale} from '../values/parseRating';
+import {detectRatingScale, parseRating} from '../values/parseRating';
 
 const planExtraCells = (headers, cells, options) =>
   planCsv(
@@ -155,4 +155,12 @@ test.each([
   [10, ['7', '9', '4', '3', '5']],
 ])('detects a scale of %i from %j', (expected, values) => {
   expect(detectRatingScale(values)).toBe(expected);
+});
+
+test('ignores a column total when detecting the rating scale', () => {
+  expect(detectRatingScale(['9', '4', '13'])).toBe(10);
+});
+
+test('reads a rating in full-width digits', () => {
+  expect(parseRating('４', 5)).toBe(4);
 });

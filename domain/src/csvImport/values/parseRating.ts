@@ -13,7 +13,7 @@ const MIN_TEN_POINT_SHARE = 0.1;
 export function parseRating(text: string, scale: RatingScale): number | null {
   const scoreText = STARS_PATTERN.test(text)
     ? `${text.match(/[*★⭐½]/g)?.length}/${MAX_RATING}`
-    : text;
+    : text.normalize('NFKC');
   const match = SCORE_PATTERN.exec(scoreText);
   const score = parseDecimal(match?.[1] ?? '');
   const maxScore = Number(match?.[2] ?? scale);
@@ -23,8 +23,12 @@ export function parseRating(text: string, scale: RatingScale): number | null {
 
 /** A single score above 5 is a typing error, unless it is half of all the scores. */
 export function detectRatingScale(values: string[]): RatingScale {
-  const scores = values.map(parseDecimal).filter(score => score !== null);
-  const highCount = scores.filter(score => score > 5 && score <= 10).length;
+  // A value above 10, such as a column total, is on neither scale.
+  const scores = values
+    .map(value => parseDecimal(value.normalize('NFKC')))
+    .filter(score => score !== null)
+    .filter(score => score <= 10);
+  const highCount = scores.filter(score => score > 5).length;
   const minShare = highCount === 1 ? 0.5 : MIN_TEN_POINT_SHARE;
   return highCount > 0 && highCount >= scores.length * minShare ? 10 : 5;
 }
