@@ -74,12 +74,23 @@ test('a song from an earlier concert is suggested', async ({
 
 test('dragging a handle reorders the songs', async ({editorPage: page}) => {
   await getButton(page, '1, Smile').hover();
-  const row = await getButton(page, '1, Smile').boundingBox();
-  const handleX = row.x + row.width + 24;
+  const firstRow = await getButton(page, '1, Smile').boundingBox();
+  const handleX = firstRow.x + firstRow.width + 24;
+  const getSecondRowY = async () =>
+    (await getButton(page, '2, Bros').boundingBox()).y;
 
-  await page.mouse.move(handleX, row.y + 24);
-  await page.mouse.down();
-  await page.mouse.move(handleX, row.y + 104, {steps: 40});
+  // The grid ignores a drag until it has measured its rows.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.move(handleX, firstRow.y + 24);
+    await page.mouse.down();
+    // A drag activates on a timer, which a fast first move would cancel.
+    await page.waitForTimeout(200);
+    await page.mouse.move(handleX, firstRow.y + 104, {steps: 40});
+    await expect
+      .poll(getSecondRowY, {timeout: 2_000})
+      .toBeCloseTo(firstRow.y, 0);
+  }).toPass();
   await page.mouse.up();
 
   await expectSongs(page, ['1, Bros', '2, Smile']);
