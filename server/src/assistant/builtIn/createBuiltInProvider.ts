@@ -8,7 +8,7 @@ import {addPlaceSynonyms} from './questions/addPlaceSynonyms';
 import {parseQuestion} from './questions/parseQuestion';
 import {parsePrintedText} from './scans/parsePrintedText';
 import {recognizeLines} from './scans/recognizeLines';
-import {tokenize} from './text/sentence';
+import {tokenizeSentence} from './text/sentence';
 
 /** NFKC expands a ligature to as many as 18 characters, and the parser's work grows with them. */
 function limitExpansion(description: string): string {
@@ -21,7 +21,7 @@ export function createBuiltInProvider(database: Queryable): AssistantProvider {
     text: string,
     {userId, today}: ExtractionContext,
   ): Promise<ParseContext> {
-    const sentence = tokenize(text);
+    const sentence = tokenizeSentence(text);
     return {
       sentence,
       today,

@@ -3,7 +3,7 @@ import {parseQuestion} from './parseQuestion';
 
 const PROPERTY_OPTIONS = {seed: 7, numRuns: 500};
 
-function parse(question, artistNames = []) {
+function parseQuestionText(question, artistNames = []) {
   const diaryNames = artistNames.map(name => ({kind: 'artist', name}));
   return parseQuestion({question, today: '2025-06-11', diaryNames});
 }
@@ -31,7 +31,10 @@ test.each([
   ['my favourite shows', {isFavouriteOnly: true}],
   ['which gigs did I miss', {status: 'missed'}],
 ])('reads "%s"', (question, expectedQuery) => {
-  expect(parse(question)).toMatchObject({names: [], ...expectedQuery});
+  expect(parseQuestionText(question)).toMatchObject({
+    names: [],
+    ...expectedQuery,
+  });
 });
 
 test.each([
@@ -43,8 +46,8 @@ test.each([
   'no doubt',
   '!!!',
 ])('reads no keyword inside the diary name "%s"', name => {
-  expect(parse(`have i seen ${name}`, [name])).toEqual({
-    ...parse('have i seen anyone'),
+  expect(parseQuestionText(`have i seen ${name}`, [name])).toEqual({
+    ...parseQuestionText('have i seen anyone'),
     names: [{spellings: [name], kinds: ['artist'], isGuess: false}],
   });
 });
@@ -60,7 +63,7 @@ test.each([
   'Who did I see for the first time in 2019?',
   'how are you?',
 ])('cannot read "%s"', question => {
-  expect(parse(question)).toBeNull();
+  expect(parseQuestionText(question)).toBeNull();
 });
 
 describe('properties', () => {
@@ -107,7 +110,9 @@ describe('properties', () => {
         fc.shuffledSubarray(CONDITIONS),
         casings,
         (opening, conditions, applyCase) => {
-          const query = parse(applyCase(buildQuestion(opening, conditions)));
+          const query = parseQuestionText(
+            applyCase(buildQuestion(opening, conditions)),
+          );
 
           expect(conditions.filter(({isKept}) => !isKept(query))).toEqual([]);
         },
@@ -123,7 +128,7 @@ describe('properties', () => {
         fc.shuffledSubarray(CONDITIONS),
         fc.nat(20),
         (opening, conditions, index) => {
-          const query = parse(
+          const query = parseQuestionText(
             buildQuestion(opening, conditions)
               .split(' ')
               .toSpliced(index, 0, 'zorb')
@@ -143,7 +148,9 @@ describe('properties', () => {
         openings,
         fc.string({unit: 'binary', maxLength: 40}),
         (opening, text) => {
-          expect(() => parse(`${opening} ${text}`, [text])).not.toThrow();
+          expect(() =>
+            parseQuestionText(`${opening} ${text}`, [text]),
+          ).not.toThrow();
         },
       ),
       PROPERTY_OPTIONS,

@@ -7,7 +7,7 @@ import {
 import {
   claimMatch,
   getUnclaimedText,
-  tokenize,
+  tokenizeSentence,
   type Sentence,
 } from '../text/sentence';
 import {CONCERT_NOUNS, SEEING_VERBS, wordPattern} from '../text/words';
@@ -87,7 +87,7 @@ export function parseQuestion({
   today,
   diaryNames,
 }: Omit<QuestionRequest, 'previousQuestions'>): HistoryQuery | null {
-  const sentence = tokenize(
+  const sentence = tokenizeSentence(
     PARAPHRASES.reduce(
       (text, [idiom, replacement]) =>
         text.replace(idiom, replacement.toUpperCase()),

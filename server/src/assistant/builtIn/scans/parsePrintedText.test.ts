@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Pool} from 'pg';
 import {inject} from 'vitest';
 import {loadKnownNames} from '../concerts/loadKnownNames';
-import {tokenize} from '../text/sentence';
+import {tokenizeSentence} from '../text/sentence';
 import {parsePrintedText} from './parsePrintedText';
 
 const pool = new Pool({connectionString: inject('databaseUrl'), max: 1});
@@ -15,7 +15,7 @@ async function parseLines(...lineInputs) {
     confidence: 95,
     ...(typeof line === 'string' ? {text: line} : line),
   }));
-  const sentence = tokenize(lines.map(line => line.text).join('\n'));
+  const sentence = tokenizeSentence(lines.map(line => line.text).join('\n'));
   const knownNames = await loadKnownNames(pool, randomUUID(), sentence);
   return parsePrintedText(lines, {sentence, knownNames, today: '2025-06-11'});
 }

@@ -1,5 +1,5 @@
 import {findPrefixLength, findSuffixIndex} from './phrases';
-import {tokenize} from './sentence';
+import {tokenizeSentence} from './sentence';
 
 test.each([
   ['findPrefixLength', findPrefixLength],
@@ -7,7 +7,7 @@ test.each([
 ])('%s tries only 14 candidates in 500 words', (_name, findMatch) => {
   const isMatch = vi.fn(() => false);
 
-  findMatch(tokenize('x '.repeat(500)).tokens, isMatch);
+  findMatch(tokenizeSentence('x '.repeat(500)).tokens, isMatch);
 
   expect(isMatch).toHaveBeenCalledTimes(14);
 });

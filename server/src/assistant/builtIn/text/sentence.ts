@@ -59,7 +59,7 @@ function usesSentenceCase(tokens: Token[]): boolean {
   return lowerCaseTokens.length >= Math.max(1, capitalizedGrammar.length);
 }
 
-export function tokenize(rawText: string): Sentence {
+export function tokenizeSentence(rawText: string): Sentence {
   const text = rawText
     .normalize('NFKC')
     .replace(/[‘’`´]/g, "'")
