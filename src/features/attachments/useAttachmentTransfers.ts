@@ -11,7 +11,6 @@ import {
 import {useBackgroundTask} from '../../sync/useBackgroundTask';
 import {deleteOrphanedFiles} from './deleteAttachmentFiles';
 
-const NO_TABLES: TableName[] = [];
 const ATTACHMENT_TABLES: TableName[] = ['attachments'];
 const TICKET_TABLES: TableName[] = ['attachments', 'concerts'];
 
@@ -28,7 +27,6 @@ export function useAttachmentTransfers(): void {
     isEnabled: canReachApi,
   });
   useBackgroundTask(() => requeueFailedUploads(database, Date.now()), {
-    tables: NO_TABLES,
     isEnabled: canReachApi,
     intervalMs: millisecondsInHour,
   });
