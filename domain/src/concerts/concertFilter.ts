@@ -35,3 +35,7 @@ export interface ConcertFilter {
 }
 
 export type ConcertOrder = 'newest' | 'oldest' | 'rating';
+
+export function buildYearFilter(year: number): ConcertFilter {
+  return {fromDate: `${year}-01-01`, toDate: `${year}-12-31`};
+}

@@ -1,10 +1,18 @@
 import {compact, isEqual, omit, pick} from 'es-toolkit';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {
+  buildYearFilter,
+  type ConcertFilter,
+} from '@stublight/domain/concerts/concertFilter';
 import {MAX_RATING} from '@stublight/domain/limits';
-import {addLocalDays, getLocalYear} from '@stublight/domain/time/localDates';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import type {Formatters} from '../../i18n/createFormatters';
 import {i18n} from '../../i18n/i18n';
+import {
+  getMonthReferenceDate,
+  getWeekdayReferenceDate,
+  REFERENCE_YEAR,
+} from '../../i18n/referenceDates';
 
 type Filter = Required<ConcertFilter>;
 type FilterKey = keyof Filter;
@@ -25,9 +33,6 @@ interface LabelContext extends Pick<Formatters, 'formatDate'> {
   /** The names of the filter's artists and venues. */
   namesById: Record<string, string>;
 }
-
-/** A leap year that starts on a Sunday, for naming months, days and weekdays. */
-const REFERENCE_YEAR = 2012;
 
 const t = i18n.getFixedT(null, 'search', 'chip');
 
@@ -57,12 +62,9 @@ const LABEL_FORMATTERS: {
   toDate: (date, {formatDate}) =>
     t('toDate', {date: formatDate(date, 'medium')}),
   month: (month, {formatDate}) =>
-    formatDate(
-      `${REFERENCE_YEAR}-${String(month).padStart(2, '0')}-01`,
-      'month',
-    ),
+    formatDate(getMonthReferenceDate(month), 'month'),
   weekday: (weekday, {formatDate}) =>
-    formatDate(addLocalDays(`${REFERENCE_YEAR}-01-01`, weekday), 'weekday'),
+    formatDate(getWeekdayReferenceDate(weekday), 'weekday'),
   monthDay: (monthDay, {formatDate}) =>
     t('monthDay', {
       day: Number(monthDay.slice(3)),
@@ -85,10 +87,6 @@ export function getActiveKeys(filter: ConcertFilter): FilterKey[] {
   return (Object.keys(LABEL_FORMATTERS) as FilterKey[]).filter(
     key => filter[key] !== undefined,
   );
-}
-
-export function buildYearFilter(year: number): ConcertFilter {
-  return {fromDate: `${year}-01-01`, toDate: `${year}-12-31`};
 }
 
 /** True if `part` has conditions, and `filter` has them all with the same values. */

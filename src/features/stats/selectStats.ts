@@ -1,6 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import {sumBy} from 'es-toolkit';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {
+  buildYearFilter,
+  type ConcertFilter,
+} from '@stublight/domain/concerts/concertFilter';
 import type {
   ArtistSummary,
   VenueSummary,
@@ -58,13 +61,9 @@ export interface Stats {
   milestones: Milestone[];
 }
 
-export function buildYearFilter(year: number | null): ConcertFilter {
+export function buildStatsFilter(year: number | null): ConcertFilter {
   if (year === null) return ATTENDED_FILTER;
-  return {
-    ...ATTENDED_FILTER,
-    fromDate: `${year}-01-01`,
-    toDate: `${year}-12-31`,
-  };
+  return {...ATTENDED_FILTER, ...buildYearFilter(year)};
 }
 
 export function getPeriodCount(
@@ -83,7 +82,7 @@ export async function selectStats(
   year: number | null,
   nowMs: number,
 ): Promise<Stats> {
-  const filter = buildYearFilter(year);
+  const filter = buildStatsFilter(year);
   const yearCounts = await selectPeriodCounts(
     database,
     'year',

@@ -5,6 +5,10 @@ import type {
 } from '@stublight/domain/assistant/historyQuery';
 import {addLocalDays} from '@stublight/domain/time/localDates';
 import {i18n} from '../../../i18n/i18n';
+import {
+  getMonthReferenceDate,
+  getWeekdayReferenceDate,
+} from '../../../i18n/referenceDates';
 import type {AnswerScope} from './AnswerScope';
 
 export const t = i18n.getFixedT(null, 'chat');
@@ -19,7 +23,6 @@ const NAME_ORDER: NameKind[] = [
   'companion',
   'song',
 ];
-const REFERENCE_SUNDAY = '2023-01-01';
 
 export function formatStars(count: number): string {
   return i18n.t('stars', {count});
@@ -70,11 +73,11 @@ function formatRecurrence({
   return compact([
     month !== null &&
       t('conditions.period', {
-        date: formatDate(`2023-${String(month).padStart(2, '0')}-01`, 'month'),
+        date: formatDate(getMonthReferenceDate(month), 'month'),
       }),
     weekday !== null &&
       t('conditions.weekday', {
-        weekday: formatDate(addLocalDays(REFERENCE_SUNDAY, weekday), 'weekday'),
+        weekday: formatDate(getWeekdayReferenceDate(weekday), 'weekday'),
       }),
   ]).join('');
 }

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {buildYearFilter} from '@stublight/domain/concerts/concertFilter';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {Calendar} from '../../../components/dates/Calendar';
 import {OptionGrid} from '../../../components/dates/OptionGrid';
@@ -10,7 +11,7 @@ import {Sheet} from '../../../components/sheets/Sheet';
 import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {buildYearFilter, includesFilter} from '../filterChips';
+import {includesFilter} from '../filterChips';
 import {selectConcertYears} from '../filterQueries';
 import type {FilterSheetProps} from './FilterSheetProps';
 

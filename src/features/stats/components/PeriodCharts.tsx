@@ -3,15 +3,17 @@ import {compact, range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getFirstWeekday} from '@stublight/domain/time/getFirstWeekday';
-import {addLocalDays} from '@stublight/domain/time/localDates';
+import {
+  getMonthReferenceDate,
+  getWeekdayReferenceDate,
+} from '../../../i18n/referenceDates';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {usePlatform} from '../../../platform/PlatformContext';
-import {buildYearFilter, getPeriodCount, type Stats} from '../selectStats';
+import {buildStatsFilter, getPeriodCount, type Stats} from '../selectStats';
 import {useOpenConcerts} from '../useOpenConcerts';
 import {ChartCard} from './ChartCard';
 
 const MIN_YEAR_BAR_COUNT = 5;
-const SAMPLE_SUNDAY = '2023-01-01';
 
 export function YearChart({stats}: {stats: Stats}): ReactElement {
   const {t} = useTranslation('stats', {keyPrefix: 'charts'});
@@ -25,7 +27,7 @@ export function YearChart({stats}: {stats: Stats}): ReactElement {
     name: String(year),
     shortName: `’${String(year).slice(2)}`,
     count: getPeriodCount(stats.yearCounts, year),
-    onPress: () => openConcerts(buildYearFilter(year), String(year)),
+    onPress: () => openConcerts(buildStatsFilter(year), String(year)),
   }));
   return <ChartCard isScrollable title={t('byYear')} bars={bars} />;
 }
@@ -36,11 +38,11 @@ export function MonthChart({stats}: {stats: Stats}): ReactElement {
   const openConcerts = useOpenConcerts(stats);
   const unknownCount = getPeriodCount(stats.monthCounts, null);
   const bars = range(1, monthsInYear + 1).map(month => {
-    const sampleDate = `2023-${String(month).padStart(2, '0')}-01`;
-    const name = formatDate(sampleDate, 'month');
+    const referenceDate = getMonthReferenceDate(month);
+    const name = formatDate(referenceDate, 'month');
     return {
       name,
-      shortName: formatDate(sampleDate, 'narrowMonth'),
+      shortName: formatDate(referenceDate, 'narrowMonth'),
       count: getPeriodCount(stats.monthCounts, month),
       onPress: () => openConcerts({month}, name),
     };
@@ -64,11 +66,11 @@ export function WeekdayChart({stats}: {stats: Stats}): ReactElement {
   const unknownCount = getPeriodCount(stats.weekdayCounts, null);
   const bars = range(daysInWeek).map(index => {
     const weekday = (firstWeekday + index) % daysInWeek;
-    const sampleDate = addLocalDays(SAMPLE_SUNDAY, weekday);
-    const name = formatDate(sampleDate, 'weekday');
+    const referenceDate = getWeekdayReferenceDate(weekday);
+    const name = formatDate(referenceDate, 'weekday');
     return {
       name,
-      shortName: formatDate(sampleDate, 'shortWeekday'),
+      shortName: formatDate(referenceDate, 'shortWeekday'),
       count: getPeriodCount(stats.weekdayCounts, weekday),
       onPress: () => openConcerts({weekday}, name),
     };
