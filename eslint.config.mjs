@@ -6,35 +6,10 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import {IMPORT_ZONES} from './scripts/lint/importZones.mjs';
+import {SQL_RULES} from './scripts/lint/sqlRules.mjs';
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
-
-/** A layer imports only from itself and the layers after it. */
-const APP_LAYERS = [
-  'src/navigation/**',
-  'src/features/**',
-  'src/sync/**',
-  'src/{components,store,database,i18n,theme}/**',
-  'src/platform/*.ts',
-  'domain/**',
-];
-
-const IMPORT_ZONES = [
-  ...APP_LAYERS.slice(1).map((target, index) => ({
-    target,
-    from: APP_LAYERS.slice(0, index + 1),
-  })),
-  {
-    target: ['src', 'domain', 'server'],
-    from: ['dev', 'test', 'bench', 'scripts'],
-  },
-  {target: ['src', 'domain'], from: 'server'},
-  {target: ['server', 'domain'], from: 'src'},
-  {
-    target: ['src/*.{ts,tsx}', 'src/!(platform)/**', 'src/platform/*.ts'],
-    from: 'src/platform/native',
-  },
-];
 
 const HERMES_MESSAGE = 'Hermes lacks this API.';
 
@@ -137,4 +112,5 @@ export default defineConfig(
       ],
     },
   },
+  SQL_RULES,
 );

@@ -14,7 +14,7 @@ import {decodeScanImage} from '../server/src/assistant/extraction/decodeScanImag
 import {selectConcerts} from '../src/database/queries/concertQueries';
 import {answerHistoryQuery} from '../src/features/chat/answers/answerHistoryQuery';
 import {removeEmphasis} from '../src/features/chat/answers/emphasis';
-import {selectDiaryNames} from '../src/features/chat/answers/selectDiaryNames';
+import {selectDiaryNames} from '../src/features/chat/queries/selectDiaryNames';
 import {createFormatters} from '../src/i18n/createFormatters';
 
 export interface PlainAnswer {

@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import type {RecordRejection} from '@stublight/domain/records/syncSchemas';
-import {syncRecords} from '../src/sync/syncRecords';
+import {syncRecords} from '../src/database/replication/syncRecords';
 import {createSyncTransport} from '../src/sync/syncTransport';
 import {createMemoryDatabase} from './database/createMemoryDatabase';
 

@@ -22,7 +22,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function replaceDatabaseName(
+export function replaceDatabaseName(
   databaseUrl: string,
   databaseName: string,
 ): string {

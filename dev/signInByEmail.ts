@@ -1,5 +1,5 @@
 import type {Session} from '@stublight/domain/account/authSchemas';
-import {sendApiRequest} from '../src/store/sendApiRequest';
+import {sendApiRequest} from '../src/http/sendApiRequest';
 import {readSignInCode} from './fakes/inbox/readSignInCode';
 import type {DevApi} from './startDevApi';
 

@@ -7,9 +7,10 @@ import {Provider as StoreProvider} from 'react-redux';
 import {ToastProvider} from './components/feedback/ToastProvider';
 import {ThemeProvider} from './components/ThemeProvider';
 import type {AppServices} from './createAppServices';
+import {ErrorReporterContext} from './errors/ErrorReporterContext';
+import {ApiUrlContext} from './http/ApiUrlContext';
 import {i18n} from './i18n/i18n';
 import {PlatformContext} from './platform/PlatformContext';
-import {ApiUrlContext} from './store/ApiUrlContext';
 
 export function AppProviders({
   services,
@@ -26,7 +27,10 @@ export function AppProviders({
                 <SafeAreaProvider>
                   <KeyboardProvider>
                     <ThemeProvider>
-                      <ToastProvider>{children}</ToastProvider>
+                      <ErrorReporterContext
+                        value={services.reportUnexpectedError}>
+                        <ToastProvider>{children}</ToastProvider>
+                      </ErrorReporterContext>
                     </ThemeProvider>
                   </KeyboardProvider>
                 </SafeAreaProvider>

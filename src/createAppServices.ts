@@ -1,5 +1,6 @@
 import {setDatabaseOwner} from './database/databaseOwner';
 import {openDatabase} from './database/openDatabase';
+import {createErrorReporter} from './errors/createErrorReporter';
 import type {PlatformAdapters} from './platform/PlatformAdapters';
 import {createStore} from './store/createStore';
 import {loadPersistedState, persistStateChanges} from './store/persistence';
@@ -16,12 +17,16 @@ export async function createAppServices(
 ): Promise<AppServices> {
   const persistedState = await loadPersistedState(platform.secureStorage);
   const database = await openDatabase(platform.createDatabaseAdapter);
-  const services = {apiUrl, platform, database};
-  const store = createStore(services, persistedState);
+  const reportUnexpectedError = createErrorReporter(
+    platform.crashReporter,
+    () => store.getState().settings.isCrashReportingEnabled,
+  );
+  const services = {apiUrl, platform, database, reportUnexpectedError};
+  const store: AppStore = createStore(services, persistedState);
   const {account} = store.getState().session;
   // The iOS keychain outlives a reinstall, so a session can meet a new database.
   if (account) await setDatabaseOwner(database, account.id);
-  persistStateChanges(store, platform.secureStorage);
+  persistStateChanges(store, platform.secureStorage, reportUnexpectedError);
   trackConnectivity(store.dispatch);
   return {...services, store};
 }

@@ -4,12 +4,16 @@ import {createDatabase} from '../../src/database/createDatabase';
 import type {DatabaseAdapterFactory} from '../../src/platform/DatabaseAdapterFactory';
 import {createSqlJsAdapter} from './createSqlJsAdapter';
 
-export async function createMemoryDatabaseAdapterFactory(): Promise<DatabaseAdapterFactory> {
+export async function createMemoryDatabaseAdapterFactory(
+  fileBytes?: Uint8Array,
+): Promise<DatabaseAdapterFactory> {
   const sqlJs = await initSqlJs();
-  return options => createSqlJsAdapter(new sqlJs.Database(), options);
+  return options => createSqlJsAdapter(new sqlJs.Database(fileBytes), options);
 }
 
 /** Returns the app's database over in-memory SQLite, for scripts and tests. */
-export async function createMemoryDatabase(): Promise<Database> {
-  return createDatabase(await createMemoryDatabaseAdapterFactory());
+export async function createMemoryDatabase(
+  fileBytes?: Uint8Array,
+): Promise<Database> {
+  return createDatabase(await createMemoryDatabaseAdapterFactory(fileBytes));
 }

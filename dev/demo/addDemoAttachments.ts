@@ -5,7 +5,7 @@ import {createRandomId} from '@stublight/domain/records/recordIds';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {planCreation} from '../../src/database/mutations/recordChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
-import {selectHomeFeed} from '../../src/features/home/selectHomeFeed';
+import {selectHomeFeed} from '../../src/features/home/queries/selectHomeFeed';
 import {drawArtistImage} from '../fakes/music/drawArtistImage';
 import {renderPrintedImage} from '../renderPrintedImage';
 

@@ -1,5 +1,5 @@
-import {findOrCreateUserId} from '../../server/src/account/accounts';
 import {createSession} from '../../server/src/auth/sessions';
+import {findOrCreateUserId} from '../../server/src/users/accounts';
 import {createHeadlessDevice} from '../createHeadlessDevice';
 import {grantPremium} from '../grantPremium';
 import type {DevApi} from '../startDevApi';

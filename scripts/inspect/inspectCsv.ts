@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {CsvImportError} from '@stublight/domain/csvImport/CsvImportError';
-import {planSuggestedImport} from '@stublight/domain/csvImport/planSuggestedImport';
 import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
+import {planSuggestedImport} from '../../dev/import/planSuggestedImport';
 import {describeImportPlan} from './describeImportPlan';
 import type {InspectOptions} from './InspectOptions';
 

@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {MAX_QUESTION_LENGTH} from '@stublight/domain/assistant/historyQuery';
 import {createHeadlessAssistant} from '../../dev/createHeadlessAssistant';
 import {createMemoryDatabase} from '../../dev/database/createMemoryDatabase';
-import {importCsv} from '../../src/features/import/importCsv';
+import {importCsv} from '../../dev/import/importCsv';
 import type {InspectOptions} from './InspectOptions';
 import {printLineResults} from './printLineResults';
 

@@ -1,6 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useTranslation} from 'react-i18next';
+import {useErrorReporter} from '../errors/ErrorReporterContext';
 import {useShowToast} from './feedback/ToastProvider';
 
 type Mutation = (database: Database, nowMs: number) => Promise<unknown>;
@@ -10,13 +11,15 @@ export function useDatabaseMutation(): (
   mutation: Mutation,
 ) => Promise<boolean> {
   const {t} = useTranslation();
+  const reportUnexpectedError = useErrorReporter();
   const database = useDatabase();
   const showToast = useShowToast();
   return async mutation => {
     try {
       await mutation(database, Date.now());
       return true;
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(error);
       showToast({message: t('saveFailed')});
       return false;
     }

@@ -11,13 +11,27 @@ interface FieldColumn {
 }
 
 function getColumnType(fieldSchema: z.core.SomeType): FieldColumn['type'] {
-  if (fieldSchema instanceof z.ZodNullable)
+  if (
+    fieldSchema instanceof z.ZodNullable ||
+    fieldSchema instanceof z.ZodDefault
+  )
     return getColumnType(fieldSchema.unwrap());
   if (fieldSchema instanceof z.ZodNumber) return 'number';
   if (fieldSchema instanceof z.ZodBoolean) return 'boolean';
-  if (fieldSchema instanceof z.ZodArray || fieldSchema instanceof z.ZodRecord)
+  if (
+    fieldSchema instanceof z.ZodArray ||
+    fieldSchema instanceof z.ZodRecord ||
+    fieldSchema instanceof z.ZodObject
+  )
     return 'json';
-  return 'string';
+  if (
+    fieldSchema instanceof z.core.$ZodString ||
+    fieldSchema instanceof z.ZodEnum
+  )
+    return 'string';
+  throw new Error(
+    `fieldSchema ${fieldSchema.constructor.name} has no column type`,
+  );
 }
 
 /** Returns one column for each record field, under the field's name. */
@@ -25,6 +39,6 @@ export const getFieldColumns = memoize((table: TableName): FieldColumn[] =>
   Object.entries(recordSchemas[table].shape).map(([name, fieldSchema]) => ({
     name,
     type: getColumnType(fieldSchema),
-    isOptional: fieldSchema instanceof z.ZodNullable,
+    isOptional: z.safeParse(fieldSchema, null).success,
   })),
 );

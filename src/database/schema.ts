@@ -1,9 +1,9 @@
 import {appSchema, tableSchema, type TableSchema} from '@nozbe/watermelondb';
-import {schemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {getFieldColumns} from './columns';
 import {getDerivedColumns} from './derivedColumns';
+import {SCHEMA_CHANGES} from './schemaChanges';
 
 const INDEXED_COLUMNS = [
   'concertId',
@@ -16,7 +16,7 @@ const INDEXED_COLUMNS = [
   'monthDay',
 ];
 
-function buildTableSchema(table: TableName): TableSchema {
+export function buildTableSchema(table: TableName): TableSchema {
   const fieldColumns = getFieldColumns(table)
     .filter(column => column.name !== 'id')
     .map(
@@ -38,10 +38,7 @@ function buildTableSchema(table: TableName): TableSchema {
   });
 }
 
-/** A change to a record schema or a derived column needs a new version and a migration. */
 export const schema = appSchema({
-  version: 1,
+  version: SCHEMA_CHANGES.at(-1)?.toVersion ?? 1,
   tables: TABLE_NAMES.map(buildTableSchema),
 });
-
-export const migrations = schemaMigrations({migrations: []});

@@ -8,11 +8,18 @@ import {toRecord, type DatabaseRow} from './rowMapping';
 
 export const NO_LIMIT = -1;
 
+export function quoteSqlText(text: string): string {
+  return `'${text.replaceAll("'", "''").replaceAll('\0', '')}'`;
+}
+
 /** Returns `('a', 'b')` as quoted literals, because old SQLite versions bind at most 999 parameters. */
 export function toSqlList(values: readonly string[]): Sql {
-  return raw(
-    `(${values.map(value => `'${value.replaceAll("'", "''").replaceAll('\0', '')}'`).join()})`,
-  );
+  return raw(`(${values.map(quoteSqlText).join()})`);
+}
+
+/** Returns the condition that excludes the soft-deleted rows of a table or its alias. */
+export function excludeDeleted(tableOrAlias: string): Sql {
+  return raw(`${tableOrAlias}.deletedAt is null`);
 }
 
 /** Android's SQLite can be version 3.9: use no window, JSON or FTS5 function. */
@@ -36,7 +43,7 @@ export async function selectCount(
   return row?.count ?? 0;
 }
 
-/** `condition` follows `where`. Soft-deleted records match unless it excludes them. */
+/** `condition` follows `where`. Soft-deleted records match unless it has `excludeDeleted`. */
 export async function selectRecords<Table extends TableName>(
   database: Database,
   table: Table,
@@ -47,4 +54,13 @@ export async function selectRecords<Table extends TableName>(
     sql`select * from ${raw(table)} where ${condition}`,
   );
   return rows.map(row => toRecord(table, row));
+}
+
+/** Includes soft-deleted records. */
+export function selectRecordsByIds<Table extends TableName>(
+  database: Database,
+  table: Table,
+  ids: string[],
+): Promise<TableRecord<Table>[]> {
+  return selectRecords(database, table, sql`id in ${toSqlList(ids)}`);
 }

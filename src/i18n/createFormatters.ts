@@ -3,7 +3,8 @@ import type {
   ConcertDate,
   ConcertSchedule,
 } from '@stublight/domain/concerts/concertSchedule';
-import {toMajorUnits} from '@stublight/domain/money';
+import {getFractionDigitCount} from '@stublight/domain/money/currencies';
+import {toMajorUnits} from '@stublight/domain/money/minorUnits';
 import {toUtcDate} from '@stublight/domain/time/localDates';
 import {toWallClock} from '@stublight/domain/time/timezones';
 
@@ -106,13 +107,12 @@ export function createFormatters({
       getNumberFormat(fractionDigitCount).format(value),
     formatMoney(minorUnits, currency): string {
       const amount = toMajorUnits(minorUnits, currency);
-      const digitOptions = Number.isInteger(amount)
-        ? {minimumFractionDigits: 0}
-        : {};
+      const digitCount = getFractionDigitCount(currency);
       return new Intl.NumberFormat(locale, {
         style: 'currency',
         currency,
-        ...digitOptions,
+        minimumFractionDigits: Number.isInteger(amount) ? 0 : digitCount,
+        maximumFractionDigits: digitCount,
       }).format(amount);
     },
   };

@@ -1,4 +1,4 @@
-import {getErrorCode} from '../store/getErrorCode';
+import {getErrorCode} from '../errors/getErrorCode';
 import {i18n} from './i18n';
 import type {englishResources} from './resources';
 

@@ -11,7 +11,7 @@ import {Icon, type IconName} from '../components/primitives/Icon';
 import {DiscoverScreen} from '../features/discover/DiscoverScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import {MapScreen} from '../features/map/MapScreen';
-import {MiniPlayer} from '../features/player/MiniPlayer';
+import {MiniPlayer} from '../features/music/MiniPlayer';
 import {SettingsScreen} from '../features/settings/SettingsScreen';
 import {StatsScreen} from '../features/stats/StatsScreen';
 import type {TabParamList} from '../routes';

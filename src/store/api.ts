@@ -1,7 +1,8 @@
 import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
 import type {ApiErrorBody} from '@stublight/domain/apiErrors';
+import type {CodedError} from '@stublight/domain/CodedError';
+import {sendApiRequest, type ApiRequest} from '../http/sendApiRequest';
 import {handleSessionError} from './handleSessionError';
-import {sendApiRequest, type ApiError, type ApiRequest} from './sendApiRequest';
 import type {SessionState} from './sessionSlice';
 
 const sendSessionRequest: BaseQueryFn<
@@ -16,7 +17,7 @@ const sendSessionRequest: BaseQueryFn<
   try {
     return {data: await sendApiRequest({apiUrl, token}, request)};
   } catch (error) {
-    const {code, message} = error as ApiError;
+    const {code, message} = error as CodedError;
     if (token === getToken()) handleSessionError(dispatch, code);
     return {error: {code, message}};
   }

@@ -1,6 +1,6 @@
 import type {Capabilities} from '@stublight/domain/capabilities';
+import {deviceStorage} from '../platform/keyValueStorage';
 import {api} from './api';
-import {deviceStorage} from './keyValueStorage';
 
 const CAPABILITIES_KEY = 'capabilities';
 

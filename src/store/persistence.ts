@@ -1,6 +1,7 @@
+import type {ErrorReporter} from '../errors/createErrorReporter';
+import {deviceStorage} from '../platform/keyValueStorage';
 import type {SecureStorage} from '../platform/SecureStorage';
-import {createTaskScheduler} from './createTaskScheduler';
-import {deviceStorage} from './keyValueStorage';
+import {createTaskScheduler} from '../scheduler/createTaskScheduler';
 import {sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
 import type {AppStore, RootState} from './storeTypes';
@@ -32,10 +33,12 @@ function persistSlice(
   store: AppStore,
   key: keyof RootState,
   storage: Pick<SecureStorage, 'setItem'>,
+  onError: ErrorReporter,
 ): void {
   let sliceState = store.getState()[key];
-  const writeScheduler = createTaskScheduler(() =>
-    storage.setItem(key, JSON.stringify(sliceState)),
+  const writeScheduler = createTaskScheduler(
+    () => storage.setItem(key, JSON.stringify(sliceState)),
+    onError,
   );
   store.subscribe(() => {
     if (store.getState()[key] === sliceState) return;
@@ -47,7 +50,8 @@ function persistSlice(
 export function persistStateChanges(
   store: AppStore,
   secureStorage: SecureStorage,
+  onError: ErrorReporter,
 ): void {
-  persistSlice(store, SESSION_KEY, secureStorage);
-  persistSlice(store, SETTINGS_KEY, deviceStorage);
+  persistSlice(store, SESSION_KEY, secureStorage, onError);
+  persistSlice(store, SETTINGS_KEY, deviceStorage, onError);
 }

@@ -5,6 +5,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type {ErrorReporter} from '../errors/createErrorReporter';
 import type {PlatformAdapters} from '../platform/PlatformAdapters';
 import type {rootReducer} from './rootReducer';
 
@@ -13,6 +14,7 @@ export interface ThunkServices {
   apiUrl: string;
   database: Database;
   platform: PlatformAdapters;
+  reportUnexpectedError: ErrorReporter;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

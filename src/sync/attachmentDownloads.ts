@@ -1,10 +1,9 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {noop} from 'es-toolkit';
-import sql from 'sql-template-tag';
 import {isImage} from '@stublight/domain/attachments/fileFormats';
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
-import {selectRecords} from '../database/selectRows';
-import {ApiError} from '../store/sendApiRequest';
+import {CodedError} from '@stublight/domain/CodedError';
+import {selectUploadedTickets} from '../database/queries/attachmentQueries';
 import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
 import {runTransfers} from './runTransfers';
@@ -35,7 +34,7 @@ export function ensureAttachmentFile(
     activeDownloadsByUri.set(uri, download);
     const status = await download;
     if (status === 200) return uri;
-    throw new ApiError(
+    throw new CodedError(
       status === 404 ? 'file_not_found' : 'invalid_response',
       `Download of storageKey ${attachment.storageKey} received status ${status}`,
     );
@@ -48,12 +47,9 @@ export function downloadUpcomingTickets(
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {database}) => {
-    const attachments = await selectRecords(
+    const attachments = await selectUploadedTickets(
       database,
-      'attachments',
-      sql`kind <> 'photo' and uploadState = 'uploaded' and deletedAt is null and concertId in (
-        select id from concerts where deletedAt is null and startAt > ${nowMs - millisecondsInDay}
-      )`,
+      nowMs - millisecondsInDay,
     );
     await runTransfers(attachments, signal, async attachment => {
       await dispatch(ensureAttachmentFile(attachment));

@@ -1,9 +1,12 @@
 import type {Database} from '@nozbe/watermelondb';
-import sql from 'sql-template-tag';
+import {CodedError} from '@stublight/domain/CodedError';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {planAutomaticEdit} from '../database/mutations/recordChanges';
 import {writeChanges} from '../database/mutations/writeChanges';
-import {selectRecords} from '../database/selectRows';
+import {
+  selectFailedUploads,
+  selectPendingUploads,
+} from '../database/queries/attachmentQueries';
 import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath} from './attachmentPaths';
 import {runTransfers} from './runTransfers';
@@ -19,7 +22,8 @@ function uploadAttachment(attachment: Attachment): AppThunk<Promise<void>> {
 
     const status = await dispatch(sendFileRequest('PUT', attachment));
     if (TRANSIENT_STATUSES.includes(status))
-      throw new Error(
+      throw new CodedError(
+        'invalid_response',
         `Upload of storageKey ${attachment.storageKey} received status ${status}`,
       );
     await writeChanges(database, Date.now(), () => [
@@ -38,13 +42,7 @@ export function uploadPendingAttachments(
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {database}) => {
-    // The server takes a file only after its record.
-    const attachments = await selectRecords(
-      database,
-      'attachments',
-      sql`uploadState = 'pending' and deletedAt is null and _status = 'synced'
-          order by kind <> 'ticket', createdAt`,
-    );
+    const attachments = await selectPendingUploads(database);
     await runTransfers(attachments, signal, attachment =>
       dispatch(uploadAttachment(attachment)),
     );
@@ -56,11 +54,7 @@ export function requeueFailedUploads(
   nowMs: number,
 ): Promise<void> {
   return writeChanges(database, nowMs, async () => {
-    const attachments = await selectRecords(
-      database,
-      'attachments',
-      sql`uploadState = 'failed' and deletedAt is null`,
-    );
+    const attachments = await selectFailedUploads(database);
     return attachments.map(({id}) =>
       planAutomaticEdit('attachments', id, {uploadState: 'pending'}),
     );

@@ -1,4 +1,5 @@
-import {getErrorCode} from '../store/getErrorCode';
+import {syncRecords} from '../database/replication/syncRecords';
+import {getErrorCode} from '../errors/getErrorCode';
 import {handleSessionError} from '../store/handleSessionError';
 import type {AppThunk} from '../store/storeTypes';
 import {
@@ -7,7 +8,6 @@ import {
   syncStarted,
   syncSucceeded,
 } from '../store/syncSlice';
-import {syncRecords} from './syncRecords';
 import {createSyncTransport} from './syncTransport';
 
 /** Syncs the signed-in account and reports the outcome to the store. */

@@ -1,5 +1,5 @@
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
-import {ApiError} from '../store/sendApiRequest';
+import {CodedError} from '@stublight/domain/CodedError';
 import {sessionExpired} from '../store/sessionSlice';
 import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
@@ -36,14 +36,14 @@ export function sendFileRequest(
     }
 
     const status = await transferFile().catch((error: unknown) => {
-      throw new ApiError(
+      throw new CodedError(
         'network_error',
         `${method} request failed: ${String(error)}`,
       );
     });
     if (status !== 401) return status;
     if (token === getState().session.token) dispatch(sessionExpired());
-    throw new ApiError(
+    throw new CodedError(
       'unauthenticated',
       `${method} request received status 401`,
     );

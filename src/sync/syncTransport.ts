@@ -1,14 +1,5 @@
-import type {
-  PullResponse,
-  PushResponse,
-  RecordsByTable,
-} from '@stublight/domain/records/syncSchemas';
-import {sendApiRequest, type ApiConnection} from '../store/sendApiRequest';
-
-export interface SyncTransport {
-  pullRecords(since: number): Promise<PullResponse>;
-  pushRecords(records: RecordsByTable): Promise<PushResponse>;
-}
+import type {SyncTransport} from '../database/replication/SyncTransport';
+import {sendApiRequest, type ApiConnection} from '../http/sendApiRequest';
 
 const SYNC_TIMEOUT_MS = 45_000;
 

@@ -2,10 +2,11 @@ import {useDatabase} from '@nozbe/watermelondb/react';
 import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {AppState} from 'react-native';
 import type {TableName} from '@stublight/domain/records/recordTypes';
+import {useErrorReporter} from '../errors/ErrorReporterContext';
 import {
   createTaskScheduler,
   type TaskScheduler,
-} from '../store/createTaskScheduler';
+} from '../scheduler/createTaskScheduler';
 
 interface BackgroundTaskOptions {
   /** A module-level constant: a new array restarts the task. */
@@ -24,6 +25,7 @@ export function useBackgroundTask(
   {tables, isEnabled, intervalMs}: BackgroundTaskOptions,
 ): () => Promise<void> {
   const database = useDatabase();
+  const reportUnexpectedError = useErrorReporter();
   const schedulerRef = useRef<TaskScheduler>(null);
   const runCurrentTask = useEffectEvent(runTask);
 
@@ -31,10 +33,14 @@ export function useBackgroundTask(
     if (!isEnabled) return;
     // A stopped scheduler's `runNow` only waits for the run that it still has under way.
     const previousRun = schedulerRef.current?.runNow();
-    const scheduler = createTaskScheduler(async signal => {
-      await previousRun;
-      if (!signal.aborted) await runCurrentTask(signal);
-    }, intervalMs);
+    const scheduler = createTaskScheduler(
+      async signal => {
+        await previousRun;
+        if (!signal.aborted) await runCurrentTask(signal);
+      },
+      reportUnexpectedError,
+      intervalMs,
+    );
     schedulerRef.current = scheduler;
     const changeSubscription =
       tables &&
@@ -49,7 +55,7 @@ export function useBackgroundTask(
       changeSubscription?.unsubscribe();
       appStateSubscription.remove();
     };
-  }, [database, tables, isEnabled, intervalMs]);
+  }, [database, tables, isEnabled, intervalMs, reportUnexpectedError]);
 
   return useCallback(async () => schedulerRef.current?.runNow(), []);
 }

@@ -1,6 +1,6 @@
 import {createHeadlessDevice} from '../../dev/createHeadlessDevice';
+import {selectAttachments} from '../../src/database/queries/attachmentQueries';
 import {addAttachment} from '../../src/features/attachments/addAttachment';
-import {selectAttachments} from '../../src/features/attachments/attachmentQueries';
 import {createStore} from '../../src/store/createStore';
 import {ATTACHMENTS_DIRECTORY} from '../../src/sync/attachmentPaths';
 import {uploadPendingAttachments} from '../../src/sync/attachmentUploads';

@@ -49,7 +49,7 @@ test('a day leads to the next one once that is in the diary', async ({
   await expect(getVisibleText(page, '17 Aug 2024')).toBeVisible();
 });
 
-test('an act can be marked as missed afterwards', async ({
+test('an artist can be marked as missed afterwards', async ({
   festivalPage: page,
 }) => {
   await pressButton(page, 'Edit');
@@ -60,7 +60,7 @@ test('an act can be marked as missed afterwards', async ({
   await expect(getButton(page, 'Pulp Missed')).toBeVisible();
 });
 
-test('an act that replaces the headliner headlines', async ({
+test('an artist that replaces the headliner headlines', async ({
   festivalPage: page,
 }) => {
   await pressButton(page, 'Edit');

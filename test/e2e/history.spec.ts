@@ -2,7 +2,7 @@ import {range} from 'es-toolkit';
 import {deleteConcert} from '../../src/database/mutations/updateConcert';
 import {addConcerts} from '../builders/addConcerts';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
-import {addArtistSongs} from '../builders/profileRecords';
+import {addArtistSongs} from '../builders/entityRecords';
 import {
   getButton,
   getVisibleText,
@@ -10,13 +10,13 @@ import {
   pressButton,
 } from './support/actions';
 import {disableToastTimeout} from './support/disableToastTimeout';
-import {expect, test} from './support/fixtures';
 import {
   chooseMergeTarget,
-  getProfilePath,
+  getEntityPath,
   openWishlist,
   submitNewName,
-} from './support/profileActions';
+} from './support/entityActions';
+import {expect, test} from './support/fixtures';
 
 test.describe('Search', () => {
   const getResults = page => getButton(page, /^(Björk|Mogwai|Pulp) /);
@@ -186,7 +186,7 @@ test.describe('Artist Page', () => {
       'The Dream',
     ]);
     await user.syncRecords();
-    await openApp(await getProfilePath(user, 'artists', 'Oh Sees'));
+    await openApp(await getEntityPath(user, 'artists', 'Oh Sees'));
   });
 
   test('shows the times seen with the first and last dates', async ({page}) => {
@@ -249,7 +249,7 @@ test.describe('Artist Page', () => {
     openSecondDevice,
   }) => {
     const secondPage = await openSecondDevice(
-      await getProfilePath(user, 'artists', 'Osees'),
+      await getEntityPath(user, 'artists', 'Osees'),
     );
     await secondPage.getByText('Seen once').waitFor();
     await chooseMergeTarget(page, 'Osees');
@@ -277,7 +277,7 @@ test.describe('Venue Page', () => {
       {venue, status: 'missed'},
       {artists: ['Pulp']},
     );
-    await openApp(await getProfilePath(user, 'venues', 'The Brude'));
+    await openApp(await getEntityPath(user, 'venues', 'The Brude'));
   });
 
   test('lists a missed concert without counting it as a visit', async ({

@@ -1,4 +1,4 @@
-import {selectPlaylistTracks} from '../../src/features/playlists/playlistRecords';
+import {selectPlaylistTracks} from '../../src/features/music/queries/playlistQueries';
 import {linkMusicAccount, listLibraryPlaylists} from '../fakes/musicAccounts';
 import {getButton, getVisibleText, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
@@ -79,7 +79,7 @@ test.describe('catalogue', () => {
     ).toHaveAttribute('src', /900x900/);
   });
 
-  test('a wrong match can be changed to a namesake', async ({
+  test('a wrong match can be changed to a homonym', async ({
     page,
     user,
     openApp,

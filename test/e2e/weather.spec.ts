@@ -35,7 +35,7 @@ function getHourColumns(page) {
   return page.getByRole('group', {name: /chance of rain/});
 }
 
-test("lists the venue's hours from two before the show until it ends, across midnight", async ({
+test("lists the venue's hours from two before the concert until it ends, across midnight", async ({
   page,
   user,
   openApp,

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {sendApiRequest} from '../../src/store/sendApiRequest';
+import {sendApiRequest} from '../../src/http/sendApiRequest';
 
 /** Returns the path of a new link page. `api` is a test API or the end-to-end stack. */
 export async function createLinkPath(api, user) {

@@ -16,18 +16,15 @@ export function defineSceneTests(inspectScene) {
   for (const fileName of fileNames) {
     const group = fileName.replace(SCENE_FILE_SUFFIX, '');
     for (const scene of createRequire(__filename)(`./${fileName}`).scenes) {
-      test(`${group}/${scene.name}`, async ({
-        page,
-        context,
-        stack,
-        pool,
-        user,
-        openApp,
-      }) => {
-        await scene.open({page, context, stack, pool, user, openApp});
-        await page.evaluate(() => document.fonts.ready);
-        await inspectScene(page, {...scene, group});
-      });
+      test(
+        `${group}/${scene.name}`,
+        {tag: scene.isMain ? [] : '@secondary-scene'},
+        async ({page, context, stack, pool, user, openApp}) => {
+          await scene.open({page, context, stack, pool, user, openApp});
+          await page.evaluate(() => document.fonts.ready);
+          await inspectScene(page, {...scene, group});
+        },
+      );
     }
   }
 }

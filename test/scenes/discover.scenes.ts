@@ -1,5 +1,5 @@
 import {getButton, pressButton} from '../e2e/support/actions';
-import {openWishlist} from '../e2e/support/profileActions';
+import {openWishlist} from '../e2e/support/entityActions';
 import {defineLoadingScene} from './defineLoadingScene';
 
 const WISHLIST_NOTES = {

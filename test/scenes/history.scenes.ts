@@ -3,9 +3,9 @@ import {deleteConcert} from '../../src/database/mutations/updateConcert';
 import {getButton, pressButton} from '../e2e/support/actions';
 import {
   chooseMergeTarget,
-  getProfilePath,
+  getEntityPath,
   submitNewName,
-} from '../e2e/support/profileActions';
+} from '../e2e/support/entityActions';
 import {defineLoadingScene} from './defineLoadingScene';
 
 const LONG_NAME =
@@ -24,14 +24,14 @@ function defineSearchScene(name, arrangePage, isMain = false) {
   };
 }
 
-async function openProfile({page, user, openApp}, table, name) {
-  await openApp(await getProfilePath(user, table, name));
+async function openEntity({page, user, openApp}, table, name) {
+  await openApp(await getEntityPath(user, table, name));
   await getButton(page, 'More').waitFor();
 }
 
-async function openDemoProfile(fixtures, table, name) {
+async function openDemoEntity(fixtures, table, name) {
   await fixtures.user.addDemoDiary();
-  await openProfile(fixtures, table, name);
+  await openEntity(fixtures, table, name);
 }
 
 export const scenes = [
@@ -71,12 +71,12 @@ export const scenes = [
   {
     name: 'artist',
     isMain: true,
-    open: fixtures => openDemoProfile(fixtures, 'artists', 'Wolf Alice'),
+    open: fixtures => openDemoEntity(fixtures, 'artists', 'Wolf Alice'),
   },
   {
     name: 'artist-songs',
     async open(fixtures) {
-      await openDemoProfile(fixtures, 'artists', 'Wolf Alice');
+      await openDemoEntity(fixtures, 'artists', 'Wolf Alice');
       await getButton(fixtures.page, /, heard /)
         .last()
         .scrollIntoViewIfNeeded();
@@ -84,14 +84,14 @@ export const scenes = [
   },
   {
     name: 'artist-wishlisted',
-    open: fixtures => openDemoProfile(fixtures, 'artists', 'Björk'),
+    open: fixtures => openDemoEntity(fixtures, 'artists', 'Björk'),
   },
   {
     name: 'artist-long-name',
     isMain: true,
     async open(fixtures) {
       await fixtures.user.addConcerts({artists: [LONG_NAME], date: '2016-05'});
-      await openProfile(fixtures, 'artists', LONG_NAME);
+      await openEntity(fixtures, 'artists', LONG_NAME);
     },
   },
   defineLoadingScene('artist-loading', '/artist/unknown'),
@@ -103,9 +103,9 @@ export const scenes = [
     },
   },
   {
-    name: 'rename-onto-namesake',
+    name: 'rename-onto-existing-name',
     async open(fixtures) {
-      await openDemoProfile(fixtures, 'artists', 'Wolf Alice');
+      await openDemoEntity(fixtures, 'artists', 'Wolf Alice');
       await submitNewName(fixtures.page, 'big thief');
       await getButton(fixtures.page, 'Merge them').waitFor();
     },
@@ -113,7 +113,7 @@ export const scenes = [
   {
     name: 'merge-confirmation',
     async open(fixtures) {
-      await openDemoProfile(fixtures, 'artists', 'Wolf Alice');
+      await openDemoEntity(fixtures, 'artists', 'Wolf Alice');
       await chooseMergeTarget(fixtures.page, 'Fontaines');
     },
   },
@@ -121,12 +121,12 @@ export const scenes = [
     name: 'venue',
     isMain: true,
     open: fixtures =>
-      openDemoProfile(fixtures, 'venues', 'Brudenell Social Club'),
+      openDemoEntity(fixtures, 'venues', 'Brudenell Social Club'),
   },
   {
     name: 'venue-menu',
     async open(fixtures) {
-      await openDemoProfile(fixtures, 'venues', 'Brudenell Social Club');
+      await openDemoEntity(fixtures, 'venues', 'Brudenell Social Club');
       await fixtures.page.getByText('Most seen here').scrollIntoViewIfNeeded();
       await pressButton(fixtures.page, 'More');
     },
@@ -135,7 +135,7 @@ export const scenes = [
     name: 'merge-target',
     isMain: true,
     async open(fixtures) {
-      await openDemoProfile(fixtures, 'venues', 'Brudenell Social Club');
+      await openDemoEntity(fixtures, 'venues', 'Brudenell Social Club');
       await pressButton(fixtures.page, 'More');
       await pressButton(fixtures.page, /^Merge into another/);
       await fixtures.page.getByText('Choose the venue to keep').waitFor();

@@ -6,7 +6,7 @@ import path from 'node:path';
 import {inject} from 'vitest';
 import {startFakeInbox} from '../../dev/fakes/inbox/startFakeInbox';
 import {signInByEmail} from '../../dev/signInByEmail';
-import {sendApiRequest} from '../../src/store/sendApiRequest';
+import {sendApiRequest} from '../../src/http/sendApiRequest';
 import {findFreePort} from './findFreePort';
 import {createUniqueEmail} from './testApi';
 

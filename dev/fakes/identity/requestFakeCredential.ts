@@ -1,5 +1,5 @@
 import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
-import {sendApiRequest} from '../../../src/store/sendApiRequest';
+import {sendApiRequest} from '../../../src/http/sendApiRequest';
 
 export interface CredentialRequest {
   provider: PlatformCredential['provider'];

@@ -1,7 +1,7 @@
+import {sendApiRequest} from '../../../src/http/sendApiRequest';
 import type {Billing} from '../../../src/platform/Billing';
 import type {SecureStorage} from '../../../src/platform/SecureStorage';
 import {loadPersistedState} from '../../../src/store/persistence';
-import {sendApiRequest} from '../../../src/store/sendApiRequest';
 
 /** Buys from the fake store, whose customer is the account in `secureStorage`. */
 export function createDevBilling(

@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
-import {sendApiRequest} from '../../../src/store/sendApiRequest';
+import {sendApiRequest} from '../../../src/http/sendApiRequest';
 import type {FakeService} from '../FakeService';
 import {
   buildStoreTransaction,

@@ -1,5 +1,7 @@
 import {attempt} from 'es-toolkit';
 import {z} from 'zod';
+import {CodedError} from '../CodedError';
+import {resetAbsentFields} from '../records/fieldDefaults';
 import {recordSchemas} from '../records/recordSchemas';
 import type {SyncedRecord, TableName} from '../records/recordTypes';
 import {countRecords, type RecordsByTable} from '../records/syncSchemas';
@@ -15,15 +17,6 @@ const headerSchema = z.object({
 const bodySchema = z.object({
   records: z.record(z.string(), z.array(z.unknown())),
 });
-
-export class ArchiveError extends Error {
-  constructor(
-    readonly code: 'invalid_archive' | 'newer_archive',
-    message: string,
-  ) {
-    super(message);
-  }
-}
 
 interface ParsedArchive {
   records: RecordsByTable;
@@ -47,13 +40,13 @@ function parseEnvelope(json: string): z.infer<typeof bodySchema> {
   const [, content] = attempt((): unknown => JSON.parse(json));
   const header = headerSchema.safeParse(content).data;
   if (header && header.version > FORMAT_VERSION)
-    throw new ArchiveError(
+    throw new CodedError(
       'newer_archive',
       `version ${header.version} exceeds FORMAT_VERSION ${FORMAT_VERSION}`,
     );
   const body = bodySchema.safeParse(content).data;
   if (!header || !body)
-    throw new ArchiveError(
+    throw new CodedError(
       'invalid_archive',
       `The JSON is not of format "${FORMAT_NAME}"`,
     );
@@ -64,9 +57,10 @@ function parseRecords(
   table: TableName,
   values: unknown[] = [],
 ): SyncedRecord[] {
-  return values.flatMap(
-    value => recordSchemas[table].safeParse(value).data ?? [],
-  );
+  return values.flatMap(value => {
+    const record = recordSchemas[table].safeParse(value).data;
+    return record ? resetAbsentFields(table, record, value as object) : [];
+  });
 }
 
 function removeOrphans(records: RecordsByTable): RecordsByTable {
@@ -96,7 +90,7 @@ function removeConcertsWithoutLineup(records: RecordsByTable): RecordsByTable {
   });
 }
 
-/** Returns the records that the server would accept. One damaged record does not cost the others. */
+/** Returns the records that the server would accept. An invalid record excludes only itself and its dependants. */
 export function parseArchiveJson(json: string): ParsedArchive {
   const envelope = parseEnvelope(json);
   const validRecords: RecordsByTable = {};

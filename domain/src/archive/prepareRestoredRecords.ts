@@ -3,12 +3,21 @@ import type {SyncedRecord, TableName} from '../records/recordTypes';
 import type {RecordsByTable} from '../records/syncSchemas';
 import {CONCERT_CHILD_TABLES, TABLE_NAMES} from '../records/tables';
 
-/** Other records depend on these even when they are deleted. */
-const TABLES_WITH_NEEDED_DELETIONS: TableName[] = [
-  'artists',
-  'venues',
-  'concert_artists',
-];
+/** True for a table whose deleted records other records still depend on. */
+const KEEPS_DELETED_RECORDS: Record<TableName, boolean> = {
+  preferences: false,
+  artists: true,
+  venues: true,
+  import_jobs: false,
+  concerts: false,
+  concert_artists: true,
+  setlist_items: false,
+  attachments: false,
+  playlist_tracks: false,
+  reminders: false,
+  wishlist_items: false,
+  chat_messages: false,
+};
 
 interface RestoredRecords {
   records: RecordsByTable;
@@ -75,9 +84,7 @@ export function prepareRestoredRecords(
   const records: RecordsByTable = {};
   for (const table of TABLE_NAMES)
     records[table] = archived[table]?.filter(
-      record =>
-        record.deletedAt === null ||
-        TABLES_WITH_NEEDED_DELETIONS.includes(table),
+      record => record.deletedAt === null || KEEPS_DELETED_RECORDS[table],
     );
 
   const concertIds = new Map<unknown, string>();

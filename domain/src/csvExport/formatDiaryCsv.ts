@@ -1,5 +1,5 @@
 import type {ConcertInput, LineupEntryInput} from '../concerts/concertInput';
-import {formatDecimalAmount} from '../money';
+import {formatDecimalAmount} from '../money/minorUnits';
 import {formatCsv, type CsvValue} from './formatCsv';
 import {formatNameList} from './nameList';
 

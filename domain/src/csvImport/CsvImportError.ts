@@ -1,3 +1,4 @@
+import {CodedError} from '../CodedError';
 import type {RequiredField} from './mapping/importFields';
 
 type CsvImportErrorCode =
@@ -12,12 +13,12 @@ type CsvImportErrorCode =
   | 'ambiguous_date_order';
 
 /** A cause that stops the import of the whole file. */
-export class CsvImportError extends Error {
+export class CsvImportError extends CodedError<CsvImportErrorCode> {
   constructor(
-    readonly code: CsvImportErrorCode,
+    code: CsvImportErrorCode,
     message: string,
     readonly details: {rowNumber?: number; field?: RequiredField} = {},
   ) {
-    super(message);
+    super(code, message);
   }
 }

@@ -15,8 +15,12 @@ const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const SIGNED_ANGLE = String.raw`[-+]?\d{1,3}[.,]\d+°?`;
 const COMPASS_ANGLE = `${NUMBER} ?°? ?(?:${NUMBER} ?['′’] ?)?(?:${NUMBER} ?["″”] ?)?[NSEW]`;
 const ANGLE = `(${COMPASS_ANGLE}|${SIGNED_ANGLE})`;
+const SINGLE_ANGLE_PATTERN = new RegExp(
+  `^(${COMPASS_ANGLE}|[-+]?${NUMBER} ?°?)$`,
+  'i',
+);
 const PAIR_PATTERN = new RegExp(
-  String.raw`^\(?${ANGLE}[,;\s]+${ANGLE}\)?$`,
+  String.raw`^[([]?${ANGLE}[,;/\s]+${ANGLE}[)\]]?$`,
   'i',
 );
 
@@ -28,9 +32,30 @@ function parseAngle(text: string): number {
   return sign * (degrees + minutes / 60 + seconds / 3600);
 }
 
+function normalizeSigns(text: string): string {
+  return text.trim().replace(/[−–]/g, '-');
+}
+
+function parseAxis(text: string, axis: keyof Coordinates): number | null {
+  const plainText = normalizeSigns(text);
+  // JavaScript prints a number near zero with an exponent.
+  const degrees = SINGLE_ANGLE_PATTERN.test(plainText)
+    ? parseAngle(plainText)
+    : Number(plainText || NaN);
+  return coordinatesSchema.shape[axis].safeParse(degrees).data ?? null;
+}
+
+export function parseLatitude(text: string): number | null {
+  return /[EW]$/i.test(text) ? null : parseAxis(text, 'lat');
+}
+
+export function parseLongitude(text: string): number | null {
+  return /[NS]$/i.test(text) ? null : parseAxis(text, 'lng');
+}
+
 /** Reads "53.81, -1.57", 53°48'36"N 1°34'12"W or a maps link. Returns null for other text, and for 0, 0. */
 export function parseCoordinates(text: string): Coordinates | null {
-  const plainText = text.trim().replace(/[−–]/g, '-');
+  const plainText = normalizeSigns(text);
   const match = [PAIR_PATTERN, ...LINK_PATTERNS]
     .map(pattern => pattern.exec(plainText))
     .find(result => result !== null);

@@ -1,4 +1,5 @@
-import {pick} from 'es-toolkit';
+import {isEqual, pick} from 'es-toolkit';
+import {getFieldDefaults} from './fieldDefaults';
 import {
   getFieldGroups,
   SERVER_OWNED_FIELDS,
@@ -6,18 +7,22 @@ import {
 } from './fieldGroups';
 import type {SyncedRecord, TableName} from './recordTypes';
 
-/** A total order over field values, with null lowest. */
-function compareValues(left: unknown, right: unknown): number {
-  if (left === right) return 0;
+/** A total order over field values: `defaultValue` is lowest, then null. */
+function compareValues(
+  left: unknown,
+  right: unknown,
+  defaultValue: unknown,
+): number {
+  if (left === right || isEqual(left, right)) return 0;
+  if (isEqual(left, defaultValue)) return -1;
+  if (isEqual(right, defaultValue)) return 1;
   if (left === null) return -1;
   if (right === null) return 1;
-  const leftJson = JSON.stringify(left);
-  const rightJson = JSON.stringify(right);
-  if (leftJson === rightJson) return 0;
-  return leftJson < rightJson ? -1 : 1;
+  return JSON.stringify(left) < JSON.stringify(right) ? -1 : 1;
 }
 
 function compareFieldGroups(
+  table: TableName,
   group: FieldGroup,
   left: SyncedRecord,
   right: SyncedRecord,
@@ -27,7 +32,11 @@ function compareFieldGroups(
     (left.fieldTimestamps[key] ?? 0) - (right.fieldTimestamps[key] ?? 0);
   if (timestampOrder !== 0) return timestampOrder;
   for (const field of group) {
-    const valueOrder = compareValues(left[field], right[field]);
+    const valueOrder = compareValues(
+      left[field],
+      right[field],
+      getFieldDefaults(table)[field],
+    );
     if (valueOrder !== 0) return valueOrder;
   }
   return 0;
@@ -49,7 +58,8 @@ export function mergeRecords(
     fieldTimestamps: {},
   };
   for (const group of getFieldGroups(table)) {
-    const latest = compareFieldGroups(group, left, right) >= 0 ? left : right;
+    const latest =
+      compareFieldGroups(table, group, left, right) >= 0 ? left : right;
     for (const field of group) merged[field] = latest[field];
     const timestamp = latest.fieldTimestamps[group[0]];
     if (timestamp) merged.fieldTimestamps[group[0]] = timestamp;

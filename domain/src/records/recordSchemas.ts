@@ -172,7 +172,10 @@ const chatMessageSchema = syncMetadataSchema.extend({
   citedConcertIds: z.array(idSchema).max(MAX_CITED_CONCERT_COUNT),
 });
 
-/** Every synced table, each after the tables that it references. */
+/**
+ * Every synced table, each after the tables that it references. A field added to
+ * a released table needs a `.default()`.
+ */
 export const recordSchemas = {
   preferences: preferencesSchema,
   artists: artistSchema,

@@ -18,6 +18,12 @@ export type RecordFields<Table extends TableName> = Omit<
   keyof SyncMetadata
 >;
 
+/** `RecordFields` in which a field with a default is optional. */
+export type CreationFields<Table extends TableName> = Omit<
+  z.input<(typeof recordSchemas)[Table]>,
+  keyof SyncMetadata
+>;
+
 export type Artist = TableRecord<'artists'>;
 export type Venue = TableRecord<'venues'>;
 export type ImportJob = TableRecord<'import_jobs'>;

@@ -6,7 +6,7 @@ import {
 import {revokeAppleToken} from '../auth/appleTokens';
 import {selectEncryptedAppleTokens} from '../auth/platformIdentities';
 import {decryptToken} from '../secrets';
-import {getAccount} from './accounts';
+import {getAccount} from '../users/accounts';
 import {deleteAccount} from './deleteAccount';
 
 export const accountRoutes: FastifyPluginAsyncZod = async server => {

@@ -11,7 +11,7 @@ export const concertFactsSchema = z.object({
   artists: z.array(z.string()),
   venue: z.string().nullable(),
   city: z.string().nullable(),
-  /** The state or country that tells namesake cities apart. */
+  /** The state or country that tells same-name cities apart. */
   area: z.string().nullable(),
   /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD` */
   date: z.string().nullable(),

@@ -8,9 +8,9 @@ import {
   questionRequestSchema,
   questionResponseSchema,
 } from '@stublight/domain/assistant/historyQuery';
-import {requirePremium} from '../billing/premiumStatus';
 import {enforceRateLimit} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';
+import {requirePremium} from '../users/premiumStatus';
 import {getOrGenerateBio} from './artistBios';
 import {isModelTask} from './assistantConfig';
 import {createAssistantProvider} from './createAssistantProvider';

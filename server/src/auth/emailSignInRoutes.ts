@@ -6,10 +6,10 @@ import {
   emailVerifyRequestSchema,
   sessionSchema,
 } from '@stublight/domain/account/authSchemas';
-import {findOrCreateUserId, getAccount} from '../account/accounts';
 import {enforceRateLimit} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';
 import {hashWithKey} from '../secrets';
+import {findOrCreateUserId, getAccount} from '../users/accounts';
 import {buildSignInEmail} from './buildSignInEmail';
 import {limitSignInRequests} from './limitSignInRequests';
 import {createSession} from './sessions';

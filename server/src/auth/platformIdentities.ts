@@ -1,7 +1,7 @@
 import type {Pool} from 'pg';
-import {findOrCreateUserId} from '../account/accounts';
 import type {Queryable} from '../database/createPool';
 import {runInTransaction} from '../database/runInTransaction';
+import {findOrCreateUserId} from '../users/accounts';
 import type {PlatformIdentity} from './identityTokens';
 
 /** Returns the identity's user. A new identity joins the account of its proven address, or gets its own. */

@@ -4,9 +4,9 @@ import {
   sessionSchema,
   type PlatformCredential,
 } from '@stublight/domain/account/authSchemas';
-import {getAccount} from '../account/accounts';
 import type {Config} from '../config';
 import {encryptToken} from '../secrets';
+import {getAccount} from '../users/accounts';
 import {exchangeAppleCode} from './appleTokens';
 import {createIdentityVerifier} from './identityTokens';
 import {limitSignInRequests} from './limitSignInRequests';

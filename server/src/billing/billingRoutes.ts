@@ -5,8 +5,8 @@ import {
   subscriptionSchema,
   transactionRequestSchema,
 } from '@stublight/domain/billing/billingSchemas';
-import {getAccount} from '../account/accounts';
 import {HttpError} from '../http/HttpError';
+import {getAccount} from '../users/accounts';
 import {createAppStoreVerifier} from './createAppStoreVerifier';
 import {applyStoreTransaction, getSubscription} from './subscriptions';
 

@@ -6,9 +6,9 @@ import {
 import type {Config} from '../config';
 import {getOnlyRow} from '../database/getOnlyRow';
 import {runInTransaction} from '../database/runInTransaction';
-import {lockUserRecords} from '../sync/syncVersions';
+import {getPremiumStatus} from '../users/premiumStatus';
+import {lockUserRecords} from '../users/syncVersions';
 import type {PremiumTransaction} from './createAppStoreVerifier';
-import {getPremiumStatus} from './premiumStatus';
 
 /**
  * Stores the transaction and derives its account's expiry from all that are stored.

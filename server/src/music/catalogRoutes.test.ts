@@ -111,7 +111,7 @@ describe('artist matches', () => {
     expect(await matchArtists('Wolf')).toEqual([null]);
   });
 
-  test('takes the highest-ranked namesake', async () => {
+  test('takes the highest-ranked homonym', async () => {
     expect(await matchArtists('Nirvana')).toMatchObject([{genre: 'Rock'}]);
   });
 

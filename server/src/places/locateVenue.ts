@@ -22,21 +22,21 @@ import {
   matchWithTypoFallback,
   type VenueMatch,
 } from './searchVenues';
-import {
-  isInUsualCountry,
-  isNearUsualPlace,
-  type UsualPlace,
-} from './usualPlaces';
 import {toSearchTerms} from './venueQueries';
+import {
+  isInVisitedCountry,
+  isNearVisitedPlace,
+  type VisitedPlace,
+} from './visitedPlaces';
 
-/** An unknown area may be what tells a small city from its large namesake. */
+/** An unknown area may be what tells a small city from its large homonym. */
 const UNKNOWN_AREA_LIKELIHOOD_RATIO = 50;
 
 function isGenericName(name: string): boolean {
   return toVenueWords(name).every(isGenericWord);
 }
 
-function isTouringCity(city: CityMatch): boolean {
+function isMajorCityWithVenues(city: CityMatch): boolean {
   return city.hasVenues && isMajorCity(city);
 }
 
@@ -57,15 +57,15 @@ function chooseVenue(matches: VenueMatch[]): VenueMatch | null {
 async function locateCity(
   database: Queryable,
   parts: string[],
-  namesakes: CityMatch[],
-  usualPlaces: UsualPlace[],
+  nameMatches: CityMatch[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<CityMatch | null> {
-  if (!hasUnknownArea(parts)) return chooseCity(namesakes, usualPlaces);
+  if (!hasUnknownArea(parts)) return chooseCity(nameMatches, visitedPlaces);
   // In "Camden, London", the second part is the city.
   const outerCities = await matchCities(database, parts.slice(1));
   return (
-    chooseCity(outerCities.filter(isTouringCity), usualPlaces) ??
-    chooseCity(namesakes, usualPlaces, UNKNOWN_AREA_LIKELIHOOD_RATIO)
+    chooseCity(outerCities.filter(isMajorCityWithVenues), visitedPlaces) ??
+    chooseCity(nameMatches, visitedPlaces, UNKNOWN_AREA_LIKELIHOOD_RATIO)
   );
 }
 
@@ -74,37 +74,44 @@ async function locateInAreas(
   database: Queryable,
   name: string,
   areaKeys: string[],
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place | null> {
   if (isGenericName(name)) return null;
   const terms = toSearchTerms(toVenueWords(name));
-  const allMatches = await matchVenues(database, {terms, usualPlaces});
-  // The dataset lacks most small venues, so a little-known namesake abroad is no evidence.
+  const allMatches = await matchVenues(database, {terms, visitedPlaces});
+  // The dataset lacks most small venues, so a little-known homonym abroad is no evidence.
   const matches = filterByAreas(allMatches, areaKeys).filter(
     venue =>
       areaKeys.length > 0 ||
       (venue.isBundled && terms.length > 1) ||
-      isInUsualCountry(venue, usualPlaces),
+      isInVisitedCountry(venue, visitedPlaces),
   );
   return (
     chooseVenue(matches) ??
-    chooseVenue(matches.filter(venue => isNearUsualPlace(venue, usualPlaces)))
+    chooseVenue(
+      matches.filter(venue => isNearVisitedPlace(venue, visitedPlaces)),
+    )
   );
 }
 
 async function locateInCity(
   database: Queryable,
   {name, city, region, country}: TypedVenue,
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place | null> {
   if (splitLocation(city).length === 0) return null;
   const parts = splitLocation([city, region, country].join());
-  const namesakes = await matchCitiesWithTypos(database, parts);
-  const chosenCity = await locateCity(database, parts, namesakes, usualPlaces);
-  // A known venue tells namesakes apart: the State Theatre is in Portland, Maine.
+  const nameMatches = await matchCitiesWithTypos(database, parts);
+  const chosenCity = await locateCity(
+    database,
+    parts,
+    nameMatches,
+    visitedPlaces,
+  );
+  // A known venue tells homonyms apart: the State Theatre is in Portland, Maine.
   const cities = chosenCity
-    ? [chosenCity, ...namesakes.filter(isTouringCity)]
-    : namesakes;
+    ? [chosenCity, ...nameMatches.filter(isMajorCityWithVenues)]
+    : nameMatches;
   if (cities.length === 0) {
     const areaKeys = parts.filter(isAreaKey);
     return areaKeys.length > 0
@@ -113,7 +120,7 @@ async function locateInCity(
   }
 
   const matches = await matchWithTypoFallback(database, name, terms =>
-    matchVenues(database, {terms, cities, usualPlaces}),
+    matchVenues(database, {terms, cities, visitedPlaces}),
   );
   const cityNames = cities.map(match => match.name);
   const localVenue = chooseVenue(
@@ -136,7 +143,7 @@ async function locateByNameSuffix(
   database: Queryable,
   name: string,
   areaKeys: string[],
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place | null> {
   const nameKey = toSearchKey(name);
   const suffixes = listSplits(nameKey)
@@ -145,13 +152,13 @@ async function locateByNameSuffix(
   for (const suffix of [nameKey, ...suffixes]) {
     const city = chooseCity(
       await matchCities(database, [suffix, ...areaKeys]),
-      usualPlaces,
+      visitedPlaces,
     );
     if (city === null || !isMajorCity(city)) continue;
     if (
       suffix === nameKey ||
       city.hasVenues ||
-      isInUsualCountry(city, usualPlaces)
+      isInVisitedCountry(city, visitedPlaces)
     )
       return city;
   }
@@ -187,12 +194,12 @@ async function locateByCoordinates(
 export async function locateVenue(
   database: Queryable,
   venue: TypedVenue,
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place | null> {
   if (venue.coordinates)
     return locateByCoordinates(database, venue, venue.coordinates);
   if (venue.city.trim() !== '')
-    return locateInCity(database, venue, usualPlaces);
+    return locateInCity(database, venue, visitedPlaces);
 
   // The name can hold the city: "Rock City, Nottingham".
   const [name = '', ...locationParts] = venue.name.split(/[,(]| [-–] /);
@@ -200,13 +207,18 @@ export async function locateVenue(
     return locateInCity(
       database,
       {...venue, name, city: locationParts.join()},
-      usualPlaces,
+      visitedPlaces,
     );
 
   const areaKeys = splitLocation([venue.region, venue.country].join()).filter(
     isAreaKey,
   );
-  const city = await locateByNameSuffix(database, name, areaKeys, usualPlaces);
+  const city = await locateByNameSuffix(
+    database,
+    name,
+    areaKeys,
+    visitedPlaces,
+  );
   if (city && toSearchKey(city.name) === toSearchKey(name)) return city;
-  return (await locateInAreas(database, name, areaKeys, usualPlaces)) ?? city;
+  return (await locateInAreas(database, name, areaKeys, visitedPlaces)) ?? city;
 }

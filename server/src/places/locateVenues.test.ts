@@ -97,7 +97,7 @@ test.each([
   expect(await locateFirstVenue(venue)).toMatchObject({name, region});
 });
 
-test('does not move a venue to its namesake in another city', async () => {
+test('does not move a venue to its homonym in another city', async () => {
   expect(
     await locateFirstVenue({name: 'Roundhouse', city: 'Sydney'}),
   ).toMatchObject({

@@ -2,7 +2,7 @@ import {compact, uniqBy} from 'es-toolkit';
 import type {Place, TypedVenue} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 import {locateVenue} from './locateVenue';
-import type {UsualPlace} from './usualPlaces';
+import type {VisitedPlace} from './visitedPlaces';
 
 /**
  * Locates each venue, in order. A second pass takes the batch as its own
@@ -11,11 +11,11 @@ import type {UsualPlace} from './usualPlaces';
 export async function locateVenues(
   database: Queryable,
   venues: TypedVenue[],
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<(Place | null)[]> {
   const places: (Place | null)[] = [];
   for (const venue of venues)
-    places.push(await locateVenue(database, venue, usualPlaces));
+    places.push(await locateVenue(database, venue, visitedPlaces));
 
   const batchPlaces = uniqBy(
     compact(places),
@@ -30,7 +30,7 @@ export async function locateVenues(
     if (firstPlace?.placeId || venue.coordinates || otherPlaces.length === 0)
       continue;
     places[index] = await locateVenue(database, venue, [
-      ...usualPlaces,
+      ...visitedPlaces,
       ...otherPlaces,
     ]);
   }

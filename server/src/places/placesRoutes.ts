@@ -8,7 +8,7 @@ import {
 import {findCountryName} from './areas';
 import {locateVenues} from './locateVenues';
 import {searchPlaces} from './searchPlaces';
-import {selectUsualPlaces} from './usualPlaces';
+import {selectVisitedPlaces} from './visitedPlaces';
 
 export const placesRoutes: FastifyPluginAsyncZod = async server => {
   const {pool} = server;
@@ -23,8 +23,8 @@ export const placesRoutes: FastifyPluginAsyncZod = async server => {
       },
     },
     async ({query, session}) => {
-      const usualPlaces = await selectUsualPlaces(pool, session.userId);
-      return {places: await searchPlaces(pool, query, usualPlaces)};
+      const visitedPlaces = await selectVisitedPlaces(pool, session.userId);
+      return {places: await searchPlaces(pool, query, visitedPlaces)};
     },
   );
 
@@ -38,8 +38,8 @@ export const placesRoutes: FastifyPluginAsyncZod = async server => {
       },
     },
     async ({body, session}) => {
-      const usualPlaces = await selectUsualPlaces(pool, session.userId);
-      const places = await locateVenues(pool, body.venues, usualPlaces);
+      const visitedPlaces = await selectVisitedPlaces(pool, session.userId);
+      const places = await locateVenues(pool, body.venues, visitedPlaces);
       return {
         results: body.venues.map((venue, index) => ({
           place: places[index] ?? null,

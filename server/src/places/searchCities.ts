@@ -6,7 +6,7 @@ import {getCityLikelihood} from './chooseCity';
 import {selectCitiesByPrefix, type CityMatch} from './cityQueries';
 import {matchCities, matchCitiesWithTypos, splitLocation} from './matchCities';
 import {toSearchKey} from './searchKeys';
-import type {UsualPlace} from './usualPlaces';
+import type {VisitedPlace} from './visitedPlaces';
 
 const WHOLE_NAME_FACTOR = 20;
 
@@ -18,7 +18,7 @@ function hasAreaPrefix({region, country}: Place, prefix: string): boolean {
 export async function searchCities(
   database: Queryable,
   text: string,
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place[]> {
   const parts = splitLocation(text);
   const [cityPrefix, areaPrefix = ''] = parts;
@@ -35,7 +35,7 @@ export async function searchCities(
     matches.length > 0 ? matches : await matchCitiesWithTypos(database, parts);
 
   const getScore = (city: CityMatch): number =>
-    getCityLikelihood(city, usualPlaces) *
+    getCityLikelihood(city, visitedPlaces) *
     (wholeMatches.includes(city) ? WHOLE_NAME_FACTOR : 1);
   return uniqBy(orderBy(cities, [getScore], ['desc']), city => city.cityId);
 }

@@ -54,7 +54,7 @@ test.each([
   expect(venue.name).toBe(expectedName);
 });
 
-test("ranks a venue in the user's usual city above its namesake", async () => {
+test("ranks a venue in the user's visited city above its homonym", async () => {
   const user = await createTestUser(api);
   await user.pushRecords({
     venues: [

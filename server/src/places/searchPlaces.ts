@@ -17,7 +17,7 @@ import {
 } from './matchCities';
 import {searchCities} from './searchCities';
 import {searchVenues, type VenueMatch} from './searchVenues';
-import type {UsualPlace} from './usualPlaces';
+import type {VisitedPlace} from './visitedPlaces';
 
 const MAX_RESULT_COUNT = 10;
 const MAX_MIXED_CITY_COUNT = 6;
@@ -26,18 +26,18 @@ async function chooseBestPlace(
   database: Queryable,
   text: string,
   [venue]: VenueMatch[],
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place | null> {
   const parts = splitLocation(text);
   const [firstPart = ''] = parts;
   const isLocation = !hasUnknownArea(parts);
   const isVenueName = venue !== undefined && venue.nameMatch !== 'partial';
 
-  const namesakes = isLocation ? await matchCities(database, parts) : [];
+  const nameMatches = isLocation ? await matchCities(database, parts) : [];
   // A well-known venue outranks a village, such as Paradiso in Switzerland.
-  if (isVenueName && venue.isBundled && !namesakes.some(isMajorCity))
+  if (isVenueName && venue.isBundled && !nameMatches.some(isMajorCity))
     return venue;
-  if (namesakes.length > 0) return chooseCity(namesakes, usualPlaces);
+  if (nameMatches.length > 0) return chooseCity(nameMatches, visitedPlaces);
   if (isCountryOrState(firstPart)) return null;
   if (isVenueName) return venue;
 
@@ -45,13 +45,13 @@ async function chooseBestPlace(
     ? await matchCitiesWithTypos(database, parts)
     : [];
   if (correctedCities.length > 0)
-    return chooseCity(correctedCities, usualPlaces);
+    return chooseCity(correctedCities, visitedPlaces);
   return (
     venue ??
     locateVenue(
       database,
       {name: text, city: '', region: '', country: ''},
-      usualPlaces,
+      visitedPlaces,
     )
   );
 }
@@ -60,22 +60,27 @@ async function chooseBestPlace(
 export async function findBestPlace(
   database: Queryable,
   text: string,
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place | null> {
-  const venues = await searchVenues(database, text, usualPlaces);
-  return chooseBestPlace(database, text, venues, usualPlaces);
+  const venues = await searchVenues(database, text, visitedPlaces);
+  return chooseBestPlace(database, text, venues, visitedPlaces);
 }
 
 async function searchCitiesAndVenues(
   database: Queryable,
   text: string,
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place[]> {
   const [cities, venues] = await Promise.all([
-    searchCities(database, text, usualPlaces),
-    searchVenues(database, text, usualPlaces),
+    searchCities(database, text, visitedPlaces),
+    searchVenues(database, text, visitedPlaces),
   ]);
-  const bestPlace = await chooseBestPlace(database, text, venues, usualPlaces);
+  const bestPlace = await chooseBestPlace(
+    database,
+    text,
+    venues,
+    visitedPlaces,
+  );
   return uniqBy(
     compact([bestPlace, ...cities.slice(0, MAX_MIXED_CITY_COUNT), ...venues]),
     getPlaceKey,
@@ -91,8 +96,8 @@ const SEARCHES = {
 export async function searchPlaces(
   database: Queryable,
   {text, kind}: PlaceSearchQuery,
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<Place[]> {
-  const places = await SEARCHES[kind](database, text, usualPlaces);
+  const places = await SEARCHES[kind](database, text, visitedPlaces);
   return places.slice(0, MAX_RESULT_COUNT);
 }

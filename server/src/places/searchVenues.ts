@@ -4,7 +4,6 @@ import type {Queryable} from '../database/createPool';
 import {matchCities} from './matchCities';
 import {matchVenueName, type NameMatch} from './matchVenueName';
 import {toVenueWords} from './searchKeys';
-import {isNearUsualPlace, type UsualPlace} from './usualPlaces';
 import {
   selectCorrectedTerms,
   selectVenueCandidates,
@@ -13,6 +12,7 @@ import {
   type SearchTerm,
   type VenueQuery,
 } from './venueQueries';
+import {isNearVisitedPlace, type VisitedPlace} from './visitedPlaces';
 
 export interface VenueMatch extends PlaceVenue {
   nameMatch: NameMatch;
@@ -26,18 +26,23 @@ const NAME_MATCH_SCORES: Record<NameMatch, number> = {
 const NAME_PREFIX_SCORE = 1;
 const BUNDLED_SCORE = 3;
 const NEARBY_SCORE = 4;
-const USUAL_CITY_SCORE = 2;
+const VISITED_CITY_SCORE = 2;
 
-function getScore(venue: VenueMatch, {terms, usualPlaces}: VenueQuery): number {
+function getScore(
+  venue: VenueMatch,
+  {terms, visitedPlaces}: VenueQuery,
+): number {
   const typedKey = terms.map(([word]) => word).join(' ');
   const hasPrefix = venue.nameKeys.some(key => key.startsWith(typedKey));
-  const isInUsualCity = usualPlaces.some(place => isInSameMetro(place, venue));
+  const isInVisitedCity = visitedPlaces.some(place =>
+    isInSameMetro(place, venue),
+  );
   return (
     NAME_MATCH_SCORES[venue.nameMatch] +
     (hasPrefix ? NAME_PREFIX_SCORE : 0) +
     (venue.isBundled ? BUNDLED_SCORE : 0) +
-    (isNearUsualPlace(venue, usualPlaces) ? NEARBY_SCORE : 0) +
-    (isInUsualCity ? USUAL_CITY_SCORE : 0)
+    (isNearVisitedPlace(venue, visitedPlaces) ? NEARBY_SCORE : 0) +
+    (isInVisitedCity ? VISITED_CITY_SCORE : 0)
   );
 }
 
@@ -70,7 +75,7 @@ export async function matchWithTypoFallback(
 /** Reads the last terms as a location: "palladium cologne", "state theatre portland me". */
 async function matchVenuesBeforeLocation(
   database: Queryable,
-  {terms, usualPlaces}: VenueQuery,
+  {terms, visitedPlaces}: VenueQuery,
 ): Promise<VenueMatch[]> {
   for (let nameLength = 1; nameLength < terms.length; nameLength += 1) {
     const locationKey = terms
@@ -82,7 +87,7 @@ async function matchVenuesBeforeLocation(
     const matches = await matchVenues(database, {
       terms: terms.slice(0, nameLength),
       cities,
-      usualPlaces,
+      visitedPlaces,
     });
     if (matches.length > 0) return matches;
   }
@@ -93,12 +98,12 @@ async function matchVenuesBeforeLocation(
 export function searchVenues(
   database: Queryable,
   text: string,
-  usualPlaces: UsualPlace[],
+  visitedPlaces: VisitedPlace[],
 ): Promise<VenueMatch[]> {
   return matchWithTypoFallback(database, text, async terms => {
-    const matches = await matchVenues(database, {terms, usualPlaces});
+    const matches = await matchVenues(database, {terms, visitedPlaces});
     return matches.length > 0
       ? matches
-      : matchVenuesBeforeLocation(database, {terms, usualPlaces});
+      : matchVenuesBeforeLocation(database, {terms, visitedPlaces});
   });
 }

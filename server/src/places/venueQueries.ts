@@ -6,7 +6,7 @@ import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 import {buildBoxArray} from './buildBoxArray';
 import {canHaveTypo, isTypoOf, listLetterSwaps} from './searchKeys';
-import {TRAVEL_RADIUS_KM} from './usualPlaces';
+import {TRAVEL_RADIUS_KM} from './visitedPlaces';
 
 export interface PlaceVenue extends Place {
   placeId: string;
@@ -23,7 +23,7 @@ export interface VenueQuery {
   /** Keeps only the venues in or around these cities. */
   cities?: Coordinates[];
   /** Venues near these come first, so that the limit does not cut them off. */
-  usualPlaces: Coordinates[];
+  visitedPlaces: Coordinates[];
 }
 
 const MAX_CANDIDATE_COUNT = 40;
@@ -73,7 +73,7 @@ function buildTsQuery(terms: SearchTerm[]): string {
 /** Returns venues whose names and city have a word that starts with each term. */
 export async function selectVenueCandidates(
   database: Queryable,
-  {terms, cities, usualPlaces}: VenueQuery,
+  {terms, cities, visitedPlaces}: VenueQuery,
 ): Promise<PlaceVenue[]> {
   if (terms.length === 0) return [];
   const {rows} = await database.query<PlaceVenue>(
@@ -86,7 +86,7 @@ export async function selectVenueCandidates(
       buildTsQuery(terms),
       cities && buildBoxArray(cities, METRO_RADIUS_KM),
       terms.map(([word]) => word).join(' '),
-      buildBoxArray(usualPlaces, TRAVEL_RADIUS_KM),
+      buildBoxArray(visitedPlaces, TRAVEL_RADIUS_KM),
       MAX_CANDIDATE_COUNT,
     ],
   );

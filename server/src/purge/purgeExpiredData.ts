@@ -6,7 +6,7 @@ import {runInTransaction} from '../database/runInTransaction';
 import {deleteTemporaryFiles} from '../files/temporaryFiles';
 import {deleteStoredFile, getFilePaths} from '../files/userFiles';
 import {purgeConcerts} from '../sync/purgedConcerts';
-import {lockUserRecords} from '../sync/syncVersions';
+import {lockUserRecords} from '../users/syncVersions';
 
 // `deleted_at` comes from a device's clock, which can be wrong, so the days count from `received_at`.
 const IS_EXPIRED_SQL = `deleted_at is not null and received_at < now() - interval '${PURGE_AFTER_DAYS} days'`;

@@ -2,7 +2,7 @@ import type {Pool, PoolClient} from 'pg';
 import {runInTransaction} from '../database/runInTransaction';
 import {HttpError} from '../http/HttpError';
 import {createRandomToken} from '../secrets';
-import {allocateVersions, lockUserRecords} from '../sync/syncVersions';
+import {allocateVersions, lockUserRecords} from '../users/syncVersions';
 
 /** A new version makes the user's devices pull the concert. */
 async function writeShareToken(

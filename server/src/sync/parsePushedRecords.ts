@@ -4,6 +4,7 @@ import {
   MIN_CONCERT_DATE,
 } from '@stublight/domain/concerts/concertSchedule';
 import {MAX_YEARS_AHEAD} from '@stublight/domain/limits';
+import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
 import {recordSchemas} from '@stublight/domain/records/recordSchemas';
 import type {
   SyncedRecord,
@@ -50,7 +51,9 @@ export function parsePushedRecords(pushedRecords: PushRequest['records']): {
     for (const pushedRecord of pushedRecords[table] ?? []) {
       const result = pushedRecordSchemas[table].safeParse(pushedRecord);
       if (result.success) {
-        (records[table] ??= []).push(result.data);
+        (records[table] ??= []).push(
+          resetAbsentFields(table, result.data, pushedRecord),
+        );
       } else {
         const [issue] = result.error.issues;
         rejections.push({

@@ -1,5 +1,5 @@
 import type {PoolClient} from 'pg';
-import {allocateVersions} from './syncVersions';
+import {allocateVersions} from '../users/syncVersions';
 
 /** Deletes the concerts with their child records, and publishes their ids to the user's devices. */
 export async function purgeConcerts(

@@ -13,8 +13,8 @@ import type {
   RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
 import {getForeignKeys} from '@stublight/domain/records/tables';
-import {getPremiumStatus} from '../billing/premiumStatus';
 import type {Config} from '../config';
+import {getPremiumStatus} from '../users/premiumStatus';
 import {selectExistingIds} from './recordSql';
 
 export interface PushContext {

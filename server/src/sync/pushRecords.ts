@@ -18,11 +18,11 @@ import {
 } from '@stublight/domain/records/tables';
 import type {Config} from '../config';
 import {runInTransaction} from '../database/runInTransaction';
+import {allocateVersions, lockUserRecords} from '../users/syncVersions';
 import {parsePushedRecords} from './parsePushedRecords';
 import {purgeConcerts} from './purgedConcerts';
 import {getPushChecks, type PushContext, type RecordWrite} from './pushChecks';
 import {selectExistingIds, selectRecords, upsertRecords} from './recordSql';
-import {allocateVersions, lockUserRecords} from './syncVersions';
 
 const PURGEABLE_TABLES: TableName[] = ['concerts', ...CONCERT_CHILD_TABLES];
 

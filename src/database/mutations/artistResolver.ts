@@ -1,7 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import {deriveArtistId} from '@stublight/domain/concerts/nameIds';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {deriveArtistId} from '@stublight/domain/records/nameIds';
 import {ARTIST_SUMMARY_COLUMNS} from '../queries/summaryColumns';
 import {loadNameIndex} from './nameIndex';
 import {
@@ -33,12 +33,12 @@ export async function loadArtistResolver(
     name,
     catalogId,
   }: ArtistInput): ArtistSummary | undefined {
-    const namesakes = index.getNamesakes(name);
-    const namesake = catalogId
-      ? (namesakes.find(artist => artist.catalogId === catalogId) ??
-        namesakes.find(artist => artist.catalogId === null))
-      : namesakes[0];
-    const artistId = id ?? namesake?.id;
+    const nameMatches = index.getRecordsByName(name);
+    const nameMatch = catalogId
+      ? (nameMatches.find(artist => artist.catalogId === catalogId) ??
+        nameMatches.find(artist => artist.catalogId === null))
+      : nameMatches[0];
+    const artistId = id ?? nameMatch?.id;
     return artistId === undefined
       ? undefined
       : index.getCanonicalRecord(artistId);
@@ -61,9 +61,9 @@ export async function loadArtistResolver(
     }
 
     const name = input.name.trim();
-    const hasNamesake = index.getNamesakes(name).length > 0;
+    const hasNameCollision = index.getRecordsByName(name).length > 0;
     const artistId = index.deriveUnusedId(
-      deriveArtistId(name, hasNamesake ? (input.catalogId ?? '') : ''),
+      deriveArtistId(name, hasNameCollision ? (input.catalogId ?? '') : ''),
     );
     index.addRecord({id: artistId, name, ...catalogFields});
     return {

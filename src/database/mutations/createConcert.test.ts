@@ -24,7 +24,7 @@ test('resolves two spellings of a name to one artist', async () => {
   );
 });
 
-test('gives namesakes with different catalogIds their own records', async () => {
+test('gives homonyms with different catalogIds their own records', async () => {
   const first = await saveConcert({
     lineup: buildLineup([{name: 'Nirvana', catalogId: '1'}]),
   });

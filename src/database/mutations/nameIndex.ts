@@ -16,8 +16,8 @@ export interface NameIndex<Summary> {
   /** Returns the record that `id` is merged into, or the record of `id` itself. */
   getCanonicalRecord(id: string): Summary | undefined;
   /** Includes merged records, so that an old spelling leads to its canonical record. */
-  getNamesakes(name: string): Summary[];
-  /** Returns `id`, or an id derived from it if a namesake or a renamed record holds it. */
+  getRecordsByName(name: string): Summary[];
+  /** Returns `id`, or an id derived from it if a homonym or a renamed record holds it. */
   deriveUnusedId(id: string): string;
   addRecord(record: Summary): void;
 }
@@ -65,7 +65,7 @@ export async function loadNameIndex<Summary extends NamedRecord>(
   records.forEach(addRecord);
   return {
     getCanonicalRecord: id => recordsById.get(canonicalIds.get(id) ?? id),
-    getNamesakes: name => recordsByName.get(normalizeName(name)) ?? [],
+    getRecordsByName: name => recordsByName.get(normalizeName(name)) ?? [],
     deriveUnusedId,
     addRecord,
   };

@@ -1,4 +1,5 @@
 import type {
+  CreationFields,
   RecordFields,
   TableName,
 } from '@stublight/domain/records/recordTypes';
@@ -18,7 +19,7 @@ type EditedFields<Table extends TableName> =
 export function planCreation<Table extends TableName>(
   table: Table,
   id: string,
-  fields: RecordFields<Table>,
+  fields: CreationFields<Table>,
 ): RecordChange {
   return {kind: 'creation', table, id, fields};
 }

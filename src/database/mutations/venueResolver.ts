@@ -2,8 +2,8 @@ import type {Database} from '@nozbe/watermelondb';
 import {omit} from 'es-toolkit';
 import {areDifferentRegions} from '@stublight/domain/concerts/areDifferentRegions';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
+import {deriveVenueId} from '@stublight/domain/concerts/nameIds';
 import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {deriveVenueId} from '@stublight/domain/records/nameIds';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {VENUE_SUMMARY_COLUMNS} from '../queries/summaryColumns';
 import {loadNameIndex} from './nameIndex';
@@ -35,20 +35,20 @@ function toVenueFields(input: VenueInput): VenueFields {
   };
 }
 
-function findNamesake(
-  namesakes: VenueSummary[],
+function findMatchingVenue(
+  nameMatches: VenueSummary[],
   fields: VenueFields,
 ): VenueSummary | undefined {
   const {city, placeId} = fields;
-  if (city === '' && namesakes.length === 1) return namesakes[0];
-  const sameCityVenues = namesakes.filter(
+  if (city === '' && nameMatches.length === 1) return nameMatches[0];
+  const sameCityVenues = nameMatches.filter(
     venue =>
       normalizeText(venue.city) === normalizeText(city) &&
       !areDifferentRegions(venue, fields),
   );
   if (placeId === null) return sameCityVenues[0];
   return (
-    namesakes.find(venue => venue.placeId === placeId) ??
+    nameMatches.find(venue => venue.placeId === placeId) ??
     sameCityVenues.find(venue => venue.placeId === null)
   );
 }
@@ -67,8 +67,8 @@ export async function loadVenueResolver(
 
   return input => {
     const fields = toVenueFields(input);
-    const namesakes = index.getNamesakes(fields.name);
-    const existingId = input.id ?? findNamesake(namesakes, fields)?.id;
+    const nameMatches = index.getRecordsByName(fields.name);
+    const existingId = input.id ?? findMatchingVenue(nameMatches, fields)?.id;
     const venue =
       existingId === undefined
         ? undefined
@@ -89,15 +89,17 @@ export async function loadVenueResolver(
     }
 
     const city = normalizeText(fields.city);
-    const hasNamesake = namesakes.some(
-      namesake => normalizeText(namesake.city) === city,
+    const hasNameCollision = nameMatches.some(
+      nameMatch => normalizeText(nameMatch.city) === city,
     );
     const newVenue = {
       ...fields,
       id: index.deriveUnusedId(
         deriveVenueId(
           fields,
-          hasNamesake ? (fields.placeId ?? normalizeText(fields.region)) : '',
+          hasNameCollision
+            ? (fields.placeId ?? normalizeText(fields.region))
+            : '',
         ),
       ),
     };

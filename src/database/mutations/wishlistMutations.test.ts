@@ -1,5 +1,5 @@
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
-import {mergeByName} from '../../../test/builders/profileRecords';
+import {mergeByName} from '../../../test/builders/entityRecords';
 import {selectWishlist} from '../queries/wishlistQueries';
 import {
   addWishlistItem,

@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {mapValues, uniq} from 'es-toolkit';
-import sql from 'sql-template-tag';
+import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
 import type {
   SyncedRecord,
   TableName,
@@ -12,7 +12,7 @@ import {
 } from '@stublight/domain/records/stampRecords';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
-import {selectRecords, toSqlList} from '../selectRows';
+import {selectRecordsByIds} from '../selectRows';
 import type {RecordChange} from './recordChanges';
 import {storeRecords} from './storeRecords';
 
@@ -28,7 +28,8 @@ function applyChange(
 ): SyncedRecord {
   const fields = mapValues(change.fields, sanitizeValue);
   if (record === undefined) {
-    if (kind === 'creation') return createStampedRecord(id, fields, nowMs);
+    if (kind === 'creation')
+      return resetAbsentFields(table, createStampedRecord(id, fields, nowMs));
     throw new Error(`Cannot edit id ${id}: it is not in table ${table}`);
   }
   if (kind === 'automaticEdit')
@@ -48,10 +49,10 @@ async function computeChangedRecords(
   changes: RecordChange[],
   nowMs: number,
 ): Promise<SyncedRecord[]> {
-  const storedRecords: SyncedRecord[] = await selectRecords(
+  const storedRecords: SyncedRecord[] = await selectRecordsByIds(
     database,
     table,
-    sql`id in ${toSqlList(changes.map(change => change.id))}`,
+    changes.map(change => change.id),
   );
   const recordsById = new Map(storedRecords.map(record => [record.id, record]));
   for (const change of changes) {

@@ -4,7 +4,7 @@ import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {joinNormalizedValues} from '../derivedColumns';
-import {toSqlList} from '../selectRows';
+import {toSqlList, excludeDeleted} from '../selectRows';
 import {LINEUP_SQL} from './lineupSql';
 import {
   buildAliasesSql,
@@ -61,7 +61,7 @@ function buildWordCondition(word: string): Sql {
     instr(concerts.searchText, ${word}) > 0
     or ${buildVenueCondition(containsWord)}
     or ${buildLineupCondition(sql`storedArtistId in ${buildMatchingIdsSql('artists', containsWord)}`)}
-    or concerts.id in (select concertId from setlist_items where deletedAt is null and instr(normalizedTitle, ${word}) > 0)
+    or concerts.id in (select concertId from setlist_items where ${excludeDeleted('setlist_items')} and instr(normalizedTitle, ${word}) > 0)
   )`;
 }
 
@@ -112,14 +112,14 @@ const CONDITION_BUILDERS: ConditionBuilders = {
   maxRating: (rating, nowMs) =>
     sql`concerts.rating between 1 and ${rating} and ${buildStatusCondition('attended', nowMs)}`,
   songTitle: title =>
-    sql`concerts.id in (select concertId from setlist_items where deletedAt is null and normalizedTitle = ${normalizeText(title)})`,
+    sql`concerts.id in (select concertId from setlist_items where ${excludeDeleted('setlist_items')} and normalizedTitle = ${normalizeText(title)})`,
   companion: name =>
     sql`instr(concerts.normalizedCompanions, ${joinNormalizedValues([name])}) > 0`,
   importJobId: id => sql`concerts.importJobId = ${id}`,
   isDeleted: isDeleted =>
     isDeleted
       ? sql`concerts.deletedAt is not null`
-      : sql`concerts.deletedAt is null`,
+      : sql`${excludeDeleted('concerts')}`,
 };
 
 function buildCondition<Key extends keyof Filter>(

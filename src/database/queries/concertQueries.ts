@@ -11,7 +11,12 @@ import {
 import {parsePartialDate} from '@stublight/domain/concerts/concertSchedule';
 import {getDuplicateKey} from '@stublight/domain/concerts/duplicateKey';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {NO_LIMIT, selectCount, selectRecords} from '../selectRows';
+import {
+  NO_LIMIT,
+  selectCount,
+  selectRecords,
+  excludeDeleted,
+} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {resolveConcerts} from './resolveConcerts';
 
@@ -76,7 +81,7 @@ export async function selectDuplicateConcerts(
   const sameDateConcerts = await selectRecords(
     database,
     'concerts',
-    sql`localDate = ${localDate} and deletedAt is null`,
+    sql`localDate = ${localDate} and ${excludeDeleted('concerts')}`,
   );
   const candidates = await resolveConcerts(database, sameDateConcerts, nowMs);
   return candidates.filter(

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {excludeDeleted} from '../selectRows';
 import {buildAliasesSql} from './mergeSql';
 
 /**
@@ -14,7 +15,7 @@ export const LINEUP_SQL = sql`(
     coalesce(alias.canonicalId, entry.artistId) as artistId
   from concert_artists entry
   left join ${buildAliasesSql('artists')} alias on alias.id = entry.artistId
-  where entry.deletedAt is null or entry.id = (
+  where ${excludeDeleted('entry')} or entry.id = (
     select id from concert_artists where concertId = entry.concertId
     order by deletedAt is not null, deletedAt desc, id limit 1
   )

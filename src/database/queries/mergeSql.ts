@@ -5,7 +5,7 @@ export type MergeableTable = 'artists' | 'venues';
 
 /**
  * Returns a subquery of `(id, canonicalId)` for every merged record. A chain
- * ends at its unmerged record; in a cycle the lowest id is canonical.
+ * ends at its last stored record; in a cycle the lowest id is canonical.
  * `> ''` means "is not null" in a form that uses the index.
  */
 export function buildAliasesSql(table: MergeableTable): Sql {
@@ -19,7 +19,7 @@ export function buildAliasesSql(table: MergeableTable): Sql {
     )
     select path.id as id, min(target.id) as canonicalId
     from merge_paths path join ${table} target on target.id = path.targetId
-    where target.mergedIntoId is null
+    where not exists (select 1 from ${table} where id = target.mergedIntoId)
       or target.id in (select id from merge_paths where id = targetId)
     group by path.id
   )`);

@@ -13,7 +13,7 @@ import {
   type NameCount,
   type CityCount,
 } from '@stublight/domain/stats/rankings';
-import {selectRows} from '../selectRows';
+import {selectRows, excludeDeleted} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {LINEUP_SQL} from './lineupSql';
 import {buildAliasesSql} from './mergeSql';
@@ -112,7 +112,7 @@ export function selectTopSongs(
             count(distinct concerts.rowid) as concertCount
           from setlist_items item join concerts on concerts.id = item.concertId
           left join ${buildAliasesSql('artists')} alias on alias.id = item.artistId
-          where item.deletedAt is null and ${buildConcertCondition(filter, nowMs)}
+          where ${excludeDeleted('item')} and ${buildConcertCondition(filter, nowMs)}
           group by normalizedTitle, 2 order by concertCount desc, normalizedTitle limit ${limit}
         ) join artists on artists.id = canonicalId
         order by concertCount desc, title`,

@@ -9,7 +9,7 @@ import {
   normalizeName,
   normalizeText,
 } from '@stublight/domain/text/normalizeText';
-import {selectRows} from '../selectRows';
+import {selectRows, excludeDeleted} from '../selectRows';
 import {buildAliasesSql, type MergeableTable} from './mergeSql';
 import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 
@@ -39,8 +39,8 @@ export function selectArtistSuggestions(
   text: string,
 ): Promise<ArtistSummary[]> {
   const useCountSql = sql`(
-    (select count(*) from concert_artists where artistId = artists.id and deletedAt is null) +
-    (select count(*) from wishlist_items where artistId = artists.id and deletedAt is null)
+    (select count(*) from concert_artists where artistId = artists.id and ${excludeDeleted('concert_artists')}) +
+    (select count(*) from wishlist_items where artistId = artists.id and ${excludeDeleted('wishlist_items')})
   )`;
   return selectRows(
     database,
@@ -65,7 +65,7 @@ export async function selectRecentCompanions(
 ): Promise<string[]> {
   const rows = await selectRows<{companions: string}>(
     database,
-    sql`select companions from concerts where deletedAt is null and companions <> '[]' order by startAt desc limit ${RECENT_CONCERT_COUNT}`,
+    sql`select companions from concerts where ${excludeDeleted('concerts')} and companions <> '[]' order by startAt desc limit ${RECENT_CONCERT_COUNT}`,
   );
   return uniqBy(
     rows.flatMap(row => JSON.parse(row.companions) as string[]),

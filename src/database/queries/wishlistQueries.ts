@@ -2,7 +2,7 @@ import type {Database} from '@nozbe/watermelondb';
 import {compact, uniq} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
-import {selectRows} from '../selectRows';
+import {selectRows, excludeDeleted} from '../selectRows';
 import {buildAliasesSql} from './mergeSql';
 import {ARTIST_SUMMARY_COLUMNS} from './summaryColumns';
 
@@ -26,7 +26,7 @@ async function selectEntries(
         from wishlist_items item
         left join ${buildAliasesSql('artists')} alias on alias.id = item.artistId
         join artists on artists.id = coalesce(alias.canonicalId, item.artistId)
-        where item.deletedAt is null and ${condition}
+        where ${excludeDeleted('item')} and ${condition}
         order by item.createdAt desc, artists.normalizedName, item.id`,
   );
   const entriesByArtistId = new Map<string, WishlistEntry>();

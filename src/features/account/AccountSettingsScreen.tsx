@@ -4,9 +4,9 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import type {ScreenProps} from '../../routes';
-import {SubscriptionRow} from '../premium/components/SubscriptionRow';
-import {AccountActionsCard} from './components/AccountActionsCard';
-import {AccountTicket} from './components/AccountTicket';
+import {SubscriptionRow} from '../premium/SubscriptionRow';
+import {AccountActionsCard} from './AccountActionsCard';
+import {AccountTicket} from './AccountTicket';
 
 export function AccountSettingsScreen({
   navigation,

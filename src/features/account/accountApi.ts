@@ -2,6 +2,12 @@ import type {
   AccountDeletion,
   Device,
 } from '@stublight/domain/account/accountSchemas';
+import type {
+  EmailCodeRequest,
+  EmailVerifyRequest,
+  PlatformSignInRequest,
+  Session,
+} from '@stublight/domain/account/authSchemas';
 import {api} from '../../store/api';
 
 /** Erasing a large diary and its files can outlast the default timeout. */
@@ -9,6 +15,15 @@ const DELETION_TIMEOUT_MS = 120_000;
 
 const accountApi = api.injectEndpoints({
   endpoints: builder => ({
+    requestEmailCode: builder.mutation<null, EmailCodeRequest>({
+      query: body => ({method: 'POST', path: '/auth/email/code', body}),
+    }),
+    verifyEmailCode: builder.mutation<Session, EmailVerifyRequest>({
+      query: body => ({method: 'POST', path: '/auth/email/verify', body}),
+    }),
+    signInWithPlatform: builder.mutation<Session, PlatformSignInRequest>({
+      query: body => ({method: 'POST', path: '/auth/platform', body}),
+    }),
     getDevices: builder.query<Device[], void>({
       query: () => ({path: '/sessions'}),
       providesTags: ['Devices'],
@@ -29,6 +44,9 @@ const accountApi = api.injectEndpoints({
 });
 
 export const {
+  useRequestEmailCodeMutation,
+  useVerifyEmailCodeMutation,
+  useSignInWithPlatformMutation,
   useGetDevicesQuery,
   useRevokeSessionMutation,
   useDeleteAccountMutation,

@@ -4,8 +4,8 @@ import {
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../components/artwork/ArtistImage';
+import {selectAttachments} from '../../database/queries/attachmentQueries';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
-import {selectAttachments} from './attachmentQueries';
 import {AttachmentImage} from './components/AttachmentImage';
 
 /** The thumbnail shows while the original downloads. */

@@ -5,6 +5,7 @@ import {
   type FileFormat,
 } from '@stublight/domain/attachments/fileFormats';
 import {THUMBNAIL_PIXELS} from '@stublight/domain/attachments/fileSchemas';
+import {CodedError} from '@stublight/domain/CodedError';
 import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENTS_PER_CONCERT,
@@ -14,6 +15,7 @@ import {createRandomId} from '@stublight/domain/records/recordIds';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {planCreation} from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
+import {selectAttachments} from '../../database/queries/attachmentQueries';
 import type {FileStorage} from '../../platform/FileStorage';
 import type {PickedFile} from '../../platform/PickedFile';
 import type {PlatformAdapters} from '../../platform/PlatformAdapters';
@@ -22,24 +24,14 @@ import {
   getAttachmentPath,
   type AttachmentFileKey,
 } from '../../sync/attachmentPaths';
-import {selectAttachments} from './attachmentQueries';
 import {deleteOrphanedFiles} from './deleteAttachmentFiles';
-
-class AttachmentError extends Error {
-  readonly code: string;
-
-  constructor(code: string, message: string) {
-    super(message);
-    this.code = code;
-  }
-}
 
 async function validateFile(
   fileStorage: FileStorage,
   file: PickedFile,
 ): Promise<FileFormat> {
   if (file.byteCount > MAX_ATTACHMENT_BYTES) {
-    throw new AttachmentError(
+    throw new CodedError(
       'file_too_large',
       `byteCount ${file.byteCount} exceeds MAX_ATTACHMENT_BYTES ${MAX_ATTACHMENT_BYTES}`,
     );
@@ -48,7 +40,7 @@ async function validateFile(
     await fileStorage.readBytes(file.uri, FILE_HEADER_BYTE_COUNT),
   );
   if (format === undefined)
-    throw new AttachmentError(
+    throw new CodedError(
       'unsupported_file_type',
       'file has no image or PDF signature',
     );
@@ -74,7 +66,7 @@ async function storeFiles(
   const resizedUri = await imageResizer
     .resizeToJpeg(originalUri, THUMBNAIL_PIXELS)
     .catch((error: unknown) => {
-      throw new AttachmentError('unreadable_image', String(error));
+      throw new CodedError('unreadable_image', String(error));
     });
   await fileStorage.copyFile(
     resizedUri,
@@ -99,7 +91,7 @@ export function addAttachment(
       await writeChanges(database, Date.now(), async () => {
         const attachments = await selectAttachments(database, concertId);
         if (attachments.length >= MAX_ATTACHMENTS_PER_CONCERT) {
-          throw new AttachmentError(
+          throw new CodedError(
             'attachment_limit_exceeded',
             `concertId ${concertId} has MAX_ATTACHMENTS_PER_CONCERT ${MAX_ATTACHMENTS_PER_CONCERT} attachments`,
           );
@@ -118,9 +110,9 @@ export function addAttachment(
       });
     } catch (error) {
       await deleteOrphanedFiles(database, platform.fileStorage);
-      throw error instanceof AttachmentError
+      throw error instanceof CodedError
         ? error
-        : new AttachmentError('storage_failed', String(error));
+        : new CodedError('storage_failed', String(error));
     }
   };
 }

@@ -1,6 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
-import sql from 'sql-template-tag';
-import {selectRows} from '../../database/selectRows';
+import {selectAttachmentKeys} from '../../database/queries/attachmentQueries';
 import type {FileStorage} from '../../platform/FileStorage';
 import {
   ATTACHMENTS_DIRECTORY,
@@ -25,10 +24,7 @@ export async function deleteOrphanedFiles(
     fileStorage.getDocumentUri(ATTACHMENTS_DIRECTORY),
   );
   await database.read(async () => {
-    const rows = await selectRows<{storageKey: string}>(
-      database,
-      sql`select storageKey from attachments where deletedAt is null`,
-    );
+    const rows = await selectAttachmentKeys(database);
     const referencedKeys = new Set(rows.map(row => row.storageKey));
     for (const fileName of fileNames) {
       if (referencedKeys.has(parseStorageKey(fileName))) continue;

@@ -7,7 +7,6 @@ import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useIsOnline, useIsPremium} from '../../store/hooks';
-import {selectChatMessages} from './chatMessages';
 import {ChatComposer} from './components/ChatComposer';
 import {
   ChatIntroduction,
@@ -15,6 +14,7 @@ import {
 } from './components/ChatIntroduction';
 import {ClearChatButton} from './components/ClearChatButton';
 import {MessageList} from './components/MessageList';
+import {selectChatMessages} from './queries/selectChatMessages';
 import {useQuestionSubmission} from './useQuestionSubmission';
 import {useSuggestedQuestions} from './useSuggestedQuestions';
 

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {selectRecords} from '../../database/selectRows';
-import {addChatExchange, clearChat, selectChatMessages} from './chatMessages';
+import {addChatExchange, clearChat} from './chatMessages';
+import {selectChatMessages} from './queries/selectChatMessages';
 
 async function createChat() {
   const database = await createMemoryDatabase();

@@ -1,24 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
-import sql from 'sql-template-tag';
 import {createRandomId} from '@stublight/domain/records/recordIds';
-import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import {
   planCreation,
   planDeletion,
   planUserEdit,
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import {selectRecords} from '../../database/selectRows';
 import type {Answer} from './answers/AnswerScope';
-
-/** Oldest first. A question and its answer share `createdAt`, so the role orders them. */
-export function selectChatMessages(database: Database): Promise<ChatMessage[]> {
-  return selectRecords(
-    database,
-    'chat_messages',
-    sql`deletedAt is null order by createdAt, role = 'assistant'`,
-  );
-}
+import {selectChatMessages} from './queries/selectChatMessages';
 
 export function addChatExchange(
   database: Database,

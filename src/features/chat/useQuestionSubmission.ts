@@ -4,13 +4,14 @@ import {AccessibilityInfo} from 'react-native';
 import {MAX_PREVIOUS_QUESTION_COUNT} from '@stublight/domain/assistant/historyQuery';
 import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {useFormatters} from '../../i18n/useFormatters';
 import {answerHistoryQuery} from './answers/answerHistoryQuery';
 import {removeEmphasis} from './answers/emphasis';
-import {selectDiaryNames} from './answers/selectDiaryNames';
 import {useReadQuestionMutation} from './chatApi';
 import {addChatExchange} from './chatMessages';
+import {selectDiaryNames} from './queries/selectDiaryNames';
 
 interface QuestionSubmission {
   /** The question that awaits its answer. */
@@ -24,6 +25,7 @@ export function useQuestionSubmission(
   messages: ChatMessage[],
 ): QuestionSubmission {
   const database = useDatabase();
+  const reportUnexpectedError = useErrorReporter();
   const formatters = useFormatters();
   const [readQuestion] = useReadQuestionMutation();
   const [status, setStatus] = useState<
@@ -57,6 +59,7 @@ export function useQuestionSubmission(
       setStatus({});
       return true;
     } catch (error) {
+      reportUnexpectedError(error);
       setStatus({errorMessage: getErrorMessage(error, 'chat')});
       return false;
     }

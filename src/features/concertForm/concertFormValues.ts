@@ -7,7 +7,10 @@ import {
 } from '@stublight/domain/concerts/concertInput';
 import {buildConcertSchedule} from '@stublight/domain/concerts/concertSchedule';
 import {getConcertStatus} from '@stublight/domain/concerts/concertStatus';
-import {formatDecimalAmount, parseMinorUnits} from '@stublight/domain/money';
+import {
+  formatDecimalAmount,
+  parseMinorUnits,
+} from '@stublight/domain/money/minorUnits';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {
   normalizeName,
@@ -73,11 +76,12 @@ export function toFormValues(
 }
 
 function isSameArtist(first: ArtistInput, second: ArtistInput): boolean {
-  const areNamesakes = Boolean(
+  const haveDifferentCatalogIds = Boolean(
     first.catalogId && second.catalogId && first.catalogId !== second.catalogId,
   );
   return (
-    normalizeName(first.name) === normalizeName(second.name) && !areNamesakes
+    normalizeName(first.name) === normalizeName(second.name) &&
+    !haveDifferentCatalogIds
   );
 }
 

@@ -4,6 +4,7 @@ import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import type {SheetState} from '../../components/sheets/Sheet';
 import {useSheet} from '../../components/sheets/useSheet';
 import {selectDuplicateConcerts} from '../../database/queries/concertQueries';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAppDispatch} from '../../store/hooks';
 import {requestReminderPermission} from '../reminders/requestReminderPermission';
@@ -26,6 +27,7 @@ export function useConcertSubmission(
   onSave: (values: ConcertFormValues, nowMs: number) => Promise<void>,
 ): ConcertSubmission {
   const database = useDatabase();
+  const reportUnexpectedError = useErrorReporter();
   const dispatch = useAppDispatch();
   const {haptics} = usePlatform();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -36,7 +38,8 @@ export function useConcertSubmission(
     const nowMs = Date.now();
     try {
       await onSave(values, nowMs);
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(error);
       return setHasSaveFailed(true);
     }
     haptics.playSuccess();

@@ -27,3 +27,18 @@ test.each([
 ])('reports %j', (expected, overrides) => {
   expect(validateValues(overrides)).toEqual(expected);
 });
+
+test('rejects a new currency that is not an ISO 4217 code', () => {
+  expect(validateValues({priceText: '8800', currency: 'yen'})).toEqual({
+    priceText: 'invalidCurrency',
+  });
+});
+
+test('accepts the stored currency even if it is not an ISO 4217 code', () => {
+  const values = toFormValues(
+    buildConcertInput({priceMinorUnits: 100, currency: 'YEN'}),
+    'GBP',
+  );
+
+  expect(validateConcertForm(values, NOW_MS, 'YEN')).toEqual({});
+});

@@ -6,7 +6,8 @@ import {
   parsePartialDate,
 } from '@stublight/domain/concerts/concertSchedule';
 import {MAX_LINEUP_SIZE} from '@stublight/domain/limits';
-import {parseMinorUnits} from '@stublight/domain/money';
+import {isCurrencyCode} from '@stublight/domain/money/currencies';
+import {parseMinorUnits} from '@stublight/domain/money/minorUnits';
 import {recordSchemas} from '@stublight/domain/records/recordSchemas';
 import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
 import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
@@ -57,12 +58,12 @@ function validateDate(
     : undefined;
 }
 
-function validatePrice({
-  priceText,
-  currency,
-}: ConcertFormValues): FormErrorCode | undefined {
+function validatePrice(
+  {priceText, currency}: ConcertFormValues,
+  storedCurrency?: string | null,
+): FormErrorCode | undefined {
   if (priceText.trim() === '') return undefined;
-  if (isInvalid(concertFields.currency, currency.toUpperCase()))
+  if (currency !== storedCurrency && !isCurrencyCode(currency.toUpperCase()))
     return 'invalidCurrency';
   return isInvalid(
     concertFields.priceMinorUnits.unwrap(),
@@ -75,12 +76,13 @@ function validatePrice({
 export function validateConcertForm(
   values: ConcertFormValues,
   nowMs: number,
+  storedCurrency?: string | null,
 ): FormErrorCodes {
   const errorCodes: FormErrorCodes = {
     lineup: validateLineup(values),
     venue: values.venue.name.trim() === '' ? 'missingVenue' : undefined,
     date: validateDate(values, nowMs),
-    priceText: validatePrice(values),
+    priceText: validatePrice(values, storedCurrency),
     notes: isInvalid(concertFields.notes, values.notes)
       ? 'notesTooLong'
       : undefined,

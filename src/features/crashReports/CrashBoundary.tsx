@@ -1,12 +1,13 @@
 import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {redactError} from '@stublight/domain/redactError';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAppSelector} from '../../store/hooks';
 import {CrashScreen} from './CrashScreen';
 
 export function CrashBoundary({children}: PropsWithChildren): ReactElement {
   const {crashReporter, hideLaunchScreen} = usePlatform();
+  const reportUnexpectedError = useErrorReporter();
   const isEnabled = useAppSelector(
     state => state.settings.isCrashReportingEnabled,
   );
@@ -17,7 +18,7 @@ export function CrashBoundary({children}: PropsWithChildren): ReactElement {
   function handleError(error: unknown): void {
     // After a crash during launch, the launch screen would cover the fallback.
     hideLaunchScreen();
-    if (isEnabled) crashReporter.reportError(redactError(error));
+    reportUnexpectedError(error);
   }
 
   return (

@@ -6,7 +6,7 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {useIsFirstSync} from '../../store/hooks';
-import {selectLinkedConcertId} from './selectLinkedConcertId';
+import {selectLinkedConcertId} from './queries/selectLinkedConcertId';
 
 function ConcertLookup({
   route,

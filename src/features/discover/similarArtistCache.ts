@@ -1,7 +1,7 @@
 import {millisecondsInWeek} from 'date-fns/constants';
 import {pick} from 'es-toolkit';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
-import {accountStorage} from '../../store/keyValueStorage';
+import {accountStorage} from '../../platform/keyValueStorage';
 import type {AppThunk} from '../../store/storeTypes';
 import {fetchSimilarArtists} from '../music/fetchSimilarArtists';
 

@@ -10,7 +10,7 @@ import {useAppDispatch, useCanReachApi, useIsPremium} from '../../store/hooks';
 import {
   selectRecommendations,
   type RecommendationFeed,
-} from './selectRecommendations';
+} from './queries/selectRecommendations';
 import {
   readSimilarArtistCache,
   refreshSimilarArtistCache,

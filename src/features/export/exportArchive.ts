@@ -1,14 +1,10 @@
-import type {Database} from '@nozbe/watermelondb';
-import sql from 'sql-template-tag';
 import {formatArchiveJson} from '@stublight/domain/archive/archiveFormat';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
-import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
-import {TABLE_NAMES} from '@stublight/domain/records/tables';
-import {selectRecords} from '../../database/selectRows';
 import type {AppThunk} from '../../store/storeTypes';
 import {ensureAttachmentFile} from '../../sync/attachmentDownloads';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {buildDiaryCsv, buildExportFileName} from './exportCsv';
+import {selectAllRecords} from './queries/archiveQueries';
 import {runWithTemporaryDirectory} from './shareFiles';
 
 export const RECORDS_FILE_NAME = 'diary.json';
@@ -19,20 +15,6 @@ interface ArchiveOptions {
   signal: AbortSignal;
   /** Receives the fraction of the attachments collected. */
   onProgress: (fraction: number) => void;
-}
-
-function selectAllRecords(database: Database): Promise<RecordsByTable> {
-  // A reader keeps sync from writing between two tables.
-  return database.read(async () => {
-    const records: RecordsByTable = {};
-    for (const table of TABLE_NAMES)
-      records[table] = await selectRecords(
-        database,
-        table,
-        sql`1 order by createdAt, id`,
-      );
-    return records;
-  });
 }
 
 /** Downloads the files that the device lacks. Resolves with the number that it could not get. */

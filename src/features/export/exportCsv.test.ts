@@ -4,13 +4,13 @@ import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import {formatDiaryCsv} from '@stublight/domain/csvExport/formatDiaryCsv';
 import {normalizeName} from '@stublight/domain/text/normalizeText';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
+import {importCsv} from '../../../dev/import/importCsv';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {
   buildConcertInput,
   LEEDS_VENUE,
 } from '../../../test/builders/buildConcertInput';
 import {selectConcerts} from '../../database/queries/concertQueries';
-import {importCsv} from '../import/importCsv';
 import {buildDiaryCsv} from './exportCsv';
 
 const FRAGMENTS = [

@@ -5,6 +5,7 @@ import {createRandomId} from '@stublight/domain/records/recordIds';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
 import {writeDemoDiary} from '../../../dev/demo/writeDemoDiary';
+import {importCsv} from '../../../dev/import/importCsv';
 import {runInTransaction} from '../../../server/src/database/runInTransaction';
 import {purgeConcerts} from '../../../server/src/sync/purgedConcerts';
 import {addConcerts} from '../../../test/builders/addConcerts';
@@ -21,13 +22,12 @@ import {
   editConcertFields,
 } from '../../database/mutations/updateConcert';
 import {writeChanges} from '../../database/mutations/writeChanges';
+import {selectAttachments} from '../../database/queries/attachmentQueries';
 import {selectConcerts} from '../../database/queries/concertQueries';
 import {selectRecords} from '../../database/selectRows';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {deleteAttachment} from '../attachments/attachmentMutations';
-import {selectAttachments} from '../attachments/attachmentQueries';
 import {deleteOrphanedFiles} from '../attachments/deleteAttachmentFiles';
-import {importCsv} from '../import/importCsv';
 import {exportArchive} from './exportArchive';
 import {restoreArchive} from './restoreArchive';
 

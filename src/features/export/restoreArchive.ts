@@ -1,11 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import {isEqual, uniqBy} from 'es-toolkit';
-import sql from 'sql-template-tag';
-import {
-  ArchiveError,
-  parseArchiveJson,
-} from '@stublight/domain/archive/archiveFormat';
+import {parseArchiveJson} from '@stublight/domain/archive/archiveFormat';
 import {prepareRestoredRecords} from '@stublight/domain/archive/prepareRestoredRecords';
+import {CodedError} from '@stublight/domain/CodedError';
 import {mergeRecords} from '@stublight/domain/records/mergeRecords';
 import type {
   Attachment,
@@ -15,16 +12,11 @@ import type {
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {storeRecords} from '../../database/mutations/storeRecords';
-import {selectPurgedConcertIds} from '../../database/purgedConcertIds';
-import {
-  selectCount,
-  selectRecords,
-  selectRows,
-  toSqlList,
-} from '../../database/selectRows';
+import {selectRecordsByIds} from '../../database/selectRows';
 import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {RECORDS_FILE_NAME} from './exportArchive';
+import {countStoredConcerts, selectDeletedIds} from './queries/archiveQueries';
 import {restoreAttachments, type OmittedFileCounts} from './restoreAttachments';
 import {runWithTemporaryDirectory} from './shareFiles';
 
@@ -45,24 +37,11 @@ async function extractRecordsJson(
     await zipArchiver.unzipFile(zipUri, directoryUri);
     return await fileStorage.readText(`${directoryUri}/${RECORDS_FILE_NAME}`);
   } catch (error) {
-    throw new ArchiveError(
+    throw new CodedError(
       'invalid_archive',
       `Cannot extract ${RECORDS_FILE_NAME}: ${error}`,
     );
   }
-}
-
-/** Returns the ids of deleted attachments, and of deleted or purged concerts. */
-async function selectDeletedIds(database: Database): Promise<Set<string>> {
-  const deletedRows = await selectRows<{id: string}>(
-    database,
-    sql`select id from concerts where deletedAt is not null
-        union all select id from attachments where deletedAt is not null`,
-  );
-  return new Set([
-    ...deletedRows.map(row => row.id),
-    ...(await selectPurgedConcertIds(database)),
-  ]);
 }
 
 /** Returns the records that are new, and the merges that differ from what is stored. */
@@ -71,10 +50,10 @@ async function mergeWithStoredRecords(
   table: TableName,
   records: SyncedRecord[] = [],
 ): Promise<SyncedRecord[]> {
-  const storedRecords: SyncedRecord[] = await selectRecords(
+  const storedRecords: SyncedRecord[] = await selectRecordsByIds(
     database,
     table,
-    sql`id in ${toSqlList(records.map(record => record.id))}`,
+    records.map(record => record.id),
   );
   const storedRecordsById = new Map(
     storedRecords.map(record => [record.id, record]),
@@ -94,8 +73,6 @@ export function restoreArchive(
   zipUri: string,
 ): Promise<RestoreReport> {
   const {fileStorage} = adapters;
-  const countStoredConcerts = (): Promise<number> =>
-    selectCount(database, sql`select count(*) as count from concerts`);
 
   return runWithTemporaryDirectory(fileStorage, async directoryUri => {
     const archive = parseArchiveJson(
@@ -121,10 +98,11 @@ export function restoreArchive(
           records[table],
         );
 
-      const previousConcertCount = await countStoredConcerts();
+      const previousConcertCount = await countStoredConcerts(database);
       await storeRecords(database, changedRecords);
       return {
-        addedConcertCount: (await countStoredConcerts()) - previousConcertCount,
+        addedConcertCount:
+          (await countStoredConcerts(database)) - previousConcertCount,
         invalidRecordCount: archive.invalidRecordCount,
         addedFileCount: addedAttachments.length,
         ...omittedFileCounts,

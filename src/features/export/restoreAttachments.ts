@@ -1,9 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import {countBy} from 'es-toolkit';
-import sql from 'sql-template-tag';
 import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
-import {selectRows} from '../../database/selectRows';
+import {selectAttachmentKeys} from '../../database/queries/attachmentQueries';
 import type {FileStorage} from '../../platform/FileStorage';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 
@@ -24,10 +23,7 @@ export async function restoreAttachments(
   attachments: Attachment[],
   getArchivedUri: (attachment: Attachment) => string,
 ): Promise<OmittedFileCounts & {addedAttachments: Attachment[]}> {
-  const storedRows = await selectRows<Pick<Attachment, 'id' | 'concertId'>>(
-    database,
-    sql`select id, concertId from attachments where deletedAt is null`,
-  );
+  const storedRows = await selectAttachmentKeys(database);
   const storedIds = new Set(storedRows.map(row => row.id));
   const countsByConcertId = countBy(storedRows, row => row.concertId);
 

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {Tone} from '../../theme/colors';
 
@@ -18,6 +19,7 @@ export function useFileTask(
   runTask: () => Promise<TaskOutcome[] | void>,
 ): FileTask {
   const [isRunning, setIsRunning] = useState(false);
+  const reportUnexpectedError = useErrorReporter();
   const [outcomes, setOutcomes] = useState<TaskOutcome[]>([]);
 
   async function startTask(): Promise<void> {
@@ -26,6 +28,7 @@ export function useFileTask(
     try {
       setOutcomes((await runTask()) ?? []);
     } catch (error) {
+      reportUnexpectedError(error);
       setOutcomes([
         {tone: 'error', message: getErrorMessage(error, 'diaryExport')},
       ]);

@@ -3,12 +3,12 @@ import {
   MAX_SCAN_PIXELS,
   type Extraction,
 } from '@stublight/domain/assistant/extractionSchemas';
-import {ApiError} from '../../store/sendApiRequest';
+import {CodedError} from '@stublight/domain/CodedError';
 import type {AppThunk} from '../../store/storeTypes';
 
 function rethrowAs(code: string): (error: unknown) => never {
   return error => {
-    throw new ApiError(code, String(error));
+    throw new CodedError(code, String(error));
   };
 }
 
@@ -37,6 +37,6 @@ export function scanImage(
     const body = JSON.parse(bodyText);
     if (status === 200) return body;
     const {code, message} = apiErrorBodySchema.parse(body);
-    throw new ApiError(code, message);
+    throw new CodedError(code, message);
   };
 }

@@ -3,9 +3,10 @@ import type {Extraction} from '@stublight/domain/assistant/extractionSchemas';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
+import {getErrorCode} from '../../errors/getErrorCode';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ConcertDraft} from '../../routes';
-import {getErrorCode} from '../../store/getErrorCode';
 import {useIsOnline, useIsPremium} from '../../store/hooks';
 import {useGetExtractionQuotaQuery} from './extractionApi';
 
@@ -27,6 +28,7 @@ interface ExtractionState {
 
 export function useExtraction(): ExtractionState {
   const navigation = useAppNavigation();
+  const reportUnexpectedError = useErrorReporter();
   const showToast = useShowToast();
   const isOnline = useIsOnline();
   const isPremium = useIsPremium();
@@ -61,6 +63,7 @@ export function useExtraction(): ExtractionState {
       if (navigation.isFocused())
         openForm({...extraction, source, ticketImage});
     } catch (error) {
+      reportUnexpectedError(error);
       if (navigation.isFocused()) handleFailure(error, input);
     }
     setIsExtracting(false);

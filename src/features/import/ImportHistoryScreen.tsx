@@ -1,23 +1,12 @@
-import type {Database} from '@nozbe/watermelondb';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import sql from 'sql-template-tag';
-import type {ImportJob} from '@stublight/domain/records/recordTypes';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {selectRecords} from '../../database/selectRows';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {ImportJobCard} from './components/ImportJobCard';
-
-function selectImportJobs(database: Database): Promise<ImportJob[]> {
-  return selectRecords(
-    database,
-    'import_jobs',
-    sql`deletedAt is null order by createdAt desc`,
-  );
-}
+import {selectImportJobs} from './queries/selectImportJobs';
 
 export function ImportHistoryScreen(): ReactElement {
   const {t} = useTranslation('csvImport');

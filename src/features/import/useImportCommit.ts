@@ -1,6 +1,7 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useEffect, useRef, useState} from 'react';
 import type {ImportPlan} from '@stublight/domain/csvImport/plan/planImport';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {usePlatform} from '../../platform/PlatformContext';
 import {commitImport} from './commitImport';
 
@@ -28,6 +29,7 @@ export function useImportCommit(
   onImported: (report: ImportReport) => void,
 ): ImportCommit {
   const database = useDatabase();
+  const reportUnexpectedError = useErrorReporter();
   const {haptics} = usePlatform();
   const [progress, setProgress] = useState<CommitProgress | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -54,7 +56,8 @@ export function useImportCommit(
       if (importJobId === null) return;
       haptics.playSuccess();
       onImported({importJobId, plan});
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(error);
       setHasFailed(true);
     } finally {
       controllerRef.current = null;

@@ -8,7 +8,7 @@ import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useIsPremium} from '../../store/hooks';
 import type {ImportDraft} from './importDraft';
-import {selectDiaryIndex} from './selectDiaryIndex';
+import {selectDiaryIndex} from './queries/selectDiaryIndex';
 
 /** Returns what importing `draft` would do now, or undefined while the diary loads. */
 export function useImportPlan({

@@ -12,7 +12,7 @@ import {MapSkeleton} from './components/MapSkeleton';
 import {MapSummary} from './components/MapSummary';
 import {VenueListView} from './components/VenueListView';
 import {VenueMapView} from './components/VenueMapView';
-import {selectMapData, type MapFilter} from './selectMapData';
+import {selectMapData, type MapFilter} from './queries/selectMapData';
 
 export function MapScreen(): ReactElement {
   const {t} = useTranslation('map');

@@ -9,9 +9,9 @@ import {Card} from '../../components/primitives/Card';
 import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {openDirections} from '../places/openDirections';
 import {CenterMarker} from './components/CenterMarker';
 import {ThemedMap} from './components/ThemedMap';
+import {openDirections} from './openDirections';
 
 const ZOOM = 7;
 

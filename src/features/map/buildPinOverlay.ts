@@ -6,7 +6,7 @@ import {
 } from '../../platform/MapView';
 import type {Theme} from '../../theme/ThemeContext';
 import {getLandColor, MAP_FONTS} from './buildBasemapStyle';
-import type {MapPin} from './selectMapData';
+import type {MapPin} from './queries/selectMapData';
 
 type CirclePaint = NonNullable<CircleLayerSpecification['paint']>;
 

@@ -3,14 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen, ScrollScreen} from '../../components/layout/Screen';
 import type {ScreenProps} from '../../routes';
-import {AppleMusicButton} from '../player/components/AppleMusicButton';
-import {CoverImage} from '../player/components/CoverImage';
-import {SongList} from '../player/components/SongList';
-import {
-  HEADER_COVER_SIZE,
-  SongListHeader,
-} from '../player/components/SongListHeader';
+import {AppleMusicButton} from './components/AppleMusicButton';
+import {CoverImage} from './components/CoverImage';
+import {SongList} from './components/SongList';
 import {SongListFallback} from './components/SongListFallback';
+import {HEADER_COVER_SIZE, SongListHeader} from './components/SongListHeader';
 import {musicApi} from './musicApi';
 
 export function AlbumScreen({route}: ScreenProps<'Album'>): ReactElement {

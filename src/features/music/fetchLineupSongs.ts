@@ -1,5 +1,4 @@
 import {zip} from 'es-toolkit';
-import sql from 'sql-template-tag';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {
   MAX_CATALOG_BATCH_SIZE,
@@ -12,10 +11,13 @@ import {
   type PlaylistDraft,
 } from '@stublight/domain/music/playlistDraft';
 import type {LineupRole} from '@stublight/domain/records/recordTypes';
-import {selectRows, toSqlList} from '../../database/selectRows';
 import type {AppThunk} from '../../store/storeTypes';
-import {matchArtistBatch, selectUnmatchedArtists} from './matchArtists';
+import {matchArtistBatch} from './matchArtists';
 import {musicApi} from './musicApi';
+import {
+  selectMatchedArtists,
+  selectUnmatchedArtists,
+} from './queries/catalogMatchQueries';
 
 export interface LineupArtist {
   id: string;
@@ -37,10 +39,7 @@ function fetchTopSongsByArtistId(
       MAX_CATALOG_BATCH_SIZE,
       batch => dispatch(matchArtistBatch(batch)),
     );
-    const artists = await selectRows<{id: string; catalogId: string}>(
-      database,
-      sql`select id, catalogId from artists where catalogId is not null and id in ${toSqlList(artistIds)}`,
-    );
+    const artists = await selectMatchedArtists(database, artistIds);
     const songLists = await mapInBatches(
       artists.map(artist => artist.catalogId),
       MAX_CATALOG_BATCH_SIZE,

@@ -7,11 +7,8 @@ import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
 import {selectRecords} from '../../database/selectRows';
 import {createStore} from '../../store/createStore';
 import {matchAllArtists} from './matchAllArtists';
-import {
-  matchArtistBatch,
-  selectUnmatchedArtists,
-  setArtistMatch,
-} from './matchArtists';
+import {matchArtistBatch, setArtistMatch} from './matchArtists';
+import {selectUnmatchedArtists} from './queries/catalogMatchQueries';
 
 const api = setUpTestApi();
 

@@ -2,7 +2,8 @@ import {millisecondsInDay} from 'date-fns/constants';
 import {chunk} from 'es-toolkit';
 import {MAX_CATALOG_BATCH_SIZE} from '@stublight/domain/music/catalogSchemas';
 import type {AppThunk} from '../../store/storeTypes';
-import {matchArtistBatch, selectUnmatchedArtists} from './matchArtists';
+import {matchArtistBatch} from './matchArtists';
+import {selectUnmatchedArtists} from './queries/catalogMatchQueries';
 
 const MISSES_KEY = 'catalogArtistMisses';
 const MISS_LIFETIME_MS = 30 * millisecondsInDay;

@@ -1,6 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import {zip} from 'es-toolkit';
-import sql, {empty} from 'sql-template-tag';
 import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 import type {Artist} from '@stublight/domain/records/recordTypes';
 import {
@@ -8,31 +7,12 @@ import {
   planUserEdit,
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import {selectRows, toSqlList} from '../../database/selectRows';
 import type {AppThunk} from '../../store/storeTypes';
 import {musicApi} from './musicApi';
-
-type UnmatchedArtist = Pick<Artist, 'id' | 'name'>;
-
-/**
- * Selects the artists that have never had a match, with the latest concert
- * first. A null `catalogId` with a timestamp is a match that the user removed.
- */
-export function selectUnmatchedArtists(
-  database: Database,
-  artistIds?: string[],
-): Promise<UnmatchedArtist[]> {
-  return selectRows(
-    database,
-    sql`select id, name from artists
-        where catalogId is null and fieldTimestamps not like '%"catalogId"%'
-          ${artistIds ? sql`and id in ${toSqlList(artistIds)}` : empty}
-        order by (
-          select max(startAt) from concert_artists join concerts on concerts.id = concertId
-          where artistId = artists.id
-        ) desc`,
-  );
-}
+import {
+  selectUnmatchedArtists,
+  type UnmatchedArtist,
+} from './queries/catalogMatchQueries';
 
 function toCatalogFields(
   match: CatalogArtist | null,

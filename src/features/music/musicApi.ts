@@ -4,7 +4,10 @@ import type {
   CatalogArtist,
   Song,
 } from '@stublight/domain/music/catalogSchemas';
-import type {SongQuery} from '@stublight/domain/music/playlistSchemas';
+import type {
+  LibraryPlaylist,
+  SongQuery,
+} from '@stublight/domain/music/playlistSchemas';
 import {api} from '../../store/api';
 
 export const musicApi = api.injectEndpoints({
@@ -41,6 +44,12 @@ export const musicApi = api.injectEndpoints({
     }),
     getAlbum: builder.query<Album, string>({
       query: catalogId => ({path: `/music/albums/${catalogId}`}),
+    }),
+    saveLibraryPlaylist: builder.mutation<
+      {playlistId: string},
+      LibraryPlaylist
+    >({
+      query: body => ({path: '/music/playlists', method: 'POST', body}),
     }),
     startMusicLink: builder.mutation<{url: string}, void>({
       query: () => ({path: '/music/link', method: 'POST'}),

@@ -1,4 +1,4 @@
-import {getErrorCode} from '../../store/getErrorCode';
+import {getErrorCode} from '../../errors/getErrorCode';
 import {accountReceived} from '../../store/sessionSlice';
 import type {AppThunk} from '../../store/storeTypes';
 import {premiumApi} from './premiumApi';

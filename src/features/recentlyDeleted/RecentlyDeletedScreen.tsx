@@ -5,8 +5,8 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {PagedList} from '../../components/lists/PagedList';
-import {DeletedConcertCard} from './DeletedConcertCard';
-import {selectDeletedConcertPage} from './selectDeletedConcertPage';
+import {DeletedConcertCard} from './components/DeletedConcertCard';
+import {selectDeletedConcertPage} from './queries/selectDeletedConcertPage';
 
 const RETENTION = {retentionDayCount: PURGE_AFTER_DAYS};
 

@@ -18,7 +18,7 @@ import {AddReminderSheet} from './components/AddReminderSheet';
 import {AddToCalendarRow} from './components/AddToCalendarRow';
 import {PermissionNotice} from './components/PermissionNotice';
 import {ReminderRow} from './components/ReminderRow';
-import {selectReminderSettings} from './reminderQueries';
+import {selectReminderSettings} from './queries/reminderQueries';
 
 export function RemindersSection({
   concert,

@@ -1,7 +1,7 @@
 import {difference} from 'es-toolkit';
 import {createFormatters} from '../../i18n/createFormatters';
 import type {AppThunk} from '../../store/storeTypes';
-import {selectExpectedNotifications} from './selectExpectedNotifications';
+import {selectExpectedNotifications} from './queries/selectExpectedNotifications';
 
 /** Makes the device's notifications match the diary. While signed out it removes them all. */
 export function reconcileNotifications(): AppThunk<Promise<void>> {

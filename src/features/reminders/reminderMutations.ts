@@ -8,7 +8,7 @@ import {
   planUserEdit,
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import {PREFERENCES_ID} from './reminderQueries';
+import {PREFERENCES_ID} from './queries/reminderQueries';
 
 type ReminderKey = Pick<Reminder, 'concertId' | 'offsetMinutes'>;
 

@@ -9,8 +9,8 @@ import {SegmentedControl} from '../../components/primitives/SegmentedControl';
 import type {ScreenProps} from '../../routes';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {ConcertResults} from './components/ConcertResults';
+import {EntityResults} from './components/EntityResults';
 import {FilterBar} from './components/FilterBar';
-import {ProfileResults} from './components/ProfileResults';
 import {SearchEmptyState} from './components/SearchEmptyState';
 import {getActiveKeys} from './filterChips';
 
@@ -67,7 +67,7 @@ export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
           emptyState={emptyState}
         />
       ) : (
-        <ProfileResults
+        <EntityResults
           key={segment}
           query={{table: segment, filter, text}}
           emptyState={emptyState}

@@ -16,7 +16,7 @@ import type {ScreenProps} from '../../routes';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {EditableSetlist} from './components/EditableSetlist';
 import {SongComposer} from './components/SongComposer';
-import {selectSetlistItems} from './setlistQueries';
+import {selectSetlistItems} from './queries/setlistQueries';
 import {useSetlistActions} from './useSetlistActions';
 
 interface SetlistEditorProps {

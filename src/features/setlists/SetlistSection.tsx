@@ -10,7 +10,7 @@ import {Card} from '../../components/primitives/Card';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {SetlistCard} from './components/SetlistCard';
-import {selectConcertSetlists} from './setlistQueries';
+import {selectConcertSetlists} from './queries/setlistQueries';
 
 export function SetlistSection({
   concert,

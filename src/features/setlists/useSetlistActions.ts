@@ -11,7 +11,7 @@ import {
   planSetlistOrder,
 } from '../../database/mutations/setlistChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import {selectSetlistItems, type SetlistKey} from './setlistQueries';
+import {selectSetlistItems, type SetlistKey} from './queries/setlistQueries';
 
 /** Each action saves at once, and resolves with whether it succeeded. */
 export interface SetlistActions {

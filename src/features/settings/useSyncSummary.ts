@@ -1,12 +1,12 @@
 import type {IconName} from '../../components/primitives/Icon';
+import {
+  countUnsyncedItems,
+  type UnsyncedCount,
+} from '../../database/queries/unsyncedQueries';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useAppSelector} from '../../store/hooks';
 import type {RootState} from '../../store/storeTypes';
 import type {Tone} from '../../theme/colors';
-import {
-  countUnsyncedItems,
-  type UnsyncedCount,
-} from '../account/unsyncedQueries';
 
 const STATUS_STYLES = {
   expired: {icon: 'account-alert-outline', tone: 'warning'},

@@ -1,8 +1,6 @@
-import type {Database} from '@nozbe/watermelondb';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import sql from 'sql-template-tag';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
@@ -11,26 +9,16 @@ import {Button} from '../../components/primitives/Button';
 import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {selectCount} from '../../database/selectRows';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps} from '../../routes';
 import {useIsOnline} from '../../store/hooks';
 import {SCREEN_GUTTER} from '../../theme/metrics';
+import {countPlaylistTracks} from '../music/queries/playlistQueries';
 import {useMusicAvailability} from '../music/useMusicAvailability';
 import {ShareableTicket} from './components/ShareableTicket';
 import {SharedNotice} from './SharedNotice';
 import {useTicketSharing} from './useTicketSharing';
-
-function countPlaylistTracks(
-  database: Database,
-  concertId: string,
-): Promise<number> {
-  return selectCount(
-    database,
-    sql`select count(*) as count from playlist_tracks where concertId = ${concertId} and deletedAt is null`,
-  );
-}
 
 function ShareConcertContent({
   concert,

@@ -5,6 +5,7 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {useFormatters} from '../../i18n/useFormatters';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useSyncNow} from '../../sync/RecordSyncProvider';
@@ -22,6 +23,7 @@ export function useTicketSharing(
   ticketRef: RefObject<View | null>,
 ): [(mode: ShareMode) => Promise<void>, SharingState] {
   const {t} = useTranslation('sharing');
+  const reportUnexpectedError = useErrorReporter();
   const {formatConcertDate} = useFormatters();
   const {shareSheet, viewCapture} = usePlatform();
   const syncNow = useSyncNow();
@@ -57,6 +59,7 @@ export function useTicketSharing(
       });
       setState({});
     } catch (error) {
+      reportUnexpectedError(error);
       setState({error});
     }
   }

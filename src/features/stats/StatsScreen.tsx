@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {StatsContent} from './components/StatsContent';
-import {selectStats} from './selectStats';
+import {selectStats} from './queries/selectStats';
 
 export function StatsScreen(): ReactElement {
   const {t} = useTranslation('stats');

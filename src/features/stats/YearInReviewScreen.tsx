@@ -6,6 +6,7 @@ import {useShowToast} from '../../components/feedback/ToastProvider';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Button} from '../../components/primitives/Button';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ScreenProps} from '../../routes';
 import {useIsPremium} from '../../store/hooks';
@@ -13,13 +14,14 @@ import {RADII} from '../../theme/metrics';
 import {DarkThemeScope} from '../../theme/ThemeContext';
 import {LockedYear} from './components/LockedYear';
 import {YearPoster} from './components/YearPoster';
-import {selectStats} from './selectStats';
+import {selectStats} from './queries/selectStats';
 
 export function YearInReviewScreen({
   route,
 }: ScreenProps<'YearInReview'>): ReactElement {
   const {year} = route.params;
   const {t} = useTranslation('stats', {keyPrefix: 'review'});
+  const reportUnexpectedError = useErrorReporter();
   const {viewCapture, shareSheet} = usePlatform();
   const showToast = useShowToast();
   const isPremium = useIsPremium();
@@ -35,7 +37,8 @@ export function YearInReviewScreen({
       await shareSheet.shareContent({
         file: {uri, mime: 'image/png', fileName: `stublight-${year}.png`},
       });
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(error);
       showToast({message: t('shareFailed')});
     }
     setIsSharing(false);

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import type {Stats} from './selectStats';
+import type {Stats} from './queries/selectStats';
 
 /** Returns a function that opens Search on the counted concerts that also match `filter`. */
 export function useOpenConcerts({

@@ -6,7 +6,7 @@ import {useFormatters} from '../../i18n/useFormatters';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAccount} from '../../store/hooks';
 import {useSessionTask} from '../../sync/useSessionTask';
-import {selectDiarySnapshot} from './selectDiarySnapshot';
+import {selectDiarySnapshot} from './queries/selectDiarySnapshot';
 
 const SOURCE_TABLES: TableName[] = [
   'concerts',

@@ -4,7 +4,7 @@ import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {SearchField} from '../../components/forms/SearchField';
 import {ListCard} from '../../components/primitives/ListCard';
 import {Sheet, type SheetState} from '../../components/sheets/Sheet';
-import {ArtistSuggestions} from '../concertForm/components/ArtistSuggestions';
+import {ArtistSuggestions} from '../music/ArtistSuggestions';
 import {useWishlistActions} from './useWishlistActions';
 
 export function AddToWishlistSheet(sheetState: SheetState): ReactElement {

@@ -9,8 +9,8 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
 import {useIsFirstSync} from '../../store/hooks';
+import {WishlistEntryMenu} from './components/WishlistEntryMenu';
 import {useWishlistActions} from './useWishlistActions';
-import {WishlistEntryMenu} from './WishlistEntryMenu';
 
 interface WishlistProps {
   /** Undefined while loading. */

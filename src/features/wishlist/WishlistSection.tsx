@@ -5,8 +5,8 @@ import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import {useSheet} from '../../components/sheets/useSheet';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
+import {WishlistNoteSheet} from './components/WishlistNoteSheet';
 import {useWishlistActions} from './useWishlistActions';
-import {WishlistNoteSheet} from './WishlistNoteSheet';
 
 export function WishlistSection({entry}: {entry: WishlistEntry}): ReactElement {
   const {t} = useTranslation('wishlist');

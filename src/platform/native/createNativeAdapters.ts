@@ -2,6 +2,7 @@ import BootSplash from 'react-native-bootsplash';
 import EncryptedStorage from 'react-native-encrypted-storage';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {PlatformAdapters} from '../PlatformAdapters';
+import type {SystemPresentation} from '../SystemPresentation';
 import {createNativeAudioPlayer} from './createNativeAudioPlayer';
 import {createNativeBilling} from './createNativeBilling';
 import {createNativeCrashReporter} from './createNativeCrashReporter';
@@ -24,7 +25,10 @@ import {NativeMapView} from './NativeMapView';
 import {NativePdfView} from './NativePdfView';
 import {NativeWebView} from './NativeWebView';
 
-export function createNativeAdapters(): PlatformAdapters {
+export function createNativeAdapters({
+  notificationStyle,
+  renderAndroidWidget,
+}: SystemPresentation): PlatformAdapters {
   return {
     createDatabaseAdapter: createNativeDatabaseAdapter,
     hideLaunchScreen: () => BootSplash.hide({fade: true}),
@@ -41,8 +45,8 @@ export function createNativeAdapters(): PlatformAdapters {
     viewCapture: createNativeViewCapture(),
     zipArchiver: createNativeZipArchiver(),
     audioPlayer: createNativeAudioPlayer(),
-    notifier: createNativeNotifier(),
-    snapshotPublisher: createNativeSnapshotPublisher(),
+    notifier: createNativeNotifier(notificationStyle),
+    snapshotPublisher: createNativeSnapshotPublisher(renderAndroidWidget),
     billing: createNativeBilling(),
     identityProvider: createNativeIdentityProvider(),
     crashReporter: createNativeCrashReporter(),

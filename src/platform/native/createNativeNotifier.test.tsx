@@ -53,9 +53,10 @@ function loadNotifier(platform, settings = {}) {
   NativeModules.NotifeeApiModule = notifeeModule;
   NativeModules.NativeLiveActivities =
     platform === 'ios' ? liveActivities : null;
+  const {systemPresentation} = jest.requireActual('../../systemPresentation');
   const notifier = jest
     .requireActual('./createNativeNotifier')
-    .createNativeNotifier();
+    .createNativeNotifier(systemPresentation.notificationStyle);
   return {notifier, notifeeModule, liveActivities, DeviceEventEmitter};
 }
 

@@ -2,6 +2,7 @@ import notifee from '@notifee/react-native';
 import {millisecondsInHour} from 'date-fns/constants';
 import {openSettings} from 'react-native-permissions';
 import type {Notifier} from '../Notifier';
+import type {NotificationStyle} from '../SystemPresentation';
 import {
   getNotificationPermission,
   requestNotificationPermission,
@@ -14,11 +15,11 @@ import NativeLiveActivities from './specs/NativeLiveActivities';
 const MAX_ACTIVITY_DURATION_MS = 8 * millisecondsInHour;
 
 /** A countdown is a Live Activity on iOS. Notifee shows everything else. */
-export function createNativeNotifier(): Notifier {
+export function createNativeNotifier(style: NotificationStyle): Notifier {
   return {
     schedule(id, fireAt, content): Promise<void> {
       if (content.kind === 'reminder' || !NativeLiveActivities)
-        return scheduleWithNotifee(id, fireAt, content);
+        return scheduleWithNotifee(id, fireAt, content, style);
       return NativeLiveActivities.requestActivity(
         JSON.stringify({
           ...content,

@@ -4,11 +4,11 @@ import {Pool} from 'pg';
 import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
 import {writeDemoDiary} from '../../../dev/demo/writeDemoDiary';
 import {grantPremium} from '../../../dev/grantPremium';
+import {createSession} from '../../../server/src/auth/sessions';
 import {
   findOrCreateUserId,
   getAccount,
-} from '../../../server/src/account/accounts';
-import {createSession} from '../../../server/src/auth/sessions';
+} from '../../../server/src/users/accounts';
 import {addConcerts} from '../../builders/addConcerts';
 
 export {expect};

@@ -1,4 +1,4 @@
-import {sendApiRequest} from '../../../src/store/sendApiRequest';
+import {sendApiRequest} from '../../../src/http/sendApiRequest';
 import {createAttachmentDevice} from '../../app/createAttachmentDevice';
 import {addSetlist} from '../../builders/addSetlist';
 import {pressButton} from './actions';

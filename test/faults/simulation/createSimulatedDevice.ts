@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 import {createSqlJsAdapter} from '../../../dev/database/createSqlJsAdapter';
 import {createDatabase} from '../../../src/database/createDatabase';
-import {syncRecords} from '../../../src/sync/syncRecords';
+import {syncRecords} from '../../../src/database/replication/syncRecords';
 
 class InjectedFault extends Error {}
 

@@ -1,9 +1,9 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {isEqual, sortBy} from 'es-toolkit';
-import {findOrCreateUserId} from '../../../server/src/account/accounts';
 import {createSession} from '../../../server/src/auth/sessions';
 import {runInTransaction} from '../../../server/src/database/runInTransaction';
 import {purgeConcerts} from '../../../server/src/sync/purgedConcerts';
+import {findOrCreateUserId} from '../../../server/src/users/accounts';
 import {createSyncTransport} from '../../../src/sync/syncTransport';
 import {createUniqueEmail} from '../../server/testApi';
 import {createRandomSource} from './createRandomSource';

@@ -3,9 +3,9 @@ import {format} from 'date-fns/format';
 import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import fc from 'fast-check';
+import {parseTimes} from '../../time/parseTimes';
 import {detectDateOrder} from './detectDateOrder';
 import {parseDate} from './parseDate';
-import {parseTimes} from './parseTimes';
 
 const DAY_FIRST = {order: 'dayFirst', maxYear: 2031};
 const MONTH_FIRST = {order: 'monthFirst', maxYear: 2031};

@@ -1,4 +1,4 @@
-import {padTwoDigits} from './parseTimes';
+import {padTwoDigits} from '../../time/parseTimes';
 import type {DateToken, TokenizedDate} from './tokenizeDate';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;

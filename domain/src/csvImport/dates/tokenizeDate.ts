@@ -1,5 +1,5 @@
 import {normalizeText} from '../../text/normalizeText';
-import {extractTimes} from './parseTimes';
+import {extractTimes} from '../../time/parseTimes';
 
 export interface DateToken {
   /** The meaning of a `number` depends on its position and on the column's date order. */

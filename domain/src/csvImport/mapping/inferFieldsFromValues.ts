@@ -8,14 +8,14 @@ import {
   hasMostly,
   isCityAndRegion,
   isNumberText,
-  type ColumnProfile,
-} from './columnProfile';
+  type ColumnSummary,
+} from './columnSummary';
 import type {ImportField} from './importFields';
 
 const VENUE_WORD_PATTERN =
   /\b(academy|amphitheat(er|re)|arena|auditorium|ballroom|bar|cent(er|re)|chapel|club|forum|garden|hall|halle|lounge|palace|park|pavilion|sala|salle|stadium|theat(er|re))\b/;
 
-function isRatingColumn(column: ColumnProfile): boolean {
+function isRatingColumn(column: ColumnSummary): boolean {
   const isRowCounter = column.samples.every(
     (value, index) => Number(value) === index + 1,
   );
@@ -24,7 +24,7 @@ function isRatingColumn(column: ColumnProfile): boolean {
   );
 }
 
-export function isDateColumn(column: ColumnProfile): boolean {
+export function isDateColumn(column: ColumnSummary): boolean {
   return (
     hasMostly(column, isDateText) &&
     column.samples.some(value => !/^\d+([.,]\d+)?$/.test(value))
@@ -38,7 +38,7 @@ function isCountryText(value: string): boolean {
   );
 }
 
-function inferFormattedField(column: ColumnProfile): ImportField | null {
+function inferFormattedField(column: ColumnSummary): ImportField | null {
   if (hasMostly(column, value => /^[$£€¥]\s?\d|\d\s?[$£€¥]$/.test(value)))
     return 'price';
   if (hasMostly(column, value => /^\d{1,2}:\d\d/.test(value)))
@@ -61,15 +61,15 @@ function isNameText(value: string): boolean {
   );
 }
 
-function countVenueWords({samples}: ColumnProfile): number {
+function countVenueWords({samples}: ColumnSummary): number {
   return uniq(samples).filter(value =>
     VENUE_WORD_PATTERN.test(normalizeText(value)),
   ).length;
 }
 
 function isBesideRegionOrCountry(
-  column: ColumnProfile,
-  columns: ColumnProfile[],
+  column: ColumnSummary,
+  columns: ColumnSummary[],
 ): boolean {
   const index = columns.indexOf(column);
   return [columns[index - 1], columns[index + 1]].some(
@@ -83,8 +83,8 @@ function isBesideRegionOrCountry(
  * venue, or a country beside it marks another as the city.
  */
 export function inferFieldsFromValues(
-  columns: ColumnProfile[],
-): ColumnProfile[] {
+  columns: ColumnSummary[],
+): ColumnSummary[] {
   const formattedColumns = columns.map(column => ({
     ...column,
     field: inferFormattedField(column),
@@ -101,7 +101,7 @@ export function inferFieldsFromValues(
     textColumns.filter(column => column !== venueColumn),
     [column => Number(isBesideRegionOrCountry(column, formattedColumns))],
   );
-  const textFields = new Map<ColumnProfile | undefined, ImportField>([
+  const textFields = new Map<ColumnSummary | undefined, ImportField>([
     [venueColumn, 'venue'],
     [artistColumn, 'artist'],
     [cityColumn, 'city'],

@@ -1,18 +1,18 @@
+import {parseCoordinates} from '../../places/parseCoordinates';
+import {parseTimes} from '../../time/parseTimes';
 import {isDateText} from '../dates/parseDate';
-import {parseTimes} from '../dates/parseTimes';
 import type {CsvTable} from '../table/readCsvTable';
-import {parseCoordinates} from '../values/parseCoordinates';
 import {parseFlag, parseRole} from '../values/parseFlag';
 import {isRegion} from '../values/parseLocation';
 import {parseRating} from '../values/parseRating';
 import {parseStatus} from '../values/parseStatus';
 import {
-  buildColumnProfiles,
+  buildColumnSummaries,
   hasMostly,
   isCityAndRegion,
   isNumberText,
-  type ColumnProfile,
-} from './columnProfile';
+  type ColumnSummary,
+} from './columnSummary';
 import {
   ARTIST_FIELDS,
   REPEATABLE_FIELDS,
@@ -26,7 +26,7 @@ const isRoleName = (value: string): boolean =>
   /^(co-?)?(headlin(e|er|ing)|main|support|open(er|ing))( act)?$/i.test(value);
 
 /** Corrects a header's field where the values show that the header means something else. */
-function refineField(column: ColumnProfile): ImportField | null {
+function refineField(column: ColumnSummary): ImportField | null {
   if (hasMostly(column, isRoleName)) return 'role';
   const {field, header, samples} = column;
   switch (field) {
@@ -97,16 +97,16 @@ function refineField(column: ColumnProfile): ImportField | null {
   }
 }
 
-function hasField(columns: ColumnProfile[], ...fields: ImportField[]): boolean {
+function hasField(columns: ColumnSummary[], ...fields: ImportField[]): boolean {
   return columns.some(({field}) => field !== null && fields.includes(field));
 }
 
 /** Gives `field` to the first candidate, if no column has it. */
 function fillMissingField(
-  columns: ColumnProfile[],
+  columns: ColumnSummary[],
   field: ImportField,
-  isCandidate: (column: ColumnProfile) => boolean,
-): ColumnProfile[] {
+  isCandidate: (column: ColumnSummary) => boolean,
+): ColumnSummary[] {
   const candidate = hasField(columns, field)
     ? undefined
     : columns.find(isCandidate);
@@ -115,7 +115,7 @@ function fillMissingField(
   );
 }
 
-function fillRequiredFields(columns: ColumnProfile[]): ColumnProfile[] {
+function fillRequiredFields(columns: ColumnSummary[]): ColumnSummary[] {
   const withDate = fillMissingField(
     columns,
     'date',
@@ -141,8 +141,8 @@ function fillRequiredFields(columns: ColumnProfile[]): ColumnProfile[] {
 
 /** Corrects the fields whose meaning depends on the other columns. */
 function refineFieldInContext(
-  column: ColumnProfile,
-  columns: ColumnProfile[],
+  column: ColumnSummary,
+  columns: ColumnSummary[],
 ): ImportField | null {
   const {field, header} = column;
   const otherColumns = columns.filter(other => other !== column);
@@ -171,8 +171,8 @@ function refineFieldInContext(
 
 /** Unnamed columns after an artist column hold more artists. */
 function extendArtistColumn(
-  column: ColumnProfile,
-  columns: ColumnProfile[],
+  column: ColumnSummary,
+  columns: ColumnSummary[],
 ): ImportField | null {
   if (column.header !== '' || !hasMostly(column, value => !isNumberText(value)))
     return column.field;
@@ -184,34 +184,34 @@ function extendArtistColumn(
 }
 
 /** Among the columns of one field, an exact header beats a keyword, and then the first with values wins. */
-function dropRivalField(
-  column: ColumnProfile,
-  columns: ColumnProfile[],
+function dropDuplicateField(
+  column: ColumnSummary,
+  columns: ColumnSummary[],
 ): ImportField | null {
   const {field} = column;
   if (field === null) return null;
-  const rivals = columns.filter(other => other.field === field);
+  const sameFieldColumns = columns.filter(other => other.field === field);
   if (REPEATABLE_FIELDS.includes(field) && field !== 'artist') return field;
-  const exactRivals = rivals.filter(
+  const exactHeaderColumns = sameFieldColumns.filter(
     ({header}) => header === '' || matchExactHeader(header) !== null,
   );
-  const finalists = exactRivals.some(({header}) => header !== '')
-    ? exactRivals
-    : rivals;
-  if (field === 'artist') return finalists.includes(column) ? field : null;
+  const candidates = exactHeaderColumns.some(({header}) => header !== '')
+    ? exactHeaderColumns
+    : sameFieldColumns;
+  if (field === 'artist') return candidates.includes(column) ? field : null;
   return column ===
-    (finalists.find(({samples}) => samples.length > 0) ?? finalists[0])
+    (candidates.find(({samples}) => samples.length > 0) ?? candidates[0])
     ? field
     : null;
 }
 
 function applyRule(
-  columns: ColumnProfile[],
+  columns: ColumnSummary[],
   getField: (
-    column: ColumnProfile,
-    columns: ColumnProfile[],
+    column: ColumnSummary,
+    columns: ColumnSummary[],
   ) => ImportField | null,
-): ColumnProfile[] {
+): ColumnSummary[] {
   return columns.map(column => ({...column, field: getField(column, columns)}));
 }
 
@@ -219,12 +219,12 @@ function applyRule(
 export function suggestFields(table: CsvTable): (ImportField | null)[] {
   if (table.isDiaryExport) return table.headers.map(matchExactHeader);
   const namedColumns = fillRequiredFields(
-    applyRule(buildColumnProfiles(table), refineField),
+    applyRule(buildColumnSummaries(table), refineField),
   );
   const columns = hasField(namedColumns, 'artist', 'venue')
     ? namedColumns
     : inferFieldsFromValues(namedColumns);
-  return [refineFieldInContext, extendArtistColumn, dropRivalField]
+  return [refineFieldInContext, extendArtistColumn, dropDuplicateField]
     .reduce(applyRule, columns)
     .map(column => column.field);
 }

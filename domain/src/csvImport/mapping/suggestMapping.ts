@@ -4,7 +4,7 @@ import {DEFAULT_DATE_ORDER} from '../dates/resolveDate';
 import {suggestSeparators} from '../names/separators';
 import {getColumnValues, type CsvTable} from '../table/readCsvTable';
 import {countValues} from '../values/countValues';
-import {detectCurrency} from '../values/parsePrice';
+import {detectCurrency} from '../values/detectCurrency';
 import {detectRatingScale} from '../values/parseRating';
 import {parseStatus} from '../values/parseStatus';
 import {detectBlankValues} from '../values/placeholders';

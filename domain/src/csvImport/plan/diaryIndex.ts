@@ -4,7 +4,7 @@ import {
   getConcertIdentity,
   type ConcertIdentity,
 } from '../../concerts/duplicateKey';
-import {deriveArtistId, deriveVenueId} from '../../records/nameIds';
+import {deriveArtistId, deriveVenueId} from '../../concerts/nameIds';
 import type {NameNormalizer} from './groupRows';
 
 /** The normalized name of a merged artist or venue, and of the record that it is merged into. */

@@ -61,7 +61,7 @@ test('does not group rows whose day is unknown', () => {
   ).toEqual([['Low'], ['Beak']]);
 });
 
-test('does not group namesake venues in different cities', () => {
+test('does not group same-name venues in different cities', () => {
   expect(
     getLineups(
       planSameDate('Artist,City', ['Low,London', 'Beak,Oslo', 'Slint,']),

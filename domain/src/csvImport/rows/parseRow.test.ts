@@ -48,6 +48,7 @@ test.each([
     '51.53,-0.14',
     {lat: 51.53, lng: -0.14, locationPrecision: 'exact'},
   ],
+  ['GPS', '"1.57W, 53.81N"', {lat: 53.81, lng: -1.57}],
   ['GPS', '"51.53 N, 0.14 W"', {lat: 51.53, lng: -0.14}],
   ['Start,End', '7:30 PM,11pm', {time: '19:30', endTime: '23:00'}],
   ['Favorite', 'Yes.', {favourite: true}],

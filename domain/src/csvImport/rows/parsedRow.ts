@@ -16,7 +16,7 @@ export interface RowError {
   field: RequiredField;
 }
 
-/** A fault that does not cost the row. */
+/** A non-fatal parse error: the row is still imported. */
 export interface RowWarning {
   code:
     | 'unreadable'

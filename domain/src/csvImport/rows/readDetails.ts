@@ -1,28 +1,30 @@
 import type {ConcertInput} from '../../concerts/concertInput';
 import {hasKnownDay, parsePartialDate} from '../../concerts/concertSchedule';
+import {parseCurrency, parsePrice} from '../../money/parsePrice';
 import type {ConcertStatus} from '../../records/recordTypes';
-import {isBareEveningTime, toEveningTimes} from '../dates/eveningTimes';
+import {parseTimes} from '../../time/parseTimes';
 import type {ParsedDate} from '../dates/parseDate';
-import {parseTimes} from '../dates/parseTimes';
 import type {ImportMapping} from '../mapping/importMapping';
-import {parseCurrency, parsePrice} from '../values/parsePrice';
 import {parseRating} from '../values/parseRating';
 import type {RowReader} from './RowReader';
+
+function readTimeText(
+  reader: RowReader,
+  field: 'startTime' | 'endTime',
+): string | null {
+  return reader.parseOptional(field, text => (parseTimes(text) ? text : null));
+}
 
 export function readTimes(
   reader: RowReader,
   {date, times}: ParsedDate,
 ): Pick<ConcertInput, 'startTime' | 'endTime'> {
-  const startTimes = reader.parseOptional('startTime', parseTimes) ?? times;
-  const endTime =
-    reader.parseOptional('endTime', parseTimes)?.[0] ?? startTimes[1] ?? null;
-  const startTime = hasKnownDay(parsePartialDate(date))
-    ? (startTimes[0] ?? null)
-    : null;
-  if (startTime === null) return {startTime, endTime: null};
-  return isBareEveningTime(reader.getText('startTime'))
-    ? toEveningTimes(startTime, endTime)
-    : {startTime, endTime};
+  const startText = readTimeText(reader, 'startTime') ?? times.join(', ');
+  const endText = readTimeText(reader, 'endTime') ?? '';
+  if (startText === '' || !hasKnownDay(parsePartialDate(date)))
+    return {startTime: null, endTime: null};
+  const [startTime = null, ...endTimes] = parseTimes(startText, endText) ?? [];
+  return {startTime, endTime: endTimes.at(-1) ?? null};
 }
 
 export function readStatus(
@@ -55,7 +57,7 @@ export function readPrice(
   mapping: ImportMapping,
 ): ReturnType<typeof parsePrice> {
   const currency = reader.parseOptional('currency', text =>
-    parseCurrency(text, mapping.currency),
+    parseCurrency(text.toUpperCase(), mapping.currency),
   );
   return reader.parseOptional('price', text =>
     parsePrice(text, currency ?? mapping.currency),
@@ -76,7 +78,7 @@ interface TitleSources {
   isDateRange: boolean;
 }
 
-/** An event name is the festival's if it says so or spans days, and otherwise the tour's, unless it only repeats the bill. */
+/** An event name is the festival's if it says so or spans days, and otherwise the tour's, unless it only repeats the lineup. */
 export function readTitles(
   reader: RowReader,
   {flaggedFestivalName, firstArtistName, isDateRange}: TitleSources,

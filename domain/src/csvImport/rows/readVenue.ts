@@ -1,10 +1,10 @@
 import type {VenueInput} from '../../concerts/concertInput';
-import {isKnownTimezone} from '../../time/timezones';
 import {
   parseCoordinates,
   parseLatitude,
   parseLongitude,
-} from '../values/parseCoordinates';
+} from '../../places/parseCoordinates';
+import {isKnownTimezone} from '../../time/timezones';
 import type {Location} from '../values/parseLocation';
 import type {RowReader} from './RowReader';
 

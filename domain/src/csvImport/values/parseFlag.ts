@@ -16,7 +16,7 @@ export function parseFlag(text: string): boolean | null {
   return FALSE_PATTERN.test(word) ? false : null;
 }
 
-/** Reads a role's name, a headliner flag, or a position on the bill where 1 is the headliner. */
+/** Reads a role's name, a headliner flag, or a position in the lineup where 1 is the headliner. */
 export function parseRole(text: string): LineupRole | null {
   const flag = parseFlag(text);
   if (flag !== null) return flag ? 'headliner' : 'support';

@@ -1,5 +1,5 @@
 import {MAX_RATING} from '../../limits';
-import {parseDecimal} from './parseDecimal';
+import {parseDecimal} from '../../text/parseDecimal';
 
 export const RATING_SCALES = [5, 10] as const;
 export type RatingScale = (typeof RATING_SCALES)[number];

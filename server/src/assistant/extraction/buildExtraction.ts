@@ -14,7 +14,8 @@ import {
   MAX_LINEUP_SIZE,
   MAX_NAME_LENGTH,
 } from '@stublight/domain/limits';
-import {toMinorUnits} from '@stublight/domain/money';
+import {isCurrencyCode} from '@stublight/domain/money/currencies';
+import {toMinorUnits} from '@stublight/domain/money/minorUnits';
 import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
 import type {Queryable} from '../../database/createPool';
 import type {CatalogContext} from '../../music/catalogContext';
@@ -49,7 +50,7 @@ function toSchedule({date, startTime}: ConcertFacts, today: string): Values {
 }
 
 function toPrice({price}: ConcertFacts): Values {
-  if (price === null || !/^[A-Z]{3}$/.test(price.currency)) return {};
+  if (price === null || !isCurrencyCode(price.currency)) return {};
   const {amount, currency} = price;
   return keepIfValid({
     priceMinorUnits: toMinorUnits(amount, currency),

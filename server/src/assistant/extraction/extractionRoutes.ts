@@ -8,10 +8,10 @@ import {
   scanQuerySchema,
   type Extraction,
 } from '@stublight/domain/assistant/extractionSchemas';
-import {getPremiumStatus} from '../../billing/premiumStatus';
 import {HttpError} from '../../http/HttpError';
 import {getCatalogContext} from '../../music/catalogContext';
 import {isMusicConfigured} from '../../music/musicConfig';
+import {getPremiumStatus} from '../../users/premiumStatus';
 import type {
   AssistantProvider,
   ConcertFacts,

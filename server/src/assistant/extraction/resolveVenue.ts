@@ -13,7 +13,7 @@ import {
   toVenueKey,
   toVenueWords,
 } from '../../places/searchKeys';
-import {selectUsualPlaces} from '../../places/usualPlaces';
+import {selectVisitedPlaces} from '../../places/visitedPlaces';
 import {selectDiaryVenues} from '../diaryNames';
 
 /** A part that the input does not state is empty. */
@@ -47,7 +47,7 @@ async function locatePlace(
   return locateVenue(
     database,
     {name, city, region, country: ''},
-    await selectUsualPlaces(database, userId),
+    await selectVisitedPlaces(database, userId),
   );
 }
 

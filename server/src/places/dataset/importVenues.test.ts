@@ -45,7 +45,7 @@ test('refines a bundled venue and keeps its placeId', async () => {
   ]);
 });
 
-test('does not refine a bundled venue from a namesake in another city', async () => {
+test('does not refine a bundled venue from a homonym in another city', async () => {
   await importVenue({name: 'Roundhouse'});
 
   expect(await searchVenues(pool, 'roundhouse', [])).toMatchObject([

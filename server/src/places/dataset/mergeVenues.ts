@@ -14,15 +14,15 @@ export function mergeVenues(
   const mergedIds = new Set<string>();
 
   const refinedVenues = bundledVenues.map(venue => {
-    const namesakes = (exactVenuesByCountry[venue.countryCode] ?? []).filter(
+    const nameMatches = (exactVenuesByCountry[venue.countryCode] ?? []).filter(
       exactVenue =>
         exactVenue.nameKeys.some(key => venue.nameKeys.includes(key)) &&
         isInSameMetro(exactVenue, venue),
     );
     // Another venue may now have the former name, so the current name decides first.
     const match =
-      namesakes.find(({nameKeys}) => nameKeys[0] === venue.nameKeys[0]) ??
-      namesakes[0];
+      nameMatches.find(({nameKeys}) => nameKeys[0] === venue.nameKeys[0]) ??
+      nameMatches[0];
     if (match === undefined) return venue;
     mergedIds.add(match.placeId);
     return {

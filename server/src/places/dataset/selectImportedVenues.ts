@@ -46,10 +46,10 @@ export async function selectImportedVenues(
 
   const venues = [];
   for (const row of rows) {
-    const namesakes =
+    const nameMatches =
       citiesByName[`${row.country_code} ${toSearchKey(row.city)}`];
     const city =
-      namesakes?.find(namesake => isInSameMetro(namesake, row)) ??
+      nameMatches?.find(nameMatch => isInSameMetro(nameMatch, row)) ??
       (await selectNearestCity(database, row));
     venues.push(toPlaceVenue(row, city));
   }

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {UnsyncedNotice} from '../../../components/feedback/UnsyncedNotice';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {countUnsyncedItems} from '../../../database/queries/unsyncedQueries';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {sessionEnded} from '../../../store/sessionSlice';
-import {revokeToken} from '../../auth/revokeToken';
-import {countUnsyncedItems} from '../unsyncedQueries';
-import {UnsyncedNotice} from './UnsyncedNotice';
+import {revokeToken} from '../revokeToken';
 
 export function SignOutRow(): ReactElement {
   const {t} = useTranslation('account', {keyPrefix: 'signOut'});

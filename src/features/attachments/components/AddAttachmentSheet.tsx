@@ -9,6 +9,7 @@ import {ActionSheet} from '../../../components/sheets/ActionSheet';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import type {SheetState} from '../../../components/sheets/Sheet';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {useErrorReporter} from '../../../errors/ErrorReporterContext';
 import type {PickedFile} from '../../../platform/PickedFile';
 import {usePlatform} from '../../../platform/PlatformContext';
 import type {AddFiles} from '../useAddAttachments';
@@ -43,6 +44,7 @@ export function AddAttachmentSheet({
   ...sheetState
 }: SheetState & {onPick: AddFiles}): ReactElement {
   const {t} = useTranslation('attachments');
+  const reportUnexpectedError = useErrorReporter();
   const {imagePicker, documentPicker} = usePlatform();
   const showToast = useShowToast();
   const [cameraSheet, openCameraSheet] = useSheet();
@@ -73,7 +75,8 @@ export function AddAttachmentSheet({
   }: Pick<Source, 'picker' | 'kind'>): Promise<void> {
     try {
       await onPick(await pickFiles(picker), kind);
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(error);
       showToast({message: t('pickFailed')});
     }
   }

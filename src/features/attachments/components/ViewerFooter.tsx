@@ -7,6 +7,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Icon} from '../../../components/primitives/Icon';
 import {IconButton} from '../../../components/primitives/IconButton';
+import {useErrorReporter} from '../../../errors/ErrorReporterContext';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useAppDispatch} from '../../../store/hooks';
@@ -27,6 +28,7 @@ export function ViewerFooter({
   onStep,
 }: ViewerFooterProps): ReactElement {
   const {t} = useTranslation('attachments');
+  const reportUnexpectedError = useErrorReporter();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {shareSheet} = usePlatform();
@@ -39,6 +41,7 @@ export function ViewerFooter({
       const uri = await dispatch(ensureAttachmentFile(attachment));
       await shareSheet.shareContent({file: {uri, mime, fileName}});
     } catch (error) {
+      reportUnexpectedError(error);
       showToast({message: getErrorMessage(error, 'attachments')});
     }
   }

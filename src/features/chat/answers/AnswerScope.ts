@@ -3,7 +3,7 @@ import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import type {Formatters} from '../../../i18n/createFormatters';
-import type {ResolvedName} from './resolveName';
+import type {ResolvedName} from '../queries/resolveName';
 
 /** `text` marks its key facts with `<b>` and `</b>`. */
 export type Answer = Pick<ChatMessage, 'text' | 'citedConcertIds'>;

@@ -6,9 +6,9 @@ import {planSetlistCreation} from '../../../database/mutations/setlistChanges';
 import {writeChanges} from '../../../database/mutations/writeChanges';
 import {selectConcert} from '../../../database/queries/concertQueries';
 import {createFormatters} from '../../../i18n/createFormatters';
+import {selectDiaryNames} from '../queries/selectDiaryNames';
 import {answerHistoryQuery} from './answerHistoryQuery';
 import {removeEmphasis} from './emphasis';
-import {selectDiaryNames} from './selectDiaryNames';
 
 const PARADISO = {name: 'Paradiso', city: 'Amsterdam', country: 'Netherlands'};
 const formatters = createFormatters({locale: 'en-GB', uses24HourClock: true});

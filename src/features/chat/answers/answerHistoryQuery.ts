@@ -1,19 +1,17 @@
 import {compact} from 'es-toolkit';
-import sql, {join} from 'sql-template-tag';
 import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {countConcerts} from '../../../database/queries/concertQueries';
+import {applySelection} from '../queries/applySelection';
+import {combineNameFilters} from '../queries/combineNameFilters';
+import {resolveName} from '../queries/resolveName';
 import {t} from './answerFormatters';
 import type {Answer, AnswerContext, AnswerScope} from './AnswerScope';
-import {applySelection} from './applySelection';
 import {
   answerConcerts,
   answerSelection,
   answerSpending,
 } from './concertAnswers';
-import {resolveName, type ResolvedName} from './resolveName';
-import {selectIds} from './selectIds';
 import {answerSubject} from './subjectAnswers';
 
 /** The subjects that the description of one concert already names. */
@@ -24,23 +22,6 @@ const DESCRIBED_SUBJECTS: HistoryQuery['subject'][] = [
   'cities',
   'years',
 ];
-
-/** Several names can need the same filter field, so they combine through concert ids. */
-async function combineNameFilters(
-  names: ResolvedName[],
-  {database, nowMs}: AnswerContext,
-): Promise<ConcertFilter> {
-  if (names.length < 2) return names[0]?.filter ?? {};
-  const conditions = names.map(({filter}) =>
-    buildConcertCondition(filter, nowMs),
-  );
-  return {
-    ids: await selectIds(
-      database,
-      sql`select id from concerts where ${join(conditions, ' and ')}`,
-    ),
-  };
-}
 
 function toConcertFilter(query: HistoryQuery): ConcertFilter {
   return {

@@ -1,5 +1,4 @@
 import {compact, sumBy, uniq} from 'es-toolkit';
-import sql from 'sql-template-tag';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
 import {
   getConcertTitle,
@@ -7,6 +6,7 @@ import {
 } from '@stublight/domain/concerts/resolvedConcert';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectSpending} from '../../../database/queries/rankingQueries';
+import {HAS_PRICE_SQL, selectCitedIds} from '../queries/selectCitedIds';
 import {
   formatConcertCount,
   formatConditions,
@@ -16,7 +16,6 @@ import {
   t,
 } from './answerFormatters';
 import type {Answer, AnswerScope, Selection} from './AnswerScope';
-import {selectCitedIds} from './selectCitedIds';
 
 function describeConcert(
   scope: AnswerScope,
@@ -178,9 +177,6 @@ export async function answerSpending(scope: AnswerScope): Promise<Answer> {
       pricedCount < concertCount &&
         t('answers.unpriced', {count: concertCount - pricedCount}),
     ),
-    citedConcertIds: await selectCitedIds(
-      scope,
-      sql`priceMinorUnits is not null`,
-    ),
+    citedConcertIds: await selectCitedIds(scope, [HAS_PRICE_SQL]),
   };
 }

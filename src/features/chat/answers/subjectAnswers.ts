@@ -1,6 +1,11 @@
 import {takeWhile} from 'es-toolkit';
-import {join} from 'sql-template-tag';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
+import {selectCitedIds} from '../queries/selectCitedIds';
+import {
+  selectSubjectCounts,
+  type Subject,
+  type SubjectCount,
+} from '../queries/selectSubjectCounts';
 import {
   formatConcertCount,
   formatConditions,
@@ -8,12 +13,6 @@ import {
   t,
 } from './answerFormatters';
 import type {Answer, AnswerScope} from './AnswerScope';
-import {selectCitedIds} from './selectCitedIds';
-import {
-  selectSubjectCounts,
-  type Subject,
-  type SubjectCount,
-} from './selectSubjectCounts';
 
 /** Names of the maximum length stay within `MAX_CHAT_MESSAGE_LENGTH`. */
 const MAX_LISTED_NAME_COUNT = 10;
@@ -63,7 +62,7 @@ async function answerMostSeen(
             ),
           ),
         }),
-    citedConcertIds: await selectCitedIds(scope, join(itemConditions, ' or ')),
+    citedConcertIds: await selectCitedIds(scope, itemConditions),
   };
 }
 

@@ -5,8 +5,8 @@ import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {PlayConcertButton} from '../../music/PlayConcertButton';
 import {useMusicAvailability} from '../../music/useMusicAvailability';
-import {PlayConcertButton} from '../../player/PlayConcertButton';
 
 export function ConcertActionBar({
   concert,

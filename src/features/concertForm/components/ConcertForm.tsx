@@ -27,8 +27,15 @@ import {OutcomeFields} from './OutcomeFields';
 import {ScheduleField} from './ScheduleField';
 import {VenueField} from './VenueField';
 
-const resolveFormValues: Resolver<ConcertFormValues> = values => {
-  const errorCodes = validateConcertForm(values, Date.now());
+const resolveFormValues: Resolver<ConcertFormValues, Partial<ConcertInput>> = (
+  values,
+  initialInput,
+) => {
+  const errorCodes = validateConcertForm(
+    values,
+    Date.now(),
+    initialInput?.currency,
+  );
   if (Object.keys(errorCodes).length === 0) return {values, errors: {}};
   return {
     values: {},
@@ -70,6 +77,7 @@ export function ConcertForm({
   const form = useForm({
     defaultValues: toFormValues(initialInput, defaultCurrency),
     resolver: resolveFormValues,
+    context: initialInput,
   });
   const {isDirty, isSubmitting} = form.formState;
 

@@ -13,11 +13,11 @@ import {IconButton} from '../../../components/primitives/IconButton';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useTheme} from '../../../theme/ThemeContext';
+import {ArtistSuggestions} from '../../music/ArtistSuggestions';
 import {appendArtists} from '../concertFormValues';
 import {useFormField} from '../useFormField';
 import {useFormStatus} from '../useFormStatus';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
-import {ArtistSuggestions} from './ArtistSuggestions';
 import {LineupEntryRow} from './LineupEntryRow';
 import {PasteLineupSheet} from './PasteLineupSheet';
 

@@ -9,7 +9,7 @@ import {TextField} from '../../../components/forms/TextField';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
-import {CityField} from '../../places/CityField';
+import {CityField} from '../../map/CityField';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
 import {VenueSuggestions} from './VenueSuggestions';

@@ -3,12 +3,12 @@ import type {ReactElement} from 'react';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
 import {normalizeName} from '@stublight/domain/text/normalizeText';
 import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
+import {SuggestionNotice} from '../../../components/forms/SuggestionNotice';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {selectVenueSuggestions} from '../../../database/queries/suggestionQueries';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
-import {usePlaceSearch} from '../../places/usePlaceSearch';
-import {SuggestionNotice} from './SuggestionNotice';
+import {usePlaceSearch} from '../../map/usePlaceSearch';
 
 const MAX_SUGGESTION_COUNT = 5;
 

@@ -5,7 +5,7 @@ import {CardList} from '../../../components/lists/CardList';
 import {RowCard} from '../../../components/lists/RowCard';
 import {IconTile} from '../../../components/primitives/IconTile';
 import {formatReason} from '../formatReason';
-import type {Recommendation} from '../selectRecommendations';
+import type {Recommendation} from '../queries/selectRecommendations';
 
 const PREVIEW_COUNT = 4;
 

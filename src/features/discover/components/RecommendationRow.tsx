@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {RowCard} from '../../../components/lists/RowCard';
 import {formatReason} from '../formatReason';
-import type {Recommendation} from '../selectRecommendations';
+import type {Recommendation} from '../queries/selectRecommendations';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {RecommendationButtons} from './RecommendationButtons';
 

@@ -9,7 +9,7 @@ import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
 import {DarkThemeScope} from '../../../theme/ThemeContext';
 import {formatReason} from '../formatReason';
-import type {Recommendation} from '../selectRecommendations';
+import type {Recommendation} from '../queries/selectRecommendations';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {RecommendationButtons} from './RecommendationButtons';
 

@@ -12,9 +12,9 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {selectAttachments} from '../../../database/queries/attachmentQueries';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {selectAttachments} from '../../attachments/attachmentQueries';
 import {ConcertCover} from '../../attachments/ConcertCover';
 import {Countdown} from './Countdown';
 

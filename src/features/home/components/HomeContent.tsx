@@ -13,7 +13,7 @@ import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../../store/hooks';
 import {RADII} from '../../../theme/metrics';
-import {selectHomeFeed} from '../selectHomeFeed';
+import {selectHomeFeed} from '../queries/selectHomeFeed';
 import {FeaturedTicket} from './FeaturedTicket';
 import {HomeEmptyState} from './HomeEmptyState';
 import {OnThisDayStrip} from './OnThisDayStrip';

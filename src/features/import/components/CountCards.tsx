@@ -26,9 +26,9 @@ export function CountCards({counts}: {counts: Count[]}): ReactElement {
     value: formatNumber(count),
     valueColor: count === 0 ? 'textSubtle' : color,
   }));
-  const isCrowded =
+  const exceedsCardWidth =
     counts.length > 2 && counts.some(({count}) => count > MAX_THREE_CARD_COUNT);
-  if (!isNarrow && !isCrowded)
+  if (!isNarrow && !exceedsCardWidth)
     return (
       <View style={styles.row}>
         {cards.map(card => (

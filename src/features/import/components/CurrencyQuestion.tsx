@@ -2,7 +2,7 @@ import {uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
-import {COMMON_CURRENCIES} from '@stublight/domain/csvImport/values/parsePrice';
+import {COMMON_CURRENCIES} from '@stublight/domain/money/parsePrice';
 import {SelectButton} from '../../../components/forms/SelectButton';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet} from '../../../components/sheets/Sheet';

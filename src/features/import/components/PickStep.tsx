@@ -5,6 +5,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
+import {useErrorReporter} from '../../../errors/ErrorReporterContext';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useDefaultCurrency} from '../../../store/hooks';
 import {createImportDraft, readCsvFile, type ImportDraft} from '../importDraft';
@@ -26,6 +27,7 @@ interface PickStepProps {
 
 export function PickStep({draft, onOpenDraft}: PickStepProps): ReactElement {
   const {t} = useTranslation('csvImport');
+  const reportUnexpectedError = useErrorReporter();
   const {documentPicker, fileStorage} = usePlatform();
   const defaultCurrency = useDefaultCurrency();
   const [isReading, setIsReading] = useState(false);
@@ -44,6 +46,7 @@ export function PickStep({draft, onOpenDraft}: PickStepProps): ReactElement {
         ),
       );
     } catch (error) {
+      reportUnexpectedError(error);
       setErrorMessage(formatFileError(error));
     } finally {
       setIsReading(false);

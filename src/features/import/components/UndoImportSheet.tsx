@@ -5,7 +5,8 @@ import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import type {SheetState} from '../../../components/sheets/Sheet';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
-import {selectUndoPlan, undoImport} from '../undoImport';
+import {selectUndoPlan} from '../queries/selectUndoPlan';
+import {undoImport} from '../undoImport';
 import {CountCards} from './CountCards';
 
 function UndoCounts({importJobId}: {importJobId: string}): ReactElement | null {

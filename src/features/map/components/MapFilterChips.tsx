@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/primitives/Chip';
 import {ChipRow} from '../../../components/primitives/ChipRow';
-import type {MapFilter} from '../selectMapData';
+import type {MapFilter} from '../queries/selectMapData';
 
 const FILTERS: MapFilter[] = ['all', 'attended', 'upcoming'];
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
-import type {MapData} from '../selectMapData';
+import type {MapData} from '../queries/selectMapData';
 
 export function MapSummary({
   data: {venues, cityCount, countryCount},

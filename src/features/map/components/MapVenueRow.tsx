@@ -2,7 +2,7 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowCard} from '../../../components/lists/RowCard';
-import type {MapVenue} from '../selectMapData';
+import type {MapVenue} from '../queries/selectMapData';
 
 interface MapVenueRowProps {
   venue: MapVenue;

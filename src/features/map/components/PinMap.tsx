@@ -18,7 +18,7 @@ import {MAX_MAP_ZOOM, type MapViewHandle} from '../../../platform/MapView';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useTheme} from '../../../theme/ThemeContext';
 import {buildPinOverlay} from '../buildPinOverlay';
-import type {MapPin} from '../selectMapData';
+import type {MapPin} from '../queries/selectMapData';
 import {ThemedMap} from './ThemedMap';
 
 const MAX_OVERVIEW_ZOOM = 7;

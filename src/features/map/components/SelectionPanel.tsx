@@ -2,7 +2,7 @@ import {sumBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../../components/lists/CardList';
-import type {MapFilter, MapVenue} from '../selectMapData';
+import type {MapFilter, MapVenue} from '../queries/selectMapData';
 import {MapPanel, type MapPanelHeights} from './MapPanel';
 import {MapVenueRow} from './MapVenueRow';
 import {PanelHeader} from './PanelHeader';

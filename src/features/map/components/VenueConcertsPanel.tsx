@@ -12,7 +12,7 @@ import {
   MAP_FILTER_STATUSES,
   type MapFilter,
   type MapVenue,
-} from '../selectMapData';
+} from '../queries/selectMapData';
 import {MapPanel, type MapPanelHeights} from './MapPanel';
 import {PanelHeader} from './PanelHeader';
 

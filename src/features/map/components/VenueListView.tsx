@@ -4,7 +4,7 @@ import {TabHeader} from '../../../components/layout/TabHeader';
 import {CardList} from '../../../components/lists/CardList';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import type {MapData} from '../selectMapData';
+import type {MapData} from '../queries/selectMapData';
 import {MapVenueRow} from './MapVenueRow';
 import {UnlocatedVenuesRow} from './UnlocatedVenuesRow';
 

@@ -11,7 +11,7 @@ import {Scrim} from '../../../components/artwork/Scrim';
 import {TabHeader} from '../../../components/layout/TabHeader';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
-import type {MapData, MapFilter} from '../selectMapData';
+import type {MapData, MapFilter} from '../queries/selectMapData';
 import {useVisibleLayout} from '../useVisibleLayout';
 import {PinMap, type PinMapHandle} from './PinMap';
 import {SelectionPanel} from './SelectionPanel';

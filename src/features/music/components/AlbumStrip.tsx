@@ -5,7 +5,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
-import {CoverImage} from '../../player/components/CoverImage';
+import {CoverImage} from './CoverImage';
 
 const COVER_SIZE = 140;
 

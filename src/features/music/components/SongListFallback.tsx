@@ -4,9 +4,9 @@ import {
   OfflineState,
 } from '../../../components/feedback/ErrorState';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
-import {SongListSkeleton} from '../../player/components/SongListSkeleton';
 import {useMusicAvailability} from '../useMusicAvailability';
 import {MusicUnavailableState} from './MusicUnavailableState';
+import {SongListSkeleton} from './SongListSkeleton';
 
 interface SongListFallbackProps {
   query: {error?: unknown; isFetching: boolean; refetch: () => void};

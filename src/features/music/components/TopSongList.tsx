@@ -4,8 +4,8 @@ import {Notice} from '../../../components/feedback/Notice';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import type {PlayerQueue} from '../../../store/playerSlice';
-import {SongRow} from '../../player/components/SongRow';
-import {usePlayQueue} from '../../player/usePlayQueue';
+import {usePlayQueue} from '../usePlayQueue';
+import {SongRow} from './SongRow';
 
 const COLLAPSED_SONG_COUNT = 5;
 

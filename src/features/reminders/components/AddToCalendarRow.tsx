@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {ListRow} from '../../../components/primitives/ListRow';
+import {useErrorReporter} from '../../../errors/ErrorReporterContext';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {buildCalendarFile} from '../buildCalendarFile';
 
@@ -12,6 +13,7 @@ export function AddToCalendarRow({
   concert: ResolvedConcert;
 }): ReactElement {
   const {t} = useTranslation('reminders');
+  const reportUnexpectedError = useErrorReporter();
   const {fileStorage, shareSheet} = usePlatform();
   const showToast = useShowToast();
 
@@ -23,7 +25,8 @@ export function AddToCalendarRow({
       await shareSheet.shareContent({
         file: {uri, fileName, mime: 'text/calendar'},
       });
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(error);
       showToast({message: t('calendar.failed')});
     }
   }

@@ -6,8 +6,8 @@ import {OptionGrid} from '../../../components/dates/OptionGrid';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {formatReminderOffset} from '../formatReminderOffset';
+import {selectReminderSettings} from '../queries/reminderQueries';
 import {setReminderDefaultHours} from '../reminderMutations';
-import {selectReminderSettings} from '../reminderQueries';
 
 const OFF_VALUE = 'off';
 

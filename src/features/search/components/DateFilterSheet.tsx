@@ -12,7 +12,7 @@ import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {includesFilter} from '../filterChips';
-import {selectConcertYears} from '../filterQueries';
+import {selectConcertYears} from '../queries/filterQueries';
 import type {FilterSheetProps} from './FilterSheetProps';
 
 const BOUNDS = ['fromDate', 'toDate'] as const;

@@ -8,10 +8,10 @@ import {ChipRow} from '../../../components/primitives/ChipRow';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {buildFilterChips, type FilterPreset} from '../filterChips';
-import {selectFilterNames} from '../filterQueries';
+import {selectFilterNames} from '../queries/filterQueries';
 import {DateFilterSheet} from './DateFilterSheet';
+import {EntityFilterSheet} from './EntityFilterSheet';
 import type {FilterSheetProps} from './FilterSheetProps';
-import {ProfileFilterSheet} from './ProfileFilterSheet';
 import {RatingFilterSheet} from './RatingFilterSheet';
 import {StatusFilterSheet} from './StatusFilterSheet';
 
@@ -82,8 +82,8 @@ export function FilterBar({
         )}
       </ChipRow>
       <DateFilterSheet {...getSheetProps('dates')} />
-      <ProfileFilterSheet {...getSheetProps('artists')} table="artists" />
-      <ProfileFilterSheet {...getSheetProps('venues')} table="venues" />
+      <EntityFilterSheet {...getSheetProps('artists')} table="artists" />
+      <EntityFilterSheet {...getSheetProps('venues')} table="venues" />
       <StatusFilterSheet {...getSheetProps('status')} />
       <RatingFilterSheet {...getSheetProps('rating')} />
     </>

@@ -5,7 +5,7 @@ import type {ConcertOrder} from '@stublight/domain/concerts/concertFilter';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {useSheet} from '../../../components/sheets/useSheet';
-import type {ProfileOrder} from '../../../database/queries/profileQueries';
+import type {EntityOrder} from '../../../database/queries/entityQueries';
 import {OptionSheet} from './OptionSheet';
 
 interface ResultsHeaderProps<Order> {
@@ -15,7 +15,7 @@ interface ResultsHeaderProps<Order> {
   onOrderChange: (order: Order) => void;
 }
 
-export function ResultsHeader<Order extends ConcertOrder | ProfileOrder>({
+export function ResultsHeader<Order extends ConcertOrder | EntityOrder>({
   countText,
   orders,
   order,
@@ -23,7 +23,7 @@ export function ResultsHeader<Order extends ConcertOrder | ProfileOrder>({
 }: ResultsHeaderProps<Order>): ReactElement {
   const {t} = useTranslation('search');
   const [orderSheet, openOrderSheet] = useSheet();
-  const formatOrder = (value: ConcertOrder | ProfileOrder): string =>
+  const formatOrder = (value: ConcertOrder | EntityOrder): string =>
     t(`order.${value}`);
   return (
     <View style={styles.header}>

@@ -5,7 +5,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Card} from '../../../components/primitives/Card';
 import {Separator} from '../../../components/primitives/Separator';
-import type {ArtistSetlist} from '../setlistQueries';
+import type {ArtistSetlist} from '../queries/setlistQueries';
 import {SetlistHeading} from './SetlistHeading';
 import {SongLine} from './SongLine';
 

@@ -12,7 +12,10 @@ import {Chip} from '../../../components/primitives/Chip';
 import {ChipRow} from '../../../components/primitives/ChipRow';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
-import {selectSongSuggestions, type SetlistKey} from '../setlistQueries';
+import {
+  selectSongSuggestions,
+  type SetlistKey,
+} from '../queries/setlistQueries';
 import type {SetlistActions} from '../useSetlistActions';
 
 interface SongComposerProps {

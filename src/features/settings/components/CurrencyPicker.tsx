@@ -2,6 +2,7 @@ import {compact, uniq} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
+import {isCurrencyCode} from '@stublight/domain/money/currencies';
 import {TextField} from '../../../components/forms/TextField';
 import {AppText} from '../../../components/primitives/AppText';
 import {Chip} from '../../../components/primitives/Chip';
@@ -29,7 +30,7 @@ export function CurrencyPicker(): ReactElement {
   const [codeText, setCodeText] = useState('');
 
   function changeCodeText(text: string): void {
-    if (!/^[a-z]{3}$/i.test(text)) return setCodeText(text);
+    if (!isCurrencyCode(text.toUpperCase())) return setCodeText(text);
     setCurrency(text.toUpperCase());
     setCodeText('');
     Keyboard.dismiss();
@@ -66,6 +67,7 @@ export function CurrencyPicker(): ReactElement {
         autoCorrect={false}
         maxLength={3}
         value={codeText}
+        error={codeText.length === 3 ? t('unknownCurrency') : undefined}
         onChangeText={changeCodeText}
       />
     </>

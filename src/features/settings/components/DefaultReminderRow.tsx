@@ -5,7 +5,7 @@ import {ListRow} from '../../../components/primitives/ListRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {formatReminderOffset} from '../../reminders/formatReminderOffset';
-import {selectReminderSettings} from '../../reminders/reminderQueries';
+import {selectReminderSettings} from '../../reminders/queries/reminderQueries';
 
 export function DefaultReminderRow(): ReactElement {
   const {t} = useTranslation('settings', {keyPrefix: 'reminders'});

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ConcertRow} from '../../../components/concerts/ConcertRow';
+import {selectUnsyncedConcerts} from '../../../database/queries/unsyncedQueries';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
-import {selectUnsyncedConcerts} from '../../account/unsyncedQueries';
 
 const MAX_LISTED_CONCERT_COUNT = 20;
 

@@ -9,7 +9,11 @@ import {
 } from '../../../i18n/referenceDates';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {usePlatform} from '../../../platform/PlatformContext';
-import {buildStatsFilter, getPeriodCount, type Stats} from '../selectStats';
+import {
+  buildStatsFilter,
+  getPeriodCount,
+  type Stats,
+} from '../queries/selectStats';
 import {useOpenConcerts} from '../useOpenConcerts';
 import {ChartCard} from './ChartCard';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
-import type {Stats} from '../selectStats';
+import type {Stats} from '../queries/selectStats';
 import {useOpenConcerts} from '../useOpenConcerts';
 import {RankingCard} from './RankingCard';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
-import type {Stats} from '../selectStats';
+import type {Stats} from '../queries/selectStats';
 import {FirstSeenCard} from './FirstSeenCard';
 import {LockedYear} from './LockedYear';
 import {Milestones} from './Milestones';

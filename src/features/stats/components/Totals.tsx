@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {StatCard} from '../../../components/primitives/StatCard';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {getPeriodCount, type Stats} from '../selectStats';
+import {getPeriodCount, type Stats} from '../queries/selectStats';
 
 const HOURS_IN_DAY = 24;
 const MAX_TWO_COLUMN_FONT_SCALE = 1.5;

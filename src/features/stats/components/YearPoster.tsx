@@ -11,7 +11,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Icon} from '../../../components/primitives/Icon';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
-import type {Stats} from '../selectStats';
+import type {Stats} from '../queries/selectStats';
 
 /** The year's most seen artists, billed like a festival. */
 export function YearPoster({

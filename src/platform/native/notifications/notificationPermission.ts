@@ -1,5 +1,5 @@
 import notifee, {AuthorizationStatus} from '@notifee/react-native';
-import {deviceStorage} from '../../../store/keyValueStorage';
+import {deviceStorage} from '../../keyValueStorage';
 import type {NotificationPermission} from '../../Notifier';
 
 // Android reports DENIED before the first request too, so the request is recorded.

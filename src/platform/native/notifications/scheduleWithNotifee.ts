@@ -11,9 +11,8 @@ import notifee, {
 } from '@notifee/react-native';
 import {escape} from 'es-toolkit';
 import {Platform} from 'react-native';
-import {i18n} from '../../../i18n/i18n';
-import {PALETTES} from '../../../theme/colors';
 import type {NotificationContent} from '../../Notifier';
+import type {NotificationStyle} from '../../SystemPresentation';
 
 // The countdown has no sound, but a lower importance would hide it from the lock screen.
 const CHANNEL_OPTIONS: Record<
@@ -52,6 +51,7 @@ function buildNotification(
   id: string,
   content: NotificationContent,
   displayAt: number,
+  {accentColor}: NotificationStyle,
 ): Notification {
   const {kind, concertId, title, body} = content;
   return {
@@ -64,7 +64,7 @@ function buildNotification(
       channelId: kind,
       category: AndroidCategory.EVENT,
       smallIcon: 'ic_notification',
-      color: PALETTES.dark.standard.accentFill,
+      color: accentColor,
       pressAction: {id: 'default'},
       ...(kind === 'countdown' && buildChronometerOptions(content, displayAt)),
     },
@@ -83,20 +83,23 @@ export async function scheduleWithNotifee(
   id: string,
   fireAt: number,
   content: NotificationContent,
+  style: NotificationStyle,
 ): Promise<void> {
   await notifee.createChannel({
     id: content.kind,
-    name: i18n.t(`channels.${content.kind}`, {ns: 'reminders'}),
+    name: style.getChannelName(content.kind),
     ...CHANNEL_OPTIONS[content.kind],
   });
   const alarmType = await getAlarmType();
   const nowMs = Date.now();
   if (fireAt <= nowMs) {
-    await notifee.displayNotification(buildNotification(id, content, nowMs));
+    await notifee.displayNotification(
+      buildNotification(id, content, nowMs, style),
+    );
     return;
   }
   await notifee.createTriggerNotification(
-    buildNotification(id, content, fireAt),
+    buildNotification(id, content, fireAt, style),
     {
       type: TriggerType.TIMESTAMP,
       timestamp: fireAt,

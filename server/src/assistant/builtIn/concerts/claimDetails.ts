@@ -1,8 +1,8 @@
-import {en as chrono} from 'chrono-node';
-import {format} from 'date-fns';
 import {capitalize, compact, sortBy, uniq} from 'es-toolkit';
-import {parseMinorUnits, toMajorUnits} from '@stublight/domain/money';
+import {toMajorUnits} from '@stublight/domain/money/minorUnits';
+import {parsePrice} from '@stublight/domain/money/parsePrice';
 import {countDaysBetween} from '@stublight/domain/time/localDates';
+import {isAmbiguousTime, parseTimes} from '@stublight/domain/time/parseTimes';
 import type {ConcertFacts} from '../../AssistantProvider';
 import type {DateContext, DateRange, DateRule} from '../dates/dateRanges';
 import {findDates} from '../dates/findDates';
@@ -33,9 +33,7 @@ interface Reading<Value> {
 
 const CURRENCY_CODE = 'gbp|usd|eur|cad|aud|nzd|jpy|chf|sek|nok|dkk';
 const AMOUNT = String.raw`\d+(?:[.,]\d+)*`;
-const PRICE_PATTERN = wordPattern`([£$€¥]|${CURRENCY_CODE}) ?(${AMOUNT})|(${AMOUNT}) ?([£€](?! ?\d)|${CURRENCY_CODE}|quid|pounds|euros?|dollars|bucks|yen)`;
-const CURRENCY_PATTERNS = {GBP: /£|quid|pound/i, EUR: /€|euro/i, JPY: /¥|yen/i};
-const DOLLAR_PATTERN = /\$|dollars|bucks/i;
+const PRICE_PATTERN = wordPattern`(?:(?:us|ca?|au?|nz|r)?[$]|[£€¥]|${CURRENCY_CODE}) ?${AMOUNT}(?: ?(?:${CURRENCY_CODE}))?|${AMOUNT} ?(?:[£€](?! ?\d)|${CURRENCY_CODE}|quid|pounds|euros?|dollars|bucks|yen)`;
 const DOLLARS_BY_COUNTRY: Record<string, string> = {
   Canada: 'CAD',
   Australia: 'AUD',
@@ -105,7 +103,7 @@ function claimDate(
   });
 }
 
-/** Prefers the show time to the doors time. */
+/** Prefers the start time to the doors time. */
 function claimStartTime(sentence: Sentence): Reading<string> | undefined {
   const matches = claimAllMatches(sentence, TIME_PATTERN);
   const text = getUnclaimedText(sentence);
@@ -120,25 +118,12 @@ function claimStartTime(sentence: Sentence): Reading<string> | undefined {
     startMatches[0] ??
     [];
   if (timeText === undefined) return undefined;
-  // "7:30" is in the evening.
-  const lacksMeridiem = /^([1-9]|1[01]):\d\d$/.test(timeText);
-  const time = chrono.casual.parseDate(
-    lacksMeridiem ? `${timeText} pm` : timeText,
-  );
-  return time
-    ? {
-        value: format(time, 'HH:mm'),
-        isUncertain: lacksMeridiem || startMatches.length > 2,
-      }
-    : undefined;
-}
-
-function parseCurrency(text: string, country = ''): string {
-  if (DOLLAR_PATTERN.test(text)) return DOLLARS_BY_COUNTRY[country] ?? 'USD';
-  const entry = Object.entries(CURRENCY_PATTERNS).find(([, pattern]) =>
-    pattern.test(text),
-  );
-  return entry?.[0] ?? text.toUpperCase();
+  const [time] = parseTimes(timeText) ?? [];
+  if (time === undefined) return undefined;
+  return {
+    value: time,
+    isUncertain: isAmbiguousTime(timeText) || startMatches.length > 2,
+  };
 }
 
 function claimPrice(
@@ -148,11 +133,14 @@ function claimPrice(
   const matches = claimAllMatches(sentence, PRICE_PATTERN);
   const [match] = matches;
   if (match === undefined) return undefined;
-  const currency = parseCurrency(match[1] ?? match[4] ?? '', country);
-  const minorUnits = parseMinorUnits(match[2] ?? match[3] ?? '', currency);
-  if (minorUnits === null) return undefined;
+  const price = parsePrice(
+    match[0],
+    DOLLARS_BY_COUNTRY[country ?? ''] ?? 'USD',
+  );
+  if (price === null) return undefined;
+  const {priceMinorUnits, currency} = price;
   return {
-    value: {amount: toMajorUnits(minorUnits, currency), currency},
+    value: {amount: toMajorUnits(priceMinorUnits, currency), currency},
     isUncertain: matches.some(([text]) => text !== match[0]),
   };
 }

@@ -33,7 +33,10 @@ export function isLargeCity(
   );
 }
 
-function isTouringCity(tokens: Token[], {knownNames}: ParseContext): boolean {
+function isCityWithVenues(
+  tokens: Token[],
+  {knownNames}: ParseContext,
+): boolean {
   return knownNames.findCity(tokens)?.hasVenues ?? false;
 }
 
@@ -94,7 +97,7 @@ function readCity(tokens: Token[], {sentence}: ParseContext): Mention[] {
 /** "Victoria Hall" need not be in Victoria, so a city at the start of a name is uncertain. */
 function guessLeadingCity(tokens: Token[], context: ParseContext): Mention[] {
   const cityLength = findPrefixLength(tokens.slice(0, -1), prefix =>
-    isTouringCity(prefix, context),
+    isCityWithVenues(prefix, context),
   );
   return markUncertain(readCity(tokens.slice(0, cityLength), context));
 }
@@ -105,7 +108,7 @@ export function readVenue(tokens: Token[], context: ParseContext): Mention[] {
   const festivalName = knownNames.findFestival(tokens);
   if (festivalName) return [{role: 'festival', name: festivalName}];
   const isKnown = knownNames.isVenue(tokens);
-  if (!isKnown && isTouringCity(tokens, context))
+  if (!isKnown && isCityWithVenues(tokens, context))
     return readCity(tokens, context);
 
   const [nameTokens, cityTokens] = isKnown

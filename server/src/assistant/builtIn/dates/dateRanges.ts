@@ -133,7 +133,7 @@ export function buildYearRange(year: number, yearCount = 1): DateRange {
   return buildMonthRange(year, 1, 12 * yearCount);
 }
 
-interface YearClues {
+interface YearConstraints {
   year?: string;
   modifier?: string;
   weekday?: string;
@@ -159,7 +159,7 @@ function chooseOccurrence(
 /** Picks the year of a period that recurs, such as "March" or "Friday 14 June". */
 export function resolveAnnualPeriod(
   buildRange: (year: number) => DateRange | undefined,
-  {year, modifier, weekday}: YearClues,
+  {year, modifier, weekday}: YearConstraints,
   context: DateContext,
 ): DateRange | undefined {
   const {today, tense, statedYear} = context;
@@ -188,13 +188,13 @@ export function resolveAnnualPeriod(
       modifier,
       weekdayContext,
     ) ?? chooseOccurrence(occurrences, modifier, context);
-  const hasClue =
+  const hasYearConstraint =
     Boolean(modifier ?? weekday) || tense === 'past' || tense === 'future';
   return (
     period && {
       ...period,
       isYearImplied: modifier === undefined,
-      isUncertain: !hasClue || !matchesWeekday(period),
+      isUncertain: !hasYearConstraint || !matchesWeekday(period),
     }
   );
 }

@@ -48,7 +48,7 @@ function resolveNamedDay(
   {
     day,
     month,
-    ...clues
+    ...yearConstraints
   }: Partial<Record<'day' | 'month' | 'year' | 'weekday', string>>,
   context: DateContext,
 ): DateRange | undefined {
@@ -57,7 +57,7 @@ function resolveNamedDay(
   const date = result.date();
   return resolveAnnualPeriod(
     year => buildDayRange(year, date.getMonth() + 1, date.getDate()),
-    clues,
+    yearConstraints,
     context,
   );
 }

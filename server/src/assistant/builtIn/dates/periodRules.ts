@@ -110,11 +110,11 @@ const calendarUnitRule: DateRule = {
 const unitsAgoRule: DateRule = {
   pattern: wordPattern`(${COUNT}|a|(?:a )?couple(?: of)?) (month|year|yr|summer)s? (?:ago|back)`,
   resolve([, count = '', unit = ''], {today}) {
-    const isVague = count.includes('couple');
-    const offset = isVague ? -2 : -parseCount(count);
+    const isApproximate = count.includes('couple');
+    const offset = isApproximate ? -2 : -parseCount(count);
     return {
       ...buildUnitRange(unit === 'summer' ? 'year' : unit, offset, today),
-      isUncertain: isVague,
+      isUncertain: isApproximate,
     };
   },
 };

@@ -58,7 +58,7 @@ function readCompanion(
     : [];
 }
 
-/** "With" introduces either a support act or a companion. */
+/** "With" introduces either a support artist or a companion. */
 function readAfterWith(phrase: NamePhrase, context: PhraseContext): Mention[] {
   const {tokens} = phrase;
   const {knownNames, adjacentRole} = context;

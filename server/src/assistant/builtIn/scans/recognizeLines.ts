@@ -55,7 +55,7 @@ function getHeight({bbox}: Word): number {
 }
 
 /** Paper edges and noise are read as short words of low confidence. */
-function isSpeck({text, confidence}: Word): boolean {
+function isNoiseWord({text, confidence}: Word): boolean {
   return /^\D{1,2}$/.test(text) && confidence < MIN_WORD_CONFIDENCE;
 }
 
@@ -84,7 +84,7 @@ function toLines({blocks}: Page): RecognizedLine[] {
     .flatMap(paragraph => paragraph.lines);
   return sortBy(lines, [line => line.bbox.y0])
     .flatMap(splitColumns)
-    .map(words => dropRightWhile(dropWhile(words, isSpeck), isSpeck))
+    .map(words => dropRightWhile(dropWhile(words, isNoiseWord), isNoiseWord))
     .map(words => ({
       text: words
         .map(word => word.text.replace(MISREAD_O2_PATTERN, 'O2'))

@@ -1,0 +1,40 @@
+/**
+ * Current and former ISO 4217 codes by their fraction digits. The digits are
+ * the scale of stored prices, so they never change; `Intl` differs by engine.
+ */
+const CODES_BY_FRACTION_DIGIT_COUNT = {
+  0: `ADP AFN ALL BIF BYR CLP COP DJF ESP GNF HUF IDR IQD IRR ISK ITL JPY KMF
+    KPW KRW LAK LBP LUF MGA MGF MMK MRO PKR PYG RWF SLL SOS STD SYP TMM TRL
+    UGX UYI VND VUV XAF XOF XPF YER ZMK ZWD`,
+  2: `AED AFA ALK AMD ANG AOA AOK AON AOR ARA ARL ARM ARP ARS ATS AUD AWG AZM
+    AZN BAD BAM BAN BBD BDT BEC BEF BEL BGL BGM BGN BGO BMD BND BOB BOL BOP
+    BOV BRB BRC BRE BRL BRN BRR BRZ BSD BTN BUK BWP BYB BYN BZD CAD CDF CHE
+    CHF CHW CLE CNH CNX CNY COU CRC CSD CSK CUC CUP CVE CYP CZK DDM DEM DKK
+    DOP DZD ECS ECV EEK EGP ERN ESA ESB ETB EUR FIM FJD FKP FRF GBP GEK GEL
+    GHC GHS GIP GMD GNS GQE GRD GTQ GWE GWP GYD HKD HNL HRD HRK HTG IEP ILP
+    ILR ILS INR ISJ JMD KES KGS KHR KRH KRO KYD KZT LKR LRD LSL LTL LTT LUC
+    LUL LVL LVR MAD MAF MCF MDC MDL MKD MKN MLF MNT MOP MRU MTL MTP MUR MVP
+    MVR MWK MXN MXP MXV MYR MZE MZM MZN NAD NGN NIC NIO NLG NOK NPR NZD PAB
+    PEI PEN PES PGK PHP PLN PLZ PTE QAR RHD ROL RON RSD RUB RUR SAR SBD SCR
+    SDD SDG SDP SEK SGD SHP SIT SKK SLE SRD SRG SSP STN SUR SVC SZL THB TJR
+    TJS TMT TOP TPE TRY TTD TWD TZS UAH UAK UGS USD USN USS UYP UYU UZS VEB
+    VED VEF VES VNN WST XCD XCG XEU YDD YUD YUM YUN YUR ZAL ZAR ZMW ZRN ZRZ
+    ZWG ZWL ZWR`,
+  3: `BHD JOD KWD LYD OMR TND`,
+  4: `CLF UYW`,
+};
+
+const FRACTION_DIGIT_COUNTS = new Map(
+  Object.entries(CODES_BY_FRACTION_DIGIT_COUNT).flatMap(([digitCount, codes]) =>
+    codes.split(/\s+/).map(code => [code, Number(digitCount)] as const),
+  ),
+);
+
+/** New input needs such a code. A stored price can have any three letters. */
+export function isCurrencyCode(code: string): boolean {
+  return FRACTION_DIGIT_COUNTS.has(code);
+}
+
+export function getFractionDigitCount(currency: string): number {
+  return FRACTION_DIGIT_COUNTS.get(currency.toUpperCase()) ?? 2;
+}

@@ -1,0 +1,82 @@
+import type {Database} from '@nozbe/watermelondb';
+import {uniq} from 'es-toolkit';
+import sql, {join, raw, type Sql} from 'sql-template-tag';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+import {
+  CONCERT_CHILD_TABLES,
+  TABLE_NAMES,
+} from '@stublight/domain/records/tables';
+import {selectCount, selectRecords, excludeDeleted} from '../selectRows';
+import {resolveConcerts} from './resolveConcerts';
+
+/** A queued child record of a concert counts as a change to that concert. */
+const KINDS_BY_TABLE = {
+  concerts: 'concerts',
+  concert_artists: 'concerts',
+  setlist_items: 'concerts',
+  attachments: 'concerts',
+  playlist_tracks: 'concerts',
+  reminders: 'concerts',
+  artists: 'artists',
+  venues: 'venues',
+  wishlist_items: 'wishlistItems',
+  chat_messages: 'chatMessages',
+  import_jobs: 'importJobs',
+  preferences: 'preferences',
+} as const satisfies Record<TableName, string>;
+
+export type UnsyncedKind = (typeof KINDS_BY_TABLE)[TableName] | 'uploads';
+
+const UNSYNCED_KINDS = uniq<UnsyncedKind>([
+  'concerts',
+  'uploads',
+  ...Object.values(KINDS_BY_TABLE),
+]);
+
+export interface UnsyncedCount {
+  kind: UnsyncedKind;
+  count: number;
+}
+
+function buildQueuedIdsSql(table: TableName): Sql {
+  const column = CONCERT_CHILD_TABLES.includes(table) ? 'concertId' : 'id';
+  return sql`select ${raw(column)} from ${raw(table)} where _status in ('created', 'updated')`;
+}
+
+function buildUnsyncedSql(kind: UnsyncedKind): Sql {
+  if (kind === 'uploads')
+    return sql`select concertId from attachments where uploadState <> 'uploaded' and ${excludeDeleted('attachments')}`;
+  const tables = TABLE_NAMES.filter(table => KINDS_BY_TABLE[table] === kind);
+  return join(tables.map(buildQueuedIdsSql), ' union ');
+}
+
+/** Counts what exists only on this device. Returns no entry for a kind that is fully synced. */
+export async function countUnsyncedItems(
+  database: Database,
+): Promise<UnsyncedCount[]> {
+  const counts = await Promise.all(
+    UNSYNCED_KINDS.map(async kind => ({
+      kind,
+      count: await selectCount(
+        database,
+        sql`select count(*) as count from (${buildUnsyncedSql(kind)})`,
+      ),
+    })),
+  );
+  return counts.filter(({count}) => count > 0);
+}
+
+export async function selectUnsyncedConcerts(
+  database: Database,
+  limit: number,
+  nowMs: number,
+): Promise<ResolvedConcert[]> {
+  const records = await selectRecords(
+    database,
+    'concerts',
+    sql`id in (${buildUnsyncedSql('concerts')} union ${buildUnsyncedSql('uploads')})
+        and ${excludeDeleted('concerts')} order by startAt desc limit ${limit}`,
+  );
+  return resolveConcerts(database, records, nowMs);
+}

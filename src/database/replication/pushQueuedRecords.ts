@@ -1,0 +1,66 @@
+import type {SyncTableChangeSet} from '@nozbe/watermelondb/sync';
+import type {TableName} from '@stublight/domain/records/recordTypes';
+import type {
+  RecordRejection,
+  RecordsByTable,
+} from '@stublight/domain/records/syncSchemas';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {toRecord} from '../rowMapping';
+import {splitIntoPushPages} from './splitIntoPushPages';
+import type {SyncTransport} from './SyncTransport';
+
+export type ChangeSet = Partial<Record<TableName, SyncTableChangeSet>>;
+type IdsByTable = Partial<Record<TableName, string[]>>;
+
+export interface PushOutcome {
+  rejections: RecordRejection[];
+  /** The rejected records and those of unsent pages. */
+  queuedIds: IdsByTable;
+  /** Returned, not thrown, so that the pages before the failure leave the queue. */
+  error?: unknown;
+}
+
+function toRecords(changeSet: ChangeSet): RecordsByTable {
+  const records: RecordsByTable = {};
+  for (const table of TABLE_NAMES) {
+    const {created = [], updated = []} = changeSet[table] ?? {};
+    records[table] = [...created, ...updated].map(row => toRecord(table, row));
+  }
+  return records;
+}
+
+function collectQueuedIds(
+  rejections: RecordRejection[],
+  unsentPages: RecordsByTable[],
+): IdsByTable {
+  const queuedIds: IdsByTable = {};
+  for (const table of TABLE_NAMES) {
+    const queuedRecords = [
+      ...rejections.filter(rejection => rejection.table === table),
+      ...unsentPages.flatMap(page => page[table] ?? []),
+    ];
+    queuedIds[table] = queuedRecords.map(record => record.id);
+  }
+  return queuedIds;
+}
+
+export async function pushQueuedRecords(
+  transport: SyncTransport,
+  changeSet: ChangeSet,
+): Promise<PushOutcome> {
+  const pages = splitIntoPushPages(toRecords(changeSet));
+  const rejections: RecordRejection[] = [];
+  for (const [pageIndex, page] of pages.entries()) {
+    try {
+      const response = await transport.pushRecords(page);
+      rejections.push(...response.rejections);
+    } catch (error) {
+      return {
+        rejections,
+        queuedIds: collectQueuedIds(rejections, pages.slice(pageIndex)),
+        error,
+      };
+    }
+  }
+  return {rejections, queuedIds: collectQueuedIds(rejections, [])};
+}

@@ -1,0 +1,11 @@
+import type {TableName} from '@stublight/domain/records/recordTypes';
+
+export interface SchemaChange {
+  toVersion: number;
+  addedTables: TableName[];
+  /** Record fields and derived columns. */
+  addedColumns: [table: TableName, column: string][];
+}
+
+/** What each schema version adds, oldest first. A released entry never changes. */
+export const SCHEMA_CHANGES: SchemaChange[] = [];

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {ArtworkBanner} from '../../components/artwork/ArtworkBanner';
+import {StageArtwork} from '../../components/artwork/StageArtwork';
+import {TicketCard, TicketValues} from '../../components/concerts/TicketCard';
+import {AppText} from '../../components/primitives/AppText';
+import {countConcerts} from '../../database/queries/concertQueries';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
+import {useFormatters} from '../../i18n/useFormatters';
+import {useAccount} from '../../store/hooks';
+
+export function AccountTicket(): ReactElement | null {
+  const {t} = useTranslation('account');
+  const {formatDate, formatNumber} = useFormatters();
+  const account = useAccount();
+  const concertCount = useTimeDependentQuery(countConcerts, {});
+  if (account === null) return null;
+
+  return (
+    <TicketCard
+      top={
+        <ArtworkBanner
+          artwork={<StageArtwork name="tour" isLarge />}
+          scrimOpacity={0.7}
+          style={styles.banner}>
+          <AppText variant="overline">{t('signedInAs')}</AppText>
+          <AppText variant="header">{account.email ?? t('noEmail')}</AppText>
+        </ArtworkBanner>
+      }>
+      <TicketValues
+        values={[
+          {label: t('plan'), value: t(account.premium ? 'premium' : 'free')},
+          {label: t('shows'), value: formatNumber(concertCount ?? 0)},
+          {
+            label: t('since'),
+            value: formatDate(
+              getDeviceLocalDate(account.createdAt),
+              'shortMonthYear',
+            ),
+          },
+        ]}
+      />
+    </TicketCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {minHeight: 116},
+});

@@ -1,0 +1,47 @@
+import {millisecondsInSecond} from 'date-fns/constants';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useShowToast} from '../../../components/feedback/ToastProvider';
+import {Button} from '../../../components/primitives/Button';
+import {getErrorMessage} from '../../../i18n/getErrorMessage';
+import {useRequestEmailCodeMutation} from '../accountApi';
+
+const RESEND_DELAY_SECONDS = 30;
+
+export function ResendCodeButton({email}: {email: string}): ReactElement {
+  const {t} = useTranslation('auth');
+  const showToast = useShowToast();
+  const [requestEmailCode, {isLoading}] = useRequestEmailCodeMutation();
+  const [nowMs, setNowMs] = useState(Date.now);
+  const [sentAt, setSentAt] = useState(nowMs);
+  // Counting ticks would stall, since timers pause while the user is in the mail app.
+  const remainingSeconds =
+    RESEND_DELAY_SECONDS - Math.trunc((nowMs - sentAt) / millisecondsInSecond);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), millisecondsInSecond);
+    return () => clearInterval(timer);
+  }, []);
+
+  async function resendCode(): Promise<void> {
+    const {error} = await requestEmailCode({email});
+    showToast({
+      message: error ? getErrorMessage(error, 'auth') : t('codeResent'),
+    });
+    if (!error) setSentAt(Date.now());
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={
+        remainingSeconds > 0
+          ? t('resendIn', {count: remainingSeconds})
+          : t('resend')
+      }
+      disabled={remainingSeconds > 0}
+      isLoading={isLoading}
+      onPress={resendCode}
+    />
+  );
+}

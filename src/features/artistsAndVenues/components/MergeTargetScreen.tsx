@@ -1,0 +1,93 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {EntityFallback} from '../../../components/entities/EntityFallback';
+import {EntityRow} from '../../../components/entities/EntityRow';
+import {formatEntityName} from '../../../components/entities/formatEntityName';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {SearchField} from '../../../components/forms/SearchField';
+import {Screen} from '../../../components/layout/Screen';
+import {PagedList} from '../../../components/lists/PagedList';
+import {AppText} from '../../../components/primitives/AppText';
+import {useSheet} from '../../../components/sheets/useSheet';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {
+  selectEntityPage,
+  type Entity,
+} from '../../../database/queries/entityQueries';
+import type {MergeableTable} from '../../../database/queries/mergeSql';
+import {SCREEN_GUTTER} from '../../../theme/metrics';
+import {MergeSheet} from './MergeSheet';
+
+interface MergeTargetScreenProps {
+  table: MergeableTable;
+  /** Undefined while loading, and null if unknown. */
+  source: Entity | null | undefined;
+}
+
+export function MergeTargetScreen({
+  table,
+  source,
+}: MergeTargetScreenProps): ReactElement {
+  const {t} = useTranslation([table, 'search']);
+  const navigation = useAppNavigation();
+  const [text, setText] = useState('');
+  const [target, setTarget] = useState<Entity>();
+  const [mergeSheet, openMergeSheet] = useSheet();
+
+  function selectTarget(entity: Entity): void {
+    setTarget(entity);
+    openMergeSheet();
+  }
+
+  if (!source)
+    return <EntityFallback table={table} isLoading={source === undefined} />;
+  return (
+    <Screen title={t('merge.title')}>
+      <View style={styles.searchField}>
+        <SearchField
+          label={t(`search:placeholder.${table}`)}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <PagedList
+        selectPage={selectEntityPage}
+        query={{table, text, excludedId: source.id}}
+        renderHeader={() => (
+          <AppText color="textSubtle">
+            {t('merge.instruction', {source: formatEntityName(source)})}
+          </AppText>
+        )}
+        renderItem={entity => (
+          <EntityRow
+            table={table}
+            entity={entity}
+            onPress={() => selectTarget(entity)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="call-merge"
+            tone="neutral"
+            title={t('merge.emptyTitle')}
+            message={t('merge.emptyMessage')}
+          />
+        }
+      />
+      {target && (
+        <MergeSheet
+          {...mergeSheet}
+          table={table}
+          source={source}
+          target={target}
+          onMerged={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchField: {paddingHorizontal: SCREEN_GUTTER, paddingBottom: 12},
+});

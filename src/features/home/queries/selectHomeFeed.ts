@@ -1,0 +1,93 @@
+import type {Database} from '@nozbe/watermelondb';
+import {millisecondsInDay} from 'date-fns/constants';
+import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
+import {getConcertEndAt} from '@stublight/domain/concerts/concertStatus';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {addLocalDays} from '@stublight/domain/time/localDates';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {selectConcerts} from '../../../database/queries/concertQueries';
+
+const MAX_UPCOMING_COUNT = 12;
+const RECENT_COUNT = 5;
+const MAX_ON_THIS_DAY_COUNT = 10;
+const RATING_PROMPT_DURATION_MS = 2 * millisecondsInDay;
+
+export interface HomeFeed {
+  today: string;
+  /** The concert that is under way, or else the next one. */
+  featured: ResolvedConcert | undefined;
+  upcoming: ResolvedConcert[];
+  hasMoreUpcoming: boolean;
+  onThisDay: ResolvedConcert[];
+  recent: ResolvedConcert[];
+  awaitingRating: ResolvedConcert | undefined;
+}
+
+/** Returns the time since an attended concert ended: negative while it is under way. */
+function getElapsedMs(concert: ResolvedConcert, nowMs: number): number {
+  return concert.status === 'attended' && hasKnownDay(concert)
+    ? nowMs - getConcertEndAt(concert)
+    : Infinity;
+}
+
+export async function selectHomeFeed(
+  database: Database,
+  nowMs: number,
+): Promise<HomeFeed> {
+  const today = getDeviceLocalDate(nowMs);
+  const [upcoming, past, onThisDay] = await Promise.all([
+    selectConcerts(
+      database,
+      {
+        filter: {statuses: ['upcoming']},
+        order: 'oldest',
+        limit: MAX_UPCOMING_COUNT + 1,
+      },
+      nowMs,
+    ),
+    selectConcerts(
+      database,
+      {filter: {maxStartAt: nowMs}, limit: RECENT_COUNT},
+      nowMs,
+    ),
+    selectConcerts(
+      database,
+      {
+        filter: {
+          monthDay: today.slice(5),
+          toDate: addLocalDays(today, -1),
+          statuses: ['attended'],
+        },
+        limit: MAX_ON_THIS_DAY_COUNT,
+      },
+      nowMs,
+    ),
+  ]);
+  const featured =
+    past.find(concert => getElapsedMs(concert, nowMs) < 0) ?? upcoming[0];
+  // A diary that holds only cancelled future concerts is not empty.
+  const recent =
+    featured || past.length > 0
+      ? past.filter(concert => concert !== featured)
+      : await selectConcerts(
+          database,
+          {filter: {}, limit: RECENT_COUNT},
+          nowMs,
+        );
+
+  return {
+    today,
+    featured,
+    upcoming: upcoming
+      .slice(0, MAX_UPCOMING_COUNT)
+      .filter(concert => concert !== featured),
+    hasMoreUpcoming: upcoming.length > MAX_UPCOMING_COUNT,
+    onThisDay,
+    recent,
+    awaitingRating: recent.find(
+      concert =>
+        concert.rating === 0 &&
+        getElapsedMs(concert, nowMs) < RATING_PROMPT_DURATION_MS,
+    ),
+  };
+}

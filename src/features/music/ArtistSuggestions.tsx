@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {ArtistImage} from '../../components/artwork/ArtistImage';
+import {SuggestionNotice} from '../../components/forms/SuggestionNotice';
+import {IconTile} from '../../components/primitives/IconTile';
+import {ListRow} from '../../components/primitives/ListRow';
+import {selectArtistSuggestions} from '../../database/queries/suggestionQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useCatalogArtistSearch} from './useCatalogArtistSearch';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+interface ArtistSuggestionsProps {
+  /** Trimmed and not empty. */
+  text: string;
+  onSelect: (artist: ArtistInput) => void;
+}
+
+/** The user's own artists, the typed text itself, then the catalogue's matches. */
+export function ArtistSuggestions({
+  text,
+  onSelect,
+}: ArtistSuggestionsProps): ReactElement {
+  const {t} = useTranslation('concertForm');
+  const ownArtists = useDatabaseQuery(selectArtistSuggestions, text) ?? [];
+  const {artists, notice} = useCatalogArtistSearch(text);
+  const catalogArtists = artists
+    .filter(
+      artist => !ownArtists.some(own => own.catalogId === artist.catalogId),
+    )
+    .slice(0, MAX_SUGGESTION_COUNT - ownArtists.length);
+  const isOwnName = ownArtists.some(
+    artist => normalizeName(artist.name) === normalizeName(text),
+  );
+
+  function renderArtist(artist: ArtistInput): ReactElement {
+    return (
+      <ListRow
+        key={artist.id ?? artist.catalogId}
+        title={artist.name}
+        subtitle={artist.id ? t('inDiary') : t('inCatalog')}
+        leading={<ArtistImage artist={artist} size={36} isRound />}
+        trailing={null}
+        onPress={() => onSelect(artist)}
+      />
+    );
+  }
+
+  return (
+    <View>
+      {ownArtists.map(renderArtist)}
+      {!isOwnName && (
+        <ListRow
+          title={t('addTypedName', {name: text})}
+          leading={<IconTile icon="account-plus-outline" size={36} />}
+          trailing={null}
+          onPress={() => onSelect({name: text})}
+        />
+      )}
+      {catalogArtists.map(renderArtist)}
+      <SuggestionNotice message={notice} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type {Database} from '@nozbe/watermelondb';
+import {groupBy, mapValues} from 'es-toolkit';
+import sql from 'sql-template-tag';
+import {deriveId} from '@stublight/domain/records/recordIds';
+import {
+  DEFAULT_REMINDER_HOURS,
+  type ReminderSettings,
+} from '@stublight/domain/reminders/concertReminders';
+import {
+  selectRecords,
+  toSqlList,
+  excludeDeleted,
+} from '../../../database/selectRows';
+
+/** An account has one preferences record, with this id on every device. */
+export const PREFERENCES_ID = deriveId('preferences');
+
+export async function selectReminderSettings(
+  database: Database,
+  concertIds: string[],
+): Promise<ReminderSettings> {
+  const [[preferences], reminders] = await Promise.all([
+    selectRecords(database, 'preferences', sql`id = ${PREFERENCES_ID}`),
+    selectRecords(
+      database,
+      'reminders',
+      sql`concertId in ${toSqlList(concertIds)} and ${excludeDeleted('reminders')}`,
+    ),
+  ]);
+  return {
+    defaultHours: preferences
+      ? preferences.reminderDefaultHours
+      : DEFAULT_REMINDER_HOURS,
+    offsetsByConcertId: mapValues(
+      groupBy(reminders, reminder => reminder.concertId),
+      group => group.map(reminder => reminder.offsetMinutes),
+    ),
+  };
+}

@@ -1,0 +1,148 @@
+import {countBy, sumBy} from 'es-toolkit';
+import fc from 'fast-check';
+import {createMemoryDatabase} from '../../../../dev/database/createMemoryDatabase';
+import {addConcerts} from '../../../../test/builders/addConcerts';
+import {selectStats} from './selectStats';
+
+const NOW_MS = Date.parse('2025-01-01T00:00Z');
+
+async function computeStats(year, ...inputOverrides) {
+  const database = await createMemoryDatabase();
+  await addConcerts(database, ...inputOverrides);
+  return selectStats(database, year, NOW_MS);
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+test('counts three hours for a concert without an end time', async () => {
+  const stats = await computeStats(
+    null,
+    {startTime: '20:00', endTime: '22:00'},
+    {},
+  );
+
+  expect(stats.totalHours).toBe(5);
+});
+
+test('counts a 23:30 Saturday concert in Los Angeles as Saturday in Tokyo', async () => {
+  vi.stubEnv('TZ', 'Asia/Tokyo');
+
+  const stats = await computeStats(null, {
+    date: '2024-07-06',
+    startTime: '23:30',
+    venue: {name: 'Troubadour', timezone: 'America/Los_Angeles'},
+  });
+
+  expect(stats.weekdayCounts).toEqual([{period: 6, concertCount: 1}]);
+});
+
+test('never adds prices across currencies', async () => {
+  const stats = await computeStats(
+    null,
+    {priceMinorUnits: 1000, currency: 'GBP'},
+    {priceMinorUnits: 2500, currency: 'GBP'},
+    {priceMinorUnits: 8800, currency: 'JPY'},
+  );
+
+  expect(stats.spending).toEqual([
+    {currency: 'GBP', totalMinorUnits: 3500, concertCount: 2},
+    {currency: 'JPY', totalMinorUnits: 8800, concertCount: 1},
+  ]);
+});
+
+test('lists an artist as first seen only in the earliest year', async () => {
+  const stats = await computeStats(
+    2024,
+    {date: '2019', artists: ['Pulp']},
+    {date: '2024-03-01', artists: ['Pulp', 'Wet Leg']},
+  );
+
+  expect(stats.firstSeenArtists).toMatchObject([{name: 'Wet Leg'}]);
+});
+
+describe('against a naive calculation', () => {
+  const concertArbitrary = fc.record({
+    date: fc.constantFrom(
+      '2022',
+      '2023-02',
+      '2023-02-28',
+      '2023-12-31',
+      '2024-01-01',
+      '2024-07-06',
+      '2025-06-01',
+    ),
+    startTime: fc.constant('19:00'),
+    endTime: fc.constantFrom(null, '21:00', '22:20'),
+    status: fc.constantFrom('attended', 'attended', 'missed', 'cancelled'),
+    venue: fc.record({
+      name: fc.constantFrom('Gorilla', 'KOKO', 'Paradiso'),
+      timezone: fc.constant('UTC'),
+    }),
+    lineup: fc.uniqueArray(
+      fc.record({
+        artist: fc.record({
+          name: fc.constantFrom('Pulp', 'Bicep', 'Mogwai', 'Foals'),
+        }),
+        role: fc.constant('headliner'),
+        wasSeen: fc.boolean(),
+      }),
+      {minLength: 1, selector: entry => entry.artist.name},
+    ),
+  });
+
+  function calculateNaively(inputs, year) {
+    const attended = inputs.filter(
+      ({status, date}) =>
+        status === 'attended' && date < '2025' && date.startsWith(year ?? ''),
+    );
+    const seenNames = attended
+      .flatMap(input => input.lineup)
+      .filter(entry => entry.wasSeen)
+      .map(entry => entry.artist.name);
+    const minuteCount = sumBy(attended, ({date, endTime}) =>
+      date.length === 10 && endTime
+        ? {'21:00': 120, '22:20': 200}[endTime]
+        : 180,
+    );
+    return {
+      concertCount: attended.length,
+      artistCount: new Set(seenNames).size,
+      venueCount: new Set(attended.map(input => input.venue.name)).size,
+      totalHours: Number((minuteCount / 60).toFixed(1)),
+      months: countBy(attended, ({date}) =>
+        date.length > 4 ? Number(date.slice(5, 7)) : null,
+      ),
+      weekdays: countBy(attended, ({date}) =>
+        date.length === 10 ? new Date(date).getUTCDay() : null,
+      ),
+      artists: countBy(seenNames, name => name),
+    };
+  }
+
+  const toCountsObject = (rows, key) =>
+    Object.fromEntries(rows.map(row => [row[key], row.concertCount]));
+
+  test('gives the same totals, charts and artist counts', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(concertArbitrary, {maxLength: 20, size: 'max'}),
+        fc.constantFrom(null, 2022, 2023, 2024),
+        async (inputs, year) => {
+          const {concertCount, artistCount, venueCount, totalHours, ...stats} =
+            await computeStats(year, ...inputs);
+
+          expect({
+            concertCount,
+            artistCount,
+            venueCount,
+            totalHours,
+            months: toCountsObject(stats.monthCounts, 'period'),
+            weekdays: toCountsObject(stats.weekdayCounts, 'period'),
+            artists: toCountsObject(stats.topArtists, 'name'),
+          }).toEqual(calculateNaively(inputs, year));
+        },
+      ),
+      {seed: 5, numRuns: 40},
+    );
+  });
+});

@@ -1,6 +1,0 @@
-/** Returns the `code` of an `ApiError`, an RTK Query error or any error that has one. */
-export function getErrorCode(error: unknown): string {
-  const hasCode =
-    typeof error === 'object' && error !== null && 'code' in error;
-  return hasCode ? String(error.code) : 'unknown';
-}
