@@ -8,4 +8,6 @@ export interface SchemaChange {
 }
 
 /** What each schema version adds, oldest first. A released entry never changes. */
-export const SCHEMA_CHANGES: SchemaChange[] = [];
+export const SCHEMA_CHANGES: SchemaChange[] = [
+  {toVersion: 2, addedTables: [], addedColumns: [['concerts', 'doorsTime']]},
+];

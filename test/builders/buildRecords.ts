@@ -58,6 +58,7 @@ export function buildConcert(overrides = {}) {
       festivalName: null,
       notes: '',
       seat: null,
+      doorsTime: null,
       priceMinorUnits: null,
       currency: null,
       companions: [],

@@ -25,6 +25,7 @@ export interface LineupEntryInput {
 
 /** The fields that pass between a `ConcertInput` and a record without conversion. */
 export const CONCERT_DETAIL_FIELDS = [
+  'doorsTime',
   'status',
   'rating',
   'favourite',
@@ -48,6 +49,7 @@ export const CONCERT_INPUT_DEFAULTS: Omit<
   ConcertInput,
   'lineup' | 'venue' | 'date'
 > = {
+  doorsTime: null,
   startTime: null,
   endTime: null,
   status: 'attended',

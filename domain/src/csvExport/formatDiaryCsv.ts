@@ -1,3 +1,4 @@
+import {without} from 'es-toolkit';
 import type {ConcertInput, LineupEntryInput} from '../concerts/concertInput';
 import {formatDecimalAmount} from '../money/minorUnits';
 import {formatCsv, type CsvValue} from './formatCsv';
@@ -44,14 +45,16 @@ const COLUMNS: Record<string, (concert: ConcertInput) => CsvValue | undefined> =
     'Location precision': ({venue}) =>
       venue.locationPrecision === 'none' ? null : venue.locationPrecision,
     Timezone: ({venue}) => venue.timezone,
+    'Doors time': concert => concert.doorsTime,
   };
 
-export const DIARY_CSV_HEADERS = Object.keys(COLUMNS);
+/** The headers that the export of every release has. */
+export const DIARY_CSV_HEADERS = without(Object.keys(COLUMNS), 'Doors time');
 
 export function formatDiaryCsv(concerts: ConcertInput[]): string {
   const valueGetters = Object.values(COLUMNS);
   return formatCsv([
-    DIARY_CSV_HEADERS,
+    Object.keys(COLUMNS),
     ...concerts.map(concert =>
       valueGetters.map(getValue => getValue(concert) ?? null),
     ),

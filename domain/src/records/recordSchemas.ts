@@ -113,6 +113,8 @@ const concertSchema = syncMetadataSchema.extend({
   playlistId: nameSchema.nullable(),
   importJobId: idSchema.nullable(),
   shareToken: nameSchema.nullable(),
+  /** `HH:mm` on the venue's wall clock. */
+  doorsTime: z.iso.time({precision: -1}).nullable().default(null),
 });
 
 const concertArtistSchema = syncMetadataSchema.extend({

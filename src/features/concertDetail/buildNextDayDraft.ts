@@ -9,6 +9,7 @@ export function buildNextDayDraft(concert: ResolvedConcert): ConcertDraft {
   const sharedValues = pick(toConcertInput(concert), [
     'festivalName',
     'venue',
+    'doorsTime',
     'startTime',
     'endTime',
     'companions',

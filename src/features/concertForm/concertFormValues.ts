@@ -20,6 +20,7 @@ import {getDeviceTimezone} from '@stublight/domain/time/timezones';
 
 const UNCONVERTED_FIELDS = [
   'date',
+  'doorsTime',
   'startTime',
   'endTime',
   'venue',

@@ -71,6 +71,7 @@ export function mergeRows(
   return {
     input: {
       date: headliner.date,
+      doorsTime: findInput(input => input.doorsTime).doorsTime,
       startTime,
       endTime,
       lineup: rankedRows.flatMap((row, index) =>

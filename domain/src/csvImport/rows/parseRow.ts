@@ -58,6 +58,7 @@ function readConcertInput(
     artist.name = reader.limitName('support', artist.name);
   return {
     date: parsedDate.date,
+    doorsTime: null,
     startTime,
     endTime,
     lineup,

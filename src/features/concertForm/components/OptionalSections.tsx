@@ -6,6 +6,7 @@ import {ChipGroup} from '../../../components/primitives/ChipRow';
 import type {ConcertFormValues} from '../concertFormValues';
 import {useFormField} from '../useFormField';
 import {CompanionsField} from './CompanionsField';
+import {DoorsTimeField} from './DoorsTimeField';
 import {EndTimeField} from './EndTimeField';
 import {
   FestivalField,
@@ -17,6 +18,7 @@ import {
 import {PriceAndSeatFields} from './PriceAndSeatFields';
 
 export type SectionName =
+  | 'doorsTime'
   | 'endTime'
   | 'tour'
   | 'festival'
@@ -32,6 +34,11 @@ interface OptionalSection {
 }
 
 const SECTIONS: OptionalSection[] = [
+  {
+    name: 'doorsTime',
+    Fields: DoorsTimeField,
+    hasContent: values => values.doorsTime !== null,
+  },
   {
     name: 'endTime',
     Fields: EndTimeField,

@@ -1,0 +1,3 @@
+-- Up Migration
+
+alter table concerts add column doors_time text;
