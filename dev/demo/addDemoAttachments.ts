@@ -6,7 +6,7 @@ import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {planCreation} from '../../src/database/mutations/recordChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
 import {selectHomeFeed} from '../../src/features/home/queries/selectHomeFeed';
-import {drawArtistImage} from '../fakes/music/drawArtistImage';
+import {drawStageScene} from '../drawStageScene';
 import {renderPrintedImage} from '../renderPrintedImage';
 
 const PHOTO_FILE_NAMES = ['opener.jpg', 'front-row.jpg', 'encore.jpg'];
@@ -43,7 +43,7 @@ async function renderPhoto(
   concertId: string,
   fileName: string,
 ): Promise<DemoFile> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1200" viewBox="0 0 100 100">${drawArtistImage(fileName)}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1200" viewBox="0 0 100 100">${drawStageScene(fileName)}</svg>`;
   return {
     concertId,
     kind: 'photo',

@@ -231,12 +231,6 @@ li {
   border-radius: 10px;
 }
 
-.thumbnail text {
-  fill: white;
-  font-size: 36px;
-  font-weight: 900;
-}
-
 .track-text {
   flex: 1;
 }

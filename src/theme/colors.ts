@@ -14,6 +14,9 @@ const darkColors = {
   accentOutline: 'rgba(79, 126, 232, 0.28)',
   emphasis: '#D4AF37',
   onEmphasis: '#0B0E14',
+  /** Stars and other small gold shapes. `emphasis` is for text. */
+  emphasisFill: '#D4AF37',
+  emphasisOutline: '#D4AF37',
   warning: '#F08A66',
   warningTint: 'rgba(240, 138, 102, 0.1)',
   warningOutline: 'rgba(240, 138, 102, 0.36)',
@@ -27,7 +30,7 @@ const darkColors = {
   backdrop: 'rgba(3, 5, 9, 0.66)',
   /** Lies under a control or a label on an image. */
   overlay: 'rgba(11, 14, 20, 0.62)',
-  /** The white and the black of generated artwork, in every theme. */
+  /** The white and the black that lie on images, in every theme. */
   artworkLight: '#FFFFFF',
   artworkShadow: '#05060A',
 };
@@ -51,6 +54,8 @@ const lightColors: Colors = {
   accentOutline: 'rgba(47, 95, 204, 0.18)',
   emphasis: '#85620A',
   onEmphasis: '#FFFFFF',
+  emphasisFill: '#FFBE1A',
+  emphasisOutline: '#B57C00',
   warning: '#A84020',
   warningTint: 'rgba(168, 64, 32, 0.07)',
   warningOutline: 'rgba(168, 64, 32, 0.36)',
@@ -79,6 +84,8 @@ const darkHighContrastColors: Colors = {
   accentTint: '#101C38',
   accentOutline: '#8FB1FF',
   emphasis: '#FFD75E',
+  emphasisFill: '#FFD75E',
+  emphasisOutline: '#FFD75E',
   warning: '#FFB59B',
   warningOutline: '#FFB59B',
   success: '#8DE891',
@@ -102,6 +109,7 @@ const lightHighContrastColors: Colors = {
   accentTint: '#EAF0FD',
   accentOutline: '#173C94',
   emphasis: '#5C4200',
+  emphasisOutline: '#5C4200',
   warning: '#7A2A10',
   warningOutline: '#7A2A10',
   success: '#124D16',

@@ -3,13 +3,13 @@ import path from 'node:path';
 import {memoize} from 'es-toolkit';
 import type {FastifyPluginAsync} from 'fastify';
 import sharp from 'sharp';
+import {drawStageScene} from '../../drawStageScene';
 import {drawAlbumCover} from './drawAlbumCover';
-import {drawArtistImage} from './drawArtistImage';
 import {FAKE_ALBUMS, FAKE_ARTISTS} from './fakeCatalog';
 import {synthesizePreview} from './synthesizePreview';
 
 const ARTWORK_KINDS = [
-  {type: 'artists', resources: FAKE_ARTISTS, drawArtwork: drawArtistImage},
+  {type: 'artists', resources: FAKE_ARTISTS, drawArtwork: drawStageScene},
   {type: 'albums', resources: FAKE_ALBUMS, drawArtwork: drawAlbumCover},
 ];
 

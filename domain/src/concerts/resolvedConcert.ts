@@ -1,5 +1,7 @@
+import type {ArtworkSeed} from '../artwork/generateArtwork';
 import type {SyncMetadata} from '../records/recordSchemas';
 import type {Artist, Concert, LineupRole, Venue} from '../records/recordTypes';
+import {getLocalYear} from '../time/localDates';
 
 export type ArtistSummary = Pick<
   Artist,
@@ -29,4 +31,17 @@ export function getConcertTitle(
   concert: Pick<ResolvedConcert, 'festivalName' | 'headliner'>,
 ): string {
   return concert.festivalName ?? concert.headliner.name;
+}
+
+export function getArtworkSeed({
+  festivalName,
+  headliner,
+  localDate,
+}: Pick<
+  ResolvedConcert,
+  'festivalName' | 'headliner' | 'localDate'
+>): ArtworkSeed {
+  return festivalName === null
+    ? {name: headliner.name}
+    : {name: festivalName, year: getLocalYear(localDate)};
 }

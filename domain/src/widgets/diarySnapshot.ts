@@ -1,3 +1,4 @@
+import type {ArtworkShape} from '../artwork/families';
 import type {CountdownWindow} from '../reminders/countdownWindow';
 
 /** Equals `supportedVersion` in ios/Shared/DiarySnapshot.swift, which decodes these types. */
@@ -13,6 +14,8 @@ export interface SnapshotConcert extends CountdownWindow {
   startAt: number;
   localDate: string;
   timezone: string;
+  /** Absent from a snapshot that release 1.0.0 published. */
+  artwork?: ArtworkShape[];
 }
 
 /** All that the widgets, the watch and the voice assistant know of the diary. */

@@ -1,22 +1,20 @@
 import {format, parseISO} from 'date-fns';
 import {compact} from 'es-toolkit';
 import sharp from 'sharp';
-import {
-  CROWD_VIEW_BOX,
-  generateArtwork,
-  generateCrowdPath,
-  getInitials,
-} from '@stublight/domain/artwork';
+import type {ArtworkShape} from '@stublight/domain/artwork/families';
+import {formatArtworkSvg} from '@stublight/domain/artwork/formatArtworkSvg';
+import {generateArtwork} from '@stublight/domain/artwork/generateArtwork';
 import {
   hasKnownDay,
   parsePartialDate,
 } from '@stublight/domain/concerts/concertSchedule';
 import type {DatePrecision} from '@stublight/domain/records/recordTypes';
 import type {SharedTicket} from '@stublight/domain/sharing/sharingSchemas';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {renderTemplate} from '../http/renderTemplate';
 
 const MAX_NAMED_ARTIST_COUNT = 2;
-const BEAM_COUNT = 6;
+const THUMBNAIL_SIZE = {width: 40, height: 40};
 const BANNER_SIZE = {width: 400, height: 310};
 const LINK_PREVIEW_SIZE = {width: 1200, height: 630};
 
@@ -33,16 +31,14 @@ interface PageContext {
   isEmbedded: boolean;
 }
 
-function renderArtworkSvg(
-  name: string,
-  size: {width: number; height: number},
-): string {
-  return renderTemplate('sharing/artwork', {
-    ...size,
-    ...generateArtwork(name, BEAM_COUNT),
-    crowdPath: generateCrowdPath(name),
-    crowdViewBox: CROWD_VIEW_BOX,
-  });
+/** A title that is not the headliner's name is a festival's. */
+function generateTicketArtwork({
+  title,
+  artistNames,
+  date,
+}: SharedTicket): ArtworkShape[] {
+  const year = title === artistNames[0] ? undefined : getLocalYear(date);
+  return generateArtwork({name: title, year});
 }
 
 function formatOtherArtists(names: string[]): string {
@@ -89,7 +85,7 @@ export function renderTicketPage(
       formatOtherArtists(otherArtistNames),
     ]).join(' · '),
     imageUrl: ticket.imageUrl,
-    artworkSvg: renderArtworkSvg(ticket.title, BANNER_SIZE),
+    artworkSvg: formatArtworkSvg(generateTicketArtwork(ticket), BANNER_SIZE),
     venueText,
     dateValues,
     lineup:
@@ -98,8 +94,10 @@ export function renderTicketPage(
         : [],
     tracks: ticket.playlist.map(track => ({
       ...track,
-      initials: getInitials(track.artistName),
-      artwork: generateArtwork(track.artistName, BEAM_COUNT),
+      artworkSvg: formatArtworkSvg(
+        generateArtwork({name: track.artistName}),
+        THUMBNAIL_SIZE,
+      ),
     })),
     linkPreview: {
       title: `${ticket.title} at ${ticket.venue.name}`,
@@ -110,8 +108,10 @@ export function renderTicketPage(
 }
 
 /** Link previews take no SVG. */
-export function renderArtworkJpeg(name: string): Promise<Buffer> {
-  return sharp(Buffer.from(renderArtworkSvg(name, LINK_PREVIEW_SIZE)))
-    .jpeg({quality: 90})
-    .toBuffer();
+export function renderArtworkJpeg(ticket: SharedTicket): Promise<Buffer> {
+  const svg = formatArtworkSvg(
+    generateTicketArtwork(ticket),
+    LINK_PREVIEW_SIZE,
+  );
+  return sharp(Buffer.from(svg)).jpeg({quality: 90}).toBuffer();
 }

@@ -108,7 +108,7 @@ export const sharedTicketRoutes: FastifyPluginAsyncZod = async server => {
         ...TICKET_HEADERS,
         'cross-origin-resource-policy': 'cross-origin',
       });
-      const jpegBytes = await renderArtworkJpeg(requireTicket(ticket).title);
+      const jpegBytes = await renderArtworkJpeg(requireTicket(ticket));
       return reply.type('image/jpeg').send(jpegBytes);
     },
   );

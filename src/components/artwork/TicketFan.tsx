@@ -1,59 +1,46 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../theme/createThemedStyles';
-import {RADII} from '../../theme/metrics';
-import {StageArtwork} from './StageArtwork';
+import {BlankStub} from './BlankStub';
 
-// In painting order. The seeds give red, green and blue artwork.
-const TICKETS = [
-  {
-    seed: 'balcony',
-    transform: [{translateX: -74}, {translateY: 14}, {rotate: '-13deg'}],
-  },
-  {
-    seed: 'doors',
-    transform: [{translateX: 74}, {translateY: 14}, {rotate: '13deg'}],
-  },
-  {seed: 'stalls', transform: [{translateY: -10}]},
-];
+// In painting order. `side` is -1 on the left and 1 on the right.
+const STUBS = [
+  {family: 'waves', paletteName: 'lagoon', side: -1},
+  {family: 'eye', paletteName: 'tomato', side: 1},
+  {family: 'sunset', paletteName: 'cobalt', side: 0},
+] as const;
 
 /** The illustration of three overlapping ticket stubs. */
-export function TicketFan(): ReactElement {
+export function TicketFan({
+  stubWidth = 126,
+}: {
+  stubWidth?: number;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.container}>
-      {TICKETS.map(({seed, transform}) => (
-        <View key={seed} style={[styles.ticket, {transform}]}>
-          <View style={styles.artwork}>
-            <StageArtwork name={seed} isLarge />
-          </View>
-          <View style={[styles.line, styles.titleLine]} />
-          <View style={[styles.line, styles.captionLine]} />
-        </View>
+    <View aria-hidden style={[styles.container, {height: stubWidth * 1.62}]}>
+      {STUBS.map(({side, ...stub}) => (
+        <BlankStub
+          key={side}
+          {...stub}
+          width={stubWidth}
+          style={[
+            styles.stub,
+            {
+              transform: [
+                {translateX: side * stubWidth * 0.59},
+                {translateY: stubWidth * (side === 0 ? -0.08 : 0.11)},
+                {rotate: `${side * 13}deg`},
+              ],
+            },
+          ]}
+        />
       ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: {height: 204, alignItems: 'center', justifyContent: 'center'},
-  ticket: {
-    position: 'absolute',
-    width: 126,
-    height: 156,
-    gap: 6,
-    borderRadius: RADII.card,
-    backgroundColor: colors.cardElevated,
-    boxShadow: `0 8px 24px -6px ${colors.backdrop}`,
-  },
-  artwork: {
-    height: 108,
-    marginBottom: 7,
-    overflow: 'hidden',
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  line: {height: 7, marginLeft: 12, borderRadius: 4},
-  titleLine: {width: 72, backgroundColor: colors.textSubtle},
-  captionLine: {width: 44, backgroundColor: colors.outline},
+  container: {alignItems: 'center', justifyContent: 'center'},
+  stub: {position: 'absolute', boxShadow: `0 8px 24px -6px ${colors.backdrop}`},
 }));

@@ -2,6 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  getArtworkSeed,
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
@@ -78,7 +79,10 @@ export const ConcertRow = memo(function ConcertRow({
       onPress={onPress ? () => onPress(concert) : openConcert}
       style={styles.card}>
       <ArtistImage
-        artist={{name: title, imageUrl: concert.headliner.imageUrl}}
+        artist={{
+          ...getArtworkSeed(concert),
+          imageUrl: concert.headliner.imageUrl,
+        }}
         size={56}
       />
       <View style={[styles.body, !isNarrow && styles.wideBody]}>

@@ -2,35 +2,77 @@ import {range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Svg, {G, Path} from 'react-native-svg';
+import {buildStarPath} from '@stublight/domain/artwork/pathData';
 import {MAX_RATING} from '@stublight/domain/limits';
 import {usePlatform} from '../../platform/PlatformContext';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
-import {Icon} from '../primitives/Icon';
+import {useTheme} from '../../theme/ThemeContext';
 import {Touchable} from '../primitives/Touchable';
 
 const STAR_VALUES = range(1, MAX_RATING + 1);
+const STAR_BOX_SIZE = 24;
+const STAR_PATHS = STAR_VALUES.map(value =>
+  buildStarPath([(value - 0.5) * STAR_BOX_SIZE, 13], 5, 10, 4.6),
+);
+
+interface StarRowProps {
+  starCount: number;
+  filledCount: number;
+  size: number;
+  inkColor?: string;
+}
+
+function StarRow({
+  starCount,
+  filledCount,
+  size,
+  inkColor,
+}: StarRowProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <Svg
+      aria-hidden
+      width={starCount * size}
+      height={size}
+      viewBox={`0 0 ${starCount * STAR_BOX_SIZE} ${STAR_BOX_SIZE}`}>
+      <G strokeWidth={1.5} strokeLinejoin="round">
+        <Path
+          d={STAR_PATHS.slice(0, filledCount).join('')}
+          fill={inkColor ?? colors.emphasisFill}
+          stroke={inkColor ?? colors.emphasisOutline}
+        />
+        <Path
+          d={STAR_PATHS.slice(filledCount, starCount).join('')}
+          fill="none"
+          stroke={inkColor ?? colors.textSubtle}
+        />
+      </G>
+    </Svg>
+  );
+}
+
+interface RatingStarsProps {
+  rating: number;
+  size?: number;
+  /** Replaces gold, for stars that are printed on a stub. */
+  inkColor?: string;
+}
 
 export function RatingStars({
   rating,
   size = 14,
-}: {
-  rating: number;
-  size?: number;
-}): ReactElement {
+  inkColor,
+}: RatingStarsProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <View
-      role="img"
-      aria-label={t('stars', {count: rating})}
-      style={styles.stars}>
-      {STAR_VALUES.map(value => (
-        <Icon
-          key={value}
-          name={value <= rating ? 'star' : 'star-outline'}
-          size={size}
-          color="emphasis"
-        />
-      ))}
+    <View role="img" aria-label={t('stars', {count: rating})}>
+      <StarRow
+        starCount={MAX_RATING}
+        filledCount={rating}
+        size={size}
+        inkColor={inkColor}
+      />
     </View>
   );
 }
@@ -52,10 +94,7 @@ export function RatingInput({
   }
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('rating')}
-      style={[styles.stars, styles.input]}>
+    <View role="radiogroup" aria-label={t('rating')} style={styles.input}>
       {STAR_VALUES.map(value => (
         <Touchable
           key={value}
@@ -64,10 +103,10 @@ export function RatingInput({
           aria-label={t('stars', {count: value})}
           onPress={() => selectRating(value)}
           style={styles.touchTarget}>
-          <Icon
-            name={value <= rating ? 'star' : 'star-outline'}
+          <StarRow
+            starCount={1}
+            filledCount={value <= rating ? 1 : 0}
             size={32}
-            color={value <= rating ? 'emphasis' : 'textSubtle'}
           />
         </Touchable>
       ))}
@@ -76,9 +115,8 @@ export function RatingInput({
 }
 
 const styles = StyleSheet.create({
-  stars: {flexDirection: 'row'},
   // Aligns the first glyph, not its touch target, with the text above.
-  input: {marginHorizontal: -8},
+  input: {flexDirection: 'row', marginHorizontal: -8},
   touchTarget: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -10,6 +10,7 @@ import Animated, {
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {DarkThemeScope, useTheme} from '../../theme/ThemeContext';
 import {ArtworkBanner} from '../artwork/ArtworkBanner';
+import {StatusBarScrim} from '../artwork/Scrim';
 import {HeroToolbar} from './HeroToolbar';
 import {ScreenFooter} from './ScreenFooter';
 
@@ -59,6 +60,7 @@ export function HeroScreen({
           artwork={
             <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
               {artwork}
+              <StatusBarScrim />
             </Animated.View>
           }
           style={[styles.hero, !isDark && styles.lightHero]}

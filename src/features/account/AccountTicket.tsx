@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {ArtworkBanner} from '../../components/artwork/ArtworkBanner';
-import {StageArtwork} from '../../components/artwork/StageArtwork';
+import {GeneratedArtwork} from '../../components/artwork/GeneratedArtwork';
 import {TicketCard, TicketValues} from '../../components/concerts/TicketCard';
 import {AppText} from '../../components/primitives/AppText';
 import {countConcerts} from '../../database/queries/concertQueries';
@@ -22,7 +22,13 @@ export function AccountTicket(): ReactElement | null {
     <TicketCard
       top={
         <ArtworkBanner
-          artwork={<StageArtwork name="tour" isLarge />}
+          artwork={
+            <GeneratedArtwork
+              name="Stublight"
+              family="sunset"
+              paletteName="cobalt"
+            />
+          }
           scrimOpacity={0.7}
           style={styles.banner}>
           <AppText variant="overline">{t('signedInAs')}</AppText>

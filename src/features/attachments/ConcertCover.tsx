@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {
-  getConcertTitle,
+  getArtworkSeed,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../components/artwork/ArtistImage';
@@ -35,7 +35,7 @@ export function ConcertCover({
     <>
       <ArtistImage
         artist={{
-          name: getConcertTitle(concert),
+          ...getArtworkSeed(concert),
           imageUrl: concert.headliner.imageUrl,
         }}
       />

@@ -1,5 +1,6 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {upperFirst} from 'es-toolkit';
+import type {ArtworkShape} from '@stublight/domain/artwork/families';
 import {
   findCurrentConcert,
   type DiarySnapshot,
@@ -18,6 +19,7 @@ export interface WidgetContent {
   title: string;
   details: string[];
   countdown: string;
+  artwork?: ArtworkShape[];
 }
 
 const t = i18n.getFixedT(null, 'widgets');
@@ -55,5 +57,6 @@ export function buildWidgetContent(
     title: concert.title,
     details: [concert.venueName, concert.dateText],
     countdown: formatCountdown(concert, nowMs),
+    artwork: concert.artwork,
   };
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
-import {StageArtwork} from '../../../components/artwork/StageArtwork';
+import {GeneratedArtwork} from '../../../components/artwork/GeneratedArtwork';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/ThemeContext';
@@ -17,7 +17,11 @@ export function VinylIllustration(): ReactElement {
   return (
     <View aria-hidden style={styles.container}>
       <View style={styles.sleeve}>
-        <StageArtwork name="stalls" isLarge />
+        <GeneratedArtwork
+          name="Stublight"
+          family="waves"
+          paletteName="violet"
+        />
       </View>
       <Svg width={DISC_SIZE} height={DISC_SIZE} viewBox="-50 -50 100 100">
         <Circle r={50} fill={colors.artworkShadow} />

@@ -8,16 +8,13 @@ import {
   MAX_IMPORT_ROW_COUNT,
 } from '@stublight/domain/limits';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
-import {StageArtwork} from '../../../components/artwork/StageArtwork';
+import {GeneratedArtwork} from '../../../components/artwork/GeneratedArtwork';
 import {TicketCard} from '../../../components/concerts/TicketCard';
 import {AppText} from '../../../components/primitives/AppText';
 import {Icon, type IconName} from '../../../components/primitives/Icon';
 import {useFormatters} from '../../../i18n/useFormatters';
 import type {PremiumFeature} from '../../../routes';
 import {useCapabilities} from '../../../store/capabilitiesApi';
-
-/** Gives amber artwork. */
-const ARTWORK_SEED = 'premium';
 
 const FEATURES: {name: PremiumFeature; icon: IconName}[] = [
   {name: 'extraction', icon: 'line-scan'},
@@ -58,7 +55,13 @@ export function PremiumTicket({
     <TicketCard
       top={
         <ArtworkBanner
-          artwork={<StageArtwork name={ARTWORK_SEED} isLarge />}
+          artwork={
+            <GeneratedArtwork
+              name="Premium"
+              family="record"
+              paletteName="yolk"
+            />
+          }
           scrimOpacity={0.7}
           style={styles.banner}>
           <AppText variant="overline">{t('overline')}</AppText>

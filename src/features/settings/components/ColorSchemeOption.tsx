@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {StageArtwork} from '../../../components/artwork/StageArtwork';
+import {GeneratedArtwork} from '../../../components/artwork/GeneratedArtwork';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {RadioIcon} from '../../../components/primitives/RadioIcon';
@@ -32,7 +32,11 @@ export function ColorSchemeOption({
           <View style={[styles.rightHalf, styles.light]} />
         )}
         <View style={styles.artwork}>
-          <StageArtwork name="tour" />
+          <GeneratedArtwork
+            name="Stublight"
+            family="sunset"
+            paletteName="cobalt"
+          />
         </View>
         <View style={styles.line} />
         <View style={[styles.line, styles.shortLine]} />

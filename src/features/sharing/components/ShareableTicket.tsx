@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
 import {
+  getArtworkSeed,
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
@@ -53,7 +54,10 @@ export function ShareableTicket({
             <ArtworkBanner
               artwork={
                 <ArtistImage
-                  artist={{name: title, imageUrl: concert.headliner.imageUrl}}
+                  artist={{
+                    ...getArtworkSeed(concert),
+                    imageUrl: concert.headliner.imageUrl,
+                  }}
                 />
               }
               badge={t('admitOne')}

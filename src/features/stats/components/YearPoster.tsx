@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
-import {StageArtwork} from '../../../components/artwork/StageArtwork';
+import {GeneratedArtwork} from '../../../components/artwork/GeneratedArtwork';
 import {
   TicketCard,
   TicketValues,
@@ -35,7 +35,7 @@ export function YearPoster({
       <TicketCard
         top={
           <ArtworkBanner
-            artwork={<StageArtwork name={headlinerName} isLarge />}
+            artwork={<GeneratedArtwork name={headlinerName} />}
             style={styles.banner}
             contentStyle={styles.bill}>
             <AppText variant="overline" align="center">

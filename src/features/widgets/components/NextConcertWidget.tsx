@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 import {
   FlexWidget,
+  SvgWidget,
   TextWidget,
   type ColorProp,
 } from 'react-native-android-widget';
+import {formatArtworkSvg} from '@stublight/domain/artwork/formatArtworkSvg';
 import {PALETTES, type ColorName} from '../../../theme/colors';
 import {RADII} from '../../../theme/metrics';
 import {TYPOGRAPHY, type TextVariant} from '../../../theme/typography';
@@ -11,6 +13,7 @@ import type {WidgetContent} from '../buildWidgetContent';
 
 /** Below this height the widget has no label and a one-line title. */
 const MIN_TALL_HEIGHT = 180;
+const ARTWORK_SIZE = {width: 48, height: 48};
 
 interface WidgetTextProps {
   text: string;
@@ -48,7 +51,7 @@ export function NextConcertWidget({
   height,
   colorScheme,
 }: NextConcertWidgetProps): ReactElement {
-  const {url, label, title, details, countdown} = content;
+  const {url, label, title, details, countdown, artwork} = content;
   const colors = PALETTES[colorScheme].standard as Record<ColorName, ColorProp>;
   const isTall = height >= MIN_TALL_HEIGHT;
   return (
@@ -72,21 +75,41 @@ export function NextConcertWidget({
         />
       )}
       <FlexWidget
-        style={{flex: 1, width: 'match_parent', justifyContent: 'center'}}>
-        <WidgetText
-          text={title}
-          variant={isTall ? 'subheading' : 'cardTitle'}
-          color={colors.text}
-          maxLines={isTall ? 2 : 1}
-        />
-        {details.map(detail => (
+        style={{
+          flex: 1,
+          width: 'match_parent',
+          flexDirection: 'row',
+          alignItems: 'center',
+        }}>
+        {artwork && (
+          <FlexWidget
+            style={{
+              marginRight: 10,
+              borderRadius: RADII.thumbnail,
+              overflow: 'hidden',
+            }}>
+            <SvgWidget
+              svg={formatArtworkSvg(artwork, ARTWORK_SIZE)}
+              style={ARTWORK_SIZE}
+            />
+          </FlexWidget>
+        )}
+        <FlexWidget style={{flex: 1}}>
           <WidgetText
-            key={detail}
-            text={detail}
-            variant="caption"
-            color={colors.textSubtle}
+            text={title}
+            variant={isTall ? 'subheading' : 'cardTitle'}
+            color={colors.text}
+            maxLines={isTall ? 2 : 1}
           />
-        ))}
+          {details.map(detail => (
+            <WidgetText
+              key={detail}
+              text={detail}
+              variant="caption"
+              color={colors.textSubtle}
+            />
+          ))}
+        </FlexWidget>
       </FlexWidget>
       <FlexWidget
         style={{

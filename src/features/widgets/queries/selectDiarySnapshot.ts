@@ -1,6 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import {uniq} from 'es-toolkit';
+import {generateArtwork} from '@stublight/domain/artwork/generateArtwork';
 import {
+  getArtworkSeed,
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
@@ -49,6 +51,7 @@ function toSnapshotConcert(
     startAt: concert.startAt,
     localDate: concert.localDate,
     timezone: concert.timezone,
+    artwork: generateArtwork(getArtworkSeed(concert)),
     ...getCountdownWindow(concert),
   };
 }

@@ -1,9 +1,9 @@
 import {range} from 'es-toolkit';
-import {generateArtwork, generateCrowdPath} from '@stublight/domain/artwork';
 import {createRandomGenerator} from '@stublight/domain/createRandomGenerator';
 
 const SHADOW_COLOR = '#07070d';
 const STAGE_Y = 82;
+const HUES = [218, 322, 172, 14, 274, 36, 196, 250, 354];
 
 function drawLine(path: string, width: number): string {
   return `<path d="${path}" fill="none" stroke-width="${width}"/>`;
@@ -72,25 +72,57 @@ function drawFadingStops(color: string, opacity: number): string {
   return `<stop stop-color="${color}" stop-opacity="${opacity}"/><stop offset="1" stop-color="${color}" stop-opacity="0"/>`;
 }
 
-/** Returns SVG elements for a 100 by 100 view box: a backlit band in the app's stage artwork. */
-export function drawArtistImage(name: string): string {
-  const artwork = generateArtwork(name, 6);
-  const getRandom = createRandomGenerator(name);
+function drawLamps(getRandom: () => number): string {
+  const lampCount = 4 + Math.floor(getRandom() * 5);
+  const spread = getRandom() * 2.4 - 0.6;
+  const y = 8 + getRandom() * 18;
+  return range(lampCount)
+    .map(index => {
+      const x = ((index + 0.5) / lampCount) * 100;
+      const targetX = 50 + (x - 50) * spread + (getRandom() - 0.5) * 30;
+      const gradientId = index % 2 === 0 ? 'whiteBeam' : 'coloredBeam';
+      return `
+        <path d="M${x} ${y}L${targetX + 11} 100H${targetX - 11}Z" fill="url(#${gradientId})" filter="url(#haze)"/>
+        <circle cx="${x}" cy="${y}" r="9" fill="url(#glow)"/>
+        <circle cx="${x}" cy="${y}" r="1.3" fill="white" filter="url(#haze)"/>`;
+    })
+    .join('');
+}
+
+function drawCrowd(getRandom: () => number): string {
+  return range(13)
+    .map(index => {
+      const x = index * 8 + getRandom() * 4;
+      const y = 87 + getRandom() * 6;
+      const arm = drawLine(
+        `M${x + 4} ${y + 6}l2 -8l${getRandom() * 6 - 3} -8`,
+        1.8,
+      );
+      return `<circle cx="${x}" cy="${y}" r="2.7"/><ellipse cx="${x}" cy="${y + 11}" rx="6" ry="8.5"/>${getRandom() < 0.4 ? arm : ''}`;
+    })
+    .join('');
+}
+
+/** Returns SVG elements for a 100 by 100 view box: a backlit band, which stands in for a photograph. */
+export function drawStageScene(seedText: string): string {
+  const getRandom = createRandomGenerator(seedText);
+  const hue = HUES[Math.floor(getRandom() * HUES.length)] ?? 0;
+  const lightColor = `hsl(${hue + 22}, 100%, 72%)`;
   return `
-    <linearGradient id="background" x2="0.8" y2="1">
-      <stop stop-color="${artwork.startColor}"/><stop offset="1" stop-color="${artwork.endColor}"/>
-    </linearGradient>
-    <linearGradient id="whiteBeam" x2="0" y2="1">${drawFadingStops('white', 0.5)}</linearGradient>
-    <linearGradient id="coloredBeam" x2="0" y2="1">${drawFadingStops(artwork.beamColor, 0.75)}</linearGradient>
-    <radialGradient id="backlight">${drawFadingStops(artwork.beamColor, 0.7)}</radialGradient>
+    <filter id="haze"><feGaussianBlur stdDeviation="0.35"/></filter>
+    <radialGradient id="background" r="0.8">
+      <stop stop-color="hsl(${hue}, 85%, 42%)"/><stop offset="1" stop-color="hsl(${hue}, 80%, 6%)"/>
+    </radialGradient>
+    <linearGradient id="whiteBeam" x2="0" y2="1">${drawFadingStops('white', 0.7)}</linearGradient>
+    <linearGradient id="coloredBeam" x2="0" y2="1">${drawFadingStops(lightColor, 0.9)}</linearGradient>
+    <radialGradient id="glow">${drawFadingStops(lightColor, 0.85)}</radialGradient>
     <rect width="100" height="100" fill="url(#background)"/>
-    <ellipse cx="50" cy="54" rx="46" ry="38" fill="url(#backlight)"/>
-    <path d="${artwork.whiteBeamPath}" fill="url(#whiteBeam)"/>
-    <path d="${artwork.coloredBeamPath}" fill="url(#coloredBeam)"/>
+    <ellipse cx="50" cy="54" rx="42" ry="34" fill="url(#glow)"/>
+    ${drawLamps(getRandom)}
     ${drawConfetti(getRandom)}
-    <g fill="${SHADOW_COLOR}">
+    <g fill="${SHADOW_COLOR}" stroke="${SHADOW_COLOR}" stroke-width="0.6" stroke-linecap="round" stroke-linejoin="round">
       <rect y="${STAGE_Y}" width="100" height="${100 - STAGE_Y}" opacity="0.5"/>
-      <g stroke="${SHADOW_COLOR}" stroke-width="0.6" stroke-linecap="round" stroke-linejoin="round">${drawBand(getRandom)}</g>
-      <path d="${generateCrowdPath(name)}" transform="translate(-20 83) scale(0.36)"/>
+      ${drawBand(getRandom)}
+      <g filter="url(#haze)">${drawCrowd(getRandom)}</g>
     </g>`;
 }
