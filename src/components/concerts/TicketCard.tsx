@@ -5,13 +5,11 @@ import {
   type ReactNode,
 } from 'react';
 import {View} from 'react-native';
-import Svg, {Line} from 'react-native-svg';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII} from '../../theme/metrics';
 import {useTheme} from '../../theme/ThemeContext';
+import {Perforation} from '../artwork/Perforation';
 import {AppText} from '../primitives/AppText';
-
-const NOTCH_SIZE = 24;
 
 /** A ticket: `top`, a perforation with two notches, then the stub with the children. */
 export function TicketCard({
@@ -19,26 +17,11 @@ export function TicketCard({
   children,
 }: PropsWithChildren<{top: ReactNode}>): ReactElement {
   const styles = useStyles();
-  const {colors, isHighContrast} = useTheme();
-  const outlineStyle = isHighContrast && styles.outlined;
+  const {isHighContrast} = useTheme();
   return (
-    <View style={[styles.ticket, outlineStyle]}>
+    <View style={[styles.ticket, isHighContrast && styles.outlined]}>
       {top}
-      <View aria-hidden style={styles.perforation}>
-        <Svg width="100%" height={2}>
-          <Line
-            x1="0"
-            y1="1"
-            x2="100%"
-            y2="1"
-            stroke={colors.outline}
-            strokeWidth={2}
-            strokeDasharray="6 5"
-          />
-        </Svg>
-        <View style={[styles.notch, styles.leftNotch, outlineStyle]} />
-        <View style={[styles.notch, styles.rightNotch, outlineStyle]} />
-      </View>
+      <Perforation />
       <View style={styles.stub}>{children}</View>
     </View>
   );
@@ -81,17 +64,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   outlined: {borderWidth: 1, borderColor: colors.outline},
-  perforation: {height: 2, zIndex: 1},
-  notch: {
-    position: 'absolute',
-    top: 1 - NOTCH_SIZE / 2,
-    width: NOTCH_SIZE,
-    height: NOTCH_SIZE,
-    borderRadius: NOTCH_SIZE / 2,
-    backgroundColor: colors.background,
-  },
-  leftNotch: {left: -NOTCH_SIZE / 2},
-  rightNotch: {right: -NOTCH_SIZE / 2},
   stub: {paddingHorizontal: 18, paddingVertical: 14},
   values: {
     flexDirection: 'row',
