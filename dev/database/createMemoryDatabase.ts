@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import initSqlJs from 'sql.js';
-import {createDatabase} from '../../src/database/createDatabase';
+import {openDatabase} from '../../src/database/openDatabase';
 import type {DatabaseAdapterFactory} from '../../src/platform/DatabaseAdapterFactory';
 import {createSqlJsAdapter} from './createSqlJsAdapter';
 
@@ -15,5 +15,5 @@ export async function createMemoryDatabaseAdapterFactory(
 export async function createMemoryDatabase(
   fileBytes?: Uint8Array,
 ): Promise<Database> {
-  return createDatabase(await createMemoryDatabaseAdapterFactory(fileBytes));
+  return openDatabase(await createMemoryDatabaseAdapterFactory(fileBytes));
 }

@@ -89,20 +89,26 @@ export function createSqlJsAdapter(
     return selectRows(connection, sql, parameters).map(row => String(row.id));
   }
 
-  function executeBatch(operations: BatchOperation[]): void {
-    const groups = encodeBatch(operations, schema);
+  function runInTransaction(executeStatements: () => void): void {
     connection.run('begin');
     try {
-      for (const [, , sql, parameterLists] of groups) {
-        const statement = connection.prepare(sql);
-        parameterLists.forEach(parameters => statement.run(parameters));
-        statement.free();
-      }
+      executeStatements();
       connection.run('commit');
     } catch (error) {
       connection.run('rollback');
       throw error;
     }
+  }
+
+  function executeBatch(operations: BatchOperation[]): void {
+    const groups = encodeBatch(operations, schema);
+    runInTransaction(() => {
+      for (const [, , sql, parameterLists] of groups) {
+        const statement = connection.prepare(sql);
+        parameterLists.forEach(parameters => statement.run(parameters));
+        statement.free();
+      }
+    });
     for (const [cacheChange, table, , parameterLists] of groups) {
       for (const [id] of parameterLists) {
         if (cacheChange === 1) cachedKeys.add(`${table}#${id}`);
@@ -182,9 +188,18 @@ export function createSqlJsAdapter(
         connection.run('delete from local_storage where key = ?', [key]),
       ),
     unsafeResetDatabase: callback => respondAfterWrite(callback, resetDatabase),
+    unsafeExecute: (operations, callback) =>
+      respondAfterWrite(callback, () =>
+        runInTransaction(() => {
+          if (!('sqls' in operations))
+            throw new Error('operations has no sqls');
+
+          for (const [sql, parameters] of operations.sqls)
+            connection.run(sql, parameters as SqlValue[]);
+        }),
+      ),
     destroyDeletedRecords: rejectUnsupportedCall,
     unsafeLoadFromSync: rejectUnsupportedCall,
     provideSyncJson: rejectUnsupportedCall,
-    unsafeExecute: rejectUnsupportedCall,
   };
 }

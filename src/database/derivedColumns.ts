@@ -5,6 +5,7 @@ import type {
   TableName,
   TableRecord,
 } from '@stublight/domain/records/recordTypes';
+import {foldPunctuation, toNameKey} from '@stublight/domain/text/nameKey';
 import {
   normalizeName,
   normalizeText,
@@ -18,15 +19,18 @@ export function joinNormalizedValues(values: (string | null)[]): string {
 }
 
 // These columns stay on the device. Most exist because SQLite folds only ASCII.
+// A changed rule needs a new schema version, whose migration recomputes them.
 const DERIVED_COLUMNS: {
   [Table in TableName]?: ColumnGetters<TableRecord<Table>>;
 } = {
   artists: {
     normalizedName: artist => normalizeName(artist.name),
+    nameKey: artist => toNameKey(artist.name),
     searchText: artist => normalizeText(artist.name),
   },
   venues: {
     normalizedName: venue => normalizeName(venue.name),
+    nameKey: venue => toNameKey(venue.name),
     normalizedCity: venue => normalizeText(venue.city),
     normalizedCountry: venue => normalizeText(venue.country),
     searchText: venue => joinNormalizedValues([venue.name, venue.city]),
@@ -34,6 +38,9 @@ const DERIVED_COLUMNS: {
   concerts: {
     monthDay: concert =>
       hasKnownDay(concert) ? concert.localDate.slice(5) : '',
+    festivalKey: ({festivalName}) =>
+      festivalName ? toNameKey(festivalName) : '',
+    tourKey: ({tourName}) => (tourName ? toNameKey(tourName) : ''),
     normalizedCompanions: concert => joinNormalizedValues(concert.companions),
     searchText: concert =>
       joinNormalizedValues([
@@ -45,6 +52,7 @@ const DERIVED_COLUMNS: {
   },
   setlist_items: {
     normalizedTitle: item => normalizeText(item.title),
+    searchText: item => foldPunctuation(normalizeText(item.title)),
   },
 };
 

@@ -8,6 +8,7 @@ import {
 import {isNil} from 'es-toolkit';
 import {getFieldDefaults} from '@stublight/domain/records/fieldDefaults';
 import type {TableName} from '@stublight/domain/records/recordTypes';
+import {SET_STALE_FLAG_SQL} from './refreshDerivedColumns';
 import {buildTableSchema} from './schema';
 import {SCHEMA_CHANGES} from './schemaChanges';
 import {quoteSqlText} from './selectRows';
@@ -60,6 +61,7 @@ export const migrations = schemaMigrations({
       ...addedColumns.flatMap(([table, name]) =>
         planColumnAddition(table, name),
       ),
+      unsafeExecuteSql(SET_STALE_FLAG_SQL),
     ],
   })),
 });

@@ -1,11 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
-import sql from 'sql-template-tag';
 import type {DatabaseAdapterFactory} from '../platform/DatabaseAdapterFactory';
 import {createDatabase} from './createDatabase';
-import {selectRows} from './selectRows';
+import {refreshDerivedColumns} from './refreshDerivedColumns';
 
 /**
- * Resolves once the database answers a query. After a failed migration the iOS
+ * Resolves once the database is up to date. After a failed migration the iOS
  * driver settles no query, and only calls `onSetUpError`.
  */
 export function openDatabase(
@@ -15,6 +14,6 @@ export function openDatabase(
     const database = createDatabase(options =>
       createAdapter({...options, onSetUpError: reject}),
     );
-    selectRows(database, sql`select 1`).then(() => resolve(database), reject);
+    refreshDerivedColumns(database).then(() => resolve(database), reject);
   });
 }

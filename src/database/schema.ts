@@ -11,6 +11,8 @@ const INDEXED_COLUMNS = [
   'venueId',
   'mergedIntoId',
   'normalizedName',
+  'nameKey',
+  'festivalKey',
   'startAt',
   'localDate',
   'monthDay',

@@ -9,5 +9,16 @@ export interface SchemaChange {
 
 /** What each schema version adds, oldest first. A released entry never changes. */
 export const SCHEMA_CHANGES: SchemaChange[] = [
-  {toVersion: 2, addedTables: [], addedColumns: [['concerts', 'doorsTime']]},
+  {
+    toVersion: 2,
+    addedTables: [],
+    addedColumns: [
+      ['concerts', 'doorsTime'],
+      ['artists', 'nameKey'],
+      ['venues', 'nameKey'],
+      ['concerts', 'festivalKey'],
+      ['concerts', 'tourKey'],
+      ['setlist_items', 'searchText'],
+    ],
+  },
 ];

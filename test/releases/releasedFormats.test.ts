@@ -82,6 +82,15 @@ describe('the released SQLite database', () => {
     );
   });
 
+  test('recomputes the derived columns', async () => {
+    const rows = await selectRows(
+      await openReleasedDatabase(),
+      sql`select nameKey from venues where name = 'Óbudai-sziget'`,
+    );
+
+    expect(rows).toEqual([{nameKey: 'obudaisziget'}]);
+  });
+
   test('pushes its queued edits', async () => {
     const user = await createTestUser(api);
     await user.pushRecords(readReleasedJson('pullResponse.json').records);

@@ -29,6 +29,10 @@ export interface ConcertFilter {
   maxRating?: number;
   songTitle?: string;
   companion?: string;
+  /** Matches every spelling with the same name key, as `tourName` does. */
+  festivalName?: string;
+  tourName?: string;
+  hasPhotos?: boolean;
   importJobId?: string;
   /** Selects the soft-deleted concerts in place of the others. */
   isDeleted?: boolean;

@@ -14,7 +14,7 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Returns the key under which two spellings name one artist or venue. */
+/** Ids derive from this form, so it never changes. To compare names, use `toNameKey`. */
 export function normalizeName(name: string): string {
   return normalizeText(name).replace(/^the (?!the$)/, '');
 }

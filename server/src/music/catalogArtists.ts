@@ -1,8 +1,5 @@
 import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
-import {
-  normalizeName,
-  normalizeText,
-} from '@stublight/domain/text/normalizeText';
+import {findByName} from '@stublight/domain/text/nameKey';
 import type {CatalogContext} from './catalogContext';
 import {artistResourceSchema} from './catalogResources';
 import {createPageSchema} from './paging';
@@ -20,21 +17,13 @@ export async function searchCatalogArtists(
   return artists?.data ?? [];
 }
 
-/** Returns the highest-ranked artist with exactly `name`, or failing that with or without a leading "The". */
+/** Returns the highest-ranked artist among those that spell `name` most closely. */
 export async function findCatalogArtist(
   context: CatalogContext,
   name: string,
 ): Promise<CatalogArtist | null> {
   const artists = await searchCatalogArtists(context, name);
-  return (
-    artists.find(
-      artist => normalizeText(artist.name) === normalizeText(name),
-    ) ??
-    artists.find(
-      artist => normalizeName(artist.name) === normalizeName(name),
-    ) ??
-    null
-  );
+  return findByName(artists, name) ?? null;
 }
 
 export async function getSimilarArtists(

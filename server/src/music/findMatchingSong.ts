@@ -1,19 +1,13 @@
 import type {Song} from '@stublight/domain/music/catalogSchemas';
 import type {SongQuery} from '@stublight/domain/music/playlistSchemas';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 
 /** Matches " (Live)", " [Demo]" and " - 2011 Remaster". */
 const VERSION_SUFFIX_PATTERN = / (?:[([]|- ).*$/;
 const CREDIT_SEPARATOR_PATTERN = /, | (?:&|and|x|with|feat\.) /i;
 
-/** Ignores punctuation and spacing, unless `text` consists of nothing else. */
-function toComparisonKey(text: string): string {
-  const name = normalizeName(text).replaceAll('&', 'and');
-  return name.replace(/[\p{P}\s]/gu, '') || name;
-}
-
 function isSameText(first: string, second: string): boolean {
-  return toComparisonKey(first) === toComparisonKey(second);
+  return toNameKey(first) === toNameKey(second);
 }
 
 function removeVersionSuffix(title: string): string {

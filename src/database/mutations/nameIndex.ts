@@ -1,8 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
-import {compact, uniq} from 'es-toolkit';
+import {compact, memoize, uniq} from 'es-toolkit';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import {deriveId} from '@stublight/domain/records/recordIds';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {sortBySpelling, toNameKey} from '@stublight/domain/text/nameKey';
 import {buildAliasesSql, type MergeableTable} from '../queries/mergeSql';
 import {selectRows, toSqlList} from '../selectRows';
 
@@ -15,7 +15,7 @@ interface NamedRecord {
 export interface NameIndex<Summary> {
   /** Returns the record that `id` is merged into, or the record of `id` itself. */
   getCanonicalRecord(id: string): Summary | undefined;
-  /** Includes merged records, so that an old spelling leads to its canonical record. */
+  /** Returns the records with the key of `name`, merged ones included, the closest spelling first. */
   getRecordsByName(name: string): Summary[];
   /** Returns `id`, or an id derived from it if a homonym or a renamed record holds it. */
   deriveUnusedId(id: string): string;
@@ -39,23 +39,24 @@ export async function loadNameIndex<Summary extends NamedRecord>(
     ...compact(inputs.map(input => input.id)),
     ...canonicalIds.values(),
   ]);
-  const names = uniq(inputs.map(input => input.name)).map(normalizeName);
+  const getKey = memoize(toNameKey);
+  const keys = uniq(inputs.map(input => getKey(input.name)));
   // A record whose name or city was edited still holds the id of its first key.
   const records = await selectRows<Summary>(
     database,
     sql`select ${summaryColumns} from ${raw(table)}
-        where id in ${toSqlList(ids)} or normalizedName in ${toSqlList(names)}
+        where id in ${toSqlList(ids)} or nameKey in ${toSqlList(keys)}
           or instr(fieldTimestamps, '"name"') > 0 or instr(fieldTimestamps, '"city"') > 0
         order by createdAt, id`,
   );
 
   const recordsById = new Map<string, Summary>();
-  const recordsByName = new Map<string, Summary[]>();
+  const recordsByKey = new Map<string, Summary[]>();
 
   function addRecord(record: Summary): void {
-    const name = normalizeName(record.name);
+    const key = getKey(record.name);
     recordsById.set(record.id, record);
-    recordsByName.set(name, [...(recordsByName.get(name) ?? []), record]);
+    recordsByKey.set(key, [...(recordsByKey.get(key) ?? []), record]);
   }
 
   function deriveUnusedId(id: string): string {
@@ -65,7 +66,8 @@ export async function loadNameIndex<Summary extends NamedRecord>(
   records.forEach(addRecord);
   return {
     getCanonicalRecord: id => recordsById.get(canonicalIds.get(id) ?? id),
-    getRecordsByName: name => recordsByName.get(normalizeName(name)) ?? [],
+    getRecordsByName: name =>
+      sortBySpelling(recordsByKey.get(getKey(name)) ?? [], name),
     deriveUnusedId,
     addRecord,
   };

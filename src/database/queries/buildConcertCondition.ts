@@ -2,6 +2,7 @@ import {uniq} from 'es-toolkit';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {joinNormalizedValues} from '../derivedColumns';
 import {toSqlList, excludeDeleted} from '../selectRows';
@@ -115,6 +116,10 @@ const CONDITION_BUILDERS: ConditionBuilders = {
     sql`concerts.id in (select concertId from setlist_items where ${excludeDeleted('setlist_items')} and normalizedTitle = ${normalizeText(title)})`,
   companion: name =>
     sql`instr(concerts.normalizedCompanions, ${joinNormalizedValues([name])}) > 0`,
+  festivalName: name => sql`concerts.festivalKey = ${toNameKey(name)}`,
+  tourName: name => sql`concerts.tourKey = ${toNameKey(name)}`,
+  hasPhotos: hasPhotos =>
+    sql`(concerts.id in (select concertId from attachments where ${excludeDeleted('attachments')} and kind = 'photo')) = ${Number(hasPhotos)}`,
   importJobId: id => sql`concerts.importJobId = ${id}`,
   isDeleted: isDeleted =>
     isDeleted

@@ -1,10 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {
-  normalizeName,
-  normalizeText,
-} from '@stublight/domain/text/normalizeText';
+import {toNameKey} from '@stublight/domain/text/nameKey';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {selectRows} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {LINEUP_SQL} from './lineupSql';
@@ -107,8 +105,8 @@ export async function selectNameConflict(
     sql`select ${ENTITY_COLUMNS[table]} from ${raw(table)} nameMatch
         left join ${buildAliasesSql(table)} alias on alias.id = nameMatch.id
         join ${raw(table)} entity on entity.id = coalesce(alias.canonicalId, nameMatch.id)
-        where nameMatch.normalizedName = ${normalizeName(name)} and entity.id <> ${id} and ${cityCondition}
-        order by nameMatch.createdAt, nameMatch.id limit 1`,
+        where nameMatch.nameKey = ${toNameKey(name)} and entity.id <> ${id} and ${cityCondition}
+        order by nameMatch.name = ${name} desc, nameMatch.createdAt, nameMatch.id limit 1`,
   );
   return entity ?? null;
 }

@@ -1,13 +1,7 @@
-import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {toNameWords} from '@stublight/domain/text/nameKey';
 
-/** Drops what speech does not carry, so that "Fontaines DC" equals "Fontaines D.C.". */
 function toSpokenForm(name: string): string {
-  const normalizedName = normalizeName(name);
-  const words = normalizedName
-    .replace(/[&+]/g, ' and ')
-    .replace(/[.']/g, '')
-    .match(/[^\s,!?:/-]+/g);
-  return words?.join(' ') ?? normalizedName;
+  return toNameWords(name).join(' ');
 }
 
 /** Returns the candidates named `spokenName` or, without any, those that contain it as whole words. */

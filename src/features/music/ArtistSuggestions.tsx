@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {ArtistImage} from '../../components/artwork/ArtistImage';
 import {SuggestionNotice} from '../../components/forms/SuggestionNotice';
 import {IconTile} from '../../components/primitives/IconTile';
@@ -33,7 +33,7 @@ export function ArtistSuggestions({
     )
     .slice(0, MAX_SUGGESTION_COUNT - ownArtists.length);
   const isOwnName = ownArtists.some(
-    artist => normalizeName(artist.name) === normalizeName(text),
+    artist => toNameKey(artist.name) === toNameKey(text),
   );
 
   function renderArtist(artist: ArtistInput): ReactElement {

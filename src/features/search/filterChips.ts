@@ -79,6 +79,9 @@ const LABEL_FORMATTERS: {
   maxRating: count => t('maxRating', {count}),
   songTitle: text => t('quoted', {text}),
   companion: name => t('companion', {name}),
+  festivalName: name => name,
+  tourName: name => name,
+  hasPhotos: hasPhotos => (hasPhotos ? t('hasPhotos') : t('noPhotos')),
   importJobId: () => t('imported'),
   isDeleted: isDeleted => (isDeleted ? t('deleted') : t('notDeleted')),
 };

@@ -1,6 +1,6 @@
 import {pick, uniqBy, withTimeout} from 'es-toolkit';
-import {toNameKey} from '@stublight/domain/assistant/nameKey';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {searchCatalogArtists} from '../../music/catalogArtists';
 import type {CatalogContext} from '../../music/catalogContext';
 

@@ -1,7 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {NameKind} from '@stublight/domain/assistant/historyQuery';
-import {NAME_KEY_REPLACEMENTS} from '@stublight/domain/assistant/nameKey';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {
   buildAliasesSql,
@@ -38,16 +37,6 @@ interface NameSource {
   ): ConcertFilter | Promise<ConcertFilter>;
 }
 
-/** The SQL form of `toNameKey`, for a normalised column. */
-function buildKeySql(column: string): Sql {
-  const keySql = NAME_KEY_REPLACEMENTS.reduce(
-    (expression, [character, replacement]) =>
-      sql`replace(${expression}, ${character}, ${replacement})`,
-    raw(column),
-  );
-  return sql`coalesce(nullif(${keySql}, ''), ${raw(column)})`;
-}
-
 function buildCanonicalRecordsSql(table: MergeableTable): Sql {
   return sql`coalesce(alias.canonicalId, record.id) as value from ${raw(table)} record
     left join ${buildAliasesSql(table)} alias on alias.id = record.id`;
@@ -77,7 +66,7 @@ export const NAME_SOURCES: Record<NameKind, NameSource> = {
     selectCandidates: (database, buildKeyCondition) =>
       selectRows(
         database,
-        sql`select name, ${buildCanonicalRecordsSql('artists')} where ${buildKeyCondition(buildKeySql('normalizedName'))}`,
+        sql`select name, ${buildCanonicalRecordsSql('artists')} where ${buildKeyCondition(sql`nameKey`)}`,
       ),
     buildFilter: seenArtistIds => ({seenArtistIds}),
   },
@@ -85,7 +74,7 @@ export const NAME_SOURCES: Record<NameKind, NameSource> = {
     selectCandidates: (database, buildKeyCondition) =>
       selectRows(
         database,
-        sql`select name, city, ${buildCanonicalRecordsSql('venues')} where ${buildKeyCondition(buildKeySql('normalizedName'))}`,
+        sql`select name, city, ${buildCanonicalRecordsSql('venues')} where ${buildKeyCondition(sql`nameKey`)}`,
       ),
     buildFilter: venueIds => ({venueIds}),
   },
@@ -117,7 +106,7 @@ export const NAME_SOURCES: Record<NameKind, NameSource> = {
       selectRows(
         database,
         sql`select title as name, title as value from setlist_items where ${excludeDeleted('setlist_items')}
-            group by normalizedTitle having ${buildKeyCondition(buildKeySql('min(normalizedTitle)'))}`,
+            group by normalizedTitle having ${buildKeyCondition(sql`min(searchText)`)}`,
       ),
     buildFilter: ([songTitle]) => ({songTitle}),
   },

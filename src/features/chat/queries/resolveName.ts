@@ -6,8 +6,8 @@ import type {
   NameCondition,
   NameKind,
 } from '@stublight/domain/assistant/historyQuery';
-import {toNameKey} from '@stublight/domain/assistant/nameKey';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {normalizeName} from '@stublight/domain/text/normalizeText';
 import {NAME_SOURCES, type NameCandidate} from './nameSources';
 

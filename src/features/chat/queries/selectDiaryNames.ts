@@ -6,7 +6,7 @@ import {
   NAME_KINDS,
   type DiaryName,
 } from '@stublight/domain/assistant/historyQuery';
-import {toNameKey} from '@stublight/domain/assistant/nameKey';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {NAME_SOURCES} from './nameSources';
 
 /** Returns the diary's names that occur in `question`, the longest first. */

@@ -1,7 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
-import {normalizeName} from '@stublight/domain/text/normalizeText';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
 import {SuggestionNotice} from '../../../components/forms/SuggestionNotice';
 import {ListCard} from '../../../components/primitives/ListCard';
@@ -23,7 +23,7 @@ export function VenueSuggestions({
   const ownVenues = useDatabaseQuery(selectVenueSuggestions, text) ?? [];
   const {venues: places, notice} = usePlaceSearch(text);
   const venues = uniqBy<VenueInput, string>([...ownVenues, ...places], venue =>
-    normalizeName(`${venue.name} ${venue.city}`),
+    toNameKey(`${venue.name} ${venue.city}`),
   ).slice(0, MAX_SUGGESTION_COUNT);
   return (
     <>

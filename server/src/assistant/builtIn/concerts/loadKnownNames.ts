@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {memoize, uniq} from 'es-toolkit';
-import {toNameKey} from '@stublight/domain/assistant/nameKey';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import type {Queryable} from '../../../database/createPool';
 import {DATA_DIRECTORY} from '../../../paths';
 import {getAreaCodes, getCountryCode} from '../../../places/areas';

@@ -5,7 +5,7 @@ import {
   type NameCondition,
   type NameKind,
 } from '@stublight/domain/assistant/historyQuery';
-import {toNameKey} from '@stublight/domain/assistant/nameKey';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {isCalendarWord} from '../dates/dateRanges';
 import {
   claimName,

@@ -1,4 +1,4 @@
-import {toNameKey} from '@stublight/domain/assistant/nameKey';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {FUNCTION_WORDS} from './words';
 
 export interface Token {
