@@ -7,6 +7,7 @@ const REQUIRED_VARIABLES = {
   FILES_DIRECTORY: '/var/lib/stublight',
   SMTP_URL: 'smtp://127.0.0.1',
   MAIL_FROM: 'hello@example.com',
+  TRUSTED_PROXIES: 'none',
 };
 
 test.each(Object.keys(REQUIRED_VARIABLES))(
@@ -45,4 +46,8 @@ test('splits a list at commas and spaces', () => {
   });
 
   expect(config.TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
+});
+
+test('trusts no proxy when TRUSTED_PROXIES is "none"', () => {
+  expect(parseConfig(REQUIRED_VARIABLES).TRUSTED_PROXIES).toEqual([]);
 });

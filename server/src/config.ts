@@ -8,6 +8,13 @@ import {musicConfigSchema} from './music/musicConfig';
 import {createListSchema} from './variableSchemas';
 import {weatherConfigSchema} from './weather/weatherConfig';
 
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  {
+    error: 'Must be an IP address or a CIDR range',
+  },
+);
+
 const coreConfigSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -21,11 +28,24 @@ const coreConfigSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
-  TRUSTED_PROXIES: createListSchema(
-    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
-      error: 'Must be an IP address or a CIDR range',
-    }),
-  ),
+  // It has no default: behind an unlisted proxy, all users would share one address and its limits.
+  TRUSTED_PROXIES: z
+    .string({
+      error: 'Must be set to the addresses of the proxies, or to "none"',
+    })
+    .transform(text => (text === 'none' ? undefined : text))
+    .pipe(createListSchema(proxyAddressSchema)),
+  IDLE_TIMEOUT_MS: z.coerce.number().int().positive().default(120_000),
+  MAX_FILE_BYTES_PER_ACCOUNT: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(50 * 1024 ** 3),
+  MAX_RECORDS_PER_ACCOUNT: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(1_000_000),
   REQUESTS_PER_IP_PER_MINUTE: z.coerce.number().int().positive().default(3000),
 });
 

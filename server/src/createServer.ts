@@ -18,6 +18,7 @@ import {runMigrations} from './database/runMigrations';
 import {filesRoutes} from './files/filesRoutes';
 import {healthRoutes} from './health/healthRoutes';
 import {handleError, handleUnknownRoute} from './http/handleError';
+import {limitConcurrentRequests} from './http/limitConcurrentRequests';
 import {limitRequestsPerIp} from './http/limitRequestsPerIp';
 import {createLoggingOptions} from './logging/createLoggingOptions';
 import {musicRoutes} from './music/musicRoutes';
@@ -38,8 +39,6 @@ declare module 'fastify' {
 
 /** A route that takes more sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 1024 * 1024;
-/** Allows a 25 MB upload at 350 kbit/s. */
-const REQUEST_TIMEOUT_MS = 600_000;
 
 const PLUGINS = [
   healthRoutes,
@@ -68,7 +67,8 @@ export async function createServer(
   const server = Fastify({
     ...createLoggingOptions(config.LOG_LEVEL),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    // There is no total timeout, so an upload on a slow link can finish.
+    connectionTimeout: config.IDLE_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: handleError,
   });
@@ -94,6 +94,7 @@ export async function createServer(
   });
   await limitRequestsPerIp(server);
   requireSessions(server);
+  limitConcurrentRequests(server);
   await registerOpenApi(server);
   for (const plugin of PLUGINS) server.register(plugin);
   server.register(billingRoutes, billingOptions);

@@ -1,6 +1,5 @@
 import {secondsInHour} from 'date-fns/constants';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
-import {createTransport} from 'nodemailer';
 import {
   emailCodeRequestSchema,
   emailVerifyRequestSchema,
@@ -11,21 +10,16 @@ import {HttpError} from '../http/HttpError';
 import {hashWithKey} from '../secrets';
 import {findOrCreateUserId, getAccount} from '../users/accounts';
 import {buildSignInEmail} from './buildSignInEmail';
+import {createMailTransport} from './createMailTransport';
 import {limitSignInRequests} from './limitSignInRequests';
 import {createSession} from './sessions';
 import {issueSignInCode, redeemSignInCode} from './signInCodes';
 
 const CODES_PER_ADDRESS_PER_HOUR = 5;
-const SMTP_TIMEOUT_MS = 10_000;
 
 export const emailSignInRoutes: FastifyPluginAsyncZod = async server => {
   const {config, pool} = server;
-  const mailTransport = createTransport({
-    url: config.SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const mailTransport = createMailTransport(config.SMTP_URL);
 
   server.addHook('onRequest', limitSignInRequests);
 

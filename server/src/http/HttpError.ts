@@ -8,3 +8,13 @@ export class HttpError extends Error {
     super(message);
   }
 }
+
+/** A 429 whose `Retry-After` header tells the client when to repeat the request. */
+export class RateLimitError extends HttpError {
+  constructor(
+    message: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super(429, 'rate_limited', message);
+  }
+}

@@ -1,5 +1,5 @@
 import type {Queryable} from '../database/createPool';
-import {HttpError} from './HttpError';
+import {RateLimitError} from './HttpError';
 
 interface RateLimit {
   key: string;
@@ -21,11 +21,14 @@ export async function enforceRateLimit(
      where stored.request_count < $3 or stored.window_ends_at <= now()`,
     [key, windowSeconds, maxRequestCount],
   );
-  if (rowCount === 0) {
-    throw new HttpError(
-      429,
-      'rate_limited',
-      `Request count exceeds ${maxRequestCount} per ${windowSeconds} seconds`,
-    );
-  }
+  if (rowCount === 1) return;
+  const {rows} = await database.query<{remainingSeconds: number}>(
+    `select greatest(1, ceil(extract(epoch from window_ends_at - now())))::integer as "remainingSeconds"
+     from rate_limits where key = $1`,
+    [key],
+  );
+  throw new RateLimitError(
+    `Request count exceeds ${maxRequestCount} per ${windowSeconds} seconds`,
+    rows[0]?.remainingSeconds ?? windowSeconds,
+  );
 }

@@ -1,9 +1,10 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {isDatabaseOutage} from '../database/isDatabaseOutage';
-import {HttpError} from './HttpError';
+import {HttpError, RateLimitError} from './HttpError';
 
 const MAX_MESSAGE_LENGTH = 1_000;
 const UPSTREAM_FAILURE_STATUS_CODES = [502, 503, 504];
+const STORAGE_FAILURE_CODES = ['ENOSPC', 'EDQUOT', 'EROFS', 'EACCES', 'EIO'];
 
 function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
@@ -28,6 +29,13 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
       `PostgreSQL is unavailable (${error.code ?? error.message})`,
     );
   }
+  if (STORAGE_FAILURE_CODES.includes(error.code)) {
+    return new HttpError(
+      503,
+      'storage_unavailable',
+      `FILES_DIRECTORY is unavailable (${error.code})`,
+    );
+  }
   request.log.error({err: error}, 'Unhandled error');
   return new HttpError(500, 'internal_error', 'Internal server error');
 }
@@ -41,6 +49,8 @@ export function handleError(
     error instanceof HttpError ? error : toHttpError(error, request);
   if (UPSTREAM_FAILURE_STATUS_CODES.includes(statusCode))
     request.log.warn({code}, message);
+  if (error instanceof RateLimitError)
+    reply.header('retry-after', error.retryAfterSeconds);
   return reply.status(statusCode).send({code, message});
 }
 
