@@ -1,5 +1,7 @@
+import type {LogSheet} from '@stublight/domain/csvImport/formats/logSheet';
 import {findMappingError} from '@stublight/domain/csvImport/mapping/importMapping';
 import {suggestMapping} from '@stublight/domain/csvImport/mapping/suggestMapping';
+import {suggestSheet} from '@stublight/domain/csvImport/mapping/suggestSheet';
 import {buildFileConcerts} from '@stublight/domain/csvImport/plan/buildFileConcerts';
 import {
   EMPTY_DIARY_INDEX,
@@ -18,16 +20,16 @@ interface SuggestedImportOptions {
   defaultCurrency?: string;
 }
 
-/** Runs every step on decoded text, for a premium account. Throws `CsvImportError` where the app would refuse or ask. */
+/** Runs every step on the suggested sheet, for a premium account. Throws `CsvImportError` where the app would refuse or ask. */
 export function planSuggestedImport(
-  text: string,
+  sheets: LogSheet[],
   {
     today,
     diary = EMPTY_DIARY_INDEX,
     defaultCurrency = 'USD',
   }: SuggestedImportOptions,
 ): ImportPlan {
-  const table = readCsvTable(text);
+  const table = readCsvTable(suggestSheet(sheets));
   const mapping = suggestMapping(table, defaultCurrency);
   const mappingError = findMappingError(mapping);
   if (mappingError) throw mappingError;

@@ -19,6 +19,7 @@ export const MAX_CITED_CONCERT_COUNT = 100;
 
 export const MAX_IMPORT_ROW_COUNT = 5_000;
 export const MAX_IMPORT_BYTES = 3 * 1024 * 1024;
+export const MAX_UNPACKED_WORKBOOK_BYTES = 20 * 1024 * 1024;
 
 export const FREE_IMPORT_ROW_COUNT = 50;
 export const FREE_EXTRACTIONS_PER_MONTH = 3;

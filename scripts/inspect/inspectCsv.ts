@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {CsvImportError} from '@stublight/domain/csvImport/CsvImportError';
-import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
+import {readLogFile} from '@stublight/domain/csvImport/formats/readLogFile';
 import {planSuggestedImport} from '../../dev/import/planSuggestedImport';
 import {describeImportPlan} from './describeImportPlan';
 import type {InspectOptions} from './InspectOptions';
@@ -11,9 +11,8 @@ export async function inspectCsv(
   {today}: InspectOptions,
 ): Promise<void> {
   try {
-    const plan = planSuggestedImport(decodeCsv(await readFile(filePath)), {
-      today,
-    });
+    const sheets = await readLogFile(await readFile(filePath));
+    const plan = planSuggestedImport(sheets, {today});
     console.log(JSON.stringify(describeImportPlan(plan), null, 2));
   } catch (error) {
     if (!(error instanceof CsvImportError)) throw error;

@@ -1,3 +1,4 @@
+import {parseLogText} from '@stublight/domain/csvImport/formats/parseLogText';
 import {suggestMapping} from '@stublight/domain/csvImport/mapping/suggestMapping';
 import {buildFileConcerts} from '@stublight/domain/csvImport/plan/buildFileConcerts';
 import {EMPTY_DIARY_INDEX} from '@stublight/domain/csvImport/plan/diaryIndex';
@@ -5,12 +6,16 @@ import {planImport} from '@stublight/domain/csvImport/plan/planImport';
 import {readCsvTable} from '@stublight/domain/csvImport/table/readCsvTable';
 import {describeImportPlan} from '../../scripts/inspect/describeImportPlan';
 
+export function readTextTable(text) {
+  return readCsvTable(parseLogText(text));
+}
+
 /** Returns `{concerts, skippedRows, warnings}` for a file of `lines`, on 1 June 2026. */
 export function planCsv(
   lines,
   {editMapping, diary, fixesByRowNumber, ...planOptions} = {},
 ) {
-  const table = readCsvTable(lines.join('\n'));
+  const table = readTextTable(lines.join('\n'));
   const mapping = suggestMapping(table, 'GBP');
   editMapping?.(mapping);
   const contents = buildFileConcerts(table, mapping, {

@@ -221,10 +221,10 @@ test('undoes an import from Settings', async ({page, user, openApp}) => {
   await expect.poll(() => countSyncedConcerts(user)).toBe(0);
 });
 
-test('says how to convert an .xlsx file', async ({page, openApp}) => {
+test('names a format that it cannot read', async ({page, openApp}) => {
   await openApp('/import');
 
-  await pickDocument(page, 'Choose a file', 'gigs.xlsx', 'PK\x03\x04');
+  await pickDocument(page, 'Choose a file', 'gigs.pdf', '%PDF-1.7');
 
-  await expect(page.getByRole('alert')).toContainText('save it as CSV first');
+  await expect(page.getByRole('alert')).toContainText("That's a PDF.");
 });

@@ -47,7 +47,7 @@ async function openExport({page, user, openApp}) {
 export const scenes = [
   defineImportScene('pick', () => {}, true),
   defineImportScene('pick-error', async page => {
-    await pickDocument(page, 'Choose a file', 'gigs.xlsx', 'PK\x03\x04');
+    await pickDocument(page, 'Choose a file', 'gigs.pdf', '%PDF-1.7');
     await page.getByRole('alert').waitFor();
   }),
   defineImportScene(

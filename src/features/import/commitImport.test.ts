@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import sql from 'sql-template-tag';
 import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
 import {DIARY_CSV_HEADERS} from '@stublight/domain/csvExport/formatDiaryCsv';
+import {parseLogText} from '@stublight/domain/csvImport/formats/parseLogText';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {recordSchemas} from '@stublight/domain/records/recordSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
@@ -111,9 +112,12 @@ test.each([
 );
 
 test('a cancelled import writes nothing', async () => {
-  const plan = planSuggestedImport(buildCsvLines(600).join('\n'), {
-    today: '2026-06-01',
-  });
+  const plan = planSuggestedImport(
+    [parseLogText(buildCsvLines(600).join('\n'))],
+    {
+      today: '2026-06-01',
+    },
+  );
   const controller = new AbortController();
 
   const importJobId = await commitImport(database, plan, {

@@ -1,3 +1,4 @@
+import {parseLogText} from '@stublight/domain/csvImport/formats/parseLogText';
 import type {ImportMapping} from '@stublight/domain/csvImport/mapping/importMapping';
 import {suggestMapping} from '@stublight/domain/csvImport/mapping/suggestMapping';
 import type {RowFix} from '@stublight/domain/csvImport/rows/parsedRow';
@@ -49,7 +50,7 @@ export function createImportDraft(
   defaultCurrency: string,
   hasHeader?: boolean,
 ): ImportDraft {
-  const table = readCsvTable(file.text, hasHeader);
+  const table = readCsvTable(parseLogText(file.text), hasHeader);
   return {
     file,
     table,

@@ -13,6 +13,7 @@ import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_ROW_COUNT,
   MAX_NAME_LENGTH,
+  MAX_UNPACKED_WORKBOOK_BYTES,
   MAX_YEARS_AHEAD,
   MIN_CONCERT_YEAR,
 } from '@stublight/domain/limits';
@@ -27,6 +28,7 @@ const MAX_QUOTED_LENGTH = 40;
 export const LIMIT_VALUES = {
   maxRowCount: MAX_IMPORT_ROW_COUNT,
   maxMegabytes: MAX_IMPORT_BYTES / 1024 ** 2,
+  maxUnpackedMegabytes: MAX_UNPACKED_WORKBOOK_BYTES / 1024 ** 2,
   maxNameLength: MAX_NAME_LENGTH,
   minYear: MIN_CONCERT_YEAR,
   maxYearsAhead: MAX_YEARS_AHEAD,
@@ -60,11 +62,14 @@ export function listOmittedColumns({table, mapping}: ImportDraft): string[] {
 
 export function formatFileError(error: unknown): string {
   if (!(error instanceof CsvImportError)) return t('errors.read_failed');
-  const {field = 'date', rowNumber} = error.details;
-  return t(`errors.${error.code}`, {
+  const {field = 'date', rowNumber, format} = error.details;
+  if (format === 'stublightArchive') return t('errors.unreadable_file_archive');
+  const isNamedFormat = error.code === 'unreadable_file' && format;
+  return t(`errors.${isNamedFormat ? 'unreadable_file_format' : error.code}`, {
     ...LIMIT_VALUES,
     rowNumber,
     field: t(`fields.${field}`),
+    format: format && t(`formats.${format}`),
   });
 }
 

@@ -14,26 +14,27 @@ export interface TokenizedDate {
   times: string[];
 }
 
-// English, German, French and Spanish, without accents.
+// English, German, French, Spanish, Portuguese, Italian and Dutch, without accents.
 const MONTH_NAMES = [
-  'jan january januar janner janv janvier ene enero',
-  'feb february febr februar fev fevr fevrier febrero',
-  'mar march marz maerz mrz mars marzo',
-  'apr april avr avril abr abril',
-  'may mai mayo',
-  'jun june juni juin junio',
-  'jul july juli juil juill juillet julio',
-  'aug august aou aout ago agosto',
-  'sep sept september septembre septiembre setiembre',
-  'oct october okt oktober octobre octubre',
-  'nov november novembre noviembre',
-  'dec december dez dezember decembre dic diciembre',
+  'jan january januar janner janv janvier ene enero janeiro gen gennaio januari',
+  'feb february febr februar fev fevr fevrier febrero fevereiro febbraio februari',
+  'mar march marz maerz mrz mars marzo marco mrt maart',
+  'apr april avr avril abr abril aprile',
+  'may mai mayo maio mag maggio mei',
+  'jun june juni juin junio junho giu giugno',
+  'jul july juli juil juill juillet julio julho lug luglio',
+  'aug august aou aout ago agosto augustus',
+  'sep sept september septembre septiembre setiembre set setembro settembre',
+  'oct october okt oktober octobre octubre out outubro ott ottobre',
+  'nov november novembre noviembre novembro',
+  'dec december dez dezember decembre dic diciembre dezembro dicembre',
 ];
 const MONTHS_BY_NAME = new Map(
   MONTH_NAMES.flatMap((names, index) =>
     names.split(' ').map(name => [name, index + 1] as const),
   ),
 );
+export const MONTH_WORDS = [...MONTHS_BY_NAME.keys()];
 
 const IGNORED_WORDS = new Set(
   [
@@ -41,7 +42,10 @@ const IGNORED_WORDS = new Set(
     'mo montag di dienstag mi mittwoch do donnerstag fr freitag sa samstag so sonntag',
     'lun lundi mardi mer mercredi jeu jeudi ven vendredi sam samedi dim dimanche',
     'lunes martes mie miercoles jue jueves vie viernes sab sabado dom domingo',
-    'st nd rd th er of the at on am um vom le du a de del el las',
+    'seg segunda ter terca qua quarta qui quinta sex sexta feira',
+    'lunedi martedi mercoledi gio giovedi venerdi sabato domenica',
+    'ma maandag dinsdag wo woensdag donderdag vr vrijdag za zaterdag zo zondag',
+    'st nd rd th er of the at on am um vom le du a de del el las as il alle ore om',
     // A season or an estimate leaves the year.
     'spring summer autumn fall winter early mid late c ca circa',
     // These stand for an unknown day or month.

@@ -1,6 +1,6 @@
 import {maxBy, sortBy, uniq} from 'es-toolkit';
-import {normalizeText} from '../../text/normalizeText';
 import {isDateText} from '../dates/parseDate';
+import {hasVenueWord} from '../values/hasVenueWord';
 import {parseFlag} from '../values/parseFlag';
 import {isCommonCountry, isRegion} from '../values/parseLocation';
 import {parseRating} from '../values/parseRating';
@@ -11,9 +11,6 @@ import {
   type ColumnSummary,
 } from './columnSummary';
 import type {ImportField} from './importFields';
-
-const VENUE_WORD_PATTERN =
-  /\b(academy|amphitheat(er|re)|arena|auditorium|ballroom|bar|cent(er|re)|chapel|club|forum|garden|hall|halle|lounge|palace|park|pavilion|sala|salle|stadium|theat(er|re))\b/;
 
 function isRatingColumn(column: ColumnSummary): boolean {
   const isRowCounter = column.samples.every(
@@ -62,9 +59,7 @@ function isNameText(value: string): boolean {
 }
 
 function countVenueWords({samples}: ColumnSummary): number {
-  return uniq(samples).filter(value =>
-    VENUE_WORD_PATTERN.test(normalizeText(value)),
-  ).length;
+  return uniq(samples).filter(hasVenueWord).length;
 }
 
 function isBesideRegionOrCountry(

@@ -1,10 +1,10 @@
-import {readCsvTable} from '../table/readCsvTable';
+import {readTextTable} from '../../../../test/builders/planCsv';
 import {findSampleLineup} from './findSampleLineup';
 import {findMappingError} from './importMapping';
 import {assignField, suggestMapping} from './suggestMapping';
 
 const suggestFor = lines =>
-  suggestMapping(readCsvTable(lines.join('\n')), 'GBP');
+  suggestMapping(readTextTable(lines.join('\n')), 'GBP');
 const getFields = mapping => mapping.columns.map(column => column.field);
 
 test.each([
@@ -107,7 +107,7 @@ test('takes the unnamed column beside a country for the city', () => {
 
 test('recognizes a header row in an unknown language', () => {
   expect(
-    readCsvTable('日付,アーティスト,会場\n2019/03/14,Low,Koko').hasHeader,
+    readTextTable('日付,アーティスト,会場\n2019/03/14,Low,Koko').hasHeader,
   ).toBe(true);
 });
 
@@ -118,7 +118,7 @@ test('asks for the date order when no value settles it', () => {
 });
 
 test('stops asking for the date order when the date column is left out', () => {
-  const table = readCsvTable('Date,Year,Artist,Venue\n03/04,2019,Low,Koko');
+  const table = readTextTable('Date,Year,Artist,Venue\n03/04,2019,Low,Koko');
 
   const mapping = assignField(table, suggestMapping(table, 'GBP'), 0, null);
 
@@ -126,7 +126,7 @@ test('stops asking for the date order when the date column is left out', () => {
 });
 
 test('moves a single-column field to the column that is assigned it', () => {
-  const table = readCsvTable('Date,Artist,Venue,Room\n2019,Low,Koko,Upstairs');
+  const table = readTextTable('Date,Artist,Venue,Room\n2019,Low,Koko,Upstairs');
 
   const mapping = assignField(table, suggestMapping(table, 'GBP'), 3, 'venue');
 
@@ -134,7 +134,7 @@ test('moves a single-column field to the column that is assigned it', () => {
 });
 
 test('finds a date and venue with several artists for the headliner question', () => {
-  const table = readCsvTable(
+  const table = readTextTable(
     'Date,Artist,Venue\n2019-03-13,Slint,Koko\n2019-03-14,Beak,Koko\n2019-03-14,Low,Koko',
   );
 

@@ -1,7 +1,7 @@
 import type {ConcertInput, LineupEntryInput} from '../../concerts/concertInput';
 import {MAX_NAME_LENGTH} from '../../limits';
 import type {ParsedDate} from '../dates/parseDate';
-import type {CsvRow} from '../table/parseCsvRows';
+import type {CsvRow} from '../formats/logSheet';
 import {parseFlag} from '../values/parseFlag';
 import type {ParsedRow, RowError, RowFix} from './parsedRow';
 import {readDateText, readYear} from './readDate';

@@ -1,45 +1,47 @@
-import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
-import {detect} from 'chardet';
+import {legacyHookDecode} from '@exodus/bytes/encoding.js';
+import {chardet} from 'jschardet';
 import {MAX_IMPORT_BYTES} from '../../limits';
-import {CsvImportError} from '../CsvImportError';
 
-const SPREADSHEET_SIGNATURES = [
-  // ZIP: .xlsx, .ods and .numbers
-  [0x50, 0x4b, 0x03, 0x04],
-  // Compound File Binary: .xls
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
+const DEFAULT_CODE_PAGE = 'windows-1252';
 
-const SAMPLE_RADIUS_BYTES = 8 * 1024;
+/** The code page in which Windows saves text, by BCP 47 tag. */
+const CODE_PAGE_PATTERNS = Object.entries({
+  'windows-1250': /^(bs|cs|hr|hu|pl|ro|sk|sl|sq|sr-Latn)\b/,
+  'windows-1251': /^(be|bg|kk|mk|ru|sr|uk)\b/,
+  'windows-1253': /^el\b/,
+  'windows-1254': /^(az|tr)\b/,
+  'windows-1255': /^he\b/,
+  'windows-1256': /^(ar|fa|ur)\b/,
+  'windows-1257': /^(et|lt|lv)\b/,
+  'windows-1258': /^vi\b/,
+  'windows-874': /^th\b/,
+  ms932: /^ja\b/,
+  'windows-949': /^ko\b/,
+  big5: /^zh-(Hant|HK|MO|TW)\b/,
+  gb18030: /^zh\b/,
+});
 
-/** chardet takes about 10 ms a kilobyte without a JIT, so it gets only the bytes around the first non-ASCII one. */
-function getSample(bytes: Uint8Array): Uint8Array {
-  const index = bytes.findIndex(byte => byte > 0x7f);
-  return bytes.subarray(
-    Math.max(0, index - SAMPLE_RADIUS_BYTES),
-    index + SAMPLE_RADIUS_BYTES,
+const UNICODE_ENCODINGS = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16'];
+
+/** Decodes UTF-8, UTF-16 with a byte order mark, or the legacy code page of `locale`. */
+export function decodeCsv(bytes: Uint8Array, locale = 'en'): string {
+  const [codePage = DEFAULT_CODE_PAGE] =
+    CODE_PAGE_PATTERNS.find(([, pattern]) => pattern.test(locale)) ?? [];
+  // jschardet's top-level `detect` cannot look beyond the first 200 kB.
+  const {encoding} = chardet.detect(bytes, {
+    includeEncodings: [...UNICODE_ENCODINGS, codePage],
+    noMatchEncoding: codePage,
+    maxBytes: MAX_IMPORT_BYTES,
+    compatNames: false,
+  });
+  // A byte order mark overrides the label.
+  return legacyHookDecode(
+    bytes,
+    UNICODE_ENCODINGS.includes(encoding ?? '') ? 'utf-8' : codePage,
   );
 }
 
-export function decodeCsv(bytes: Uint8Array): string {
-  const isSpreadsheet = SPREADSHEET_SIGNATURES.some(signature =>
-    signature.every((byte, index) => bytes[index] === byte),
-  );
-  if (isSpreadsheet) {
-    throw new CsvImportError(
-      'spreadsheet_file',
-      'The file is a spreadsheet workbook: save it as CSV',
-    );
-  }
-  if (bytes.length > MAX_IMPORT_BYTES) {
-    throw new CsvImportError(
-      'file_too_large',
-      `The file exceeds MAX_IMPORT_BYTES ${MAX_IMPORT_BYTES}: split it`,
-    );
-  }
-  try {
-    return new TextDecoder(detect(getSample(bytes)) ?? undefined).decode(bytes);
-  } catch (error) {
-    throw new CsvImportError('unreadable_file', `${error}: save it as UTF-8`);
-  }
+/** The first detection unpacks jschardet's models, which takes one to two seconds on Hermes. */
+export function loadEncodingDetector(): void {
+  decodeCsv(Uint8Array.of(0x42, 0x6a, 0xf6, 0x72, 0x6b));
 }

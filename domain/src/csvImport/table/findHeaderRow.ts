@@ -1,16 +1,12 @@
 import {compact, maxBy, uniq} from 'es-toolkit';
 import {isDateText} from '../dates/parseDate';
+import type {CsvRow} from '../formats/logSheet';
 import {REQUIRED_FIELDS} from '../mapping/importFields';
 import {matchExactHeader, matchHeader} from '../mapping/matchHeader';
 import {detectBlankValues} from '../values/placeholders';
-import type {CsvRow} from './parseCsvRows';
 
 const SEARCHED_ROW_COUNT = 30;
 const MIN_KNOWN_HEADER_COUNT = 2;
-
-function hasDate(row: CsvRow): boolean {
-  return row.cells.some(isDateText);
-}
 
 function hasEnoughCells(row: CsvRow): boolean {
   return compact(row.cells).length >= REQUIRED_FIELDS.length;
@@ -22,17 +18,27 @@ function isWord(cell: string): boolean {
   );
 }
 
+function countFields(cells: string[], matchCell: typeof matchHeader): number {
+  return uniq(compact(cells.map(matchCell))).length;
+}
+
+export function hasKnownHeaders(
+  cells: string[],
+  matchCell = matchExactHeader,
+): boolean {
+  return (
+    !cells.some(isDateText) &&
+    countFields(cells, matchCell) >= MIN_KNOWN_HEADER_COUNT
+  );
+}
+
 function findKnownHeaderRow(
   rows: CsvRow[],
   matchCell: typeof matchHeader,
 ): CsvRow | undefined {
-  const countFields = (row: CsvRow): number =>
-    uniq(compact(row.cells.map(matchCell))).length;
   return maxBy(
-    rows.filter(
-      row => !hasDate(row) && countFields(row) >= MIN_KNOWN_HEADER_COUNT,
-    ),
-    countFields,
+    rows.filter(row => hasKnownHeaders(row.cells, matchCell)),
+    row => countFields(row.cells, matchCell),
   );
 }
 
@@ -40,7 +46,7 @@ function findKnownHeaderRow(
 export function findHeaderRow(rows: CsvRow[]): CsvRow | undefined {
   const firstRows = rows.slice(0, SEARCHED_ROW_COUNT);
   const dataIndex = firstRows.findIndex(
-    row => hasEnoughCells(row) && hasDate(row),
+    row => hasEnoughCells(row) && row.cells.some(isDateText),
   );
   const rowsAboveData = firstRows.slice(0, dataIndex === -1 ? 1 : dataIndex);
   const dateIndex = firstRows[dataIndex]?.cells.findIndex(isDateText) ?? 0;

@@ -1,5 +1,9 @@
-import {buildCsvLines, planCsv} from '../../../../test/builders/planCsv';
-import {decodeCsv} from './decodeCsv';
+import {
+  buildCsvLines,
+  planCsv,
+  readTextTable,
+} from '../../../../test/builders/planCsv';
+import {readLogFile} from '../formats/readLogFile';
 import {readCsvTable} from './readCsvTable';
 
 const ROWS = [
@@ -10,7 +14,7 @@ const ROWS = [
 const joinRows = (delimiter, newline = '\n') =>
   ROWS.map(cells => cells.join(delimiter)).join(newline);
 const PLAIN_TEXT = joinRows(',');
-const readBytes = bytes => readCsvTable(decodeCsv(bytes));
+const readBytes = async bytes => readCsvTable((await readLogFile(bytes))[0]);
 
 test.each([
   ['UTF-8', Buffer.from(PLAIN_TEXT)],
@@ -29,8 +33,8 @@ test.each([
   ['blank rows', Buffer.from(joinRows(',', '\n,,,\n\n'))],
   ['stray spaces', Buffer.from(joinRows(' , '))],
   ['spaces around quotes', Buffer.from(`"${joinRows('" , "', '"\n"')}"`)],
-])('reads the same cells from %s', (_name, bytes) => {
-  const {headers, rows} = readBytes(bytes);
+])('reads the same cells from %s', async (_name, bytes) => {
+  const {headers, rows} = await readBytes(bytes);
 
   expect([headers, ...rows.map(row => row.cells)]).toEqual(ROWS);
 });
@@ -38,7 +42,7 @@ test.each([
 test.each([
   ['empty_file', 'no bytes', Buffer.alloc(0)],
   ['empty_file', 'only a header', Buffer.from('Date,Artist,Venue\n')],
-  ['spreadsheet_file', 'an .xlsx', Buffer.from('PK\x03\x04workbook')],
+  ['damaged_workbook', 'a truncated .xlsx', Buffer.from('PK\x03\x04workbook')],
   ['file_too_large', 'over 3 MB', Buffer.alloc(3 * 1024 * 1024 + 1, 'a')],
   ['too_many_rows', '5,001 rows', Buffer.from(buildCsvLines(5001).join('\n'))],
   [
@@ -46,33 +50,33 @@ test.each([
     'an image',
     Buffer.from('\x89PNG\r\n\x1a\n\0\0\0\rIHDR', 'latin1'),
   ],
-])('refuses with %s for %s', (code, _name, bytes) => {
-  expect(() => readBytes(bytes)).toThrow(expect.objectContaining({code}));
+])('refuses with %s for %s', async (code, _name, bytes) => {
+  await expect(readBytes(bytes)).rejects.toMatchObject({code});
 });
 
-test('decodes Windows-1252 whose only accent is in the last row', () => {
+test('decodes Windows-1252 whose only accent is in the last row', async () => {
   const text = [...buildCsvLines(2000), '2019-03-14,Björk,Koko'].join('\n');
 
-  expect(readBytes(Buffer.from(text, 'latin1')).rows.at(-1).cells[1]).toBe(
-    'Björk',
-  );
+  expect(
+    (await readBytes(Buffer.from(text, 'latin1'))).rows.at(-1).cells[1],
+  ).toBe('Björk');
 });
 
 test('accepts exactly 5,000 rows', () => {
-  expect(readCsvTable(buildCsvLines(5000).join('\n')).rows).toHaveLength(5000);
+  expect(readTextTable(buildCsvLines(5000).join('\n')).rows).toHaveLength(5000);
 });
 
 test('names the row whose unclosed quote would swallow the later rows', () => {
   const text =
     'Date,Artist,Venue\n2019,Low,Koko\n2020,"Beak,Scala\n2021,Slint,Forum';
 
-  expect(() => readCsvTable(text)).toThrow(
+  expect(() => readTextTable(text)).toThrow(
     expect.objectContaining({code: 'unclosed_quote', details: {rowNumber: 3}}),
   );
 });
 
 test('keeps the quotes of an unquoted cell that starts with one', () => {
-  const {rows} = readCsvTable(
+  const {rows} = readTextTable(
     'Date,Artist,Venue\n2019,"Weird Al" Yankovic,Forum',
   );
 
@@ -80,7 +84,7 @@ test('keeps the quotes of an unquoted cell that starts with one', () => {
 });
 
 test('numbers rows as a spreadsheet does', () => {
-  const {rows} = readCsvTable(
+  const {rows} = readTextTable(
     'sep=,\nDate,Artist,Venue\n2019,Low,"Two\nlines"\n\n2020,Beak,Scala',
   );
 
@@ -88,7 +92,7 @@ test('numbers rows as a spreadsheet does', () => {
 });
 
 test('reports title rows and a repeated header', () => {
-  const table = readCsvTable(`My gigs\n${PLAIN_TEXT}\n${PLAIN_TEXT}`);
+  const table = readTextTable(`My gigs\n${PLAIN_TEXT}\n${PLAIN_TEXT}`);
 
   expect(table.titleRowNumbers).toEqual([1, 5]);
 });

@@ -1,16 +1,22 @@
 import {decodeHTMLStrict} from 'entities/decode';
-import {compact, dropRightWhile, partition, range} from 'es-toolkit';
+import {compact, partition, range} from 'es-toolkit';
 import {unescapeFormula} from '../../csvExport/formatCsv';
 import {DIARY_CSV_HEADERS} from '../../csvExport/formatDiaryCsv';
-import {MAX_IMPORT_ROW_COUNT} from '../../limits';
 import {CsvImportError} from '../CsvImportError';
+import {
+  assertColumnLimit,
+  assertRowLimit,
+  type CsvRow,
+  type LogSheet,
+} from '../formats/logSheet';
 import {findHeaderRow} from './findHeaderRow';
-import {parseCsvRows, type CsvRow} from './parseCsvRows';
 
 export interface CsvTable {
   hasHeader: boolean;
   /** One for each column. A column without a name has a blank one. */
   headers: string[];
+  /** True if the position of the values decided `headers`. */
+  hasGuessedHeaders: boolean;
   /** The number of cells in the header row. A longer row may have a stray delimiter. */
   expectedCellCount: number;
   rows: CsvRow[];
@@ -20,10 +26,14 @@ export interface CsvTable {
   isDiaryExport: boolean;
 }
 
-const MAX_COLUMN_COUNT = 256;
+const DITTO_PATTERN =
+  /^(-? ?(["“”„〃″]{1,2}|''|’’) ?-?|ditto|idem|same as above)$/i;
+/** Most rows have none of these, and need no work on their cells. */
+const UNCLEAN_TEXT_PATTERN =
+  /['’"“”„〃″&=\u00a0\u200b\ufeff]| {2}|ditto|idem|same as/i;
 
 function cleanCell(cell: string): string {
-  if (!/['&=\u00a0\u200b\ufeff]| {2}/.test(cell)) return cell;
+  if (!UNCLEAN_TEXT_PATTERN.test(cell)) return cell;
   return decodeHTMLStrict(unescapeFormula(cell))
     .replace(/^="(.*)"$/, '$1')
     .replace(/[\u200b\ufeff]/g, '')
@@ -31,28 +41,29 @@ function cleanCell(cell: string): string {
     .trim();
 }
 
-function countColumns(rows: CsvRow[]): number {
-  const columnCount = Math.max(
-    ...rows.map(row => dropRightWhile(row.cells, cell => cell === '').length),
-  );
-  if (columnCount > MAX_COLUMN_COUNT) {
-    throw new CsvImportError(
-      'too_many_columns',
-      `columnCount ${columnCount} exceeds MAX_COLUMN_COUNT ${MAX_COLUMN_COUNT}`,
-    );
-  }
-  return columnCount;
+/** Cleans each cell, and gives a ditto mark the value above it. */
+function cleanRows(rows: CsvRow[]): CsvRow[] {
+  let previousCells: string[] = [];
+  return rows.map(({rowNumber, cells}) => {
+    previousCells = UNCLEAN_TEXT_PATTERN.test(cells.join())
+      ? cells.map((cell, index) =>
+          DITTO_PATTERN.test(cell)
+            ? (previousCells[index] ?? '')
+            : cleanCell(cell),
+        )
+      : cells;
+    return {rowNumber, cells: previousCells};
+  });
 }
 
-function assertRowCount(rowCount: number): void {
-  if (rowCount === 0)
-    throw new CsvImportError('empty_file', 'The file has no data rows');
-  if (rowCount > MAX_IMPORT_ROW_COUNT) {
-    throw new CsvImportError(
-      'too_many_rows',
-      `rowCount ${rowCount} exceeds MAX_IMPORT_ROW_COUNT ${MAX_IMPORT_ROW_COUNT}: split the file`,
-    );
+/** Ignores the blank cells at the end of a row. */
+function countColumns(rows: CsvRow[]): number {
+  let columnCount = 0;
+  for (const {cells} of rows) {
+    for (let index = columnCount; index < cells.length; index++)
+      if (cells[index] !== '') columnCount = index + 1;
   }
+  return columnCount;
 }
 
 function chooseHeaderRow(
@@ -72,37 +83,39 @@ function isTitleRow(row: CsvRow, headerRow: CsvRow | undefined): boolean {
 }
 
 /** `hasHeader` overrides the detection of the header row. */
-export function readCsvTable(text: string, hasHeader?: boolean): CsvTable {
-  if (text.includes('\0'))
-    throw new CsvImportError(
-      'unreadable_file',
-      'The file contains NUL, so it is not text: save it as UTF-8 CSV',
-    );
-
-  const allRows = parseCsvRows(text);
-  const headerRow = chooseHeaderRow(allRows, hasHeader);
+export function readCsvTable(sheet: LogSheet, hasHeader?: boolean): CsvTable {
+  const columnCount = countColumns(sheet.rows);
+  assertColumnLimit(columnCount);
+  const headerRow = sheet.headers
+    ? undefined
+    : chooseHeaderRow(sheet.rows, hasHeader);
   const [titleRows, rows] = partition(
-    allRows.filter(row => row !== headerRow),
+    sheet.rows.filter(row => row !== headerRow),
     row => isTitleRow(row, headerRow),
   );
-  assertRowCount(rows.length);
+  if (rows.length === 0)
+    throw new CsvImportError('empty_file', 'The file has no data rows');
+  assertRowLimit(rows.length);
 
-  const columnCount = countColumns(compact([headerRow, ...rows]));
+  const headerCells = sheet.headers ?? headerRow?.cells;
   const headers = range(columnCount).map(index =>
-    cleanCell(headerRow?.cells[index] ?? ''),
+    cleanCell(headerCells?.[index] ?? ''),
   );
   const isDiaryExport = DIARY_CSV_HEADERS.every(header =>
     headers.includes(header),
   );
   return {
-    hasHeader: headerRow !== undefined,
+    hasHeader: headerCells !== undefined,
     headers,
-    expectedCellCount: headerRow?.cells.length ?? columnCount,
-    rows: rows.map(({rowNumber, cells}) => ({
-      rowNumber,
-      cells: cells.map(isDiaryExport ? unescapeFormula : cleanCell),
-    })),
-    titleRowNumbers: titleRows.map(row => row.rowNumber),
+    hasGuessedHeaders: sheet.hasGuessedHeaders ?? false,
+    expectedCellCount: headerCells?.length ?? columnCount,
+    rows: isDiaryExport
+      ? rows.map(row => ({...row, cells: row.cells.map(unescapeFormula)}))
+      : cleanRows(rows),
+    titleRowNumbers: titleRows
+      .map(row => row.rowNumber)
+      .concat(sheet.titleRowNumbers ?? [])
+      .sort((left, right) => left - right),
     isDiaryExport,
   };
 }
