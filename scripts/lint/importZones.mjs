@@ -21,6 +21,8 @@ const FEATURES = [
   'discover',
   'stats',
   'search',
+  'filters',
+  'bulkEdit',
   'chat',
   'extraction',
   'concertForm',

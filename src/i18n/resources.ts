@@ -3,6 +3,7 @@ import artists from './en/artists.json';
 import attachments from './en/attachments.json';
 import auth from './en/auth.json';
 import bios from './en/bios.json';
+import bulkEdit from './en/bulkEdit.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
 import concertDetail from './en/concertDetail.json';
@@ -38,6 +39,7 @@ export const englishResources = {
   attachments,
   auth,
   bios,
+  bulkEdit,
   chat,
   common,
   concertDetail,

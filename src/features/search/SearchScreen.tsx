@@ -8,11 +8,11 @@ import {Screen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/primitives/SegmentedControl';
 import type {ScreenProps} from '../../routes';
 import {SCREEN_GUTTER} from '../../theme/metrics';
+import {FilterBar} from '../filters/FilterBar';
+import {getActiveKeys} from '../filters/filterChips';
 import {ConcertResults} from './components/ConcertResults';
 import {EntityResults} from './components/EntityResults';
-import {FilterBar} from './components/FilterBar';
 import {SearchEmptyState} from './components/SearchEmptyState';
-import {getActiveKeys} from './filterChips';
 
 const SEGMENTS = ['concerts', 'artists', 'venues'] as const;
 

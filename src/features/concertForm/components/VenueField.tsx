@@ -12,7 +12,7 @@ import {ListRow} from '../../../components/primitives/ListRow';
 import {CityField} from '../../map/CityField';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
-import {VenueSuggestions} from './VenueSuggestions';
+import {VenueSuggestions} from '../VenueSuggestions';
 
 export function VenueField({
   inputRef,

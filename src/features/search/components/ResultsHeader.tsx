@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import type {ConcertOrder} from '@stublight/domain/concerts/concertFilter';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
+import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
 import type {EntityOrder} from '../../../database/queries/entityQueries';
-import {OptionSheet} from './OptionSheet';
 
 interface ResultsHeaderProps<Order> {
   countText: string;

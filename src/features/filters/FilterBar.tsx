@@ -3,19 +3,28 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {Chip} from '../../../components/primitives/Chip';
-import {ChipRow} from '../../../components/primitives/ChipRow';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
-import {useFormatters} from '../../../i18n/useFormatters';
-import {buildFilterChips, type FilterPreset} from '../filterChips';
-import {selectFilterNames} from '../queries/filterQueries';
-import {DateFilterSheet} from './DateFilterSheet';
-import {EntityFilterSheet} from './EntityFilterSheet';
-import type {FilterSheetProps} from './FilterSheetProps';
-import {RatingFilterSheet} from './RatingFilterSheet';
-import {StatusFilterSheet} from './StatusFilterSheet';
+import {Chip} from '../../components/primitives/Chip';
+import {ChipRow} from '../../components/primitives/ChipRow';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useFormatters} from '../../i18n/useFormatters';
+import {DateFilterSheet} from './components/DateFilterSheet';
+import {EntityFilterSheet} from './components/EntityFilterSheet';
+import type {FilterSheetProps} from './components/FilterSheetProps';
+import {NameFilterSheet} from './components/NameFilterSheet';
+import {RatingFilterSheet} from './components/RatingFilterSheet';
+import {StatusFilterSheet} from './components/StatusFilterSheet';
+import {buildFilterChips, type FilterPreset} from './filterChips';
+import {selectFilterNames} from './queries/filterQueries';
 
-const SHEET_NAMES = ['dates', 'artists', 'venues', 'status', 'rating'] as const;
+const NAME_FIELDS = ['companion', 'city', 'festivalName', 'tourName'] as const;
+const SHEET_NAMES = [
+  'dates',
+  'artists',
+  'venues',
+  ...NAME_FIELDS,
+  'status',
+  'rating',
+] as const;
 type SheetName = (typeof SHEET_NAMES)[number];
 
 interface FilterBarProps {
@@ -80,10 +89,20 @@ export function FilterBar({
             onPress={() => onChange({...filter, favourite: true})}
           />
         )}
+        {!filter.hasPhotos && (
+          <Chip
+            icon="image-outline"
+            label={t('chip.hasPhotos')}
+            onPress={() => onChange({...filter, hasPhotos: true})}
+          />
+        )}
       </ChipRow>
       <DateFilterSheet {...getSheetProps('dates')} />
       <EntityFilterSheet {...getSheetProps('artists')} table="artists" />
       <EntityFilterSheet {...getSheetProps('venues')} table="venues" />
+      {NAME_FIELDS.map(field => (
+        <NameFilterSheet key={field} {...getSheetProps(field)} field={field} />
+      ))}
       <StatusFilterSheet {...getSheetProps('status')} />
       <RatingFilterSheet {...getSheetProps('rating')} />
     </>

@@ -5,9 +5,9 @@ import {recordSchemas} from '@stublight/domain/records/recordSchemas';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
+import {OptionRow} from '../../../components/primitives/OptionRow';
 import {Sheet} from '../../../components/sheets/Sheet';
 import type {FilterSheetProps} from './FilterSheetProps';
-import {OptionRow} from './OptionRow';
 
 export function StatusFilterSheet({
   filter: {statuses = []},

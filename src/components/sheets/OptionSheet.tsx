@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {ListCard} from '../../../components/primitives/ListCard';
-import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
-import {OptionRow} from './OptionRow';
+import {ListCard} from '../primitives/ListCard';
+import {OptionRow} from '../primitives/OptionRow';
+import {Sheet, type SheetState} from './Sheet';
 
 interface OptionSheetProps<Value> extends SheetState {
   title: string;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Icon} from '../../../components/primitives/Icon';
-import {ListRow} from '../../../components/primitives/ListRow';
-import {RadioIcon} from '../../../components/primitives/RadioIcon';
+import {Icon} from './Icon';
+import {ListRow} from './ListRow';
+import {RadioIcon} from './RadioIcon';
 
 interface OptionRowProps {
   role: 'radio' | 'checkbox';

@@ -1,9 +1,9 @@
 import {rangeRight} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {MAX_RATING} from '@stublight/domain/limits';
+import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {formatMinRating} from '../filterChips';
 import type {FilterSheetProps} from './FilterSheetProps';
-import {OptionSheet} from './OptionSheet';
 
 export function RatingFilterSheet({
   filter,

@@ -2,13 +2,13 @@ import {uniqBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import type {VenueInput} from '@stublight/domain/concerts/concertInput';
 import {toNameKey} from '@stublight/domain/text/nameKey';
-import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
-import {SuggestionNotice} from '../../../components/forms/SuggestionNotice';
-import {ListCard} from '../../../components/primitives/ListCard';
-import {ListRow} from '../../../components/primitives/ListRow';
-import {selectVenueSuggestions} from '../../../database/queries/suggestionQueries';
-import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
-import {usePlaceSearch} from '../../map/usePlaceSearch';
+import {formatVenueLocation} from '../../components/concerts/formatVenueLocation';
+import {SuggestionNotice} from '../../components/forms/SuggestionNotice';
+import {ListCard} from '../../components/primitives/ListCard';
+import {ListRow} from '../../components/primitives/ListRow';
+import {selectVenueSuggestions} from '../../database/queries/suggestionQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {usePlaceSearch} from '../map/usePlaceSearch';
 
 const MAX_SUGGESTION_COUNT = 5;
 
