@@ -631,6 +631,10 @@ paths:
                         - code
                         - message
                       additionalProperties: false
+                  purgedConcertIds:
+                    type: array
+                    items:
+                      type: string
                 required:
                   - rejections
                 additionalProperties: false

@@ -77,7 +77,7 @@ export async function addDemoAttachments(
         ...fields,
         mime: 'image/jpeg',
         bytes: content.length,
-        uploadState: 'uploaded',
+        uploadState: 'pending',
       }),
     ),
   );

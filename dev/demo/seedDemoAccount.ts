@@ -1,5 +1,9 @@
+import type {Database} from '@nozbe/watermelondb';
 import {createSession} from '../../server/src/auth/sessions';
 import {findOrCreateUserId} from '../../server/src/users/accounts';
+import {planAutomaticEdit} from '../../src/database/mutations/recordChanges';
+import {writeChanges} from '../../src/database/mutations/writeChanges';
+import {selectPendingUploads} from '../../src/database/queries/attachmentQueries';
 import {createHeadlessDevice} from '../createHeadlessDevice';
 import {grantPremium} from '../grantPremium';
 import type {DevApi} from '../startDevApi';
@@ -7,6 +11,14 @@ import {addDemoAttachments, type DemoFile} from './addDemoAttachments';
 import {writeDemoDiary} from './writeDemoDiary';
 
 export const DEMO_EMAIL = 'demo@stublight.test';
+
+function markAttachmentsUploaded(database: Database): Promise<void> {
+  return writeChanges(database, Date.now(), async () =>
+    (await selectPendingUploads(database)).map(({id}) =>
+      planAutomaticEdit('attachments', id, {uploadState: 'uploaded'}),
+    ),
+  );
+}
 
 async function uploadDemoFile(
   apiUrl: string,
@@ -45,5 +57,7 @@ export async function seedDemoAccount({
   const files = await addDemoAttachments(device.database, Date.now());
   await device.syncRecords();
   for (const file of files) await uploadDemoFile(url, token, file);
+  await markAttachmentsUploaded(device.database);
+  await device.syncRecords();
   await pool.query('delete from sessions where user_id = $1', [userId]);
 }

@@ -8,6 +8,8 @@ export const MAX_SHORT_NOTE_LENGTH = 1_000;
 export const MAX_URL_LENGTH = 2_000;
 export const MAX_LINEUP_SIZE = 200;
 export const MAX_COMPANION_COUNT = 50;
+export const MAX_COMPANION_TOGGLE_COUNT = 500;
+export const MAX_NOTES_VERSION_COUNT = 100;
 export const MAX_PRICE_MINOR_UNITS = 2_000_000_000;
 
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;

@@ -18,6 +18,9 @@ const INDEXED_COLUMNS = [
   'monthDay',
 ];
 
+/** Stays on the device, for `lowerFutureTimestamps`. */
+const SYNC_COLUMN = {name: 'pulledFutureTimestamp', type: 'number'} as const;
+
 export function buildTableSchema(table: TableName): TableSchema {
   const fieldColumns = getFieldColumns(table)
     .filter(column => column.name !== 'id')
@@ -33,7 +36,7 @@ export function buildTableSchema(table: TableName): TableSchema {
   );
   return tableSchema({
     name: table,
-    columns: [...fieldColumns, ...derivedColumns].map(column => ({
+    columns: [...fieldColumns, ...derivedColumns, SYNC_COLUMN].map(column => ({
       ...column,
       isIndexed: INDEXED_COLUMNS.includes(column.name),
     })),

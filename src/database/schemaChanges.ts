@@ -7,12 +7,33 @@ export interface SchemaChange {
   addedColumns: [table: TableName, column: string][];
 }
 
+const VERSION_1_TABLES: TableName[] = [
+  'preferences',
+  'artists',
+  'venues',
+  'import_jobs',
+  'concerts',
+  'concert_artists',
+  'setlist_items',
+  'attachments',
+  'playlist_tracks',
+  'reminders',
+  'wishlist_items',
+  'chat_messages',
+];
+
 /** What each schema version adds, oldest first. A released entry never changes. */
 export const SCHEMA_CHANGES: SchemaChange[] = [
   {
     toVersion: 2,
     addedTables: [],
     addedColumns: [
+      ...VERSION_1_TABLES.map((table): [TableName, string] => [
+        table,
+        'pulledFutureTimestamp',
+      ]),
+      ['concerts', 'notesVersions'],
+      ['concerts', 'companionToggles'],
       ['concerts', 'doorsTime'],
       ['artists', 'nameKey'],
       ['venues', 'nameKey'],

@@ -8,11 +8,12 @@ import {
   syncStarted,
   syncSucceeded,
 } from '../store/syncSlice';
+import {getAttachmentPath} from './attachmentPaths';
 import {createSyncTransport} from './syncTransport';
 
 /** Syncs the signed-in account and reports the outcome to the store. */
 export function runRecordSync(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {apiUrl, database}) => {
+  return async (dispatch, getState, {apiUrl, database, platform}) => {
     const {token} = getState().session;
     const isSameSession = (): boolean => getState().session.token === token;
     const transport = createSyncTransport(() => {
@@ -23,9 +24,13 @@ export function runRecordSync(): AppThunk<Promise<void>> {
 
     dispatch(syncStarted());
     try {
-      const rejections = await syncRecords(database, transport, fraction =>
-        dispatch(syncProgressed(fraction)),
-      );
+      const rejections = await syncRecords(database, transport, {
+        onProgress: fraction => dispatch(syncProgressed(fraction)),
+        hasFile: attachment =>
+          platform.fileStorage.fileExists(
+            platform.fileStorage.getDocumentUri(getAttachmentPath(attachment)),
+          ),
+      });
       if (isSameSession())
         dispatch(syncSucceeded({rejections, nowMs: Date.now()}));
     } catch (error) {

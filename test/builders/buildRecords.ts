@@ -66,6 +66,8 @@ export function buildConcert(overrides = {}) {
       playlistId: null,
       importJobId: null,
       shareToken: null,
+      notesVersions: null,
+      companionToggles: null,
     },
     overrides,
   );

@@ -1,4 +1,5 @@
-import {deriveId} from '../records/recordIds';
+import {moveChild, moveConcert} from '../records/moveConcertRecords';
+import {deriveId, deriveUsableId} from '../records/recordIds';
 import type {SyncedRecord, TableName} from '../records/recordTypes';
 import type {RecordsByTable} from '../records/syncSchemas';
 import {CONCERT_CHILD_TABLES, TABLE_NAMES} from '../records/tables';
@@ -25,50 +26,18 @@ interface RestoredRecords {
   archivedStorageKeys: Map<unknown, string>;
 }
 
-/** The result is the same on every restore until that record is deleted too. */
-function deriveUsableId(id: string, deletedIds: ReadonlySet<string>): string {
-  return deletedIds.has(id)
-    ? deriveUsableId(deriveId('restored', id), deletedIds)
-    : id;
-}
-
-function prepareConcert(concert: SyncedRecord, id: string): SyncedRecord {
-  const {coverAttachmentId} = concert;
-  const hasMovedCover = id !== concert.id && coverAttachmentId !== null;
-  return {
-    ...concert,
-    id,
-    coverAttachmentId: hasMovedCover
-      ? deriveId(id, String(coverAttachmentId))
-      : coverAttachmentId,
-    // The server holds the concerts of one import job to the free limit.
-    importJobId: null,
-    shareToken: null,
-  };
-}
-
-function moveChild(
-  table: TableName,
-  child: SyncedRecord,
-  concertId: string,
-): SyncedRecord {
-  if (concertId === child.concertId) return child;
-  const key = table === 'concert_artists' ? String(child.artistId) : child.id;
-  const movedChild = {...child, concertId, id: deriveId(concertId, key)};
-  return table === 'attachments'
-    ? {...movedChild, storageKey: deriveId(concertId, 'file', child.id)}
-    : movedChild;
-}
-
-/** The server may have purged a deleted attachment's file, so its copy gets a new `storageKey` too. */
+/** The server may have purged a deleted attachment's file, so a copy gets a new `storageKey` too. */
 function prepareAttachment(
-  attachment: SyncedRecord,
+  archived: SyncedRecord,
+  concertId: string,
   deletedIds: ReadonlySet<string>,
 ): SyncedRecord {
-  const id = deriveUsableId(attachment.id, deletedIds);
-  return id === attachment.id
-    ? attachment
-    : {...attachment, id, storageKey: deriveId(id, 'file')};
+  const moved = moveChild('attachments', archived, concertId);
+  const id = deriveUsableId('restored', moved.id, deletedIds);
+  if (id !== moved.id) return {...moved, id, storageKey: deriveId(id, 'file')};
+  return moved === archived
+    ? archived
+    : {...moved, storageKey: deriveId(concertId, 'file', archived.id)};
 }
 
 /**
@@ -89,9 +58,9 @@ export function prepareRestoredRecords(
 
   const concertIds = new Map<unknown, string>();
   records.concerts = records.concerts?.map(concert => {
-    const id = deriveUsableId(concert.id, deletedIds);
+    const id = deriveUsableId('restored', concert.id, deletedIds);
     concertIds.set(concert.id, id);
-    return prepareConcert(concert, id);
+    return moveConcert(concert, id);
   });
 
   const archivedStorageKeys = new Map<unknown, string>();
@@ -99,9 +68,8 @@ export function prepareRestoredRecords(
     records[table] = records[table]?.flatMap(child => {
       const concertId = concertIds.get(child.concertId);
       if (concertId === undefined) return [];
-      const movedChild = moveChild(table, child, concertId);
-      if (table !== 'attachments') return movedChild;
-      const attachment = prepareAttachment(movedChild, deletedIds);
+      if (table !== 'attachments') return moveChild(table, child, concertId);
+      const attachment = prepareAttachment(child, concertId, deletedIds);
       archivedStorageKeys.set(attachment.storageKey, String(child.storageKey));
       return attachment;
     });

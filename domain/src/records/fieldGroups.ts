@@ -1,4 +1,5 @@
 import {memoize, uniqBy} from 'es-toolkit';
+import {EDIT_LOG_FIELDS} from './editLogs';
 import type {TableName} from './recordTypes';
 import {getFieldNames} from './tables';
 
@@ -23,6 +24,7 @@ const UNSTAMPED_FIELDS = [
   'updatedAt',
   'fieldTimestamps',
   ...SERVER_OWNED_FIELDS,
+  ...EDIT_LOG_FIELDS,
 ];
 
 export const getFieldGroups = memoize((table: TableName): FieldGroup[] => {

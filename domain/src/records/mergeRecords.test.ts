@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {buildConcert} from '../../../test/builders/buildRecords';
-import {mergeRecords, mergeWithServerRecord} from './mergeRecords';
+import {mergeRecords} from './mergeRecords';
+import {mergeWithServerRecord} from './mergeWithServerRecord';
 import {applyAutomaticEdit, applyUserEdit} from './stampRecords';
 
 const concert = buildConcert({

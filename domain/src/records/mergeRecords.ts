@@ -1,11 +1,8 @@
-import {isEqual, pick} from 'es-toolkit';
+import {isEqual} from 'es-toolkit';
+import {mergeEditLogs} from './editLogs';
 import {getFieldDefaults} from './fieldDefaults';
-import {
-  getFieldGroups,
-  SERVER_OWNED_FIELDS,
-  type FieldGroup,
-} from './fieldGroups';
-import type {SyncedRecord, TableName} from './recordTypes';
+import {getFieldGroups, type FieldGroup} from './fieldGroups';
+import type {Concert, SyncedRecord, TableName} from './recordTypes';
 
 /** A total order over field values: `defaultValue` is lowest, then null. */
 function compareValues(
@@ -43,8 +40,8 @@ function compareFieldGroups(
 }
 
 /**
- * Merges two versions of one record: each field group takes its last write.
- * The merge is commutative, associative and idempotent.
+ * Merges two versions of one record: each field group takes its last write, and
+ * each edit log the union. The merge is commutative, associative and idempotent.
  */
 export function mergeRecords(
   table: TableName,
@@ -64,17 +61,7 @@ export function mergeRecords(
     const timestamp = latest.fieldTimestamps[group[0]];
     if (timestamp) merged.fieldTimestamps[group[0]] = timestamp;
   }
-  return merged;
-}
-
-/** Merges a device's version with the server's, which decides the server-owned fields. */
-export function mergeWithServerRecord(
-  table: TableName,
-  deviceRecord: SyncedRecord,
-  serverRecord: SyncedRecord,
-): SyncedRecord {
-  return {
-    ...mergeRecords(table, deviceRecord, serverRecord),
-    ...pick(serverRecord, SERVER_OWNED_FIELDS),
-  };
+  return table === 'concerts'
+    ? Object.assign(merged, mergeEditLogs(left as Concert, right as Concert))
+    : merged;
 }

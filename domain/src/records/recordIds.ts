@@ -10,3 +10,14 @@ export function createRandomId(): string {
 export function deriveId(...keyParts: string[]): string {
   return v5(JSON.stringify(keyParts), ID_NAMESPACE);
 }
+
+/** Returns `id`, or the first id of a chain derived from it that is not in `unusableIds`. */
+export function deriveUsableId(
+  chainName: string,
+  id: string,
+  unusableIds: ReadonlySet<string>,
+): string {
+  return unusableIds.has(id)
+    ? deriveUsableId(chainName, deriveId(chainName, id), unusableIds)
+    : id;
+}

@@ -4,9 +4,11 @@ import {
   MAX_CHAT_MESSAGE_LENGTH,
   MAX_CITED_CONCERT_COUNT,
   MAX_COMPANION_COUNT,
+  MAX_COMPANION_TOGGLE_COUNT,
   MAX_IMPORT_ROW_COUNT,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
+  MAX_NOTES_VERSION_COUNT,
   MAX_PRICE_MINOR_UNITS,
   MAX_RATING,
   MAX_SHORT_NOTE_LENGTH,
@@ -87,6 +89,18 @@ const importJobSchema = syncMetadataSchema.extend({
     .max(MAX_IMPORT_ROW_COUNT),
 });
 
+const notesVersionSchema = z.object({
+  id: z.string().regex(/^[\w-]{1,40}$/),
+  /** Null once a user who saw the text has replaced or discarded it. */
+  text: createTextSchema(MAX_NOTES_LENGTH).min(1).nullable(),
+});
+
+const companionToggleSchema = z.object({
+  name: nameSchema,
+  /** How often the name was added or removed: odd while it is in the list. */
+  count: countSchema,
+});
+
 const concertSchema = syncMetadataSchema.extend({
   venueId: idSchema,
   startAt: epochMsSchema,
@@ -115,6 +129,16 @@ const concertSchema = syncMetadataSchema.extend({
   shareToken: nameSchema.nullable(),
   /** `HH:mm` on the venue's wall clock. */
   doorsTime: z.iso.time({precision: -1}).nullable().default(null),
+  notesVersions: z
+    .array(notesVersionSchema)
+    .max(MAX_NOTES_VERSION_COUNT)
+    .nullable()
+    .default(null),
+  companionToggles: z
+    .array(companionToggleSchema)
+    .max(MAX_COMPANION_TOGGLE_COUNT)
+    .nullable()
+    .default(null),
 });
 
 const concertArtistSchema = syncMetadataSchema.extend({

@@ -61,6 +61,8 @@ const recordRejectionSchema = z.object({
 
 export const pushResponseSchema = z.object({
   rejections: z.array(recordRejectionSchema),
+  /** Present if the push held records of purged concerts, which are not stored. */
+  purgedConcertIds: z.array(z.string()).optional(),
 });
 
 export const pullQuerySchema = z.object({
@@ -78,4 +80,6 @@ export interface PullResponse {
   cursor: number;
   /** The account's newest version. More pages follow while `cursor` is lower. */
   latestCursor: number;
+  /** The server's clock, in epoch milliseconds. */
+  serverTime?: number;
 }

@@ -1,5 +1,5 @@
 import {recordSchemas} from './recordSchemas';
-import type {TableName} from './recordTypes';
+import type {SyncedRecord, TableName} from './recordTypes';
 
 /** In dependency order: a table follows the tables that it references. */
 export const TABLE_NAMES = Object.keys(recordSchemas) as TableName[];
@@ -28,3 +28,8 @@ export function getForeignKeys(table: TableName): ForeignKey[] {
 export const CONCERT_CHILD_TABLES = TABLE_NAMES.filter(
   table => 'concertId' in recordSchemas[table].shape,
 );
+
+/** `record` is a concert or one of its child records. */
+export function getConcertId(record: SyncedRecord): unknown {
+  return record.concertId ?? record.id;
+}

@@ -1,7 +1,7 @@
 import {isEqual, uniq} from 'es-toolkit';
 import type {Pool, PoolClient} from 'pg';
 import {groupIntoSyncUnits} from '@stublight/domain/records/groupIntoSyncUnits';
-import {mergeWithServerRecord} from '@stublight/domain/records/mergeRecords';
+import {mergeWithServerRecord} from '@stublight/domain/records/mergeWithServerRecord';
 import type {
   SyncedRecord,
   TableName,
@@ -9,11 +9,13 @@ import type {
 import {
   countRecords,
   type PushRequest,
+  type PushResponse,
   type RecordRejection,
   type RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
 import {
   CONCERT_CHILD_TABLES,
+  getConcertId,
   TABLE_NAMES,
 } from '@stublight/domain/records/tables';
 import type {Config} from '../config';
@@ -23,12 +25,9 @@ import {parsePushedRecords} from './parsePushedRecords';
 import {purgeConcerts} from './purgedConcerts';
 import {getPushChecks, type PushContext, type RecordWrite} from './pushChecks';
 import {selectExistingIds, selectRecords, upsertRecords} from './recordSql';
+import {requestLostFile} from './requestLostFile';
 
 const PURGEABLE_TABLES: TableName[] = ['concerts', ...CONCERT_CHILD_TABLES];
-
-function getConcertId(record: SyncedRecord): unknown {
-  return record.concertId ?? record.id;
-}
 
 function selectPurgedIds(
   client: PoolClient,
@@ -57,13 +56,13 @@ function omitPurgedRecords(
 
 /** Merges `records` with their stored versions, and returns those that differ from what is stored. */
 async function planWrites(
-  {client, userId}: PushContext,
+  context: PushContext,
   table: TableName,
   records: SyncedRecord[],
 ): Promise<RecordWrite[]> {
   const storedRecords = await selectRecords(
-    client,
-    userId,
+    context.client,
+    context.userId,
     table,
     'id = any($2)',
     [records.map(record => record.id)],
@@ -80,6 +79,9 @@ async function planWrites(
     );
   }
   return [...mergedById.values()]
+    .map(record =>
+      table === 'attachments' ? requestLostFile(context, record) : record,
+    )
     .map(record => ({record, storedRecord: storedById.get(record.id)}))
     .filter(
       ({record, storedRecord}) =>
@@ -126,9 +128,9 @@ export async function pushRecords(
   config: Config,
   userId: string,
   requestRecords: PushRequest['records'],
-): Promise<RecordRejection[]> {
+): Promise<PushResponse> {
   const {records, rejections} = parsePushedRecords(requestRecords);
-  await runInTransaction(pool, async client => {
+  return runInTransaction(pool, async client => {
     const lastVersion = await lockUserRecords(client, userId);
     const purgedIds = await selectPurgedIds(client, userId, records);
     const pushedRecords = omitPurgedRecords(records, purgedIds);
@@ -156,6 +158,8 @@ export async function pushRecords(
       await allocateVersions(client, userId, countRecords(pushedRecords));
     // Publishing the ids again makes the pushing device drop its copies.
     await purgeConcerts(client, userId, purgedIds);
+    return purgedIds.length === 0
+      ? {rejections}
+      : {rejections, purgedConcertIds: purgedIds};
   });
-  return rejections;
 }

@@ -20,14 +20,13 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
         response: {200: pushResponseSchema},
       },
     },
-    async request => ({
-      rejections: await pushRecords(
+    request =>
+      pushRecords(
         server.pool,
         server.config,
         request.session.userId,
         request.body.records,
       ),
-    }),
   );
 
   server.get(
@@ -41,14 +40,16 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
     async (request): Promise<PullResponse> => {
       const {userId, syncVersion} = request.session;
       const {since} = request.query;
-      if (since === syncVersion)
-        return {
-          records: {},
-          purgedConcertIds: [],
-          cursor: since,
-          latestCursor: since,
-        };
-      return pullRecords(server.pool, userId, since);
+      const page =
+        since === syncVersion
+          ? {
+              records: {},
+              purgedConcertIds: [],
+              cursor: since,
+              latestCursor: since,
+            }
+          : await pullRecords(server.pool, userId, since);
+      return {...page, serverTime: Date.now()};
     },
   );
 };

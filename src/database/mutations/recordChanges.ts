@@ -3,6 +3,7 @@ import type {
   RecordFields,
   TableName,
 } from '@stublight/domain/records/recordTypes';
+import type {UserEditOptions} from '@stublight/domain/records/stampRecords';
 
 /** One planned write. `writeChanges` stamps and commits it. */
 export interface RecordChange {
@@ -10,6 +11,7 @@ export interface RecordChange {
   table: TableName;
   id: string;
   fields: Record<string, unknown>;
+  options?: UserEditOptions;
 }
 
 type EditedFields<Table extends TableName> =
@@ -28,8 +30,9 @@ export function planUserEdit<Table extends TableName>(
   table: Table,
   id: string,
   fields: EditedFields<Table>,
+  options?: UserEditOptions,
 ): RecordChange {
-  return {kind: 'userEdit', table, id, fields};
+  return {kind: 'userEdit', table, id, fields, options};
 }
 
 /** Plans a write that the user did not ask for, which loses to any concurrent user edit. */

@@ -43,5 +43,5 @@ export async function storeRecords(
         : database.get(table).prepareCreateFromDirtyRaw(row);
     }),
   );
-  await database.batch(preparedModels);
+  if (preparedModels.length > 0) await database.batch(preparedModels);
 }

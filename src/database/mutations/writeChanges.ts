@@ -39,6 +39,7 @@ function applyChange(
     record,
     kind === 'creation' ? {...fields, deletedAt: null} : fields,
     nowMs,
+    change.options,
   );
 }
 

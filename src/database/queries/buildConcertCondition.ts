@@ -12,6 +12,7 @@ import {
   buildMergedIdsSql,
   type MergeableTable,
 } from './mergeSql';
+import {buildHeardSongCondition} from './setlistSql';
 
 type Filter = Required<ConcertFilter>;
 type ConditionBuilders = {
@@ -62,7 +63,7 @@ function buildWordCondition(word: string): Sql {
     instr(concerts.searchText, ${word}) > 0
     or ${buildVenueCondition(containsWord)}
     or ${buildLineupCondition(sql`storedArtistId in ${buildMatchingIdsSql('artists', containsWord)}`)}
-    or concerts.id in (select concertId from setlist_items where ${excludeDeleted('setlist_items')} and instr(normalizedTitle, ${word}) > 0)
+    or concerts.id in (select concertId from setlist_items where instr(normalizedTitle, ${word}) > 0 and ${buildHeardSongCondition('setlist_items')})
   )`;
 }
 
@@ -113,7 +114,7 @@ const CONDITION_BUILDERS: ConditionBuilders = {
   maxRating: (rating, nowMs) =>
     sql`concerts.rating between 1 and ${rating} and ${buildStatusCondition('attended', nowMs)}`,
   songTitle: title =>
-    sql`concerts.id in (select concertId from setlist_items where ${excludeDeleted('setlist_items')} and normalizedTitle = ${normalizeText(title)})`,
+    sql`concerts.id in (select concertId from setlist_items where normalizedTitle = ${normalizeText(title)} and ${buildHeardSongCondition('setlist_items')})`,
   companion: name =>
     sql`instr(concerts.normalizedCompanions, ${joinNormalizedValues([name])}) > 0`,
   festivalName: name => sql`concerts.festivalKey = ${toNameKey(name)}`,

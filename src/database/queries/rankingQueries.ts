@@ -13,11 +13,12 @@ import {
   type NameCount,
   type CityCount,
 } from '@stublight/domain/stats/rankings';
-import {selectRows, excludeDeleted} from '../selectRows';
+import {selectRows} from '../selectRows';
 import {buildConcertCondition} from './buildConcertCondition';
 import {LINEUP_SQL} from './lineupSql';
 import {buildAliasesSql} from './mergeSql';
 import {selectPage, type Page} from './pageQueries';
+import {buildHeardSongCondition} from './setlistSql';
 import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 
 // Each query counts the concerts that match `filter`, most frequent first.
@@ -112,7 +113,7 @@ export function selectTopSongs(
             count(distinct concerts.rowid) as concertCount
           from setlist_items item join concerts on concerts.id = item.concertId
           left join ${buildAliasesSql('artists')} alias on alias.id = item.artistId
-          where ${excludeDeleted('item')} and ${buildConcertCondition(filter, nowMs)}
+          where ${buildHeardSongCondition('item')} and ${buildConcertCondition(filter, nowMs)}
           group by normalizedTitle, 2 order by concertCount desc, normalizedTitle limit ${limit}
         ) join artists on artists.id = canonicalId
         order by concertCount desc, title`,

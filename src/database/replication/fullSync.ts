@@ -1,24 +1,13 @@
-import {Q, type Database} from '@nozbe/watermelondb';
+import type {Database} from '@nozbe/watermelondb';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {queueSyncedRecords} from './queueSyncedRecords';
 
 const FULL_SYNC_KEY = 'isFullSyncRequested';
 
 /** Makes the next sync pull and push every record, which repairs a server that has lost some. */
 export function requestFullSync(database: Database): Promise<void> {
   return database.write(async () => {
-    for (const table of TABLE_NAMES) {
-      const models = await database
-        .get(table)
-        .query(Q.where('_status', 'synced'))
-        .fetch();
-      await database.batch(
-        models.map(model =>
-          model.prepareUpdate(() => {
-            model._raw._status = 'updated';
-          }),
-        ),
-      );
-    }
+    for (const table of TABLE_NAMES) await queueSyncedRecords(database, table);
     await database.localStorage.set(FULL_SYNC_KEY, true);
   });
 }

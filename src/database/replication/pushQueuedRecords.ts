@@ -1,10 +1,11 @@
 import type {SyncTableChangeSet} from '@nozbe/watermelondb/sync';
+import {mapValues} from 'es-toolkit';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import type {
   RecordRejection,
   RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
-import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {getConcertId, TABLE_NAMES} from '@stublight/domain/records/tables';
 import {toRecord} from '../rowMapping';
 import {splitIntoPushPages} from './splitIntoPushPages';
 import type {SyncTransport} from './SyncTransport';
@@ -14,7 +15,7 @@ type IdsByTable = Partial<Record<TableName, string[]>>;
 
 export interface PushOutcome {
   rejections: RecordRejection[];
-  /** The rejected records and those of unsent pages. */
+  /** The rejected records, those of unsent pages, and those of purged concerts, which the next pull rescues. */
   queuedIds: IdsByTable;
   /** Returned, not thrown, so that the pages before the failure leave the queue. */
   error?: unknown;
@@ -31,17 +32,27 @@ function toRecords(changeSet: ChangeSet): RecordsByTable {
 
 function collectQueuedIds(
   rejections: RecordRejection[],
-  unsentPages: RecordsByTable[],
+  unstoredPages: RecordsByTable[],
 ): IdsByTable {
   const queuedIds: IdsByTable = {};
   for (const table of TABLE_NAMES) {
     const queuedRecords = [
       ...rejections.filter(rejection => rejection.table === table),
-      ...unsentPages.flatMap(page => page[table] ?? []),
+      ...unstoredPages.flatMap(page => page[table] ?? []),
     ];
     queuedIds[table] = queuedRecords.map(record => record.id);
   }
   return queuedIds;
+}
+
+function pickPurgedRecords(
+  page: RecordsByTable,
+  purgedConcertIds: string[] = [],
+): RecordsByTable {
+  const purgedIds = new Set<unknown>(purgedConcertIds);
+  return mapValues(page, records =>
+    records?.filter(record => purgedIds.has(getConcertId(record))),
+  );
 }
 
 export async function pushQueuedRecords(
@@ -50,17 +61,22 @@ export async function pushQueuedRecords(
 ): Promise<PushOutcome> {
   const pages = splitIntoPushPages(toRecords(changeSet));
   const rejections: RecordRejection[] = [];
+  const purgedPages: RecordsByTable[] = [];
   for (const [pageIndex, page] of pages.entries()) {
     try {
       const response = await transport.pushRecords(page);
       rejections.push(...response.rejections);
+      purgedPages.push(pickPurgedRecords(page, response.purgedConcertIds));
     } catch (error) {
       return {
         rejections,
-        queuedIds: collectQueuedIds(rejections, pages.slice(pageIndex)),
+        queuedIds: collectQueuedIds(rejections, [
+          ...purgedPages,
+          ...pages.slice(pageIndex),
+        ]),
         error,
       };
     }
   }
-  return {rejections, queuedIds: collectQueuedIds(rejections, [])};
+  return {rejections, queuedIds: collectQueuedIds(rejections, purgedPages)};
 }

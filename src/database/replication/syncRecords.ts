@@ -11,7 +11,7 @@ import {
 import {noop} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
 import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
-import {mergeWithServerRecord} from '@stublight/domain/records/mergeRecords';
+import {mergeWithServerRecord} from '@stublight/domain/records/mergeWithServerRecord';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import type {
   PullResponse,
@@ -29,12 +29,22 @@ import {
   isFullSyncRequested,
   requestFullSync,
 } from './fullSync';
+import {getFutureTimestamp, lowerFutureTimestamps} from './futureTimestamps';
 import {
   pushQueuedRecords,
   type ChangeSet,
   type PushOutcome,
 } from './pushQueuedRecords';
+import {rescuePurgedConcerts, type FileCheck} from './rescuePurgedConcerts';
+import {restoreChangedImports} from './restoreChangedImports';
 import type {SyncTransport} from './SyncTransport';
+
+interface SyncOptions {
+  /** Receives a fraction from 0 to 1 while a pull has more pages. */
+  onProgress?: (fraction: number) => void;
+  /** Whether the device has an attachment's file. By default, it has those not yet uploaded. */
+  hasFile?: FileCheck;
+}
 
 const resolveConflict: SyncConflictResolver = (
   tableName,
@@ -48,7 +58,11 @@ const resolveConflict: SyncConflictResolver = (
     toRecord(table, remoteRow),
   );
   // `localRow` contributes `_status` and `_changed`, which keep an edit queued.
-  return {...localRow, ...toDatabaseRow(table, merged)};
+  return {
+    ...localRow,
+    ...toDatabaseRow(table, merged),
+    pulledFutureTimestamp: remoteRow.pulledFutureTimestamp,
+  };
 };
 
 async function selectPurgedIds(
@@ -68,13 +82,14 @@ async function selectPurgedIds(
 
 async function toChangeSet(
   database: Database,
-  {records, purgedConcertIds}: PullResponse,
+  {records, purgedConcertIds, serverTime}: PullResponse,
 ): Promise<ChangeSet> {
   const changeSet: ChangeSet = {};
   for (const table of TABLE_NAMES) {
-    const updated = (records[table] ?? []).map(record =>
-      toDatabaseRow(table, resetAbsentFields(table, record)),
-    );
+    const updated = (records[table] ?? []).map(record => ({
+      ...toDatabaseRow(table, resetAbsentFields(table, record)),
+      pulledFutureTimestamp: getFutureTimestamp(record, serverTime),
+    }));
     const deleted = await selectPurgedIds(database, table, purgedConcertIds);
     if (updated.length + deleted.length > 0)
       changeSet[table] = {created: [], updated, deleted};
@@ -84,16 +99,20 @@ async function toChangeSet(
 
 /**
  * Pulls every page, then pushes the queue. Returns the records that the server
- * rejected, which stay queued. `onProgress` receives a fraction from 0 to 1
- * while a pull has more pages.
+ * rejected, which stay queued.
  */
 export async function syncRecords(
   database: Database,
   transport: SyncTransport,
-  onProgress?: (fraction: number) => void,
+  {
+    onProgress,
+    hasFile = async ({uploadState}) => uploadState !== 'uploaded',
+  }: SyncOptions = {},
 ): Promise<RecordRejection[]> {
   let nextPage: Promise<PullResponse> | undefined;
   let pushOutcome: PushOutcome | undefined;
+  let serverTime: number | undefined;
+  let hasPulledChanges = false;
 
   async function pullChanges({
     lastPulledAt,
@@ -110,7 +129,15 @@ export async function syncRecords(
       await requestFullSync(database);
       page = await transport.pullRecords(0);
     }
+    serverTime = page.serverTime;
+    hasPulledChanges ||= page.cursor !== since;
     await storePurgedConcertIds(database, page);
+    await rescuePurgedConcerts(
+      database,
+      page.purgedConcertIds,
+      hasFile,
+      Date.now(),
+    );
     const hasMorePages = page.cursor < page.latestCursor;
     // The next page downloads while this one is stored. Awaiting it reports its failure.
     nextPage = hasMorePages ? transport.pullRecords(page.cursor) : undefined;
@@ -136,8 +163,12 @@ export async function syncRecords(
   do {
     await synchronize(pullOptions);
   } while (nextPage !== undefined);
-  if (await hasUnsyncedChanges({database}))
+  if (hasPulledChanges) await restoreChangedImports(database, Date.now());
+  if (await hasUnsyncedChanges({database})) {
+    if (serverTime !== undefined)
+      await lowerFutureTimestamps(database, serverTime);
     await synchronize({...pullOptions, pushChanges});
+  }
 
   if (pushOutcome?.error !== undefined) throw pushOutcome.error;
   return pushOutcome?.rejections ?? [];

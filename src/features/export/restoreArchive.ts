@@ -1,18 +1,12 @@
 import type {Database} from '@nozbe/watermelondb';
-import {isEqual, uniqBy} from 'es-toolkit';
 import {parseArchiveJson} from '@stublight/domain/archive/archiveFormat';
 import {prepareRestoredRecords} from '@stublight/domain/archive/prepareRestoredRecords';
 import {CodedError} from '@stublight/domain/CodedError';
-import {mergeRecords} from '@stublight/domain/records/mergeRecords';
-import type {
-  Attachment,
-  SyncedRecord,
-  TableName,
-} from '@stublight/domain/records/recordTypes';
+import type {Attachment} from '@stublight/domain/records/recordTypes';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
+import {mergeWithStoredRecords} from '../../database/mutations/mergeWithStoredRecords';
 import {storeRecords} from '../../database/mutations/storeRecords';
-import {selectRecordsByIds} from '../../database/selectRows';
 import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {RECORDS_FILE_NAME} from './exportArchive';
@@ -42,28 +36,6 @@ async function extractRecordsJson(
       `Cannot extract ${RECORDS_FILE_NAME}: ${error}`,
     );
   }
-}
-
-/** Returns the records that are new, and the merges that differ from what is stored. */
-async function mergeWithStoredRecords(
-  database: Database,
-  table: TableName,
-  records: SyncedRecord[] = [],
-): Promise<SyncedRecord[]> {
-  const storedRecords: SyncedRecord[] = await selectRecordsByIds(
-    database,
-    table,
-    records.map(record => record.id),
-  );
-  const storedRecordsById = new Map(
-    storedRecords.map(record => [record.id, record]),
-  );
-  return uniqBy(records, record => record.id).flatMap(record => {
-    const storedRecord = storedRecordsById.get(record.id);
-    if (storedRecord === undefined) return record;
-    const merged = mergeRecords(table, storedRecord, record);
-    return isEqual(merged, storedRecord) ? [] : merged;
-  });
 }
 
 /** Merges an archive into the diary in one batch. Later edits stay, and restoring twice adds nothing. */

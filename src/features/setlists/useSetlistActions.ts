@@ -2,16 +2,10 @@ import {useTranslation} from 'react-i18next';
 import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
-import {
-  planUserEdit,
-  type RecordChange,
-} from '../../database/mutations/recordChanges';
-import {
-  planSetlistCreation,
-  planSetlistOrder,
-} from '../../database/mutations/setlistChanges';
+import {planSetlistOrder} from '../../database/mutations/setlistChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import {selectSetlistItems, type SetlistKey} from './queries/setlistQueries';
+import type {SetlistKey} from './queries/setlistQueries';
+import {appendSongs, editSetlistItems} from './setlistMutations';
 
 /** Each action saves at once, and resolves with whether it succeeded. */
 export interface SetlistActions {
@@ -27,39 +21,28 @@ export function useSetlistActions(setlistKey: SetlistKey): SetlistActions {
   const runMutation = useDatabaseMutation();
   const showToast = useShowToast();
 
-  function saveChanges(changes: RecordChange[]): Promise<boolean> {
-    return runMutation((database, nowMs) =>
-      writeChanges(database, nowMs, () => changes),
-    );
-  }
-
   function setDeletedAt(
     itemIds: string[],
     deletedAt: number | null,
   ): Promise<boolean> {
-    return saveChanges(
-      itemIds.map(id => planUserEdit('setlist_items', id, {deletedAt})),
+    return runMutation((database, nowMs) =>
+      editSetlistItems(database, setlistKey, itemIds, {deletedAt}, nowMs),
     );
   }
 
   return {
     appendSongs: songs =>
       runMutation((database, nowMs) =>
-        writeChanges(database, nowMs, async () => {
-          const items = await selectSetlistItems(database, setlistKey);
-          const nextPosition = (items.at(-1)?.position ?? -1) + 1;
-          return planSetlistCreation(
-            setlistKey.concertId,
-            setlistKey.artistId,
-            songs,
-            nextPosition,
-          );
-        }),
+        appendSongs(database, setlistKey, songs, nowMs),
       ),
     editItem: (itemId, edit) =>
-      saveChanges([planUserEdit('setlist_items', itemId, edit)]),
+      runMutation((database, nowMs) =>
+        editSetlistItems(database, setlistKey, [itemId], edit, nowMs),
+      ),
     reorderItems: orderedItemIds =>
-      saveChanges(planSetlistOrder(orderedItemIds)),
+      runMutation((database, nowMs) =>
+        writeChanges(database, nowMs, () => planSetlistOrder(orderedItemIds)),
+      ),
     removeItems: async itemIds => {
       const isRemoved = await setDeletedAt(itemIds, Date.now());
       if (isRemoved) {

@@ -7,8 +7,9 @@ import {
   buildMergedIdsSql,
   type MergeableTable,
 } from '../../../database/queries/mergeSql';
+import {buildHeardSongCondition} from '../../../database/queries/setlistSql';
 import {selectWishlistEntry} from '../../../database/queries/wishlistQueries';
-import {selectCount, excludeDeleted} from '../../../database/selectRows';
+import {selectCount} from '../../../database/selectRows';
 
 interface MergeSummary {
   concertCount: number;
@@ -31,7 +32,7 @@ export async function selectMergeSummary(
   const songCount = await selectCount(
     database,
     sql`select count(*) as count from setlist_items item join concerts on concerts.id = item.concertId
-        where ${excludeDeleted('item')} and item.artistId in ${buildMergedIdsSql('artists', [sourceId])}
+        where ${buildHeardSongCondition('item')} and item.artistId in ${buildMergedIdsSql('artists', [sourceId])}
           and ${buildConcertCondition(filter, nowMs)}`,
   );
   const wishlistEntry = await selectWishlistEntry(database, sourceId);

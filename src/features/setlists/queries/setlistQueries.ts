@@ -8,6 +8,7 @@ import type {
   ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {SetlistItem} from '@stublight/domain/records/recordTypes';
+import {omitDoubledSongs} from '@stublight/domain/setlists/omitDoubledSongs';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {countConcerts} from '../../../database/queries/concertQueries';
@@ -36,7 +37,8 @@ function buildArtistCondition(artistId: string): Sql {
   return sql`${excludeDeleted('setlist_items')} and artistId in ${buildMergedIdsSql('artists', [artistId])}`;
 }
 
-export function selectSetlistItems(
+/** Includes the songs that a merge of two artists has doubled. */
+export function selectStoredSetlistItems(
   database: Database,
   {concertId, artistId}: SetlistKey,
 ): Promise<SetlistItem[]> {
@@ -45,6 +47,24 @@ export function selectSetlistItems(
     'setlist_items',
     sql`concertId = ${concertId} and ${buildArtistCondition(artistId)} order by position, id`,
   );
+}
+
+export async function selectSetlistItems(
+  database: Database,
+  setlistKey: SetlistKey,
+): Promise<SetlistItem[]> {
+  return omitDoubledSongs(await selectStoredSetlistItems(database, setlistKey));
+}
+
+export async function selectSetlistItemIds(
+  database: Database,
+  concertId: string,
+): Promise<string[]> {
+  const rows = await selectRows<{id: string}>(
+    database,
+    sql`select id from setlist_items where concertId = ${concertId} and ${excludeDeleted('setlist_items')}`,
+  );
+  return rows.map(row => row.id);
 }
 
 /** Returns the artist's logged titles that contain `text` and are not in this setlist, most logged first. */
