@@ -21,6 +21,8 @@ export interface LineupEntryInput {
   artist: ArtistInput;
   role: LineupRole;
   wasSeen: boolean;
+  /** The artist whose name the user corrected to `artist`. Their songs stay with the entry. */
+  replacedArtist?: ArtistInput;
 }
 
 /** The fields that pass between a `ConcertInput` and a record without conversion. */
@@ -77,6 +79,7 @@ export function toConcertInput(concert: ResolvedConcert): ConcertInput {
   return {
     ...pick(concert, CONCERT_DETAIL_FIELDS),
     ...toScheduleInput(concert),
+    rating: concert.storedRating,
     lineup: concert.lineup,
     venue: concert.venue,
   };

@@ -24,7 +24,12 @@ function fillNotes(kept: Concert, other: Concert): ConcertEdit {
   );
   // Text that does not fit waits on the concert's page as a conflict.
   if (notes.length > MAX_NOTES_LENGTH)
-    return {notesVersions: [...conflicts, createNotesVersion(other)]};
+    return {
+      notesVersions: [
+        ...conflicts,
+        createNotesVersion(other.notes, other.updatedAt),
+      ],
+    };
   return conflicts.length === 0 ? {notes} : {notes, notesVersions: conflicts};
 }
 

@@ -21,6 +21,8 @@ export interface LineupEntry {
  * the clock, and `rating` is 0 unless that status is attended.
  */
 export interface ResolvedConcert extends Concert {
+  /** Kept under any status, so that a mistyped date erases no rating. */
+  storedRating: number;
   venue: VenueSummary;
   /** Never empty. Headliners come first. */
   lineup: LineupEntry[];

@@ -56,7 +56,7 @@ export function logConcertEdit(
     logged.notesVersions = mergeNotesVersions([
       ...(concert.notesVersions ?? []),
       ...eraseNotesVersions(concert, seenFields.notes),
-      createNotesVersion(concert),
+      createNotesVersion(concert.notes, concert.fieldTimestamps.notes),
     ]);
   }
   if (seenFields.companions !== undefined) {

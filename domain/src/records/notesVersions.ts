@@ -7,13 +7,10 @@ type NotesVersion = NonNullable<Concert['notesVersions']>[number];
 type VersionedNotes = Pick<Concert, 'notes' | 'notesVersions'>;
 
 /** The id sorts by the time of the edit, and is the same wherever it is derived. */
-export function createNotesVersion({
-  notes,
-  fieldTimestamps,
-}: Concert): NotesVersion {
-  const timestamp = String(fieldTimestamps.notes ?? 0).padStart(14, '0');
+export function createNotesVersion(notes: string, timestamp = 0): NotesVersion {
+  const prefix = String(timestamp).padStart(14, '0');
   return {
-    id: `${timestamp}-${deriveId(timestamp, notes).slice(0, 8)}`,
+    id: `${prefix}-${deriveId(prefix, notes).slice(0, 8)}`,
     text: notes.trim() === '' ? null : notes,
   };
 }

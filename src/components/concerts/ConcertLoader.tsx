@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {selectConcert} from '../../database/queries/concertQueries';
@@ -11,18 +11,24 @@ import {ScrollScreen} from '../layout/Screen';
 
 interface ConcertLoaderProps {
   concertId: string;
-  children: (concert: ResolvedConcert) => ReactElement;
+  /** Keeps the screen, with what the user typed, if the concert is deleted meanwhile. */
+  isForm?: boolean;
+  children: (concert: ResolvedConcert, isDeleted: boolean) => ReactElement;
 }
 
 /** Renders a screen for a live concert, or its loading or missing state. */
 export function ConcertLoader({
   concertId,
+  isForm = false,
   children,
 }: ConcertLoaderProps): ReactElement {
   const {t} = useTranslation('concertDetail');
   const concert = useTimeDependentQuery(selectConcert, concertId);
   const isFirstSync = useIsFirstSync();
-  if (concert) return children(concert);
+  const [lastConcert, setLastConcert] = useState<ResolvedConcert>();
+  if (isForm && concert && concert !== lastConcert) setLastConcert(concert);
+  if (concert) return children(concert, false);
+  if (lastConcert) return children(lastConcert, true);
   return (
     <ScrollScreen title={t('title')}>
       {concert === null && !isFirstSync ? (

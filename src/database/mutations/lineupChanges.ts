@@ -3,10 +3,13 @@ import sql from 'sql-template-tag';
 import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import type {RecordFields} from '@stublight/domain/records/recordTypes';
+import {findByName} from '@stublight/domain/text/nameKey';
 import {LINEUP_SQL} from '../queries/lineupSql';
-import {selectRows} from '../selectRows';
+import {buildMergedIdsSql} from '../queries/mergeSql';
+import {excludeDeleted, selectRows} from '../selectRows';
 import {loadArtistResolver, type ArtistResolver} from './artistResolver';
 import {pickChangedFields} from './pickChangedFields';
+import {planRespelling} from './planRespelling';
 import {
   planCreation,
   planDeletion,
@@ -20,6 +23,8 @@ interface ResolvedLineup {
   /** One entry for each distinct artist. */
   entries: LineupFields[];
   artistChanges: RecordChange[];
+  /** Maps the id of each `replacedArtist` to the other artist that it became. */
+  replacementIds: Map<string, string>;
 }
 
 export function resolveLineup(
@@ -29,9 +34,21 @@ export function resolveLineup(
 ): ResolvedLineup {
   const entries: LineupFields[] = [];
   const artistChanges: RecordChange[] = [];
-  for (const {artist, role, wasSeen} of lineup) {
+  const replacementIds = new Map<string, string>();
+  for (const {artist, replacedArtist, role, wasSeen} of lineup) {
     const {artistId, changes} = resolveArtist(artist);
     artistChanges.push(...changes);
+    if (replacedArtist?.id === artistId)
+      artistChanges.push(
+        ...planRespelling(
+          'artists',
+          artistId,
+          replacedArtist.name,
+          artist.name,
+        ),
+      );
+    else if (replacedArtist?.id)
+      replacementIds.set(replacedArtist.id, artistId);
     if (!entries.some(entry => entry.artistId === artistId)) {
       entries.push({
         concertId,
@@ -42,7 +59,7 @@ export function resolveLineup(
       });
     }
   }
-  return {entries, artistChanges};
+  return {entries, artistChanges, replacementIds};
 }
 
 export function planLineupEntryCreation(entry: LineupFields): RecordChange {
@@ -51,6 +68,46 @@ export function planLineupEntryCreation(entry: LineupFields): RecordChange {
     deriveId(entry.concertId, entry.artistId),
     entry,
   );
+}
+
+/** An artist who was removed and then typed again counts as corrected. */
+function markRetypedArtists(
+  initialLineup: LineupEntryInput[],
+  lineup: LineupEntryInput[],
+): LineupEntryInput[] {
+  const removedArtists = initialLineup
+    .map(entry => entry.artist)
+    .filter(
+      ({id}) =>
+        !lineup.some(entry => (entry.replacedArtist ?? entry.artist).id === id),
+    );
+  return lineup.map(entry => ({
+    replacedArtist: findByName(removedArtists, entry.artist.name),
+    ...entry,
+  }));
+}
+
+async function planSongMoves(
+  database: Database,
+  concertId: string,
+  replacementIds: Map<string, string>,
+): Promise<RecordChange[]> {
+  const changes: RecordChange[] = [];
+  for (const [replacedId, artistId] of replacementIds) {
+    const rows = await selectRows<{id: string}>(
+      database,
+      sql`select id from setlist_items item
+          where concertId = ${concertId} and artistId in ${buildMergedIdsSql('artists', [replacedId])}
+            and ${excludeDeleted('item')} and normalizedTitle not in (
+              select normalizedTitle from setlist_items existing
+              where concertId = ${concertId} and artistId = ${artistId} and ${excludeDeleted('existing')}
+            )`,
+    );
+    changes.push(
+      ...rows.map(({id}) => planUserEdit('setlist_items', id, {artistId})),
+    );
+  }
+  return changes;
 }
 
 /** Plans only what differs between `initialLineup` and `lineup`, so another device's concurrent edits stay. */
@@ -70,9 +127,9 @@ export async function planLineupUpdate(
     initialLineup,
     resolveArtist,
   ).entries;
-  const {entries, artistChanges} = resolveLineup(
+  const {entries, artistChanges, replacementIds} = resolveLineup(
     concertId,
-    lineup,
+    markRetypedArtists(initialLineup, lineup),
     resolveArtist,
   );
   const storedRows = await selectRows<{id: string; artistId: string}>(
@@ -99,5 +156,6 @@ export async function planLineupUpdate(
       deletedAt: null,
     });
   });
-  return [...artistChanges, ...additions, ...updates];
+  const songMoves = await planSongMoves(database, concertId, replacementIds);
+  return [...artistChanges, ...additions, ...updates, ...songMoves];
 }

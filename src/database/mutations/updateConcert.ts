@@ -9,7 +9,6 @@ import {
   buildConcertSchedule,
   toScheduleInput,
 } from '@stublight/domain/concerts/concertSchedule';
-import {getConcertStatus} from '@stublight/domain/concerts/concertStatus';
 import type {
   ResolvedConcert,
   VenueSummary,
@@ -17,7 +16,8 @@ import type {
 import type {RecordFields} from '@stublight/domain/records/recordTypes';
 import {planLineupUpdate} from './lineupChanges';
 import {pickChangedFields} from './pickChangedFields';
-import {planDeletion, planUserEdit} from './recordChanges';
+import {planRespelling} from './planRespelling';
+import {planDeletion, planUserEdit, type RecordChange} from './recordChanges';
 import {loadVenueResolver} from './venueResolver';
 import {writeChanges} from './writeChanges';
 
@@ -27,7 +27,6 @@ function buildScheduleEdit(
   concert: ResolvedConcert,
   input: ConcertInput,
   venue: VenueSummary,
-  nowMs: number,
 ): ConcertEdit {
   const schedule = buildConcertSchedule(
     input,
@@ -40,19 +39,35 @@ function buildScheduleEdit(
   const hasNewTimezone =
     input.venue.id !== concert.venue.id &&
     schedule.timezone !== concert.timezone;
-  if (!hasNewWallClock && !hasNewTimezone) return {};
+  return hasNewWallClock || hasNewTimezone ? schedule : {};
+}
 
-  const status = getConcertStatus(
-    {status: input.status, startAt: schedule.startAt},
-    nowMs,
-  );
-  const isRescheduled =
-    hasNewWallClock &&
-    schedule.startAt > nowMs &&
-    input.status === concert.status;
-  return isRescheduled || status === 'upcoming'
-    ? {...schedule, status: 'upcoming', rating: 0}
-    : schedule;
+function planConcertEdit(
+  concert: ResolvedConcert,
+  input: ConcertInput,
+  venue: VenueSummary,
+  nowMs: number,
+): RecordChange {
+  const initialInput = toConcertInput(concert);
+  const edit: ConcertEdit = {
+    ...pickChangedFields(
+      pick(initialInput, CONCERT_DETAIL_FIELDS),
+      pick(input, CONCERT_DETAIL_FIELDS),
+    ),
+    ...buildScheduleEdit(concert, input, venue),
+    venueId: input.venue.id === concert.venue.id ? undefined : venue.id,
+  };
+  const isMovedToFuture = edit.startAt !== undefined && edit.startAt > nowMs;
+  // A new date states the status anew, which beats an older cancellation on another device.
+  const hasNewStatus =
+    isMovedToFuture &&
+    (input.date !== initialInput.date || input.status === 'missed');
+  if (hasNewStatus)
+    edit.status = input.status === 'cancelled' ? 'cancelled' : 'upcoming';
+  return planUserEdit('concerts', concert.id, edit, {
+    confirmedFields: hasNewStatus ? ['status'] : [],
+    seenFields: concert,
+  });
 }
 
 /**
@@ -66,29 +81,30 @@ export function updateConcert(
   nowMs: number,
 ): Promise<void> {
   return writeChanges(database, nowMs, async () => {
-    const initialInput = toConcertInput(concert);
     const resolveVenue = await loadVenueResolver(database, [input.venue]);
     const {venue, changes: venueChanges} = resolveVenue(input.venue);
-    const edit: ConcertEdit = {
-      ...pickChangedFields(
-        pick(initialInput, CONCERT_DETAIL_FIELDS),
-        pick(input, CONCERT_DETAIL_FIELDS),
-      ),
-      ...buildScheduleEdit(concert, input, venue, nowMs),
-      venueId: input.venue.id === concert.venue.id ? undefined : venue.id,
-    };
-    const lineupChanges = isEqual(initialInput.lineup, input.lineup)
+    const respellings =
+      venue.id === concert.venue.id
+        ? planRespelling(
+            'venues',
+            venue.id,
+            concert.venue.name,
+            input.venue.name,
+          )
+        : [];
+    const lineupChanges = isEqual(concert.lineup, input.lineup)
       ? []
       : await planLineupUpdate(
           database,
           concert.id,
-          initialInput.lineup,
+          concert.lineup,
           input.lineup,
           nowMs,
         );
     return [
       ...venueChanges,
-      planUserEdit('concerts', concert.id, edit),
+      ...respellings,
+      planConcertEdit(concert, input, venue, nowMs),
       ...lineupChanges,
     ];
   });

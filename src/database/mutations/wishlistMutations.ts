@@ -1,7 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {deriveId} from '@stublight/domain/records/recordIds';
+import {selectConcert} from '../queries/concertQueries';
 import {
+  selectWishlist,
   selectWishlistEntry,
   type WishlistEntry,
 } from '../queries/wishlistQueries';
@@ -65,4 +67,20 @@ export function restoreWishlistEntry(
   return writeChanges(database, nowMs, () =>
     itemIds.map(id => planUserEdit('wishlist_items', id, {deletedAt: null})),
   );
+}
+
+/** If the concert is upcoming, removes the entries of its artists and returns them. */
+export async function removeBookedWishlistEntries(
+  database: Database,
+  concertId: string,
+  nowMs: number,
+): Promise<WishlistEntry[]> {
+  const concert = await selectConcert(database, concertId, nowMs);
+  if (concert?.status !== 'upcoming') return [];
+  const entries = (await selectWishlist(database)).filter(entry =>
+    concert.lineup.some(({artist}) => artist.id === entry.artist.id),
+  );
+  for (const entry of entries)
+    await removeWishlistEntry(database, entry, nowMs);
+  return entries;
 }

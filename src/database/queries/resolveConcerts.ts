@@ -94,6 +94,7 @@ export async function resolveConcerts(
       ...concert,
       status,
       rating: status === 'attended' ? concert.rating : 0,
+      storedRating: concert.rating,
       venue,
       lineup,
       headliner: lineup[0].artist,

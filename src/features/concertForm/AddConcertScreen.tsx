@@ -5,7 +5,6 @@ import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {Notice} from '../../components/feedback/Notice';
 import {useShowToast} from '../../components/feedback/ToastProvider';
 import {createConcert} from '../../database/mutations/createConcert';
-import {planDeletion} from '../../database/mutations/recordChanges';
 import {planSetlistCreation} from '../../database/mutations/setlistChanges';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps} from '../../routes';
@@ -23,7 +22,6 @@ export function AddConcertScreen({
     source,
     uncertainFields,
     ticketImage,
-    wishlistItemIds = [],
   } = route.params?.draft ?? {};
   const {t} = useTranslation('concertForm');
   const database = useDatabase();
@@ -33,19 +31,17 @@ export function AddConcertScreen({
   async function saveConcert(
     values: ConcertFormValues,
     nowMs: number,
-  ): Promise<void> {
+  ): Promise<string> {
     const concertId = await createConcert(
       database,
       toSubmittedInput(values),
       nowMs,
-      plan => [
-        ...planSetlistCreation(
+      plan =>
+        planSetlistCreation(
           plan.concertId,
           plan.artistIds[0],
           parseSetlistText(values.setlistText),
         ),
-        ...wishlistItemIds.map(id => planDeletion('wishlist_items', id, nowMs)),
-      ],
     );
     if (ticketImage) {
       await dispatch(addAttachment(concertId, ticketImage, 'ticket')).catch(
@@ -53,6 +49,7 @@ export function AddConcertScreen({
       );
     }
     navigation.replace('ConcertDetail', {concertId});
+    return concertId;
   }
 
   return (

@@ -4,16 +4,18 @@ import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {updateConcert} from '../../database/mutations/updateConcert';
 import type {ScreenProps} from '../../routes';
 import {ConcertForm} from './components/ConcertForm';
 import {toSubmittedInput, type ConcertFormValues} from './concertFormValues';
+import {saveEditedConcert} from './saveEditedConcert';
 
 function EditConcertForm({
   concert,
+  isDeleted,
   section,
 }: {
   concert: ResolvedConcert;
+  isDeleted: boolean;
   section?: 'notes';
 }): ReactElement {
   const database = useDatabase();
@@ -24,14 +26,15 @@ function EditConcertForm({
   async function saveConcert(
     values: ConcertFormValues,
     nowMs: number,
-  ): Promise<void> {
-    await updateConcert(
+  ): Promise<string> {
+    const concertId = await saveEditedConcert(
       database,
       initialConcert,
       toSubmittedInput(values),
       nowMs,
     );
-    navigation.popTo('ConcertDetail', {concertId: concert.id});
+    navigation.popTo('ConcertDetail', {concertId});
+    return concertId;
   }
 
   return (
@@ -39,6 +42,7 @@ function EditConcertForm({
       concertId={concert.id}
       initialInput={toConcertInput(initialConcert)}
       focusedSection={section}
+      isDeleted={isDeleted}
       onSave={saveConcert}
     />
   );
@@ -49,8 +53,14 @@ export function EditConcertScreen({
 }: ScreenProps<'EditConcert'>): ReactElement {
   const {concertId, section} = route.params;
   return (
-    <ConcertLoader concertId={concertId}>
-      {concert => <EditConcertForm concert={concert} section={section} />}
+    <ConcertLoader concertId={concertId} isForm>
+      {(concert, isDeleted) => (
+        <EditConcertForm
+          concert={concert}
+          isDeleted={isDeleted}
+          section={section}
+        />
+      )}
     </ConcertLoader>
   );
 }

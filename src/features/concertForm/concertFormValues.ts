@@ -1,22 +1,22 @@
 import {compact, pick, uniqBy} from 'es-toolkit';
 import {
   CONCERT_INPUT_DEFAULTS,
-  type ArtistInput,
   type ConcertInput,
-  type LineupEntryInput,
 } from '@stublight/domain/concerts/concertInput';
-import {buildConcertSchedule} from '@stublight/domain/concerts/concertSchedule';
+import {
+  buildConcertSchedule,
+  hasKnownDay,
+  parsePartialDate,
+} from '@stublight/domain/concerts/concertSchedule';
 import {getConcertStatus} from '@stublight/domain/concerts/concertStatus';
 import {
   formatDecimalAmount,
   parseMinorUnits,
 } from '@stublight/domain/money/minorUnits';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
-import {
-  normalizeName,
-  normalizeText,
-} from '@stublight/domain/text/normalizeText';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {getDeviceTimezone} from '@stublight/domain/time/timezones';
+import {appendArtists} from './lineupEdits';
 
 const UNCONVERTED_FIELDS = [
   'date',
@@ -76,39 +76,6 @@ export function toFormValues(
   };
 }
 
-function isSameArtist(first: ArtistInput, second: ArtistInput): boolean {
-  const haveDifferentCatalogIds = Boolean(
-    first.catalogId && second.catalogId && first.catalogId !== second.catalogId,
-  );
-  return (
-    normalizeName(first.name) === normalizeName(second.name) &&
-    !haveDifferentCatalogIds
-  );
-}
-
-/** Appends the artists that are new to `lineup`. The first headlines if `lineup` has no headliner. */
-export function appendArtists(
-  lineup: LineupEntryInput[],
-  artists: ArtistInput[],
-): LineupEntryInput[] {
-  const entries = [...lineup];
-  for (const artist of artists) {
-    if (
-      artist.name === '' ||
-      entries.some(entry => isSameArtist(entry.artist, artist))
-    )
-      continue;
-    entries.push({
-      artist,
-      role: entries.some(entry => entry.role === 'headliner')
-        ? 'support'
-        : 'headliner',
-      wasSeen: true,
-    });
-  }
-  return entries;
-}
-
 /** `text` holds names separated by commas. */
 export function appendCompanions(companions: string[], text: string): string[] {
   return uniqBy(
@@ -133,6 +100,16 @@ export function toSubmittedInput(values: ConcertFormValues): ConcertInput {
     priceMinorUnits,
     currency: priceMinorUnits === null ? null : currency,
   };
+}
+
+/** A date without a day has no times, whatever was chosen before. */
+export function hasStartTime({
+  date,
+  startTime,
+}: Pick<ConcertFormValues, 'date' | 'startTime'>): boolean {
+  return (
+    startTime !== null && (date === '' || hasKnownDay(parsePartialDate(date)))
+  );
 }
 
 /** Returns the status that a concert with these values would show. */

@@ -8,6 +8,7 @@ import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAppDispatch} from '../../store/hooks';
 import {requestReminderPermission} from '../reminders/requestReminderPermission';
+import {useWishlistActions} from '../wishlist/useWishlistActions';
 import {
   getFormStatus,
   toSubmittedInput,
@@ -24,12 +25,13 @@ interface ConcertSubmission {
 
 export function useConcertSubmission(
   concertId: string | undefined,
-  onSave: (values: ConcertFormValues, nowMs: number) => Promise<void>,
+  onSave: (values: ConcertFormValues, nowMs: number) => Promise<string>,
 ): ConcertSubmission {
   const database = useDatabase();
   const reportUnexpectedError = useErrorReporter();
   const dispatch = useAppDispatch();
   const {haptics} = usePlatform();
+  const {removeBookedArtists} = useWishlistActions();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const [duplicate, setDuplicate] = useState<ResolvedConcert>();
   const [duplicateSheet, openDuplicateSheet] = useSheet();
@@ -37,7 +39,7 @@ export function useConcertSubmission(
   async function saveValues(values: ConcertFormValues): Promise<void> {
     const nowMs = Date.now();
     try {
-      await onSave(values, nowMs);
+      removeBookedArtists(await onSave(values, nowMs));
     } catch (error) {
       reportUnexpectedError(error);
       return setHasSaveFailed(true);

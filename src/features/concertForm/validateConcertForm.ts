@@ -14,11 +14,12 @@ import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import type messages from '../../i18n/en/concertForm.json';
 import {
-  appendArtists,
   appendCompanions,
   getFormStatus,
+  hasStartTime,
   type ConcertFormValues,
 } from './concertFormValues';
+import {appendArtists} from './lineupEdits';
 
 export type FormErrorCode = keyof typeof messages.errors;
 type FormErrorCodes = Partial<Record<keyof ConcertFormValues, FormErrorCode>>;
@@ -82,6 +83,10 @@ export function validateConcertForm(
     lineup: validateLineup(values),
     venue: values.venue.name.trim() === '' ? 'missingVenue' : undefined,
     date: validateDate(values, nowMs),
+    endTime:
+      hasStartTime(values) && values.endTime === values.startTime
+        ? 'endEqualsStart'
+        : undefined,
     priceText: validatePrice(values, storedCurrency),
     notes: isInvalid(concertFields.notes, values.notes)
       ? 'notesTooLong'

@@ -5,12 +5,15 @@ import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
+import {Notice} from '../../components/feedback/Notice';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {Chip} from '../../components/primitives/Chip';
 import {ChipRow} from '../../components/primitives/ChipRow';
 import {IconButton} from '../../components/primitives/IconButton';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {useDatabaseMutation} from '../../components/useDatabaseMutation';
+import {restoreConcert} from '../../database/mutations/updateConcert';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {SCREEN_GUTTER} from '../../theme/metrics';
@@ -21,15 +24,18 @@ import {useSetlistActions} from './useSetlistActions';
 
 interface SetlistEditorProps {
   concert: ResolvedConcert;
+  isDeleted: boolean;
   initialArtistId: string | undefined;
 }
 
 function SetlistEditor({
   concert,
+  isDeleted,
   initialArtistId,
 }: SetlistEditorProps): ReactElement {
   const {t} = useTranslation(['setlists', 'common']);
   const navigation = useAppNavigation();
+  const runMutation = useDatabaseMutation();
   const scrollRef = useAnimatedRef<ScrollView>();
   const shouldScrollToEndRef = useRef(false);
   const [selectedArtistId, setSelectedArtistId] = useState(initialArtistId);
@@ -43,6 +49,12 @@ function SetlistEditor({
   function appendTypedSongs(songs: SetlistSong[]): Promise<boolean> {
     shouldScrollToEndRef.current = true;
     return actions.appendSongs(songs);
+  }
+
+  function restoreDeletedConcert(): void {
+    runMutation((database, nowMs) =>
+      restoreConcert(database, concert.id, nowMs),
+    );
   }
 
   function revealAppendedSong(): void {
@@ -62,11 +74,24 @@ function SetlistEditor({
         />
       }
       footer={
-        <SongComposer
-          setlistKey={setlistKey}
-          existingSongs={items ?? []}
-          onAdd={appendTypedSongs}
-        />
+        <>
+          {isDeleted && (
+            <Notice
+              tone="warning"
+              icon="trash-can-outline"
+              message={t('deleted.message')}
+              action={{
+                label: t('deleted.restore'),
+                onPress: restoreDeletedConcert,
+              }}
+            />
+          )}
+          <SongComposer
+            setlistKey={setlistKey}
+            existingSongs={items ?? []}
+            onAdd={appendTypedSongs}
+          />
+        </>
       }>
       <Animated.ScrollView
         ref={scrollRef}
@@ -106,9 +131,13 @@ export function SetlistEditorScreen({
 }: ScreenProps<'SetlistEditor'>): ReactElement {
   const {concertId, artistId} = route.params;
   return (
-    <ConcertLoader concertId={concertId}>
-      {concert => (
-        <SetlistEditor concert={concert} initialArtistId={artistId} />
+    <ConcertLoader concertId={concertId} isForm>
+      {(concert, isDeleted) => (
+        <SetlistEditor
+          concert={concert}
+          isDeleted={isDeleted}
+          initialArtistId={artistId}
+        />
       )}
     </ConcertLoader>
   );

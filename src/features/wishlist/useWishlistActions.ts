@@ -8,6 +8,7 @@ import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {
   addWishlistItem,
+  removeBookedWishlistEntries,
   removeWishlistEntry,
   restoreWishlistEntry,
 } from '../../database/mutations/wishlistMutations';
@@ -17,7 +18,8 @@ import {usePlatform} from '../../platform/PlatformContext';
 interface WishlistActions {
   addArtist(artist: ArtistInput): void;
   removeEntry(entry: WishlistEntry): void;
-  /** The entry leaves the wishlist when the form is saved. */
+  /** Removes the artists of a saved concert if it is upcoming, and offers Undo. */
+  removeBookedArtists(concertId: string): void;
   openConcertForm(entry: WishlistEntry): void;
 }
 
@@ -42,17 +44,35 @@ export function useWishlistActions(): WishlistActions {
     );
   }
 
-  function removeEntry(entry: WishlistEntry): void {
-    runMutation(async (database, nowMs) => {
-      await removeWishlistEntry(database, entry, nowMs);
-      showToast({
-        message: t('removed'),
-        action: {label: t('common:undo'), onPress: () => restoreEntry(entry)},
-      });
+  function offerUndo(removedEntries: WishlistEntry[]): void {
+    showToast({
+      message: t('removed'),
+      action: {
+        label: t('common:undo'),
+        onPress: () => removedEntries.forEach(restoreEntry),
+      },
     });
   }
 
-  function openConcertForm({artist, itemIds, note}: WishlistEntry): void {
+  function removeEntry(entry: WishlistEntry): void {
+    runMutation(async (database, nowMs) => {
+      await removeWishlistEntry(database, entry, nowMs);
+      offerUndo([entry]);
+    });
+  }
+
+  function removeBookedArtists(concertId: string): void {
+    runMutation(async (database, nowMs) => {
+      const entries = await removeBookedWishlistEntries(
+        database,
+        concertId,
+        nowMs,
+      );
+      if (entries.length > 0) offerUndo(entries);
+    });
+  }
+
+  function openConcertForm({artist, note}: WishlistEntry): void {
     navigation.navigate('AddConcert', {
       draft: {
         values: {
@@ -60,10 +80,9 @@ export function useWishlistActions(): WishlistActions {
           status: 'upcoming',
           notes: note,
         },
-        wishlistItemIds: itemIds,
       },
     });
   }
 
-  return {addArtist, removeEntry, openConcertForm};
+  return {addArtist, removeEntry, removeBookedArtists, openConcertForm};
 }

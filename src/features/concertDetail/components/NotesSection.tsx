@@ -5,6 +5,7 @@ import {Section} from '../../../components/layout/Section';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {NotesConflicts} from '../../concertForm/NotesConflicts';
 
 export function NotesSection({
   concert,
@@ -37,6 +38,7 @@ export function NotesSection({
           <AppText color="textSubtle">{t('noNotes')}</AppText>
         </Card>
       )}
+      <NotesConflicts concert={concert} />
     </Section>
   );
 }

@@ -51,7 +51,10 @@ interface ConcertFormProps {
   focusedSection?: SectionName;
   /** Asks before closing even if the user has edited nothing. */
   hasUnsavedDraft?: boolean;
-  onSave: (values: ConcertFormValues, nowMs: number) => Promise<void>;
+  /** True once another device has deleted the concert. */
+  isDeleted?: boolean;
+  /** Resolves with the concert's id. */
+  onSave: (values: ConcertFormValues, nowMs: number) => Promise<string>;
 }
 
 export function ConcertForm({
@@ -60,6 +63,7 @@ export function ConcertForm({
   uncertainFields = [],
   focusedSection,
   hasUnsavedDraft = false,
+  isDeleted = false,
   onSave,
   children,
 }: PropsWithChildren<ConcertFormProps>): ReactElement {
@@ -101,9 +105,8 @@ export function ConcertForm({
           title={concertId ? t('editTitle') : t('addTitle')}
           backButton="close"
           headerAction={
-            concertId !== undefined && (
-              <DeleteConcertButton concertId={concertId} />
-            )
+            concertId !== undefined &&
+            !isDeleted && <DeleteConcertButton concertId={concertId} />
           }
           scrollRef={scrollRef}
           footer={
@@ -111,8 +114,15 @@ export function ConcertForm({
               {hasSaveFailed && (
                 <Notice tone="error" message={t('common:saveFailed')} />
               )}
+              {isDeleted && (
+                <Notice
+                  tone="warning"
+                  icon="trash-can-outline"
+                  message={t('deleted.message')}
+                />
+              )}
               <Button
-                label={t('common:save')}
+                label={isDeleted ? t('deleted.save') : t('common:save')}
                 isLoading={isSubmitting}
                 onPress={() =>
                   form.handleSubmit(saveUnlessDuplicate, scrollToErrors)()
@@ -121,7 +131,10 @@ export function ConcertForm({
             </>
           }>
           {children}
-          <LineupField onFirstArtistAdded={focusEmptyVenue} />
+          <LineupField
+            concertId={concertId}
+            onFirstArtistAdded={focusEmptyVenue}
+          />
           <VenueField inputRef={venueInputRef} />
           <ScheduleField />
           <OutcomeFields />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TimeSheet} from '../../../components/dates/TimeSheet';
-import {Field} from '../../../components/forms/Field';
+import {Field, getFieldTone} from '../../../components/forms/Field';
 import {SelectButton} from '../../../components/forms/SelectButton';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useFormatters} from '../../../i18n/useFormatters';
@@ -15,14 +15,18 @@ export function EndTimeField(): ReactElement {
   const [timeSheet, openTimeSheet] = useSheet();
   const isNextDay =
     startTime !== null && endTime.value !== null && endTime.value < startTime;
+  // A new start time does not revalidate this field.
+  const error = endTime.value === startTime ? endTime.error : undefined;
   return (
     <Field
       label={t('sections.endTime')}
+      error={error}
       hint={isNextDay ? t('endsNextDay') : undefined}>
       <SelectButton
         icon="clock-end"
         label={t('sections.endTime')}
         value={endTime.value && formatTime(endTime.value)}
+        tone={getFieldTone({error})}
         onPress={openTimeSheet}
       />
       <TimeSheet

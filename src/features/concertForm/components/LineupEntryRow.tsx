@@ -5,31 +5,53 @@ import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
+import {Icon} from '../../../components/primitives/Icon';
 import {IconButton} from '../../../components/primitives/IconButton';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {useSheet} from '../../../components/sheets/useSheet';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
+import {hasHeadliner} from '../lineupEdits';
+import {LineupEntrySheet} from './LineupEntrySheet';
+import {RemoveArtistButton} from './RemoveArtistButton';
 
 interface LineupEntryRowProps {
+  concertId: string | undefined;
   entry: LineupEntryInput;
+  otherEntries: LineupEntryInput[];
   canBeMissed: boolean;
   onChange: (entry: LineupEntryInput) => void;
+  onMakeHeadliner: () => void;
   onRemove: () => void;
 }
 
 export function LineupEntryRow({
+  concertId,
   entry,
+  otherEntries,
   canBeMissed,
   onChange,
+  onMakeHeadliner,
   onRemove,
 }: LineupEntryRowProps): ReactElement {
   const {t} = useTranslation(['concertForm', 'common']);
   const isNarrow = useIsNarrowLayout();
+  const [entrySheet, openEntrySheet] = useSheet();
   const {artist, role, wasSeen} = entry;
   const isHeadliner = role === 'headliner';
   const hasSeenToggle = canBeMissed || !wasSeen;
 
+  function toggleHeadliner(): void {
+    if (isHeadliner && hasHeadliner(otherEntries))
+      onChange({...entry, role: 'support'});
+    else onMakeHeadliner();
+  }
+
   return (
     <View style={styles.row}>
-      <View style={[styles.artist, isNarrow && styles.fullWidth]}>
+      <Touchable
+        aria-label={t('entry.edit', {name: artist.name})}
+        onPress={openEntrySheet}
+        style={[styles.artist, isNarrow && styles.fullWidth]}>
         <ArtistImage artist={artist} size={36} isRound />
         <View style={styles.text}>
           <AppText
@@ -39,11 +61,14 @@ export function LineupEntryRow({
             style={!wasSeen && styles.missedName}>
             {artist.name}
           </AppText>
-          <AppText variant="caption" color="textSubtle">
-            {wasSeen ? t(`role.${role}`) : t('common:status.missed')}
-          </AppText>
+          <View style={styles.roleLine}>
+            <AppText variant="caption" color="textSubtle">
+              {wasSeen ? t(`role.${role}`) : t('common:status.missed')}
+            </AppText>
+            <Icon name="pencil-outline" size={14} color="textSubtle" />
+          </View>
         </View>
-      </View>
+      </Touchable>
       <IconButton
         role="checkbox"
         aria-checked={isHeadliner}
@@ -51,9 +76,7 @@ export function LineupEntryRow({
         color={isHeadliner ? 'emphasis' : 'textSubtle'}
         icon={isHeadliner ? 'star-circle' : 'star-circle-outline'}
         label={t('isHeadliner', {name: artist.name})}
-        onPress={() =>
-          onChange({...entry, role: isHeadliner ? 'support' : 'headliner'})
-        }
+        onPress={toggleHeadliner}
       />
       {hasSeenToggle && (
         <IconButton
@@ -66,13 +89,17 @@ export function LineupEntryRow({
           onPress={() => onChange({...entry, wasSeen: !wasSeen})}
         />
       )}
-      <IconButton
-        variant="plain"
-        color="textSubtle"
-        icon="close"
-        label={t('remove', {name: artist.name})}
-        onPress={onRemove}
-        style={styles.removeButton}
+      <RemoveArtistButton
+        concertId={concertId}
+        entry={entry}
+        onRemove={onRemove}
+        onCorrectName={openEntrySheet}
+      />
+      <LineupEntrySheet
+        {...entrySheet}
+        entry={entry}
+        otherEntries={otherEntries}
+        onChange={onChange}
       />
     </View>
   );
@@ -97,5 +124,5 @@ const styles = StyleSheet.create({
   fullWidth: {minWidth: '100%'},
   text: {flex: 1},
   missedName: {textDecorationLine: 'line-through'},
-  removeButton: {marginRight: -8},
+  roleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

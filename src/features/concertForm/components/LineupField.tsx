@@ -14,7 +14,7 @@ import {ListCard} from '../../../components/primitives/ListCard';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useTheme} from '../../../theme/ThemeContext';
 import {ArtistSuggestions} from '../../music/ArtistSuggestions';
-import {appendArtists} from '../concertFormValues';
+import {appendArtists, setOnlyHeadliner} from '../lineupEdits';
 import {useFormField} from '../useFormField';
 import {useFormStatus} from '../useFormStatus';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
@@ -22,8 +22,10 @@ import {LineupEntryRow} from './LineupEntryRow';
 import {PasteLineupSheet} from './PasteLineupSheet';
 
 export function LineupField({
+  concertId,
   onFirstArtistAdded,
 }: {
+  concertId: string | undefined;
   onFirstArtistAdded: () => void;
 }): ReactElement {
   const {t} = useTranslation('concertForm');
@@ -63,10 +65,15 @@ export function LineupField({
       <ListCard tone={getFieldTone(messages)}>
         {lineup.value.map((entry, index) => (
           <LineupEntryRow
-            key={`${entry.artist.name} ${entry.artist.catalogId}`}
+            key={index}
+            concertId={concertId}
             entry={entry}
+            otherEntries={lineup.value.filter(other => other !== entry)}
             canBeMissed={canMissArtists}
             onChange={replacement => replaceEntry(index, replacement)}
+            onMakeHeadliner={() =>
+              lineup.setValue(setOnlyHeadliner(lineup.value, index))
+            }
             onRemove={() => replaceEntry(index, null)}
           />
         ))}

@@ -3,7 +3,7 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/primitives/Chip';
 import {ChipGroup} from '../../../components/primitives/ChipRow';
-import type {ConcertFormValues} from '../concertFormValues';
+import {hasStartTime, type ConcertFormValues} from '../concertFormValues';
 import {useFormField} from '../useFormField';
 import {CompanionsField} from './CompanionsField';
 import {DoorsTimeField} from './DoorsTimeField';
@@ -86,7 +86,8 @@ export function OptionalSections({
 }): ReactElement {
   const {t} = useTranslation('concertForm');
   const {getValues} = useFormContext<ConcertFormValues>();
-  const hasStartTime = useFormField('startTime').value !== null;
+  const date = useFormField('date').value;
+  const startTime = useFormField('startTime').value;
   const [filledSections] = useState(() =>
     SECTIONS.filter(section => section.hasContent(getValues())),
   );
@@ -95,7 +96,7 @@ export function OptionalSections({
   );
 
   const sections = SECTIONS.filter(
-    ({name}) => name !== 'endTime' || hasStartTime,
+    ({name}) => name !== 'endTime' || hasStartTime({date, startTime}),
   );
   const isOpen = (section: OptionalSection): boolean =>
     filledSections.includes(section) || unfoldedNames.includes(section.name);

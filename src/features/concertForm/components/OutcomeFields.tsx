@@ -21,6 +21,7 @@ export function OutcomeFields(): ReactElement | null {
   const hasDate = useFormField('date').value !== '';
   const currentStatus = useFormStatus();
   const isFuture = useFormStatus('attended') === 'upcoming';
+  const hasHiddenRating = rating.value > 0 && currentStatus !== 'attended';
   if (!hasDate) return null;
 
   const favouriteChip = (
@@ -34,7 +35,13 @@ export function OutcomeFields(): ReactElement | null {
   );
   return (
     <>
-      <Field label={t('concertForm:status')}>
+      <Field
+        label={t('concertForm:status')}
+        hint={
+          hasHiddenRating
+            ? t('concertForm:hiddenRating', {rating: rating.value})
+            : undefined
+        }>
         <ChipGroup>
           {(isFuture ? FUTURE_STATUSES : PAST_STATUSES).map(option => (
             <Chip

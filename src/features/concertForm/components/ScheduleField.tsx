@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -11,6 +12,7 @@ import {Field, getFieldTone} from '../../../components/forms/Field';
 import {SelectButton} from '../../../components/forms/SelectButton';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useFormatters} from '../../../i18n/useFormatters';
+import {getFormStatus, type ConcertFormValues} from '../concertFormValues';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
 
@@ -19,11 +21,25 @@ export function ScheduleField(): ReactElement {
   const {formatConcertDate, formatTime} = useFormatters();
   const date = useFormField('date');
   const startTime = useFormField('startTime');
+  const status = useFormField('status');
+  const {getValues} = useFormContext<ConcertFormValues>();
   const dateWarning = useUncertaintyWarning('date', date);
   const timeWarning = useUncertaintyWarning('startTime', startTime);
   const [dateSheet, openDateSheet] = useSheet();
   const [timeSheet, openTimeSheet] = useSheet();
   const concertDate = date.value === '' ? null : parsePartialDate(date.value);
+
+  /** A cancelled concert that moves to a future date is upcoming again. */
+  function changeDate(nextDate: string): void {
+    const isFuture =
+      getFormStatus(
+        {...getValues(), date: nextDate, status: 'attended'},
+        Date.now(),
+      ) === 'upcoming';
+    if (status.value === 'cancelled' && isFuture && nextDate !== date.value)
+      status.setValue('upcoming');
+    date.setValue(nextDate);
+  }
 
   return (
     <Field
@@ -55,7 +71,7 @@ export function ScheduleField(): ReactElement {
         allowsPartialDate
         title={t('dateTitle')}
         date={date.value}
-        onSelect={date.setValue}
+        onSelect={changeDate}
       />
       <TimeSheet
         {...timeSheet}

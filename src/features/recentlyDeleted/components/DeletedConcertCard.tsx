@@ -1,6 +1,8 @@
+import {useDatabase} from '@nozbe/watermelondb/react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
@@ -8,9 +10,12 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {restoreConcert} from '../../../database/mutations/updateConcert';
+import {selectDuplicateConcerts} from '../../../database/queries/concertQueries';
 import {useFormatters} from '../../../i18n/useFormatters';
 import type {DeletedConcert} from '../queries/selectDeletedConcertPage';
 
@@ -25,11 +30,13 @@ export function DeletedConcertCard({
   const {formatConcertDate} = useFormatters();
   const runMutation = useDatabaseMutation();
   const showToast = useShowToast();
+  const database = useDatabase();
+  const [duplicateSheet, openDuplicateSheet] = useSheet();
   const title = getConcertTitle(concert);
   const concertId = concert.id;
 
   function restoreWithToast(): void {
-    runMutation(async (database, nowMs) => {
+    runMutation(async (_database, nowMs) => {
       await restoreConcert(database, concertId, nowMs);
       showToast({
         message: t('restored'),
@@ -41,34 +48,58 @@ export function DeletedConcertCard({
     });
   }
 
+  async function restoreUnlessDuplicate(): Promise<void> {
+    const duplicates = await selectDuplicateConcerts(
+      database,
+      toConcertInput(concert),
+      Date.now(),
+    );
+    if (duplicates.length > 0) openDuplicateSheet();
+    else restoreWithToast();
+  }
+
   return (
-    <ListCard>
-      <ListRow
-        title={title}
-        subtitle={`${concert.venue.name} · ${formatConcertDate(concert)}`}
-        leading={
-          <ArtistImage artist={{...concert.headliner, name: title}} size={56} />
-        }
-      />
-      <View style={styles.footer}>
-        <AppText
-          variant="caption"
-          color={
-            remainingDayCount > MAX_WARNING_DAY_COUNT ? 'textSubtle' : 'warning'
+    <>
+      <ListCard>
+        <ListRow
+          title={title}
+          subtitle={`${concert.venue.name} · ${formatConcertDate(concert)}`}
+          leading={
+            <ArtistImage
+              artist={{...concert.headliner, name: title}}
+              size={56}
+            />
           }
-          style={styles.remainingDays}>
-          {t('remainingDays', {count: remainingDayCount})}
-        </AppText>
-        <Button
-          isCompact
-          variant="tinted"
-          icon="restore"
-          label={t('restore')}
-          aria-label={t('restoreConcert', {title})}
-          onPress={restoreWithToast}
         />
-      </View>
-    </ListCard>
+        <View style={styles.footer}>
+          <AppText
+            variant="caption"
+            color={
+              remainingDayCount > MAX_WARNING_DAY_COUNT
+                ? 'textSubtle'
+                : 'warning'
+            }
+            style={styles.remainingDays}>
+            {t('remainingDays', {count: remainingDayCount})}
+          </AppText>
+          <Button
+            isCompact
+            variant="tinted"
+            icon="restore"
+            label={t('restore')}
+            aria-label={t('restoreConcert', {title})}
+            onPress={restoreUnlessDuplicate}
+          />
+        </View>
+      </ListCard>
+      <ConfirmSheet
+        {...duplicateSheet}
+        title={t('duplicate.title')}
+        message={t('duplicate.message')}
+        confirmLabel={t('duplicate.confirm')}
+        onConfirm={restoreWithToast}
+      />
+    </>
   );
 }
 

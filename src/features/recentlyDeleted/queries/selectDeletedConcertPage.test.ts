@@ -10,7 +10,7 @@ test.each([
   [-1, [30]],
   [0, [30]],
   [29.5, [1]],
-  [30, []],
+  [40, [0]],
 ])(
   'a deletion %d days ago has the remaining day counts %j',
   async (ageDayCount, expectedDayCounts) => {

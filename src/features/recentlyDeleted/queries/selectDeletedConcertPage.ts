@@ -10,11 +10,11 @@ import {
 
 export interface DeletedConcert {
   concert: ResolvedConcert;
-  /** Rounded up: 1 on the last day. */
+  /** Rounded up: 1 on the last day. After that it is 0: the server counts from when it received the deletion. */
   remainingDayCount: number;
 }
 
-/** Returns the concerts deleted in the last `retentionDayCount` days, the latest deletion first. */
+/** Returns every deleted concert that is not yet purged, the latest deletion first. */
 export async function selectDeletedConcertPage(
   database: Database,
   {retentionDayCount}: {retentionDayCount: number},
@@ -24,7 +24,7 @@ export async function selectDeletedConcertPage(
   const cutoffMs = nowMs - retentionDayCount * millisecondsInDay;
   const page = await selectConcertPageWhere(
     database,
-    sql`deletedAt > ${cutoffMs}`,
+    sql`deletedAt is not null`,
     sql`deletedAt desc, startAt desc, id`,
     range,
     nowMs,
@@ -34,7 +34,10 @@ export async function selectDeletedConcertPage(
     const deletedAt = Math.min(concert.deletedAt ?? nowMs, nowMs);
     return {
       concert,
-      remainingDayCount: Math.ceil((deletedAt - cutoffMs) / millisecondsInDay),
+      remainingDayCount: Math.max(
+        0,
+        Math.ceil((deletedAt - cutoffMs) / millisecondsInDay),
+      ),
     };
   });
   return {...page, items};
