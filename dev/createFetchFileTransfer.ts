@@ -1,8 +1,12 @@
-import type {FileTransfer} from '../src/platform/FileTransfer';
+import type {FileResponse, FileTransfer} from '../src/platform/FileTransfer';
 
 interface BlobStorage {
   readBlob(uri: string): Promise<Blob>;
   writeBlob(uri: string, blob: Blob): Promise<void>;
+}
+
+function toFileResponse({status, headers}: Response): FileResponse {
+  return {status, retryAfter: headers.get('retry-after')};
 }
 
 export function createFetchFileTransfer({
@@ -13,13 +17,13 @@ export function createFetchFileTransfer({
     uploadFile: async ({method, url, headers, fileUri}) => {
       const body = await readBlob(fileUri);
       const response = await fetch(url, {method, headers, body});
-      return {status: response.status, bodyText: await response.text()};
+      return {...toFileResponse(response), bodyText: await response.text()};
     },
     downloadFile: async ({url, headers, fileUri}) => {
       const response = await fetch(url, {headers});
       const blob = await response.blob();
       if (response.status === 200) await writeBlob(fileUri, blob);
-      return response.status;
+      return toFileResponse(response);
     },
   };
 }

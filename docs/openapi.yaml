@@ -45,7 +45,7 @@ paths:
                 additionalProperties: false
   /ready:
     get:
-      summary: Check that PostgreSQL answers
+      summary: Check that PostgreSQL answers and that files can be written
       security: []
       responses:
         '200':
@@ -543,6 +543,48 @@ paths:
                   - code
                   - message
                 additionalProperties: false
+  /account/storage:
+    get:
+      summary: Get what the account stores, and its limits
+      security:
+        - session: []
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  fileByteCount:
+                    type: number
+                  maxFileByteCount:
+                    type: number
+                  recordCount:
+                    type: number
+                  maxRecordCount:
+                    type: number
+                required:
+                  - fileByteCount
+                  - maxFileByteCount
+                  - recordCount
+                  - maxRecordCount
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                required:
+                  - code
+                  - message
+                additionalProperties: false
   /sync/push:
     post:
       summary: Merge changed records into the diary
@@ -623,6 +665,7 @@ paths:
                             - missing_lineup
                             - import_limit_exceeded
                             - attachment_limit_exceeded
+                            - record_limit_exceeded
                         message:
                           type: string
                       required:
@@ -664,6 +707,13 @@ paths:
             maximum: 9007199254740991
           in: query
           name: since
+          required: false
+        - schema:
+            type: integer
+            exclusiveMinimum: 0
+            maximum: 700000
+          in: query
+          name: maxBytes
           required: false
       security:
         - session: []

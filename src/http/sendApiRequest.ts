@@ -1,7 +1,11 @@
+import {gzipSync, strToU8} from 'fflate';
 import {apiErrorBodySchema} from '@stublight/domain/apiErrors';
 import {CodedError} from '@stublight/domain/CodedError';
+import {retryWhileRateLimited, type HttpOutcome} from './retryWhileRateLimited';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
+/** A shorter body takes only a few packets as it is. */
+const MIN_COMPRESSED_LENGTH = 4_000;
 
 export interface ApiConnection {
   apiUrl: string;
@@ -13,7 +17,14 @@ export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   query?: Record<string, string | number | undefined>;
   body?: unknown;
+  /** Only `/sync/push` accepts a compressed body. */
+  isCompressed?: boolean;
   timeoutMs?: number;
+}
+
+interface ApiResponse extends HttpOutcome {
+  /** Undefined unless the response is JSON. */
+  body: unknown;
 }
 
 function buildUrl(apiUrl: string, {path, query = {}}: ApiRequest): string {
@@ -25,31 +36,29 @@ function buildUrl(apiUrl: string, {path, query = {}}: ApiRequest): string {
     : `${apiUrl}${path}?${parameters.join('&')}`;
 }
 
-async function readResponse(response: Response): Promise<unknown> {
-  if (response.status === 204) return null;
-  const isJson = response.headers
-    .get('content-type')
-    ?.includes('application/json');
-  const body: unknown = isJson ? await response.json() : undefined;
-  if (response.ok && isJson) return body;
-
-  const {data: errorBody} = apiErrorBodySchema.safeParse(body);
-  if (errorBody) throw new CodedError(errorBody.code, errorBody.message);
-  throw new CodedError(
-    'invalid_response',
-    `status ${response.status} came with an unexpected body`,
-  );
+function encodeBody({body, isCompressed}: ApiRequest): {
+  content?: string | Uint8Array<ArrayBuffer>;
+  headers: Record<string, string>;
+} {
+  if (body === undefined) return {headers: {}};
+  const json = JSON.stringify(body);
+  const headers = {'content-type': 'application/json'};
+  if (!isCompressed || json.length < MIN_COMPRESSED_LENGTH)
+    return {content: json, headers};
+  return {
+    content: gzipSync(strToU8(json), {level: 1}),
+    headers: {...headers, 'content-encoding': 'gzip'},
+  };
 }
 
-/** Sends one JSON request, and rejects with the API's error code, `network_error`, `timeout` or `invalid_response`. */
-export async function sendApiRequest<Result>(
+async function fetchResponse(
   {apiUrl, token}: ApiConnection,
   request: ApiRequest,
-): Promise<Result> {
-  const {method = 'GET', body, timeoutMs = DEFAULT_TIMEOUT_MS} = request;
-  const headers: Record<string, string> = {accept: 'application/json'};
+): Promise<ApiResponse> {
+  const {method = 'GET', timeoutMs = DEFAULT_TIMEOUT_MS} = request;
+  const {content, headers} = encodeBody(request);
+  headers.accept = 'application/json';
   if (token !== null) headers.authorization = `Bearer ${token}`;
-  if (body !== undefined) headers['content-type'] = 'application/json';
 
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
@@ -57,12 +66,18 @@ export async function sendApiRequest<Result>(
     const response = await fetch(buildUrl(apiUrl, request), {
       method,
       headers,
-      body: JSON.stringify(body),
+      body: content,
       signal: controller.signal,
     });
-    return (await readResponse(response)) as Result;
+    const isJson = response.headers
+      .get('content-type')
+      ?.includes('application/json');
+    return {
+      status: response.status,
+      retryAfter: response.headers.get('retry-after'),
+      body: isJson ? await response.json() : undefined,
+    };
   } catch (error) {
-    if (error instanceof CodedError) throw error;
     if (controller.signal.aborted)
       throw new CodedError(
         'timeout',
@@ -75,4 +90,23 @@ export async function sendApiRequest<Result>(
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Sends one JSON request, and rejects with the API's error code, `network_error`, `timeout` or `invalid_response`. */
+export async function sendApiRequest<Result>(
+  connection: ApiConnection,
+  request: ApiRequest,
+): Promise<Result> {
+  const {status, body} = await retryWhileRateLimited(() =>
+    fetchResponse(connection, request),
+  );
+  if (status === 204) return null as Result;
+  if (status < 300 && body !== undefined) return body as Result;
+
+  const {data: errorBody} = apiErrorBodySchema.safeParse(body);
+  if (errorBody) throw new CodedError(errorBody.code, errorBody.message);
+  throw new CodedError(
+    'invalid_response',
+    `status ${status} came with an unexpected body`,
+  );
 }

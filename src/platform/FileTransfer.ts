@@ -6,7 +6,8 @@ export interface FileRequest {
 
 export interface FileResponse {
   status: number;
-  bodyText: string;
+  /** The `Retry-After` header. */
+  retryAfter: string | null;
 }
 
 /** Streams between a file and the network. A network failure or timeout rejects. */
@@ -14,7 +15,7 @@ export interface FileTransfer {
   /** Sends the file's bytes as the request body. */
   uploadFile(
     request: FileRequest & {method: 'PUT' | 'POST'},
-  ): Promise<FileResponse>;
-  /** Resolves with the HTTP status. Creates the file only after a complete 200 response. */
-  downloadFile(request: FileRequest): Promise<number>;
+  ): Promise<FileResponse & {bodyText: string}>;
+  /** Creates the file only after a complete 200 response. */
+  downloadFile(request: FileRequest): Promise<FileResponse>;
 }

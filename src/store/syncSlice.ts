@@ -10,6 +10,8 @@ interface SyncState {
   errorCode: string | null;
   lastSyncedAt: number | null;
   rejections: RecordRejection[];
+  /** A file on this device does not fit in the account's storage. */
+  isStorageFull: boolean;
 }
 
 const initialState: SyncState = {
@@ -19,6 +21,7 @@ const initialState: SyncState = {
   errorCode: null,
   lastSyncedAt: null,
   rejections: [],
+  isStorageFull: false,
 };
 
 export const syncSlice = createSlice({
@@ -28,6 +31,9 @@ export const syncSlice = createSlice({
     connectivityChanged(state, {payload}: PayloadAction<boolean>): void {
       state.isOnline = payload;
     },
+    storageChecked(state, {payload}: PayloadAction<{isFull: boolean}>): void {
+      state.isStorageFull = payload.isFull;
+    },
     syncStarted(state): void {
       state.isSyncing = true;
     },
@@ -35,11 +41,12 @@ export const syncSlice = createSlice({
       state.progress = payload;
     },
     syncSucceeded: (
-      {isOnline},
+      {isOnline, isStorageFull},
       {payload}: PayloadAction<{rejections: RecordRejection[]; nowMs: number}>,
     ): SyncState => ({
       ...initialState,
       isOnline,
+      isStorageFull,
       lastSyncedAt: payload.nowMs,
       rejections: payload.rejections,
     }),
@@ -59,6 +66,7 @@ export const syncSlice = createSlice({
 
 export const {
   connectivityChanged,
+  storageChecked,
   syncStarted,
   syncProgressed,
   syncSucceeded,

@@ -1,5 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
-import {noop} from 'es-toolkit';
+import {limitAsync, noop} from 'es-toolkit';
 import {isImage} from '@stublight/domain/attachments/fileFormats';
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import {CodedError} from '@stublight/domain/CodedError';
@@ -9,8 +9,29 @@ import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
 import {runTransfers} from './runTransfers';
 import {sendFileRequest} from './sendFileRequest';
 
+const MAX_PARALLEL_THUMBNAIL_COUNT = 4;
+
 /** Lets the cover, the viewer and the background task share one download of a file. */
 const activeDownloadsByUri = new Map<string, Promise<number>>();
+
+/** A wall of photos asks for many thumbnails at once. An original, such as a ticket, never waits here. */
+const runInThumbnailQueue = limitAsync(
+  (downloadFile: () => Promise<number>) => downloadFile(),
+  MAX_PARALLEL_THUMBNAIL_COUNT,
+);
+
+function downloadAttachment(
+  attachment: AttachmentFileKey,
+  variant: FileVariant,
+): AppThunk<Promise<number>> {
+  return dispatch => {
+    const downloadFile = (): Promise<number> =>
+      dispatch(sendFileRequest('GET', attachment, variant));
+    return variant === 'thumbnail'
+      ? runInThumbnailQueue(downloadFile)
+      : downloadFile();
+  };
+}
 
 /**
  * Resolves with the local URI of the file, after downloading it if the device
@@ -28,7 +49,7 @@ export function ensureAttachmentFile(
 
     const download =
       activeDownloadsByUri.get(uri) ??
-      dispatch(sendFileRequest('GET', attachment, variant)).finally(() =>
+      dispatch(downloadAttachment(attachment, variant)).finally(() =>
         activeDownloadsByUri.delete(uri),
       );
     activeDownloadsByUri.set(uri, download);

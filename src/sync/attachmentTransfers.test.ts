@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import {runInTransaction} from '../../server/src/database/runInTransaction';
 import {purgeConcerts} from '../../server/src/sync/purgedConcerts';
 import {createAttachmentDevice} from '../../test/app/createAttachmentDevice';
@@ -5,6 +6,11 @@ import {addConcerts} from '../../test/builders/addConcerts';
 import {buildRelativeSchedule} from '../../test/builders/buildConcertInput';
 import {buildPdfFile, buildPhotoFile} from '../../test/builders/buildFiles';
 import {createTestUser, setUpTestApi} from '../../test/server/testApi';
+import {
+  pushAttachment,
+  setStoredBytes,
+  uploadFile,
+} from '../../test/server/testFiles';
 import {deleteOrphanedFiles} from '../features/attachments/deleteAttachmentFiles';
 import {
   downloadUpcomingTickets,
@@ -92,6 +98,28 @@ describe('uploads', () => {
     expect(await listUploadStates(phone)).toEqual(['pending']);
   });
 
+  test('a run ends after three failures in a row', async () => {
+    for (let count = 0; count < 9; count += 1)
+      await phone.addFile(concertId, TICKET_FILE, 'ticket');
+    const uploadSpy = vi
+      .spyOn(phone.fileTransfer, 'uploadFile')
+      .mockResolvedValue({status: 503});
+
+    await expect(phone.syncRecordsAndFiles()).rejects.toThrow('status 503');
+    expect(uploadSpy).toHaveBeenCalledTimes(3);
+  });
+
+  test('the next run starts with a file that has not failed', async () => {
+    answerNextUpload(503);
+    await phone.syncRecordsAndFiles().catch(noop);
+    await phone.addFile(concertId, await buildPhotoFile());
+    const uploadSpy = vi.spyOn(phone.fileTransfer, 'uploadFile').mockClear();
+
+    await phone.syncRecordsAndFiles();
+
+    expect(uploadSpy.mock.calls[0][0].fileUri).toMatch(/\.jpg$/);
+  });
+
   test('status 401 expires the session', async () => {
     answerNextUpload(401);
 
@@ -120,6 +148,33 @@ describe('uploads', () => {
   });
 });
 
+describe('at the storage limit', () => {
+  beforeEach(() => setStoredBytes(api.server.pool, user.id, 50 * 1024 ** 3));
+
+  test('a file is not sent', async () => {
+    const uploadSpy = vi.spyOn(phone.fileTransfer, 'uploadFile');
+
+    await phone.syncRecordsAndFiles();
+
+    expect(uploadSpy).not.toHaveBeenCalled();
+  });
+
+  test('the device reports that the storage is full', async () => {
+    await phone.syncRecordsAndFiles();
+
+    expect(phone.getState().sync.isStorageFull).toBe(true);
+  });
+
+  test('the file uploads once there is room', async () => {
+    await phone.syncRecordsAndFiles();
+
+    await setStoredBytes(api.server.pool, user.id, 0);
+    await phone.uploadFiles();
+
+    expect(await listUploadStates(phone)).toEqual(['uploaded']);
+  });
+});
+
 describe('downloads', () => {
   test('a second device receives the same bytes', async () => {
     await phone.syncRecordsAndFiles();
@@ -139,6 +194,36 @@ describe('downloads', () => {
     ]);
 
     expect(downloadFile).toHaveBeenCalledOnce();
+  });
+
+  test('a download that gets 429 succeeds after Retry-After', async () => {
+    await phone.syncRecordsAndFiles();
+    vi.spyOn(tablet.fileTransfer, 'downloadFile').mockResolvedValueOnce({
+      status: 429,
+      retryAfter: '1',
+    });
+
+    const uri = await tablet.dispatch(ensureAttachmentFile(ticket));
+
+    expect(tablet.fileStorage.readFile(uri)).toEqual(TICKET_FILE.buffer);
+  });
+
+  test('a wall of 80 thumbnails loads', async () => {
+    const {buffer} = await buildPhotoFile();
+    const photos = [];
+    while (photos.length < 80) {
+      const {attachment, filePath} = await pushAttachment(user);
+      await uploadFile(user, filePath, buffer);
+      photos.push(attachment);
+    }
+
+    await Promise.all(
+      photos.map(photo =>
+        tablet.dispatch(ensureAttachmentFile(photo, 'thumbnail')),
+      ),
+    );
+
+    expect(await tablet.listStoredFileNames()).toHaveLength(80);
   });
 
   test('a file that is not uploaded yet is reported as missing', async () => {

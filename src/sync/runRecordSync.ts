@@ -9,7 +9,10 @@ import {
   syncSucceeded,
 } from '../store/syncSlice';
 import {getAttachmentPath} from './attachmentPaths';
-import {createSyncTransport} from './syncTransport';
+import {createPageLimits, createSyncTransport} from './syncTransport';
+
+/** Outlives a run, so that the retry after a failure uses smaller pages. */
+const pageLimits = createPageLimits();
 
 /** Syncs the signed-in account and reports the outcome to the store. */
 export function runRecordSync(): AppThunk<Promise<void>> {
@@ -20,7 +23,7 @@ export function runRecordSync(): AppThunk<Promise<void>> {
       // The database can belong to another account by now.
       if (!isSameSession()) throw new Error('The session changed during sync');
       return {apiUrl, token};
-    });
+    }, pageLimits);
 
     dispatch(syncStarted());
     try {

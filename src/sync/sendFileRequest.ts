@@ -1,5 +1,7 @@
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import {CodedError} from '@stublight/domain/CodedError';
+import {retryWhileRateLimited} from '../http/retryWhileRateLimited';
+import type {FileResponse} from '../platform/FileTransfer';
 import {sessionExpired} from '../store/sessionSlice';
 import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
@@ -19,28 +21,29 @@ export function sendFileRequest(
       getAttachmentPath(attachment, variant),
     );
 
-    async function transferFile(): Promise<number> {
+    function transferFile(): Promise<FileResponse> {
       if (method === 'GET')
         return fileTransfer.downloadFile({
           url: `${url}?variant=${variant}`,
           headers,
           fileUri,
         });
-      const response = await fileTransfer.uploadFile({
+      return fileTransfer.uploadFile({
         method,
         url,
         headers: {...headers, 'Content-Type': 'application/octet-stream'},
         fileUri,
       });
-      return response.status;
     }
 
-    const status = await transferFile().catch((error: unknown) => {
-      throw new CodedError(
-        'network_error',
-        `${method} request failed: ${String(error)}`,
-      );
-    });
+    const {status} = await retryWhileRateLimited(transferFile).catch(
+      (error: unknown) => {
+        throw new CodedError(
+          'network_error',
+          `${method} request failed: ${String(error)}`,
+        );
+      },
+    );
     if (status !== 401) return status;
     if (token === getState().session.token) dispatch(sessionExpired());
     throw new CodedError(

@@ -60,6 +60,7 @@ test('an upgraded device pulls a field that it skipped', async () => {
       ...releasedPage,
       records: since === 0 ? records : {},
     }),
+    getMaxPushBytes: () => Infinity,
     pushRecords: async () => ({rejections: []}),
   });
 

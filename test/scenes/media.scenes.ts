@@ -11,6 +11,7 @@ import {
   attachFiles,
   uploadAttachments,
 } from '../e2e/support/mediaActions';
+import {setStoredBytes} from '../server/testFiles';
 
 const ARTISTS = [
   'Fontaines D.C.',
@@ -83,6 +84,13 @@ async function openEmptyAttachments({page, user, openApp}) {
   await openApp();
   await pressButton(page, /^(Add ticket|Ticket)$/);
   await page.getByText('Nothing here yet').waitFor();
+}
+
+async function attachPhotoAtStorageLimit(fixtures) {
+  await setStoredBytes(fixtures.pool, fixtures.user.id, 50 * 1024 ** 3);
+  await openEmptyAttachments(fixtures);
+  await attachFiles(fixtures.page, 'Ticket image', [await buildPhotoFile()]);
+  await getButton(fixtures.page, 'View').waitFor();
 }
 
 export const scenes = [
@@ -166,6 +174,15 @@ export const scenes = [
         buildTextFile('notes.jpg'),
       ]);
       await getButton(fixtures.page, 'Try again').waitFor();
+    },
+  },
+  {name: 'attachments-storage-full', open: attachPhotoAtStorageLimit},
+  {
+    name: 'sync-storage-full',
+    async open(fixtures) {
+      await attachPhotoAtStorageLimit(fixtures);
+      await pressButton(fixtures.page, 'View');
+      await fixtures.page.getByText('50 GB of 50 GB').waitFor();
     },
   },
   {

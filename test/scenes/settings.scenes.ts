@@ -5,6 +5,7 @@ import {
   pressRows,
 } from '../e2e/support/accountActions';
 import {getButton, getVisibleText} from '../e2e/support/actions';
+import {setStoredBytes} from '../server/testFiles';
 
 function buildScreenScene(name, ...rowTitles) {
   return {
@@ -43,7 +44,39 @@ export const scenes = [
   },
   buildScreenScene('appearance', 'Appearance'),
   buildScreenScene('units', 'Units and currency'),
-  buildScreenScene('sync', 'Sync'),
+  {
+    name: 'sync',
+    isMain: true,
+    async open(fixtures) {
+      await setStoredBytes(fixtures.pool, fixtures.user.id, 13_300_000_000);
+      await openSettings(fixtures, 'Sync');
+      await getVisibleText(fixtures.page, '12.4 GB of 50 GB').waitFor();
+    },
+  },
+  {
+    name: 'sync-storage-failed',
+    async open(fixtures) {
+      await fixtures.page.route('**/account/storage', route => route.abort());
+      await openSettings(fixtures, 'Sync');
+      await getButton(fixtures.page, 'Try again').waitFor();
+    },
+  },
+  {
+    name: 'sync-storage-loading',
+    async open(fixtures) {
+      await fixtures.page.route('**/account/storage', () => {});
+      await openSettings(fixtures, 'Sync');
+    },
+  },
+  {
+    name: 'sync-offline',
+    async open(fixtures) {
+      await openSettings(fixtures);
+      await fixtures.page.context().setOffline(true);
+      await pressRows(fixtures.page, 'Sync');
+      await fixtures.page.getByText('Go online to see').waitFor();
+    },
+  },
   {name: 'sync-failed', open: fixtures => openSyncWithUnsyncedEdit(fixtures)},
   {
     name: 'sync-rejected',

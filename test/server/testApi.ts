@@ -64,6 +64,8 @@ export async function createTestUser(
     sendRequest,
     pushRecords: async records =>
       (await sendRequest('POST', '/sync/push', {records})).json(),
+    getStorageUsage: async () =>
+      (await sendRequest('GET', '/account/storage')).json(),
     pullRecords: async (since = 0) =>
       (await sendRequest('GET', `/sync/pull?since=${since}`)).json(),
   };

@@ -1,4 +1,5 @@
 import {readdir} from 'node:fs/promises';
+import {upsertStoredFile} from '../../server/src/files/storedFiles';
 import {buildAttachment, buildConcertRecords} from '../builders/buildRecords';
 
 /** Pushes a concert with one attachment record. */
@@ -18,4 +19,9 @@ export function uploadFile(user, filePath, body) {
 
 export function listTemporaryFileNames(api) {
   return readdir(`${api.server.config.FILES_DIRECTORY}/tmp`);
+}
+
+/** Makes the account's other files total `byteCount`, without writing them. */
+export function setStoredBytes(pool, userId, byteCount) {
+  return upsertStoredFile(pool, userId, userId, byteCount);
 }

@@ -24,3 +24,12 @@ export const deviceSchema = z.object({
 export type Account = z.infer<typeof accountSchema>;
 export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
 export type Device = z.infer<typeof deviceSchema>;
+
+export const storageUsageSchema = z.object({
+  fileByteCount: z.number(),
+  maxFileByteCount: z.number(),
+  recordCount: z.number(),
+  maxRecordCount: z.number(),
+});
+
+export type StorageUsage = z.infer<typeof storageUsageSchema>;

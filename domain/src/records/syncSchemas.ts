@@ -5,6 +5,10 @@ import {TABLE_NAMES} from './tables';
 
 const MAX_PUSH_RECORD_COUNT = 5_000;
 export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
+/** A page's size is that of its JSON. This takes 32 seconds at 64 kbit/s, even uncompressed. */
+export const DEFAULT_PAGE_BYTES = 256_000;
+/** A record's JSON has over 150 bytes, so such a page stays under `MAX_PUSH_RECORD_COUNT`. */
+export const MAX_PAGE_BYTES = 700_000;
 const MAX_FIELD_TIMESTAMP_COUNT = 50;
 
 export type RecordsByTable = Partial<Record<TableName, SyncedRecord[]>>;
@@ -55,6 +59,7 @@ const recordRejectionSchema = z.object({
     'missing_lineup',
     'import_limit_exceeded',
     'attachment_limit_exceeded',
+    'record_limit_exceeded',
   ]),
   message: z.string(),
 });
@@ -67,6 +72,7 @@ export const pushResponseSchema = z.object({
 
 export const pullQuerySchema = z.object({
   since: z.coerce.number().int().nonnegative().default(0),
+  maxBytes: z.coerce.number().int().positive().max(MAX_PAGE_BYTES).optional(),
 });
 
 export type PushRequest = z.infer<typeof pushRequestSchema>;

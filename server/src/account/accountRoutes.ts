@@ -2,10 +2,13 @@ import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   accountDeletionSchema,
   accountSchema,
+  storageUsageSchema,
 } from '@stublight/domain/account/accountSchemas';
 import {revokeAppleToken} from '../auth/appleTokens';
 import {selectEncryptedAppleTokens} from '../auth/platformIdentities';
+import {sumStoredBytes} from '../files/storedFiles';
 import {decryptToken} from '../secrets';
+import {countStoredRecords} from '../sync/recordLimit';
 import {getAccount} from '../users/accounts';
 import {deleteAccount} from './deleteAccount';
 
@@ -21,6 +24,23 @@ export const accountRoutes: FastifyPluginAsyncZod = async server => {
       },
     },
     request => getAccount(pool, config, request.session.userId),
+  );
+
+  server.get(
+    '/account/storage',
+    {
+      config: {concurrencyLimit: {maxRunningCount: 1, maxOpenCount: 4}},
+      schema: {
+        summary: 'Get what the account stores, and its limits',
+        response: {200: storageUsageSchema},
+      },
+    },
+    async ({session: {userId}}) => ({
+      fileByteCount: await sumStoredBytes(pool, userId),
+      maxFileByteCount: config.MAX_FILE_BYTES_PER_ACCOUNT,
+      recordCount: await countStoredRecords(pool, userId),
+      maxRecordCount: config.MAX_RECORDS_PER_ACCOUNT,
+    }),
   );
 
   server.delete(

@@ -31,6 +31,7 @@ const PUBLIC_ROUTES = {
 /** For each other route, a request with every id of `owner` that it takes, and the status that another account gets. */
 const SESSION_ROUTES = {
   'GET /account': () => ({expectedStatus: 200}),
+  'GET /account/storage': () => ({expectedStatus: 200}),
   'DELETE /account': () => ({expectedStatus: 200}),
   'GET /sessions': () => ({expectedStatus: 200}),
   'DELETE /sessions/current': () => ({expectedStatus: 204}),

@@ -9,6 +9,7 @@ import {
   buildPhotoFile,
   padFile,
 } from '../../../test/builders/buildFiles';
+import {buildHugePng} from '../../../test/faults/support/buildHugePng';
 import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
 import {
   listTemporaryFileNames,
@@ -91,6 +92,18 @@ test("creates a thumbnail of a camera's 64-megapixel JPEG", async () => {
   const response = await requestThumbnail();
 
   expect(response.statusCode).toBe(200);
+});
+
+test('has no thumbnail for an image that needs too much memory to decode', async () => {
+  await uploadFile(
+    user,
+    filePath,
+    buildHugePng({sidePixels: 7_000, isTransparent: true}),
+  );
+
+  const response = await requestThumbnail();
+
+  expect(response.json().message).toContain('MAX_DECODER_BYTES');
 });
 
 test('has no thumbnail for a PDF', async () => {

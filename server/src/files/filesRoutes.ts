@@ -27,7 +27,7 @@ export const filesRoutes: FastifyPluginAsyncZod = async server => {
       },
     },
     async (request, reply) => {
-      await storeUpload(server.pool, filesDirectory, {
+      await storeUpload(server.pool, server.config, {
         userId: request.session.userId,
         storageKey: request.params.key,
         declaredByteCount: Number(request.headers['content-length'] ?? 0),
@@ -40,6 +40,8 @@ export const filesRoutes: FastifyPluginAsyncZod = async server => {
   server.get(
     '/files/:key',
     {
+      // The handler can decode an image. It ends before the file is streamed.
+      config: {concurrencyLimit: {maxRunningCount: 1, maxOpenCount: 64}},
       schema: {
         summary: "Download an attachment's file or its thumbnail",
         params: fileParamsSchema,
@@ -62,13 +64,12 @@ export const filesRoutes: FastifyPluginAsyncZod = async server => {
       const filePath = filePaths[variant];
       const {mime} = await readFileFormat(filePath);
       const {size} = await stat(filePath);
-      return reply
-        .headers({
-          'content-type': mime,
-          'content-length': size,
-          'content-disposition': 'attachment',
-        })
-        .send(createReadStream(filePath));
+      reply.headers({
+        'content-type': mime,
+        'content-length': size,
+        'content-disposition': 'attachment',
+      });
+      return createReadStream(filePath);
     },
   );
 };

@@ -1,12 +1,15 @@
-import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {mkdir, rename, rm, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Readable} from 'node:stream';
 import type {Pool} from 'pg';
 import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
+import type {Config} from '../config';
 import type {Queryable} from '../database/createPool';
 import {runInTransaction} from '../database/runInTransaction';
 import {HttpError} from '../http/HttpError';
+import {lockUserRecords} from '../users/syncVersions';
 import {readFileFormat} from './readFileFormat';
+import {sumStoredBytes, upsertStoredFile} from './storedFiles';
 import {runWithTemporaryFile} from './temporaryFiles';
 import {getFilePaths} from './userFiles';
 
@@ -49,13 +52,12 @@ async function* readLimitedBody(body: Readable): AsyncGenerator<Buffer> {
   }
 }
 
-/** Inside a transaction, it also keeps the record from being purged until the commit. */
 async function requireAttachment(
   database: Queryable,
   {userId, storageKey}: Upload,
 ): Promise<void> {
   const {rowCount} = await database.query(
-    'select from attachments where user_id = $1 and storage_key = $2 and deleted_at is null for key share',
+    'select from attachments where user_id = $1 and storage_key = $2 and deleted_at is null',
     [userId, storageKey],
   );
   if (rowCount === 0)
@@ -66,28 +68,48 @@ async function requireAttachment(
     );
 }
 
+async function enforceStorageLimit(
+  database: Queryable,
+  {MAX_FILE_BYTES_PER_ACCOUNT}: Config,
+  {userId, storageKey}: Upload,
+  byteCount: number,
+): Promise<void> {
+  const totalByteCount =
+    byteCount + (await sumStoredBytes(database, userId, storageKey));
+  if (totalByteCount > MAX_FILE_BYTES_PER_ACCOUNT) {
+    throw new HttpError(
+      413,
+      'storage_limit_exceeded',
+      `totalByteCount ${totalByteCount} exceeds MAX_FILE_BYTES_PER_ACCOUNT ${MAX_FILE_BYTES_PER_ACCOUNT}`,
+    );
+  }
+}
+
 /** Stores the whole file or nothing. Only the key of a synced attachment takes a file. */
 export async function storeUpload(
   pool: Pool,
-  filesDirectory: string,
+  config: Config,
   upload: Upload,
 ): Promise<void> {
-  enforceSizeLimit(upload.declaredByteCount);
+  const {userId, storageKey, declaredByteCount} = upload;
+  enforceSizeLimit(declaredByteCount);
   await requireAttachment(pool, upload);
-  const {original} = getFilePaths(
-    filesDirectory,
-    upload.userId,
-    upload.storageKey,
-  );
+  await enforceStorageLimit(pool, config, upload, declaredByteCount);
+  const filePaths = getFilePaths(config.FILES_DIRECTORY, userId, storageKey);
 
-  await runWithTemporaryFile(filesDirectory, async temporaryPath => {
+  await runWithTemporaryFile(config.FILES_DIRECTORY, async temporaryPath => {
     await writeFile(temporaryPath, readLimitedBody(upload.body), {flush: true});
     await readFileFormat(temporaryPath);
+    const {size} = await stat(temporaryPath);
     await runInTransaction(pool, async client => {
-      // The concert or the account can have been deleted during the upload.
+      // The lock excludes other uploads, the purge and the account's deletion, any of which can have run meanwhile.
+      await lockUserRecords(client, userId);
       await requireAttachment(client, upload);
-      await mkdir(path.dirname(original), {recursive: true});
-      await rename(temporaryPath, original);
+      await enforceStorageLimit(client, config, upload, size);
+      await upsertStoredFile(client, userId, storageKey, size);
+      await mkdir(path.dirname(filePaths.original), {recursive: true});
+      await rename(temporaryPath, filePaths.original);
+      await rm(filePaths.thumbnail, {force: true});
     });
   });
 }

@@ -1,6 +1,8 @@
-import {rm} from 'node:fs/promises';
+import {existsSync} from 'node:fs';
+import {readdir, rm} from 'node:fs/promises';
 import path from 'node:path';
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
+import {idSchema} from '@stublight/domain/records/recordSchemas';
 
 export type FilePaths = Record<FileVariant, string>;
 
@@ -14,7 +16,23 @@ export function getFilePaths(
   return {original, thumbnail: `${original}.thumbnail`};
 }
 
-export async function deleteStoredFile(filePaths: FilePaths): Promise<void> {
+async function listIds(directory: string): Promise<string[]> {
+  const names = existsSync(directory) ? await readdir(directory) : [];
+  return names.filter(name => idSchema.safeParse(name).success);
+}
+
+export function listUserIds(filesDirectory: string): Promise<string[]> {
+  return listIds(filesDirectory);
+}
+
+export function listStorageKeys(
+  filesDirectory: string,
+  userId: string,
+): Promise<string[]> {
+  return listIds(path.join(filesDirectory, userId));
+}
+
+export async function deleteFileVariants(filePaths: FilePaths): Promise<void> {
   for (const filePath of Object.values(filePaths))
     await rm(filePath, {force: true});
 }

@@ -115,6 +115,14 @@ test('deletes the file of an attachment that was deleted 31 days ago', async () 
   expect(await listUserFileNames()).toEqual([]);
 });
 
+test("a purged file no longer counts toward the account's storage", async () => {
+  await pushDeletion('attachments', attachment, 31);
+
+  await runPurge();
+
+  expect((await user.getStorageUsage()).fileByteCount).toBe(0);
+});
+
 test('keeps a file that another attachment uses', async () => {
   await pushAttachment(user, {storageKey: attachment.storageKey});
   await pushDeletion('concerts', concert, 31);

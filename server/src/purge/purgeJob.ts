@@ -1,7 +1,8 @@
-import {millisecondsInMinute} from 'date-fns/constants';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import type {FastifyPluginAsync} from 'fastify';
 import {scheduleJob} from '../scheduleJob';
 import {purgeExpiredData} from './purgeExpiredData';
+import {sweepStoredFiles} from './sweepStoredFiles';
 
 const PURGE_INTERVAL_MS = 15 * millisecondsInMinute;
 
@@ -11,5 +12,11 @@ export const purgeJob: FastifyPluginAsync = async server => {
     intervalMs: PURGE_INTERVAL_MS,
     runJob: signal =>
       purgeExpiredData(server.pool, server.config.FILES_DIRECTORY, signal),
+  });
+  scheduleJob(server, {
+    name: 'sweepStoredFiles',
+    intervalMs: millisecondsInDay,
+    runJob: signal =>
+      sweepStoredFiles(server.pool, server.config.FILES_DIRECTORY, signal),
   });
 };

@@ -1,6 +1,5 @@
 import {format, parseISO} from 'date-fns';
 import {compact} from 'es-toolkit';
-import sharp from 'sharp';
 import type {ArtworkShape} from '@stublight/domain/artwork/families';
 import {formatArtworkSvg} from '@stublight/domain/artwork/formatArtworkSvg';
 import {generateArtwork} from '@stublight/domain/artwork/generateArtwork';
@@ -12,6 +11,7 @@ import type {DatePrecision} from '@stublight/domain/records/recordTypes';
 import type {SharedTicket} from '@stublight/domain/sharing/sharingSchemas';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 import {renderTemplate} from '../http/renderTemplate';
+import {convertSvgToJpeg} from './convertSvgToJpeg';
 
 const MAX_NAMED_ARTIST_COUNT = 2;
 const THUMBNAIL_SIZE = {width: 40, height: 40};
@@ -113,5 +113,5 @@ export function renderArtworkJpeg(ticket: SharedTicket): Promise<Buffer> {
     generateTicketArtwork(ticket),
     LINK_PREVIEW_SIZE,
   );
-  return sharp(Buffer.from(svg)).jpeg({quality: 90}).toBuffer();
+  return convertSvgToJpeg(svg);
 }

@@ -93,7 +93,10 @@ export const sharedTicketRoutes: FastifyPluginAsyncZod = async server => {
   server.get(
     '/s/:token/artwork.jpg',
     {
-      config: {isPublic: true},
+      config: {
+        isPublic: true,
+        concurrencyLimit: {maxRunningCount: 1, maxOpenCount: 16},
+      },
       schema: {
         summary: "Get the generated artwork for a shared ticket's link preview",
         params: sharedTicketParamsSchema,

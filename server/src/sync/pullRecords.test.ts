@@ -80,3 +80,62 @@ test('refuses a negative cursor', async () => {
     message: expect.stringContaining('since'),
   });
 });
+
+describe('a diary of 60 concerts with 30 kB of notes each', () => {
+  let user;
+
+  beforeAll(async () => {
+    user = await createTestUser(api);
+    await user.pushRecords(
+      combineRecords(
+        range(60).map(() => buildConcertRecords({notes: '音'.repeat(10_000)})),
+      ),
+    );
+  });
+
+  async function pullAllResponses(query) {
+    const responses = [];
+    let page = {cursor: 0, latestCursor: 1};
+    while (page.cursor < page.latestCursor) {
+      responses.push(
+        await user.sendRequest(
+          'GET',
+          `/sync/pull?since=${page.cursor}&${query}`,
+        ),
+      );
+      page = responses.at(-1).json();
+    }
+    return responses;
+  }
+
+  test.each([
+    ['', 256_000],
+    ['maxBytes=64000', 64_000],
+  ])(
+    'with the query "%s", arrives in pages of at most %i bytes',
+    async (query, maxBytes) => {
+      const responses = await pullAllResponses(query);
+
+      expect(
+        Math.max(...responses.map(({rawPayload}) => rawPayload.length)),
+      ).toBeLessThanOrEqual(maxBytes);
+    },
+  );
+
+  test('arrives whole when one concert exceeds maxBytes', async () => {
+    const responses = await pullAllResponses('maxBytes=8000');
+
+    const concerts = responses.flatMap(
+      response => response.json().records.concerts ?? [],
+    );
+    expect(uniqBy(concerts, concert => concert.id)).toHaveLength(60);
+  });
+
+  test('is compressed for a client that accepts gzip', async () => {
+    const {headers} = await user.sendRequest('GET', '/sync/pull', undefined, {
+      'accept-encoding': 'gzip, br',
+    });
+
+    expect(headers['content-encoding']).toBe('gzip');
+  });
+});

@@ -1,137 +1,78 @@
-import {compact, difference, uniq} from 'es-toolkit';
+import {takeWhile, uniq} from 'es-toolkit';
 import type {Pool, PoolClient} from 'pg';
-import type {
-  SyncedRecord,
-  TableName,
-} from '@stublight/domain/records/recordTypes';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {
   countRecords,
+  DEFAULT_PAGE_BYTES,
   type PullResponse,
   type RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
-import {
-  CONCERT_CHILD_TABLES,
-  TABLE_NAMES,
-} from '@stublight/domain/records/tables';
+import {getFieldNames, TABLE_NAMES} from '@stublight/domain/records/tables';
 import {getOnlyRow} from '../database/getOnlyRow';
 import {runInTransaction} from '../database/runInTransaction';
+import {addReferencedRecords} from './addReferencedRecords';
 import {selectRecords} from './recordSql';
 
 /** WatermelonDB rebuilds every index for a batch of 1,000 records or more. */
 const MAX_PAGE_RECORD_COUNT = 999;
-const INITIAL_CHANGE_COUNT = 950;
+/** Leaves room in a page for the records that it refers to. */
+const PAGE_FILL_RATIO = 0.95;
+const MAX_CHANGE_COUNT = Math.floor(MAX_PAGE_RECORD_COUNT * PAGE_FILL_RATIO);
+const TYPICAL_FIELD_BYTES = 34;
+const LONG_TEXT_SQL: Partial<Record<TableName, string>> = {
+  concerts: 'notes',
+  chat_messages: 'text',
+  import_jobs: 'errors::text',
+};
 
-interface VersionRange {
+interface PullContext {
   client: PoolClient;
   userId: string;
   since: number;
-  until: number;
+  maxBytes: number;
+  latestCursor: number;
 }
 
 interface Change {
   table: TableName | 'purged_concerts';
   id: string;
   version: number;
+  /** An estimate of the JSON up to this change, which saves reading records that will not fit. */
+  totalByteCount: number;
 }
 
-const CHANGES_SQL = [...TABLE_NAMES, 'purged_concerts']
-  .map(
-    table =>
-      `(select '${table}' as "table", id, version from ${table} where user_id = $1 and version > $2 order by version limit $3)`,
-  )
-  .join(' union all ');
+function buildChangesSql(table: Change['table'], byteCountSql: string): string {
+  return `(select '${table}' as "table", id, version, ${byteCountSql} as byte_count from ${table}
+    where user_id = $1 and version > $2 order by version limit $3)`;
+}
 
-async function selectChanges(
-  client: PoolClient,
-  userId: string,
-  since: number,
-): Promise<Change[]> {
+const CHANGES_SQL = [
+  ...TABLE_NAMES.map(table =>
+    buildChangesSql(
+      table,
+      `${getFieldNames(table).length * TYPICAL_FIELD_BYTES} + octet_length(${LONG_TEXT_SQL[table] ?? "''"})`,
+    ),
+  ),
+  buildChangesSql('purged_concerts', String(TYPICAL_FIELD_BYTES)),
+].join(' union all ');
+
+async function selectChanges({
+  client,
+  userId,
+  since,
+}: PullContext): Promise<Change[]> {
   const {rows} = await client.query<Change>(
-    `${CHANGES_SQL} order by version limit $3`,
-    [userId, since, INITIAL_CHANGE_COUNT],
+    `select "table", id, version, sum(byte_count) over (order by version) as "totalByteCount"
+     from (${CHANGES_SQL} order by version limit $3) as changes order by version`,
+    [userId, since, MAX_CHANGE_COUNT],
   );
   return rows;
 }
 
-function collectIds(
-  records: RecordsByTable,
-  tables: TableName[],
-  field: string,
-): unknown[] {
-  return uniq(
-    compact(
-      tables
-        .flatMap(table => records[table] ?? [])
-        .map(record => record[field]),
-    ),
-  );
-}
-
-/**
- * Adds the records of later pages that this page refers to, so that a device
- * never holds a concert without its venue and artists.
- */
-async function addReferencedRecords(
-  {client, userId, until}: VersionRange,
-  records: RecordsByTable,
-): Promise<void> {
-  async function addLaterRecords(
-    table: TableName,
-    column: string,
-    ids: unknown[],
-  ): Promise<SyncedRecord[]> {
-    if (ids.length === 0) return [];
-    // The subtraction keeps the planner from scanning all later versions.
-    const laterRecords = await selectRecords(
-      client,
-      userId,
-      table,
-      `${column} = any($2) and version - $3 > 0`,
-      [ids, until],
-    );
-    (records[table] ??= []).push(...laterRecords);
-    return laterRecords;
-  }
-
-  async function addMergeTargets(table: 'artists' | 'venues'): Promise<void> {
-    const targetIds = difference(
-      collectIds(records, [table], 'mergedIntoId'),
-      collectIds(records, [table], 'id'),
-    );
-    const targets = await addLaterRecords(table, 'id', targetIds);
-    if (targets.length > 0) await addMergeTargets(table);
-  }
-
-  await addLaterRecords(
-    'concerts',
-    'id',
-    difference(
-      collectIds(records, CONCERT_CHILD_TABLES, 'concertId'),
-      collectIds(records, ['concerts'], 'id'),
-    ),
-  );
-  await addLaterRecords(
-    'concert_artists',
-    'concert_id',
-    collectIds(records, ['concerts'], 'id'),
-  );
-  await addLaterRecords(
-    'venues',
-    'id',
-    collectIds(records, ['concerts'], 'venueId'),
-  );
-  await addLaterRecords(
-    'artists',
-    'id',
-    collectIds(records, TABLE_NAMES, 'artistId'),
-  );
-  await addMergeTargets('venues');
-  await addMergeTargets('artists');
-}
-
 async function selectChangedRecords(
-  {client, userId, since, until}: VersionRange,
+  {client, userId, since}: PullContext,
   changes: Change[],
+  until: number,
 ): Promise<RecordsByTable> {
   const records: RecordsByTable = {};
   for (const table of uniq(changes.map(change => change.table))) {
@@ -147,40 +88,32 @@ async function selectChangedRecords(
   return records;
 }
 
+/** Drops changes from the end until the page is within its limits. One change always remains. */
 async function buildPage(
-  client: PoolClient,
-  userId: string,
-  since: number,
-  latestCursor: number,
+  context: PullContext,
   changes: Change[],
   isLastPage: boolean,
 ): Promise<PullResponse> {
+  const {client, userId, maxBytes, latestCursor} = context;
   const cursor = isLastPage
     ? latestCursor
     : Math.max(...changes.map(change => change.version));
-  const range = {client, userId, since, until: cursor};
-  const records = await selectChangedRecords(range, changes);
-  if (!isLastPage) await addReferencedRecords(range, records);
-
-  const recordCount = countRecords(records);
-  if (recordCount > MAX_PAGE_RECORD_COUNT && changes.length > 1) {
-    const changeCount = Math.max(
-      1,
-      Math.floor((changes.length * INITIAL_CHANGE_COUNT) / recordCount),
-    );
-    return buildPage(
-      client,
-      userId,
-      since,
-      latestCursor,
-      changes.slice(0, changeCount),
-      false,
-    );
-  }
+  const records = await selectChangedRecords(context, changes, cursor);
+  if (!isLastPage) await addReferencedRecords(client, userId, cursor, records);
   const purgedConcertIds = changes
     .filter(change => change.table === 'purged_concerts')
     .map(change => change.id);
-  return {records, purgedConcertIds, cursor, latestCursor};
+  const page = {records, purgedConcertIds, cursor, latestCursor};
+
+  const fillRatio = Math.max(
+    countRecords(records) / MAX_PAGE_RECORD_COUNT,
+    Buffer.byteLength(JSON.stringify(page)) / maxBytes,
+  );
+  if (fillRatio <= 1 || changes.length <= 1) return page;
+  const changeCount = Math.floor(
+    (changes.length * PAGE_FILL_RATIO) / fillRatio,
+  );
+  return buildPage(context, changes.slice(0, Math.max(1, changeCount)), false);
 }
 
 /** Returns the next page after `since`, read from one snapshot. */
@@ -188,6 +121,7 @@ export function pullRecords(
   pool: Pool,
   userId: string,
   since: number,
+  maxBytes = DEFAULT_PAGE_BYTES,
 ): Promise<PullResponse> {
   return runInTransaction(
     pool,
@@ -198,15 +132,17 @@ export function pullRecords(
           [userId],
         ),
       );
-      const changes = await selectChanges(client, userId, since);
-      return buildPage(
-        client,
-        userId,
-        since,
-        latestCursor,
+      const context = {client, userId, since, maxBytes, latestCursor};
+      const changes = await selectChanges(context);
+      const pageChanges = takeWhile(
         changes,
-        changes.length < INITIAL_CHANGE_COUNT,
+        ({totalByteCount}, index) =>
+          index === 0 || totalByteCount <= maxBytes * PAGE_FILL_RATIO,
       );
+      const isLastPage =
+        pageChanges.length === changes.length &&
+        changes.length < MAX_CHANGE_COUNT;
+      return buildPage(context, pageChanges, isLastPage);
     },
     'repeatable read',
   );

@@ -22,6 +22,7 @@ export interface PushContext {
   config: Config;
   userId: string;
   pushedRecords: RecordsByTable;
+  idsOverRecordLimit: Set<string>;
 }
 
 export interface RecordWrite {
@@ -166,9 +167,39 @@ const checkAttachmentLimit: PushCheck = async (context, table, writes) => {
   }));
 };
 
+const checkRecordLimit: PushCheck = async (
+  {config, idsOverRecordLimit},
+  table,
+  writes,
+) =>
+  writes
+    .filter(({record}) => idsOverRecordLimit.has(record.id))
+    .map(({record}) => ({
+      table,
+      id: record.id,
+      code: 'record_limit_exceeded',
+      message: `recordCount exceeds MAX_RECORDS_PER_ACCOUNT ${config.MAX_RECORDS_PER_ACCOUNT}`,
+    }));
+
+/** A new key would leave the file of the old key without a record. */
+const checkStorageKeys: PushCheck = async (_context, table, writes) =>
+  writes
+    .filter(
+      ({record, storedRecord}) =>
+        storedRecord && storedRecord.storageKey !== record.storageKey,
+    )
+    .map(({record}) => ({
+      table,
+      id: record.id,
+      code: 'invalid_record',
+      message: 'storageKey: Must not change',
+    }));
+
+const TABLE_CHECKS: Partial<Record<TableName, PushCheck[]>> = {
+  concerts: [checkLineups, checkFreeImportLimit],
+  attachments: [checkStorageKeys, checkAttachmentLimit],
+};
+
 export function getPushChecks(table: TableName): PushCheck[] {
-  if (table === 'concerts')
-    return [checkReferences, checkLineups, checkFreeImportLimit];
-  if (table === 'attachments') return [checkReferences, checkAttachmentLimit];
-  return [checkReferences];
+  return [checkRecordLimit, checkReferences, ...(TABLE_CHECKS[table] ?? [])];
 }

@@ -24,6 +24,7 @@ import {allocateVersions, lockUserRecords} from '../users/syncVersions';
 import {parsePushedRecords} from './parsePushedRecords';
 import {purgeConcerts} from './purgedConcerts';
 import {getPushChecks, type PushContext, type RecordWrite} from './pushChecks';
+import {findIdsOverRecordLimit} from './recordLimit';
 import {selectExistingIds, selectRecords, upsertRecords} from './recordSql';
 import {requestLostFile} from './requestLostFile';
 
@@ -135,13 +136,19 @@ export async function pushRecords(
     const purgedIds = await selectPurgedIds(client, userId, records);
     const pushedRecords = omitPurgedRecords(records, purgedIds);
     const versions = planVersions(pushedRecords, lastVersion);
+    const idsOverRecordLimit = await findIdsOverRecordLimit(
+      client,
+      userId,
+      pushedRecords,
+      {lastVersion, maxRecordCount: config.MAX_RECORDS_PER_ACCOUNT},
+    );
 
     let writeCount = 0;
     for (const table of TABLE_NAMES.filter(
       name => pushedRecords[name]?.length,
     )) {
       const result = await checkWrites(
-        {client, config, userId, pushedRecords},
+        {client, config, userId, pushedRecords, idsOverRecordLimit},
         table,
       );
       await upsertRecords(

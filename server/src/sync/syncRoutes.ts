@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   MAX_PUSH_BYTES,
@@ -9,11 +10,22 @@ import {
 import {pullRecords} from './pullRecords';
 import {pushRecords} from './pushRecords';
 
+/** An account's pushes take one lock, so a second running push would only occupy a connection. */
+const PUSH_LIMIT = {maxRunningCount: 1, maxOpenCount: 2};
+const PULL_LIMIT = {maxRunningCount: 1, maxOpenCount: 128};
+
 export const syncRoutes: FastifyPluginAsyncZod = async server => {
+  await server.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    zlibOptions: {level: 3},
+  });
+
   server.post(
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
+      config: {concurrencyLimit: PUSH_LIMIT},
       schema: {
         summary: 'Merge changed records into the diary',
         body: pushRequestSchema,
@@ -32,6 +44,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
   server.get(
     '/sync/pull',
     {
+      config: {concurrencyLimit: PULL_LIMIT},
       schema: {
         summary: 'Get one page of the records that changed after a cursor',
         querystring: pullQuerySchema,
@@ -39,7 +52,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
     },
     async (request): Promise<PullResponse> => {
       const {userId, syncVersion} = request.session;
-      const {since} = request.query;
+      const {since, maxBytes} = request.query;
       const page =
         since === syncVersion
           ? {
@@ -48,7 +61,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
               cursor: since,
               latestCursor: since,
             }
-          : await pullRecords(server.pool, userId, since);
+          : await pullRecords(server.pool, userId, since, maxBytes);
       return {...page, serverTime: Date.now()};
     },
   );

@@ -59,10 +59,13 @@ export async function pushQueuedRecords(
   transport: SyncTransport,
   changeSet: ChangeSet,
 ): Promise<PushOutcome> {
-  const pages = splitIntoPushPages(toRecords(changeSet));
+  const pages = splitIntoPushPages(
+    toRecords(changeSet),
+    transport.getMaxPushBytes,
+  );
   const rejections: RecordRejection[] = [];
   const purgedPages: RecordsByTable[] = [];
-  for (const [pageIndex, page] of pages.entries()) {
+  for (const page of pages) {
     try {
       const response = await transport.pushRecords(page);
       rejections.push(...response.rejections);
@@ -72,7 +75,8 @@ export async function pushQueuedRecords(
         rejections,
         queuedIds: collectQueuedIds(rejections, [
           ...purgedPages,
-          ...pages.slice(pageIndex),
+          page,
+          ...pages,
         ]),
         error,
       };

@@ -1,25 +1,27 @@
+import {strToU8} from 'fflate';
 import {groupIntoSyncUnits} from '@stublight/domain/records/groupIntoSyncUnits';
-import {
-  countRecords,
-  type RecordsByTable,
-} from '@stublight/domain/records/syncSchemas';
+import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 
-/** A record's JSON has over 150 characters, so a page stays under `MAX_PUSH_RECORD_COUNT`. */
-const PAGE_CHARACTER_COUNT = 700_000;
-
-/** Puts each record after the records that it references, and each concert with its lineup. */
-export function splitIntoPushPages(records: RecordsByTable): RecordsByTable[] {
-  const pages: RecordsByTable[] = [];
+/**
+ * Puts each record after the records that it references, and each concert with
+ * its lineup. Only a page of one such unit can exceed `getMaxBytes()`.
+ */
+export function* splitIntoPushPages(
+  records: RecordsByTable,
+  getMaxBytes: () => number,
+): Generator<RecordsByTable> {
   let page: RecordsByTable = {};
-  let characterCount = 0;
+  let pageByteCount = 0;
   for (const unit of groupIntoSyncUnits(records)) {
-    for (const {table, record} of unit) (page[table] ??= []).push(record);
-    characterCount += JSON.stringify(unit).length;
-    if (characterCount >= PAGE_CHARACTER_COUNT) {
-      pages.push(page);
+    if (unit.length === 0) continue;
+    const unitByteCount = strToU8(JSON.stringify(unit)).length;
+    if (pageByteCount > 0 && pageByteCount + unitByteCount > getMaxBytes()) {
+      yield page;
       page = {};
-      characterCount = 0;
+      pageByteCount = 0;
     }
+    for (const {table, record} of unit) (page[table] ??= []).push(record);
+    pageByteCount += unitByteCount;
   }
-  return countRecords(page) > 0 ? [...pages, page] : pages;
+  if (pageByteCount > 0) yield page;
 }

@@ -5,10 +5,8 @@ import {
   type SyncConflictResolver,
   type SyncPullArgs,
   type SyncPullResult,
-  type SyncPushArgs,
-  type SyncPushResult,
 } from '@nozbe/watermelondb/sync';
-import {noop} from 'es-toolkit';
+import {attemptAsync, noop} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
 import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
 import {mergeWithServerRecord} from '@stublight/domain/records/mergeWithServerRecord';
@@ -38,6 +36,10 @@ import {
 import {rescuePurgedConcerts, type FileCheck} from './rescuePurgedConcerts';
 import {restoreChangedImports} from './restoreChangedImports';
 import type {SyncTransport} from './SyncTransport';
+
+const FIRST_SCHEMA_VERSION = 1;
+/** Precedes every record, like 0, which WatermelonDB refuses to store. */
+const EMPTY_DIARY_CURSOR = 1;
 
 interface SyncOptions {
   /** Receives a fraction from 0 to 1 while a pull has more pages. */
@@ -97,32 +99,29 @@ async function toChangeSet(
   return changeSet;
 }
 
-/**
- * Pulls every page, then pushes the queue. Returns the records that the server
- * rejected, which stay queued.
- */
-export async function syncRecords(
+async function getPullCursor(
+  database: Database,
+  {lastPulledAt, migration}: SyncPullArgs,
+): Promise<number> {
+  // After a migration, earlier pages hold fields and tables that the device skipped.
+  if (migration || (await isFullSyncRequested(database))) return 0;
+  return lastPulledAt ?? 0;
+}
+
+async function pullAllPages(
   database: Database,
   transport: SyncTransport,
   {
     onProgress,
     hasFile = async ({uploadState}) => uploadState !== 'uploaded',
-  }: SyncOptions = {},
-): Promise<RecordRejection[]> {
+  }: SyncOptions,
+): Promise<void> {
   let nextPage: Promise<PullResponse> | undefined;
-  let pushOutcome: PushOutcome | undefined;
   let serverTime: number | undefined;
   let hasPulledChanges = false;
 
-  async function pullChanges({
-    lastPulledAt,
-    migration,
-  }: SyncPullArgs): Promise<SyncPullResult> {
-    // After a migration, earlier pages hold fields and tables that the device skipped.
-    const since =
-      migration || (await isFullSyncRequested(database))
-        ? 0
-        : (lastPulledAt ?? 0);
+  async function pullChanges(pullArgs: SyncPullArgs): Promise<SyncPullResult> {
+    const since = await getPullCursor(database, pullArgs);
     let page = await (nextPage ?? transport.pullRecords(since));
     // The server's cursor goes back only when it is restored from a backup.
     if (page.latestCursor < since) {
@@ -146,30 +145,61 @@ export async function syncRecords(
     return {changes: await toChangeSet(database, page), timestamp: page.cursor};
   }
 
-  async function pushChanges({changes}: SyncPushArgs): Promise<SyncPushResult> {
-    pushOutcome = await pushQueuedRecords(transport, changes);
-    return {experimentalRejectedIds: pushOutcome.queuedIds};
-  }
-
-  const pullOptions = {
-    database,
-    sendCreatedAsUpdated: true,
-    migrationsEnabledAtVersion: 1,
-    conflictResolver: resolveConflict,
-    pullChanges,
-    onDidPullChanges: () => finishFullSyncRequest(database),
-  };
-  // `synchronize` applies one page, and reads the whole queue if it can push.
+  // `synchronize` applies one page.
   do {
-    await synchronize(pullOptions);
+    await synchronize({
+      database,
+      sendCreatedAsUpdated: true,
+      migrationsEnabledAtVersion: FIRST_SCHEMA_VERSION,
+      conflictResolver: resolveConflict,
+      pullChanges,
+      onDidPullChanges: () => finishFullSyncRequest(database),
+    });
   } while (nextPage !== undefined);
   if (hasPulledChanges) await restoreChangedImports(database, Date.now());
-  if (await hasUnsyncedChanges({database})) {
-    if (serverTime !== undefined)
-      await lowerFutureTimestamps(database, serverTime);
-    await synchronize({...pullOptions, pushChanges});
-  }
+  if (serverTime !== undefined && (await hasUnsyncedChanges({database})))
+    await lowerFutureTimestamps(database, serverTime);
+}
 
+async function pushQueue(
+  database: Database,
+  transport: SyncTransport,
+): Promise<RecordRejection[]> {
+  if (!(await hasUnsyncedChanges({database}))) return [];
+  let pushOutcome: PushOutcome | undefined;
+  await synchronize({
+    database,
+    migrationsEnabledAtVersion: FIRST_SCHEMA_VERSION,
+    // `synchronize` pushes only after a pull. This empty one keeps the cursor.
+    pullChanges: async pullArgs => ({
+      changes: {},
+      timestamp: Math.max(
+        EMPTY_DIARY_CURSOR,
+        await getPullCursor(database, pullArgs),
+      ),
+    }),
+    pushChanges: async ({changes}) => {
+      pushOutcome = await pushQueuedRecords(transport, changes);
+      return {experimentalRejectedIds: pushOutcome.queuedIds};
+    },
+  });
   if (pushOutcome?.error !== undefined) throw pushOutcome.error;
   return pushOutcome?.rejections ?? [];
+}
+
+/**
+ * Pulls every page, then pushes the queue, even if the pull fails. Returns the
+ * records that the server rejected, which stay queued.
+ */
+export async function syncRecords(
+  database: Database,
+  transport: SyncTransport,
+  options: SyncOptions = {},
+): Promise<RecordRejection[]> {
+  const [pullError] = await attemptAsync(() =>
+    pullAllPages(database, transport, options),
+  );
+  const rejections = await pushQueue(database, transport);
+  if (pullError) throw pullError;
+  return rejections;
 }

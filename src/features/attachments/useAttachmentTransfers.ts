@@ -25,6 +25,7 @@ export function useAttachmentTransfers(): void {
   useBackgroundTask(signal => dispatch(uploadPendingAttachments(signal)), {
     tables: ATTACHMENT_TABLES,
     isEnabled: canReachApi,
+    intervalMs: millisecondsInHour,
   });
   useBackgroundTask(() => requeueFailedUploads(database, Date.now()), {
     isEnabled: canReachApi,

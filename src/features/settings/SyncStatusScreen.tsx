@@ -13,6 +13,7 @@ import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useAppSelector} from '../../store/hooks';
 import {RejectionNotices} from './components/RejectionNotices';
+import {StorageSection} from './components/StorageSection';
 import {SyncButton} from './components/SyncButton';
 import {UnsyncedConcertList} from './components/UnsyncedConcertList';
 import {useSyncSummary} from './useSyncSummary';
@@ -58,6 +59,7 @@ export function SyncStatusScreen(): ReactElement {
           <UnsyncedConcertList />
         </>
       )}
+      {status !== 'expired' && <StorageSection />}
     </ScrollScreen>
   );
 }

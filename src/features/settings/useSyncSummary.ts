@@ -13,6 +13,7 @@ const STATUS_STYLES = {
   offline: {icon: 'cloud-off-outline', tone: 'neutral'},
   failed: {icon: 'cloud-alert-outline', tone: 'warning'},
   rejected: {icon: 'cloud-alert-outline', tone: 'warning'},
+  storageFull: {icon: 'cloud-alert-outline', tone: 'warning'},
   syncing: {icon: 'cloud-sync-outline', tone: 'accent'},
   synced: {icon: 'cloud-check-outline', tone: 'success'},
 } as const;
@@ -34,6 +35,7 @@ function getSyncStatus(
   if (!sync.isOnline) return 'offline';
   if (sync.errorCode !== null) return 'failed';
   if (sync.rejections.length > 0) return 'rejected';
+  if (sync.isStorageFull) return 'storageFull';
   const isPullComplete = sync.lastSyncedAt !== null && sync.progress === null;
   return isPullComplete && isQueueEmpty ? 'synced' : 'syncing';
 }

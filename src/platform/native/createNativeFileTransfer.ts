@@ -1,6 +1,8 @@
 import {downloadFile} from '@dr.pogodin/react-native-fs';
+import {millisecondsInDay} from 'date-fns/constants';
+import {mapKeys} from 'es-toolkit';
 import BlobUtil from 'react-native-blob-util';
-import type {FileRequest, FileTransfer} from '../FileTransfer';
+import type {FileRequest, FileResponse, FileTransfer} from '../FileTransfer';
 import {
   convertUriToPath,
   replaceFile,
@@ -10,11 +12,19 @@ import {
 /** The longest time without data, so a slow connection can still finish a large file. */
 const IDLE_TIMEOUT_MS = 60_000;
 
-/** Resolves with the HTTP status. */
+/** The case of a header's name differs by platform and HTTP version. */
+function toFileResponse(
+  status: number,
+  headers: Record<string, string> = {},
+): FileResponse {
+  const lowerCaseHeaders = mapKeys(headers, (_, name) => name.toLowerCase());
+  return {status, retryAfter: lowerCaseHeaders['retry-after'] ?? null};
+}
+
 function downloadToPath(
   {url, headers}: FileRequest,
   path: string,
-): Promise<number> {
+): Promise<FileResponse> {
   return new Promise((resolve, reject) => {
     downloadFile({
       fromUrl: url,
@@ -23,9 +33,14 @@ function downloadToPath(
       cacheable: false,
       connectionTimeout: IDLE_TIMEOUT_MS,
       readTimeout: IDLE_TIMEOUT_MS,
+      // iOS applies it to the total time of every download, by default one hour.
+      backgroundTimeout: millisecondsInDay,
       // When iOS could resume an interrupted download, `promise` never settles.
       resumable: () => reject(new Error('The download was interrupted')),
-    }).promise.then(({statusCode}) => resolve(statusCode), reject);
+    }).promise.then(
+      ({statusCode, headers}) => resolve(toFileResponse(statusCode, headers)),
+      reject,
+    );
   });
 }
 
@@ -38,14 +53,18 @@ export function createNativeFileTransfer(): FileTransfer {
         headers,
         BlobUtil.wrap(convertUriToPath(fileUri)),
       );
-      return {status: response.info().status, bodyText: await response.text()};
+      const info = response.info();
+      return {
+        ...toFileResponse(info.status, info.headers),
+        bodyText: await response.text(),
+      };
     },
     downloadFile: request =>
       runWithTemporaryPath(async temporaryPath => {
-        const status = await downloadToPath(request, temporaryPath);
-        if (status === 200)
+        const response = await downloadToPath(request, temporaryPath);
+        if (response.status === 200)
           await replaceFile(temporaryPath, convertUriToPath(request.fileUri));
-        return status;
+        return response;
       }),
   };
 }

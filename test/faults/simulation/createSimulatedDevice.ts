@@ -44,6 +44,7 @@ export async function createSimulatedDevice({
 
   let restartProcess;
   const faultyTransport = {
+    getMaxPushBytes: transport.getMaxPushBytes,
     pullRecords: since => sendWithFaults(() => transport.pullRecords(since)),
     pushRecords: records =>
       sendWithFaults(() => transport.pushRecords(records)),

@@ -86,6 +86,7 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
   server.post(
     '/assistant/descriptions',
     {
+      config: {concurrencyLimit: {maxRunningCount: 1, maxOpenCount: 2}},
       schema: {
         summary: 'Extract a concert draft from a description',
         body: descriptionRequestSchema,

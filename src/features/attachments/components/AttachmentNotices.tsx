@@ -3,7 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {Notice} from '../../../components/feedback/Notice';
+import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
+import {useAppSelector} from '../../../store/hooks';
 import {requeueFailedUploads} from '../../../sync/attachmentUploads';
 import {UPLOAD_STATE_ICONS} from '../attachmentIcons';
 import type {AdditionStatus} from '../useAddAttachments';
@@ -40,7 +42,9 @@ export function UploadNotice({
   attachments: Attachment[];
 }): ReactElement | null {
   const {t} = useTranslation(['attachments', 'common']);
+  const navigation = useAppNavigation();
   const runMutation = useDatabaseMutation();
+  const isStorageFull = useAppSelector(state => state.sync.isStorageFull);
   const {failed: failedCount = 0, pending: pendingCount = 0} = countBy(
     attachments,
     attachment => attachment.uploadState,
@@ -59,6 +63,19 @@ export function UploadNotice({
     );
   }
   if (pendingCount === 0) return null;
+  if (isStorageFull) {
+    return (
+      <Notice
+        tone="warning"
+        icon={UPLOAD_STATE_ICONS.failed}
+        message={t('storageFull', {count: pendingCount})}
+        action={{
+          label: t('viewStorage'),
+          onPress: () => navigation.navigate('SyncStatus'),
+        }}
+      />
+    );
+  }
   return (
     <Notice
       tone="neutral"

@@ -8,6 +8,8 @@ import {
 } from '@stublight/domain/time/localDates';
 import {splitWords, wordPattern} from '../text/words';
 
+const isoDateSchema = z.iso.date();
+
 export interface DateContext {
   /** `YYYY-MM-DD` */
   today: string;
@@ -110,7 +112,7 @@ export function buildDayRange(
   const localDate = [year, month, day]
     .map(part => String(part).padStart(2, '0'))
     .join('-');
-  return z.iso.date().safeParse(localDate).success
+  return isoDateSchema.safeParse(localDate).success
     ? toDayRange(localDate)
     : undefined;
 }

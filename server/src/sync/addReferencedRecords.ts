@@ -1,0 +1,90 @@
+import {compact, difference, uniq} from 'es-toolkit';
+import type {PoolClient} from 'pg';
+import type {
+  SyncedRecord,
+  TableName,
+} from '@stublight/domain/records/recordTypes';
+import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
+import {
+  CONCERT_CHILD_TABLES,
+  TABLE_NAMES,
+} from '@stublight/domain/records/tables';
+import {selectRecords} from './recordSql';
+
+function collectIds(
+  records: RecordsByTable,
+  tables: TableName[],
+  field: string,
+): unknown[] {
+  return uniq(
+    compact(
+      tables
+        .flatMap(table => records[table] ?? [])
+        .map(record => record[field]),
+    ),
+  );
+}
+
+/**
+ * Adds the records after version `until` that a page refers to, so that a device
+ * never holds a concert without its venue and artists.
+ */
+export async function addReferencedRecords(
+  client: PoolClient,
+  userId: string,
+  until: number,
+  records: RecordsByTable,
+): Promise<void> {
+  async function addLaterRecords(
+    table: TableName,
+    column: string,
+    ids: unknown[],
+  ): Promise<SyncedRecord[]> {
+    if (ids.length === 0) return [];
+    // The subtraction keeps the planner from scanning all later versions.
+    const laterRecords = await selectRecords(
+      client,
+      userId,
+      table,
+      `${column} = any($2) and version - $3 > 0`,
+      [ids, until],
+    );
+    (records[table] ??= []).push(...laterRecords);
+    return laterRecords;
+  }
+
+  async function addMergeTargets(table: 'artists' | 'venues'): Promise<void> {
+    const targetIds = difference(
+      collectIds(records, [table], 'mergedIntoId'),
+      collectIds(records, [table], 'id'),
+    );
+    const targets = await addLaterRecords(table, 'id', targetIds);
+    if (targets.length > 0) await addMergeTargets(table);
+  }
+
+  await addLaterRecords(
+    'concerts',
+    'id',
+    difference(
+      collectIds(records, CONCERT_CHILD_TABLES, 'concertId'),
+      collectIds(records, ['concerts'], 'id'),
+    ),
+  );
+  await addLaterRecords(
+    'concert_artists',
+    'concert_id',
+    collectIds(records, ['concerts'], 'id'),
+  );
+  await addLaterRecords(
+    'venues',
+    'id',
+    collectIds(records, ['concerts'], 'venueId'),
+  );
+  await addLaterRecords(
+    'artists',
+    'id',
+    collectIds(records, TABLE_NAMES, 'artistId'),
+  );
+  await addMergeTargets('venues');
+  await addMergeTargets('artists');
+}
