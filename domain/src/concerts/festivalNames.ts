@@ -1,10 +1,8 @@
-import {normalizeText} from '../text/normalizeText';
-
 /** Festivals whose names do not say so, and that no well-known artist, venue or large city shares. */
 const WELL_KNOWN_FESTIVALS = new Set(
   [
     "2000 trees,2000trees,all points east,all tomorrow's parties,arctangent,austin city limits,bestival,best kept secret,bloodstock,bonnaroo",
-    'boomtown,boston calling,bottlerock,bumbershoot,coachella,creamfields,electric forest,electric picnic,eurockeennes,farm aid,fuji rock',
+    'boomtown,boston calling,bottlerock,bumbershoot,coachella,creamfields,electric forest,electric picnic,eurockéennes,farm aid,fuji rock',
     'glastonbury,governors ball,graspop,graspop metal meeting,hardly strictly bluegrass,louder than life,lowlands,mad cool,music midtown',
     'nos alive,osheaga,outside lands,pinkpop,primavera sound,pukkelpop,rock am ring,rock en seine,rock im park,rock in rio,rock werchter',
     'rolling loud,shaky knees,south by southwest,splendour in the grass,summer sonic,sxsw,sziget,t in the park,tomorrowland,trnsmt',
@@ -13,7 +11,7 @@ const WELL_KNOWN_FESTIVALS = new Set(
 );
 
 const FESTIVAL_WORD_PATTERN =
-  /festival\b|(?<!mani|\bin)fest\b|\bopen[ -]?air\b|palooza\b/i;
+  /festival\b|(?<!mani|rhyme|\bin)fest\b|\bopen[ -]?air\b|palooza\b/i;
 /** "Royal Festival Hall" and "Scarborough Open Air Theatre" are venues, and "Budapest Festival Orchestra" is an artist. */
 const OTHER_MEANING_PATTERN =
   /(festival|open[ -]?air)[ -](amphi\w+|arena|ballroom|band|b[uü]hne|cent(er|re)|choir|chorus|club|ensemble|field|gardens?|grounds?|hall|house|orchest\w+|park|pavilion|pier|place|plaza|site|square|stage|strings|theat(er|re)|venue)\b|^(an? |the |music )?(festival|open[ -]?air)$/i;
@@ -40,6 +38,16 @@ export function parseFestivalName(text: string): string | null {
   const name = removeFestivalEdition(text.trim());
   const isFestival = FESTIVAL_WORD_PATTERN.test(name)
     ? !OTHER_MEANING_PATTERN.test(name)
-    : WELL_KNOWN_FESTIVALS.has(normalizeText(name));
+    : WELL_KNOWN_FESTIVALS.has(name.toLowerCase());
   return isFestival ? name : null;
+}
+
+/** Returns the festival in a part of `text`, as in "Worthy Farm (Glastonbury)" or "Reading Festival - Main Stage". */
+export function findFestivalName(text: string): string | null {
+  return (
+    text
+      .split(/[,:()]| [-–—@/] /)
+      .map(parseFestivalName)
+      .find(Boolean) ?? null
+  );
 }

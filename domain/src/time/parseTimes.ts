@@ -1,3 +1,5 @@
+import {minutesInDay} from 'date-fns/constants';
+
 // "19:30", "19:30:00Z", "7.30 p.m.", "8pm", "20h30" or "20 Uhr"
 const TIME_PATTERN =
   /(?:\b|t)(\d{1,2})(?:(?:[:.](\d\d))?(?::\d\d)?\s*(?:([ap])\.?\s?m\b\.?|uhr\b)|:(\d\d)(?::\d\d(?:\.\d+)?(?:\s?[+-]\d\d(?::?\d\d)?$)?)?(?:z|\s?(?:utc|gmt|h)\b|\+\d\d:?\d\d)?|h(\d\d)?\b)/gi;
@@ -32,20 +34,66 @@ function addTwelveHours(time: string): string {
   return padTwoDigits((Number(time.slice(0, 2)) + 12) % 24) + time.slice(2);
 }
 
-/** Moves a start such as "7:30" to the evening, and its end after it, unless the end is earlier that afternoon. */
-function resolveTimes(writtenTimes: WrittenTime[]): string[] {
-  const [start, end] = writtenTimes;
-  if (
-    !start ||
-    !EVENING_TIME_PATTERN.test(start.text) ||
-    (end && end.time >= '13:00' && end.time <= addTwelveHours(start.time))
-  )
-    return writtenTimes.map(({time}) => time);
-  return writtenTimes.map(({text, time}) =>
-    TWELVE_HOUR_TIME_PATTERN.test(text) && time >= start.time
-      ? addTwelveHours(time)
-      : time,
+function countMinutesUntil(start: string, end: string): number {
+  const [startMinutes = 0, endMinutes = 0] = [start, end].map(
+    time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)),
   );
+  return (endMinutes - startMinutes + minutesInDay) % minutesInDay;
+}
+
+/** Returns the minutes between two `HH:mm` times of one day, or null if either is unknown. */
+export function countMinutesApart(
+  first: string | null,
+  second: string | null,
+): number | null {
+  if (first === null || second === null) return null;
+  return first < second
+    ? countMinutesUntil(first, second)
+    : countMinutesUntil(second, first);
+}
+
+/** Returns the reading of `time` for which `getDuration` is least. */
+function chooseHalfOfDay(
+  {text, time}: WrittenTime,
+  getDuration: (time: string) => number,
+): string {
+  const otherTime = addTwelveHours(time);
+  return isAmbiguousTime(text) && getDuration(otherTime) < getDuration(time)
+    ? otherTime
+    : time;
+}
+
+/** A time such as "7:30" takes the half of the day that makes the range shortest. With nothing to go by, it is in the evening. */
+function resolveTimes([start, ...laterTimes]: WrittenTime[]): string[] {
+  if (!start) return [];
+  const [end] = laterTimes;
+  const usualTime = EVENING_TIME_PATTERN.test(start.text)
+    ? addTwelveHours(start.time)
+    : start.time;
+  const startTime =
+    end && !isAmbiguousTime(end.text)
+      ? chooseHalfOfDay(start, time => countMinutesUntil(time, end.time))
+      : usualTime;
+  return [
+    startTime,
+    ...laterTimes.map(later =>
+      chooseHalfOfDay(later, time => countMinutesUntil(startTime, time)),
+    ),
+  ];
+}
+
+/** Gives the bare hour of "7-11pm" or "7pm-11" its minutes. After a month's name, the number is a day. */
+function expandRangeHours(text: string): string {
+  return text
+    .replace(
+      /(^|[\d,] )(1[0-2]|[1-9])(?:\.(\d\d))?(?= ?(?:[-–]|to) ?\d{1,2}(?:[:.]\d\d)? ?[ap]\.?m\b)/i,
+      (_match, prefix: string, hour: string, minute = '00') =>
+        `${prefix}${hour}:${minute}`,
+    )
+    .replace(
+      /([ap]m ?(?:[-–]|to) ?(?:1[0-2]|[1-9]))(?:\.(\d\d))?$/i,
+      (_match, prefix: string, minute = '00') => `${prefix}:${minute}`,
+    );
 }
 
 /** True for a time such as "7:30" or "10:30", which can be in either half of the day. */
@@ -58,7 +106,8 @@ export function extractTimes(text: string): {
   times: string[];
   remainder: string;
 } {
-  const writtenTimes = [...text.matchAll(TIME_PATTERN)].flatMap(
+  const expandedText = expandRangeHours(text);
+  const writtenTimes = [...expandedText.matchAll(TIME_PATTERN)].flatMap(
     ([match, hour, minute, meridiem, colonMinute, frenchMinute]) => {
       const time = formatTime(
         Number(hour),
@@ -70,7 +119,7 @@ export function extractTimes(text: string): {
   );
   return {
     times: resolveTimes(writtenTimes),
-    remainder: text.replace(TIME_PATTERN, ' '),
+    remainder: expandedText.replace(TIME_PATTERN, ' '),
   };
 }
 

@@ -72,6 +72,7 @@ const concertInput = fc
         '2019-03-04',
         `${new Date().getFullYear() + 2}-07-01`,
       ),
+      doorsTime: time,
       startTime: time,
       endTime: time,
       venue,

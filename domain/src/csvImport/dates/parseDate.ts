@@ -8,12 +8,15 @@ export interface ParsedDate {
   /** The start time, then the end time, as far as the cell has them. */
   times: string[];
   isRange: boolean;
+  /** True if the cell marks its time as UTC. */
+  isUtc: boolean;
 }
 
 /** For checks whose result does not depend on the century. */
 export const ANY_MAX_YEAR = 2099;
 
 const MAX_DATE_LENGTH = 80;
+const UTC_TIME_PATTERN = /:\d\d(\.\d+)? ?(z|utc|\+00(:?00)?)$/i;
 const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 /** Rewrites what spreadsheets make of a date: the serial number 43528, and "Mar-19" for a month. */
@@ -45,6 +48,7 @@ export function parseDate(
     // Spreadsheets append midnight to a date that has no time.
     times: times[0] === '00:00' ? [] : times,
     isRange: endTokens.length > 0,
+    isUtc: UTC_TIME_PATTERN.test(text),
   };
 }
 

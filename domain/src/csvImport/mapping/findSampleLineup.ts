@@ -1,6 +1,7 @@
 import {compact, uniq} from 'es-toolkit';
 import {normalizeText} from '../../text/normalizeText';
 import type {CsvTable} from '../table/readCsvTable';
+import {parseNote} from '../values/parseNote';
 import {REQUIRED_FIELD_SOURCES} from './importFields';
 import {findColumnIndex, type ColumnMapping} from './importMapping';
 
@@ -11,11 +12,14 @@ export interface SampleLineup {
   artistTexts: string[];
 }
 
-/** Returns the first date and venue whose rows have different artists, as the file spells them. */
+/** Returns the first date and venue whose rows have different artists and no roles, as the file spells them. */
 export function findSampleLineup(
   table: CsvTable,
   columns: ColumnMapping[],
 ): SampleLineup | undefined {
+  if (findColumnIndex(columns, 'role', 'supportFlag', 'headliner') !== -1)
+    return undefined;
+  const notesIndex = findColumnIndex(columns, 'notes');
   const dateIndexes = (['date', 'day', 'month', 'year'] as const).map(field =>
     findColumnIndex(columns, field),
   );
@@ -28,6 +32,7 @@ export function findSampleLineup(
     const venueText = cells[venueIndex];
     const artistText = cells[artistIndex];
     if (!dateText || !venueText || !artistText) continue;
+    if (parseNote(cells[notesIndex] ?? '').role !== null) continue;
     const key = normalizeText(`${dateText} ${venueText}`);
     const lineup = lineupsByKey.get(key) ?? {
       dateText,

@@ -4,6 +4,7 @@ export const IMPORT_FIELDS = [
   'artist',
   'venue',
   'support',
+  'headliner',
   'unseen',
   'role',
   'supportFlag',
@@ -24,6 +25,7 @@ export const IMPORT_FIELDS = [
   'price',
   'currency',
   'seat',
+  'doorsTime',
   'startTime',
   'endTime',
   'year',
@@ -40,7 +42,12 @@ export type ImportField = (typeof IMPORT_FIELDS)[number];
 export const REQUIRED_FIELDS = ['artist', 'venue', 'date'] as const;
 export type RequiredField = (typeof REQUIRED_FIELDS)[number];
 
-export const ARTIST_FIELDS: ImportField[] = ['artist', 'support', 'unseen'];
+export const ARTIST_FIELDS: ImportField[] = [
+  'artist',
+  'headliner',
+  'support',
+  'unseen',
+];
 
 /** A file needs a column for one field of each list. */
 export const REQUIRED_FIELD_SOURCES: Record<RequiredField, ImportField[]> = {

@@ -7,6 +7,7 @@ import {
   REQUIRED_FIELD_SOURCES,
   REQUIRED_FIELDS,
   type ImportField,
+  type RequiredField,
 } from './importFields';
 
 export interface ColumnMapping {
@@ -17,9 +18,15 @@ export interface ColumnMapping {
   blankValues: string[];
 }
 
+export type FixedValues = Partial<Record<'artist' | 'venue', string>>;
+
 /** How to read a table. The user can change every part. */
 export interface ImportMapping {
   columns: ColumnMapping[];
+  /** True if the values, and no header, decided the suggested fields. */
+  isGuessed: boolean;
+  /** What the user typed for every row. It counts only while no column holds the field. */
+  fixedValues: FixedValues;
   /** Null until the user chooses, if no value settles it. */
   dateOrder: DateOrder | null;
   ratingScale: RatingScale;
@@ -43,14 +50,44 @@ export function findColumnIndex(
   );
 }
 
-/** Returns what the user has to settle before the rows can be read. */
-export function findMappingError({
+function hasColumn(columns: ColumnMapping[], field: RequiredField): boolean {
+  return findColumnIndex(columns, ...REQUIRED_FIELD_SOURCES[field]) !== -1;
+}
+
+/** Returns the fields that no column holds, for which the user can type one value. */
+export function findFixableFields(
+  columns: ColumnMapping[],
+): (keyof FixedValues)[] {
+  return (['artist', 'venue'] as const).filter(
+    field => !hasColumn(columns, field),
+  );
+}
+
+export function getFixedValues({
   columns,
-  dateOrder,
-}: ImportMapping): CsvImportError | null {
+  fixedValues,
+}: ImportMapping): FixedValues {
+  return Object.fromEntries(
+    findFixableFields(columns).map(field => [
+      field,
+      fixedValues[field]?.trim() || undefined,
+    ]),
+  );
+}
+
+/** Returns what the user has to settle before the rows can be read. */
+export function findMappingError(
+  mapping: ImportMapping,
+): CsvImportError | null {
+  const {columns, dateOrder} = mapping;
+  const {artist, venue} = getFixedValues(mapping);
+  const hasSubstitute = {
+    artist: artist !== undefined,
+    venue: venue !== undefined || findColumnIndex(columns, 'festival') !== -1,
+    date: false,
+  };
   const field = REQUIRED_FIELDS.find(
-    requiredField =>
-      findColumnIndex(columns, ...REQUIRED_FIELD_SOURCES[requiredField]) === -1,
+    candidate => !hasColumn(columns, candidate) && !hasSubstitute[candidate],
   );
   if (field)
     return new CsvImportError(

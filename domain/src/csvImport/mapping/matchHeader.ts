@@ -1,46 +1,51 @@
 import {normalizeText} from '../../text/normalizeText';
 import type {ImportField} from './importFields';
 
-// English, German, French and Spanish, as `normalizeHeader` spells them.
+// English, German, French, Spanish, Portuguese, Italian and Dutch, as `normalizeHeader` spells them.
 const HEADER_NAMES: [ImportField, string][] = [
   [
     'date',
-    'dates?|when|(start|event|show|concert|gig) date|date (seen|attended)|date ?(and )?time|datum|wann|quand|fecha',
+    'dates?|when|(start|event|show|concert|gig) date|date (seen|attended)|date ?(and )?time|datum|wann|quand|fecha|data|quando|wanneer|starts? at',
   ],
-  ['year', 'year|yr|jahr|annee|ano'],
-  ['month', 'month|monat|mois|mes'],
-  ['day', 'day|tag|jour|dia'],
+  ['year', 'year|yr|jahr|annee|ano|anno|jaar'],
+  ['month', 'month|monat|mois|mes|mese|maand'],
+  ['day', 'day|tag|jour|dia|giorno|dag'],
+  ['doorsTime', 'doors?( time| open)?|einlass|portes|puertas|deuren( open)?'],
   [
     'startTime',
-    'time|starts?|(start|show) ?time|doors|uhrzeit|zeit|beginn|heure|debut|hora|inicio',
+    'time|starts?|(start|show|set|stage) ?time|uhrzeit|zeit|beginn|heure|debut|hora|inicio|horario|ora|orario|inizio|tijd|aanvang',
   ],
-  ['endTime', 'ends?|end ?time|finish|curfew|ende|fin|(heure|hora) de fin'],
+  [
+    'endTime',
+    'ends?|end ?time|finish|curfew|ende|fin|(heure|hora) de fin|fim|fine|einde?|eindtijd',
+  ],
   [
     'artist',
-    '(main )?(artist|band|act|performer|group|headliner)s?( ?names?| seen)?|headline|line ?up|bill|who|kunstler(in)?|interpret(en)?|gruppe|hauptact|artistes?|groupes?|tete d affiche|artistas?|grupos?|bandas?',
+    '(main )?(artist|band|act|performer|group|headliner)s?( ?names?| seen)?|headline|line ?up|bill|who|kunstler(in)?|interpret(en)?|gruppe|hauptact|artistes?|groupes?|tete d affiche|artistas?|grupos?|bandas?|artisti|grupp[oi]|cantante|cantora?|atracao|artiest(en)?|hoofdact|orchestras?|ensembles?|choirs?|musicians?|singers?|orchest(er|re)|orquest(r)?a|orkest',
   ],
   [
     'support',
-    '(support(ing)?|opening|other)( (act|band|artist))?s?|openers?|special guests?|vorbands?|vorgruppen?|premieres? parties?|teloner[oa]s?',
+    '(support(ing)?|opening|other)( (act|band|artist))?s?|openers?|special guests?|vorbands?|vorgruppen?|premieres? parties?|teloner[oa]s?|(banda de )?abertura|apertura|(gruppo )?spalla|voorprogramma|soloists?|conductor',
   ],
+  ['headliner', '(open(ed|ing|er)|support(ed|ing)?) for'],
   [
     'unseen',
     '((act|band|artist)s )?not seen|missed (act|band|artist)s|nicht gesehen|non vus|no vistos',
   ],
-  ['role', 'role|billing|slot|is headliner|rolle|rol'],
+  ['role', 'role|billing|slot|is headliner|hl|rolle|rol|papel|ruolo'],
   [
     'venue',
-    'venues?( ?name)?|club|hall|arena|theat(re|er)|veranstaltungsort|spielstatte|spielort|halle|salle|sala|recinto|local',
+    'venues?( ?name)?|club|hall|arena|theat(re|er)|veranstaltungsort|spielstatte|spielort|halle|salle|sala|recinto|local|locale|casa de shows?|zaal|(pop)?podium',
   ],
-  ['city', 'city|town|stadt|ville|ciudad|localidad'],
+  ['city', 'city|town|stadt|ville|ciudad|localidad|cidade|citta|stad|plaats'],
   [
     'region',
-    'region|state|st|province|county|state province|bundesland|departement|provincia|estado',
+    'region|state|st|province|county|state province|bundesland|departement|provincia|estado|regiao|uf|regione|provincie',
   ],
-  ['country', 'country( code)?|land|pays|pais'],
+  ['country', 'country( code)?|land|pays|pais|paese|nazione'],
   [
     'location',
-    'location|place|where|city (state|st|country)( country)?|ort|wo|lieu|endroit|lugar|ubicacion',
+    'location|place|where|city (state|st|country)( country)?|ort|wo|lieu|endroit|lugar|ubicacion|onde|localizacao|luogo|dove|locatie|waar',
   ],
   [
     'coordinates',
@@ -50,40 +55,40 @@ const HEADER_NAMES: [ImportField, string][] = [
   ['longitude', 'lng|lon|long|longitude?|langengrad'],
   ['locationPrecision', 'location precision'],
   ['timezone', 'time ?zone|tz|zeitzone|fuseau horaire|zona horaria'],
-  ['tour', 'tour( ?name)?|tournee|gira'],
+  ['tour', 'tour( ?name)?|tournee|gira|turne|digressao'],
   ['festival', '(is )?fest(ival)?( ?name)?'],
   [
     'eventName',
-    '(event|show|concert|gig)s?( ?name| title)?|name|title|konzert|veranstaltung|titel|nom|evenement|concierto|evento|nombre',
+    '(event|show|concert|gig)s?( ?name| title)?|name|title|konzert|veranstaltung|titel|nom|evenement|concierto|evento|nombre|nome|concerto|titolo|titulo|naam|display name',
   ],
   [
     'status',
-    'status|attended|attendance|went|seen|cancell?ed|missed|besucht|abgesagt|statut|annule|asistido|cancelado',
+    'status|attended|attendance|went|seen|cancell?ed|missed|besucht|abgesagt|statut|annule|asistido|cancelado|situacao|annullato|bezocht',
   ],
   [
     'rating',
-    'rating|score|stars|grade|bewertung|wertung|sterne|evaluation|etoiles|valoracion|puntuacion|calificacion|estrellas',
+    'rating|score|stars|grade|bewertung|wertung|sterne|evaluation|etoiles|valoracion|puntuacion|calificacion|estrellas|avaliacao|estrelas|voto|valutazione|stelle|cijfer|beoordeling|waardering|sterren',
   ],
   [
     'favourite',
-    'favou?rite|fave?|starred|favorit|favori|coup de coeur|favorito',
+    'favou?rite|fave?|starred|favorit|favori|coup de coeur|favorito|preferito|favoriet',
   ],
   [
     'notes',
-    'notes?|comments?|remarks?|review|memories|highlights?|description|details|notiz(en)?|(be|an)merkung(en)?|kommentare?|commentaires?|remarques?|notas?|comentarios?|observaciones',
+    'notes?|comments?|remarks?|review|memories|highlights?|description|details|notiz(en)?|(be|an)merkung(en)?|kommentare?|commentaires?|remarques?|notas?|comentarios?|observaciones|observac(ao|oes)|comment[oi]|opmerking(en)?|notities?|program(me)?|repertoire',
   ],
   [
     'seat',
-    'seats?|seating|section|row|platz|sitzplatz|reihe|siege|asiento|fila',
+    'seats?|seating|section|row|platz|sitzplatz|reihe|siege|asiento|fila|assento|posto|stoel|rij',
   ],
   [
     'price',
-    'price|cost|paid|amount|tickets?|face value|preis|ticketpreis|kosten|eintritt|prix|tarif|precio|coste|costo',
+    'price|cost|paid|amount|tickets?|face value|preis|ticketpreis|kosten|eintritt|prix|tarif|precio|coste|costo|preco|valor|prezzo|prijs',
   ],
-  ['currency', 'currency|wahrung|devise|moneda'],
+  ['currency', 'currency|wahrung|devise|moneda|moeda|valuta'],
   [
     'companions',
-    'with|companions?|company|friends?|people|attendees|mit|mit wem|begleitung|avec( qui)?|con( quien)?|acompanantes?',
+    'with|companions?|company|friends?|people|attendees|mit|mit wem|begleitung|avec( qui)?|con( quien)?|acompanantes?|com( quem)?|companhia|acompanhantes?|con chi|compagnia|met( wie)?|gezelschap',
   ],
 ];
 const HEADER_PATTERNS = HEADER_NAMES.map(
@@ -148,5 +153,9 @@ export function matchHeader(header: string): ImportField | null {
   const wordFields = words.split(' ').map(findField);
   // "Venue / City" holds both, where "Venue city" holds the city.
   if (wordFields[0] === 'venue' && /[/,&+]| and /.test(header)) return 'venue';
-  return KEYWORD_FIELDS.find(field => wordFields.includes(field)) ?? null;
+  const field = KEYWORD_FIELDS.find(keyword => wordFields.includes(keyword));
+  // "Band country" is where the artist comes from.
+  const isArtistOrigin =
+    wordFields[0] === 'artist' && (field === 'country' || field === 'city');
+  return isArtistOrigin ? null : (field ?? null);
 }

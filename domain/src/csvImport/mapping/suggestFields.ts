@@ -2,7 +2,7 @@ import {parseCoordinates} from '../../places/parseCoordinates';
 import {parseTimes} from '../../time/parseTimes';
 import {isDateText} from '../dates/parseDate';
 import type {CsvTable} from '../table/readCsvTable';
-import {parseFlag, parseRole} from '../values/parseFlag';
+import {parseFlag, parseRole, parseRoleName} from '../values/parseFlag';
 import {isRegion} from '../values/parseLocation';
 import {parseRating} from '../values/parseRating';
 import {parseStatus} from '../values/parseStatus';
@@ -22,16 +22,17 @@ import {inferFieldsFromValues, isDateColumn} from './inferFieldsFromValues';
 import {matchExactHeader} from './matchHeader';
 
 const isFlag = (value: string): boolean => parseFlag(value) !== null;
-const isRoleName = (value: string): boolean =>
-  /^(co-?)?(headlin(e|er|ing)|main|support|open(er|ing))( act)?$/i.test(value);
+const isRoleName = (value: string): boolean => parseRoleName(value) !== null;
+
+const HEADLINER_HEADER_PATTERN = /head|main|haupt|hoofd|affiche/i;
 
 /** Corrects a header's field where the values show that the header means something else. */
 function refineField(column: ColumnSummary): ImportField | null {
-  if (hasMostly(column, isRoleName)) return 'role';
   const {field, header, samples} = column;
+  if (field !== 'notes' && hasMostly(column, isRoleName)) return 'role';
   switch (field) {
     case 'artist':
-      if (/head|main|haupt/i.test(header) && hasMostly(column, isFlag))
+      if (HEADLINER_HEADER_PATTERN.test(header) && hasMostly(column, isFlag))
         return 'role';
       return /#|total/i.test(header) && hasMostly(column, isNumberText)
         ? null
@@ -52,6 +53,7 @@ function refineField(column: ColumnSummary): ImportField | null {
       return hasMostly(column, value => /^\d{1,2}$/.test(value))
         ? 'day'
         : field;
+    case 'doorsTime':
     case 'startTime':
     case 'endTime':
       return hasMostly(
@@ -139,6 +141,23 @@ function fillRequiredFields(columns: ColumnSummary[]): ColumnSummary[] {
   );
 }
 
+/** Beside "Band", "Headliner" says whom the band supported. Alone, it is the artist column. */
+function isHeadlinerColumn(
+  {header}: ColumnSummary,
+  otherColumns: ColumnSummary[],
+): boolean {
+  return (
+    HEADLINER_HEADER_PATTERN.test(header) &&
+    otherColumns.some(
+      other =>
+        other.field === 'artist' &&
+        matchExactHeader(other.header) === 'artist' &&
+        !/^who\b/i.test(other.header) &&
+        !HEADLINER_HEADER_PATTERN.test(other.header),
+    )
+  );
+}
+
 /** Corrects the fields whose meaning depends on the other columns. */
 function refineFieldInContext(
   column: ColumnSummary,
@@ -155,7 +174,10 @@ function refineFieldInContext(
     case 'month':
     case 'day':
       return hasField(columns, 'date') ? null : field;
+    case 'doorsTime':
+      return hasField(columns, 'startTime') ? field : 'startTime';
     case 'artist':
+      if (isHeadlinerColumn(column, otherColumns)) return 'headliner';
       return /^who\b/i.test(header) && hasField(otherColumns, 'artist')
         ? 'companions'
         : field;
@@ -215,16 +237,22 @@ function applyRule(
   return columns.map(column => ({...column, field: getField(column, columns)}));
 }
 
-/** Returns each column's field, from its header and its values. */
-export function suggestFields(table: CsvTable): (ImportField | null)[] {
-  if (table.isDiaryExport) return table.headers.map(matchExactHeader);
+/** Returns each column's field, from its header and its values, and whether the values alone decided. */
+export function suggestFields(table: CsvTable): {
+  fields: (ImportField | null)[];
+  isGuessed: boolean;
+} {
+  if (table.isDiaryExport)
+    return {fields: table.headers.map(matchExactHeader), isGuessed: false};
   const namedColumns = fillRequiredFields(
     applyRule(buildColumnSummaries(table), refineField),
   );
-  const columns = hasField(namedColumns, 'artist', 'venue')
-    ? namedColumns
-    : inferFieldsFromValues(namedColumns);
-  return [refineFieldInContext, extendArtistColumn, dropDuplicateField]
-    .reduce(applyRule, columns)
-    .map(column => column.field);
+  const hasNames = hasField(namedColumns, 'artist', 'venue');
+  const columns = hasNames ? namedColumns : inferFieldsFromValues(namedColumns);
+  return {
+    fields: [refineFieldInContext, extendArtistColumn, dropDuplicateField]
+      .reduce(applyRule, columns)
+      .map(column => column.field),
+    isGuessed: !hasNames || table.hasGuessedHeaders,
+  };
 }

@@ -27,7 +27,7 @@ test.each([
 
 test.each([
   ['Headliner', 'yes', 'role'],
-  ['Headliner', 'Slint', 'artist'],
+  ['Headliner', 'Slint', 'headliner'],
   ['Type', 'Support', 'role'],
   ['Opener?', 'N', 'supportFlag'],
   ['Festival', 'No', 'festivalFlag'],

@@ -99,8 +99,11 @@ export function suggestMapping(
   table: CsvTable,
   defaultCurrency: string,
 ): ImportMapping {
+  const {fields, isGuessed} = suggestFields(table);
   const emptyMapping: ImportMapping = {
     columns: table.headers.map(() => UNMAPPED_COLUMN),
+    isGuessed,
+    fixedValues: {},
     dateOrder: DEFAULT_DATE_ORDER,
     ratingScale: 5,
     currency: defaultCurrency,
@@ -108,7 +111,7 @@ export function suggestMapping(
     shouldGroupRows: !table.isDiaryExport,
     headlinerRow: 'first',
   };
-  return suggestFields(table).reduce(
+  return fields.reduce(
     (mapping, field, columnIndex) =>
       assignField(table, mapping, columnIndex, field),
     emptyMapping,

@@ -1,17 +1,11 @@
-import {normalizeName} from '../../text/normalizeText';
 import {buildSeparatorPattern, type Separator} from './separators';
 
 /** The most parts that separators cut one name into, as in "Crosby, Stills, Nash & Young". */
 const MAX_NAME_PART_COUNT = 4;
+const MAX_PARENTHESIS_PART_COUNT = 30;
 
 /** Tests whether text that has a separator in it is one name. */
 type WholeNameTest = (text: string) => boolean;
-
-function createWholeNameTest(wholeNames: string[]): WholeNameTest {
-  const normalizedNames = new Set(wholeNames.map(normalizeName));
-  return text =>
-    normalizedNames.size > 0 && normalizedNames.has(normalizeName(text));
-}
 
 function hasOpenParenthesis(text: string): boolean {
   return text.lastIndexOf('(') > text.lastIndexOf(')');
@@ -23,20 +17,21 @@ function findNameEnd(
   startIndex: number,
   isWholeName: WholeNameTest,
 ): number {
-  const maxEndIndex = Math.min(
-    pieces.length,
-    startIndex + 2 * MAX_NAME_PART_COUNT - 1,
-  );
-  let nameEndIndex = startIndex + 1;
-  let isInParentheses = hasOpenParenthesis(pieces[startIndex] ?? '');
-  for (let endIndex = startIndex + 3; endIndex <= maxEndIndex; endIndex += 2) {
-    const text = pieces.slice(startIndex, endIndex).join('');
-    if ((isInParentheses && !hasOpenParenthesis(text)) || isWholeName(text)) {
-      nameEndIndex = endIndex;
-      isInParentheses = false;
-    }
+  if (hasOpenParenthesis(pieces[startIndex] ?? '')) {
+    const closingOffset = pieces
+      .slice(startIndex, startIndex + 2 * MAX_PARENTHESIS_PART_COUNT)
+      .findIndex((piece, offset) => offset > 0 && piece.includes(')'));
+    if (closingOffset !== -1) return startIndex + closingOffset + 1;
   }
-  return nameEndIndex;
+  for (let partCount = MAX_NAME_PART_COUNT; partCount > 1; partCount--) {
+    const endIndex = startIndex + 2 * partCount - 1;
+    if (
+      pieces[endIndex - 1]?.trim() &&
+      isWholeName(pieces.slice(startIndex, endIndex).join(''))
+    )
+      return endIndex;
+  }
+  return startIndex + 1;
 }
 
 function splitAtPattern(
@@ -62,15 +57,12 @@ function splitAtPattern(
   return names;
 }
 
-/** Returns a function that splits a cell into names and keeps `wholeNames` intact. Commas do not split a cell that has a ";". */
+/** Returns a function that splits a cell into names and keeps whole names intact. Commas do not split a cell that has a ";". */
 export function createNameSplitter(
   separators: Separator[],
-  wholeNames: string[],
+  isWholeName: WholeNameTest,
 ): (cell: string) => string[] {
   const pattern = buildSeparatorPattern(separators);
-  const isWholeName = createWholeNameTest(
-    wholeNames.filter(name => pattern?.test(name)),
-  );
   const patternWithoutComma = buildSeparatorPattern(
     separators.filter(separator => separator !== 'comma'),
   );

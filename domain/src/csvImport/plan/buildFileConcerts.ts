@@ -1,5 +1,6 @@
-import {memoize} from 'es-toolkit';
-import {normalizeName} from '../../text/normalizeText';
+import {memoize, partition} from 'es-toolkit';
+import {hasKnownDay, parsePartialDate} from '../../concerts/concertSchedule';
+import {toNameKey} from '../../text/nameKey';
 import type {ImportMapping} from '../mapping/importMapping';
 import type {InvalidRow, RowFix} from '../rows/parsedRow';
 import {parseRow} from '../rows/parseRow';
@@ -10,11 +11,12 @@ import {
   type DiaryIndex,
   type DuplicateSource,
 } from './diaryIndex';
-import {finalizeConcert} from './finalizeConcert';
+import {finalizeConcert, type FinalConcert} from './finalizeConcert';
 import {groupRows, type RowGroup} from './groupRows';
-import {mergeRows, type MergedConcert} from './mergeRows';
+import {inferFestivals} from './inferFestivals';
+import {mergeRows} from './mergeRows';
 
-export interface FileConcert extends MergedConcert, Pick<RowGroup, 'rows'> {
+export interface FileConcert extends FinalConcert {
   duplicateSource: DuplicateSource | null;
 }
 
@@ -37,44 +39,44 @@ export function buildFileConcerts(
   mapping: ImportMapping,
   {today, diary, fixesByRowNumber}: FileOptions,
 ): FileContents {
+  const {isDiaryExport} = table;
+  const getNameKey = memoize(toNameKey);
   const context = buildRowContext(table, mapping, {
     today,
     diaryArtistNames: diary.artistNames,
+    getNameKey,
   });
   const rows = table.rows.map(row =>
     parseRow(row, context, fixesByRowNumber?.get(row.rowNumber)),
   );
-  const validRows = rows.filter(row => row.input !== null);
-
-  const normalizeCachedName = memoize(normalizeName);
-  const findDuplicate = createDuplicateFinder(diary, normalizeCachedName);
+  const parsedRows = rows.filter(row => row.input !== null);
+  const validRows = isDiaryExport ? parsedRows : inferFestivals(parsedRows);
   const groups = mapping.shouldGroupRows
-    ? groupRows(validRows, normalizeCachedName)
+    ? groupRows(validRows, getNameKey)
     : validRows.map((row): RowGroup => ({
         rows: [row],
         repeatedRowNumber: null,
       }));
-
-  function buildConcert(group: RowGroup): FileConcert {
-    const {input, warnings} = finalizeConcert(
+  const concerts = groups.map((group): FileConcert => ({
+    ...finalizeConcert(
       mergeRows(group, mapping.headlinerRow),
-      normalizeCachedName,
-      !table.isDiaryExport,
-    );
-    const source =
-      findDuplicate(input, group.rows[0].rowNumber) ?? group.repeatedRowNumber;
+      getNameKey,
+      !isDiaryExport,
+    ),
+    duplicateSource: group.repeatedRowNumber,
+  }));
+
+  // Of a month and its exact day, the month is the duplicate.
+  const findDuplicate = createDuplicateFinder(diary, getNameKey);
+  const exactDaysFirst = partition(concerts, ({input}) =>
+    hasKnownDay(parsePartialDate(input.date)),
+  ).flat();
+  for (const concert of exactDaysFirst) {
+    const source = findDuplicate(concert.input, concert.rows[0].rowNumber);
     // Equal rows of an export are concerts that the user has already chosen to keep.
-    const isIntended = table.isDiaryExport && source !== 'diary';
-    return {
-      input,
-      warnings,
-      rows: group.rows,
-      duplicateSource: isIntended ? null : source,
-    };
+    if (source === 'diary' || (source !== null && !isDiaryExport))
+      concert.duplicateSource = source;
   }
 
-  return {
-    concerts: groups.map(buildConcert),
-    invalidRows: rows.filter(row => row.input === null),
-  };
+  return {concerts, invalidRows: rows.filter(row => row.input === null)};
 }

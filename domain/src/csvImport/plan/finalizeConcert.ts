@@ -1,14 +1,22 @@
 import {uniqBy} from 'es-toolkit';
-import type {LineupEntryInput} from '../../concerts/concertInput';
+import {buildLineup, type LineupEntryInput} from '../../concerts/concertInput';
 import {
   MAX_COMPANION_COUNT,
   MAX_LINEUP_SIZE,
   MAX_NOTES_LENGTH,
 } from '../../limits';
 import type {RowWarning} from '../rows/parsedRow';
+import type {NameKeyGetter} from '../rows/rowContext';
 import {truncateText} from '../values/truncateText';
-import type {NameNormalizer} from './groupRows';
 import type {MergedConcert} from './mergeRows';
+
+export interface FinalConcert extends MergedConcert {
+  /** About the concert, where a row's warnings are about that row. */
+  warnings: RowWarning[];
+}
+
+/** A concert needs an artist, and a festival is none. */
+const PLACEHOLDER_LINEUP = buildLineup([{name: 'Various Artists'}]);
 
 function promoteFirstArtist(lineup: LineupEntryInput[]): LineupEntryInput[] {
   return lineup.map((entry, index) =>
@@ -18,28 +26,33 @@ function promoteFirstArtist(lineup: LineupEntryInput[]): LineupEntryInput[] {
 
 /** Removes repeated names. Supplies a missing headliner and cuts what exceeds a record's limits, each with a warning. */
 export function finalizeConcert(
-  {input, warnings}: MergedConcert,
-  normalizeName: NameNormalizer,
+  {input, rows}: MergedConcert,
+  getNameKey: NameKeyGetter,
   needsHeadliner: boolean,
-): MergedConcert {
-  const lineup = uniqBy(input.lineup, entry =>
-    normalizeName(entry.artist.name),
-  );
-  const companions = uniqBy(input.companions, name => normalizeName(name));
+): FinalConcert {
+  const lineup =
+    input.lineup.length === 0
+      ? PLACEHOLDER_LINEUP
+      : uniqBy(input.lineup, entry => getNameKey(entry.artist.name));
+  const companions = uniqBy(input.companions, name => getNameKey(name));
   const hasLongNotes = input.notes.length > MAX_NOTES_LENGTH;
 
   const lacksHeadliner = needsHeadliner && lineup[0]?.role !== 'headliner';
-  const addedWarnings: RowWarning[] = [];
-  if (lacksHeadliner && input.festivalName === null)
-    addedWarnings.push({
-      code: 'missing_headliner',
-      value: lineup[0]?.artist.name,
-    });
+  const hasOnlySupport = rows.every(
+    row =>
+      row.role === 'support' &&
+      row.artistNames.length === row.input.lineup.length,
+  );
+  const warnings: RowWarning[] = [];
+  if (input.lineup.length === 0)
+    warnings.push({code: 'festival_without_lineup'});
+  if ((lacksHeadliner || hasOnlySupport) && input.festivalName === null)
+    warnings.push({code: 'missing_headliner', value: lineup[0]?.artist.name});
   if (lineup.length > MAX_LINEUP_SIZE)
-    addedWarnings.push({code: 'truncated', field: 'artist'});
+    warnings.push({code: 'truncated', field: 'artist'});
   if (companions.length > MAX_COMPANION_COUNT)
-    addedWarnings.push({code: 'truncated', field: 'companions'});
-  if (hasLongNotes) addedWarnings.push({code: 'truncated', field: 'notes'});
+    warnings.push({code: 'truncated', field: 'companions'});
+  if (hasLongNotes) warnings.push({code: 'truncated', field: 'notes'});
   return {
     input: {
       ...input,
@@ -52,6 +65,7 @@ export function finalizeConcert(
         ? truncateText(input.notes, MAX_NOTES_LENGTH)
         : input.notes,
     },
-    warnings: warnings.concat(addedWarnings),
+    rows,
+    warnings,
   };
 }

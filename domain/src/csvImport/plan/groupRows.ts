@@ -1,8 +1,10 @@
+import {minBy, sortBy} from 'es-toolkit';
 import {hasKnownDay, parsePartialDate} from '../../concerts/concertSchedule';
+import {countMinutesApart} from '../../time/parseTimes';
 import type {ValidRow} from '../rows/parsedRow';
-
-/** A memoized `normalizeName`. */
-export type NameNormalizer = (name: string) => string;
+import type {NameKeyGetter} from '../rows/rowContext';
+import {areSeparateStartTimes} from './diaryIndex';
+import {groupByKey} from './groupByKey';
 
 /** The rows of one concert. */
 export interface RowGroup {
@@ -11,77 +13,121 @@ export interface RowGroup {
   repeatedRowNumber: number | null;
 }
 
-/** The groups with one date and venue, and how many of them have each artist. */
-interface DateVenueGroups {
-  groups: RowGroup[];
-  groupCountsByArtist: Map<string, number>;
-}
+/** No lineup has a longer gap between two sets. */
+const MAX_SET_GAP_MINUTES = 300;
 
 /**
- * Returns a function that keys a row by date, venue and city. A row without a
- * city takes the first city that the file gives for that date and venue.
+ * Returns the rows of each date, venue and city. A row without a city takes the
+ * first that the file gives for that date and venue.
  */
-function createKeyGetter(
-  normalizeName: NameNormalizer,
-): (row: ValidRow) => string {
+function groupByDateAndVenue(
+  rows: ValidRow[],
+  getNameKey: NameKeyGetter,
+): ValidRow[][] {
   const firstCities = new Map<string, string>();
-  return ({input: {date, venue}}) => {
-    const key = `${date}\n${normalizeName(venue.name)}`;
-    const city = normalizeName(venue.city ?? '');
+  function getKey({rowNumber, input}: ValidRow): string {
+    const {date, venue, festivalName} = input;
+    if (festivalName === null && !hasKnownDay(parsePartialDate(date)))
+      return String(rowNumber);
+    const key = `${date}\n${getNameKey(venue.name)}`;
+    const city = getNameKey(venue.city ?? '');
     if (city === '') return key;
     if (!firstCities.has(key)) firstCities.set(key, city);
     return firstCities.get(key) === city ? key : `${key}\n${city}`;
-  };
+  }
+  return groupByKey(rows, getKey);
 }
 
-/**
- * Groups the rows that have the same full date and venue, in the order of their
- * first rows. A row that adds no artist to a group goes to the next one, so an
- * early and a late concert each get their whole lineup.
- */
-export function groupRows(
-  rows: ValidRow[],
-  normalizeName: NameNormalizer,
-): RowGroup[] {
-  const getKey = createKeyGetter(normalizeName);
-  const entriesByKey = new Map<string, DateVenueGroups>();
-  const allGroups: RowGroup[] = [];
+/** One price on every set is one ticket, and so is a price beside a support act's 0. */
+function isOtherTicket(
+  {input}: ValidRow,
+  {input: previous}: ValidRow,
+): boolean {
+  const gapMinutes =
+    countMinutesApart(input.startTime, previous.startTime) ?? 0;
+  const prices = [input.priceMinorUnits, previous.priceMinorUnits];
+  const hasOwnPrice = prices[0] !== prices[1] && !prices.includes(0);
+  return hasOwnPrice
+    ? gapMinutes > 0
+    : gapMinutes > MAX_SET_GAP_MINUTES && input.festivalName === null;
+}
+
+/** Separates the rows that have their own start time and price. Any other row joins the nearest in time, or else the one above it. */
+function splitByTicket(rows: ValidRow[]): ValidRow[][] {
+  const pricedRows = rows.filter(
+    ({input}) => input.startTime !== null && input.priceMinorUnits !== null,
+  );
+  if (pricedRows.length < 2) return [rows];
+
+  const tickets: ValidRow[][] = [];
+  const ticketsByRow = new Map<ValidRow | undefined, ValidRow[] | undefined>();
+  sortBy(pricedRows, [row => row.input.startTime]).forEach(
+    (row, index, sortedRows) => {
+      const previousRow = sortedRows[index - 1];
+      if (!previousRow || isOtherTicket(row, previousRow)) tickets.push([]);
+      ticketsByRow.set(row, tickets.at(-1));
+    },
+  );
+  let pricedRowAbove = pricedRows[0];
   for (const row of rows) {
-    const key = hasKnownDay(parsePartialDate(row.input.date))
-      ? getKey(row)
-      : String(row.rowNumber);
-    const entry: DateVenueGroups = entriesByKey.get(key) ?? {
-      groups: [],
-      groupCountsByArtist: new Map(),
-    };
-    entriesByKey.set(key, entry);
+    const {startTime} = row.input;
+    if (ticketsByRow.has(row)) pricedRowAbove = row;
+    const pricedRow =
+      startTime === null || ticketsByRow.has(row)
+        ? pricedRowAbove
+        : minBy(
+            pricedRows,
+            ({input}) => countMinutesApart(startTime, input.startTime) ?? 0,
+          );
+    ticketsByRow.get(pricedRow)?.push(row);
+  }
+  return tickets;
+}
 
-    const {groups, groupCountsByArtist} = entry;
-    const getGroupCount = (name: string): number =>
-      groupCountsByArtist.get(name) ?? 0;
-    const names = row.input.lineup.map(({artist}) =>
-      normalizeName(artist.name),
+/** A row that adds no artist to a group goes to the next one, so an early and a late concert each get their whole lineup. */
+function splitRepeatedLineups(
+  rows: ValidRow[],
+  getNameKey: NameKeyGetter,
+): RowGroup[] {
+  const groups: RowGroup[] = [];
+  const groupCountsByArtist = new Map<string, number>();
+  const getGroupCount = (key: string): number =>
+    groupCountsByArtist.get(key) ?? 0;
+  for (const row of rows) {
+    const keys = row.artistNames.map(name => getNameKey(name));
+    const groupIndex = keys.reduce(
+      (index, key) => Math.min(index, getGroupCount(key)),
+      keys.length > 0 ? groups.length : 0,
     );
-    const groupIndex = names.reduce(
-      (index, name) => Math.min(index, getGroupCount(name)),
-      groups.length,
-    );
-    for (const name of names)
+    for (const key of keys)
       groupCountsByArtist.set(
-        name,
-        Math.max(getGroupCount(name), groupIndex + 1),
+        key,
+        Math.max(getGroupCount(key), groupIndex + 1),
       );
-
     if (groupIndex < groups.length) {
       groups[groupIndex]?.rows.push(row);
-    } else {
-      const group: RowGroup = {
-        rows: [row],
-        repeatedRowNumber: groups[0]?.rows[0].rowNumber ?? null,
-      };
-      groups.push(group);
-      allGroups.push(group);
+      continue;
     }
+
+    const firstRow = groups[0]?.rows[0];
+    const isRepeat =
+      firstRow &&
+      !areSeparateStartTimes(firstRow.input.startTime, row.input.startTime);
+    groups.push({
+      rows: [row],
+      repeatedRowNumber: isRepeat ? firstRow.rowNumber : null,
+    });
   }
-  return allGroups;
+  return groups;
+}
+
+/** Groups the rows of each concert, in the order of their first rows. */
+export function groupRows(
+  rows: ValidRow[],
+  getNameKey: NameKeyGetter,
+): RowGroup[] {
+  return groupByDateAndVenue(rows, getNameKey)
+    .flatMap(splitByTicket)
+    .flatMap(ticketRows => splitRepeatedLineups(ticketRows, getNameKey))
+    .sort((left, right) => left.rows[0].rowNumber - right.rows[0].rowNumber);
 }

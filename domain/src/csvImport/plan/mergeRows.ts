@@ -1,12 +1,12 @@
 import {compact, difference, uniq, uniqBy} from 'es-toolkit';
 import type {ConcertInput, LineupEntryInput} from '../../concerts/concertInput';
 import type {ImportMapping} from '../mapping/importMapping';
-import type {RowWarning, ValidRow} from '../rows/parsedRow';
+import type {ValidRow} from '../rows/parsedRow';
+import {findDroppedValues} from './findDroppedValues';
 import type {RowGroup} from './groupRows';
 
-export interface MergedConcert {
+export interface MergedConcert extends Pick<RowGroup, 'rows'> {
   input: ConcertInput;
-  warnings: RowWarning[];
 }
 
 function findHeadlinerRows(
@@ -50,12 +50,12 @@ function choosePrice(
   return pricedInputs.length > 1 ? null : (pricedInputs[0] ?? headliner);
 }
 
-/** Makes one concert of a group's rows. A single value comes from the headliner's row, or else the first that has it. */
+/** Makes one concert of a group's rows. A single value comes from the headliner's row, or else the first that has it, and the other rows get a warning. */
 export function mergeRows(
   {rows}: RowGroup,
   headlinerRow: ImportMapping['headlinerRow'],
 ): MergedConcert {
-  if (rows.length === 1) return {input: rows[0].input, warnings: []};
+  if (rows.length === 1) return {input: rows[0].input, rows};
 
   const headlinerRows = findHeadlinerRows(rows, headlinerRow);
   const rankedRows = [...headlinerRows, ...difference(rows, headlinerRows)];
@@ -68,27 +68,37 @@ export function mergeRows(
   const {status} = findInput(input => input.status === 'attended');
   const {startTime, endTime} = findInput(input => input.startTime);
   const price = choosePrice(headliner, inputs);
+  const mergedInput: ConcertInput = {
+    date: headliner.date,
+    doorsTime: findInput(input => input.doorsTime).doorsTime,
+    startTime,
+    endTime,
+    lineup: rankedRows.flatMap((row, index) =>
+      getRowLineup(row, index < headlinerRows.length, status === 'attended'),
+    ),
+    venue: (
+      inputs.find(input => input.venue.lat) ??
+      findInput(input => input.venue.city)
+    ).venue,
+    status,
+    rating: findInput(input => input.rating).rating,
+    favourite: inputs.some(input => input.favourite),
+    tourName: findInput(input => input.tourName).tourName,
+    festivalName: findInput(input => input.festivalName).festivalName,
+    seat: findInput(input => input.seat).seat,
+    priceMinorUnits: price?.priceMinorUnits ?? null,
+    currency: price?.currency ?? null,
+    notes: uniq(compact(rows.map(row => row.input.notes))).join('\n'),
+    companions: rows.flatMap(row => row.input.companions),
+  };
+  const addWarnings = (row: ValidRow): ValidRow => {
+    const warnings = findDroppedValues(row.input, mergedInput);
+    return warnings.length === 0
+      ? row
+      : {...row, warnings: row.warnings.concat(warnings)};
+  };
   return {
-    input: {
-      date: headliner.date,
-      doorsTime: findInput(input => input.doorsTime).doorsTime,
-      startTime,
-      endTime,
-      lineup: rankedRows.flatMap((row, index) =>
-        getRowLineup(row, index < headlinerRows.length, status === 'attended'),
-      ),
-      venue: findInput(input => input.venue.city).venue,
-      status,
-      rating: findInput(input => input.rating).rating,
-      favourite: inputs.some(input => input.favourite),
-      tourName: findInput(input => input.tourName).tourName,
-      festivalName: findInput(input => input.festivalName).festivalName,
-      seat: findInput(input => input.seat).seat,
-      priceMinorUnits: price?.priceMinorUnits ?? null,
-      currency: price?.currency ?? null,
-      notes: uniq(compact(rows.map(row => row.input.notes))).join('\n'),
-      companions: rows.flatMap(row => row.input.companions),
-    },
-    warnings: price ? [] : [{code: 'conflicting_prices'}],
+    input: mergedInput,
+    rows: [addWarnings(rows[0]), ...rows.slice(1).map(addWarnings)],
   };
 }

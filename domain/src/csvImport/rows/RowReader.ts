@@ -1,5 +1,6 @@
 import {MAX_NAME_LENGTH} from '../../limits';
 import type {ImportField} from '../mapping/importFields';
+import {toPlainBilling, type Billing} from '../names/parseBilling';
 import {truncateText} from '../values/truncateText';
 import type {RowWarning} from './parsedRow';
 
@@ -8,9 +9,22 @@ export interface FieldColumn {
   header: string;
   blankValues: Set<string>;
   splitNames: (cell: string) => string[];
+  parseBilling: (cell: string) => Billing;
 }
 
 export type ColumnsByField = Partial<Record<ImportField, FieldColumn[]>>;
+
+const EMPTY_BILLING = toPlainBilling([]);
+
+function joinBillings(first: Billing, second: Billing): Billing {
+  if (first === EMPTY_BILLING) return second;
+  return {
+    artists: first.artists.concat(second.artists),
+    festivalName: first.festivalName || second.festivalName,
+    tourName: first.tourName || second.tourName,
+    remarks: first.remarks.concat(second.remarks),
+  };
+}
 
 function foldFullWidth(text: string): string {
   return text.replace(/[\uff01-\uffe6]/g, character =>
@@ -58,6 +72,23 @@ export class RowReader {
       if (cell !== '') names = names.concat(column.splitNames(cell));
     }
     return names;
+  }
+
+  /** Parses the cells of all the field's columns, each after `prepareCell`. */
+  getBilling(
+    field: ImportField,
+    prepareCell?: (cell: string) => string,
+  ): Billing {
+    let billing = EMPTY_BILLING;
+    this.columnsByField[field]?.forEach(column => {
+      const cell = this.getCell(column);
+      if (cell !== '')
+        billing = joinBillings(
+          billing,
+          column.parseBilling(prepareCell?.(cell) ?? cell),
+        );
+    });
+    return billing;
   }
 
   /** Returns null for a blank cell, and null with a warning for one that `parseText` rejects. */

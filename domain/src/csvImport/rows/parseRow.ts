@@ -1,4 +1,5 @@
 import type {ConcertInput, LineupEntryInput} from '../../concerts/concertInput';
+import {removeFestivalEdition} from '../../concerts/festivalNames';
 import {MAX_NAME_LENGTH} from '../../limits';
 import type {ParsedDate} from '../dates/parseDate';
 import type {CsvRow} from '../formats/logSheet';
@@ -8,28 +9,27 @@ import {readDateText, readYear} from './readDate';
 import {
   readPrice,
   readRating,
+  readRole,
   readSeat,
   readStatus,
-  readTimes,
-  readTitles,
 } from './readDetails';
-import {
-  readArtists,
-  readFixedArtists,
-  readMainNames,
-  readRole,
-  type RowArtists,
-} from './readLineup';
+import {readLineup} from './readLineup';
+import {readSchedule} from './readSchedule';
+import {readTitles, type RowTitles} from './readTitles';
 import {readVenue, readVenueName} from './readVenue';
 import type {RowContext} from './rowContext';
 import {RowReader} from './RowReader';
 
-function findNameErrors(
-  lineup: LineupEntryInput[],
-  venueName: string,
-): RowError[] {
+interface RowNames {
+  lineup: LineupEntryInput[];
+  venueName: string;
+  titles: RowTitles;
+}
+
+/** A festival's row can lack artists, since its other rows may have them. */
+function findNameErrors({lineup, venueName, titles}: RowNames): RowError[] {
   const errors: RowError[] = [];
-  if (lineup.length === 0)
+  if (lineup.length === 0 && titles.festivalName === '')
     errors.push({reason: 'missing_artist', field: 'artist'});
   if ((lineup[0]?.artist.name.length ?? 0) > MAX_NAME_LENGTH)
     errors.push({reason: 'name_too_long', field: 'artist'});
@@ -43,32 +43,31 @@ function readConcertInput(
   reader: RowReader,
   {mapping, today, parseLocation}: RowContext,
   parsedDate: ParsedDate,
-  venueName: string,
-  {lineup, flaggedFestivalName}: RowArtists,
+  {lineup, venueName, titles}: RowNames,
 ): ConcertInput {
-  const {startTime, endTime} = readTimes(reader, parsedDate);
-  const {tourName, festivalName} = readTitles(reader, {
-    flaggedFestivalName,
-    firstArtistName: lineup[0]?.artist.name ?? '',
-    isDateRange: parsedDate.isRange,
-  });
-  const status = readStatus(reader, mapping, parsedDate.date > today);
+  const venue = readVenue(reader, venueName, parseLocation);
+  const {date, doorsTime, startTime, endTime} = readSchedule(
+    reader,
+    parsedDate,
+    venue,
+  );
+  const status = readStatus(reader, mapping, date > today);
   const price = readPrice(reader, mapping);
   for (const {artist} of lineup)
     artist.name = reader.limitName('support', artist.name);
   return {
-    date: parsedDate.date,
-    doorsTime: null,
+    date,
+    doorsTime,
     startTime,
     endTime,
     lineup,
-    venue: readVenue(reader, venueName, parseLocation),
+    venue,
     status,
     rating: readRating(reader, mapping, status),
     favourite: reader.parseOptional('favourite', parseFlag) ?? false,
-    tourName,
-    festivalName,
-    notes: reader.joinTexts('notes', '\n'),
+    tourName: reader.limitName('tour', titles.tourName) || null,
+    festivalName: reader.limitName('festival', titles.festivalName) || null,
+    notes: titles.notes,
     seat: readSeat(reader),
     priceMinorUnits: price?.priceMinorUnits ?? null,
     currency: price?.currency ?? null,
@@ -98,29 +97,48 @@ export function parseRow(
   fix: RowFix = {},
 ): ParsedRow {
   const reader = new RowReader(cells, context.columnsByField);
-  const venueName = fix.venue ?? readVenueName(reader);
-  const artists =
-    fix.artist === undefined
-      ? readArtists(
-          reader,
-          readMainNames(reader, venueName, context.isDiaryExport),
-        )
-      : readFixedArtists(reader, fix.artist);
+  const venueText =
+    fix.venue ?? context.fixedValues.venue ?? readVenueName(reader);
+  const isFestivalVenue = context.findFestivalName(venueText) !== null;
+  const hasFestivalFlag =
+    reader.parseOptional('festivalFlag', parseFlag) ?? false;
+  const rowLineup = readLineup(reader, {
+    venueText,
+    fixedText: fix.artist ?? context.fixedValues.artist,
+    // Without a support column, a flagged row is one artist's set at a festival.
+    isFestivalCell:
+      hasFestivalFlag &&
+      reader.hasColumn('support') &&
+      !isFestivalVenue &&
+      reader.getText('festival') === '',
+  });
   const dateText = fix.date ?? readDateText(reader);
   const dateResult = context.parseConcertDate(dateText, readYear(reader));
+  const note = context.parseNote(reader.joinTexts('notes', '\n'));
+  const titles = readTitles(reader, context, {
+    rowLineup,
+    note,
+    venueText,
+    isDateRange: typeof dateResult !== 'string' && dateResult.isRange,
+  });
+  const names: RowNames = {
+    lineup: rowLineup.lineup,
+    venueName: isFestivalVenue
+      ? removeFestivalEdition(venueText)
+      : venueText || titles.festivalName,
+    titles,
+  };
 
-  const errors = findNameErrors(artists.lineup, venueName);
+  const errors = findNameErrors(names);
   if (typeof dateResult === 'string')
     errors.push({reason: dateResult, field: 'date'});
   if (typeof dateResult === 'string' || errors.length > 0) {
-    const artistText = artists.lineup
-      .map(entry => entry.artist.name)
-      .join('; ');
+    const artist = names.lineup.map(entry => entry.artist.name).join('; ');
     return {
       rowNumber,
       input: null,
       errors,
-      texts: {artist: artistText, venue: venueName, date: dateText},
+      texts: {artist, venue: names.venueName, date: dateText},
     };
   }
 
@@ -128,8 +146,11 @@ export function parseRow(
   if (extraCell) reader.warnings.push({code: 'extra_cells', value: extraCell});
   return {
     rowNumber,
-    input: readConcertInput(reader, context, dateResult, venueName, artists),
-    role: readRole(reader),
+    input: readConcertInput(reader, context, dateResult, names),
+    artistNames: rowLineup.artistNames,
+    role: readRole(reader) ?? note.role,
+    isUnnamedFestival:
+      (hasFestivalFlag || note.isFestival) && titles.festivalName === '',
     warnings: reader.warnings,
   };
 }

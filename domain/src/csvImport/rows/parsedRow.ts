@@ -25,7 +25,8 @@ export interface RowWarning {
     | 'missing_headliner'
     | 'unattended_rating'
     | 'festival_without_lineup'
-    | 'conflicting_prices';
+    | 'unknown_timezone'
+    | 'dropped_value';
   field?: ImportField;
   value?: string;
 }
@@ -36,8 +37,12 @@ export type RowFix = Partial<Record<RequiredField, string>>;
 export interface ValidRow {
   rowNumber: number;
   input: ConcertInput;
-  /** What a role column says of the row's artist. */
+  /** The artists that the row is about, without those that only a headliner column names. */
+  artistNames: string[];
+  /** What a role column or a note says of the row's artist. */
   role: LineupRole | null;
+  /** True if the row is marked as a festival's, and names none. */
+  isUnnamedFestival: boolean;
   warnings: RowWarning[];
 }
 

@@ -1,3 +1,4 @@
+import {memoize} from 'es-toolkit';
 import {
   getMaxConcertDate,
   isConcertDateInRange,
@@ -14,13 +15,13 @@ export type ConcertDateParser = (
   year?: number,
 ) => ParsedDate | RowErrorReason;
 
-/** Returns a parser that accepts only the dates that a concert can have. */
+/** Returns a memoized parser that accepts only the dates that a concert can have. */
 export function createConcertDateParser(
   order: DateOrder,
   today: string,
 ): ConcertDateParser {
   const maxYear = getLocalYear(getMaxConcertDate(today));
-  return (text, year) => {
+  const parseConcertDate: ConcertDateParser = (text, year) => {
     if (text === '') return 'missing_date';
     const parsedDate = parseDate(text, {order, maxYear, year});
     if (parsedDate === null) return 'invalid_date';
@@ -31,6 +32,10 @@ export function createConcertDateParser(
       ? 'invalid_date'
       : parsedDate;
   };
+  const getYearParser = memoize((year: number | undefined) =>
+    memoize((text: string) => parseConcertDate(text, year)),
+  );
+  return (text, year) => getYearParser(year)(text);
 }
 
 /** Returns the date cell, or else what the year, month and day columns hold. */

@@ -1,91 +1,114 @@
+import {partition} from 'es-toolkit';
 import type {LineupEntryInput} from '../../concerts/concertInput';
+import {removeFestivalEdition} from '../../concerts/festivalNames';
 import {parseNameList} from '../../csvExport/nameList';
 import type {LineupRole} from '../../records/recordTypes';
-import {normalizeName} from '../../text/normalizeText';
-import {parseFlag, parseRole} from '../values/parseFlag';
+import {toNameKey} from '../../text/nameKey';
+import {toPlainBilling, type Billing} from '../names/parseBilling';
 import type {RowReader} from './RowReader';
 
-export interface RowArtists {
+export interface RowLineup extends Omit<Billing, 'artists'> {
+  /** Headliners first. It can repeat an artist. */
   lineup: LineupEntryInput[];
-  /** The artist cell of a row that is flagged as a festival. */
-  flaggedFestivalName: string;
+  /** The artists that the row is about, without those that only a headliner column names. */
+  artistNames: string[];
 }
 
-export function readRole(reader: RowReader): LineupRole | null {
-  if (!reader.hasColumn('supportFlag'))
-    return reader.parseOptional('role', parseRole);
-  return reader.parseOptional('supportFlag', parseFlag) ? 'support' : null;
-}
-
-/** Returns the artist of an event title such as "Nils Frahm @ Funkhaus". */
+/** Returns the artist of an event title such as "Nils Frahm at Funkhaus". */
 function removeVenueSuffix(title: string, venueName: string): string {
-  const [, artist, preposition, suffix = ''] =
-    /^(.+) (@|at) (.+)$/s.exec(title) ?? [];
-  if (artist === undefined) return title;
-  const isVenue =
+  const index = title.lastIndexOf(' at ');
+  const endsWithVenue =
+    index > 0 &&
     venueName !== '' &&
-    normalizeName(suffix).startsWith(normalizeName(venueName));
-  return isVenue || preposition === '@' ? artist : title;
+    toNameKey(title.slice(index + ' at '.length)).startsWith(
+      toNameKey(venueName),
+    );
+  return endsWithVenue ? title.slice(0, index) : title;
+}
+
+interface MainBillingSources {
+  venueText: string;
+  /** The text that the user typed in place of the artist cell. */
+  fixedText: string | undefined;
+  /** True if the artist cell holds a festival's name, whatever it reads like. */
+  isFestivalCell: boolean;
+}
+
+function readMainBilling(
+  reader: RowReader,
+  {venueText, fixedText, isFestivalCell}: MainBillingSources,
+): Billing {
+  if (fixedText !== undefined) return toPlainBilling(parseNameList(fixedText));
+  if (!isFestivalCell)
+    return reader.getBilling('artist', cell =>
+      removeVenueSuffix(cell, venueText),
+    );
+  return {
+    ...toPlainBilling([]),
+    festivalName: removeFestivalEdition(reader.getText('artist')),
+  };
+}
+
+function toEntries(
+  {artists}: Billing,
+  headlinerCount: number,
+): LineupEntryInput[] {
+  const getDefaultRole = (index: number): LineupRole =>
+    index < headlinerCount ? 'headliner' : 'support';
+  return artists.map(({name, role}, index) => ({
+    artist: {name},
+    role: role ?? getDefaultRole(index),
+    wasSeen: true,
+  }));
+}
+
+function markUnseen(
+  entries: LineupEntryInput[],
+  unseen: Billing,
+): LineupEntryInput[] {
+  if (unseen.artists.length === 0) return entries;
+  const keys = new Set(unseen.artists.map(({name}) => toNameKey(name)));
+  return entries.map(entry => ({
+    ...entry,
+    wasSeen: !keys.has(toNameKey(entry.artist.name)),
+  }));
 }
 
 /**
- * Returns the row's lineup in column order, which can repeat an artist. Beside a
- * support column, all of `mainNames` are headliners. Otherwise only the first is.
+ * A headliner column makes the artist column's names support acts. Otherwise all
+ * of them are headliners beside a support column, and only the first without one.
  */
-function readLineup(
+export function readLineup(
   reader: RowReader,
-  mainNames: string[],
-): LineupEntryInput[] {
-  const headlinerCount = reader.hasColumn('support') ? mainNames.length : 1;
-  const unseenNames = reader.getNames('unseen');
-  const unseenKeys = new Set(unseenNames.map(normalizeName));
-  return mainNames
-    .concat(reader.getNames('support'), unseenNames)
-    .map((name, index) => ({
-      artist: {name},
-      role: index < headlinerCount ? 'headliner' : 'support',
-      wasSeen: unseenKeys.size === 0 || !unseenKeys.has(normalizeName(name)),
-    }));
-}
+  sources: MainBillingSources,
+): RowLineup {
+  const headliners = reader.getBilling('headliner');
+  const main = readMainBilling(reader, sources);
+  const support = reader.getBilling('support');
+  const unseen = reader.getBilling('unseen');
 
-export function readMainNames(
-  reader: RowReader,
-  venueName: string,
-  isDiaryExport: boolean,
-): string[] {
-  const names = reader.getNames('artist');
-  return isDiaryExport
-    ? names
-    : names.map(name => removeVenueSuffix(name, venueName));
-}
-
-export function readArtists(
-  reader: RowReader,
-  mainNames: string[],
-): RowArtists {
-  const isFestivalCell =
-    reader.parseOptional('festivalFlag', parseFlag) &&
-    reader.getText('festival') === '';
-  if (!isFestivalCell)
-    return {lineup: readLineup(reader, mainNames), flaggedFestivalName: ''};
-
-  const flaggedFestivalName = reader.getText('artist');
-  const lineup = readLineup(
-    reader,
-    mainNames.filter(name => !flaggedFestivalName.includes(name)),
-  );
-  if (lineup.length > 0) return {lineup, flaggedFestivalName};
-  // A concert needs an artist, so the festival's name serves as one.
-  reader.warnings.push({code: 'festival_without_lineup'});
-  return {lineup: readLineup(reader, mainNames), flaggedFestivalName};
-}
-
-export function readFixedArtists(
-  reader: RowReader,
-  fixedText: string,
-): RowArtists {
+  const mainHeadlinerCount = reader.hasColumn('support') ? Infinity : 1;
+  const ownEntries = toEntries(
+    main,
+    headliners.artists.length > 0 ? 0 : mainHeadlinerCount,
+  ).concat(toEntries(support, 0), toEntries(unseen, 0));
+  const entries = toEntries(headliners, Infinity).concat(ownEntries);
+  const orderedEntries =
+    entries.length > 1
+      ? partition(entries, entry => entry.role === 'headliner').flat()
+      : entries;
   return {
-    lineup: readLineup(reader, parseNameList(fixedText)),
-    flaggedFestivalName: '',
+    lineup: markUnseen(orderedEntries, unseen),
+    artistNames: (ownEntries.length > 0 ? ownEntries : entries).map(
+      entry => entry.artist.name,
+    ),
+    festivalName:
+      main.festivalName || headliners.festivalName || support.festivalName,
+    tourName: main.tourName || headliners.tourName || support.tourName,
+    remarks: headliners.remarks.concat(
+      main.remarks,
+      support.remarks,
+      unseen.remarks,
+    ),
   };
 }

@@ -8,15 +8,15 @@ export type ImportStatus = (typeof IMPORT_STATUSES)[number];
 const STATUS_PATTERNS: [ImportStatus, RegExp][] = [
   [
     'cancelled',
-    /cancel|postponed|rescheduled|called off|abgesagt|ausgefallen|verschoben|annule|reporte|aplazado|suspendido/,
+    /cancel|postponed|rescheduled|called off|abgesagt|ausgefallen|verschoben|annule|reporte|aplazado|suspendido|annullat|rinviat|adiado|afgelast|geannuleerd/,
   ],
   [
     'missed',
-    /miss|skip|sold(?! out)|\b(not|no|nicht|pas)\b|n'?t (go|attend|make)|verpasst|manque|\brate\b|perdido/,
+    /miss|skip|sold(?! out)|\b(not|no|nicht|pas|nao|non|niet)\b|n'?t (go|attend|make)|verpasst|manque|\brate\b|perdido|perso|gemist/,
   ],
   [
     'attended',
-    /attend|past|went|seen|saw|done|complete|going|upcoming|future|booked|planned|confirm|besucht|gesehen|geplant|\bvu\b|assiste|a venir|asisti|visto|proximo/,
+    /attend|past|went|seen|saw|done|complete|going|upcoming|future|booked|planned|confirm|besucht|gesehen|geplant|\bvu\b|assiste|a venir|asisti|visto|proximo|\bfui\b|bezocht|gezien|geweest/,
   ],
 ];
 

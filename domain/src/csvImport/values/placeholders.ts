@@ -6,7 +6,7 @@ const BLANK_PATTERN = /^([-–—?.]+|#?n\/a|null|nan|\\n)$/i;
 const OPTIONAL_BLANK_PATTERN =
   /^(na|none|tba|tbc|tbd|unknown|keine?|aucune?|ninguno)$/i;
 const NO_NAME_PATTERN =
-  /^(0|no|false|solo|alone|myself|self|(just )?me|nobody|no one|no (opener|support)s?|alleine?|seule?|sola)$/i;
+  /^(0|no|false|solo|alone|myself|self|(just )?me|nobody|no one|no (opener|support)s?|alleine?|seule?|sola|sozinh[oa]|da sol[oa]|alleen)$/i;
 
 const NAME_FIELDS: ImportField[] = [
   'artist',
@@ -16,6 +16,7 @@ const NAME_FIELDS: ImportField[] = [
   'country',
 ];
 const OPTIONAL_NAME_FIELDS: ImportField[] = [
+  'headliner',
   'support',
   'unseen',
   'companions',
@@ -40,9 +41,8 @@ export function detectBlankValues(
   if (!NAME_FIELDS.includes(field)) patterns.push(OPTIONAL_BLANK_PATTERN);
   if (OPTIONAL_NAME_FIELDS.includes(field)) patterns.push(NO_NAME_PATTERN);
   if (field === 'notes') patterns.push(/^0$/);
-  return [...new Set(values)].filter(value =>
-    patterns.some(pattern => pattern.test(value)),
-  );
+  const pattern = new RegExp(patterns.map(({source}) => source).join('|'), 'i');
+  return [...new Set(values.filter(value => pattern.test(value)))];
 }
 
 /** Returns the short values that recur in a column, which the user may mark as blank. */

@@ -1,7 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findSampleLineup} from '@stublight/domain/csvImport/mapping/findSampleLineup';
-import {findColumnIndex} from '@stublight/domain/csvImport/mapping/importMapping';
 import type {MappingProps} from '../importDraft';
 import {QuestionCard, RadioChips} from './QuestionCard';
 
@@ -19,12 +18,7 @@ export function HeadlinerQuestion({
     () => findSampleLineup(table, columns),
     [table, columns],
   );
-  if (
-    !sample ||
-    !shouldGroupRows ||
-    findColumnIndex(columns, 'role', 'supportFlag') !== -1
-  )
-    return null;
+  if (!sample || !shouldGroupRows) return null;
   return (
     <QuestionCard
       question={t('question')}

@@ -1,8 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {raw} from 'sql-template-tag';
 import {
-  toPartialDate,
-  type ConcertDate,
+  toScheduleInput,
+  type ConcertSchedule,
 } from '@stublight/domain/concerts/concertSchedule';
 import type {DiaryIndex} from '@stublight/domain/csvImport/plan/diaryIndex';
 import {LINEUP_SQL} from '../../../database/queries/lineupSql';
@@ -18,7 +18,7 @@ async function selectNameAliases(
 ): Promise<[string, string][]> {
   const rows = await selectRows<{name: string; canonicalName: string}>(
     database,
-    sql`select merged.normalizedName as name, canonical.normalizedName as canonicalName
+    sql`select merged.nameKey as name, canonical.nameKey as canonicalName
         from ${buildAliasesSql(table)} alias
         join ${raw(table)} merged on merged.id = alias.id
         join ${raw(table)} canonical on canonical.id = alias.canonicalId`,
@@ -31,34 +31,37 @@ async function selectRenamedRecords(
   database: Database,
 ): Promise<Map<string, string>> {
   const isRenamed = sql`instr(fieldTimestamps, '"name"') > 0`;
-  const rows = await selectRows<{id: string; normalizedName: string}>(
+  const rows = await selectRows<{id: string; nameKey: string}>(
     database,
-    sql`select id, normalizedName from artists where ${isRenamed}
-        union all select id, normalizedName from venues where ${isRenamed}`,
+    sql`select id, nameKey from artists where ${isRenamed}
+        union all select id, nameKey from venues where ${isRenamed}`,
   );
-  return new Map(rows.map(row => [row.id, row.normalizedName]));
+  return new Map(rows.map(row => [row.id, row.nameKey]));
 }
 
-async function selectConcertNames(
+async function selectConcertIdentities(
   database: Database,
 ): Promise<DiaryIndex['concerts']> {
   const rows = await selectRows<
-    ConcertDate & {venueName: string; headlinerName: string}
+    ConcertSchedule &
+      Record<'headlinerKey' | 'venueKey' | 'venueId' | 'city', string>
   >(
     database,
     sql`select concerts.localDate as localDate, concerts.datePrecision as datePrecision,
-          venues.normalizedName as venueName, artists.normalizedName as headlinerName
+          concerts.startAt as startAt, null as endAt, concerts.timezone as timezone,
+          venues.id as venueId, venues.nameKey as venueKey, venues.city as city,
+          artists.nameKey as headlinerKey
         from ${LINEUP_SQL} lineup
         join concerts on concerts.id = lineup.concertId
         join venues on venues.id = concerts.venueId
         join artists on artists.id = lineup.artistId
         where ${excludeDeleted('concerts')} and (lineup.role = 'headliner' or lineup.position = 0)`,
   );
-  return rows.map(row => ({
-    date: toPartialDate(row),
-    venueName: row.venueName,
-    headlinerName: row.headlinerName,
-  }));
+  return rows.map(row => {
+    const {date, startTime} = toScheduleInput(row);
+    const {headlinerKey, venueKey, venueId, city} = row;
+    return {date, startTime, headlinerKey, venueKey, venueId, city};
+  });
 }
 
 /** Leaves out the artists of deleted concerts, so that an undone import does not decide how names split. */
@@ -81,7 +84,7 @@ export async function selectDiaryIndex(
   const [artistNames, concerts, artistAliases, venueAliases] =
     await Promise.all([
       selectArtistNames(database),
-      selectConcertNames(database),
+      selectConcertIdentities(database),
       selectNameAliases(database, 'artists'),
       selectNameAliases(database, 'venues'),
     ]);
