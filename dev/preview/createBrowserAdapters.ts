@@ -30,6 +30,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     deviceInfo: getBrowserDeviceInfo(),
     secureStorage: browserSecureStorage,
     haptics: {playSelection: noop, playSuccess: noop},
+    display: {setScanModeEnabled: noop},
     systemContrast: createBrowserSystemContrast(),
     fileStorage: createBrowserFileStorage(),
     fileTransfer: createBrowserFileTransfer(),

@@ -4,6 +4,7 @@ import type {Billing} from './Billing';
 import type {CrashReporter} from './CrashReporter';
 import type {DatabaseAdapterFactory} from './DatabaseAdapterFactory';
 import type {DeviceInfo} from './DeviceInfo';
+import type {Display} from './Display';
 import type {DocumentPicker} from './DocumentPicker';
 import type {FileStorage} from './FileStorage';
 import type {FileTransfer} from './FileTransfer';
@@ -29,6 +30,7 @@ export interface PlatformAdapters {
   deviceInfo: DeviceInfo;
   secureStorage: SecureStorage;
   haptics: Haptics;
+  display: Display;
   systemContrast: SystemContrast;
   fileStorage: FileStorage;
   fileTransfer: FileTransfer;

@@ -37,6 +37,7 @@ export async function createFakeAdapters() {
       setItem: async (key, value) => secureItems.set(key, value),
     },
     haptics: {playSelection: jest.fn(), playSuccess: jest.fn()},
+    display: {setScanModeEnabled: jest.fn()},
     systemContrast: {subscribe: () => jest.fn()},
     fileStorage,
     fileTransfer: createFakeFileTransfer(fileStorage),

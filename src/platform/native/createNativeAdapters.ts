@@ -7,6 +7,7 @@ import {createNativeAudioPlayer} from './createNativeAudioPlayer';
 import {createNativeBilling} from './createNativeBilling';
 import {createNativeCrashReporter} from './createNativeCrashReporter';
 import {createNativeDatabaseAdapter} from './createNativeDatabaseAdapter';
+import {createNativeDisplay} from './createNativeDisplay';
 import {createNativeDocumentPicker} from './createNativeDocumentPicker';
 import {createNativeFileStorage} from './createNativeFileStorage';
 import {createNativeFileTransfer} from './createNativeFileTransfer';
@@ -35,6 +36,7 @@ export function createNativeAdapters({
     deviceInfo: getNativeDeviceInfo(),
     secureStorage: EncryptedStorage,
     haptics: createNativeHaptics(),
+    display: createNativeDisplay(),
     systemContrast: createNativeSystemContrast(),
     fileStorage: createNativeFileStorage(),
     fileTransfer: createNativeFileTransfer(),
