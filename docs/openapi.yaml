@@ -2025,6 +2025,14 @@ paths:
           required: false
         - schema:
             type: string
+            enum:
+              - dark
+              - light
+          in: query
+          name: theme
+          required: false
+        - schema:
+            type: string
           in: path
           name: token
           required: true
@@ -2069,6 +2077,10 @@ paths:
                         type:
                           - string
                           - 'null'
+                      isCancelled:
+                        type: boolean
+                        enum:
+                          - true
                       playlist:
                         type: array
                         items:
@@ -2120,6 +2132,37 @@ paths:
                       - message
                     additionalProperties: false
                   - type: string
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /s/{token}/:
+    get:
+      summary: Redirect a link with a trailing slash to the shared ticket
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: token
+          required: true
+      security: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema: {}
         default:
           description: Default Response
           content:

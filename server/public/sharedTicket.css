@@ -23,7 +23,7 @@
   src: url('fonts/JetBrainsMono-Bold.woff2');
 }
 
-/* The dark tokens of src/theme/colors.ts. */
+/* The tokens of src/theme/colors.ts. `light-dark()` would need iOS 17.5. */
 :root {
   color-scheme: dark;
   --background: #0b0e14;
@@ -32,7 +32,31 @@
   --text-subtle: #9ca3af;
   --outline: rgb(255 255 255 / 12%);
   --accent-text: #86a9f7;
-  --overlay: rgb(11 14 20 / 62%);
+  --error: #ff8a80;
+}
+
+:root[data-theme='light'] {
+  color-scheme: light;
+  --background: #edeef2;
+  --card: #fff;
+  --text: #111827;
+  --text-subtle: #565e6d;
+  --outline: rgb(0 0 0 / 11%);
+  --accent-text: #2b59c3;
+  --error: #b3261e;
+}
+
+@media (prefers-color-scheme: light) {
+  :root:not([data-theme]) {
+    color-scheme: light;
+    --background: #edeef2;
+    --card: #fff;
+    --text: #111827;
+    --text-subtle: #565e6d;
+    --outline: rgb(0 0 0 / 11%);
+    --accent-text: #2b59c3;
+    --error: #b3261e;
+  }
 }
 
 * {
@@ -100,18 +124,19 @@ li {
 }
 
 .ticket {
+  --text-subtle: var(--ink);
   overflow: hidden;
   border-radius: 24px;
-  background: var(--card);
+  background: var(--paper);
+  box-shadow: inset 0 0 0 1px var(--outline);
+  color: var(--ink);
 }
 
 .banner {
   position: relative;
   isolation: isolate;
-  display: flex;
-  flex-direction: column;
-  justify-content: space-between;
-  min-height: 270px;
+  height: 170px;
+  padding: 16px;
 }
 
 .banner > :is(svg, img),
@@ -125,37 +150,46 @@ li {
 }
 
 .badge {
-  align-self: flex-start;
-  margin: 16px 18px;
-  padding: 4px 10px;
-  border: 1px solid var(--outline);
+  display: inline-block;
+  padding: 5px 12px;
   border-radius: 999px;
-  background: var(--overlay);
+  background: var(--ink);
+  color: var(--paper);
+}
+
+.cancelled .banner > :is(svg, img) {
+  filter: grayscale(1);
+}
+
+.cancelled .badge {
+  background: #b3261e;
   color: white;
 }
 
+.cancelled dd {
+  text-decoration: line-through;
+}
+
+.notice {
+  margin-top: 12px;
+  padding: 12px 14px;
+  border: 1px solid;
+  border-radius: 12px;
+  color: var(--error);
+}
+
 .headline {
-  padding: 72px 18px 16px;
-  background: linear-gradient(
-    transparent,
-    var(--overlay) 80px,
-    rgb(11 14 20 / 72%)
-  );
+  padding: 12px 18px 14px;
 }
 
 .venue {
-  padding: 16px 18px 14px;
-}
-
-.venue dd {
-  font-size: 1rem;
-  font-weight: 800;
+  margin-top: 8px;
 }
 
 .perforation {
   position: relative;
   margin: 0 18px;
-  border-top: 2px dashed var(--outline);
+  border-top: 2px dashed rgb(0 0 0 / 25%);
 }
 
 .perforation::before,
@@ -256,23 +290,30 @@ li {
 }
 
 .lineup {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(10rem, 1fr));
+  gap: 10px;
 }
 
 .lineup li {
-  padding: 7px 14px;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 9px;
   border: 1px solid var(--outline);
-  border-radius: 18px;
+  border-radius: 16px;
   background: var(--card);
+  font-size: 0.875rem;
+  font-weight: 800;
 }
 
 .app-link {
   display: block;
   margin-top: 16px;
-  padding: 12px;
-  color: var(--accent-text);
+  padding: 15px;
+  border-radius: 16px;
+  background: #3d6bd9;
+  color: white;
   font-weight: 800;
   text-align: center;
   text-decoration: none;

@@ -15,6 +15,13 @@ export function useIsPremium(): boolean {
   return useAppSelector(state => state.session.account?.premium ?? false);
 }
 
+/** True once the user has signed in and left the onboarding. */
+export function useHasDiaryScreens(): boolean {
+  return useAppSelector(
+    ({session}) => session.token !== null && !session.isOnboarding,
+  );
+}
+
 export function useIsOnline(): boolean {
   return useAppSelector(state => state.sync.isOnline);
 }

@@ -11,6 +11,8 @@ export const sharedTicketParamsSchema = z.object({token: z.string()});
 export const sharedTicketQuerySchema = z.object({
   /** Present when the app's web view shows the page. */
   embedded: z.string().optional(),
+  /** Replaces the browser's colour scheme. */
+  theme: z.enum(['dark', 'light']).optional().catch(undefined),
 });
 
 /** Everything that a share link reveals. */
@@ -26,6 +28,8 @@ export const sharedTicketSchema = z.object({
   date: z.string(),
   /** `HH:mm` at the venue. */
   startTime: z.string().nullable(),
+  /** Present only for a cancelled concert. No other status is revealed. */
+  isCancelled: z.literal(true).optional(),
   playlist: z.array(
     z.object({
       title: z.string(),

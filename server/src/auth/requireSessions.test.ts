@@ -25,6 +25,7 @@ const PUBLIC_ROUTES = {
   'GET /music/link/{state}': 410,
   'POST /music/link/{state}': 400,
   'GET /s/{token}': 404,
+  'GET /s/{token}/': 308,
   'GET /s/{token}/artwork.jpg': 404,
 };
 

@@ -1,13 +1,17 @@
 import {format, parseISO} from 'date-fns';
 import {compact} from 'es-toolkit';
-import type {ArtworkShape} from '@stublight/domain/artwork/families';
 import {formatArtworkSvg} from '@stublight/domain/artwork/formatArtworkSvg';
-import {generateArtwork} from '@stublight/domain/artwork/generateArtwork';
+import {
+  generateArtwork,
+  getArtworkPalette,
+  type ArtworkSeed,
+} from '@stublight/domain/artwork/generateArtwork';
 import {
   hasKnownDay,
   parsePartialDate,
 } from '@stublight/domain/concerts/concertSchedule';
 import type {DatePrecision} from '@stublight/domain/records/recordTypes';
+import {getFestivalName} from '@stublight/domain/sharing/sharedTicketInput';
 import type {SharedTicket} from '@stublight/domain/sharing/sharingSchemas';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 import {renderTemplate} from '../http/renderTemplate';
@@ -15,7 +19,7 @@ import {convertSvgToJpeg} from './convertSvgToJpeg';
 
 const MAX_NAMED_ARTIST_COUNT = 2;
 const THUMBNAIL_SIZE = {width: 40, height: 40};
-const BANNER_SIZE = {width: 400, height: 310};
+const BANNER_SIZE = {width: 400, height: 190};
 const LINK_PREVIEW_SIZE = {width: 1200, height: 630};
 
 const DATE_FORMATS: Record<DatePrecision, string> = {
@@ -29,16 +33,19 @@ interface PageContext {
   pageUrl: string;
   token: string;
   isEmbedded: boolean;
+  theme: 'dark' | 'light' | undefined;
+  /** Permits the style element that holds the ticket's palette. */
+  styleNonce: string;
 }
 
-/** A title that is not the headliner's name is a festival's. */
-function generateTicketArtwork({
-  title,
-  artistNames,
-  date,
-}: SharedTicket): ArtworkShape[] {
-  const year = title === artistNames[0] ? undefined : getLocalYear(date);
-  return generateArtwork({name: title, year});
+function getTicketSeed(ticket: SharedTicket): ArtworkSeed {
+  const year =
+    getFestivalName(ticket) === null ? undefined : getLocalYear(ticket.date);
+  return {name: ticket.title, year};
+}
+
+function renderThumbnailSvg(name: string): string {
+  return formatArtworkSvg(generateArtwork({name}), THUMBNAIL_SIZE);
 }
 
 function formatOtherArtists(names: string[]): string {
@@ -84,23 +91,28 @@ export function renderTicketPage(
       ticket.tourName,
       formatOtherArtists(otherArtistNames),
     ]).join(' · '),
+    isCancelled: ticket.isCancelled,
+    palette: getArtworkPalette(getTicketSeed(ticket)),
     imageUrl: ticket.imageUrl,
-    artworkSvg: formatArtworkSvg(generateTicketArtwork(ticket), BANNER_SIZE),
+    artworkSvg: formatArtworkSvg(
+      generateArtwork(getTicketSeed(ticket)),
+      BANNER_SIZE,
+    ),
     venueText,
     dateValues,
     lineup:
-      otherArtistNames.length > MAX_NAMED_ARTIST_COUNT
-        ? ticket.artistNames
-        : [],
+      otherArtistNames.length === 0
+        ? []
+        : ticket.artistNames.map(name => ({
+            name,
+            artworkSvg: renderThumbnailSvg(name),
+          })),
     tracks: ticket.playlist.map(track => ({
       ...track,
-      artworkSvg: formatArtworkSvg(
-        generateArtwork({name: track.artistName}),
-        THUMBNAIL_SIZE,
-      ),
+      artworkSvg: renderThumbnailSvg(track.artistName),
     })),
     linkPreview: {
-      title: `${ticket.title} at ${ticket.venue.name}`,
+      title: `${ticket.isCancelled ? 'Cancelled: ' : ''}${ticket.title} at ${ticket.venue.name}`,
       description: `${dateValues.map(({value}) => value).join(' ')} · ${venueText}`,
       imageUrl: ticket.imageUrl ?? `${context.pageUrl}/artwork.jpg`,
     },
@@ -110,7 +122,7 @@ export function renderTicketPage(
 /** Link previews take no SVG. */
 export function renderArtworkJpeg(ticket: SharedTicket): Promise<Buffer> {
   const svg = formatArtworkSvg(
-    generateTicketArtwork(ticket),
+    generateArtwork(getTicketSeed(ticket)),
     LINK_PREVIEW_SIZE,
   );
   return convertSvgToJpeg(svg);

@@ -11,7 +11,7 @@ import {selectCanonicalRecords} from './selectCanonicalRecords';
 const TOKEN_PATTERN = /^[\w-]+$/;
 
 type SharedConcert = ConcertSchedule &
-  Pick<Concert, 'id' | 'venueId' | 'tourName' | 'festivalName'> & {
+  Pick<Concert, 'id' | 'venueId' | 'status' | 'tourName' | 'festivalName'> & {
     userId: string;
   };
 
@@ -21,7 +21,7 @@ async function selectSharedConcert(
 ): Promise<SharedConcert | undefined> {
   if (!TOKEN_PATTERN.test(token)) return undefined;
   const {rows} = await pool.query<SharedConcert>(
-    `select id, user_id as "userId", venue_id as "venueId", tour_name as "tourName",
+    `select id, status, user_id as "userId", venue_id as "venueId", tour_name as "tourName",
        festival_name as "festivalName", start_at as "startAt", end_at as "endAt", timezone,
        local_date as "localDate", date_precision as "datePrecision"
      from concerts where share_token = $1 and deleted_at is null`,
@@ -91,6 +91,7 @@ export async function selectSharedTicket(
     venue: {name: venue.name, city: venue.city},
     date,
     startTime,
+    ...(concert.status === 'cancelled' && {isCancelled: true}),
     playlist: await selectPlaylist(pool, concert),
   };
 }

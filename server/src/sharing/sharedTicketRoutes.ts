@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import fastifyStatic from '@fastify/static';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {z} from 'zod';
@@ -20,9 +21,11 @@ const NOT_SHARED_MESSAGE = 'This ticket is no longer shared.';
 const TICKET_HEADERS = {
   'cache-control': 'no-store',
   'x-robots-tag': 'noindex, nofollow',
-  'content-security-policy':
-    "default-src 'none'; style-src 'self'; font-src 'self'; img-src http: https:; base-uri 'none'; form-action 'none'; frame-ancestors 'self'",
 };
+
+function buildContentSecurityPolicy(styleNonce: string): string {
+  return `default-src 'none'; style-src 'self' 'nonce-${styleNonce}'; font-src 'self'; img-src http: https:; base-uri 'none'; form-action 'none'; frame-ancestors 'self'`;
+}
 
 function requireTicket(ticket: SharedTicket | undefined): SharedTicket {
   if (ticket === undefined)
@@ -74,20 +77,45 @@ export const sharedTicketRoutes: FastifyPluginAsyncZod = async server => {
         return requireTicket(ticket);
 
       reply.type('text/html; charset=utf-8');
+      const styleNonce = randomUUID();
+      reply.header(
+        'content-security-policy',
+        buildContentSecurityPolicy(styleNonce),
+      );
+      const {theme} = request.query;
       const isEmbedded = request.query.embedded !== undefined;
       if (ticket === undefined) {
         reply.status(404);
         return renderTemplate('sharing/notShared', {
           isEmbedded,
+          theme,
           title: NOT_SHARED_MESSAGE,
         });
       }
       return renderTicketPage(ticket, {
         isEmbedded,
+        theme,
+        styleNonce,
         token,
         pageUrl: buildShareUrl(server.config.PUBLIC_URL, token),
       });
     },
+  );
+
+  server.get(
+    '/s/:token/',
+    {
+      config: {isPublic: true},
+      schema: {
+        summary: 'Redirect a link with a trailing slash to the shared ticket',
+        params: sharedTicketParamsSchema,
+      },
+    },
+    // A relative location keeps the path prefix of a reverse proxy.
+    (request, reply) =>
+      reply
+        .headers(TICKET_HEADERS)
+        .redirect(`../${encodeURIComponent(request.params.token)}`, 308),
   );
 
   server.get(

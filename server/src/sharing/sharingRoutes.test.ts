@@ -333,3 +333,38 @@ describe('ticket page', () => {
     expect(response.statusCode).toBe(expectedStatus);
   });
 });
+
+test('the page of a cancelled concert says so, and admits nobody', async () => {
+  const {token} = await shareConcert({status: 'cancelled'});
+
+  const {body} = await getPage(token);
+
+  expect(body).toContain('This show was cancelled.');
+  expect(body).not.toContain('Admit one');
+});
+
+test('a ticket reveals neither a missed concert nor the doors time', async () => {
+  const {concert, token} = await shareConcert();
+  const expected = await getTicket(token);
+
+  await pushEdit('concerts', concert, {status: 'missed', doorsTime: '18:45'});
+
+  expect(await getTicket(token)).toEqual(expected);
+});
+
+test('a trailing slash redirects to the link', async () => {
+  const {url, token} = await shareConcert();
+
+  const {headers} = await getPage(`${token}/`);
+
+  expect(new URL(headers.location, `${url}/`).href).toBe(url);
+});
+
+test.each([
+  ['light', '<html lang="en" data-theme="light">'],
+  ['sepia', '<html lang="en">'],
+])('?theme=%s gives %s', async (theme, expected) => {
+  const {token} = await shareConcert();
+
+  expect((await getPage(`${token}?theme=${theme}`)).body).toContain(expected);
+});

@@ -7,7 +7,12 @@ import {
   CONCERT_CHILD_TABLES,
   TABLE_NAMES,
 } from '@stublight/domain/records/tables';
-import {selectCount, selectRecords, excludeDeleted} from '../selectRows';
+import {
+  excludeDeleted,
+  selectCount,
+  selectRecords,
+  toSqlList,
+} from '../selectRows';
 import {resolveConcerts} from './resolveConcerts';
 
 /** A queued child record of a concert counts as a change to that concert. */
@@ -79,4 +84,25 @@ export async function selectUnsyncedConcerts(
         and ${excludeDeleted('concerts')} order by startAt desc limit ${limit}`,
   );
   return resolveConcerts(database, records, nowMs);
+}
+
+/** True if a record that the shared ticket of `concert` shows has a queued change. */
+export async function hasUnsyncedTicket(
+  database: Database,
+  {id, venue, lineup}: ResolvedConcert,
+): Promise<boolean> {
+  const tables: TableName[] = [
+    'concerts',
+    'concert_artists',
+    'playlist_tracks',
+    'artists',
+    'venues',
+  ];
+  const ids = [id, venue.id, ...lineup.map(entry => entry.artist.id)];
+  const count = await selectCount(
+    database,
+    sql`with queued(id) as (${join(tables.map(buildQueuedIdsSql), ' union ')})
+        select count(*) as count from queued where id in ${toSqlList(ids)}`,
+  );
+  return count > 0;
 }

@@ -3,18 +3,28 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ErrorState, OfflineState} from '../../components/feedback/ErrorState';
 import {ListSkeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
-import {DarkScreen} from '../../components/layout/DarkScreen';
+import {Screen} from '../../components/layout/Screen';
 import {useApiUrl} from '../../http/ApiUrlContext';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ScreenProps} from '../../routes';
-import {useIsOnline} from '../../store/hooks';
+import {useHasDiaryScreens, useIsOnline} from '../../store/hooks';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII, SCREEN_GUTTER} from '../../theme/metrics';
+import {useTheme} from '../../theme/ThemeContext';
+import {AddToDiaryBar} from './components/AddToDiaryBar';
+import {useGetSharedTicketQuery} from './sharingApi';
 
-function TicketPage({token}: {token: string}): ReactElement {
+function TicketPage({
+  token,
+  onRetry,
+}: {
+  token: string;
+  onRetry?: () => void;
+}): ReactElement {
   const {t} = useTranslation('sharing');
   const styles = useStyles();
   const {WebView} = usePlatform();
+  const {isDark} = useTheme();
   const apiUrl = useApiUrl();
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -22,6 +32,7 @@ function TicketPage({token}: {token: string}): ReactElement {
   function retryLoad(): void {
     setIsLoaded(false);
     setHasFailed(false);
+    onRetry?.();
   }
 
   if (hasFailed)
@@ -29,7 +40,7 @@ function TicketPage({token}: {token: string}): ReactElement {
   return (
     <>
       <WebView
-        url={`${apiUrl}/s/${encodeURIComponent(token)}?embedded`}
+        url={`${apiUrl}/s/${encodeURIComponent(token)}?embedded&theme=${isDark ? 'dark' : 'light'}`}
         label={t('viewer.title')}
         onLoad={() => setIsLoaded(true)}
         onError={() => setHasFailed(true)}
@@ -51,14 +62,25 @@ export function SharedTicketScreen({
   const {t} = useTranslation('sharing');
   const isOnline = useIsOnline();
   const {token} = route.params;
+  const hasDiary = useHasDiaryScreens();
+  const {currentData: ticket, refetch} = useGetSharedTicketQuery(token, {
+    skip: !hasDiary,
+  });
   return (
-    <DarkScreen title={t('viewer.title')} backButton="close">
+    <Screen
+      title={t('viewer.title')}
+      backButton="close"
+      footer={ticket && <AddToDiaryBar ticket={ticket} />}>
       {isOnline ? (
-        <TicketPage key={token} token={token} />
+        <TicketPage
+          key={token}
+          token={token}
+          onRetry={hasDiary ? refetch : undefined}
+        />
       ) : (
         <OfflineState message={t('viewer.offline')} />
       )}
-    </DarkScreen>
+    </Screen>
   );
 }
 

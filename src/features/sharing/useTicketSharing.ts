@@ -1,10 +1,13 @@
+import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {View} from 'react-native';
+import {CodedError} from '@stublight/domain/CodedError';
 import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {hasUnsyncedTicket} from '../../database/queries/unsyncedQueries';
 import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {useFormatters} from '../../i18n/useFormatters';
 import {usePlatform} from '../../platform/PlatformContext';
@@ -26,6 +29,7 @@ export function useTicketSharing(
   const reportUnexpectedError = useErrorReporter();
   const {formatConcertDate} = useFormatters();
   const {shareSheet, viewCapture} = usePlatform();
+  const database = useDatabase();
   const syncNow = useSyncNow();
   const [createShareLink] = useCreateShareLinkMutation();
   const [state, setState] = useState<SharingState>({});
@@ -34,6 +38,11 @@ export function useTicketSharing(
   /** The first sync pushes the concert and its playlist, and the second pulls `shareToken`. */
   async function createLinkMessage(): Promise<string> {
     await syncNow();
+    if (await hasUnsyncedTicket(database, concert))
+      throw new CodedError(
+        'unsynced_changes',
+        `concertId ${concert.id} has queued changes`,
+      );
     const {url} = await createShareLink(concert.id).unwrap();
     syncNow();
     return t('message', {

@@ -2,6 +2,7 @@ import {compact} from 'es-toolkit';
 import type {ReactElement, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
 import {
   getArtworkSeed,
@@ -9,17 +10,17 @@ import {
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
-import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
+import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
+import {Perforation} from '../../../components/artwork/Perforation';
 import {formatConcertSubtitle} from '../../../components/concerts/formatConcertSubtitle';
-import {
-  TicketCard,
-  TicketValues,
-} from '../../../components/concerts/TicketCard';
+import {TicketValues} from '../../../components/concerts/TicketCard';
 import {AppText} from '../../../components/primitives/AppText';
-import {Icon} from '../../../components/primitives/Icon';
+import {Badge} from '../../../components/primitives/Badge';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {SCREEN_GUTTER} from '../../../theme/metrics';
+import {RADII, SCREEN_GUTTER} from '../../../theme/metrics';
+import {DarkThemeScope} from '../../../theme/ThemeContext';
+import {BrandMark} from '../BrandMark';
 
 interface ShareableTicketProps {
   concert: ResolvedConcert;
@@ -34,7 +35,8 @@ export function ShareableTicket({
   const {t} = useTranslation(['sharing', 'common']);
   const styles = useStyles();
   const {formatDate, formatConcertDate, formatStartTime} = useFormatters();
-  const title = getConcertTitle(concert);
+  const seed = getArtworkSeed(concert);
+  const palette = getArtworkPalette(seed);
   const subtitle = formatConcertSubtitle(concert);
   const startTime = formatStartTime(concert);
   const dateValues = compact([
@@ -48,42 +50,34 @@ export function ShareableTicket({
 
   return (
     <View ref={ref} collapsable={false} style={styles.canvas}>
-      <TicketCard
-        top={
-          <>
-            <ArtworkBanner
-              artwork={
-                <ArtistImage
-                  artist={{
-                    ...getArtworkSeed(concert),
-                    imageUrl: concert.headliner.imageUrl,
-                  }}
-                />
-              }
-              badge={t('admitOne')}
-              scrimOpacity={0.72}
-              style={styles.banner}>
-              <AppText variant="heading">{title}</AppText>
-              {subtitle !== '' && (
-                <AppText variant="bodyStrong">{subtitle}</AppText>
-              )}
-            </ArtworkBanner>
-            <View accessible style={styles.venue}>
-              <AppText variant="overline" color="textSubtle">
-                {t('venue')}
-              </AppText>
-              <AppText variant="cardTitle">
-                {compact([concert.venue.name, concert.venue.city]).join(', ')}
-              </AppText>
-            </View>
-          </>
-        }>
-        <TicketValues values={dateValues} />
-      </TicketCard>
-      <View style={styles.brand}>
-        <Icon name="ticket-confirmation" size={18} color="emphasis" />
-        <AppText variant="label">{t('common:appName')}</AppText>
+      <View style={styles.ticket}>
+        <View style={styles.artwork}>
+          <ArtistImage
+            artist={{...seed, imageUrl: concert.headliner.imageUrl}}
+          />
+          {concert.status === 'cancelled' ? (
+            <Badge tone="error" label={t('common:status.cancelled')} />
+          ) : (
+            <DarkThemeScope>
+              <Badge tone="overlay" label={t('admitOne')} />
+            </DarkThemeScope>
+          )}
+        </View>
+        <PaletteSurface palette={palette} fill="light" style={styles.part}>
+          <AppText variant="heading">{getConcertTitle(concert)}</AppText>
+          {subtitle !== '' && (
+            <AppText variant="bodyStrong">{subtitle}</AppText>
+          )}
+          <AppText variant="bodyStrong">
+            {compact([concert.venue.name, concert.venue.city]).join(', ')}
+          </AppText>
+        </PaletteSurface>
+        <Perforation lineColor={palette.primary} />
+        <PaletteSurface palette={palette} fill="light" style={styles.part}>
+          <TicketValues values={dateValues} />
+        </PaletteSurface>
       </View>
+      <BrandMark />
     </View>
   );
 }
@@ -95,12 +89,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 12,
     backgroundColor: colors.background,
   },
-  banner: {minHeight: 200},
-  venue: {gap: 4, paddingHorizontal: 18, paddingVertical: 14},
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-  },
+  ticket: {overflow: 'hidden', borderRadius: RADII.ticket},
+  artwork: {height: 170, padding: 16},
+  part: {paddingHorizontal: 18, paddingVertical: 14},
 }));
