@@ -2,10 +2,22 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
+import type {ShelfName} from '@stublight/domain/recommendations/shelves';
 import type {PickedFile} from './platform/PickedFile';
 
 export type PremiumFeature =
   'extraction' | 'chat' | 'bios' | 'recommendations' | 'yearStats' | 'import';
+
+export type RankingKind =
+  | 'artists'
+  | 'newArtists'
+  | 'venues'
+  | 'cities'
+  | 'countries'
+  | 'festivals'
+  | 'tours'
+  | 'songs'
+  | 'companions';
 
 /** The prefilled values of a concert that is not saved yet. */
 export interface ConcertDraft {
@@ -36,13 +48,14 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddConcert: {draft?: ConcertDraft} | undefined;
-  EditConcert: {concertId: string; section?: 'notes'};
+  EditConcert: {concertId: string; section?: 'notes' | 'doorsTime'};
   ConcertDetail: {concertId: string};
   /** Resolves a deep link: the concert that matches `name`, or the next concert. */
   ConcertLookup: {name?: string} | undefined;
   SetlistEditor: {concertId: string; artistId?: string};
   Attachments: {concertId: string};
   AttachmentViewer: {concertId: string; attachmentId: string};
+  MorningAfter: {concertId: string};
   ShareConcert: {concertId: string};
   Playlist: {concertId: string};
 
@@ -55,7 +68,11 @@ export type RootStackParamList = {
   VenueLocation: {venueId: string};
   MergeVenue: {venueId: string};
   UnlocatedVenues: undefined;
+  /** A null `year` stands for all years. */
+  Ranking: {kind: RankingKind; year: number | null};
+  Calendar: undefined;
   YearInReview: {year: number};
+  Shelf: {shelfName: ShelfName};
   Album: {albumId: string};
 
   Describe: undefined;
@@ -79,6 +96,14 @@ export type RootStackParamList = {
   About: undefined;
   Privacy: undefined;
 };
+
+/** A route with its params, as `navigate` takes them. */
+export type RouteLink = {
+  [Name in keyof RootStackParamList]: {
+    name: Name;
+    params: RootStackParamList[Name];
+  };
+}[keyof RootStackParamList];
 
 export type ScreenProps<Route extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Route>;

@@ -4,7 +4,7 @@ import type {Concert} from '../records/recordTypes';
 /** One artist in the lineup of one attended concert. */
 export interface Appearance extends Pick<
   Concert,
-  'startAt' | 'rating' | 'favourite' | 'festivalName'
+  'startAt' | 'localDate' | 'rating' | 'favourite' | 'festivalName'
 > {
   artistId: string;
   isHeadliner: boolean;
@@ -20,7 +20,7 @@ const FAVOURITE_WEIGHT = 1.5;
 const FESTIVAL_WEIGHT = 0.5;
 const RECENCY_HALF_LIFE_MS = 5 * daysInYear * millisecondsInDay;
 
-function calculateAppearanceWeight(
+export function calculateAppearanceWeight(
   {rating, favourite, festivalName, startAt}: Appearance,
   nowMs: number,
 ): number {

@@ -2,6 +2,11 @@ import {range} from 'es-toolkit';
 import {recommendArtists} from './recommendArtists';
 
 const NOW_MS = Date.parse('2025-01-01T00:00Z');
+const OLD_HEADLINE_SET = {
+  isHeadliner: true,
+  localDate: '2019-06-19',
+  startAt: Date.parse('2019-06-19T20:00Z'),
+};
 
 function buildAppearance(overrides) {
   return {
@@ -10,6 +15,7 @@ function buildAppearance(overrides) {
     wasSeen: true,
     headlinerName: 'IDLES',
     startAt: Date.parse('2024-01-01T20:00Z'),
+    localDate: '2024-01-01',
     rating: 0,
     favourite: false,
     festivalName: null,
@@ -54,7 +60,7 @@ test('recommends nobody from a one-star concert', () => {
   expect(getArtistIds([{rating: 1}])).toEqual([]);
 });
 
-test('returns at most 30 artists', () => {
+test('puts at most 30 artists on a shelf', () => {
   expect(
     getArtistIds(range(40).map(index => ({artistId: `a${index}`}))),
   ).toHaveLength(30);
@@ -63,10 +69,7 @@ test('returns at most 30 artists', () => {
 test.each([
   [{kind: 'openedFor', name: 'IDLES'}, [{}]],
   [{kind: 'oftenBilledWith', name: 'IDLES'}, [{headlinerName: 'Pulp'}, {}, {}]],
-  [
-    {kind: 'openedTopRated', count: 2},
-    [{rating: 5}, {rating: 5, headlinerName: 'Pulp'}],
-  ],
+  [{kind: 'lastSeen', year: 2019}, [OLD_HEADLINE_SET, OLD_HEADLINE_SET]],
   [{kind: 'seenAtFestival', name: 'Green Man'}, [{festivalName: 'Green Man'}]],
   [
     {kind: 'missedAtFestival', name: 'Green Man'},
@@ -84,4 +87,30 @@ test('ranks an artist similar to two seeds above one similar to a single seed', 
   ];
 
   expect(getArtistIds([], {seedArtists})).toEqual(['shared', 'single']);
+});
+
+test.each([
+  ['unseen', 0, [{wasSeen: false}]],
+  ['support', 2, [{}, {festivalName: 'Green Man'}, {wasSeen: false}]],
+  ['festival', 1, [{festivalName: 'Green Man'}, {wasSeen: false}]],
+  ['lapsed', 1, [{...OLD_HEADLINE_SET, rating: 5}]],
+])(
+  'assigns the shelf %s with a seenCount of %i',
+  (shelfName, seenCount, appearances) => {
+    expect(getRecommendations(appearances)).toMatchObject([
+      {shelfName, seenCount},
+    ]);
+  },
+);
+
+test('never calls a similar artist new who was seen', () => {
+  const seedArtists = [{name: 'Pulp', weight: 99, similarArtistIds: ['a']}];
+
+  expect(getRecommendations([{}], {seedArtists})).toMatchObject([
+    {shelfName: 'support', reason: {kind: 'openedFor'}},
+  ]);
+});
+
+test('does not call a headliner lapsed who lately played support', () => {
+  expect(getArtistIds([OLD_HEADLINE_SET, OLD_HEADLINE_SET, {}])).toEqual([]);
 });

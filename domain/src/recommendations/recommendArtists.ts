@@ -1,9 +1,6 @@
-import {groupBy} from 'es-toolkit';
-import {sumWeightsByArtistId, type Appearance} from './appearances';
-import {
-  explainAppearances,
-  type RecommendationReason,
-} from './recommendationReason';
+import {groupBy, sumBy} from 'es-toolkit';
+import {calculateAppearanceWeight, type Appearance} from './appearances';
+import {assignShelf, SHELF_NAMES, type ShelfAssignment} from './shelves';
 
 /** An artist whom the user likes, with the catalogue's similar artists. */
 export interface SeedArtist {
@@ -17,17 +14,15 @@ export interface SeedArtist {
 interface RecommendationSources {
   appearances: Appearance[];
   seedArtists: SeedArtist[];
-  /** Left out, as are the artists whom the user has seen as headliners. */
   excludedArtistIds: string[];
 }
 
-interface ScoredArtist {
+interface ScoredArtist extends ShelfAssignment {
   artistId: string;
   score: number;
-  reason: RecommendationReason;
 }
 
-const MAX_RECOMMENDATION_COUNT = 30;
+const MAX_SHELF_LENGTH = 30;
 
 /** Sums each similar artist's score over the seeds. Its reason names the first seed that lists it. */
 function scoreSimilarArtists(
@@ -39,6 +34,8 @@ function scoreSimilarArtists(
       const previous = scoredArtists.get(artistId);
       scoredArtists.set(artistId, {
         artistId,
+        shelfName: 'unseen',
+        seenCount: 0,
         // The square root keeps one much-seen artist from filling the list.
         score: (previous?.score ?? 0) + Math.sqrt(weight) / (index + 2),
         reason: previous?.reason ?? {kind: 'similarTo', name},
@@ -48,43 +45,36 @@ function scoreSimilarArtists(
   return scoredArtists;
 }
 
-/** Returns the best first. Each reason comes from the source that gave most of the score. */
+/** Returns the artists shelf by shelf, the best of each first. The diary decides an artist's shelf and reason before the catalogue does. */
 export function recommendArtists(
   {appearances, seedArtists, excludedArtistIds}: RecommendationSources,
   nowMs: number,
 ): ScoredArtist[] {
-  const excludedIds = new Set(excludedArtistIds);
-  for (const {artistId, isHeadliner, wasSeen} of appearances) {
-    if (isHeadliner && wasSeen) excludedIds.add(artistId);
+  const scoredArtists = scoreSimilarArtists(seedArtists);
+  const appearancesByArtistId = groupBy(appearances, ({artistId}) => artistId);
+  for (const [artistId, artistAppearances] of Object.entries(
+    appearancesByArtistId,
+  )) {
+    const assignment = assignShelf(artistAppearances, nowMs);
+    if (assignment === undefined) {
+      scoredArtists.delete(artistId);
+      continue;
+    }
+    const score =
+      (scoredArtists.get(artistId)?.score ?? 0) +
+      sumBy(artistAppearances, appearance =>
+        calculateAppearanceWeight(appearance, nowMs),
+      );
+    scoredArtists.set(artistId, {...assignment, artistId, score});
   }
-  const candidateAppearances = appearances.filter(
-    ({artistId}) => !excludedIds.has(artistId),
-  );
-  const appearancesByArtistId = groupBy(
-    candidateAppearances,
-    ({artistId}) => artistId,
-  );
-  const lineupScores = sumWeightsByArtistId(candidateAppearances, nowMs);
-  const similarArtists = scoreSimilarArtists(seedArtists);
+  for (const artistId of excludedArtistIds) scoredArtists.delete(artistId);
 
-  const getLineupScore = (artistId: string): number =>
-    lineupScores.get(artistId) ?? 0;
-  const getSimilarityScore = (artistId: string): number =>
-    similarArtists.get(artistId)?.score ?? 0;
-
-  return [...new Set([...lineupScores.keys(), ...similarArtists.keys()])]
-    .map(artistId => ({
-      artistId,
-      score: getLineupScore(artistId) + getSimilarityScore(artistId),
-    }))
-    .filter(({artistId, score}) => score > 0 && !excludedIds.has(artistId))
-    .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_RECOMMENDATION_COUNT)
-    .flatMap(({artistId, score}) => {
-      const reason =
-        getSimilarityScore(artistId) > getLineupScore(artistId)
-          ? similarArtists.get(artistId)?.reason
-          : explainAppearances(appearancesByArtistId[artistId] ?? []);
-      return reason ? {artistId, score, reason} : [];
-    });
+  const rankedArtists = [...scoredArtists.values()]
+    .filter(({score}) => score > 0)
+    .sort((first, second) => second.score - first.score);
+  return SHELF_NAMES.flatMap(name =>
+    rankedArtists
+      .filter(({shelfName}) => shelfName === name)
+      .slice(0, MAX_SHELF_LENGTH),
+  );
 }

@@ -1,5 +1,7 @@
+import {countBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SHELF_NAMES} from '@stublight/domain/recommendations/shelves';
 import {PremiumPrompt} from '../../../components/feedback/PremiumPrompt';
 import {CardList} from '../../../components/lists/CardList';
 import {RowCard} from '../../../components/lists/RowCard';
@@ -7,30 +9,35 @@ import {IconTile} from '../../../components/primitives/IconTile';
 import {formatReason} from '../formatReason';
 import type {Recommendation} from '../queries/selectRecommendations';
 
-const PREVIEW_COUNT = 4;
-
-/** Shows a free user the reasons of their own recommendations, without the artists. */
+/** Shows a free user their own shelves, each with its first reason and without the artists. */
 export function LockedRecommendations({
   recommendations,
 }: {
   recommendations: Recommendation[];
 }): ReactElement {
-  const {t} = useTranslation('discover', {keyPrefix: 'locked'});
+  const {t} = useTranslation('discover');
+  const counts = countBy(recommendations, ({shelfName}) => shelfName);
+  const topRecommendations = SHELF_NAMES.flatMap(
+    name => recommendations.find(({shelfName}) => shelfName === name) ?? [],
+  );
   return (
     <CardList
-      data={recommendations.slice(0, PREVIEW_COUNT)}
-      keyExtractor={({artistId}) => artistId}
+      data={topRecommendations}
+      keyExtractor={({shelfName}) => shelfName}
       ListHeaderComponent={
         <PremiumPrompt
           feature="recommendations"
-          title={t('title', {count: recommendations.length})}
-          message={t('message')}
+          title={t('locked.title', {count: recommendations.length})}
+          message={t('locked.message')}
         />
       }
-      renderItem={({item, index}) => (
+      renderItem={({item: {shelfName, reason}}) => (
         <RowCard
-          title={t('pick', {rank: index + 1})}
-          subtitle={formatReason(item.reason)}
+          title={t(`shelves.${shelfName}.title`)}
+          subtitle={t('locked.shelf', {
+            count: counts[shelfName],
+            reason: formatReason(reason),
+          })}
           leading={<IconTile icon="lock-outline" size={56} />}
         />
       )}

@@ -1,17 +1,19 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {SHELF_NAMES} from '@stublight/domain/recommendations/shelves';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {SkeletonBlock} from '../../../components/feedback/Skeleton';
-import {CardList, CardListSkeleton} from '../../../components/lists/CardList';
+import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
-import {RADII} from '../../../theme/metrics';
+import {RADII, SCREEN_GUTTER} from '../../../theme/metrics';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {useRecommendationFeed} from '../useRecommendationFeed';
 import {LockedRecommendations} from './LockedRecommendations';
-import {RecommendationRow} from './RecommendationRow';
-import {TopRecommendation} from './TopRecommendation';
+import {Shelf} from './Shelf';
+
+const SKELETON_CARD_HEIGHTS = [190, 150, 110];
 
 export function Recommendations(): ReactElement {
   const {t} = useTranslation('discover');
@@ -26,9 +28,16 @@ export function Recommendations(): ReactElement {
     (isFirstSync && feed.recommendations.length === 0)
   ) {
     return (
-      <CardListSkeleton>
-        <SkeletonBlock height={196} borderRadius={RADII.ticket} />
-      </CardListSkeleton>
+      <View style={styles.content}>
+        <Skeleton>
+          {SKELETON_CARD_HEIGHTS.map(height => (
+            <Fragment key={height}>
+              <SkeletonBlock width="50%" height={22} />
+              <SkeletonBlock height={height} borderRadius={RADII.card} />
+            </Fragment>
+          ))}
+        </Skeleton>
+      </View>
     );
   }
   const {recommendations, dismissedArtistIds} = feed;
@@ -36,17 +45,17 @@ export function Recommendations(): ReactElement {
     return <LockedRecommendations recommendations={recommendations} />;
 
   return (
-    <CardList
-      data={recommendations}
-      keyExtractor={({artistId}) => artistId}
-      renderItem={({item, index}) =>
-        index === 0 ? (
-          <TopRecommendation {...item} />
-        ) : (
-          <RecommendationRow {...item} />
-        )
-      }
-      ListEmptyComponent={
+    <ScrollView contentContainerStyle={styles.content}>
+      {SHELF_NAMES.map(name => (
+        <Shelf
+          key={name}
+          shelfName={name}
+          recommendations={recommendations.filter(
+            ({shelfName}) => shelfName === name,
+          )}
+        />
+      ))}
+      {recommendations.length === 0 && (
         <EmptyState
           icon="compass-outline"
           title={t('empty.title')}
@@ -57,16 +66,23 @@ export function Recommendations(): ReactElement {
             onPress: () => navigation.navigate('AddConcert'),
           }}
         />
-      }
-      ListFooterComponent={
-        dismissedArtistIds.length > 0 ? (
-          <Button
-            variant="text"
-            label={t('restoreDismissed', {count: dismissedArtistIds.length})}
-            onPress={() => restoreArtists(dismissedArtistIds)}
-          />
-        ) : null
-      }
-    />
+      )}
+      {dismissedArtistIds.length > 0 && (
+        <Button
+          variant="text"
+          label={t('restoreDismissed', {count: dismissedArtistIds.length})}
+          onPress={() => restoreArtists(dismissedArtistIds)}
+        />
+      )}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: 24,
+  },
+});

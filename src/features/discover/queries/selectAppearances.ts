@@ -7,7 +7,7 @@ import {selectRows} from '../../../database/selectRows';
 
 interface AppearanceRow extends Pick<
   Appearance,
-  'artistId' | 'startAt' | 'rating' | 'festivalName'
+  'artistId' | 'startAt' | 'localDate' | 'rating' | 'festivalName'
 > {
   concertRowId: number;
   artistName: string;
@@ -25,7 +25,7 @@ export async function selectAppearances(
     database,
     sql`select concerts.rowid as concertRowId, artists.id as artistId, artists.name as artistName,
           max(lineup.role = 'headliner') as isHeadliner, max(lineup.wasSeen) as wasSeen,
-          startAt, rating, favourite, festivalName
+          startAt, localDate, rating, favourite, festivalName
         from concerts
         join ${LINEUP_SQL} lineup on lineup.concertId = concerts.id
         join artists on artists.id = lineup.artistId
@@ -44,6 +44,7 @@ export async function selectAppearances(
       wasSeen: row.wasSeen === 1,
       headlinerName: headlinerRow.artistName,
       startAt: row.startAt,
+      localDate: row.localDate,
       rating: row.rating,
       favourite: row.favourite === 1,
       festivalName: row.festivalName,

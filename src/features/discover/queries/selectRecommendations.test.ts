@@ -16,7 +16,10 @@ const SIMILAR_TO_IDLES = {1: {artists: [SHAME]}};
 let database;
 let concertId;
 
+afterEach(() => vi.useRealTimers());
+
 beforeEach(async () => {
+  vi.setSystemTime('2025-01-01T12:00Z');
   database = await createMemoryDatabase();
   [concertId] = await addConcerts(database, {
     lineup: buildLineup([{name: 'IDLES', catalogId: '1'}, {name: 'Sprints'}]),
@@ -40,8 +43,8 @@ test('recommends a support artist and a similar artist, each with its reason', a
   );
 
   expect(feed.recommendations).toMatchObject([
-    {artist: {name: 'Sprints'}, reason: {kind: 'openedFor', name: 'IDLES'}},
     {artist: {name: 'Shame'}, reason: {kind: 'similarTo', name: 'IDLES'}},
+    {artist: {name: 'Sprints'}, reason: {kind: 'openedFor', name: 'IDLES'}},
   ]);
 });
 
@@ -84,10 +87,10 @@ test('leaves out a support artist who is merged into a seen headliner', async ()
 
 test('counts two merged artists of one lineup as one appearance', async () => {
   await addConcerts(database, {
-    artists: ['Pulp', 'Wet Leg', 'Wetleg'],
+    artists: ['Pulp', 'Wet Leg', 'Wet Legs'],
     rating: 5,
   });
-  await mergeByName(database, 'artists', 'Wetleg', 'Wet Leg');
+  await mergeByName(database, 'artists', 'Wet Legs', 'Wet Leg');
 
   const feed = await selectRecommendations(database, {}, Date.now());
 

@@ -8,24 +8,23 @@ import {
   type Appearance,
 } from '@stublight/domain/recommendations/appearances';
 import {recommendArtists} from '@stublight/domain/recommendations/recommendArtists';
-import type {RecommendationReason} from '@stublight/domain/recommendations/recommendationReason';
+import type {ShelfAssignment} from '@stublight/domain/recommendations/shelves';
 import {loadArtistResolver} from '../../../database/mutations/artistResolver';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {LINEUP_SQL} from '../../../database/queries/lineupSql';
 import {buildAliasesSql} from '../../../database/queries/mergeSql';
 import {ARTIST_SUMMARY_COLUMNS} from '../../../database/queries/summaryColumns';
 import {
+  excludeDeleted,
   selectRows,
   toSqlList,
-  excludeDeleted,
 } from '../../../database/selectRows';
 import {selectAppearances} from './selectAppearances';
 
-export interface Recommendation {
+export interface Recommendation extends ShelfAssignment {
   /** The id that `artist` has, or would get if it were saved. */
   artistId: string;
   artist: ArtistInput;
-  reason: RecommendationReason;
 }
 
 export interface RecommendationFeed {
@@ -157,10 +156,12 @@ export async function selectRecommendations(
     ...keyBy(storedArtists, artist => artist.id),
   };
   return {
-    recommendations: scoredArtists.flatMap(({artistId, reason}) => {
-      const artist = artistsById[artistId];
-      return artist ? {artistId, artist, reason} : [];
-    }),
+    recommendations: scoredArtists.flatMap(
+      ({artistId, shelfName, reason, seenCount}) => {
+        const artist = artistsById[artistId];
+        return artist ? {artistId, artist, shelfName, reason, seenCount} : [];
+      },
+    ),
     seedCatalogIds: seedArtists.map(seed => seed.catalogId),
     dismissedArtistIds: dismissedArtists.map(artist => artist.id),
   };
