@@ -33,6 +33,8 @@ export interface ConcertFilter {
   festivalName?: string;
   tourName?: string;
   hasPhotos?: boolean;
+  /** Has a price in this currency. */
+  currency?: string;
   importJobId?: string;
   /** Selects the soft-deleted concerts in place of the others. */
   isDeleted?: boolean;

@@ -1,4 +1,3 @@
-import {test} from '../../../test/e2e/support/fixtures';
 import {findLongestGap, findLongestStreak} from './dateSpans';
 
 test('finds the longest gap between two concerts', () => {

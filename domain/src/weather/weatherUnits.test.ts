@@ -1,4 +1,4 @@
-import {convertTemperature, convertWindSpeed} from './weatherUnits';
+import {convertDistance, convertTemperature} from './weatherUnits';
 
 test.each([
   [20.4, 'metric', 20],
@@ -10,5 +10,5 @@ test.each([
 });
 
 test('converts a wind speed to miles per hour', () => {
-  expect(convertWindSpeed(100, 'imperial')).toBe(62);
+  expect(convertDistance(100, 'imperial')).toBe(62);
 });

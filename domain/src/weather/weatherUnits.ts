@@ -9,9 +9,9 @@ export function convertTemperature(celsius: number, units: Units): number {
   return degrees === 0 ? 0 : degrees;
 }
 
-/** Returns whole kilometres or miles per hour. */
-export function convertWindSpeed(speedKph: number, units: Units): number {
+/** Returns whole kilometres or miles, which also converts a speed per hour. */
+export function convertDistance(kilometers: number, units: Units): number {
   return Math.round(
-    units === 'metric' ? speedKph : speedKph / KILOMETERS_PER_MILE,
+    units === 'metric' ? kilometers : kilometers / KILOMETERS_PER_MILE,
   );
 }

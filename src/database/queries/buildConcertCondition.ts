@@ -121,6 +121,8 @@ const CONDITION_BUILDERS: ConditionBuilders = {
   tourName: name => sql`concerts.tourKey = ${toNameKey(name)}`,
   hasPhotos: hasPhotos =>
     sql`(concerts.id in (select concertId from attachments where ${excludeDeleted('attachments')} and kind = 'photo')) = ${Number(hasPhotos)}`,
+  currency: currency =>
+    sql`concerts.currency = ${currency} and concerts.priceMinorUnits is not null`,
   importJobId: id => sql`concerts.importJobId = ${id}`,
   isDeleted: isDeleted =>
     isDeleted

@@ -9,11 +9,12 @@ import {
   rankCities,
   rankCountries,
   rankNames,
+  type CityCount,
   type Counted,
   type NameCount,
-  type CityCount,
 } from '@stublight/domain/stats/rankings';
 import {selectRows} from '../selectRows';
+import {ARTIST_RANK_COLUMNS, ARTIST_RANK_ORDER} from './artistRankSql';
 import {buildConcertCondition} from './buildConcertCondition';
 import {LINEUP_SQL} from './lineupSql';
 import {buildAliasesSql} from './mergeSql';
@@ -47,13 +48,13 @@ export function selectTopArtistPage(
 ): Promise<Page<Counted<ArtistSummary>>> {
   return selectPage(
     database,
-    sql`select ${ARTIST_SUMMARY_COLUMNS}, normalizedName, concertCount
+    sql`select ${ARTIST_SUMMARY_COLUMNS}, normalizedName, concertCount, headlinerCount, totalRating, minPosition
         from (
-          select lineup.artistId as artistId, count(distinct concerts.rowid) as concertCount
+          select ${ARTIST_RANK_COLUMNS}
           ${buildSeenLineupSql(filter, nowMs)}
           group by lineup.artistId
         ) join artists on artists.id = artistId`,
-    sql`concertCount desc, normalizedName`,
+    ARTIST_RANK_ORDER,
     {offset: 0, limit},
   );
 }
@@ -64,7 +65,7 @@ export async function selectTopArtists(
   return (await selectTopArtistPage(...parameters)).items;
 }
 
-/** Returns every venue of the matching concerts. */
+/** Returns every venue of the matching concerts. A tie goes to the better ratings. */
 export function selectTopVenues(
   database: Database,
   filter: ConcertFilter,
@@ -74,12 +75,12 @@ export function selectTopVenues(
     database,
     sql`select ${VENUE_SUMMARY_COLUMNS}, sum(visitCount) as concertCount
         from (
-          select venueId, count(*) as visitCount from concerts
+          select venueId, count(*) as visitCount, total(rating) as totalRating from concerts
           where ${buildConcertCondition(filter, nowMs)} group by venueId
         ) visits
         left join ${buildAliasesSql('venues')} alias on alias.id = venueId
         join venues on venues.id = coalesce(alias.canonicalId, venueId)
-        group by venues.id order by concertCount desc, normalizedName`,
+        group by venues.id order by concertCount desc, sum(totalRating) desc, normalizedName`,
   );
 }
 

@@ -82,6 +82,7 @@ const LABEL_FORMATTERS: {
   festivalName: name => name,
   tourName: name => name,
   hasPhotos: hasPhotos => (hasPhotos ? t('hasPhotos') : t('noPhotos')),
+  currency: currency => currency,
   importJobId: () => t('imported'),
   isDeleted: isDeleted => (isDeleted ? t('deleted') : t('notDeleted')),
 };

@@ -5,40 +5,33 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {Chip} from '../../components/primitives/Chip';
 import {ChipRow} from '../../components/primitives/ChipRow';
-import {IconButton} from '../../components/primitives/IconButton';
-import {useAppNavigation} from '../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
+import {useIsPremium} from '../../store/hooks';
 import {SCREEN_GUTTER} from '../../theme/metrics';
+import {SharePassportButton} from './components/SharePassportButton';
 import {StatsContent} from './components/StatsContent';
-import {selectStats} from './queries/selectStats';
+import {selectStatsOverview} from './queries/selectStatsOverview';
 
 export function StatsScreen(): ReactElement {
   const {t} = useTranslation('stats');
-  const navigation = useAppNavigation();
+  const isPremium = useIsPremium();
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
-  const stats = useTimeDependentQuery(selectStats, selectedYear);
+  const overview = useTimeDependentQuery(selectStatsOverview, selectedYear);
   const years = compact(
-    stats?.yearCounts.map(count => count.period) ?? [],
+    overview?.yearCounts.map(count => count.period) ?? [],
   ).reverse();
   // An edit or a deletion can remove the last concert of `selectedYear`.
   if (selectedYear !== null && !years.includes(selectedYear))
     setSelectedYear(null);
-  const reviewYear = selectedYear ?? years[0];
+  const hasPassport =
+    years.length > 0 && (isPremium || overview?.year === null);
 
   return (
     <>
       <TabHeader title={t('title')}>
-        {reviewYear !== undefined && (
-          <IconButton
-            icon="export-variant"
-            label={t('review.title')}
-            onPress={() =>
-              navigation.navigate('YearInReview', {year: reviewYear})
-            }
-          />
-        )}
+        {overview && hasPassport && <SharePassportButton overview={overview} />}
       </TabHeader>
-      {reviewYear !== undefined && (
+      {years.length > 0 && (
         <View style={styles.years}>
           <ChipRow>
             {[null, ...years].map(year => (
@@ -54,7 +47,7 @@ export function StatsScreen(): ReactElement {
         </View>
       )}
       <ScrollView contentContainerStyle={styles.content}>
-        <StatsContent stats={stats} />
+        <StatsContent overview={overview} />
       </ScrollView>
     </>
   );

@@ -1,18 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import type {Stats} from './queries/selectStats';
+import {buildStatsFilter} from './statsFilters';
 
-/** Returns a function that opens Search on the counted concerts that also match `filter`. */
-export function useOpenConcerts({
-  year,
-  filter: statsFilter,
-}: Stats): (filter: ConcertFilter, label: string) => void {
+/** Returns a function that opens Search on the counted concerts of `year` that also match `filter`. */
+export function useOpenConcerts(
+  year: number | null,
+): (filter: ConcertFilter, label: string) => void {
   const {t} = useTranslation('stats');
   const navigation = useAppNavigation();
   return (filter, label) =>
     navigation.navigate('Search', {
-      filter: {...statsFilter, ...filter},
+      filter: {...buildStatsFilter(year), ...filter},
       filterLabel: year === null ? label : t('labelInYear', {label, year}),
     });
 }

@@ -18,9 +18,16 @@ const MAX_RADIUS = 7;
 interface ChartBarProps {
   bar: BarChartRenderBarProps<{shortName: string}>['bar'];
   isMaximum: boolean;
+  isCountShown: boolean;
+  isNameShown: boolean;
 }
 
-export function ChartBar({bar, isMaximum}: ChartBarProps): ReactElement {
+export function ChartBar({
+  bar,
+  isMaximum,
+  isCountShown,
+  isNameShown,
+}: ChartBarProps): ReactElement {
   const {colors} = useTheme();
   const {x, width, baselineY, value} = bar;
   const targetHeight = Math.max(MIN_HEIGHT, bar.height);
@@ -34,7 +41,7 @@ export function ChartBar({bar, isMaximum}: ChartBarProps): ReactElement {
     [height, targetHeight],
   );
 
-  const fill = isMaximum ? colors.emphasis : colors.accent;
+  const fill = isMaximum ? colors.emphasisFill : colors.accent;
   const labelProps = {
     x: x + width / 2,
     textAnchor: 'middle',
@@ -51,14 +58,16 @@ export function ChartBar({bar, isMaximum}: ChartBarProps): ReactElement {
         fill={value === 0 ? colors.outline : fill}
         animatedProps={animatedProps}
       />
-      {value > 0 && (
+      {isCountShown && value > 0 && (
         <SvgText {...labelProps} y={baselineY - targetHeight - 6}>
           {value}
         </SvgText>
       )}
-      <SvgText {...labelProps} y={baselineY + 18}>
-        {bar.raw?.shortName}
-      </SvgText>
+      {isNameShown && (
+        <SvgText {...labelProps} y={baselineY + 18}>
+          {bar.raw?.shortName}
+        </SvgText>
+      )}
     </G>
   );
 }

@@ -1,66 +1,48 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
 import {CHART_HEIGHT, CountChart, type CountBar} from './CountChart';
 import {TitledCard} from './TitledCard';
-
-const MIN_SCROLLING_BAR_WIDTH = 29;
 
 interface ChartCardProps {
   title: string;
   bars: CountBar[];
   footnote?: string;
-  /** Keeps many bars wide, and starts at the last one. */
-  isScrollable?: boolean;
+  /** Opens the bars as a list. It replaces their buttons when they are too narrow to press. */
+  onOpenList?: () => void;
 }
 
 export function ChartCard({
   title,
   bars,
   footnote,
-  isScrollable = false,
+  onOpenList,
 }: ChartCardProps): ReactElement {
   const {t} = useTranslation('stats', {keyPrefix: 'charts'});
-  const scrollRef = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const [width, setWidth] = useState(0);
   const maxCount = Math.max(...bars.map(bar => bar.count));
   const tallestBars = bars.filter(bar => bar.count === maxCount);
   const busiestName =
     tallestBars.length === 1 ? tallestBars[0]?.name : undefined;
-  const width = Math.max(
-    viewportWidth,
-    isScrollable ? bars.length * MIN_SCROLLING_BAR_WIDTH : 0,
-  );
-
-  function scrollToLastBar(): void {
-    scrollRef.current?.scrollToEnd({animated: false});
-  }
 
   return (
     <TitledCard
       title={title}
       caption={busiestName && t('busiest', {name: busiestName})}>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        scrollEnabled={isScrollable}
-        showsHorizontalScrollIndicator={false}
-        onLayout={event => {
-          setViewportWidth(event.nativeEvent.layout.width);
-          scrollToLastBar();
-        }}
-        onContentSizeChange={scrollToLastBar}
+      <View
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={styles.viewport}>
-        {viewportWidth > 0 && (
+        {width > 0 && (
           <CountChart
             title={title}
             bars={bars}
             busiestName={busiestName}
             width={width}
+            onOpenList={onOpenList}
           />
         )}
-      </ScrollView>
+      </View>
       {footnote ? (
         <AppText variant="caption" color="textSubtle">
           {footnote}

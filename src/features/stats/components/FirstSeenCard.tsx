@@ -11,8 +11,10 @@ import {TitledCard} from './TitledCard';
 const ITEM_WIDTH = 92;
 
 export function FirstSeenCard({
+  year,
   artists,
 }: {
+  year: number | null;
   artists: ArtistSummary[];
 }): ReactElement | null {
   const {t} = useTranslation('stats', {keyPrefix: 'firstSeen'});
@@ -21,8 +23,10 @@ export function FirstSeenCard({
   if (artists.length === 0) return null;
   return (
     <TitledCard
-      title={t('title')}
-      caption={t('count', {count: artists.length})}>
+      title={t('title', {count: artists.length})}
+      onSeeAll={() =>
+        navigation.navigate('Ranking', {kind: 'newArtists', year})
+      }>
       <FlatList
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -2,7 +2,7 @@ import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {Separator} from '../../../components/primitives/Separator';
-import type {Milestone} from '../queries/statsQueries';
+import type {Milestone} from '../queries/selectMilestones';
 
 export function Milestones({
   milestones,

@@ -1,23 +1,31 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
+import {Touchable} from '../../../components/primitives/Touchable';
 import type {Spending} from '../../../database/queries/rankingQueries';
 import {useFormatters} from '../../../i18n/useFormatters';
+import {useOpenConcerts} from '../useOpenConcerts';
 import {TitledCard} from './TitledCard';
 
 export function SpendingCard({
+  year,
   spending,
 }: {
+  year: number | null;
   spending: Spending[];
 }): ReactElement | null {
   const {t} = useTranslation('stats', {keyPrefix: 'spending'});
   const {formatMoney} = useFormatters();
+  const openConcerts = useOpenConcerts(year);
   if (spending.length === 0) return null;
   return (
     <TitledCard title={t('title')}>
       {spending.map(({currency, totalMinorUnits, concertCount}) => (
-        <View key={currency} accessible style={styles.row}>
+        <Touchable
+          key={currency}
+          onPress={() => openConcerts({currency}, t('paidIn', {currency}))}
+          style={styles.row}>
           <AppText variant="subheading">
             {formatMoney(totalMinorUnits, currency)}
           </AppText>
@@ -30,7 +38,7 @@ export function SpendingCard({
               ),
             })}
           </AppText>
-        </View>
+        </Touchable>
       ))}
     </TitledCard>
   );
@@ -43,6 +51,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: 12,
-    paddingVertical: 4,
+    paddingVertical: 9,
   },
 });

@@ -1,56 +1,46 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/feedback/EmptyState';
-import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
-import type {Stats} from '../queries/selectStats';
-import {FirstSeenCard} from './FirstSeenCard';
+import type {StatsOverview} from '../queries/selectStatsOverview';
+import {useOpenConcerts} from '../useOpenConcerts';
+import {DetailCards} from './DetailCards';
 import {LockedYear} from './LockedYear';
-import {Milestones} from './Milestones';
-import {MonthChart, WeekdayChart, YearChart} from './PeriodCharts';
-import {Rankings} from './Rankings';
-import {SpendingCard} from './SpendingCard';
+import {MonthGridCard} from './MonthGridCard';
+import {Passport} from './Passport';
+import {MonthChart} from './PeriodCharts';
+import {Records} from './Records';
+import {StatsEmptyState} from './StatsEmptyState';
 import {StatsSkeleton} from './StatsSkeleton';
 import {Totals} from './Totals';
+import {YearReviewCard} from './YearReviewCard';
 
 export function StatsContent({
-  stats,
+  overview,
 }: {
-  stats: Stats | undefined;
+  overview: StatsOverview | undefined;
 }): ReactElement {
-  const {t} = useTranslation('stats');
-  const navigation = useAppNavigation();
   const isPremium = useIsPremium();
   const isFirstSync = useIsFirstSync();
+  const openConcerts = useOpenConcerts(overview?.year ?? null);
 
-  if (stats === undefined || (stats.concertCount === 0 && isFirstSync))
+  if (overview === undefined || (overview.concertCount === 0 && isFirstSync))
     return <StatsSkeleton />;
-  if (stats.concertCount === 0) {
-    return (
-      <EmptyState
-        icon="chart-box-outline"
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{
-          label: t('empty.action'),
-          icon: 'plus',
-          onPress: () => navigation.navigate('AddConcert'),
-        }}
-      />
-    );
-  }
-  if (stats.year !== null && !isPremium)
-    return <LockedYear year={stats.year} concertCount={stats.concertCount} />;
+  const {year, concertCount, yearCounts} = overview;
+  if (concertCount === 0) return <StatsEmptyState />;
+  if (year !== null && !isPremium)
+    return <LockedYear year={year} concertCount={concertCount} />;
+
   return (
     <>
-      <Totals stats={stats} />
-      {stats.year === null && <YearChart stats={stats} />}
-      <MonthChart stats={stats} />
-      <WeekdayChart stats={stats} />
-      <Rankings stats={stats} />
-      <FirstSeenCard artists={stats.firstSeenArtists} />
-      <SpendingCard spending={stats.spending} />
-      <Milestones milestones={stats.milestones} />
+      <Passport overview={overview} onOpen={openConcerts} />
+      <Totals overview={overview} />
+      {year === null ? (
+        <MonthGridCard overview={overview} />
+      ) : (
+        <MonthChart overview={overview} />
+      )}
+      <Records overview={overview} />
+      <YearReviewCard selectedYear={year} yearCounts={yearCounts} />
+      <DetailCards overview={overview} />
     </>
   );
 }

@@ -1,17 +1,29 @@
 import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
+
+interface TitledCardProps {
+  title: string;
+  caption?: string;
+  /** Adds a "See all" button. */
+  onSeeAll?: () => void;
+}
 
 export function TitledCard({
   title,
   caption,
+  onSeeAll,
   children,
-}: PropsWithChildren<{title: string; caption?: string}>): ReactElement {
+}: PropsWithChildren<TitledCardProps>): ReactElement {
+  const {t} = useTranslation('stats');
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="cardTitle">
+        <AppText role="heading" variant="cardTitle" style={styles.title}>
           {title}
         </AppText>
         {caption ? (
@@ -19,6 +31,16 @@ export function TitledCard({
             {caption}
           </AppText>
         ) : null}
+        {onSeeAll && (
+          <Touchable
+            aria-label={t('seeAllOf', {title})}
+            onPress={onSeeAll}
+            style={styles.action}>
+            <AppText variant="label" color="accentText">
+              {t('seeAll')}
+            </AppText>
+          </Touchable>
+        )}
       </View>
       {children}
     </Card>
@@ -26,13 +48,13 @@ export function TitledCard({
 }
 
 const styles = StyleSheet.create({
-  card: {paddingBottom: 12},
+  card: {paddingTop: 4, paddingBottom: 12},
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 12,
-    marginBottom: 6,
   },
+  title: {flexGrow: 1, flexShrink: 1, paddingVertical: 12},
+  action: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
 });

@@ -1,70 +1,60 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {StatCard} from '../../../components/primitives/StatCard';
+import {View} from 'react-native';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
+import {AppText} from '../../../components/primitives/AppText';
+import {Icon} from '../../../components/primitives/Icon';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {getPeriodCount, type Stats} from '../queries/selectStats';
+import type {RankingKind} from '../../../routes';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
+import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
+import {listTotals} from '../listTotals';
+import type {StatsOverview} from '../queries/selectStatsOverview';
+import {useOpenConcerts} from '../useOpenConcerts';
 
-const HOURS_IN_DAY = 24;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
-
-export function Totals({stats}: {stats: Stats}): ReactElement {
+export function Totals({overview}: {overview: StatsOverview}): ReactElement {
+  const {year} = overview;
   const {t} = useTranslation('stats', {keyPrefix: 'totals'});
-  const {formatNumber} = useFormatters();
-  const {year, concertCount, yearCounts, cityCount} = stats;
-  const pairStyle = [
-    styles.pair,
-    useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE && styles.row,
-  ];
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
+  const openConcerts = useOpenConcerts(year);
+  const totals = listTotals(overview, useFormatters());
 
-  function describeConcertCount(): string {
-    if (year === null) return t('since', {year: yearCounts[0]?.period});
-    const difference = concertCount - getPeriodCount(yearCounts, year - 1);
-    return t(difference < 0 ? 'fewerThan' : 'moreThan', {
-      count: Math.abs(difference),
-      year: year - 1,
-    });
+  function openTotal(kind: RankingKind | undefined): void {
+    if (kind) navigation.navigate('Ranking', {kind, year});
+    else openConcerts({}, t('concerts'));
   }
 
   return (
-    <>
-      <View style={pairStyle}>
-        <StatCard
-          label={t('concerts')}
-          value={formatNumber(concertCount)}
-          caption={describeConcertCount()}
-        />
-        <StatCard
-          label={t('artists')}
-          value={formatNumber(stats.artistCount)}
-          caption={
-            year === null
-              ? t('seenLive')
-              : t('firstTime', {count: stats.firstSeenArtists.length})
-          }
-        />
-      </View>
-      <View style={pairStyle}>
-        <StatCard
-          label={t('venues')}
-          value={formatNumber(stats.venueCount)}
-          caption={
-            cityCount > 0 ? t('inCities', {count: cityCount}) : undefined
-          }
-        />
-        <StatCard
-          label={t('hours')}
-          value={formatNumber(stats.totalHours, 1)}
-          caption={t('fullDays', {
-            count: Math.floor(stats.totalHours / HOURS_IN_DAY),
-          })}
-        />
-      </View>
-    </>
+    <View style={styles.totals}>
+      {totals.map(({label, value, kind}, index) => (
+        <Touchable
+          key={label}
+          onPress={() => openTotal(kind)}
+          style={[
+            styles.total,
+            isNarrow ? styles.column : index > 0 && styles.divided,
+          ]}>
+          <AppText variant="subheading">{value}</AppText>
+          <View style={styles.label}>
+            <AppText variant="caption" color="accentText">
+              {label}
+            </AppText>
+            <Icon name="chevron-right" size={16} color="accentText" />
+          </View>
+        </Touchable>
+      ))}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  pair: {gap: 10},
-  row: {flexDirection: 'row'},
-});
+const useStyles = createThemedStyles(colors => ({
+  totals: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, padding: 2},
+  total: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
+  column: {flexBasis: '50%'},
+  divided: {paddingLeft: 14, borderLeftWidth: 1, borderColor: colors.outline},
+  label: {flexDirection: 'row', alignItems: 'center'},
+}));

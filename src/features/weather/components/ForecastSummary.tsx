@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ForecastHour} from '@stublight/domain/weather/forecastSchemas';
 import {
   convertTemperature,
-  convertWindSpeed,
+  convertDistance,
 } from '@stublight/domain/weather/weatherUnits';
 import {AppText} from '../../../components/primitives/AppText';
 import {useUnits} from '../../../store/hooks';
@@ -29,7 +29,7 @@ export function ForecastSummary({
         degrees: convertTemperature(apparentTemperatureCelsius, units),
       }),
     windSpeedKph !== null &&
-      t(`wind.${units}`, {speed: convertWindSpeed(windSpeedKph, units)}),
+      t(`wind.${units}`, {speed: convertDistance(windSpeedKph, units)}),
   ]);
 
   return (

@@ -2,14 +2,19 @@ import {countBy, sumBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {createMemoryDatabase} from '../../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../../test/builders/addConcerts';
-import {selectStats} from './selectStats';
+import {sumMonthCounts} from '../periodCounts';
+import {selectStatsDetails} from './selectStatsDetails';
+import {selectStatsOverview} from './selectStatsOverview';
 
 const NOW_MS = Date.parse('2025-01-01T00:00Z');
 
 async function computeStats(year, ...inputOverrides) {
   const database = await createMemoryDatabase();
   await addConcerts(database, ...inputOverrides);
-  return selectStats(database, year, NOW_MS);
+  return {
+    ...(await selectStatsOverview(database, year, NOW_MS)),
+    ...(await selectStatsDetails(database, year, NOW_MS)),
+  };
 }
 
 afterEach(() => vi.unstubAllEnvs());
@@ -58,6 +63,60 @@ test('lists an artist as first seen only in the earliest year', async () => {
   );
 
   expect(stats.firstSeenArtists).toMatchObject([{name: 'Wet Leg'}]);
+});
+
+test('counts each artist as new in one year', async () => {
+  const stats = await computeStats(
+    null,
+    {date: '2019', artists: ['Pulp', 'Ash']},
+    {date: '2024-03-01', artists: ['Pulp', 'Wet Leg']},
+  );
+
+  expect(stats.newArtistCounts).toEqual([
+    {year: 2019, artistCount: 2},
+    {year: 2024, artistCount: 1},
+  ]);
+});
+
+test('gives a tie between artists to the headliner, then to the rating', async () => {
+  const stats = await computeStats(
+    null,
+    {artists: ['Yard Act', 'Ash'], rating: 3},
+    {artists: ['Zwan', 'Blur'], rating: 5},
+  );
+
+  expect(stats.topArtists.map(artist => artist.name)).toEqual([
+    'Zwan',
+    'Yard Act',
+    'Blur',
+    'Ash',
+  ]);
+});
+
+test('gives a tie between venues to the rating', async () => {
+  const stats = await computeStats(
+    null,
+    {venue: {name: 'Albert Hall'}, rating: 3},
+    {venue: {name: 'Zenith'}, rating: 5},
+  );
+
+  expect(stats.venues[0].name).toBe('Zenith');
+});
+
+test('measures the furthest venue from the most visited one', async () => {
+  const venue = {
+    name: 'Paradiso',
+    lat: 52.362,
+    lng: 4.884,
+    locationPrecision: 'exact',
+  };
+
+  const stats = await computeStats(null, {}, {}, {venue});
+
+  expect(stats.furthestVenue).toMatchObject({
+    name: 'Paradiso',
+    distanceKm: expect.closeTo(458, 0),
+  });
 });
 
 describe('against a naive calculation', () => {
@@ -128,15 +187,18 @@ describe('against a naive calculation', () => {
         fc.array(concertArbitrary, {maxLength: 20, size: 'max'}),
         fc.constantFrom(null, 2022, 2023, 2024),
         async (inputs, year) => {
-          const {concertCount, artistCount, venueCount, totalHours, ...stats} =
+          const {concertCount, artistCount, totalHours, ...stats} =
             await computeStats(year, ...inputs);
 
           expect({
             concertCount,
             artistCount,
-            venueCount,
+            venueCount: stats.venues.length,
             totalHours,
-            months: toCountsObject(stats.monthCounts, 'period'),
+            months: toCountsObject(
+              sumMonthCounts(stats.monthCounts, 'month'),
+              'period',
+            ),
             weekdays: toCountsObject(stats.weekdayCounts, 'period'),
             artists: toCountsObject(stats.topArtists, 'name'),
           }).toEqual(calculateNaively(inputs, year));

@@ -1,0 +1,52 @@
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {TicketFan} from '../../../components/artwork/TicketFan';
+import {RowCard} from '../../../components/lists/RowCard';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import type {PeriodCount} from '../../../database/queries/periodQueries';
+
+/** Until this month, the review on offer is that of the year before. */
+const FIRST_REVIEW_MONTH = 12;
+
+interface YearReviewCardProps {
+  selectedYear: number | null;
+  yearCounts: PeriodCount[];
+}
+
+function getDefaultYear(yearCounts: PeriodCount[], today: string): number {
+  const years = compact(yearCounts.map(count => count.period));
+  const finishedYears = years.filter(
+    year => `${year}-${FIRST_REVIEW_MONTH}` <= today,
+  );
+  return Math.max(...(finishedYears.length > 0 ? finishedYears : years));
+}
+
+export function YearReviewCard({
+  selectedYear,
+  yearCounts,
+}: YearReviewCardProps): ReactElement {
+  const {t} = useTranslation('stats', {keyPrefix: 'review'});
+  const navigation = useAppNavigation();
+  const today = getDeviceLocalDate(useCurrentMinute());
+  const year = selectedYear ?? getDefaultYear(yearCounts, today);
+  return (
+    <RowCard
+      title={t('cardTitle', {year})}
+      subtitle={t('cardSubtitle')}
+      leading={
+        <View style={styles.illustration}>
+          <TicketFan stubWidth={32} />
+        </View>
+      }
+      onPress={() => navigation.navigate('YearInReview', {year})}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: {width: 80},
+});

@@ -1,0 +1,36 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {ArtworkPalette} from '@stublight/domain/artwork/palettes';
+import {Starburst} from '../../../../components/artwork/Starburst';
+
+/** A tilted print in front of a starburst. Its children fill the print. */
+export function FramedPicture({
+  palette,
+  children,
+}: PropsWithChildren<{palette: ArtworkPalette}>): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Starburst
+        size={470}
+        palette={palette}
+        fill="secondary"
+        style={styles.starburst}
+      />
+      <View style={[styles.frame, {backgroundColor: palette.light}]}>
+        <View style={styles.picture}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {width: '88%', maxWidth: 320, alignItems: 'center'},
+  starburst: {position: 'absolute', top: -10},
+  frame: {
+    width: '100%',
+    padding: 10,
+    borderRadius: 8,
+    transform: [{rotate: '-4deg'}],
+  },
+  picture: {aspectRatio: 1, overflow: 'hidden'},
+});

@@ -1,0 +1,91 @@
+import type {Database} from '@nozbe/watermelondb';
+import {sumBy} from 'es-toolkit';
+import type {
+  ArtistSummary,
+  ResolvedConcert,
+  VenueSummary,
+} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  findLongestGap,
+  findLongestStreak,
+  type DateSpan,
+  type Gap,
+} from '@stublight/domain/stats/dateSpans';
+import {
+  findFurthestVenue,
+  type FurthestVenue,
+} from '@stublight/domain/stats/findFurthestVenue';
+import {
+  rankCities,
+  type CityCount,
+  type Counted,
+} from '@stublight/domain/stats/rankings';
+import {selectConcerts} from '../../../database/queries/concertQueries';
+import {
+  selectConcertDates,
+  selectMonthCounts,
+  selectTotalHours,
+  type MonthCount,
+  type PeriodCount,
+} from '../../../database/queries/periodQueries';
+import {
+  selectTopArtistPage,
+  selectTopVenues,
+} from '../../../database/queries/rankingQueries';
+import {sumMonthCounts} from '../periodCounts';
+import {ATTENDED_FILTER, buildStatsFilter} from '../statsFilters';
+
+/** What the first screenful of Stats shows. */
+export interface StatsOverview {
+  /** Null for all years. */
+  year: number | null;
+  concertCount: number;
+  artistCount: number;
+  totalHours: number;
+  /** Covers the whole diary, whatever `year` is. */
+  yearCounts: PeriodCount[];
+  monthCounts: MonthCount[];
+  firstConcert: ResolvedConcert | undefined;
+  topArtists: Counted<ArtistSummary>[];
+  /** The most visited first. */
+  venues: Counted<VenueSummary>[];
+  cities: CityCount[];
+  longestGap: Gap | undefined;
+  longestStreak: DateSpan | undefined;
+  furthestVenue: FurthestVenue | undefined;
+}
+
+export async function selectStatsOverview(
+  database: Database,
+  year: number | null,
+  nowMs: number,
+): Promise<StatsOverview> {
+  const filter = buildStatsFilter(year);
+  const [allMonthCounts, artists, venues, dates, totalHours, [firstConcert]] =
+    await Promise.all([
+      selectMonthCounts(database, ATTENDED_FILTER, nowMs),
+      selectTopArtistPage(database, filter, nowMs),
+      selectTopVenues(database, filter, nowMs),
+      selectConcertDates(database, filter, nowMs),
+      selectTotalHours(database, filter, nowMs),
+      selectConcerts(database, {filter, order: 'oldest', limit: 1}, nowMs),
+    ]);
+  const monthCounts = allMonthCounts.filter(
+    count => year === null || count.year === year,
+  );
+  return {
+    year,
+    concertCount: sumBy(monthCounts, count => count.concertCount),
+    artistCount: artists.totalCount,
+    totalHours,
+    yearCounts: sumMonthCounts(allMonthCounts, 'year'),
+    monthCounts,
+    firstConcert,
+    topArtists: artists.items,
+    venues,
+    cities: rankCities(venues),
+    longestGap: findLongestGap(dates),
+    longestStreak: findLongestStreak(dates),
+    furthestVenue: findFurthestVenue(venues),
+  };
+}

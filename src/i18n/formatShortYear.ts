@@ -1,0 +1,3 @@
+export function formatShortYear(year: number): string {
+  return `’${String(year).slice(2)}`;
+}
