@@ -17,6 +17,7 @@ const FEATURES = [
   'home',
   'settings',
   'concertDetail',
+  'concertDay',
   'artistsAndVenues',
   'discover',
   'stats',

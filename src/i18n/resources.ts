@@ -6,6 +6,7 @@ import bios from './en/bios.json';
 import bulkEdit from './en/bulkEdit.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
+import concertDay from './en/concertDay.json';
 import concertDetail from './en/concertDetail.json';
 import concertForm from './en/concertForm.json';
 import csvImport from './en/csvImport.json';
@@ -42,6 +43,7 @@ export const englishResources = {
   bulkEdit,
   chat,
   common,
+  concertDay,
   concertDetail,
   concertForm,
   csvImport,

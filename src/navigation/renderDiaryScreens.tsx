@@ -9,10 +9,12 @@ import {VenueScreen} from '../features/artistsAndVenues/VenueScreen';
 import {AttachmentsScreen} from '../features/attachments/AttachmentsScreen';
 import {AttachmentViewerScreen} from '../features/attachments/AttachmentViewerScreen';
 import {AskHistoryScreen} from '../features/chat/AskHistoryScreen';
+import {MorningAfterScreen} from '../features/concertDay/MorningAfterScreen';
 import {ConcertDetailScreen} from '../features/concertDetail/ConcertDetailScreen';
 import {AddConcertScreen} from '../features/concertForm/AddConcertScreen';
 import {EditConcertScreen} from '../features/concertForm/EditConcertScreen';
 import {ConcertLookupScreen} from '../features/deepLinks/ConcertLookupScreen';
+import {ShelfScreen} from '../features/discover/ShelfScreen';
 import {ExportScreen} from '../features/export/ExportScreen';
 import {DescribeScreen} from '../features/extraction/DescribeScreen';
 import {ScanScreen} from '../features/extraction/ScanScreen';
@@ -36,6 +38,8 @@ import {PrivacyScreen} from '../features/settings/PrivacyScreen';
 import {SyncStatusScreen} from '../features/settings/SyncStatusScreen';
 import {UnitSettingsScreen} from '../features/settings/UnitSettingsScreen';
 import {ShareConcertScreen} from '../features/sharing/ShareConcertScreen';
+import {CalendarScreen} from '../features/stats/CalendarScreen';
+import {RankingScreen} from '../features/stats/RankingScreen';
 import {YearInReviewScreen} from '../features/stats/YearInReviewScreen';
 import {RootStack} from './RootStack';
 import {TabNavigator} from './TabNavigator';
@@ -115,6 +119,14 @@ export function renderDiaryScreens(): ReactElement {
       <RootStack.Screen
         name="YearInReview"
         getComponent={() => YearInReviewScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen name="Ranking" getComponent={() => RankingScreen} />
+      <RootStack.Screen name="Calendar" getComponent={() => CalendarScreen} />
+      <RootStack.Screen name="Shelf" getComponent={() => ShelfScreen} />
+      <RootStack.Screen
+        name="MorningAfter"
+        getComponent={() => MorningAfterScreen}
         options={SLIDE_UP_OPTIONS}
       />
       <RootStack.Screen name="Album" getComponent={() => AlbumScreen} />

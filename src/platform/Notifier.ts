@@ -2,12 +2,18 @@ export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface NotificationContent {
   /** A countdown stays on the lock screen, counts to `startAt` and leaves at `expiresAt`. */
-  kind: 'reminder' | 'countdown';
+  kind: 'reminder' | 'countdown' | 'morningAfter';
   concertId: string;
   title: string;
   body: string;
   startAt: number;
   expiresAt: number;
+}
+
+/** A notification that version 1.0.0 scheduled has no `kind`. */
+export interface NotificationPress {
+  concertId: string;
+  kind?: NotificationContent['kind'];
 }
 
 /** Local notifications and the lock-screen countdown. */
@@ -27,5 +33,5 @@ export interface Notifier {
   requestPermission(): Promise<void>;
   openSettings(): Promise<void>;
   /** A press that precedes the subscription, such as the one that launched the app, is reported too. */
-  subscribeToPresses(listener: (concertId: string) => void): () => void;
+  subscribeToPresses(listener: (press: NotificationPress) => void): () => void;
 }

@@ -8,6 +8,7 @@ export interface SettingsState {
   units: 'metric' | 'imperial' | null;
   currency: string | null;
   isCrashReportingEnabled: boolean;
+  isMorningAfterEnabled: boolean;
 }
 
 const initialState: SettingsState = {
@@ -16,6 +17,7 @@ const initialState: SettingsState = {
   units: null,
   currency: null,
   isCrashReportingEnabled: true,
+  isMorningAfterEnabled: true,
 };
 
 export const settingsSlice = createSlice({

@@ -2,6 +2,7 @@ import {omit} from 'es-toolkit';
 import type {
   NotificationContent,
   NotificationPermission,
+  NotificationPress,
   Notifier,
 } from '../../../src/platform/Notifier';
 
@@ -9,7 +10,7 @@ type NotificationsById = Record<string, NotificationContent & {fireAt: number}>;
 
 const NOTIFICATIONS_KEY = 'notifications';
 const PERMISSION_KEY = 'notificationPermission';
-/** A `CustomEvent` on `window` whose `detail` is a concert id. */
+/** A `CustomEvent` on `window` whose `detail` is a `NotificationPress`. */
 const PRESS_EVENT = 'notificationpress';
 
 function readNotifications(): NotificationsById {
@@ -42,7 +43,7 @@ export function createBrowserNotifier(): Notifier {
     openSettings: grantPermission,
     subscribeToPresses(listener): () => void {
       const handlePress = (event: Event): void =>
-        listener((event as CustomEvent<string>).detail);
+        listener((event as CustomEvent<NotificationPress>).detail);
       window.addEventListener(PRESS_EVENT, handlePress);
       return () => window.removeEventListener(PRESS_EVENT, handlePress);
     },

@@ -17,7 +17,7 @@ function buildDailyConcerts(count, datePrecision) {
 test('starts the countdown 24 hours before startAt', () => {
   const concerts = buildDailyConcerts(1, 'time');
 
-  expect(planNotifications(concerts, NO_REMINDERS, NOW_MS)).toMatchObject([
+  expect(planNotifications(concerts, [], NO_REMINDERS, NOW_MS)).toMatchObject([
     {kind: 'countdown', fireAt: Date.parse('2030-01-09T20:00Z')},
   ]);
 });
@@ -25,12 +25,13 @@ test('starts the countdown 24 hours before startAt', () => {
 test('plans no countdown for an unknown start time', () => {
   const concerts = buildDailyConcerts(1, 'day');
 
-  expect(planNotifications(concerts, NO_REMINDERS, NOW_MS)).toEqual([]);
+  expect(planNotifications(concerts, [], NO_REMINDERS, NOW_MS)).toEqual([]);
 });
 
 test('plans countdowns for the next three concerts', () => {
   const plan = planNotifications(
     buildDailyConcerts(5, 'time'),
+    [],
     NO_REMINDERS,
     NOW_MS,
   );
@@ -45,9 +46,9 @@ test('plans countdowns for the next three concerts', () => {
 test('counts countdowns towards the limit of 50', () => {
   const concerts = buildDailyConcerts(80, 'time');
 
-  expect(planNotifications(concerts, DEFAULT_SETTINGS, NOW_MS)).toHaveLength(
-    50,
-  );
+  expect(
+    planNotifications(concerts, [], DEFAULT_SETTINGS, NOW_MS),
+  ).toHaveLength(50);
 });
 
 test('keeps the nearest fireAt values, whichever concerts they belong to', () => {
@@ -58,6 +59,7 @@ test('keeps the nearest fireAt values, whichever concerts they belong to', () =>
 
   const plan = planNotifications(
     buildDailyConcerts(80, 'day'),
+    [],
     settings,
     NOW_MS,
   );

@@ -1,4 +1,5 @@
 import {partition, sortBy} from 'es-toolkit';
+import {getMorningAfterAt} from '../concerts/concertDay';
 import type {ResolvedConcert} from '../concerts/resolvedConcert';
 import {listConcertReminders, type ReminderSettings} from './concertReminders';
 import {getCountdownWindow} from './countdownWindow';
@@ -9,7 +10,7 @@ const MAX_PENDING_COUNT = 50;
 const MAX_COUNTDOWN_COUNT = 3;
 
 export interface PlannedNotification {
-  kind: 'reminder' | 'countdown';
+  kind: 'reminder' | 'countdown' | 'morningAfter';
   concert: ResolvedConcert;
   fireAt: number;
 }
@@ -32,18 +33,25 @@ function planCountdown(concert: ResolvedConcert): PlannedNotification[] {
     : [{kind: 'countdown', concert, fireAt: countdownStartAt}];
 }
 
+function planMorningAfter(concert: ResolvedConcert): PlannedNotification {
+  return {kind: 'morningAfter', concert, fireAt: getMorningAfterAt(concert)};
+}
+
 /**
  * Returns the notifications that belong on the device, earliest first: those
  * that are due, and the nearest pending ones. `concerts` is in `startAt` order.
+ * Each of `unratedConcerts` gets a notification on the morning after.
  */
 export function planNotifications(
   concerts: ResolvedConcert[],
+  unratedConcerts: ResolvedConcert[],
   settings: ReminderSettings,
   nowMs: number,
 ): PlannedNotification[] {
   const notifications = [
     ...concerts.flatMap(concert => planReminders(concert, settings)),
     ...concerts.flatMap(planCountdown).slice(0, MAX_COUNTDOWN_COUNT),
+    ...unratedConcerts.map(planMorningAfter),
   ];
   const [pending, due] = partition(
     sortBy(notifications, ['fireAt']),

@@ -1,7 +1,7 @@
 import {millisecondsInDay, millisecondsInHour} from 'date-fns/constants';
 import {getConcertEndAt} from '../concerts/concertStatus';
 import type {Concert} from '../records/recordTypes';
-import {MAX_FORECAST_HOUR_COUNT} from './forecastSchemas';
+import {MAX_FORECAST_HOUR_COUNT, type ForecastHour} from './forecastSchemas';
 
 const FORECAST_RANGE_MS = 10 * millisecondsInDay;
 const LEAD_TIME_MS = 2 * millisecondsInHour;
@@ -25,4 +25,13 @@ export function getForecastWindow(
       startAt + MAX_FORECAST_HOUR_COUNT * millisecondsInHour,
     ),
   };
+}
+
+export function findForecastHour(
+  hours: ForecastHour[],
+  epochMs: number,
+): ForecastHour | undefined {
+  return hours.find(
+    ({startAt}) => startAt <= epochMs && epochMs < startAt + millisecondsInHour,
+  );
 }

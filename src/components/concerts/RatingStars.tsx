@@ -80,9 +80,11 @@ export function RatingStars({
 /** Pressing the current rating again clears it. */
 export function RatingInput({
   rating,
+  size = 32,
   onChange,
 }: {
   rating: number;
+  size?: number;
   onChange: (rating: number) => void;
 }): ReactElement {
   const {t} = useTranslation();
@@ -106,7 +108,7 @@ export function RatingInput({
           <StarRow
             starCount={1}
             filledCount={value <= rating ? 1 : 0}
-            size={32}
+            size={size}
           />
         </Touchable>
       ))}
@@ -118,8 +120,9 @@ const styles = StyleSheet.create({
   // Aligns the first glyph, not its touch target, with the text above.
   input: {flexDirection: 'row', marginHorizontal: -8},
   touchTarget: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 3,
     alignItems: 'center',
     justifyContent: 'center',
   },

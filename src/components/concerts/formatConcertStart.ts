@@ -7,9 +7,10 @@ import {getForeignTimezoneLabel} from './getForeignTimezoneLabel';
 export function formatConcertStart(
   concert: ResolvedConcert,
   {formatConcertDate, formatStartTime}: Formatters,
+  dateStyle: 'upcoming' | 'full' = 'upcoming',
 ): string {
   return compact([
-    formatConcertDate(concert, 'upcoming'),
+    formatConcertDate(concert, dateStyle),
     formatStartTime(concert),
     getForeignTimezoneLabel(concert),
   ]).join(' · ');

@@ -6,6 +6,7 @@ import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import type {ScreenProps} from '../../routes';
 import {ConcertForm} from './components/ConcertForm';
+import type {SectionName} from './components/OptionalSections';
 import {toSubmittedInput, type ConcertFormValues} from './concertFormValues';
 import {saveEditedConcert} from './saveEditedConcert';
 
@@ -16,7 +17,7 @@ function EditConcertForm({
 }: {
   concert: ResolvedConcert;
   isDeleted: boolean;
-  section?: 'notes';
+  section?: SectionName;
 }): ReactElement {
   const database = useDatabase();
   const navigation = useAppNavigation();

@@ -1,15 +1,31 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SwitchRow} from '../../components/forms/SwitchRow';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {AppText} from '../../components/primitives/AppText';
 import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {settingsChanged} from '../../store/settingsSlice';
 import {DefaultReminderPicker} from './components/DefaultReminderPicker';
 import {PermissionNotice} from './components/PermissionNotice';
+import {reconcileNotifications} from './reconcileNotifications';
 
 export function ReminderSettingsScreen(): ReactElement {
   const {t} = useTranslation('reminders');
+  const dispatch = useAppDispatch();
+  const reportUnexpectedError = useErrorReporter();
+  const isMorningAfterEnabled = useAppSelector(
+    state => state.settings.isMorningAfterEnabled,
+  );
+
+  function setMorningAfterEnabled(isEnabled: boolean): void {
+    dispatch(settingsChanged({isMorningAfterEnabled: isEnabled}));
+    dispatch(reconcileNotifications()).catch(reportUnexpectedError);
+  }
+
   return (
     <ScrollScreen title={t('title')}>
       <PermissionNotice />
@@ -18,6 +34,17 @@ export function ReminderSettingsScreen(): ReactElement {
         <AppText variant="caption" color="textSubtle">
           {t('settings.defaultHint')}
         </AppText>
+      </Section>
+      <Section icon="weather-sunset-up" title={t('settings.afterTitle')}>
+        <ListCard>
+          <SwitchRow
+            icon="star-outline"
+            title={t('settings.morningAfterTitle')}
+            subtitle={t('settings.morningAfterMessage')}
+            value={isMorningAfterEnabled}
+            onValueChange={setMorningAfterEnabled}
+          />
+        </ListCard>
       </Section>
       <Section icon="cellphone" title={t('settings.elsewhereTitle')}>
         <ListCard>

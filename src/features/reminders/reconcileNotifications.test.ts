@@ -18,10 +18,10 @@ import {requestReminderPermission} from './requestReminderPermission';
 
 const DEVICE_INFO = {locale: 'en-GB', uses24HourClock: true};
 
-let database, notifier, account, concertId;
+let database, notifier, account, settings, concertId;
 
 function dispatch(thunk) {
-  return thunk(dispatch, () => ({session: {account}}), {
+  return thunk(dispatch, () => ({session: {account}, settings}), {
     database,
     platform: {notifier, deviceInfo: DEVICE_INFO},
   });
@@ -55,6 +55,7 @@ beforeEach(async () => {
   database = await createMemoryDatabase();
   notifier = createFakeNotifier();
   account = {id: 'account-1'};
+  settings = {isMorningAfterEnabled: false};
   [concertId] = await addConcerts(database, {
     date: '2030-01-15',
     startTime: '19:30',
@@ -201,3 +202,40 @@ test.each([
     expect(listFireTimes('reminder')).toEqual(expectedTimes);
   },
 );
+
+describe('the morning after', () => {
+  beforeEach(async () => {
+    settings = {isMorningAfterEnabled: true};
+    await dispatch(reconcileNotifications());
+  });
+
+  test('asks at 10:00 how the concert was', () => {
+    expect(listNotifications('morningAfter')).toMatchObject([
+      {title: 'How was Wolf Alice?', fireAt: Date.parse('2030-01-16T10:00Z')},
+    ]);
+  });
+
+  test.each([
+    ['2030-01-16T08:00Z', 1],
+    ['2030-01-17T08:00Z', 1],
+    ['2030-01-18T08:00Z', 0],
+  ])('a run at %s leaves %i on the device', async (time, expected) => {
+    vi.setSystemTime(time);
+
+    await dispatch(reconcileNotifications());
+
+    expect(listNotifications('morningAfter')).toHaveLength(expected);
+  });
+
+  test.each([{rating: 4}, {status: 'missed'}, {status: 'cancelled'}])(
+    'is dropped after the edit %j',
+    async changes => {
+      vi.setSystemTime('2030-01-16T08:00Z');
+      await editConcert(changes);
+
+      await dispatch(reconcileNotifications());
+
+      expect(listNotifications('morningAfter')).toEqual([]);
+    },
+  );
+});

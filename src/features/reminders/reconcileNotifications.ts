@@ -12,6 +12,7 @@ export function reconcileNotifications(): AppThunk<Promise<void>> {
       ? await selectExpectedNotifications(
           database,
           createFormatters(deviceInfo),
+          getState().settings.isMorningAfterEnabled,
           nowMs,
         )
       : [];
@@ -24,7 +25,7 @@ export function reconcileNotifications(): AppThunk<Promise<void>> {
 
     const isGranted = (await notifier.permission()) === 'granted';
     const schedulable = expected.filter(({id, fireAt, content}) => {
-      if (content.kind === 'reminder') return isGranted && fireAt > nowMs;
+      if (content.kind !== 'countdown') return isGranted && fireAt > nowMs;
       // A countdown may start late, and on iOS it needs no notification permission.
       return fireAt > nowMs || !existingIds.includes(id);
     });

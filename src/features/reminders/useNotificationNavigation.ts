@@ -1,20 +1,21 @@
 import {useEffect} from 'react';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {usePlatform} from '../../platform/PlatformContext';
-import {useAppSelector} from '../../store/hooks';
+import {useHasDiaryScreens} from '../../store/hooks';
 
-/** Opens the concert of a pressed notification. */
+/** Opens the concert of a pressed notification, or its morning-after sheet. */
 export function useNotificationNavigation(): void {
   const navigation = useAppNavigation();
   const {notifier} = usePlatform();
-  const hasDiaryScreens = useAppSelector(
-    ({session}) => session.token !== null && !session.isOnboarding,
-  );
+  const hasDiaryScreens = useHasDiaryScreens();
 
   useEffect(() => {
     if (!hasDiaryScreens) return;
-    return notifier.subscribeToPresses(concertId =>
-      navigation.navigate('ConcertDetail', {concertId}),
+    return notifier.subscribeToPresses(({kind, concertId}) =>
+      navigation.navigate(
+        kind === 'morningAfter' ? 'MorningAfter' : 'ConcertDetail',
+        {concertId},
+      ),
     );
   }, [hasDiaryScreens, navigation, notifier]);
 }

@@ -1,12 +1,7 @@
-import {skipToken} from '@reduxjs/toolkit/query';
-import {millisecondsInMinute} from 'date-fns/constants';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {
-  getForecastWindow,
-  isInForecastRange,
-} from '@stublight/domain/weather/forecastWindow';
+import {isInForecastRange} from '@stublight/domain/weather/forecastWindow';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Section} from '../../components/layout/Section';
@@ -17,9 +12,7 @@ import {useCapabilities} from '../../store/capabilitiesApi';
 import {useIsOnline} from '../../store/hooks';
 import {RADII} from '../../theme/metrics';
 import {ForecastCard} from './components/ForecastCard';
-import {weatherApi} from './weatherApi';
-
-const REFRESH_INTERVAL_MS = 30 * millisecondsInMinute;
+import {useConcertForecast} from './useConcertForecast';
 
 export function WeatherSection({
   concert,
@@ -44,17 +37,7 @@ function ConcertForecast({concert}: {concert: ResolvedConcert}): ReactElement {
   const isOnline = useIsOnline();
   const {id: venueId, lat, lng} = concert.venue;
   const hasLocation = lat !== null && lng !== null;
-  const {
-    currentData: hours,
-    error,
-    isFetching,
-    refetch,
-  } = weatherApi.useGetForecastQuery(
-    isOnline && hasLocation
-      ? {lat, lng, ...getForecastWindow(concert)}
-      : skipToken,
-    {pollingInterval: REFRESH_INTERVAL_MS},
-  );
+  const {hours, error, isFetching, refetch} = useConcertForecast(concert);
 
   if (!isOnline) return <OfflineNotice message={t('offline')} />;
   if (!hasLocation) {

@@ -15,7 +15,8 @@ const REMINDER = {
   expiresAt: START_AT + HOUR_MS,
 };
 const COUNTDOWN = {...REMINDER, kind: 'countdown'};
-const PRESSED = {notification: {id: 'a', data: {concertId: 'concert-1'}}};
+const PRESS = {kind: 'morningAfter', concertId: 'concert-1'};
+const PRESSED = {notification: {id: 'a', data: PRESS}};
 
 function createNotifeeModule({authorizationStatus = 1, alarm = 1}) {
   return {
@@ -160,7 +161,7 @@ test('reports the press that launched the app', async () => {
   const {notifier, notifeeModule} = loadNotifier('android');
   notifeeModule.getInitialNotification.mockResolvedValue(PRESSED);
 
-  expect(await new Promise(notifier.subscribeToPresses)).toBe('concert-1');
+  expect(await new Promise(notifier.subscribeToPresses)).toEqual(PRESS);
 });
 
 test('reports a press that precedes the subscription once', () => {
@@ -176,5 +177,5 @@ test('reports a press that precedes the subscription once', () => {
   unsubscribe();
   notifier.subscribeToPresses(listener);
 
-  expect(listener.mock.calls).toEqual([['concert-1']]);
+  expect(listener.mock.calls).toEqual([[PRESS]]);
 });

@@ -18,7 +18,7 @@ const MAX_ACTIVITY_DURATION_MS = 8 * millisecondsInHour;
 export function createNativeNotifier(style: NotificationStyle): Notifier {
   return {
     schedule(id, fireAt, content): Promise<void> {
-      if (content.kind === 'reminder' || !NativeLiveActivities)
+      if (content.kind !== 'countdown' || !NativeLiveActivities)
         return scheduleWithNotifee(id, fireAt, content, style);
       return NativeLiveActivities.requestActivity(
         JSON.stringify({

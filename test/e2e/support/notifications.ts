@@ -6,20 +6,25 @@ export function setNotificationPermission(page, permission) {
   );
 }
 
-/** Returns how many hours before its concert each scheduled reminder fires. */
-export async function readReminderHours(page) {
+export async function readNotifications(page, kind) {
   const json = await page.evaluate(
     () => localStorage.getItem('notifications') ?? '{}',
   );
-  return Object.values(JSON.parse(json))
-    .filter(({kind}) => kind === 'reminder')
-    .map(({startAt, fireAt}) => (startAt - fireAt) / 3_600_000);
+  return Object.values(JSON.parse(json)).filter(
+    notification => notification.kind === kind,
+  );
 }
 
-export function pressNotification(page, concertId) {
+/** Returns how many hours before its concert each scheduled reminder fires. */
+export async function readReminderHours(page) {
+  const reminders = await readNotifications(page, 'reminder');
+  return reminders.map(({startAt, fireAt}) => (startAt - fireAt) / 3_600_000);
+}
+
+export function pressNotification(page, concertId, kind = 'reminder') {
   return page.evaluate(
     detail =>
       window.dispatchEvent(new CustomEvent('notificationpress', {detail})),
-    concertId,
+    {concertId, kind},
   );
 }

@@ -31,19 +31,12 @@ function CountdownPart({
 
 /** Counts only days when the start time is unknown. */
 export function Countdown({concert}: {concert: ConcertSchedule}): ReactElement {
-  const {t} = useTranslation('home');
   const isNarrow = useIsNarrowLayout();
   const nowMs = useCurrentMinute();
   const hasStartTime = concert.datePrecision === 'time';
   const {days, hours, minutes} = getCountdownParts(concert.startAt, nowMs);
   const dayCount = hasStartTime ? days : countDaysUntil(concert, nowMs);
 
-  if (!hasStartTime && dayCount === 0)
-    return (
-      <AppText variant="header" color="emphasis">
-        {t('countdown.today')}
-      </AppText>
-    );
   return (
     <View
       accessible

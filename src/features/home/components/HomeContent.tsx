@@ -13,11 +13,12 @@ import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../../store/hooks';
 import {RADII} from '../../../theme/metrics';
+import {RatingPrompt} from '../../concertDay/RatingPrompt';
+import {TonightCard} from '../../concertDay/TonightCard';
 import {selectHomeFeed} from '../queries/selectHomeFeed';
-import {FeaturedTicket} from './FeaturedTicket';
 import {HomeEmptyState} from './HomeEmptyState';
+import {NextConcertTicket} from './NextConcertTicket';
 import {OnThisDayStrip} from './OnThisDayStrip';
-import {RatingPrompt} from './RatingPrompt';
 
 export function HomeContent(): ReactElement {
   const {t} = useTranslation('home');
@@ -37,10 +38,14 @@ export function HomeContent(): ReactElement {
 
   return (
     <>
+      {feed.featured && feed.isFeaturedToday && (
+        <TonightCard concert={feed.featured} />
+      )}
       {feed.awaitingRating && <RatingPrompt concert={feed.awaitingRating} />}
-      {feed.featured ? (
-        <FeaturedTicket concert={feed.featured} />
-      ) : (
+      {feed.featured && !feed.isFeaturedToday && (
+        <NextConcertTicket concert={feed.featured} today={feed.today} />
+      )}
+      {!feed.featured && (
         <ListCard>
           <ListRow
             icon="calendar-plus"

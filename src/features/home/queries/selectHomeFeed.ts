@@ -1,7 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
-import {millisecondsInDay} from 'date-fns/constants';
-import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
-import {getConcertEndAt} from '@stublight/domain/concerts/concertStatus';
+import {
+  isConcertDay,
+  needsRatingPrompt,
+} from '@stublight/domain/concerts/concertDay';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {addLocalDays} from '@stublight/domain/time/localDates';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
@@ -10,24 +11,17 @@ import {selectConcerts} from '../../../database/queries/concertQueries';
 const MAX_UPCOMING_COUNT = 12;
 const RECENT_COUNT = 5;
 const MAX_ON_THIS_DAY_COUNT = 10;
-const RATING_PROMPT_DURATION_MS = 2 * millisecondsInDay;
 
 export interface HomeFeed {
   today: string;
   /** The concert that is under way, or else the next one. */
   featured: ResolvedConcert | undefined;
+  isFeaturedToday: boolean;
   upcoming: ResolvedConcert[];
   hasMoreUpcoming: boolean;
   onThisDay: ResolvedConcert[];
   recent: ResolvedConcert[];
   awaitingRating: ResolvedConcert | undefined;
-}
-
-/** Returns the time since an attended concert ended: negative while it is under way. */
-function getElapsedMs(concert: ResolvedConcert, nowMs: number): number {
-  return concert.status === 'attended' && hasKnownDay(concert)
-    ? nowMs - getConcertEndAt(concert)
-    : Infinity;
 }
 
 export async function selectHomeFeed(
@@ -64,7 +58,7 @@ export async function selectHomeFeed(
     ),
   ]);
   const featured =
-    past.find(concert => getElapsedMs(concert, nowMs) < 0) ?? upcoming[0];
+    past.find(concert => isConcertDay(concert, nowMs)) ?? upcoming[0];
   // A diary that holds only cancelled future concerts is not empty.
   const recent =
     featured || past.length > 0
@@ -78,16 +72,13 @@ export async function selectHomeFeed(
   return {
     today,
     featured,
+    isFeaturedToday: featured !== undefined && isConcertDay(featured, nowMs),
     upcoming: upcoming
       .slice(0, MAX_UPCOMING_COUNT)
       .filter(concert => concert !== featured),
     hasMoreUpcoming: upcoming.length > MAX_UPCOMING_COUNT,
     onThisDay,
     recent,
-    awaitingRating: recent.find(
-      concert =>
-        concert.rating === 0 &&
-        getElapsedMs(concert, nowMs) < RATING_PROMPT_DURATION_MS,
-    ),
+    awaitingRating: recent.find(concert => needsRatingPrompt(concert, nowMs)),
   };
 }

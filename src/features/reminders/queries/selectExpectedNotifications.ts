@@ -1,16 +1,23 @@
 import type {Database} from '@nozbe/watermelondb';
-import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {needsRatingPrompt} from '@stublight/domain/concerts/concertDay';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import {getCountdownWindow} from '@stublight/domain/reminders/countdownWindow';
 import {
   planNotifications,
   type PlannedNotification,
 } from '@stublight/domain/reminders/planNotifications';
+import {addLocalDays} from '@stublight/domain/time/localDates';
+import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {formatConcertStart} from '../../../components/concerts/formatConcertStart';
 import {
   countDaysUntil,
   formatDaysUntil,
 } from '../../../components/concerts/formatTimeUntil';
+import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectCurrentConcerts} from '../../../database/queries/selectCurrentConcerts';
 import type {Formatters} from '../../../i18n/createFormatters';
 import {i18n} from '../../../i18n/i18n';
@@ -18,6 +25,8 @@ import type {NotificationContent} from '../../../platform/Notifier';
 import {selectReminderSettings} from './reminderQueries';
 
 const MAX_CONCERT_COUNT = 200;
+/** Covers the rating prompt of a concert of any length, in any timezone. */
+const MAX_PROMPT_AGE_DAYS = 5;
 
 export interface ExpectedNotification {
   /** Derived from `fireAt` and `content`, so a change to either replaces the notification. */
@@ -29,11 +38,21 @@ export interface ExpectedNotification {
 function formatTitle({kind, concert, fireAt}: PlannedNotification): string {
   const title = getConcertTitle(concert);
   if (kind === 'countdown') return title;
+  if (kind === 'morningAfter')
+    return i18n.t('concertDay:morningAfter.question', {title});
   return i18n.t('notificationTitle', {
     ns: 'reminders',
     title,
     timeUntil: formatDaysUntil(countDaysUntil(concert, fireAt)),
   });
+}
+
+function formatBody(
+  {kind, concert}: PlannedNotification,
+  formatters: Formatters,
+): string {
+  if (kind === 'morningAfter') return i18n.t('reminders:morningAfterBody');
+  return `${concert.venue.name} · ${formatConcertStart(concert, formatters)}`;
 }
 
 function toExpectedNotification(
@@ -45,7 +64,7 @@ function toExpectedNotification(
     kind,
     concertId: concert.id,
     title: formatTitle(notification),
-    body: `${concert.venue.name} · ${formatConcertStart(concert, formatters)}`,
+    body: formatBody(notification, formatters),
     startAt: concert.startAt,
     expiresAt: getCountdownWindow(concert).expiresAt,
   };
@@ -56,9 +75,26 @@ function toExpectedNotification(
   };
 }
 
+async function selectUnratedConcerts(
+  database: Database,
+  nowMs: number,
+): Promise<ResolvedConcert[]> {
+  const fromDate = addLocalDays(
+    getDeviceLocalDate(nowMs),
+    -MAX_PROMPT_AGE_DAYS,
+  );
+  const concerts = await selectConcerts(
+    database,
+    {filter: {fromDate}, order: 'oldest', limit: MAX_CONCERT_COUNT},
+    nowMs,
+  );
+  return concerts.filter(concert => needsRatingPrompt(concert, nowMs));
+}
+
 export async function selectExpectedNotifications(
   database: Database,
   formatters: Formatters,
+  isMorningAfterEnabled: boolean,
   nowMs: number,
 ): Promise<ExpectedNotification[]> {
   const concerts = await selectCurrentConcerts(
@@ -70,7 +106,10 @@ export async function selectExpectedNotifications(
     database,
     concerts.map(concert => concert.id),
   );
-  return planNotifications(concerts, settings, nowMs).map(notification =>
-    toExpectedNotification(notification, formatters),
+  const unratedConcerts = isMorningAfterEnabled
+    ? await selectUnratedConcerts(database, nowMs)
+    : [];
+  return planNotifications(concerts, unratedConcerts, settings, nowMs).map(
+    notification => toExpectedNotification(notification, formatters),
   );
 }

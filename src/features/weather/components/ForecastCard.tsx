@@ -1,10 +1,10 @@
-import {millisecondsInHour} from 'date-fns/constants';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, ScrollView, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import type {ForecastHour} from '@stublight/domain/weather/forecastSchemas';
+import {findForecastHour} from '@stublight/domain/weather/forecastWindow';
 import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
 import {Notice} from '../../../components/feedback/Notice';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
@@ -16,7 +16,7 @@ import {ForecastSummary} from './ForecastSummary';
 import {HourColumn} from './HourColumn';
 
 /** Open-Meteo's licence, CC BY 4.0, requires this link beside each forecast. */
-const ATTRIBUTION_URL = 'https://open-meteo.com/';
+export const ATTRIBUTION_URL = 'https://open-meteo.com/';
 
 interface ForecastCardProps {
   concert: ResolvedConcert;
@@ -29,9 +29,7 @@ export function ForecastCard({
 }: ForecastCardProps): ReactElement {
   const {t} = useTranslation('weather');
   const isNarrow = useIsNarrowLayout();
-  const startHour = hours.find(
-    hour => hour.startAt + millisecondsInHour > concert.startAt,
-  );
+  const startHour = findForecastHour(hours, concert.startAt);
   if (startHour === undefined)
     return <Notice tone="neutral" message={t('empty')} />;
 

@@ -20,6 +20,7 @@ const CHANNEL_OPTIONS: Record<
   Partial<AndroidChannel>
 > = {
   reminder: {importance: AndroidImportance.HIGH, sound: 'default'},
+  morningAfter: {importance: AndroidImportance.DEFAULT},
   countdown: {
     importance: AndroidImportance.DEFAULT,
     vibration: false,
@@ -58,7 +59,7 @@ function buildNotification(
     id,
     title: toNotificationText(title),
     body: toNotificationText(body),
-    data: {concertId},
+    data: {kind, concertId},
     ios: {sound: 'default', threadId: concertId},
     android: {
       channelId: kind,

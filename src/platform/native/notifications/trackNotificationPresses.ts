@@ -4,18 +4,18 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import {once} from 'es-toolkit';
-import type {Notifier} from '../../Notifier';
+import type {NotificationPress, Notifier} from '../../Notifier';
 
 /** Registers Notifee's event handlers, which must exist before the first render. */
 export function trackNotificationPresses(): Notifier['subscribeToPresses'] {
-  let currentListener: ((concertId: string) => void) | undefined;
+  let currentListener: ((press: NotificationPress) => void) | undefined;
   let unreportedNotification: Notification | undefined;
 
   function reportPress(notification: Notification | undefined): void {
-    const concertId = notification?.data?.concertId;
-    if (typeof concertId !== 'string') return;
+    const press = notification?.data as NotificationPress | undefined;
+    if (press?.concertId === undefined) return;
     unreportedNotification = currentListener ? undefined : notification;
-    currentListener?.(concertId);
+    currentListener?.(press);
   }
 
   async function handleEvent({type, detail}: Event): Promise<void> {

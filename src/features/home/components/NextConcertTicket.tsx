@@ -5,6 +5,7 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {formatConcertStart} from '../../../components/concerts/formatConcertStart';
 import {TicketCard} from '../../../components/concerts/TicketCard';
@@ -18,10 +19,12 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {ConcertCover} from '../../attachments/ConcertCover';
 import {Countdown} from './Countdown';
 
-export function FeaturedTicket({
+export function NextConcertTicket({
   concert,
+  today,
 }: {
   concert: ResolvedConcert;
+  today: string;
 }): ReactElement {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
@@ -29,7 +32,7 @@ export function FeaturedTicket({
   const concertId = concert.id;
   const attachments = useDatabaseQuery(selectAttachments, concertId);
   const attachmentId = attachments?.find(({kind}) => kind === 'ticket')?.id;
-  const isUnderWay = concert.status !== 'upcoming';
+  const isThisYear = getLocalYear(concert.localDate) === getLocalYear(today);
 
   function openTicket(): void {
     if (attachmentId)
@@ -44,24 +47,18 @@ export function FeaturedTicket({
           onPress={() => navigation.navigate('ConcertDetail', {concertId})}>
           <ArtworkBanner
             artwork={<ConcertCover concert={concert} />}
-            badge={isUnderWay ? t('onNow') : t('nextShow')}
+            badge={t('nextShow')}
             scrimOpacity={0.9}
             style={styles.banner}>
             <AppText variant="heading" numberOfLines={2}>
               {getConcertTitle(concert)}
             </AppText>
-            <AppText variant="caption">{`${concert.venue.name} · ${formatConcertStart(concert, formatters)}`}</AppText>
+            <AppText variant="caption">{`${concert.venue.name} · ${formatConcertStart(concert, formatters, isThisYear ? 'upcoming' : 'full')}`}</AppText>
           </ArtworkBanner>
         </Touchable>
       }>
       <View style={styles.stub}>
-        {isUnderWay ? (
-          <AppText variant="header" color="emphasis">
-            {t('enjoyShow')}
-          </AppText>
-        ) : (
-          <Countdown concert={concert} />
-        )}
+        <Countdown concert={concert} />
         <Button
           isCompact
           variant="tinted"
