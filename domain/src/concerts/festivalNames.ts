@@ -5,7 +5,7 @@ const WELL_KNOWN_FESTIVALS = new Set(
     'boomtown,boston calling,bottlerock,bumbershoot,coachella,creamfields,electric forest,electric picnic,eurockéennes,farm aid,fuji rock',
     'glastonbury,governors ball,graspop,graspop metal meeting,hardly strictly bluegrass,louder than life,lowlands,mad cool,music midtown',
     'nos alive,osheaga,outside lands,pinkpop,primavera sound,pukkelpop,rock am ring,rock en seine,rock im park,rock in rio,rock werchter',
-    'rolling loud,shaky knees,south by southwest,splendour in the grass,summer sonic,sxsw,sziget,t in the park,tomorrowland,trnsmt',
+    'rolling loud,sea hear now,shaky knees,south by southwest,splendour in the grass,summer sonic,sxsw,sziget,t in the park,tomorrowland,trnsmt',
     'vans warped tour,vive latino,wacken,warped tour,when we were young,womad,big day out,sonisphere,roadburn,le guess who?',
   ].flatMap(names => names.split(',')),
 );

@@ -6,7 +6,8 @@ export const COMMA_PATTERN = /,(?!\d{3}\b|\s*[JjSs][Rr]\b|\s*[Tt]he$)|、/;
 
 const SEPARATOR_PATTERNS = {
   semicolon: /;/,
-  lineBreak: /\n/,
+  // After a comma or a colon, it only wraps the text.
+  lineBreak: /(?<![,:] ?)\n/,
   withSlash: /(?:^|\s)[Ww]\/(?![Oo]\b)/,
   slash: /\s\/+\s/,
   pipe: /\|+/,

@@ -24,7 +24,7 @@ function splitAtConjunction(
   const isPairOfArtists =
     isListEnd &&
     parts.length === 2 &&
-    parts.some(isArtist) &&
+    (parts.some(isArtist) || parts.every(part => part.includes(' '))) &&
     !BACKING_BAND_PATTERN.test(parts[1] ?? '');
   return isPairOfArtists ? parts : [text];
 }
@@ -32,7 +32,7 @@ function splitAtConjunction(
 /**
  * Splits at the signs that also occur inside names. A comma or a slash needs one
  * part that is an artist elsewhere. "&", "+" and "and" need all parts to be,
- * or one at the end of a list.
+ * except at the end of a list, where one is enough, or two full names.
  */
 export function splitByEvidence(
   text: string,

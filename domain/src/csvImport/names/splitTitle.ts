@@ -16,6 +16,7 @@ const TITLE_PATTERNS = [
   /^([^(]+) (@|at) (.+)$/s,
   /^([^(]+?) ([-–—]) (.+)$/s,
   /^([^(]+) (\()([^()]+)\)$/s,
+  /^(\S+ \S+)(['’]s) (.+ Tour)$/,
 ];
 const GUESTS_PATTERN = /\s\(?(with|w\/) (?!.*\btour$).+$/is;
 
@@ -35,8 +36,10 @@ function isTitleFirst(
   const artistCount = parts.filter(isArtist).length;
   if (isFestival(left))
     return sign === ':' || parts.length > 1 || artistCount > 0;
-  if (isArtist(left) || TOUR_WORD_PATTERN.test(right)) return false;
-  if (sign === ':') return artistCount > 0 || right.split(',').length > 2;
+  if (TOUR_WORD_PATTERN.test(right)) return false;
+  if (sign === ':' && /^([^,(]+,){2}/.test(right)) return true;
+  if (isArtist(left)) return false;
+  if (sign === ':') return artistCount > 0;
   return sign === '(' && artistCount > 1 && !/ (&|and) /.test(left);
 }
 
@@ -53,7 +56,7 @@ function isTitleLast(
     TOUR_WORD_PATTERN.test(right) ||
     (sign === ':' &&
       !/[,;]/.test(left) &&
-      (left.includes(' ') || isArtist(left)))
+      (left.includes(' ') || right.includes(' ') || isArtist(left)))
   );
 }
 
@@ -63,7 +66,7 @@ export function splitTitle(text: string, evidence: NameEvidence): TitledLineup {
   const lineupText = text
     .replace(FORMULA_PATTERN, '')
     .replace(/^(.+) live!?$/i, (match, name: string) =>
-      evidence.isArtist(name) ? name : match,
+      name.includes(' ') || evidence.isArtist(name) ? name : match,
     );
   for (const pattern of TITLE_PATTERNS) {
     const [, leftText, sign = '', right = ''] = pattern.exec(lineupText) ?? [];

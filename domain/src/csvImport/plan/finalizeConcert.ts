@@ -34,13 +34,14 @@ export function finalizeConcert(
     input.lineup.length === 0
       ? PLACEHOLDER_LINEUP
       : uniqBy(input.lineup, entry => getNameKey(entry.artist.name));
-  const companions = uniqBy(input.companions, name => getNameKey(name));
+  const companions = uniqBy(input.companions, name => name.toLowerCase());
   const hasLongNotes = input.notes.length > MAX_NOTES_LENGTH;
 
   const lacksHeadliner = needsHeadliner && lineup[0]?.role !== 'headliner';
   const hasOnlySupport = rows.every(
     row =>
       row.role === 'support' &&
+      !row.isUnnamedFestival &&
       row.artistNames.length === row.input.lineup.length,
   );
   const warnings: RowWarning[] = [];

@@ -84,7 +84,10 @@ function splitByTicket(rows: ValidRow[]): ValidRow[][] {
   return tickets;
 }
 
-/** A row that adds no artist to a group goes to the next one, so an early and a late concert each get their whole lineup. */
+/**
+ * A row that adds no artist to a group goes to the next one, so an early and a late
+ * concert each get their whole lineup. An artist can play twice at a festival, or in two roles.
+ */
 function splitRepeatedLineups(
   rows: ValidRow[],
   getNameKey: NameKeyGetter,
@@ -94,7 +97,10 @@ function splitRepeatedLineups(
   const getGroupCount = (key: string): number =>
     groupCountsByArtist.get(key) ?? 0;
   for (const row of rows) {
-    const keys = row.artistNames.map(name => getNameKey(name));
+    const keys =
+      row.input.festivalName === null && !row.isUnnamedFestival
+        ? row.artistNames.map(name => `${row.role} ${getNameKey(name)}`)
+        : [];
     const groupIndex = keys.reduce(
       (index, key) => Math.min(index, getGroupCount(key)),
       keys.length > 0 ? groups.length : 0,

@@ -54,13 +54,16 @@ export function readTitles(
     };
 
   const eventName = readEventName(reader, rowLineup);
-  const statedName = festivalText || (isDateRange ? eventName : '');
+  const venueFestivalName = findFestivalName(venueText);
+  const isFestivalEvent =
+    isDateRange || venueFestivalName?.startsWith(eventName);
+  const statedName = festivalText || (isFestivalEvent ? eventName : '');
   const festivalName =
     (statedName && removeFestivalEdition(statedName)) ||
     rowLineup.festivalName ||
     findFestivalName(reader.getText('eventName')) ||
     findFestivalName(tourText) ||
-    findFestivalName(venueText) ||
+    venueFestivalName ||
     note.festivalName;
 
   const titles = compact([

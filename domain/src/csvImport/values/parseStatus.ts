@@ -12,7 +12,7 @@ const STATUS_PATTERNS: [ImportStatus, RegExp][] = [
   ],
   [
     'missed',
-    /miss|skip|sold(?! out)|\b(not|no|nicht|pas|nao|non|niet)\b|n'?t (go|attend|make)|verpasst|manque|\brate\b|perdido|perso|gemist/,
+    /miss|skip|transferred|gave|sold(?! out)|\b(not|no|nicht|pas|nao|non|niet)\b|n'?t (go|attend|make)|verpasst|manque|\brate\b|perdido|perso|gemist/,
   ],
   [
     'attended',
