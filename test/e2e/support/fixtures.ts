@@ -26,6 +26,31 @@ async function openSignedIn(page, pool, userId, path) {
   await page.goto(path);
 }
 
+/** Returns a new free account, with a headless device for arranging and inspecting its diary. */
+export async function createUser({stack, pool}) {
+  const email = `${randomUUID().slice(0, 8)}@example.com`;
+  const id = await findOrCreateUserId(pool, email);
+  const token = await createSession(pool, id, 'Test tablet');
+  const device = await createHeadlessDevice(stack.url, token);
+  return {
+    id,
+    email,
+    token,
+    ...device,
+    grantPremium: () => grantPremium(pool, id),
+    /** Takes the overrides of `buildConcertInput`, and returns the concert ids. */
+    async addConcerts(...inputOverrides) {
+      const concertIds = await addConcerts(device.database, ...inputOverrides);
+      await device.syncRecords();
+      return concertIds;
+    },
+    async addDemoDiary() {
+      await writeDemoDiary(device.database, Date.now());
+      await device.syncRecords();
+    },
+  };
+}
+
 export const test = baseTest.extend({
   /** The addresses of the API (`url`), its fakes (`fakeUrls`) and the preview. */
   stack: [
@@ -51,33 +76,8 @@ export const test = baseTest.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  /** A new free account, with a headless device for arranging and inspecting its diary. */
-  user: async ({stack, pool}, provide) => {
-    const email = `${randomUUID().slice(0, 8)}@example.com`;
-    const id = await findOrCreateUserId(pool, email);
-    const token = await createSession(pool, id, 'Test tablet');
-    const device = await createHeadlessDevice(stack.url, token);
-    await provide({
-      id,
-      email,
-      token,
-      ...device,
-      grantPremium: () => grantPremium(pool, id),
-      /** Takes the overrides of `buildConcertInput`, and returns the concert ids. */
-      async addConcerts(...inputOverrides) {
-        const concertIds = await addConcerts(
-          device.database,
-          ...inputOverrides,
-        );
-        await device.syncRecords();
-        return concertIds;
-      },
-      async addDemoDiary() {
-        await writeDemoDiary(device.database, Date.now());
-        await device.syncRecords();
-      },
-    });
-  },
+  user: async ({stack, pool}, provide) =>
+    provide(await createUser({stack, pool})),
 
   openApp: ({page, pool, user}, provide) =>
     provide((path = '/') => openSignedIn(page, pool, user.id, path)),
