@@ -954,11 +954,18 @@ paths:
                         required:
                           - lat
                           - lng
+                      concertCount:
+                        type: integer
+                        minimum: 0
+                        maximum: 9007199254740991
                     required:
                       - name
                       - city
                       - region
                       - country
+                timezone:
+                  type: string
+                  maxLength: 200
               required:
                 - venues
       security:
@@ -1022,12 +1029,59 @@ paths:
                                 - locationPrecision
                               additionalProperties: false
                             - type: 'null'
+                        suggestions:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              lat:
+                                type: number
+                                minimum: -90
+                                maximum: 90
+                              lng:
+                                type: number
+                                minimum: -180
+                                maximum: 180
+                              placeId:
+                                type:
+                                  - string
+                                  - 'null'
+                              name:
+                                type: string
+                              city:
+                                type: string
+                              region:
+                                type: string
+                              country:
+                                type: string
+                              countryCode:
+                                type: string
+                              timezone:
+                                type: string
+                              locationPrecision:
+                                type: string
+                                enum:
+                                  - exact
+                                  - city
+                            required:
+                              - lat
+                              - lng
+                              - placeId
+                              - name
+                              - city
+                              - region
+                              - country
+                              - countryCode
+                              - timezone
+                              - locationPrecision
+                            additionalProperties: false
                         country:
                           type:
                             - string
                             - 'null'
                       required:
                         - place
+                        - suggestions
                         - country
                       additionalProperties: false
                 required:

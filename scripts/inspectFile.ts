@@ -1,8 +1,12 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {
+  getDeviceLocalDate,
+  getDeviceTimezone,
+} from '@stublight/domain/time/timezones';
 import {inspectCsv} from './inspect/inspectCsv';
 import {inspectDescriptions} from './inspect/inspectDescriptions';
+import {inspectLocations} from './inspect/inspectLocations';
 import {inspectPlaces} from './inspect/inspectPlaces';
 import {inspectQuestions} from './inspect/inspectQuestions';
 
@@ -11,6 +15,7 @@ const INSPECTORS = new Map([
   ['description', inspectDescriptions],
   ['question', inspectQuestions],
   ['place', inspectPlaces],
+  ['locate', inspectLocations],
 ]);
 
 async function inspectFile(): Promise<void> {
@@ -19,6 +24,7 @@ async function inspectFile(): Promise<void> {
     options: {
       today: {type: 'string', default: getDeviceLocalDate(Date.now())},
       diary: {type: 'string'},
+      timezone: {type: 'string', default: getDeviceTimezone()},
     },
   });
   const [kind = '', filePath] = positionals;
@@ -29,7 +35,7 @@ async function inspectFile(): Promise<void> {
     !z.iso.date().safeParse(values.today).success
   ) {
     throw new Error(
-      `Usage: inspect:file -- <${[...INSPECTORS.keys()].join('|')}> FILE [--today YYYY-MM-DD] [--diary CSV]`,
+      `Usage: inspect:file -- <${[...INSPECTORS.keys()].join('|')}> FILE [--today YYYY-MM-DD] [--diary CSV] [--timezone ZONE]`,
     );
   }
   await runInspector(filePath, values);

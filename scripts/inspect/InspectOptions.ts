@@ -3,4 +3,6 @@ export interface InspectOptions {
   today: string;
   /** The path of a CSV file. */
   diary?: string;
+  /** The IANA timezone of the simulated device. */
+  timezone: string;
 }

@@ -37,6 +37,7 @@ export const SCHEMA_CHANGES: SchemaChange[] = [
       ['concerts', 'doorsTime'],
       ['artists', 'nameKey'],
       ['venues', 'nameKey'],
+      ['venues', 'canonicalCity'],
       ['concerts', 'festivalKey'],
       ['concerts', 'tourKey'],
       ['setlist_items', 'searchText'],

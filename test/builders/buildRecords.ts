@@ -36,6 +36,7 @@ export function buildVenue(overrides = {}) {
       timezone: null,
       placeId: null,
       mergedIntoId: null,
+      canonicalCity: null,
     },
     overrides,
   );

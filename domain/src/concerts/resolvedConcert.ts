@@ -8,7 +8,7 @@ export type ArtistSummary = Pick<
   'id' | 'name' | 'catalogId' | 'imageUrl'
 >;
 export type VenueSummary = Pick<Venue, 'id'> &
-  Omit<Venue, keyof SyncMetadata | 'mergedIntoId'>;
+  Omit<Venue, keyof SyncMetadata | 'mergedIntoId' | 'canonicalCity'>;
 
 export interface LineupEntry {
   artist: ArtistSummary;

@@ -20,6 +20,7 @@ const placeSchema = coordinatesSchema.extend({
   /** ISO 3166-1 alpha-2. */
   countryCode: z.string(),
   timezone: z.string(),
+  /** `city` is approximate: a city's centre, or a bundled venue's model-written position. */
   locationPrecision: z.enum(['exact', 'city']),
 });
 
@@ -40,12 +41,25 @@ const typedVenueSchema = z.object({
   coordinates: coordinatesSchema.optional(),
 });
 
+/** The device's IANA timezone, whose country counts as home. An unknown name is ignored. */
+export const deviceTimezoneSchema = textSchema.optional();
+
 export const locateRequestSchema = z.object({
-  venues: z.array(typedVenueSchema).max(MAX_LOCATE_BATCH_SIZE),
+  venues: z
+    .array(
+      typedVenueSchema.extend({
+        /** The number of concerts that locating the venue adds to its country. Defaults to 1. */
+        concertCount: z.int().nonnegative().optional(),
+      }),
+    )
+    .max(MAX_LOCATE_BATCH_SIZE),
+  timezone: deviceTimezoneSchema,
 });
 const locateResultSchema = z.object({
   /** Null for an unknown or ambiguous place. */
   place: placeSchema.nullable(),
+  /** Places for the user to confirm, the best first. Empty when `place` is set. */
+  suggestions: z.array(placeSchema),
   /** The English name of the typed country, which can be known without `place`. */
   country: z.string().nullable(),
 });
@@ -58,5 +72,6 @@ export type Place = z.infer<typeof placeSchema>;
 export type PlaceSearchQuery = z.infer<typeof placeSearchQuerySchema>;
 export type PlaceSearchResponse = z.infer<typeof placeSearchResponseSchema>;
 export type TypedVenue = z.infer<typeof typedVenueSchema>;
+export type LocateRequest = z.infer<typeof locateRequestSchema>;
 export type LocateResult = z.infer<typeof locateResultSchema>;
 export type LocateResponse = z.infer<typeof locateResponseSchema>;

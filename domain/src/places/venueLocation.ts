@@ -1,19 +1,8 @@
-import {pick} from 'es-toolkit';
-import type {VenueSummary} from '../concerts/resolvedConcert';
-import {normalizeText} from '../text/normalizeText';
 import {isInSameMetro, type Coordinates} from './coordinates';
-import {toVenueLocation, type VenueLocation} from './placeConversions';
-import type {LocateResult, TypedVenue} from './placeSchemas';
+import type {VenueLocation} from './placeConversions';
 
 export function getCoordinates({lat, lng}: VenueLocation): Coordinates | null {
   return lat === null || lng === null ? null : {lat, lng};
-}
-
-export function toTypedVenue(venue: VenueSummary): TypedVenue {
-  return {
-    ...pick(venue, ['name', 'city', 'region', 'country']),
-    coordinates: getCoordinates(venue) ?? undefined,
-  };
 }
 
 /**
@@ -40,27 +29,4 @@ export function movePin(
     timezone: null,
     placeId: null,
   };
-}
-
-/** Normalises "leeds" and "Portland, ME", but keeps another name, such as "Cologne", that a later import matches by. */
-function chooseCityName(typedCity: string, datasetCity: string): string {
-  const [typedName = ''] = typedCity.split(',');
-  const isSameName =
-    typedName === '' || normalizeText(typedName) === normalizeText(datasetCity);
-  return isSameName ? datasetCity : typedName.trim();
-}
-
-/** Returns the fields of `venue` that the server's `result` completes. */
-export function buildLocatedFields(
-  venue: VenueSummary,
-  {place, country}: LocateResult,
-): Partial<VenueLocation> {
-  if (place === null) return {country: country ?? venue.country};
-  const location = {
-    ...toVenueLocation(place),
-    city: chooseCityName(venue.city, place.city),
-  };
-  return venue.locationPrecision === 'none'
-    ? location
-    : pick(location, ['city', 'region', 'country', 'timezone']);
 }

@@ -67,6 +67,8 @@ const venueSchema = syncMetadataSchema
     timezone: timezoneSchema.nullable(),
     placeId: nameSchema.nullable(),
     mergedIntoId: idSchema.nullable(),
+    /** The dataset's name of `city`: "Köln" for "Cologne". Set when a location is applied or confirmed. */
+    canonicalCity: shortTextSchema.nullable().default(null),
   })
   .refine(
     ({lat, lng, locationPrecision}) =>

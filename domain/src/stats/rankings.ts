@@ -10,7 +10,7 @@ export type CityCount = Counted<{
   venueIds: string[];
 }>;
 
-type VenueCount = Counted<VenueSummary>;
+type VenueCount = Counted<VenueSummary & {canonicalCity?: string | null}>;
 type Group<Item> = [Item, ...Item[]];
 
 function groupByNormalizedKey<Item>(
@@ -51,7 +51,7 @@ function splitByField(
   return groupByNormalizedKey(venues, venue => venue[field] || defaultValue);
 }
 
-/** Two names that were located at one city centre, such as "Cologne" and "Köln", form one group. */
+/** Names that were located as one city or at one centre, such as "Cologne" and "Köln", form one group. */
 function groupByCityName(venues: VenueCount[]): Group<VenueCount>[] {
   const centredVenues = venues.filter(
     venue => venue.locationPrecision === 'city',
@@ -62,7 +62,18 @@ function groupByCityName(venues: VenueCount[]): Group<VenueCount>[] {
   const synonyms = new Map(
     centres.flatMap(group => group.map(venue => [venue.city, group[0]?.city])),
   );
-  return groupByNormalizedKey(venues, ({city}) => synonyms.get(city) ?? city);
+  for (const {city, canonicalCity} of venues)
+    if (canonicalCity) synonyms.set(city, canonicalCity);
+  return groupByNormalizedKey(
+    venues,
+    ({city, canonicalCity}) => canonicalCity ?? synonyms.get(city) ?? city,
+  );
+}
+
+/** Prefers "London" to "Camden", but keeps "Cologne" if no venue has "Köln". */
+function getCityName(venues: Group<VenueCount>): string {
+  return (venues.find(venue => venue.city === venue.canonicalCity) ?? venues[0])
+    .city;
 }
 
 /** Sums the counts of names that differ only in case or accents. */
@@ -83,7 +94,7 @@ export function rankCities(venues: VenueCount[]): CityCount[] {
     .flatMap(group => splitByField(group, 'region'));
   return sortByCount(
     groups.map(group => ({
-      name: group[0].city,
+      name: getCityName(group),
       country: findFirstValue(group, 'country'),
       venueIds: group.map(venue => venue.id),
       concertCount: sumConcertCounts(group),

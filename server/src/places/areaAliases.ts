@@ -1,12 +1,8 @@
+import {COUNTRY_ALIASES} from '@stublight/domain/places/countryNames';
+
 /** Names and abbreviations that the bundled packages lack, by country code or GeoNames region code. */
 export const AREA_ALIASES: Record<string, string[]> = {
-  CZ: ['Czech Republic'],
-  GB: ['UK', 'Britain', 'Great Britain'],
-  KR: ['Korea'],
-  NL: ['Holland', 'The Netherlands'],
-  IE: ['Eire', 'Republic of Ireland', 'ROI'],
-  US: ['America'],
-  DE: ['GER'],
+  ...COUNTRY_ALIASES,
   'AU.01': ['ACT'],
   'AU.02': ['NSW'],
   'AU.03': ['NT'],

@@ -87,11 +87,16 @@ export function isCountryOrState(key: string): boolean {
   });
 }
 
-/** Returns the English name of the country that `text` names, as "UK" and "England" do, or null. */
-export function findCountryName(text: string): string | null {
+/** Returns the code of the country that `text` names, as "UK" and "England" do, or null. */
+export function findCountryCode(text: string): string | null {
   const codes = getAreaCodes(toSearchKey(text));
   const code =
     codes.find(areaCode => areaCode === getCountryCode(areaCode)) ??
     (new Set(codes.map(getCountryCode)).size === 1 ? codes[0] : undefined);
-  return code === undefined ? null : getCountryName(getCountryCode(code));
+  return code === undefined ? null : getCountryCode(code);
+}
+
+export function findCountryName(text: string): string | null {
+  const code = findCountryCode(text);
+  return code === null ? null : getCountryName(code);
 }

@@ -17,6 +17,12 @@ export interface CityMatch extends City {
   nameWeight: number;
 }
 
+// GeoNames mixes common variants ("Milano", "Newcastle") with translations and
+// historical names ("York" for Toronto), which must not outrank a real York.
+export const OWN_NAME_WEIGHT = 1;
+export const VARIANT_WEIGHT = 0.5;
+export const OTHER_NAME_WEIGHT = 0.02;
+
 /** Equals the predicate of the trigram index on `city_names`. */
 const MIN_MAJOR_CITY_RANK = 50_000;
 const MAX_PREFIX_MATCH_COUNT = 50;

@@ -16,7 +16,7 @@ interface ParsedLocation {
 }
 
 /** Most countries' province codes, as in "São Paulo, SP", are in no bundled list. */
-const PROVINCE_CODE_LENGTH = 2;
+export const PROVINCE_CODE_LENGTH = 2;
 
 /** Matches "04101", the "2" of "Dublin 2", "LS6 1NY" and "M5B 1T7", but not "O2". */
 const POSTCODE_PATTERN = /\b(\d{4,}|\d\d?\s*$|[a-z]{1,2}\d\w? ?\d[a-z]\w)\b/gi;

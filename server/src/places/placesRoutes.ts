@@ -5,8 +5,7 @@ import {
   placeSearchQuerySchema,
   placeSearchResponseSchema,
 } from '@stublight/domain/places/placeSchemas';
-import {findCountryName} from './areas';
-import {locateVenues} from './locateVenues';
+import {locateVenues} from './locate/locateVenues';
 import {searchPlaces} from './searchPlaces';
 import {selectVisitedPlaces} from './visitedPlaces';
 
@@ -37,15 +36,6 @@ export const placesRoutes: FastifyPluginAsyncZod = async server => {
         response: {200: locateResponseSchema},
       },
     },
-    async ({body, session}) => {
-      const visitedPlaces = await selectVisitedPlaces(pool, session.userId);
-      const places = await locateVenues(pool, body.venues, visitedPlaces);
-      return {
-        results: body.venues.map((venue, index) => ({
-          place: places[index] ?? null,
-          country: findCountryName(venue.country),
-        })),
-      };
-    },
+    ({body, session}) => locateVenues(pool, session.userId, body),
   );
 };

@@ -2,11 +2,11 @@ import {orderBy, uniqBy} from 'es-toolkit';
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 import {isAreaKey} from './areas';
-import {getCityLikelihood} from './chooseCity';
 import {selectCitiesByPrefix, type CityMatch} from './cityQueries';
+import {getCityScore} from './cityScores';
 import {matchCities, matchCitiesWithTypos, splitLocation} from './matchCities';
 import {toSearchKey} from './searchKeys';
-import type {VisitedPlace} from './visitedPlaces';
+import {isInVisitedCity, type VisitedPlace} from './visitedPlaces';
 
 const WHOLE_NAME_FACTOR = 20;
 
@@ -35,7 +35,13 @@ export async function searchCities(
     matches.length > 0 ? matches : await matchCitiesWithTypos(database, parts);
 
   const getScore = (city: CityMatch): number =>
-    getCityLikelihood(city, visitedPlaces) *
+    getCityScore(city, visitedPlaces) *
     (wholeMatches.includes(city) ? WHOLE_NAME_FACTOR : 1);
-  return uniqBy(orderBy(cities, [getScore], ['desc']), city => city.cityId);
+  // GeoNames gives many districts, such as Kingston upon Thames, a village's population.
+  const isLocalWholeMatch = (city: CityMatch): boolean =>
+    wholeMatches.includes(city) && isInVisitedCity(city, visitedPlaces);
+  return uniqBy(
+    orderBy(cities, [isLocalWholeMatch, getScore], ['desc', 'desc']),
+    city => city.cityId,
+  );
 }

@@ -1,4 +1,5 @@
 import {distance} from 'fastest-levenshtein';
+import {foldPunctuation} from '@stublight/domain/text/nameKey';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
 
 const CANONICAL_SPELLINGS = new Map([
@@ -19,10 +20,12 @@ const MIN_LENGTH_FOR_ONE_TYPO = 5;
 const MIN_LENGTH_FOR_TWO_TYPOS = 10;
 
 function splitWords(text: string): string[] {
-  const words =
-    normalizeText(text)
-      .replace(/['.]/g, '')
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  // Unlike `toNameWords`, this keeps a leading "The": The Charlotte is no city.
+  const spacedText = normalizeText(text).replace(
+    /[^\p{L}\p{M}\p{N}'.]/gu,
+    ' $& ',
+  );
+  const words = foldPunctuation(spacedText).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   return words
     .slice(0, MAX_WORD_COUNT)
     .map(word => CANONICAL_SPELLINGS.get(word) ?? word);

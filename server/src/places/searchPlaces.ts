@@ -6,9 +6,9 @@ import type {
 } from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 import {isCountryOrState} from './areas';
-import {chooseCity} from './chooseCity';
 import {isMajorCity} from './cityQueries';
-import {locateVenue} from './locateVenue';
+import {findLeadingCity} from './cityScores';
+import {locateVenue} from './locate/locateVenue';
 import {
   hasUnknownArea,
   matchCities,
@@ -37,7 +37,8 @@ async function chooseBestPlace(
   // A well-known venue outranks a village, such as Paradiso in Switzerland.
   if (isVenueName && venue.isBundled && !nameMatches.some(isMajorCity))
     return venue;
-  if (nameMatches.length > 0) return chooseCity(nameMatches, visitedPlaces);
+  if (nameMatches.length > 0)
+    return findLeadingCity(nameMatches, visitedPlaces);
   if (isCountryOrState(firstPart)) return null;
   if (isVenueName) return venue;
 
@@ -45,15 +46,14 @@ async function chooseBestPlace(
     ? await matchCitiesWithTypos(database, parts)
     : [];
   if (correctedCities.length > 0)
-    return chooseCity(correctedCities, visitedPlaces);
-  return (
-    venue ??
-    locateVenue(
-      database,
-      {name: text, city: '', region: '', country: ''},
-      visitedPlaces,
-    )
+    return findLeadingCity(correctedCities, visitedPlaces);
+  if (venue) return venue;
+  const {place} = await locateVenue(
+    database,
+    {name: text, city: '', region: '', country: ''},
+    {homeCountries: [], diaryCities: [], visitedPlaces},
   );
+  return place;
 }
 
 /** Returns the venue or city that complete `text` names, or null if it is unknown or an ambiguous city. */

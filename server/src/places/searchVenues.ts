@@ -1,5 +1,4 @@
 import {orderBy} from 'es-toolkit';
-import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {Queryable} from '../database/createPool';
 import {matchCities} from './matchCities';
 import {matchVenueName, type NameMatch} from './matchVenueName';
@@ -12,7 +11,11 @@ import {
   type SearchTerm,
   type VenueQuery,
 } from './venueQueries';
-import {isNearVisitedPlace, type VisitedPlace} from './visitedPlaces';
+import {
+  isInVisitedCity,
+  isNearVisitedPlace,
+  type VisitedPlace,
+} from './visitedPlaces';
 
 export interface VenueMatch extends PlaceVenue {
   nameMatch: NameMatch;
@@ -34,15 +37,12 @@ function getScore(
 ): number {
   const typedKey = terms.map(([word]) => word).join(' ');
   const hasPrefix = venue.nameKeys.some(key => key.startsWith(typedKey));
-  const isInVisitedCity = visitedPlaces.some(place =>
-    isInSameMetro(place, venue),
-  );
   return (
     NAME_MATCH_SCORES[venue.nameMatch] +
     (hasPrefix ? NAME_PREFIX_SCORE : 0) +
     (venue.isBundled ? BUNDLED_SCORE : 0) +
     (isNearVisitedPlace(venue, visitedPlaces) ? NEARBY_SCORE : 0) +
-    (isInVisitedCity ? VISITED_CITY_SCORE : 0)
+    (isInVisitedCity(venue, visitedPlaces) ? VISITED_CITY_SCORE : 0)
   );
 }
 

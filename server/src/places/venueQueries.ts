@@ -20,8 +20,9 @@ export type SearchTerm = [string, ...string[]];
 
 export interface VenueQuery {
   terms: SearchTerm[];
-  /** Keeps only the venues in or around these cities. */
+  /** Keeps only the venues within about `radiusKm` of these cities. */
   cities?: Coordinates[];
+  radiusKm?: number;
   /** Venues near these come first, so that the limit does not cut them off. */
   visitedPlaces: Coordinates[];
 }
@@ -73,7 +74,7 @@ function buildTsQuery(terms: SearchTerm[]): string {
 /** Returns venues whose names and city have a word that starts with each term. */
 export async function selectVenueCandidates(
   database: Queryable,
-  {terms, cities, visitedPlaces}: VenueQuery,
+  {terms, cities, radiusKm = METRO_RADIUS_KM, visitedPlaces}: VenueQuery,
 ): Promise<PlaceVenue[]> {
   if (terms.length === 0) return [];
   const {rows} = await database.query<PlaceVenue>(
@@ -84,7 +85,7 @@ export async function selectVenueCandidates(
      limit $5`,
     [
       buildTsQuery(terms),
-      cities && buildBoxArray(cities, METRO_RADIUS_KM),
+      cities && buildBoxArray(cities, radiusKm),
       terms.map(([word]) => word).join(' '),
       buildBoxArray(visitedPlaces, TRAVEL_RADIUS_KM),
       MAX_CANDIDATE_COUNT,

@@ -1,5 +1,6 @@
 import {
   getDistanceKm,
+  isInSameMetro,
   type Coordinates,
 } from '@stublight/domain/places/coordinates';
 import type {Queryable} from '../database/createPool';
@@ -12,7 +13,7 @@ export interface VisitedPlace extends Coordinates {
 /** The distance that users travel for one evening. */
 export const TRAVEL_RADIUS_KM = 200;
 
-const MAX_VISITED_PLACE_COUNT = 10;
+export const MAX_VISITED_PLACE_COUNT = 10;
 
 export async function selectVisitedPlaces(
   database: Queryable,
@@ -35,6 +36,13 @@ export function isNearVisitedPlace(
   return visitedPlaces.some(
     visitedPlace => getDistanceKm(visitedPlace, place) <= TRAVEL_RADIUS_KM,
   );
+}
+
+export function isInVisitedCity(
+  place: Coordinates,
+  visitedPlaces: Coordinates[],
+): boolean {
+  return visitedPlaces.some(visitedPlace => isInSameMetro(visitedPlace, place));
 }
 
 export function isInVisitedCountry(

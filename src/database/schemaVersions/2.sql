@@ -7,7 +7,7 @@ create index if not exists "artists_mergedIntoId" on "artists" ("mergedIntoId");
 create index if not exists "artists_normalizedName" on "artists" ("normalizedName");
 create index if not exists "artists_nameKey" on "artists" ("nameKey");
 create index if not exists "artists__status" on "artists" ("_status");
-create table "venues" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "name", "city", "region", "country", "lat", "lng", "locationPrecision", "timezone", "placeId", "mergedIntoId", "normalizedName", "nameKey", "normalizedCity", "normalizedCountry", "searchText", "pulledFutureTimestamp");
+create table "venues" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "name", "city", "region", "country", "lat", "lng", "locationPrecision", "timezone", "placeId", "mergedIntoId", "canonicalCity", "normalizedName", "nameKey", "normalizedCity", "normalizedCountry", "searchText", "pulledFutureTimestamp");
 create index if not exists "venues_mergedIntoId" on "venues" ("mergedIntoId");
 create index if not exists "venues_normalizedName" on "venues" ("normalizedName");
 create index if not exists "venues_nameKey" on "venues" ("nameKey");

@@ -1,23 +1,28 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {CardList, CardListSkeleton} from '../../components/lists/CardList';
+import {Button} from '../../components/primitives/Button';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
-import {useIsOnline} from '../../store/hooks';
+import {LocationSuggestionRow} from './components/LocationSuggestionRow';
 import {MapVenueRow} from './components/MapVenueRow';
-import {selectMapData} from './queries/selectMapData';
+import {UnlocatedNotice} from './components/UnlocatedNotice';
+import {useUnlocatedVenues, type UnlocatedVenues} from './useUnlocatedVenues';
 
-function UnlocatedVenueList(): ReactElement {
+function UnlocatedVenueList({
+  items,
+  locateRun,
+  confirmPlaces,
+  dismissPlace,
+}: UnlocatedVenues): ReactElement {
   const {t} = useTranslation('places');
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  const data = useTimeDependentQuery(selectMapData, 'all');
+  const editLocation = (venueId: string): void =>
+    navigation.navigate('VenueLocation', {venueId});
 
-  if (data === undefined) return <CardListSkeleton />;
-  if (data.unlocatedVenueCount === 0) {
+  if (items === undefined) return <CardListSkeleton />;
+  if (items.length === 0) {
     return (
       <EmptyState
         icon="map-marker-check-outline"
@@ -30,32 +35,50 @@ function UnlocatedVenueList(): ReactElement {
   }
   return (
     <CardList
-      data={data.venues.filter(venue => venue.locationPrecision === 'none')}
-      keyExtractor={venue => venue.id}
+      data={items}
+      keyExtractor={({venue}) => venue.id}
       ListHeaderComponent={
-        isOnline ? (
-          <Notice message={t('unlocated.hint')} />
+        <UnlocatedNotice
+          locateRun={locateRun}
+          hasSuggestions={items.some(({place}) => place)}
+        />
+      }
+      renderItem={({item: {venue, place}}) =>
+        place ? (
+          <LocationSuggestionRow
+            venue={venue}
+            place={place}
+            onPress={() => editLocation(venue.id)}
+            onConfirm={() => confirmPlaces([{venue, place}])}
+            onDismiss={() => dismissPlace(venue.id)}
+          />
         ) : (
-          <OfflineNotice message={t('unlocated.offline')} />
+          <MapVenueRow venue={venue} onPress={() => editLocation(venue.id)} />
         )
       }
-      renderItem={({item: venue}) => (
-        <MapVenueRow
-          venue={venue}
-          onPress={() =>
-            navigation.navigate('VenueLocation', {venueId: venue.id})
-          }
-        />
-      )}
     />
   );
 }
 
 export function UnlocatedVenuesScreen(): ReactElement {
   const {t} = useTranslation('places');
+  const unlocatedVenues = useUnlocatedVenues();
+  const suggestedVenues = (unlocatedVenues.items ?? []).flatMap(
+    ({venue, place}) => (place ? {venue, place} : []),
+  );
   return (
-    <Screen title={t('unlocated.title')}>
-      <UnlocatedVenueList />
+    <Screen
+      title={t('unlocated.title')}
+      footer={
+        suggestedVenues.length > 1 ? (
+          <Button
+            icon="check-all"
+            label={t('unlocated.confirmAll', {count: suggestedVenues.length})}
+            onPress={() => unlocatedVenues.confirmPlaces(suggestedVenues)}
+          />
+        ) : undefined
+      }>
+      <UnlocatedVenueList {...unlocatedVenues} />
     </Screen>
   );
 }

@@ -19,13 +19,17 @@ export function VenueMapSection({venue}: {venue: VenueSummary}): ReactElement {
   const {t} = useTranslation('map');
   const navigation = useAppNavigation();
   const center = getCoordinates(venue);
+  const precision =
+    venue.locationPrecision === 'city' && venue.placeId !== null
+      ? 'approximate'
+      : venue.locationPrecision;
   const editLocation = (): void =>
     navigation.navigate('VenueLocation', {venueId: venue.id});
   const directionsRow = (
     <ListRow
       icon="directions"
       title={t('section.directions')}
-      subtitle={t(`section.precision.${venue.locationPrecision}`)}
+      subtitle={t(`section.precision.${precision}`)}
       onPress={() => openDirections(venue)}
     />
   );

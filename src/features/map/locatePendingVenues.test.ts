@@ -8,6 +8,7 @@ import {locatePendingVenues} from './locatePendingVenues';
 import {setVenueLocation} from './setVenueLocation';
 
 const LEEDS = {...LEEDS_VENUE, name: 'Leeds', region: 'England', placeId: null};
+const KNOWN_VENUE = {...LEEDS, placeId: 'brudenell', lat: 53.81, lng: -1.57};
 const EXACT_LOCATION = {lat: 53.81, lng: -1.57, locationPrecision: 'exact'};
 
 let database;
@@ -24,9 +25,13 @@ async function addVenue(overrides) {
     (await selectConcert(database, concertId, Date.now())).venue;
 }
 
-function createFakeRequest(place) {
+function createFakeRequest(place, suggestions = []) {
   return vi.fn(async venues => ({
-    results: venues.map(() => ({place, country: 'United Kingdom'})),
+    results: venues.map(() => ({
+      place,
+      suggestions,
+      country: 'United Kingdom',
+    })),
   }));
 }
 
@@ -91,6 +96,43 @@ test('keeps a pin that the user set during the request', async () => {
   });
 
   expect(await readVenue()).toMatchObject(EXACT_LOCATION);
+});
+
+test('moves a venue from its city centre to its own coordinates', async () => {
+  const readVenue = await addVenue(LEEDS_VENUE);
+
+  await runLocator(createFakeRequest(KNOWN_VENUE));
+
+  expect(await readVenue()).toMatchObject({lat: 53.81, lng: -1.57});
+});
+
+test('asks once about a venue that it has located', async () => {
+  await addVenue();
+  const sendRequest = createFakeRequest(LEEDS);
+
+  await runLocator(sendRequest);
+  await runLocator(sendRequest);
+
+  expect(sendRequest).toHaveBeenCalledTimes(1);
+});
+
+test('leaves a venue at the city centre that the user chose', async () => {
+  const readVenue = await addVenue();
+  await setVenueLocation(database, (await readVenue()).id, LEEDS, Date.now());
+
+  await runLocator(createFakeRequest(KNOWN_VENUE));
+
+  expect((await readVenue()).lat).toBe(LEEDS.lat);
+});
+
+test("sends each venue's concert count", async () => {
+  await addVenue();
+  await addVenue();
+  const sendRequest = createFakeRequest(LEEDS);
+
+  await runLocator(sendRequest);
+
+  expect(sendRequest.mock.lastCall[0]).toMatchObject([{concertCount: 2}]);
 });
 
 test('splits many venues into even batches', async () => {

@@ -1,8 +1,8 @@
 import type {
+  LocateRequest,
   LocateResponse,
   PlaceSearchQuery,
   PlaceSearchResponse,
-  TypedVenue,
 } from '@stublight/domain/places/placeSchemas';
 import {api} from '../../store/api';
 
@@ -11,11 +11,11 @@ export const placesApi = api.injectEndpoints({
     searchPlaces: builder.query<PlaceSearchResponse, PlaceSearchQuery>({
       query: query => ({path: '/places/search', query}),
     }),
-    locateVenues: builder.mutation<LocateResponse, TypedVenue[]>({
-      query: venues => ({
+    locateVenues: builder.mutation<LocateResponse, LocateRequest>({
+      query: body => ({
         path: '/places/locate',
         method: 'POST',
-        body: {venues},
+        body,
       }),
     }),
   }),

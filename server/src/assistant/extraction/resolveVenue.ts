@@ -6,14 +6,17 @@ import {
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../../database/createPool';
 import {getAreaCodes} from '../../places/areas';
-import {locateVenue} from '../../places/locateVenue';
+import {
+  buildLocateContext,
+  selectDiaryEvidence,
+} from '../../places/locate/locateContext';
+import {locateVenue} from '../../places/locate/locateVenue';
 import {
   isTypoOf,
   toSearchKey,
   toVenueKey,
   toVenueWords,
 } from '../../places/searchKeys';
-import {selectVisitedPlaces} from '../../places/visitedPlaces';
 import {selectDiaryVenues} from '../diaryNames';
 
 /** A part that the input does not state is empty. */
@@ -42,13 +45,17 @@ async function locatePlace(
   database: Queryable,
   userId: string,
   {name, city, area}: StatedPlace,
+  deviceTimezone?: string,
 ): Promise<Place | null> {
   const region = getAreaCodes(toSearchKey(area)).length > 0 ? area : '';
-  return locateVenue(
+  const {place} = await locateVenue(
     database,
     {name, city, region, country: ''},
-    await selectVisitedPlaces(database, userId),
+    buildLocateContext(
+      await selectDiaryEvidence(database, userId, deviceTimezone),
+    ),
   );
+  return place;
 }
 
 /** True for "the brudenell", but not for a former name, which the user may prefer. */
@@ -64,12 +71,18 @@ export async function resolveVenue(
   database: Queryable,
   userId: string,
   statedPlace: StatedPlace,
+  deviceTimezone?: string,
 ): Promise<VenueInput | undefined> {
   const {name, city} = statedPlace;
   if (name === '' && city === '') return undefined;
   const diaryVenue = await findDiaryVenue(database, userId, statedPlace);
   if (diaryVenue) return diaryVenue;
-  const place = await locatePlace(database, userId, statedPlace);
+  const place = await locatePlace(
+    database,
+    userId,
+    statedPlace,
+    deviceTimezone,
+  );
   if (place === null) return {name, city};
   const usesPlaceName =
     place.placeId !== null && isShortFormOf(name, place.name);

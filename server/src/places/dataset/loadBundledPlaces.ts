@@ -7,9 +7,11 @@ import {GEONAMES_FILE_PATH, readGeoNamesCities} from './readGeoNamesCities';
 import {lockPlaces, rebuildVenueIndex} from './rebuildVenueIndex';
 import {replaceRows} from './replaceRows';
 import {storeCities} from './storeCities';
+import {storeCounties} from './storeCounties';
+import {storeTimezoneCountries} from './storeTimezoneCountries';
 
 /** Increment it after a change to the search keys or to any row that this directory derives. */
-const INDEX_FORMAT_VERSION = 1;
+const INDEX_FORMAT_VERSION = 2;
 
 export async function getBundledPlacesVersion(): Promise<string> {
   const {size: geoNamesByteCount} = await stat(GEONAMES_FILE_PATH);
@@ -29,7 +31,10 @@ export async function loadBundledPlaces(pool: Pool): Promise<void> {
       [version],
     );
     if (rowCount === 1) return;
-    await storeCities(client, await readGeoNamesCities());
+    const cities = await readGeoNamesCities();
+    await storeCities(client, cities);
+    await storeCounties(client, cities);
+    await storeTimezoneCountries(client, cities);
     await rebuildVenueIndex(client);
     await replaceRows(client, 'place_dataset', [{version}]);
   });

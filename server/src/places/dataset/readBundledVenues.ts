@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import {uniq} from 'es-toolkit';
 import Papa from 'papaparse';
 import type {Queryable} from '../../database/createPool';
 import {DATA_DIRECTORY} from '../../paths';
@@ -9,13 +10,13 @@ import type {PlaceVenue} from '../venueQueries';
 import {buildPlaceVenue} from './buildPlaceVenue';
 
 type BundledRow = Record<
-  'name' | 'alt_names' | 'city' | 'region' | 'country_code',
+  'name' | 'alt_names' | 'city' | 'region' | 'country_code' | 'lat' | 'lng',
   string
 >;
 
 export const BUNDLED_VENUES_PATH = path.join(DATA_DIRECTORY, 'venues.csv');
 
-/** Returns the bundled venues, each at the coordinates of its city. */
+/** Returns each bundled venue, at its city's centre if its row has no coordinates. Either position is approximate. */
 export async function readBundledVenues(
   database: Queryable,
 ): Promise<PlaceVenue[]> {
@@ -28,7 +29,7 @@ export async function readBundledVenues(
   );
   const cities = await selectCitiesByNames(
     database,
-    rows.map(row => toSearchKey(row.city)),
+    uniq(rows.map(row => toSearchKey(row.city))),
   );
   return rows.map(row => {
     const city = cities.find(
@@ -44,6 +45,7 @@ export async function readBundledVenues(
     }
     return buildPlaceVenue({
       ...city,
+      ...(row.lat !== '' && {lat: Number(row.lat), lng: Number(row.lng)}),
       name: row.name,
       alternateNames: row.alt_names,
       isBundled: true,

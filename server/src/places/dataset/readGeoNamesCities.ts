@@ -11,6 +11,7 @@ export interface GeoNamesCity {
   lng: number;
   countryCode: string;
   regionCode: string;
+  countyCode: string;
   population: number;
   timezone: string;
 }
@@ -32,6 +33,7 @@ const COLUMNS = {
   lng: 5,
   countryCode: 8,
   admin1Code: 10,
+  admin2Code: 11,
   population: 14,
   timezone: 17,
 };
@@ -46,6 +48,7 @@ function parseLine(line: string): GeoNamesCity {
   const cells = line.split('\t');
   const getCell = (column: keyof typeof COLUMNS): string =>
     cells[COLUMNS[column]] ?? '';
+  const regionCode = `${getCell('countryCode')}.${getCell('admin1Code')}`;
   return {
     id: Number(getCell('id')),
     name: ENGLISH_NAMES.get(getCell('name')) ?? getCell('name'),
@@ -54,7 +57,8 @@ function parseLine(line: string): GeoNamesCity {
     lat: Number(getCell('lat')),
     lng: Number(getCell('lng')),
     countryCode: getCell('countryCode'),
-    regionCode: `${getCell('countryCode')}.${getCell('admin1Code')}`,
+    regionCode,
+    countyCode: `${regionCode}.${getCell('admin2Code')}`,
     population: Number(getCell('population')),
     timezone: getCell('timezone'),
   };

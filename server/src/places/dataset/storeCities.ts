@@ -1,6 +1,11 @@
 import {memoize, uniqBy} from 'es-toolkit';
 import type {PoolClient} from 'pg';
 import {getCountryName, getRegionName} from '../areas';
+import {
+  OTHER_NAME_WEIGHT,
+  OWN_NAME_WEIGHT,
+  VARIANT_WEIGHT,
+} from '../cityQueries';
 import {isTypoOf, toSearchKey} from '../searchKeys';
 import type {GeoNamesCity} from './readGeoNamesCities';
 import {replaceRows} from './replaceRows';
@@ -11,12 +16,6 @@ interface CityName {
 }
 
 const MIN_POPULATION_FOR_ALTERNATE_NAMES = 20_000;
-
-// GeoNames mixes common variants ("Milano", "Newcastle") with translations and
-// historical names ("York" for Toronto), which must not outrank a real York.
-const OWN_NAME_WEIGHT = 1;
-const VARIANT_WEIGHT = 0.5;
-const OTHER_NAME_WEIGHT = 0.02;
 
 /** Other upper-case alternate names are airport codes, which collide with words. */
 const COMMON_ABBREVIATIONS = new Map([
@@ -48,6 +47,14 @@ function listAlternateNames(city: GeoNamesCity): CityName[] {
     });
 }
 
+/** Returns "kingston" for Kingston upon Thames, and the whole name if it has no such suffix. */
+function getShortName(city: GeoNamesCity): CityName {
+  return {
+    key: toSearchKey(city.name).replace(/ (upon|on|am|an der) .*/, ''),
+    weight: VARIANT_WEIGHT,
+  };
+}
+
 function listNames(city: GeoNamesCity): CityName[] {
   const abbreviation = COMMON_ABBREVIATIONS.get(
     `${city.name} ${city.regionCode}`,
@@ -56,7 +63,7 @@ function listNames(city: GeoNamesCity): CityName[] {
     ...new Set([city.name, city.asciiName, abbreviation ?? city.name]),
   ].map(name => ({key: toSearchKey(name), weight: OWN_NAME_WEIGHT}));
   return uniqBy(
-    [...ownNames, ...listAlternateNames(city)],
+    [...ownNames, getShortName(city), ...listAlternateNames(city)],
     name => name.key,
   ).filter(name => name.key !== '');
 }

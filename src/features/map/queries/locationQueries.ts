@@ -1,24 +1,42 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {empty} from 'sql-template-tag';
 import type {ConcertSchedule} from '@stublight/domain/concerts/concertSchedule';
-import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
+import {getLocateTask} from '@stublight/domain/places/locateTasks';
+import type {Venue} from '@stublight/domain/records/recordTypes';
 import {buildAliasesSql} from '../../../database/queries/mergeSql';
-import {VENUE_SUMMARY_COLUMNS} from '../../../database/queries/summaryColumns';
 import {
+  selectRecords,
   selectRows,
   toSqlList,
   excludeDeleted,
 } from '../../../database/selectRows';
 
-export function selectPendingVenues(
+/** Returns the venues that have a `LocateTask`. */
+export async function selectPendingVenues(
   database: Database,
-  venueIds?: string[],
-): Promise<VenueSummary[]> {
-  return selectRows(
+): Promise<Venue[]> {
+  const venues = await selectRecords(
     database,
-    sql`select ${VENUE_SUMMARY_COLUMNS} from venues where (lat is null or timezone is null)
-          ${venueIds ? sql`and id in ${toSqlList(venueIds)}` : empty}`,
+    'venues',
+    excludeDeleted('venues'),
   );
+  return venues.filter(venue => getLocateTask(venue) !== null);
+}
+
+/** Returns the number of concerts by canonical venue id. */
+export async function selectConcertCounts(
+  database: Database,
+): Promise<Map<string, number>> {
+  const rows = await selectRows<{
+    canonicalVenueId: string;
+    concertCount: number;
+  }>(
+    database,
+    sql`select coalesce(alias.canonicalId, venueId) as canonicalVenueId, count(*) as concertCount
+        from concerts left join ${buildAliasesSql('venues')} alias on alias.id = venueId
+        where ${excludeDeleted('concerts')} group by canonicalVenueId`,
+  );
+  return new Map(rows.map(row => [row.canonicalVenueId, row.concertCount]));
 }
 
 type MisalignedConcert = ConcertSchedule & {id: string; venueTimezone: string};

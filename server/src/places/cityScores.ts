@@ -1,7 +1,9 @@
+// Scores order search results and suggestions. Locating never applies a place by its score.
 import {clamp, orderBy} from 'es-toolkit';
 import {isInSameMetro} from '@stublight/domain/places/coordinates';
 import type {CityMatch} from './cityQueries';
 import {
+  isInVisitedCity,
   isInVisitedCountry,
   isNearVisitedPlace,
   type VisitedPlace,
@@ -14,14 +16,12 @@ const MAX_POPULATION = 1_000_000;
 
 const KNOWN_VENUES_FACTOR = 6;
 const VISITED_COUNTRY_FACTOR = 7;
-/** Below the minimum ratio, so that nearness alone does not decide between equals. */
 const NEARBY_FACTOR = 4;
 
-const DEFAULT_MIN_LIKELIHOOD_RATIO = 5;
+const MIN_LEADING_SCORE_RATIO = 5;
 
-/** Estimates, relative to its homonyms, how likely the user means `city`. */
-export function getCityLikelihood(
-  city: CityMatch,
+export function getCityScore(
+  city: Omit<CityMatch, 'cityId'>,
   visitedPlaces: VisitedPlace[],
 ): number {
   return (
@@ -33,19 +33,21 @@ export function getCityLikelihood(
   );
 }
 
-/** Returns the homonym that is `minLikelihoodRatio` times as likely as any elsewhere, or null. */
-export function chooseCity(
+/** Returns the homonym in a visited city, else the one that clearly outscores every one elsewhere, or null. */
+export function findLeadingCity(
   nameMatches: CityMatch[],
   visitedPlaces: VisitedPlace[],
-  minLikelihoodRatio = DEFAULT_MIN_LIKELIHOOD_RATIO,
 ): CityMatch | null {
-  const getLikelihood = (city: CityMatch): number =>
-    getCityLikelihood(city, visitedPlaces);
-  const [best, ...others] = orderBy(nameMatches, [getLikelihood], ['desc']);
+  const getScore = (city: CityMatch): number =>
+    getCityScore(city, visitedPlaces);
+  const cities = orderBy(nameMatches, [getScore], ['desc']);
+  const localCity = cities.find(city => isInVisitedCity(city, visitedPlaces));
+  if (localCity) return localCity;
+  const [best, ...others] = cities;
   if (best === undefined) return null;
   const runnerUp = others.find(city => !isInSameMetro(city, best));
   const isAmbiguous =
     runnerUp !== undefined &&
-    getLikelihood(best) < getLikelihood(runnerUp) * minLikelihoodRatio;
+    getScore(best) < getScore(runnerUp) * MIN_LEADING_SCORE_RATIO;
   return isAmbiguous ? null : best;
 }

@@ -1,4 +1,4 @@
-import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
+import {createTestUser, setUpTestApi} from '../../../../test/server/testApi';
 
 const api = setUpTestApi();
 let user;

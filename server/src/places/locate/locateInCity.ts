@@ -1,0 +1,119 @@
+import {compact} from 'es-toolkit';
+import type {Queryable} from '../../database/createPool';
+import {isAreaKey} from '../areas';
+import {hasUnknownArea, matchCitiesWithTypos} from '../matchCities';
+import {chooseCity, listSurvivors} from './chooseCity';
+import {
+  MIN_CITY_POPULATION,
+  MIN_TOWN_POPULATION,
+  type CityCandidate,
+} from './cityCandidates';
+import {
+  findUniqueVenue,
+  matchVenuesInCities,
+  suggestVenues,
+} from './knownVenues';
+import {isAbroad, type LocateContext} from './locateContext';
+import {
+  applyPlace,
+  sortCities,
+  suggestPlaces,
+  type LocateOutcome,
+} from './locateOutcome';
+
+interface CityRow {
+  name: string;
+  /** The row's city, region and country, from `splitLocation`. */
+  parts: string[];
+  candidates: CityCandidate[];
+}
+
+const MAX_VILLAGE_POPULATION = 5_000;
+
+/** Applies a known venue in a corrected city, or the only correction if it is a large city at home. */
+async function locateInMisspeltCity(
+  database: Queryable,
+  {name, parts}: CityRow,
+  context: LocateContext,
+): Promise<LocateOutcome> {
+  const cities = (await matchCitiesWithTypos(database, parts)).map(city => ({
+    ...city,
+    isCounty: false,
+    isHome: parts.some(isAreaKey) || !isAbroad(city, context),
+  }));
+  const [venue] = await matchVenuesInCities(database, name, cities, []);
+  if (venue) return applyPlace(venue);
+  const city = chooseCity(listSurvivors(cities, context), context);
+  if (city?.isHome && city.population >= MIN_CITY_POPULATION)
+    return applyPlace(city);
+  return suggestPlaces([
+    ...sortCities(cities, context),
+    ...(await suggestVenues(database, name, parts.filter(isAreaKey), context)),
+  ]);
+}
+
+async function locateWithoutSurvivor(
+  database: Queryable,
+  row: CityRow,
+  context: LocateContext,
+): Promise<LocateOutcome> {
+  const {name, parts, candidates} = row;
+  const [cityKey = '', ...otherParts] = parts;
+  const areaKeys = otherParts.filter(isAreaKey);
+  // A festival's row can have the site as its city: "Donington Park".
+  const venue =
+    (await findUniqueVenue(database, name, areaKeys, context)) ??
+    (await findUniqueVenue(database, cityKey, areaKeys, context));
+  const foreignTowns = candidates.filter(
+    city => city.population >= MIN_TOWN_POPULATION,
+  );
+  if (venue && foreignTowns.length === 0) return applyPlace(venue);
+  if (candidates.length === 0)
+    return locateInMisspeltCity(database, row, context);
+  return suggestPlaces(compact([...sortCities(candidates, context), venue]));
+}
+
+/** Locates a venue whose row states a city. */
+export async function locateInCity(
+  database: Queryable,
+  row: CityRow,
+  context: LocateContext,
+): Promise<LocateOutcome> {
+  const {name, parts, candidates} = row;
+  const survivors = listSurvivors(candidates, context);
+  const city = chooseCity(survivors, context);
+  const venues = await matchVenuesInCities(
+    database,
+    name,
+    candidates,
+    survivors,
+  );
+  const [venue, otherVenue] =
+    venues.length > 1
+      ? venues.filter(({region}) => region === city?.region)
+      : venues;
+  if (venue && !otherVenue) return applyPlace(venue);
+  if (venues.length === 0 && survivors.length === 0)
+    return locateWithoutSurvivor(database, row, context);
+
+  const cities = [
+    ...sortCities(survivors, context),
+    ...sortCities(candidates, context),
+  ];
+  // An unknown area, as in "Melbourne, Derbys", may be what rules out the city abroad.
+  const isDoubtful =
+    hasUnknownArea(parts) &&
+    !city?.isHome &&
+    candidates.some(({isHome}) => isHome);
+  if (city === undefined || isDoubtful)
+    return suggestPlaces([...venues, ...cities]);
+
+  // The dataset lacks many districts, so a village may only be the homonym of one.
+  const isBareVillage =
+    city.population < MAX_VILLAGE_POPULATION && parts.length === 1;
+  const venueElsewhere =
+    isBareVillage && (await findUniqueVenue(database, name, [], context));
+  return venueElsewhere
+    ? suggestPlaces([venueElsewhere, city])
+    : applyPlace(city);
+}
