@@ -9,8 +9,8 @@ import type {MapCamera} from '@stublight/domain/places/fitCamera';
 
 export const PIN_SOURCE_ID = 'pins';
 
-/** The bundled tiles have no streets, so a closer view would show nothing. */
-export const MAX_MAP_ZOOM = 11;
+/** Separates venues 300 m apart. The bundled tiles have no streets, so a closer view would add nothing. */
+export const MAX_MAP_ZOOM = 13;
 
 export interface PinOverlay {
   /** Each feature has a numeric `pinIndex` property. */

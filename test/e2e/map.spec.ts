@@ -24,6 +24,7 @@ function expectSyncedConcert(user, concertId) {
 
 async function openPinEditor({page, user, openApp}) {
   const [concertId] = await user.addConcerts({
+    venue: {...LEEDS_VENUE, name: 'The Shed'},
     date: '2024-11-23',
     startTime: '19:30',
   });
@@ -71,15 +72,15 @@ test('a cluster that zooming cannot separate opens as a list', async ({
   openApp,
 }) => {
   await user.addConcerts(
-    {},
-    {venue: {...LEEDS_VENUE, name: 'Stylus'}, artists: ['Yard Act']},
-    {venue: {...LEEDS_VENUE, name: 'The Wardrobe', lat: 53.797}},
+    {venue: {...LEEDS_VENUE, name: 'The Shed'}},
+    {venue: {...LEEDS_VENUE, name: 'The Barn'}, artists: ['Yard Act']},
+    {venue: {...LEEDS_VENUE, name: 'The Hut', lat: 53.797}},
   );
   await openApp('/map');
 
   await pressCenterPin(page);
   await expect(page.getByText('3 venues · 3 shows')).toBeVisible();
-  await pressButton(page, /^Stylus/);
+  await pressButton(page, /^The Barn/);
 
   await expect(getVisibleText(page, 'Yard Act')).toBeVisible();
 });
@@ -106,6 +107,53 @@ test('the user chooses among ambiguous cities', async ({
     timezone: 'America/Chicago',
     venue: {region: 'Illinois'},
   });
+});
+
+test('a venue at its city centre gains its own coordinates', async ({
+  user,
+  openApp,
+}) => {
+  const [concertId] = await user.addConcerts({});
+
+  await openApp('/map');
+
+  await expectSyncedConcert(user, concertId).toMatchObject({
+    venue: {name: 'Brudenell Social Club', lat: 53.8119, lng: -1.5697},
+  });
+});
+
+test('a chip moves the camera to a country that the map did not open on', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.addConcerts({}, {}, {venue: {name: 'Liquidroom', city: 'Tokyo'}});
+  await openApp('/map');
+  await waitForIdleMap(page);
+
+  await pressButton(page, 'Go to Japan');
+  await pressCenterPin(page);
+
+  await expect(getVisibleText(page, 'Liquidroom').first()).toBeVisible();
+});
+
+test('suggestions are confirmed at once, and undone at once', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.addConcerts(
+    {venue: {name: 'Melkweg'}},
+    {venue: {name: 'The Shed', city: 'Perth'}},
+  );
+  await openApp('/map');
+  await pressButton(page, '2 venues need a location');
+
+  await pressButton(page, 'Confirm all 2');
+  await expect(page.getByText('All on the map')).toBeVisible();
+  await pressButton(page, 'Undo');
+
+  await expect(getButton(page, 'Confirm all 2')).toBeVisible();
 });
 
 test('pasted coordinates move the venue and keep the wall-clock time', async ({

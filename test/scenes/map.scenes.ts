@@ -5,6 +5,8 @@ import {pressCenterPin, waitForIdleMap} from '../e2e/support/mapActions';
 const AMBIGUOUS_VENUE = {name: 'The Shed', city: 'Springfield'};
 const UNLOCATED_CONCERTS = [
   {venue: AMBIGUOUS_VENUE},
+  {venue: {name: 'Melkweg'}},
+  {venue: {name: 'Brixton Acadmy'}},
   {venue: {name: '下北沢シェルター'}},
   {
     venue: {
@@ -15,7 +17,9 @@ const UNLOCATED_CONCERTS = [
 
 async function openDemoMap({page, user, openApp}) {
   await user.addDemoDiary();
+  const locateResponse = page.waitForResponse('**/places/locate');
   await openApp('/map');
+  await locateResponse;
   await page.getByRole('radio', {name: 'Coming up'}).waitFor();
 }
 
@@ -61,6 +65,15 @@ export const scenes = [
     },
   },
   {
+    name: 'city',
+    async open(fixtures) {
+      await openDemoMap(fixtures);
+      await waitForIdleMap(fixtures.page);
+      await pressButton(fixtures.page, 'Go to London');
+      await waitForIdleMap(fixtures.page);
+    },
+  },
+  {
     name: 'list',
     isMain: true,
     async open(fixtures) {
@@ -86,7 +99,11 @@ export const scenes = [
   {
     name: 'shared-point',
     async open({page, user, openApp}) {
-      await user.addConcerts({}, {}, {venue: {...LEEDS_VENUE, name: 'Stylus'}});
+      await user.addConcerts(
+        ...['The Shed', 'The Shed', 'The Barn'].map(name => ({
+          venue: {...LEEDS_VENUE, name},
+        })),
+      );
       await openApp('/map');
       await pressCenterPin(page);
       await page.getByText('2 venues · 3 shows').waitFor();
@@ -127,7 +144,15 @@ export const scenes = [
     isMain: true,
     async open(fixtures) {
       await openUnlocatedVenues(fixtures);
-      await fixtures.page.getByText('Pick one').waitFor();
+      await fixtures.page.getByText('Confirm all 3').waitFor();
+    },
+  },
+  {
+    name: 'unlocated-error',
+    async open(fixtures) {
+      await fixtures.page.route('**/places/locate', route => route.abort());
+      await openUnlocatedVenues(fixtures);
+      await fixtures.page.getByText("Couldn't reach").waitFor();
     },
   },
   {
@@ -135,7 +160,7 @@ export const scenes = [
     async open(fixtures) {
       const {page} = fixtures;
       await openUnlocatedVenues(fixtures, [{venue: AMBIGUOUS_VENUE}]);
-      await page.getByText('Pick one').waitFor();
+      await page.getByText('only suggestions').waitFor();
       await getButton(page, /^The Shed/)
         .last()
         .click();

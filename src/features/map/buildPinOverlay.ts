@@ -24,9 +24,11 @@ function toDrawableLabel(text: string): string {
 }
 
 function getPinLabel({venues: [venue, ...otherVenues]}: MapPin): string {
-  const isOneExactVenue =
-    venue.locationPrecision === 'exact' && otherVenues.length === 0;
-  return toDrawableLabel(isOneExactVenue ? venue.name : venue.city);
+  const hasOwnPin =
+    venue.locationPrecision === 'exact' || venue.placeId !== null;
+  return toDrawableLabel(
+    hasOwnPin && otherVenues.length === 0 ? venue.name : venue.city,
+  );
 }
 
 function buildSource(

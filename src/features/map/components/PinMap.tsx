@@ -18,14 +18,19 @@ import {MAX_MAP_ZOOM, type MapViewHandle} from '../../../platform/MapView';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useTheme} from '../../../theme/ThemeContext';
 import {buildPinOverlay} from '../buildPinOverlay';
+import {getHomePins} from '../mapAreas';
 import type {MapPin} from '../queries/selectMapData';
 import {ThemedMap} from './ThemedMap';
 
-const MAX_OVERVIEW_ZOOM = 7;
+/** A lone pin keeps its neighbouring towns in view. */
+const LONE_PIN_ZOOM = 7;
+const MAX_OVERVIEW_ZOOM = 12;
 const CAMERA_DURATION_MS = 300;
 
 export interface PinMapHandle {
-  fitAllPins(): void;
+  /** Shows the region with the most concerts, and follows it as pins arrive. */
+  showHome(): void;
+  showPins(pins: MapPin[]): void;
 }
 
 interface PinMapProps {
@@ -36,6 +41,12 @@ interface PinMapProps {
   panelHeight: number;
   selectedVenueIds: Set<string>;
   onSelect: (venueIds: Set<string>) => void;
+  onGestureEnd: () => void;
+}
+
+function fitOverview(pins: MapPin[], viewport: MapViewport): MapCamera {
+  const maxZoom = pins.length === 1 ? LONE_PIN_ZOOM : MAX_OVERVIEW_ZOOM;
+  return fitCameraToMost(pins, viewport, maxZoom);
 }
 
 export function PinMap({
@@ -45,6 +56,7 @@ export function PinMap({
   panelHeight,
   selectedVenueIds,
   onSelect,
+  onGestureEnd,
 }: PinMapProps): ReactElement {
   const theme = useTheme();
   const {haptics} = usePlatform();
@@ -52,7 +64,8 @@ export function PinMap({
   const mapRef = useRef<MapViewHandle>(null);
   /** Null until the user moves the map. Until then, it follows the pins as they arrive. */
   const userCameraRef = useRef<MapCamera>(null);
-  const overviewCamera = fitCameraToMost(pins, viewport, MAX_OVERVIEW_ZOOM);
+  const homePins = useMemo(() => getHomePins(pins), [pins]);
+  const homeCamera = fitOverview(homePins, viewport);
 
   const pinOverlay = useMemo(() => {
     const selectedPins = pins.filter(pin =>
@@ -65,15 +78,20 @@ export function PinMap({
     );
   }, [pins, selectedVenueIds, theme]);
 
-  function fitAllPins(): void {
+  function showHome(): void {
     userCameraRef.current = null;
-    mapRef.current?.moveCamera(overviewCamera, durationMs);
+    mapRef.current?.moveCamera(homeCamera, durationMs);
+  }
+
+  function showPins(shownPins: MapPin[]): void {
+    userCameraRef.current = fitOverview(shownPins, viewport);
+    mapRef.current?.moveCamera(userCameraRef.current, durationMs);
   }
 
   /** Zooms into a cluster, and selects it if zooming may not separate its pins. */
   function openPins(pressedPins: MapPin[]): void {
     if (pressedPins.length === 0) return onSelect(new Set());
-    const currentZoom = (userCameraRef.current ?? overviewCamera).zoom;
+    const currentZoom = (userCameraRef.current ?? homeCamera).zoom;
     const maxZoom = pressedPins.length === 1 ? currentZoom : MAX_MAP_ZOOM;
     const selectionCamera = fitCamera(
       pressedPins,
@@ -92,23 +110,24 @@ export function PinMap({
   }
 
   const followPins = useEffectEvent(() => {
-    if (userCameraRef.current === null) fitAllPins();
+    if (userCameraRef.current === null) showHome();
   });
-  const overviewKey = JSON.stringify(overviewCamera);
-  useEffect(() => followPins(), [overviewKey]);
-  useImperativeHandle(ref, () => ({fitAllPins}));
+  const homeCameraKey = JSON.stringify(homeCamera);
+  useEffect(() => followPins(), [homeCameraKey]);
+  useImperativeHandle(ref, () => ({showHome, showPins}));
 
   return (
     <ThemedMap
       ref={mapRef}
       isInteractive
-      initialCamera={overviewCamera}
+      initialCamera={homeCamera}
       pinOverlay={pinOverlay}
       onPress={pinIndexes =>
         openPins(pinIndexes.flatMap(index => pins[index] ?? []))
       }
       onGestureEnd={camera => {
         userCameraRef.current = camera;
+        onGestureEnd();
       }}
     />
   );

@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -11,8 +12,10 @@ import {Scrim} from '../../../components/artwork/Scrim';
 import {TabHeader} from '../../../components/layout/TabHeader';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
+import {listMapAreas, type MapArea} from '../mapAreas';
 import type {MapData, MapFilter} from '../queries/selectMapData';
 import {useVisibleLayout} from '../useVisibleLayout';
+import {MapAreaChips} from './MapAreaChips';
 import {PinMap, type PinMapHandle} from './PinMap';
 import {SelectionPanel} from './SelectionPanel';
 import {UnlocatedVenuesRow} from './UnlocatedVenuesRow';
@@ -37,6 +40,8 @@ export function VenueMapView({
   const [mapLayout, handleMapLayout] = useVisibleLayout();
   const [uncoveredLayout, handleUncoveredLayout] = useVisibleLayout();
   const [selectedVenueIds, setSelectedVenueIds] = useState(new Set<string>());
+  const areas = useMemo(() => listMapAreas(data.pins), [data.pins]);
+  const [shownArea, setShownArea] = useState<MapArea>();
   const selectedVenues = data.venues.filter(venue =>
     selectedVenueIds.has(venue.id),
   );
@@ -51,15 +56,30 @@ export function VenueMapView({
   const panelHeight = (viewport?.height ?? 0) * PANEL_HEIGHT_RATIO;
 
   // A new filter's pins can all be outside the current view.
-  useEffect(() => mapRef.current?.fitAllPins(), [filter]);
+  useEffect(() => mapRef.current?.showHome(), [filter]);
+
+  function selectVenues(venueIds: Set<string>): void {
+    setSelectedVenueIds(venueIds);
+    setShownArea(undefined);
+  }
 
   function clearSelection(): void {
-    setSelectedVenueIds(new Set());
+    selectVenues(new Set());
+  }
+
+  function showHome(): void {
+    clearSelection();
+    mapRef.current?.showHome();
   }
 
   function showAllPins(): void {
     clearSelection();
-    mapRef.current?.fitAllPins();
+    mapRef.current?.showPins(data.pins);
+  }
+
+  function showArea(area: MapArea): void {
+    setShownArea(area);
+    mapRef.current?.showPins(area.pins);
   }
 
   return (
@@ -71,7 +91,8 @@ export function VenueMapView({
           viewport={viewport}
           panelHeight={panelHeight}
           selectedVenueIds={selectedVenueIds}
-          onSelect={setSelectedVenueIds}
+          onSelect={selectVenues}
+          onGestureEnd={() => setShownArea(undefined)}
         />
       )}
       <View>
@@ -94,15 +115,28 @@ export function VenueMapView({
       </View>
       <View
         testID="uncovered-map"
-        pointerEvents="none"
-        style={styles.fill}
-        onLayout={handleUncoveredLayout}
-      />
-      {data.unlocatedVenueCount > 0 && (
-        <View style={styles.footer}>
+        pointerEvents="box-none"
+        style={styles.uncoveredMap}
+        onLayout={handleUncoveredLayout}>
+        <IconButton
+          icon="crosshairs-gps"
+          color="accentText"
+          label={t('recentre')}
+          onPress={showHome}
+        />
+      </View>
+      <View pointerEvents="box-none" style={styles.footer}>
+        {data.pins.length > 1 && (
+          <MapAreaChips
+            areas={areas}
+            shownArea={shownArea}
+            onSelect={showArea}
+          />
+        )}
+        {data.unlocatedVenueCount > 0 && (
           <UnlocatedVenuesRow count={data.unlocatedVenueCount} />
-        </View>
-      )}
+        )}
+      </View>
       {viewport && selectedVenues.length > 0 && (
         <SelectionPanel
           key={selectedVenues[0]?.id}
@@ -129,5 +163,12 @@ const styles = StyleSheet.create({
     height: '180%',
     transform: [{scaleY: -1}],
   },
-  footer: {marginHorizontal: SCREEN_GUTTER, marginBottom: 26},
+  uncoveredMap: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingRight: SCREEN_GUTTER,
+    paddingBottom: 8,
+  },
+  footer: {gap: 6, marginHorizontal: SCREEN_GUTTER, marginBottom: 26},
 });
