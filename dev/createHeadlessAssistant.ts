@@ -1,7 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
 import type {Pool} from 'pg';
 import {NIL as NIL_UUID} from 'uuid';
-import type {Extraction} from '@stublight/domain/assistant/extractionSchemas';
+import {
+  MAX_SCAN_BYTES,
+  MAX_SCAN_PIXELS,
+  type Extraction,
+  type TicketExtraction,
+} from '@stublight/domain/assistant/extractionSchemas';
+import {needsJpegCopy} from '@stublight/domain/assistant/ticketFormats';
 import {toPartialDate} from '@stublight/domain/concerts/concertSchedule';
 import {getDeviceTimezone, toEpochMs} from '@stublight/domain/time/timezones';
 import type {ConcertFacts} from '../server/src/assistant/AssistantProvider';
@@ -10,7 +16,8 @@ import {
   buildExtraction,
   describesConcert,
 } from '../server/src/assistant/extraction/buildExtraction';
-import {decodeScanImage} from '../server/src/assistant/extraction/decodeScanImage';
+import {extractTicket} from '../server/src/assistant/tickets/extractTicket';
+import {resizeToJpeg} from '../server/src/files/resizeToJpeg';
 import {selectConcerts} from '../src/database/queries/concertQueries';
 import {answerHistoryQuery} from '../src/features/chat/answers/answerHistoryQuery';
 import {removeEmphasis} from '../src/features/chat/answers/emphasis';
@@ -26,8 +33,30 @@ export interface PlainAnswer {
 export interface HeadlessAssistant {
   /** An input that describes no concert gives no values. */
   extractFromText(text: string): Promise<Extraction>;
-  extractFromImage(bytes: Buffer): Promise<Extraction>;
+  extractFromFile(bytes: Buffer): Promise<TicketExtraction>;
   answerQuestion(database: Database, question: string): Promise<PlainAnswer>;
+}
+
+const PHONE_JPEG_QUALITY = 80;
+
+/** Returns the bytes that the app would upload for a file. */
+async function prepareUpload(bytes: Buffer): Promise<Buffer> {
+  if (needsJpegCopy(bytes, bytes.length))
+    return resizeToJpeg(bytes, {
+      maxSidePixels: MAX_SCAN_PIXELS,
+      quality: PHONE_JPEG_QUALITY,
+    });
+  if (bytes.length > MAX_SCAN_BYTES)
+    throw new Error(
+      `byteCount ${bytes.length} exceeds MAX_SCAN_BYTES ${MAX_SCAN_BYTES}`,
+    );
+  return bytes;
+}
+
+function keepIfConcert(extraction: TicketExtraction): TicketExtraction {
+  return describesConcert(extraction)
+    ? extraction
+    : {values: {}, uncertainFields: []};
 }
 
 /** The built-in provider and the app's answer code, without HTTP, a catalogue or a synced diary. */
@@ -43,21 +72,23 @@ export function createHeadlessAssistant(
     getDeviceTimezone(),
   );
 
-  async function toExtraction(facts: ConcertFacts): Promise<Extraction> {
-    const extraction = await buildExtraction(pool, facts, context);
-    return describesConcert(extraction)
-      ? extraction
-      : {values: {}, uncertainFields: []};
-  }
+  const resolveFacts = (facts: ConcertFacts): Promise<Extraction> =>
+    buildExtraction(pool, facts, context);
 
   return {
-    extractFromText: async text =>
-      toExtraction(await provider.readDescription(text, context)),
+    extractFromText: text =>
+      provider
+        .readDescription(text, context)
+        .then(resolveFacts)
+        .then(keepIfConcert),
 
-    extractFromImage: async bytes =>
-      toExtraction(
-        await provider.readImage(await decodeScanImage(bytes), context),
-      ),
+    extractFromFile: async bytes =>
+      extractTicket(await prepareUpload(bytes), {
+        ...context,
+        provider,
+        resolveFacts,
+        timezone: getDeviceTimezone(),
+      }).then(keepIfConcert),
 
     answerQuestion: async (database, question) => {
       const diaryNames = await selectDiaryNames(database, question);

@@ -1,5 +1,6 @@
 import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 import {createHeadlessAssistant} from '../../dev/createHeadlessAssistant';
+import {describeDraft} from './describeDraft';
 import type {InspectOptions} from './InspectOptions';
 import {printLineResults} from './printLineResults';
 
@@ -15,12 +16,7 @@ export function inspectDescriptions(
         pool,
         today,
       ).extractFromText(line);
-      return {
-        artists: values.lineup?.map(({artist}) => artist.name) ?? [],
-        venue: values.venue?.name || null,
-        city: values.venue?.city || null,
-        date: values.date ?? null,
-      };
+      return describeDraft(values);
     },
   );
 }

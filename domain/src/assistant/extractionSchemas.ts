@@ -2,17 +2,30 @@ import {z} from 'zod';
 import {MAX_DESCRIPTION_LENGTH} from '../limits';
 import {recordSchemas} from '../records/recordSchemas';
 import {createTextSchema} from '../text/storableText';
+import {isKnownTimezone} from '../time/timezones';
 
 export const MAX_SCAN_BYTES = 10 * 1024 * 1024;
 /** The longer side of a scanned image, after resizing. */
 export const MAX_SCAN_PIXELS = 2_000;
 
-export const scanQuerySchema = z.object({
+export const MAX_PDF_PAGE_COUNT = 20;
+export const MAX_BOOKING_TEXT_LENGTH = 20_000;
+
+const todaySchema = z.object({
   /** The user's calendar date, on which relative dates depend. */
   today: z.iso.date(),
 });
 
-export const descriptionRequestSchema = scanQuerySchema.extend({
+export const scanQuerySchema = todaySchema.extend({
+  /** The device's IANA timezone. It serves for a UTC time at a venue that is not located. */
+  timezone: z.string().refine(isKnownTimezone).default('UTC'),
+});
+
+export const bookingTextRequestSchema = todaySchema.extend({
+  text: createTextSchema(MAX_BOOKING_TEXT_LENGTH).trim().min(1),
+});
+
+export const descriptionRequestSchema = todaySchema.extend({
   text: createTextSchema(MAX_DESCRIPTION_LENGTH).trim().min(1),
 });
 
@@ -68,9 +81,19 @@ export const extractionSchema = z.object({
       venue: venueSchema,
       date: z.string(),
       startTime: z.string(),
+      doorsTime: z.string(),
     })
     .partial(),
   uncertainFields: z.array(uncertainFieldSchema),
+});
+
+export const ticketExtractionSchema = extractionSchema.extend({
+  /** The recognised text of an image, in which the app looks for the names of its diary. */
+  printedText: z.string().optional(),
+  /** The tickets inside an email, or the image of a pass. */
+  attachments: z
+    .array(z.object({fileName: z.string(), base64: z.string()}))
+    .optional(),
 });
 
 export const extractionQuotaSchema = z.object({
@@ -79,6 +102,8 @@ export const extractionQuotaSchema = z.object({
 });
 
 export type DescriptionRequest = z.infer<typeof descriptionRequestSchema>;
+export type BookingTextRequest = z.infer<typeof bookingTextRequestSchema>;
+export type TicketExtraction = z.infer<typeof ticketExtractionSchema>;
 export type UncertainField = z.infer<typeof uncertainFieldSchema>;
 export type Extraction = z.infer<typeof extractionSchema>;
 export type ExtractionQuota = z.infer<typeof extractionQuotaSchema>;

@@ -1,9 +1,13 @@
 import {z} from 'zod';
-import {uncertainFieldSchema} from '@stublight/domain/assistant/extractionSchemas';
+import {
+  uncertainFieldSchema,
+  type TicketExtraction,
+} from '@stublight/domain/assistant/extractionSchemas';
 import type {
   HistoryQuery,
   QuestionRequest,
 } from '@stublight/domain/assistant/historyQuery';
+import type {TextBox} from './tickets/TextBox';
 
 /** What a description or an image states. `buildExtraction` checks each value's format and range. */
 export const concertFactsSchema = z.object({
@@ -17,6 +21,8 @@ export const concertFactsSchema = z.object({
   date: z.string().nullable(),
   /** `HH:mm` */
   startTime: z.string().nullable(),
+  /** `HH:mm` */
+  doorsTime: z.string().nullable(),
   tourName: z.string().nullable(),
   festivalName: z.string().nullable(),
   seat: z.string().nullable(),
@@ -26,12 +32,15 @@ export const concertFactsSchema = z.object({
   uncertainFields: z.array(uncertainFieldSchema),
 });
 
-export type ConcertFacts = z.infer<typeof concertFactsSchema>;
+export type ConcertFacts = z.infer<typeof concertFactsSchema> &
+  Pick<TicketExtraction, 'printedText'>;
 
 export interface ExtractionContext {
   userId: string;
   /** `YYYY-MM-DD` */
   today: string;
+  /** Aborts when the client disconnects. */
+  signal?: AbortSignal;
 }
 
 export interface AssistantProvider {
@@ -40,6 +49,11 @@ export interface AssistantProvider {
     context: ExtractionContext,
   ): Promise<ConcertFacts>;
   readImage(jpeg: Buffer, context: ExtractionContext): Promise<ConcertFacts>;
+  /** Reads the text of a PDF, an email, a pass or a calendar event. */
+  readBooking(
+    boxes: TextBox[],
+    context: ExtractionContext,
+  ): Promise<ConcertFacts>;
   /** Resolves with null unless a `HistoryQuery` expresses the whole question. */
   readQuestion(request: QuestionRequest): Promise<HistoryQuery | null>;
 }

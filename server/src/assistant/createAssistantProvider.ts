@@ -20,6 +20,7 @@ export function createAssistantProvider(
   return {
     readDescription: getProvider('descriptions').readDescription,
     readImage: getProvider('scans').readImage,
+    readBooking: getProvider('scans').readBooking,
     readQuestion: getProvider('questions').readQuestion,
   };
 }

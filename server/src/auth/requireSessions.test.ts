@@ -127,9 +127,13 @@ const SESSION_ROUTES = {
     body: {text: 'Wolf Alice at the Brudenell', today: TODAY},
     expectedStatus: 200,
   }),
+  'POST /assistant/bookings': () => ({
+    body: {text: 'Event: Blur\nDate: 8 July 2023', today: TODAY},
+    expectedStatus: 200,
+  }),
   'POST /assistant/scans': () => ({
     query: {today: TODAY},
-    body: buildPdfFile().buffer,
+    body: Buffer.from('not a ticket'),
     expectedStatus: 415,
   }),
   'POST /assistant/questions': () => ({

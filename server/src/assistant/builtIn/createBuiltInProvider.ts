@@ -1,13 +1,13 @@
 import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 import type {Queryable} from '../../database/createPool';
 import type {AssistantProvider, ExtractionContext} from '../AssistantProvider';
+import {runReaderTask} from '../tickets/runReaderTask';
 import {loadKnownNames} from './concerts/loadKnownNames';
 import type {ParseContext} from './concerts/mentions';
 import {parseDescription} from './descriptions/parseDescription';
+import {readPrintedText} from './printedText/readPrintedText';
 import {addPlaceSynonyms} from './questions/addPlaceSynonyms';
 import {parseQuestion} from './questions/parseQuestion';
-import {parsePrintedText} from './scans/parsePrintedText';
-import {recognizeLines} from './scans/recognizeLines';
 import {tokenizeSentence} from './text/sentence';
 
 /** NFKC expands a ligature to as many as 18 characters, and the parser's work grows with them. */
@@ -34,10 +34,14 @@ export function createBuiltInProvider(database: Queryable): AssistantProvider {
       parseDescription(await loadParseContext(limitExpansion(text), context)),
 
     readImage: async (jpeg, context) => {
-      const lines = await recognizeLines(jpeg);
-      const text = lines.map(line => line.text).join('\n');
-      return parsePrintedText(lines, await loadParseContext(text, context));
+      const boxes = await runReaderTask('recognizeImage', jpeg, context.signal);
+      return {
+        ...(await readPrintedText(database, boxes, context)),
+        printedText: boxes.map(({text}) => text).join('\n'),
+      };
     },
+
+    readBooking: (boxes, context) => readPrintedText(database, boxes, context),
 
     readQuestion: async request => {
       const query = parseQuestion(request);

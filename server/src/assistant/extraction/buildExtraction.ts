@@ -23,6 +23,11 @@ import type {ConcertFacts, ExtractionContext} from '../AssistantProvider';
 import {resolveArtists} from './resolveArtists';
 import {resolveVenue} from './resolveVenue';
 
+export interface DraftContext extends ExtractionContext {
+  /** `buildExtraction` for this user. */
+  resolveFacts(facts: ConcertFacts): Promise<Extraction>;
+}
+
 type Values = Extraction['values'];
 
 const valuesSchema = extractionSchema.shape.values;
@@ -37,8 +42,12 @@ function keepIfValid(values: Values): Values {
   return valuesSchema.safeParse(values).data ?? {};
 }
 
+function toTime(text: string | null): string | undefined {
+  return z.iso.time({precision: -1}).safeParse(text).data;
+}
+
 function toSchedule({date, startTime}: ConcertFacts, today: string): Values {
-  const time = z.iso.time({precision: -1}).safeParse(startTime).data;
+  const time = toTime(startTime);
   if (date === null) return {startTime: time};
   const {localDate, datePrecision} = parsePartialDate(date);
   if (
@@ -88,6 +97,7 @@ export async function buildExtraction(
     ...toSchedule(facts, today),
     ...toPrice(facts),
     ...keepIfValid({rating: facts.rating ?? undefined}),
+    doorsTime: toTime(facts.doorsTime),
     lineup: buildLineup(artists),
     venue,
     tourName: toName(facts.tourName),

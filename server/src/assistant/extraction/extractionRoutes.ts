@@ -1,24 +1,28 @@
-import type {FastifyRequest} from 'fastify';
+import {finished} from 'node:stream';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
+  bookingTextRequestSchema,
   descriptionRequestSchema,
   extractionQuotaSchema,
   extractionSchema,
   MAX_SCAN_BYTES,
   scanQuerySchema,
+  ticketExtractionSchema,
   type Extraction,
 } from '@stublight/domain/assistant/extractionSchemas';
 import {HttpError} from '../../http/HttpError';
 import {getCatalogContext} from '../../music/catalogContext';
 import {isMusicConfigured} from '../../music/musicConfig';
 import {getPremiumStatus} from '../../users/premiumStatus';
-import type {
-  AssistantProvider,
-  ConcertFacts,
-  ExtractionContext,
-} from '../AssistantProvider';
-import {buildExtraction, describesConcert} from './buildExtraction';
-import {decodeScanImage} from './decodeScanImage';
+import type {AssistantProvider} from '../AssistantProvider';
+import {extractTicket} from '../tickets/extractTicket';
+import {layOutEmail} from '../tickets/layOutEmail';
+import {
+  buildExtraction,
+  describesConcert,
+  type DraftContext,
+} from './buildExtraction';
 import {countRemainingExtractions, runWithinQuota} from './extractionQuota';
 
 async function isPremium({server, session}: FastifyRequest): Promise<boolean> {
@@ -28,24 +32,35 @@ async function isPremium({server, session}: FastifyRequest): Promise<boolean> {
   );
 }
 
-async function runExtraction(
-  request: FastifyRequest,
-  today: string,
-  readFacts: (context: ExtractionContext) => Promise<ConcertFacts>,
-): Promise<Extraction> {
-  const {config, pool} = request.server;
-  const context = {userId: request.session.userId, today};
+/** `request.signal` would also abort when the body has been read. */
+function createDisconnectSignal({raw: response}: FastifyReply): AbortSignal {
+  const controller = new AbortController();
+  finished(response, () =>
+    controller.abort(
+      new HttpError(400, 'request_aborted', 'The client disconnected'),
+    ),
+  );
+  return controller.signal;
+}
 
-  async function extractConcert(): Promise<Extraction> {
+async function runExtraction<Result extends Extraction>(
+  reply: FastifyReply,
+  today: string,
+  extract: (context: DraftContext) => Promise<Result>,
+): Promise<Result> {
+  const {request} = reply;
+  const {config, pool} = request.server;
+  const signal = createDisconnectSignal(reply);
+  const context = {userId: request.session.userId, today, signal};
+
+  async function extractConcert(): Promise<Result> {
     const catalog = isMusicConfigured(config)
       ? await getCatalogContext(request)
       : undefined;
-    const extraction = await buildExtraction(
-      pool,
-      await readFacts(context),
-      context,
-      catalog,
-    );
+    const extraction = await extract({
+      ...context,
+      resolveFacts: facts => buildExtraction(pool, facts, context, catalog),
+    });
     if (describesConcert(extraction)) return extraction;
     throw new HttpError(
       422,
@@ -93,9 +108,26 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
         response: {200: extractionSchema},
       },
     },
-    request =>
-      runExtraction(request, request.body.today, context =>
-        provider.readDescription(request.body.text, context),
+    ({body}, reply) =>
+      runExtraction(reply, body.today, context =>
+        provider.readDescription(body.text, context).then(context.resolveFacts),
+      ),
+  );
+
+  server.post(
+    '/assistant/bookings',
+    {
+      schema: {
+        summary: 'Extract a concert draft from the text of a booking email',
+        body: bookingTextRequestSchema,
+        response: {200: extractionSchema},
+      },
+    },
+    ({body}, reply) =>
+      runExtraction(reply, body.today, context =>
+        provider
+          .readBooking(layOutEmail(body.text), context)
+          .then(context.resolveFacts),
       ),
   );
 
@@ -103,16 +135,21 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
     '/assistant/scans',
     {
       bodyLimit: MAX_SCAN_BYTES,
+      config: {concurrencyLimit: {maxRunningCount: 1, maxOpenCount: 4}},
       schema: {
         summary:
-          'Extract a concert draft from the bytes of a JPEG, PNG or WebP image',
+          'Extract a concert draft from the bytes of an image, a PDF, an email, a Wallet pass or a calendar file',
         querystring: scanQuerySchema,
-        response: {200: extractionSchema},
+        response: {200: ticketExtractionSchema},
       },
     },
-    request =>
-      runExtraction(request, request.query.today, async context =>
-        provider.readImage(await decodeScanImage(request.body), context),
+    ({body, query: {today, timezone}}, reply) =>
+      runExtraction(reply, today, context =>
+        extractTicket(Buffer.isBuffer(body) ? body : Buffer.alloc(0), {
+          ...context,
+          provider,
+          timezone,
+        }),
       ),
   );
 };

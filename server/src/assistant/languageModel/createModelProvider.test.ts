@@ -13,6 +13,7 @@ const FACTS = {
   area: null,
   date: '2019-03',
   startTime: null,
+  doorsTime: null,
   tourName: null,
   festivalName: null,
   seat: null,

@@ -17,8 +17,17 @@ export function createModelProvider(
         userContent: text,
       }),
 
-    readImage: (jpeg, {today}) =>
+    readBooking: (boxes, {today, signal}) =>
       requestCompletion(config, {
+        ...CONCERT_REPLY,
+        signal,
+        systemPrompt: buildExtractionPrompt(today),
+        userContent: boxes.map(({text}) => text).join('\n'),
+      }),
+
+    readImage: (jpeg, {today, signal}) =>
+      requestCompletion(config, {
+        signal,
         ...CONCERT_REPLY,
         systemPrompt: buildExtractionPrompt(today),
         userContent: [

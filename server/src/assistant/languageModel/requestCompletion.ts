@@ -1,4 +1,4 @@
-import {attempt} from 'es-toolkit';
+import {attempt, compact} from 'es-toolkit';
 import OpenAI from 'openai';
 import {zodResponseFormat} from 'openai/helpers/zod';
 import {z} from 'zod';
@@ -12,6 +12,7 @@ interface CompletionRequest<Reply> {
   replySchema: z.ZodType<Reply>;
   systemPrompt: string;
   userContent: OpenAI.ChatCompletionUserMessageParam['content'];
+  signal?: AbortSignal;
 }
 
 const completionSchema = z.object({
@@ -33,6 +34,7 @@ async function sendRequest(
     replySchema,
     systemPrompt,
     userContent,
+    signal,
   }: CompletionRequest<unknown>,
 ): Promise<unknown> {
   const client = new OpenAI({
@@ -42,7 +44,7 @@ async function sendRequest(
     // A retry would wait for Retry-After, however far past the timeout that is.
     maxRetries: 0,
   });
-  const signal = AbortSignal.timeout(config.LANGUAGE_MODEL_TIMEOUT_MS);
+  const timeoutSignal = AbortSignal.timeout(config.LANGUAGE_MODEL_TIMEOUT_MS);
   try {
     return await client.chat.completions.create(
       {
@@ -54,10 +56,11 @@ async function sendRequest(
           {role: 'user', content: userContent},
         ],
       },
-      {signal},
+      {signal: AbortSignal.any(compact([timeoutSignal, signal]))},
     );
   } catch (error) {
-    if (signal.aborted) {
+    signal?.throwIfAborted();
+    if (timeoutSignal.aborted) {
       throw new HttpError(
         504,
         'model_timeout',

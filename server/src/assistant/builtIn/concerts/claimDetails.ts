@@ -1,6 +1,4 @@
 import {capitalize, compact, sortBy, uniq} from 'es-toolkit';
-import {toMajorUnits} from '@stublight/domain/money/minorUnits';
-import {parsePrice} from '@stublight/domain/money/parsePrice';
 import {countDaysBetween} from '@stublight/domain/time/localDates';
 import {isAmbiguousTime, parseTimes} from '@stublight/domain/time/parseTimes';
 import type {ConcertFacts} from '../../AssistantProvider';
@@ -14,10 +12,17 @@ import {
   type Sentence,
 } from '../text/sentence';
 import {parseCount, wordPattern} from '../text/words';
+import {parseStatedPrice, PRICE_PATTERN} from './statedPrices';
 
 export type ConcertDetails = Pick<
   ConcertFacts,
-  'date' | 'startTime' | 'price' | 'seat' | 'rating' | 'uncertainFields'
+  | 'date'
+  | 'startTime'
+  | 'doorsTime'
+  | 'price'
+  | 'seat'
+  | 'rating'
+  | 'uncertainFields'
 >;
 
 interface DetailContext extends Pick<DateContext, 'today' | 'tense'> {
@@ -26,19 +31,10 @@ interface DetailContext extends Pick<DateContext, 'today' | 'tense'> {
   dateRules?: DateRule[];
 }
 
-interface Reading<Value> {
+export interface Reading<Value> {
   value: Value;
   isUncertain: boolean;
 }
-
-const CURRENCY_CODE = 'gbp|usd|eur|cad|aud|nzd|jpy|chf|sek|nok|dkk';
-const AMOUNT = String.raw`\d+(?:[.,]\d+)*`;
-const PRICE_PATTERN = wordPattern`(?:(?:us|ca?|au?|nz|r)?[$]|[£€¥]|${CURRENCY_CODE}) ?${AMOUNT}(?: ?(?:${CURRENCY_CODE}))?|${AMOUNT} ?(?:[£€](?! ?\d)|${CURRENCY_CODE}|quid|pounds|euros?|dollars|bucks|yen)`;
-const DOLLARS_BY_COUNTRY: Record<string, string> = {
-  Canada: 'CAD',
-  Australia: 'AUD',
-  'New Zealand': 'NZD',
-};
 
 const TIME_PATTERN = wordPattern`\d\d?(?:[:.]\d\d)? ?[ap]\.?m\.?|\d\d?:\d\d(?! club)`;
 const SEAT_PATTERN = wordPattern`(section|sec|block|row|seats?)[:.]? ?([a-z]?\d{1,4}[a-z]?|([a-z])\3?)`;
@@ -133,14 +129,8 @@ function claimPrice(
   const matches = claimAllMatches(sentence, PRICE_PATTERN);
   const [match] = matches;
   if (match === undefined) return undefined;
-  const price = parsePrice(
-    match[0],
-    DOLLARS_BY_COUNTRY[country ?? ''] ?? 'USD',
-  );
-  if (price === null) return undefined;
-  const {priceMinorUnits, currency} = price;
   return {
-    value: {amount: toMajorUnits(priceMinorUnits, currency), currency},
+    value: parseStatedPrice(match[0], country),
     isUncertain: matches.some(([text]) => text !== match[0]),
   };
 }
@@ -168,6 +158,7 @@ export function claimDetails(
   return {
     date: date?.value ?? null,
     startTime: startTime?.value ?? null,
+    doorsTime: null,
     price: price?.value ?? null,
     seat,
     rating: ratingText === undefined ? null : parseCount(ratingText),

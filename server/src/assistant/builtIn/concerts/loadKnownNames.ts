@@ -27,7 +27,7 @@ function indexByNameKey(names: string[]): Map<string, string> {
   return new Map(names.map(name => [toNameKey(name), name]));
 }
 
-const loadBundledNames = memoize(async (fileName: string) => {
+export const loadBundledNames = memoize(async (fileName: string) => {
   const text = await readFile(
     path.join(DATA_DIRECTORY, 'assistant', fileName),
     'utf8',

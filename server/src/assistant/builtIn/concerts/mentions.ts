@@ -52,7 +52,9 @@ export function formatName(sentence: Sentence, tokens: Token[]): string {
       const isAbbreviation =
         /\d|\..|^[^aeiouy]+$/.test(word) && !/^(st|dr|mr|jr)\.?$/.test(word);
       if (isAbbreviation && /^[\w.]+$/.test(word)) return word.toUpperCase();
-      return index > 0 && MINOR_WORDS.has(word) ? word : upperFirst(word);
+      return index > 0 && MINOR_WORDS.has(word)
+        ? word
+        : word.split('-').map(upperFirst).join('-');
     })
     .join(' ');
 }

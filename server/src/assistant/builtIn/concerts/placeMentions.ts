@@ -11,7 +11,7 @@ import {
 /** Without "in" before it, a smaller city's name is more likely an ordinary word. */
 const MIN_UNCUED_POPULATION = 50_000;
 
-const VENUE_NOUNS = createWordSet(`
+export const VENUE_NOUNS = createWordSet(`
   academy amphitheater amphitheatre apollo arena arms auditorium ballroom bar bowl cafe castle cathedral
   center centre chapel church club coliseum colosseum dome empire exchange field forum garden gardens
   ground guildhall hall halle halls hippodrome house inn institute lounge palace palladium park pavilion

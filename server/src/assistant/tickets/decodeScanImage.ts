@@ -6,8 +6,7 @@ import {HttpError} from '../../http/HttpError';
 const SCAN_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 /** Returns an upright JPEG of at most `MAX_SCAN_PIXELS` a side, without metadata such as a location. */
-export async function decodeScanImage(body: unknown): Promise<Buffer> {
-  const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+export async function decodeScanImage(bytes: Buffer): Promise<Buffer> {
   try {
     const mime = detectFileFormat(bytes)?.mime ?? 'unknown';
     if (!SCAN_MIME_TYPES.includes(mime))

@@ -1,0 +1,90 @@
+import {closest, distance} from 'fastest-levenshtein';
+import {toNameKey} from '@stublight/domain/text/nameKey';
+import type {Queryable} from '../../../database/createPool';
+import type {ConcertFacts, ExtractionContext} from '../../AssistantProvider';
+import {selectDiaryArtistNames, selectDiaryVenues} from '../../diaryNames';
+import type {TextBox} from '../../tickets/TextBox';
+import {claimKnownNames} from '../concerts/claimKnownNames';
+import {loadBundledNames, loadKnownNames} from '../concerts/loadKnownNames';
+import {buildConcertFacts} from '../concerts/mentions';
+import {tokenizeSentence} from '../text/sentence';
+import {FUNCTION_WORDS} from '../text/words';
+import {joinWrappedPhrases} from './joinWrappedPhrases';
+import {isRecognized, toPrintedLines} from './printedLines';
+import {findPrintedNames} from './printedNames';
+import {readPrintedDate} from './readPrintedDate';
+import {readPrintedDetails} from './readPrintedDetails';
+import {readPrintedMentions} from './readPrintedMentions';
+import {isProse, splitPhrases, type PhraseText} from './splitPhrases';
+
+const GRAMMAR_WORDS = new Set(FUNCTION_WORDS);
+/** Bounds the look-ups of a long booking, which names its concert near the top. */
+const MAX_PHRASE_COUNT = 120;
+const MAX_PHRASE_LENGTH = 160;
+const LETTERS_PER_MISREADING = 6;
+
+async function loadNamesByKey(
+  database: Queryable,
+  userId: string,
+): Promise<Map<string, string>> {
+  const diaryNames = [
+    ...(await selectDiaryArtistNames(database, userId)),
+    ...(await selectDiaryVenues(database, userId)).map(({name}) => name),
+  ];
+  return new Map([
+    ...(await loadBundledNames('artists.txt')),
+    ...diaryNames.map(name => [toNameKey(name), name] as const),
+  ]);
+}
+
+/** Replaces recognised text with the known name that it nearly spells. */
+function correctSpelling(
+  phrase: PhraseText,
+  namesByKey: Map<string, string>,
+): PhraseText {
+  if (!isRecognized(phrase.line)) return phrase;
+  const key = toNameKey(phrase.text);
+  const closestKey = closest(key, [...namesByKey.keys()]);
+  const editCount = distance(key, closestKey);
+  const maxEditCount = phrase.isGuess ? key.length / LETTERS_PER_MISREADING : 0;
+  if (editCount > maxEditCount) return phrase;
+  return {
+    ...phrase,
+    text: namesByKey.get(closestKey) ?? phrase.text,
+    isGuess: editCount > 0,
+  };
+}
+
+/** Reads a ticket, poster or booking by its words, type sizes and layout. */
+export async function readPrintedText(
+  database: Queryable,
+  boxes: TextBox[],
+  {userId, today}: ExtractionContext,
+): Promise<ConcertFacts> {
+  const namesByKey = await loadNamesByKey(database, userId);
+  const isKnownName = (text: string): boolean =>
+    /\p{L}/u.test(text) && namesByKey.has(toNameKey(text));
+  const lines = toPrintedLines(boxes);
+  const phrases = joinWrappedPhrases(
+    splitPhrases(lines, isKnownName)
+      .filter(({text}) => text.length <= MAX_PHRASE_LENGTH && !isProse(text))
+      .slice(0, MAX_PHRASE_COUNT),
+    lines,
+    isKnownName,
+  ).map(phrase => correctSpelling(phrase, namesByKey));
+
+  const sentence = tokenizeSentence(phrases.map(({text}) => text).join('\n'));
+  const knownNames = await loadKnownNames(database, userId, sentence);
+  const context = {sentence, knownNames, today};
+  claimKnownNames(context, GRAMMAR_WORDS);
+
+  const hasDollars = lines.some(({text}) => /\$ ?\d/.test(text));
+  const country =
+    knownNames.likelyCountry ?? (hasDollars ? 'United States' : undefined);
+  const date = readPrintedDate(lines, {today, country});
+  const names = findPrintedNames(phrases, context);
+  return buildConcertFacts(
+    readPrintedMentions({...context, lines, names, dateLine: date?.line}),
+    readPrintedDetails(lines, date, country),
+  );
+}
