@@ -6,6 +6,7 @@ import type {
   FastifyRequest,
   RouteOptions,
 } from 'fastify';
+import {discardBodySlowly} from './discardBodySlowly';
 import {HttpError, RateLimitError} from './HttpError';
 
 interface ConcurrencyLimit {
@@ -71,6 +72,7 @@ function applyLimit(
     const clientId = getClientId(request);
     const queue = getQueue(clientId);
     if (queue.openCount >= maxOpenCount) {
+      discardBodySlowly(request.raw);
       throw new RateLimitError(
         `Open request count exceeds maxOpenCount ${maxOpenCount}`,
         RETRY_AFTER_SECONDS,

@@ -7,6 +7,7 @@ import {
   pushResponseSchema,
   type PullResponse,
 } from '@stublight/domain/records/syncSchemas';
+import {limitLargePushes} from './limitLargePushes';
 import {pullRecords} from './pullRecords';
 import {pushRecords} from './pushRecords';
 
@@ -20,6 +21,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
     requestEncodings: ['gzip'],
     zlibOptions: {level: 3},
   });
+  limitLargePushes(server);
 
   server.post(
     '/sync/push',
