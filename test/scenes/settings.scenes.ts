@@ -72,6 +72,10 @@ export const scenes = [
     name: 'sync-offline',
     async open(fixtures) {
       await openSettings(fixtures);
+      // The preview downloads each font at its first use.
+      await fixtures.page.evaluate(() =>
+        Promise.all([...document.fonts].map(font => font.load())),
+      );
       await fixtures.page.context().setOffline(true);
       await pressRows(fixtures.page, 'Sync');
       await fixtures.page.getByText('Go online to see').waitFor();

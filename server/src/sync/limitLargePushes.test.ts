@@ -9,10 +9,15 @@ beforeEach(async () => {
 });
 
 function sendCompressedPush(jsonLength) {
-  return user.sendRequest('POST', '/sync/push', gzipSync('{"records":{}}'.padEnd(jsonLength)), {
-    'content-type': 'application/json',
-    'content-encoding': 'gzip',
-  });
+  return user.sendRequest(
+    'POST',
+    '/sync/push',
+    gzipSync('{"records":{}}'.padEnd(jsonLength)),
+    {
+      'content-type': 'application/json',
+      'content-encoding': 'gzip',
+    },
+  );
 }
 
 test('a second large push gets 429 with Retry-After', async () => {

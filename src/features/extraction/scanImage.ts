@@ -4,6 +4,7 @@ import {
   type Extraction,
 } from '@stublight/domain/assistant/extractionSchemas';
 import {CodedError} from '@stublight/domain/CodedError';
+import {retryWhileRateLimited} from '../../http/retryWhileRateLimited';
 import type {AppThunk} from '../../store/storeTypes';
 
 function rethrowAs(code: string): (error: unknown) => never {
@@ -21,8 +22,8 @@ export function scanImage(
     const fileUri = await platform.imageResizer
       .resizeToJpeg(uri, MAX_SCAN_PIXELS)
       .catch(rethrowAs('undecodable_image'));
-    const {status, bodyText} = await platform.fileTransfer
-      .uploadFile({
+    const {status, bodyText} = await retryWhileRateLimited(() =>
+      platform.fileTransfer.uploadFile({
         method: 'POST',
         url: `${apiUrl}/assistant/scans?today=${today}`,
         headers: {
@@ -30,7 +31,8 @@ export function scanImage(
           'Content-Type': 'application/octet-stream',
         },
         fileUri,
-      })
+      }),
+    )
       .catch(rethrowAs('network_error'))
       .finally(() => platform.fileStorage.deletePath(fileUri));
 

@@ -52,6 +52,7 @@ export function SyncStatusScreen(): ReactElement {
         <Notice tone="neutral" message={getErrorMessage({code: errorCode})} />
       )}
       <RejectionNotices />
+      {status !== 'expired' && <StorageSection />}
       {unsyncedCounts.length > 0 && (
         <>
           <Separator label={t('notSynced')} />
@@ -59,7 +60,6 @@ export function SyncStatusScreen(): ReactElement {
           <UnsyncedConcertList />
         </>
       )}
-      {status !== 'expired' && <StorageSection />}
     </ScrollScreen>
   );
 }
