@@ -78,7 +78,8 @@ export type RootStackParamList = {
   Describe: undefined;
   Scan: undefined;
   AskHistory: undefined;
-  Import: undefined;
+  /** `file` is one that another app opened in Stublight. */
+  Import: {file?: PickedFile} | undefined;
   ImportHistory: undefined;
   Export: undefined;
   RecentlyDeleted: undefined;

@@ -1,3 +1,4 @@
+import {buildWorkbook} from '../builders/buildWorkbook';
 import {buildCsvLines} from '../builders/planCsv';
 import {openSettingsTab} from '../e2e/support/accountActions';
 import {getButton, pressButton} from '../e2e/support/actions';
@@ -20,6 +21,23 @@ const LOG_LINES = [
   '17/08/2019,サカナクション,,日本武道館,東京,9,"¥8,000",,yes,Pop',
   '31/02/2017,The World Is a Beautiful Place & I Am No Longer Afraid to Die,,,Leeds,,,,no,Emo',
 ];
+
+const LIST_LINES = [
+  '## 2014',
+  '- 14 March - Low at Union Chapel, London',
+  '- 27 June - Glastonbury',
+  '  - Arcade Fire',
+  '  - Jungle',
+  '- that one in the car park with Sam',
+  '## 2015',
+  '- 3 Oct - Ride with Lush at Scala, London',
+];
+
+async function pasteList(page, lines) {
+  await pressButton(page, 'Paste a list');
+  await page.getByRole('textbox', {name: 'Your shows'}).fill(lines.join('\n'));
+  await pressButton(page, 'Read my list');
+}
 
 function defineImportScene(name, runSteps, isMain = false) {
   return {
@@ -49,6 +67,34 @@ export const scenes = [
   defineImportScene('pick-error', async page => {
     await pickDocument(page, 'Choose a file', 'gigs.pdf', '%PDF-1.7');
     await page.getByRole('alert').waitFor();
+  }),
+  defineImportScene('paste', page => pressButton(page, 'Paste a list'), true),
+  defineImportScene('paste-error', async page => {
+    await pasteList(page, ['Low', 'Wire', 'Ride']);
+    await page.getByRole('alert').waitFor();
+  }),
+  defineImportScene('preview-list', async page => {
+    await pasteList(page, LIST_LINES);
+    await pressButton(page, 'Preview shows');
+    await page.getByText('Ready', {exact: true}).waitFor();
+  }),
+  defineImportScene('mapping-sheets', async page => {
+    const rows = [
+      ['Date', 'Band', 'Venue'],
+      ['2019-03-14', 'Low', 'Koko'],
+      ['2019-06-20', 'Wire', 'The Garage'],
+    ];
+    const workbook = buildWorkbook({
+      Totals: [['Shows', 4]],
+      Gigs: rows,
+      Festivals: rows,
+    });
+    await pickDocument(page, 'Choose a file', 'gigs.xlsx', workbook);
+    await page.getByText('Which sheet has your shows?').waitFor();
+  }),
+  defineImportScene('mapping-no-artist', async page => {
+    await pickCsv(page, ['Date,Venue,City', '1999-05-18,Earls Court,London']);
+    await page.getByText('Artist for every show').waitFor();
   }),
   defineImportScene(
     'mapping',

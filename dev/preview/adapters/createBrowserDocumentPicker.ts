@@ -6,7 +6,7 @@ import {pickBrowserFiles} from './pickBrowserFiles';
 
 const ACCEPTED_EXTENSIONS: Record<DocumentKind, string> = {
   pdf: '.pdf',
-  csv: '.csv,.tsv,.txt',
+  log: '*/*',
   zip: '.zip',
 };
 

@@ -1,26 +1,47 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
+import type {ScreenProps} from '../../routes';
 import {MappingStep} from './components/MappingStep';
+import {PasteStep} from './components/PasteStep';
 import {PickStep} from './components/PickStep';
 import {PreviewStep} from './components/PreviewStep';
 import {ReportStep} from './components/ReportStep';
 import type {ImportDraft} from './importDraft';
 import type {ImportReport} from './useImportCommit';
+import {useLogReader} from './useLogReader';
 
-export function ImportScreen(): ReactElement {
-  const [step, setStep] = useState<'pick' | 'mapping' | 'preview'>('pick');
+type Step = 'pick' | 'paste' | 'mapping' | 'preview';
+
+export function ImportScreen({route}: ScreenProps<'Import'>): ReactElement {
+  const [step, setStep] = useState<Step>('pick');
+  const [pastedText, setPastedText] = useState('');
   const [draft, setDraft] = useState<ImportDraft>();
   const [report, setReport] = useState<ImportReport>();
 
   function openDraft(nextDraft: ImportDraft): void {
     setDraft(nextDraft);
+    setReport(undefined);
     setStep('mapping');
   }
 
-  function previewRemainingRows(importedDraft: ImportDraft): void {
+  const reader = useLogReader(openDraft);
+  const incomingFile = route.params?.file;
+  const openIncomingFile = useEffectEvent(reader.openFile);
+  useEffect(() => {
+    // A link's parameter is a string, which has no `uri`.
+    if (incomingFile?.uri) openIncomingFile(incomingFile);
+  }, [incomingFile]);
+
+  function openStep(nextStep: Step): void {
+    reader.clearError();
+    setStep(nextStep);
+  }
+
+  function reopenDraft(importedDraft: ImportDraft, nextStep: Step): void {
     // The kept duplicates are in the diary now, and must not be imported again.
     setDraft({...importedDraft, keptRowNumbers: new Set()});
     setReport(undefined);
+    setStep(nextStep);
   }
 
   if (draft && report)
@@ -28,12 +49,28 @@ export function ImportScreen(): ReactElement {
       <ReportStep
         draft={draft}
         report={report}
-        onImportRest={() => previewRemainingRows(draft)}
+        onImportRest={() => reopenDraft(draft, 'preview')}
+        onImportOtherSheet={() => reopenDraft(draft, 'mapping')}
       />
     );
   return (
     <>
-      {step === 'pick' && <PickStep draft={draft} onOpenDraft={openDraft} />}
+      {step === 'pick' && (
+        <PickStep
+          reader={reader}
+          draft={draft}
+          onResume={() => openStep('mapping')}
+          onPaste={() => openStep('paste')}
+        />
+      )}
+      {step === 'paste' && (
+        <PasteStep
+          reader={reader}
+          text={pastedText}
+          onTextChange={setPastedText}
+          onBack={() => openStep('pick')}
+        />
+      )}
       {step === 'mapping' && draft && (
         <MappingStep
           draft={draft}
@@ -50,7 +87,9 @@ export function ImportScreen(): ReactElement {
           onImported={setReport}
         />
       )}
-      <DiscardGuard hasUnsavedChanges={draft !== undefined} />
+      <DiscardGuard
+        hasUnsavedChanges={draft !== undefined || pastedText !== ''}
+      />
     </>
   );
 }

@@ -1,24 +1,23 @@
-import {parseLogText} from '@stublight/domain/csvImport/formats/parseLogText';
+import type {LogSheet} from '@stublight/domain/csvImport/formats/logSheet';
 import type {ImportMapping} from '@stublight/domain/csvImport/mapping/importMapping';
 import {suggestMapping} from '@stublight/domain/csvImport/mapping/suggestMapping';
+import {suggestSheet} from '@stublight/domain/csvImport/mapping/suggestSheet';
 import type {RowFix} from '@stublight/domain/csvImport/rows/parsedRow';
-import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
 import {
   readCsvTable,
   type CsvTable,
 } from '@stublight/domain/csvImport/table/readCsvTable';
-import {MAX_IMPORT_BYTES} from '@stublight/domain/limits';
-import type {FileStorage} from '../../platform/FileStorage';
-import type {PickedFile} from '../../platform/PickedFile';
 
-interface CsvFile {
+/** A picked file, or pasted text. */
+export interface LogFile {
   fileName: string;
-  text: string;
+  sheets: LogSheet[];
 }
 
 /** A file, and every choice that the user has made about it. */
 export interface ImportDraft {
-  file: CsvFile;
+  file: LogFile;
+  sheet: LogSheet;
   table: CsvTable;
   mapping: ImportMapping;
   fixesByRowNumber: ReadonlyMap<number, RowFix>;
@@ -36,23 +35,21 @@ export interface MappingProps {
   onMappingChange: (changes: Partial<ImportMapping>) => void;
 }
 
-export async function readCsvFile(
-  fileStorage: FileStorage,
-  {uri, fileName}: PickedFile,
-): Promise<CsvFile> {
-  // One byte over the limit is enough to refuse a file of any size.
-  const bytes = await fileStorage.readBytes(uri, MAX_IMPORT_BYTES + 1);
-  return {fileName, text: decodeCsv(bytes)};
+/** Each overrides a suggestion. */
+export interface TableChoices {
+  sheet?: LogSheet;
+  hasHeader?: boolean;
 }
 
 export function createImportDraft(
-  file: CsvFile,
+  file: LogFile,
   defaultCurrency: string,
-  hasHeader?: boolean,
+  {sheet = suggestSheet(file.sheets), hasHeader}: TableChoices = {},
 ): ImportDraft {
-  const table = readCsvTable(parseLogText(file.text), hasHeader);
+  const table = readCsvTable(sheet, hasHeader);
   return {
     file,
+    sheet,
     table,
     mapping: suggestMapping(table, defaultCurrency),
     fixesByRowNumber: new Map(),

@@ -62,13 +62,14 @@ export function listOmittedColumns({table, mapping}: ImportDraft): string[] {
 
 export function formatFileError(error: unknown): string {
   if (!(error instanceof CsvImportError)) return t('errors.read_failed');
-  const {field = 'date', rowNumber, format} = error.details;
-  if (format === 'stublightArchive') return t('errors.unreadable_file_archive');
+  const {field, rowNumber, format} = error.details;
+  if (field === 'date') return t('errors.missing_date_column');
+  if (format === 'stublightArchive') return t('errors.stublight_archive');
   const isNamedFormat = error.code === 'unreadable_file' && format;
-  return t(`errors.${isNamedFormat ? 'unreadable_file_format' : error.code}`, {
+  return t(`errors.${isNamedFormat ? 'unsupported_format' : error.code}`, {
     ...LIMIT_VALUES,
     rowNumber,
-    field: t(`fields.${field}`),
+    field: field && t(`fields.${field}`),
     format: format && t(`formats.${format}`),
   });
 }

@@ -6,18 +6,14 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import {Platform} from 'react-native';
 import type {DocumentKind, DocumentPicker} from '../DocumentPicker';
 import type {PickedFile} from '../PickedFile';
 import {convertUriToPath} from './nativeFiles';
 
 const PICKER_TYPES: Record<DocumentKind, string[]> = {
   pdf: [types.pdf],
-  // Android's document providers give a CSV file many different types.
-  csv:
-    Platform.OS === 'android'
-      ? [types.allFiles]
-      : [types.csv, types.plainText, 'public.delimited-values-text'].flat(),
+  // Providers give a log many different types, and the importer names any that it cannot read.
+  log: [types.allFiles],
   zip: [types.zip],
 };
 

@@ -1,4 +1,4 @@
-import {MAX_IMPORT_ROW_COUNT} from '../../limits';
+import {MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT} from '../../limits';
 import {CsvImportError} from '../CsvImportError';
 
 export interface CsvRow {
@@ -30,6 +30,15 @@ export function toCsvRows(cellsByRow: string[][]): CsvRow[] {
       cells: cells.map(cell => cell.trim()),
     }))
     .filter(row => row.cells.some(Boolean));
+}
+
+export function assertSizeLimit(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_BYTES) {
+    throw new CsvImportError(
+      'file_too_large',
+      `The file exceeds MAX_IMPORT_BYTES ${MAX_IMPORT_BYTES}: split it`,
+    );
+  }
 }
 
 export function assertColumnLimit(columnCount: number): void {

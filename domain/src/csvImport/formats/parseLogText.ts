@@ -3,7 +3,7 @@ import {findDelimiter} from './findDelimiter';
 import {isJsonText, parseJsonLog} from './json/parseJsonLog';
 import {hasMarkdownTable, parseMarkdownTable} from './list/parseMarkdownTable';
 import {parseTextList} from './list/parseTextList';
-import type {LogSheet} from './logSheet';
+import {assertSizeLimit, type LogSheet} from './logSheet';
 import {parseCsvRows} from './parseCsvRows';
 
 /** Twice the longest row that a diary can export. */
@@ -22,6 +22,7 @@ function assertLineLimit(lines: string[]): void {
 
 /** Parses CSV, JSON, a Markdown table, or a list with one concert on each line. */
 export function parseLogText(fileText: string): LogSheet {
+  assertSizeLimit(fileText.length);
   if (fileText.includes('\0')) {
     throw new CsvImportError(
       'unreadable_file',

@@ -1,7 +1,5 @@
-import {MAX_IMPORT_BYTES} from '../../limits';
-import {CsvImportError} from '../CsvImportError';
 import {decodeCsv} from '../table/decodeCsv';
-import type {LogSheet} from './logSheet';
+import {assertSizeLimit, type LogSheet} from './logSheet';
 import {parseLogText} from './parseLogText';
 import {isZipFile, readWorkbook} from './readWorkbook';
 import {assertSupportedSignature} from './unsupportedFormats';
@@ -12,12 +10,7 @@ export async function readLogFile(
   locale?: string,
 ): Promise<LogSheet[]> {
   assertSupportedSignature(bytes);
-  if (bytes.length > MAX_IMPORT_BYTES) {
-    throw new CsvImportError(
-      'file_too_large',
-      `The file exceeds MAX_IMPORT_BYTES ${MAX_IMPORT_BYTES}: split it`,
-    );
-  }
+  assertSizeLimit(bytes.length);
   return isZipFile(bytes)
     ? readWorkbook(bytes)
     : [parseLogText(decodeCsv(bytes, locale))];

@@ -66,6 +66,8 @@ export function buildFileConcerts(
     duplicateSource: group.repeatedRowNumber,
   }));
 
+  if (mapping.isGuessed) concerts[0]?.warnings.push({code: 'guessed_mapping'});
+
   // Of a month and its exact day, the month is the duplicate.
   const findDuplicate = createDuplicateFinder(diary, getNameKey);
   const exactDaysFirst = partition(concerts, ({input}) =>

@@ -26,6 +26,7 @@ export interface RowWarning {
     | 'unattended_rating'
     | 'festival_without_lineup'
     | 'unknown_timezone'
+    | 'guessed_mapping'
     | 'dropped_value';
   field?: ImportField;
   value?: string;

@@ -16,12 +16,7 @@ import {TextField} from '../../../components/forms/TextField';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
 import {abbreviateCell, LIMIT_VALUES} from '../importMessages';
-
-const FIELD_ICONS = {
-  artist: 'microphone-variant',
-  venue: 'map-marker-outline',
-  date: 'calendar-blank-outline',
-} as const;
+import {FIELD_ICONS} from './fieldIcons';
 
 interface FixFormProps {
   rows: InvalidRow[];

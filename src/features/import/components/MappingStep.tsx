@@ -11,13 +11,16 @@ import {
   createImportDraft,
   type DraftProps,
   type MappingProps,
+  type TableChoices,
 } from '../importDraft';
 import {formatFileError} from '../importMessages';
 import {ColumnList} from './ColumnList';
 import {CurrencyQuestion} from './CurrencyQuestion';
 import {DateOrderQuestion} from './DateOrderQuestion';
+import {FixedValueFields} from './FixedValueFields';
 import {HeadlinerQuestion} from './HeadlinerQuestion';
 import {RatingScaleQuestion} from './RatingScaleQuestion';
+import {SheetQuestion} from './SheetQuestion';
 import {StatusQuestion} from './StatusQuestion';
 import {ImportStepTitle, StepScreen} from './StepScreen';
 
@@ -34,7 +37,7 @@ export function MappingStep({
 }: MappingStepProps): ReactElement {
   const {t} = useTranslation('csvImport', {keyPrefix: 'mapping'});
   const showToast = useShowToast();
-  const {file, table, mapping} = draft;
+  const {file, sheet, table, mapping} = draft;
   const mappingError = findMappingError(mapping);
   const mappingProps: MappingProps = {
     table,
@@ -43,9 +46,9 @@ export function MappingStep({
       onDraftChange({...draft, mapping: {...mapping, ...changes}}),
   };
 
-  function setHasHeader(hasHeader: boolean): void {
+  function changeTable(choices: TableChoices): void {
     try {
-      onDraftChange(createImportDraft(file, mapping.currency, hasHeader));
+      onDraftChange(createImportDraft(file, mapping.currency, choices));
     } catch (error) {
       showToast({message: formatFileError(error)});
     }
@@ -70,10 +73,22 @@ export function MappingStep({
       <ImportStepTitle
         step="mapping"
         description={t('description', {
-          fileName: file.fileName,
+          fileName: file.sheets.length > 1 ? `“${sheet.name}”` : file.fileName,
           count: table.rows.length,
         })}
       />
+      <SheetQuestion
+        draft={draft}
+        onSelect={otherSheet => changeTable({sheet: otherSheet})}
+      />
+      {mapping.isGuessed && (
+        <Notice
+          tone="warning"
+          icon="help-circle-outline"
+          message={t('guessed')}
+        />
+      )}
+      <FixedValueFields {...mappingProps} />
       <DateOrderQuestion {...mappingProps} />
       <HeadlinerQuestion {...mappingProps} />
       <Separator label={t('columns')} />
@@ -91,12 +106,14 @@ export function MappingStep({
             mappingProps.onMappingChange({shouldGroupRows})
           }
         />
-        <SwitchRow
-          title={t('hasHeader')}
-          subtitle={t('hasHeaderHint')}
-          value={table.hasHeader}
-          onValueChange={setHasHeader}
-        />
+        {!sheet.headers && (
+          <SwitchRow
+            title={t('hasHeader')}
+            subtitle={t('hasHeaderHint')}
+            value={table.hasHeader}
+            onValueChange={hasHeader => changeTable({sheet, hasHeader})}
+          />
+        )}
       </ListCard>
     </StepScreen>
   );

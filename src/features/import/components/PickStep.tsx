@@ -1,15 +1,13 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/feedback/Notice';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
-import {useErrorReporter} from '../../../errors/ErrorReporterContext';
-import {usePlatform} from '../../../platform/PlatformContext';
-import {useDefaultCurrency} from '../../../store/hooks';
-import {createImportDraft, readCsvFile, type ImportDraft} from '../importDraft';
-import {formatFileError, LIMIT_VALUES} from '../importMessages';
+import type {ImportDraft} from '../importDraft';
+import {LIMIT_VALUES} from '../importMessages';
+import type {LogReader} from '../useLogReader';
 import {ExampleTable} from './ExampleTable';
 import {FreeLimitNotice} from './FreeLimitNotice';
 import {ImportStepTitle, StepScreen} from './StepScreen';
@@ -20,39 +18,20 @@ const BENEFITS = [
 ] as const;
 
 interface PickStepProps {
+  reader: LogReader;
   /** The file that the user came back from. */
   draft: ImportDraft | undefined;
-  onOpenDraft: (draft: ImportDraft) => void;
+  onResume: () => void;
+  onPaste: () => void;
 }
 
-export function PickStep({draft, onOpenDraft}: PickStepProps): ReactElement {
+export function PickStep({
+  reader: {isReading, errorMessage, pickFile},
+  draft,
+  onResume,
+  onPaste,
+}: PickStepProps): ReactElement {
   const {t} = useTranslation('csvImport');
-  const reportUnexpectedError = useErrorReporter();
-  const {documentPicker, fileStorage} = usePlatform();
-  const defaultCurrency = useDefaultCurrency();
-  const [isReading, setIsReading] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  async function pickFile(): Promise<void> {
-    try {
-      const pickedFile = await documentPicker.pickDocument('csv');
-      if (pickedFile === null) return;
-      setErrorMessage(undefined);
-      setIsReading(true);
-      onOpenDraft(
-        createImportDraft(
-          await readCsvFile(fileStorage, pickedFile),
-          defaultCurrency,
-        ),
-      );
-    } catch (error) {
-      reportUnexpectedError(error);
-      setErrorMessage(formatFileError(error));
-    } finally {
-      setIsReading(false);
-    }
-  }
-
   return (
     <StepScreen
       step="pick"
@@ -65,6 +44,13 @@ export function PickStep({draft, onOpenDraft}: PickStepProps): ReactElement {
             isLoading={isReading}
             onPress={pickFile}
           />
+          <Button
+            variant="secondary"
+            icon="clipboard-text-outline"
+            label={t('pick.paste')}
+            disabled={isReading}
+            onPress={onPaste}
+          />
         </>
       }>
       <ImportStepTitle step="pick" description={t('pick.description')} />
@@ -74,7 +60,7 @@ export function PickStep({draft, onOpenDraft}: PickStepProps): ReactElement {
             icon="file-table-outline"
             title={t('pick.resume')}
             subtitle={draft.file.fileName}
-            onPress={() => onOpenDraft(draft)}
+            onPress={onResume}
           />
         </ListCard>
       )}

@@ -15,6 +15,7 @@ import {
   type RowFilter,
 } from '../rowFilters';
 import {CountCards} from './CountCards';
+import {FileTotalsCard} from './FileTotalsCard';
 import {FreeLimitNotice} from './FreeLimitNotice';
 import type {RowAction} from './RowResultCard';
 import {ImportStepTitle} from './StepScreen';
@@ -59,6 +60,8 @@ export function PlanSummary({
   return (
     <>
       <ImportStepTitle step="preview" />
+      <FileTotalsCard plan={plan} />
+      <FreeLimitNotice rowCount={rows.length} />
       <CountCards
         counts={[
           {caption: t('ready'), count: plan.concerts.length, color: 'success'},
@@ -74,7 +77,6 @@ export function PlanSummary({
           },
         ]}
       />
-      <FreeLimitNotice rowCount={rows.length} />
       {omittedColumns.length > 0 && (
         <Notice
           tone="neutral"

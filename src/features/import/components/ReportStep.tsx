@@ -26,12 +26,15 @@ interface ReportStepProps {
   report: ImportReport;
   /** Offered after an upgrade, if the free limit skipped rows. */
   onImportRest: () => void;
+  /** Offered for a workbook with several sheets. */
+  onImportOtherSheet: () => void;
 }
 
 export function ReportStep({
   draft,
   report,
   onImportRest,
+  onImportOtherSheet,
 }: ReportStepProps): ReactElement {
   const {t} = useTranslation('csvImport');
   const navigation = useAppNavigation();
@@ -108,6 +111,14 @@ export function ReportStep({
         />
         <FreeLimitNotice rowCount={plan.rowResults.length} />
         <ListCard>
+          {draft.file.sheets.length > 1 && (
+            <ListRow
+              icon="table-multiple"
+              title={t('report.otherSheet')}
+              subtitle={draft.file.fileName}
+              onPress={onImportOtherSheet}
+            />
+          )}
           {skippedResults.length > 0 && (
             <ListRow
               icon="tray-arrow-up"

@@ -31,8 +31,10 @@ function getRowTexts(
   if (row.input === null) return row.texts;
   const {date, venue, lineup, festivalName} = row.input;
   return {
-    artist: uniq(lineup.map(entry => entry.artist.name)).join(' · '),
-    venue: compact([festivalName, venue.name]).join(' · '),
+    artist:
+      uniq(lineup.map(entry => entry.artist.name)).join(' · ') ||
+      (festivalName ?? ''),
+    venue: uniq(compact([festivalName, venue.name, venue.city])).join(' · '),
     date: formatConcertDate(parsePartialDate(date)),
   };
 }

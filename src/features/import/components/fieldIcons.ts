@@ -1,0 +1,5 @@
+export const FIELD_ICONS = {
+  artist: 'microphone-variant',
+  venue: 'map-marker-outline',
+  date: 'calendar-blank-outline',
+} as const;
