@@ -9,12 +9,14 @@ import {inspectDescriptions} from './inspect/inspectDescriptions';
 import {inspectLocations} from './inspect/inspectLocations';
 import {inspectPlaces} from './inspect/inspectPlaces';
 import {inspectQuestions} from './inspect/inspectQuestions';
+import {inspectTicket} from './inspect/inspectTicket';
 
 const INSPECTORS = new Map([
   ['csv', inspectCsv],
   ['description', inspectDescriptions],
   ['question', inspectQuestions],
   ['place', inspectPlaces],
+  ['ticket', inspectTicket],
   ['locate', inspectLocations],
 ]);
 
