@@ -14,9 +14,9 @@ export function createFetchFileTransfer({
   writeBlob,
 }: BlobStorage): FileTransfer {
   return {
-    uploadFile: async ({method, url, headers, fileUri}) => {
+    uploadFile: async ({method, url, headers, fileUri, signal}) => {
       const body = await readBlob(fileUri);
-      const response = await fetch(url, {method, headers, body});
+      const response = await fetch(url, {method, headers, body, signal});
       return {...toFileResponse(response), bodyText: await response.text()};
     },
     downloadFile: async ({url, headers, fileUri}) => {

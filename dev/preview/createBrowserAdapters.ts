@@ -8,6 +8,7 @@ import {createBrowserAudioPlayer} from './adapters/createBrowserAudioPlayer';
 import {createBrowserBilling} from './adapters/createBrowserBilling';
 import {createBrowserCrashReporter} from './adapters/createBrowserCrashReporter';
 import {createBrowserDocumentPicker} from './adapters/createBrowserDocumentPicker';
+import {createBrowserFileInbox} from './adapters/createBrowserFileInbox';
 import {createBrowserFileStorage} from './adapters/createBrowserFileStorage';
 import {createBrowserFileTransfer} from './adapters/createBrowserFileTransfer';
 import {createBrowserIdentityProvider} from './adapters/createBrowserIdentityProvider';
@@ -32,6 +33,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     haptics: {playSelection: noop, playSuccess: noop},
     display: {setScanModeEnabled: noop},
     systemContrast: createBrowserSystemContrast(),
+    fileInbox: createBrowserFileInbox(),
     fileStorage: createBrowserFileStorage(),
     fileTransfer: createBrowserFileTransfer(),
     imagePicker: createBrowserImagePicker(),

@@ -14,7 +14,7 @@ export interface FileResponse {
 export interface FileTransfer {
   /** Sends the file's bytes as the request body. */
   uploadFile(
-    request: FileRequest & {method: 'PUT' | 'POST'},
+    request: FileRequest & {method: 'PUT' | 'POST'; signal?: AbortSignal},
   ): Promise<FileResponse & {bodyText: string}>;
   /** Creates the file only after a complete 200 response. */
   downloadFile(request: FileRequest): Promise<FileResponse>;

@@ -6,6 +6,7 @@ import type {DatabaseAdapterFactory} from './DatabaseAdapterFactory';
 import type {DeviceInfo} from './DeviceInfo';
 import type {Display} from './Display';
 import type {DocumentPicker} from './DocumentPicker';
+import type {FileInbox} from './FileInbox';
 import type {FileStorage} from './FileStorage';
 import type {FileTransfer} from './FileTransfer';
 import type {Haptics} from './Haptics';
@@ -32,6 +33,7 @@ export interface PlatformAdapters {
   haptics: Haptics;
   display: Display;
   systemContrast: SystemContrast;
+  fileInbox: FileInbox;
   fileStorage: FileStorage;
   fileTransfer: FileTransfer;
   imagePicker: ImagePicker;

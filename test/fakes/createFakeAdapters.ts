@@ -4,6 +4,7 @@ import {createFakeAudioPlayer} from './createFakeAudioPlayer';
 import {createFakeBilling} from './createFakeBilling';
 import {createFakeCrashReporter} from './createFakeCrashReporter';
 import {createFakeDocumentPicker} from './createFakeDocumentPicker';
+import {createFakeFileInbox} from './createFakeFileInbox';
 import {createFakeFileStorage} from './createFakeFileStorage';
 import {createFakeFileTransfer} from './createFakeFileTransfer';
 import {createFakeIdentityProvider} from './createFakeIdentityProvider';
@@ -39,6 +40,7 @@ export async function createFakeAdapters() {
     haptics: {playSelection: jest.fn(), playSuccess: jest.fn()},
     display: {setScanModeEnabled: jest.fn()},
     systemContrast: {subscribe: () => jest.fn()},
+    fileInbox: createFakeFileInbox(),
     fileStorage,
     fileTransfer: createFakeFileTransfer(fileStorage),
     imagePicker: createFakeImagePicker(),

@@ -3,6 +3,14 @@ import {writeTemporaryBlob} from './browserFiles';
 
 type InputOptions = Partial<Pick<HTMLInputElement, 'accept' | 'multiple'>>;
 
+export async function toPickedFile(file: File): Promise<PickedFile> {
+  return {
+    uri: await writeTemporaryBlob(file),
+    fileName: file.name,
+    byteCount: file.size,
+  };
+}
+
 /** Opens the browser's file chooser. Resolves with no files when the user cancels. */
 export async function pickBrowserFiles(
   options: InputOptions,
@@ -18,11 +26,5 @@ export async function pickBrowserFiles(
     input.click();
   });
   input.remove();
-  return Promise.all(
-    [...(input.files ?? [])].map(async file => ({
-      uri: await writeTemporaryBlob(file),
-      fileName: file.name,
-      byteCount: file.size,
-    })),
-  );
+  return Promise.all([...(input.files ?? [])].map(toPickedFile));
 }

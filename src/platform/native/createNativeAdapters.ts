@@ -9,6 +9,7 @@ import {createNativeCrashReporter} from './createNativeCrashReporter';
 import {createNativeDatabaseAdapter} from './createNativeDatabaseAdapter';
 import {createNativeDisplay} from './createNativeDisplay';
 import {createNativeDocumentPicker} from './createNativeDocumentPicker';
+import {createNativeFileInbox} from './createNativeFileInbox';
 import {createNativeFileStorage} from './createNativeFileStorage';
 import {createNativeFileTransfer} from './createNativeFileTransfer';
 import {createNativeHaptics} from './createNativeHaptics';
@@ -38,6 +39,7 @@ export function createNativeAdapters({
     haptics: createNativeHaptics(),
     display: createNativeDisplay(),
     systemContrast: createNativeSystemContrast(),
+    fileInbox: createNativeFileInbox(),
     fileStorage: createNativeFileStorage(),
     fileTransfer: createNativeFileTransfer(),
     imagePicker: createNativeImagePicker(),

@@ -46,13 +46,16 @@ function downloadToPath(
 
 export function createNativeFileTransfer(): FileTransfer {
   return {
-    uploadFile: async ({method, url, headers, fileUri}) => {
-      const response = await BlobUtil.config({timeout: IDLE_TIMEOUT_MS}).fetch(
+    uploadFile: async ({method, url, headers, fileUri, signal}) => {
+      if (signal?.aborted) throw new Error('signal is aborted');
+      const upload = BlobUtil.config({timeout: IDLE_TIMEOUT_MS}).fetch(
         method,
         url,
         headers,
         BlobUtil.wrap(convertUriToPath(fileUri)),
       );
+      signal?.addEventListener('abort', () => upload.cancel());
+      const response = await upload;
       const info = response.info();
       return {
         ...toFileResponse(info.status, info.headers),

@@ -3,6 +3,7 @@
     <string name="next_concert">Next show</string>
     <string name="add_concert">Add a show</string>
     <string name="search_concerts">Search</string>
+    <string name="share_failed">Couldn\'t open that file in Stublight.</string>
     <string name="widget_description">Counts down to your next show.</string>
 
     <string-array name="next_concert_synonyms">
