@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {BookingFormat} from '@stublight/domain/assistant/ticketFormats';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
 import type {ShelfName} from '@stublight/domain/recommendations/shelves';
@@ -19,6 +20,10 @@ export type RankingKind =
   | 'songs'
   | 'companions';
 
+export interface TicketFile extends PickedFile {
+  format: BookingFormat | 'image' | 'other';
+}
+
 /** The prefilled values of a concert that is not saved yet. */
 export interface ConcertDraft {
   values: Partial<ConcertInput>;
@@ -26,8 +31,11 @@ export interface ConcertDraft {
   source?: 'description' | 'scan' | 'failedExtraction';
   /** The fields that the form highlights. */
   uncertainFields?: (keyof ConcertInput)[];
-  /** Becomes a ticket attachment on save. */
   ticketImage?: PickedFile;
+  /** Become ticket attachments on save. */
+  ticketFiles?: PickedFile[];
+  /** The screen that a save returns to, in place of opening the concert. */
+  returnRoute?: 'ScanBatch';
   /** Leave the wishlist on save. */
   wishlistItemIds?: string[];
 }
@@ -76,7 +84,9 @@ export type RootStackParamList = {
   Album: {albumId: string};
 
   Describe: undefined;
-  Scan: undefined;
+  Scan: {file?: TicketFile} | undefined;
+  ScanBatch: {files: TicketFile[]};
+  PasteBooking: undefined;
   AskHistory: undefined;
   /** `file` is one that another app opened in Stublight. */
   Import: {file?: PickedFile} | undefined;

@@ -1,6 +1,6 @@
 import type {PickedFile} from './PickedFile';
 
-export type DocumentKind = 'pdf' | 'log' | 'zip';
+export type DocumentKind = 'pdf' | 'log' | 'zip' | 'booking';
 
 export interface DocumentPicker {
   /** Resolves with null when the user cancels. A provider can ignore `kind`, so check the bytes. */

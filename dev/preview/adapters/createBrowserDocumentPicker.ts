@@ -8,6 +8,7 @@ const ACCEPTED_EXTENSIONS: Record<DocumentKind, string> = {
   pdf: '.pdf',
   log: '*/*',
   zip: '.zip',
+  booking: '.pdf,.eml,.pkpass,.ics,image/*',
 };
 
 export function createBrowserDocumentPicker(): DocumentPicker {

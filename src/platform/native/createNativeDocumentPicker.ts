@@ -15,6 +15,8 @@ const PICKER_TYPES: Record<DocumentKind, string[]> = {
   // Providers give a log many different types, and the importer names any that it cannot read.
   log: [types.allFiles],
   zip: [types.zip],
+  // Providers have no agreed type for an email or a pass.
+  booking: [types.allFiles],
 };
 
 async function pickLocalCopy(kind: DocumentKind): Promise<PickedFile> {
