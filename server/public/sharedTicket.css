@@ -166,7 +166,7 @@ li {
   color: white;
 }
 
-.cancelled dd {
+.cancelled .stub dd {
   text-decoration: line-through;
 }
 

@@ -1,6 +1,7 @@
 import {buildLineup} from '@stublight/domain/concerts/concertInput';
 import {FAKE_ARTISTS} from '../../dev/fakes/music/fakeCatalog';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
+import {findEntityId} from '../builders/entityRecords';
 import {getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {relaunchOffline} from './support/networkActions';
@@ -13,8 +14,30 @@ const SHARED_LINEUPS = [30, 60].map(ageDayCount => ({
   date: buildRelativeSchedule(-24 * ageDayCount).date,
   lineup: buildLineup([IDLES, {name: 'Sprints'}]),
 }));
-const getTopPick = page => getButton(page, /^Top pick Sprints/);
-const getSimilarArtist = page => getButton(page, /Similar to IDLES$/).first();
+const getSupportArtist = page => getButton(page, /^Sprints Seen/);
+const getSimilarArtist = page => getButton(page, /For IDLES fans$/).first();
+
+async function dismissSupportArtist(page) {
+  await pressButton(page, /^See all: Seen as support/);
+  await pressButton(page, 'Not interested in Sprints');
+  await pressButton(page, 'Back');
+}
+
+test("a free user sees similar artists on an artist's page", async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.addConcerts(...SHARED_LINEUPS);
+
+  await openApp(
+    `/artist/${await findEntityId(user.database, 'artists', 'IDLES')}`,
+  );
+
+  await expect(
+    page.getByRole('heading', {name: 'Similar artists'}),
+  ).toBeVisible();
+});
 
 test('a free user sees a reason without its artist', async ({
   page,
@@ -46,13 +69,15 @@ test.describe('with premium', () => {
     await user.grantPremium();
     await user.addConcerts(...SHARED_LINEUPS);
     await openApp('/discover');
-    await getTopPick(page).waitFor();
+    await getSimilarArtist(page).waitFor();
   });
 
-  test('a repeated support artist is the top pick, with its reason', async ({
+  test('a repeated support artist shows the times seen and its reason', async ({
     page,
   }) => {
-    await expect(getTopPick(page)).toContainText('Often billed with IDLES');
+    await expect(getSupportArtist(page)).toHaveAccessibleName(
+      'Sprints Seen 2 times Often billed with IDLES',
+    );
   });
 
   test('a wishlisted artist moves from For you to the wishlist', async ({
@@ -60,7 +85,7 @@ test.describe('with premium', () => {
   }) => {
     await pressButton(page, 'Add Sprints to wishlist');
 
-    await expect(getTopPick(page)).toBeHidden();
+    await expect(getSupportArtist(page)).toBeHidden();
     await expect(page.getByRole('radio', {name: 'Wishlist · 1'})).toBeVisible();
   });
 
@@ -72,20 +97,20 @@ test.describe('with premium', () => {
       /"isDismissed":true/.test(response.request().postData()),
     );
 
-    await pressButton(page, 'Not interested in Sprints');
+    await dismissSupportArtist(page);
     await dismissalPush;
 
     const secondPage = await openSecondDevice('/discover');
     await getButton(secondPage, 'Bring back 1 hidden artist').waitFor();
-    await expect(getTopPick(secondPage)).toBeHidden();
+    await expect(getSupportArtist(secondPage)).toBeHidden();
   });
 
   test('a dismissed artist can be restored', async ({page}) => {
-    await pressButton(page, 'Not interested in Sprints');
+    await dismissSupportArtist(page);
 
     await pressButton(page, 'Bring back 1 hidden artist');
 
-    await expect(getTopPick(page)).toBeVisible();
+    await expect(getSupportArtist(page)).toBeVisible();
   });
 
   test('a similar artist from the catalogue opens an Artist Page', async ({
@@ -99,8 +124,6 @@ test.describe('with premium', () => {
   test('cached similar artists show after an offline launch', async ({
     page,
   }) => {
-    await getSimilarArtist(page).waitFor();
-
     await relaunchOffline(page);
 
     await expect(getSimilarArtist(page)).toBeVisible();

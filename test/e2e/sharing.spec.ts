@@ -180,3 +180,21 @@ test.describe('without JavaScript', () => {
     ]);
   });
 });
+
+test('a link is refused while an edit to the concert cannot be pushed', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  const [concertId] = await user.addConcerts({});
+  await page.route('**/sync/push*', route => route.abort());
+  await openApp(`/concert/${concertId}`);
+  await page.getByRole('radio', {name: '5 stars'}).click();
+  await pressButton(page, 'Share');
+
+  await pressButton(page, 'Share link and ticket');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'a link would show old details',
+  );
+});

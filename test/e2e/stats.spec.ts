@@ -1,9 +1,7 @@
+import {range} from 'es-toolkit';
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {deleteOpenConcert, getButton, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
-
-const getTotalCard = (page, label) =>
-  page.getByText(label, {exact: true}).locator('..');
 
 test('a concert counts in the totals when the app reopens an hour after its start', async ({
   page,
@@ -15,7 +13,7 @@ test('a concert counts in the totals when the app reopens an hour after its star
 
   await openApp('/stats');
 
-  await expect(getTotalCard(page, 'Shows')).toHaveText(/^Shows1since/);
+  await expect(getButton(page, /^Gig passport 1 show/)).toBeVisible();
 });
 
 test('a two-hour concert and one without an end time make 5.0 hours', async ({
@@ -30,7 +28,7 @@ test('a two-hour concert and one without an end time make 5.0 hours', async ({
 
   await openApp('/stats');
 
-  await expect(getTotalCard(page, 'Hours live')).toContainText('5.0');
+  await expect(getButton(page, '5.0 Hours')).toBeVisible();
 });
 
 test('a bar opens the concerts that it counts', async ({
@@ -78,7 +76,7 @@ test('a single year is locked on a free account', async ({
   await expect(getButton(page, 'See Premium')).toBeVisible();
 });
 
-test('the year in review goes to the share sheet as an image', async ({
+test('a page of the year in review goes to the share sheet as an image', async ({
   page,
   user,
   openApp,
@@ -86,11 +84,12 @@ test('the year in review goes to the share sheet as an image', async ({
   await user.grantPremium();
   await user.addConcerts({});
   await openApp('/stats');
-  await pressButton(page, 'Year in review');
-  await page.getByText('My year in live music').waitFor();
+  await pressButton(page, /^Your 2024 in review/);
+  await pressButton(page, 'Next page');
+  await pressButton(page, 'Share this page');
   const download = page.waitForEvent('download');
 
-  await pressButton(page, 'Share poster');
+  await pressButton(page, 'Share picture');
 
   expect((await download).suggestedFilename()).toBe('stublight-2024.png');
 });
@@ -104,10 +103,58 @@ test("deleting the selected year's last concert returns to all years", async ({
   await user.addConcerts({artists: ['Pulp'], date: '2023-05-05'}, {});
   await openApp('/stats');
   await page.getByRole('radio', {name: '2023'}).click();
-  await page.getByText('1 more than 2022').waitFor();
+  await page.getByText('Where it all began').waitFor();
   await pressButton(page, /^Pulp Brudenell/);
 
   await deleteOpenConcert(page);
 
   await expect(page.getByRole('radio', {name: 'All'})).toBeChecked();
+});
+
+test('a free account shares its passport as an image', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.addConcerts({});
+  await openApp('/stats');
+  await pressButton(page, 'Share passport');
+  const download = page.waitForEvent('download');
+
+  await pressButton(page, 'Share picture');
+
+  expect((await download).suggestedFilename()).toBe('stublight-passport.png');
+});
+
+test('the artist total opens the full ranking, which leads to an artist outside the top ten', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.addConcerts({
+    artists: range(1, 12).map(number => `Act ${number}`),
+  });
+  await openApp('/stats');
+
+  await pressButton(page, '11 Artists');
+  await pressButton(page, 'Act 11: 1 show');
+
+  await expect(page.getByRole('heading', {name: 'Act 11'})).toBeVisible();
+});
+
+test("the month grid leads to each year's new artists", async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.addConcerts(
+    {artists: ['Pulp', 'Ash'], date: '2023-05-05'},
+    {artists: ['Pulp', 'Mogwai']},
+  );
+  await openApp('/stats');
+
+  await pressButton(page, 'Every month');
+  await pressButton(page, '1 new artist');
+
+  await expect(getButton(page, /: 1 show$/)).toHaveText([/Mogwai/]);
 });

@@ -22,7 +22,18 @@ export const scenes = [
     async open(fixtures) {
       await fixtures.user.grantPremium();
       await fixtures.user.addDemoDiary();
-      await openDiscover(fixtures, 'Top pick');
+      await openDiscover(fixtures, 'New to you');
+    },
+  },
+  {
+    name: 'shelf',
+    isMain: true,
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await fixtures.user.addDemoDiary();
+      await openDiscover(fixtures, 'Seen as support');
+      await pressButton(fixtures.page, /^See all: Seen as support/);
+      await fixtures.page.getByText('never top the bill').waitFor();
     },
   },
   {
@@ -30,7 +41,7 @@ export const scenes = [
     isMain: true,
     async open(fixtures) {
       await fixtures.user.addDemoDiary();
-      await openDiscover(fixtures, 'Pick 1');
+      await openDiscover(fixtures, 'artists to see next');
     },
   },
   defineLoadingScene('recommendations-loading', '/discover'),

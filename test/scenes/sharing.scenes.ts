@@ -2,7 +2,9 @@ import {range} from 'es-toolkit';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {planCreation} from '../../src/database/mutations/recordChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
+import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {getButton, pressButton} from '../e2e/support/actions';
+import {createUser} from '../e2e/support/fixtures';
 import {createShareLink} from '../e2e/support/mediaActions';
 
 const CONCERT = {
@@ -58,6 +60,18 @@ async function openShareScreen({page, user, openApp}, overrides = CONCERT) {
   await page.getByText('Admit one').waitFor();
 }
 
+async function openFriendsTicket(
+  {page, stack, pool, openApp},
+  overrides,
+  expectedText,
+) {
+  const friend = await createUser({stack, pool});
+  const {token} = await addSharedConcert({stack, user: friend}, overrides);
+  await openApp(`/s/${token}`);
+  await page.getByText(expectedText).waitFor();
+  await page.getByRole('progressbar').waitFor({state: 'hidden'});
+}
+
 export const scenes = [
   {name: 'share', isMain: true, open: openShareScreen},
   {
@@ -100,15 +114,27 @@ export const scenes = [
   {
     name: 'in-app',
     isMain: true,
+    open: fixtures => openFriendsTicket(fixtures, CONCERT, 'I was there too'),
+  },
+  {
+    name: 'in-app-upcoming',
+    open: fixtures =>
+      openFriendsTicket(fixtures, buildRelativeSchedule(500), "I'm going too"),
+  },
+  {
+    name: 'in-app-cancelled',
+    open: fixtures =>
+      openFriendsTicket(
+        fixtures,
+        {...CONCERT, status: 'cancelled'},
+        'nothing to add',
+      ),
+  },
+  {
+    name: 'in-app-own-entry',
     async open(fixtures) {
-      await fixtures.page.goto(
-        `/s/${(await addSharedConcert(fixtures)).token}`,
-      );
-      await fixtures.page
-        .frameLocator('iframe')
-        .getByText('Starburster')
-        .waitFor();
-      await fixtures.page.getByRole('progressbar').waitFor({state: 'hidden'});
+      await fixtures.user.addConcerts(CONCERT);
+      await openFriendsTicket(fixtures, CONCERT, 'Open my entry');
     },
   },
   {

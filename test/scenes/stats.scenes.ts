@@ -1,7 +1,21 @@
-import {openDuringFirstSync, pressButton} from '../e2e/support/actions';
+import {
+  getButton,
+  getVisibleText,
+  openDuringFirstSync,
+  pressButton,
+} from '../e2e/support/actions';
 
 const LAST_YEAR = String(new Date().getFullYear() - 1);
-const FIRST_DEMO_YEAR = String(new Date().getFullYear() - 15);
+const STORY_PAGE_NAMES = [
+  'totals',
+  'months',
+  'top-artist',
+  'first-seen',
+  'best-concert',
+  'places',
+  'companions',
+  'poster',
+];
 
 async function openStats({page, user, openApp}, year, isPremium = true) {
   if (isPremium) await user.grantPremium();
@@ -10,10 +24,36 @@ async function openStats({page, user, openApp}, year, isPremium = true) {
   await page.getByRole('radio', {name: year}).click();
 }
 
-function scrollToHeading(page, name) {
-  return page
-    .getByRole('heading', {name})
-    .evaluate(heading => heading.parentElement.parentElement.scrollIntoView());
+async function openStory(page, pageIndex) {
+  await pressButton(page, /^Your \d+ in review/);
+  for (let index = 0; index < pageIndex; index += 1)
+    await pressButton(page, 'Next page');
+}
+
+function defineScrolledScene(name, year, heading) {
+  return {
+    name,
+    async open(fixtures) {
+      await openStats(fixtures, year);
+      await fixtures.page
+        .getByRole('heading', {name: heading})
+        .evaluate(element =>
+          element.parentElement.parentElement.scrollIntoView(),
+        );
+    },
+  };
+}
+
+function defineLinkedScene(name, buttonName, expectedText, isMain = true) {
+  return {
+    name,
+    isMain,
+    async open(fixtures) {
+      await openStats(fixtures, 'All');
+      await pressButton(fixtures.page, buttonName);
+      await getVisibleText(fixtures.page, expectedText).first().waitFor();
+    },
+  };
 }
 
 export const scenes = [
@@ -24,19 +64,23 @@ export const scenes = [
   },
   {name: 'one-year', open: fixtures => openStats(fixtures, LAST_YEAR)},
   {
-    name: 'rankings',
-    async open(fixtures) {
-      await openStats(fixtures, 'All');
-      await scrollToHeading(fixtures.page, 'Most seen');
+    name: 'one-concert',
+    async open({page, user, openApp}) {
+      await user.addConcerts({});
+      await openApp('/stats');
+      await page.getByText('By year').waitFor();
     },
   },
-  {
-    name: 'firsts-and-spending',
-    async open(fixtures) {
-      await openStats(fixtures, FIRST_DEMO_YEAR);
-      await scrollToHeading(fixtures.page, 'Seen for the first time');
-    },
-  },
+  defineScrolledScene('charts', 'All', 'By year'),
+  defineScrolledScene('rankings', 'All', 'Most seen'),
+  defineScrolledScene(
+    'firsts-and-spending',
+    LAST_YEAR,
+    'seen for the first time',
+  ),
+  defineLinkedScene('full-ranking', /\d+ Artists$/, /^\d+ artists$/),
+  defineLinkedScene('calendar', 'Every month', /new artist/),
+  defineLinkedScene('share-passport', 'Share passport', 'Share picture', false),
   {
     name: 'locked-year',
     open: fixtures => openStats(fixtures, LAST_YEAR, false),
@@ -49,13 +93,44 @@ export const scenes = [
       await page.getByText('Your numbers start here').waitFor();
     },
   },
-  {
-    name: 'year-in-review',
-    isMain: true,
+  ...STORY_PAGE_NAMES.map((pageName, pageIndex) => ({
+    name: `story-${pageName}`,
+    isMain: pageName === 'best-concert',
     async open(fixtures) {
       await openStats(fixtures, LAST_YEAR);
-      await pressButton(fixtures.page, 'Year in review');
-      await fixtures.page.getByText('My year in live music').waitFor();
+      await openStory(fixtures.page, pageIndex);
+    },
+  })),
+  {
+    name: 'story-poster-long-names',
+    async open({page, user, openApp}) {
+      await user.grantPremium();
+      await user.addConcerts({
+        artists: [
+          'Einstürzende Neubauten',
+          'The World Is a Beautiful Place & I Am No Longer Afraid to Die',
+          '東京事変',
+          'Iwrestledabearonce',
+        ],
+      });
+      await openApp('/stats');
+      await openStory(page, 4);
+    },
+  },
+  {
+    name: 'story-share',
+    async open(fixtures) {
+      await openStats(fixtures, LAST_YEAR);
+      await openStory(fixtures.page, STORY_PAGE_NAMES.indexOf('best-concert'));
+      await pressButton(fixtures.page, 'Share this page');
+    },
+  },
+  {
+    name: 'story-locked',
+    async open(fixtures) {
+      await openStats(fixtures, 'All', false);
+      await openStory(fixtures.page, 0);
+      await getButton(fixtures.page, 'See Premium').waitFor();
     },
   },
 ];

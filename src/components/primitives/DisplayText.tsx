@@ -4,7 +4,7 @@ import {AppText} from './AppText';
 
 /** In ems of Inter Black, rounded up. */
 const CHARACTER_WIDTHS = {wide: 1.02, capital: 0.76, other: 0.63};
-const MIN_FONT_SIZE = 8;
+const MIN_FONT_SIZE = 6;
 
 interface DisplayTextProps extends ComponentProps<typeof AppText> {
   children: string;
@@ -33,11 +33,7 @@ export function DisplayText({
   const maxWordWidth = Math.max(
     ...words.map(word => sumBy([...word], getCharacterWidth)),
   );
-  const fontSize = clamp(
-    Math.floor(maxWidth / maxWordWidth),
-    MIN_FONT_SIZE,
-    maxFontSize,
-  );
+  const fontSize = clamp(maxWidth / maxWordWidth, MIN_FONT_SIZE, maxFontSize);
   return (
     <AppText
       variant="title"

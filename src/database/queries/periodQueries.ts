@@ -70,9 +70,11 @@ export async function selectConcertDates(
   // One text crosses the native boundary faster than a row for each date.
   const [row] = await selectRows<{dates: string | null}>(
     database,
-    sql`select group_concat(distinct substr(localDate, 1,
-                 case datePrecision when 'year' then 4 when 'month' then 7 else 10 end)) as dates
-        from concerts where ${buildConcertCondition(filter, nowMs)}`,
+    sql`select group_concat(date) as dates from (
+          select distinct substr(localDate, 1, case datePrecision when 'year' then 4 when 'month' then 7 else 10 end) as date
+          from concerts where ${buildConcertCondition(filter, nowMs)} order by date
+        )`,
   );
+  // `group_concat` guarantees no order, and sorting a sorted array is cheap.
   return row?.dates?.split(',').sort() ?? [];
 }

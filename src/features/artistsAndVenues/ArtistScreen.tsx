@@ -6,6 +6,7 @@ import type {SheetAction} from '../../components/sheets/ActionSheet';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {useCapabilities} from '../../store/capabilitiesApi';
+import {SimilarArtistsSection} from '../discover/SimilarArtistsSection';
 import {ArtistMusicSection} from '../music/ArtistMusicSection';
 import {PlayArtistButton} from '../music/PlayArtistButton';
 import {WishlistButton} from '../wishlist/WishlistButton';
@@ -66,6 +67,7 @@ export function ArtistScreen({
       <MostHeardSongsSection artistId={artistId} songs={mostHeardSongs} />
       <ArtistBioSection artist={artist} />
       <ArtistMusicSection artist={artist} />
+      <SimilarArtistsSection artist={artist} />
     </EntityScreen>
   );
 }

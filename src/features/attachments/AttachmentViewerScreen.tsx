@@ -11,6 +11,7 @@ import type {ScreenProps} from '../../routes';
 import {AttachmentMenu} from './components/AttachmentMenu';
 import {AttachmentPager} from './components/AttachmentPager';
 import {ViewerFooter} from './components/ViewerFooter';
+import {useScanMode} from './useScanMode';
 
 interface Selection {
   attachmentId: string;
@@ -49,6 +50,7 @@ function AttachmentViewer({
   const [stepCount, setStepCount] = useState(0);
   const currentIndex = getCurrentIndex(attachments, selection);
   const attachment = attachments[currentIndex];
+  useScanMode(attachment?.kind === 'ticket');
 
   function selectIndex(index: number): void {
     const attachmentId = attachmentIds[index];

@@ -23,7 +23,7 @@ export function useRecommendationActions(): RecommendationActions {
   function openArtist(artist: ArtistInput): void {
     runMutation(async (database, nowMs) => {
       const artistId = await findOrCreateArtistId(database, artist, nowMs);
-      navigation.navigate('Artist', {artistId});
+      navigation.push('Artist', {artistId});
     });
   }
 

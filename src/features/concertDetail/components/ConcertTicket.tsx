@@ -27,7 +27,7 @@ export function ConcertTicket({
   const {t} = useTranslation('concertDetail');
   const navigation = useAppNavigation();
   const {formatConcertDate, formatTime, formatMoney} = useFormatters();
-  const {venue, seat, priceMinorUnits, currency} = concert;
+  const {venue, doorsTime, seat, priceMinorUnits, currency} = concert;
   const {startTime, endTime} = toScheduleInput(concert);
   const visitFilter: ConcertFilter = {
     venueIds: [venue.id],
@@ -37,6 +37,7 @@ export function ConcertTicket({
 
   const values = compact([
     {label: t('date'), value: formatConcertDate(concert)},
+    doorsTime && {label: t('doors'), value: formatTime(doorsTime)},
     startTime && {
       label: getForeignTimezoneLabel(concert) ?? t('time'),
       value: compact([startTime, endTime]).map(formatTime).join('–'),

@@ -39,7 +39,7 @@ function formatTitle({kind, concert, fireAt}: PlannedNotification): string {
   const title = getConcertTitle(concert);
   if (kind === 'countdown') return title;
   if (kind === 'morningAfter')
-    return i18n.t('concertDay:morningAfter.question', {title});
+    return i18n.t('reminders:morningAfterTitle', {title});
   return i18n.t('notificationTitle', {
     ns: 'reminders',
     title,

@@ -4,6 +4,7 @@ import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {RADII} from '../../../theme/metrics';
 import {selectStatsDetails} from '../queries/selectStatsDetails';
 import type {StatsOverview} from '../queries/selectStatsOverview';
+import {listOverviewRankings} from '../rankingItems';
 import {FirstSeenCard} from './FirstSeenCard';
 import {Milestones} from './Milestones';
 import {MonthChart, WeekdayChart} from './PeriodCharts';
@@ -39,9 +40,11 @@ export function DetailCards({
         </>
       )}
       <WeekdayChart year={year} weekdayCounts={details.weekdayCounts} />
-      {details.rankings.map(({kind, items}) => (
-        <RankingCard key={kind} kind={kind} year={year} items={items} />
-      ))}
+      {[...listOverviewRankings(overview), ...details.rankings].map(
+        ({kind, items}) => (
+          <RankingCard key={kind} kind={kind} year={year} items={items} />
+        ),
+      )}
       <FirstSeenCard year={year} artists={details.firstSeenArtists} />
       <SpendingCard year={year} spending={details.spending} />
       <Milestones milestones={details.milestones} />

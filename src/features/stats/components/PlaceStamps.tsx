@@ -1,9 +1,10 @@
+import {compact, sortBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ARTWORK_PALETTES} from '@stublight/domain/artwork/palettes';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {NameCount} from '@stublight/domain/stats/rankings';
+import type {CityCount, NameCount} from '@stublight/domain/stats/rankings';
 import {Starburst} from '../../../components/artwork/Starburst';
 import {DisplayText} from '../../../components/primitives/DisplayText';
 import {Touchable} from '../../../components/primitives/Touchable';
@@ -12,6 +13,8 @@ import {RADII} from '../../../theme/metrics';
 import type {StatsOverview} from '../queries/selectStatsOverview';
 
 const {yolk, candy, lagoon} = ARTWORK_PALETTES;
+
+const MAX_LARGE_NAME_LENGTH = 14;
 
 interface StampTextProps {
   place: NameCount;
@@ -26,9 +29,9 @@ function StampText({place, maxWidth, color}: StampTextProps): ReactElement {
       <DisplayText
         align="center"
         numberOfLines={2}
-        maxFontSize={11}
+        maxFontSize={place.name.length > MAX_LARGE_NAME_LENGTH ? 8.5 : 11}
         maxWidth={maxWidth}
-        style={[styles.name, {maxWidth, color}]}>
+        style={{maxWidth, color}}>
         {place.name.toUpperCase()}
       </DisplayText>
       <DisplayText maxFontSize={21} maxWidth={maxWidth} style={{color}}>
@@ -60,43 +63,67 @@ function RectangularStamp({place}: {place: NameCount}): ReactElement {
   return (
     <View style={[styles.outerBorder, styles.rectangle, styles.rectangleSize]}>
       <View style={[styles.innerBorder, styles.rectangle]}>
-        <StampText place={place} maxWidth={96} color={lagoon.primary} />
+        <StampText place={place} maxWidth={108} color={lagoon.primary} />
       </View>
     </View>
   );
 }
 
 const STAMPS = [
-  {Stamp: SealStamp, position: {top: 0, right: 0}, rotate: '11deg'},
-  {Stamp: RectangularStamp, position: {bottom: 0, right: 10}, rotate: '-6deg'},
-  {Stamp: RoundStamp, position: {top: 12, left: 0}, rotate: '-12deg'},
+  {Stamp: SealStamp, style: {top: 0, right: 0, transform: [{rotate: '11deg'}]}},
+  {
+    Stamp: RectangularStamp,
+    style: {bottom: 0, right: 24, transform: [{rotate: '-6deg'}]},
+  },
+  {
+    Stamp: RoundStamp,
+    style: {top: 8, left: 0, transform: [{rotate: '-12deg'}]},
+  },
 ];
+const SOLE_STAMP = {
+  Stamp: SealStamp,
+  style: {top: 30, right: 40, transform: [{rotate: '11deg'}, {scale: 1.55}]},
+};
+
+/** Returns the top cities, then the top venues if stamps remain. The rectangle takes the longer name. */
+function listStampedPlaces({
+  cities,
+  venues,
+}: StatsOverview): Omit<CityCount, 'country'>[] {
+  const topVenues = venues
+    .slice(0, STAMPS.length)
+    .map(venue => ({...venue, venueIds: [venue.id]}));
+  const [topPlace, ...otherPlaces] = [...cities, ...topVenues].slice(
+    0,
+    STAMPS.length,
+  );
+  return compact([
+    topPlace,
+    ...sortBy(otherPlaces, [({name}) => -name.length]),
+  ]);
+}
 
 interface PlaceStampsProps {
   overview: StatsOverview;
   onOpen?: (filter: ConcertFilter, label: string) => void;
 }
 
-/** Passport stamps of the top cities, or of the top venues in a diary without cities. They need a dark surface. */
+/** Passport stamps, for a dark surface. */
 export function PlaceStamps({
-  overview: {cities, venues},
+  overview,
   onOpen,
 }: PlaceStampsProps): ReactElement {
   const {t} = useTranslation('stats');
-  const places =
-    cities.length > 0
-      ? cities
-      : venues.map(venue => ({...venue, venueIds: [venue.id]}));
+  const places = listStampedPlaces(overview);
+  const stamps = places.length === 1 ? [SOLE_STAMP] : STAMPS;
   return (
     <View style={styles.stamps}>
-      {STAMPS.map(({Stamp, position, rotate}, index) => {
+      {stamps.map(({Stamp, style}, index) => {
         const place = places[index];
         if (place === undefined) return null;
         const {name, venueIds, concertCount} = place;
         return (
-          <View
-            key={index}
-            style={[styles.stamp, position, {transform: [{rotate}]}]}>
+          <View key={index} style={[styles.stamp, style]}>
             {onOpen ? (
               <Touchable
                 aria-label={t('charts.bar', {name, count: concertCount})}
@@ -116,7 +143,6 @@ export function PlaceStamps({
 const styles = StyleSheet.create({
   stamps: {width: 168, height: 148},
   stamp: {position: 'absolute'},
-  name: {letterSpacing: 0.2},
   outerBorder: {padding: 2, borderWidth: 2},
   innerBorder: {
     flex: 1,
@@ -128,5 +154,5 @@ const styles = StyleSheet.create({
   round: {borderRadius: RADII.round, borderColor: candy.primary},
   roundSize: {width: 78, height: 78},
   rectangle: {borderRadius: 7, borderColor: lagoon.primary},
-  rectangleSize: {width: 112, minHeight: 52},
+  rectangleSize: {width: 124, height: 58},
 });

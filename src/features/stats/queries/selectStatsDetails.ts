@@ -14,18 +14,14 @@ import {
   type Spending,
 } from '../../../database/queries/rankingQueries';
 import type {RankingKind} from '../../../routes';
+import {SHORT_RANKING_LENGTH, type Ranking} from '../rankingItems';
 import {buildStatsFilter} from '../statsFilters';
 import {selectMilestones, type Milestone} from './selectMilestones';
-import {selectRanking, type RankingItem} from './selectRanking';
+import {selectRanking} from './selectRanking';
 
-const TOP_ARTIST_COUNT = 10;
-const SHORT_RANKING_LENGTH = 5;
 const RANKING_KINDS: RankingKind[] = [
-  'artists',
-  'venues',
-  'cities',
-  'countries',
   'festivals',
+  'tours',
   'songs',
   'companions',
 ];
@@ -34,7 +30,7 @@ const RANKING_KINDS: RankingKind[] = [
 export interface StatsDetails {
   year: number | null;
   weekdayCounts: PeriodCount[];
-  rankings: {kind: RankingKind; items: RankingItem[]}[];
+  rankings: Ranking[];
   /** Empty for one year. */
   newArtistCounts: NewArtistCount[];
   /** Empty for all years. */
@@ -50,14 +46,14 @@ export async function selectStatsDetails(
 ): Promise<StatsDetails> {
   const filter = buildStatsFilter(year);
   const rankings = await Promise.all(
-    RANKING_KINDS.map(async kind => {
-      const limit =
-        kind === 'artists' ? TOP_ARTIST_COUNT : SHORT_RANKING_LENGTH;
-      return {
-        kind,
-        items: await selectRanking(database, {kind, year, limit}, nowMs),
-      };
-    }),
+    RANKING_KINDS.map(async kind => ({
+      kind,
+      items: await selectRanking(
+        database,
+        {kind, year, limit: SHORT_RANKING_LENGTH},
+        nowMs,
+      ),
+    })),
   );
   return {
     year,

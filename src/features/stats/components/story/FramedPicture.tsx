@@ -24,13 +24,21 @@ export function FramedPicture({
 }
 
 const styles = StyleSheet.create({
-  container: {width: '88%', maxWidth: 320, alignItems: 'center'},
+  container: {
+    flexGrow: 1,
+    minHeight: 190,
+    maxHeight: 340,
+    width: '88%',
+    maxWidth: 320,
+    alignItems: 'center',
+  },
   starburst: {position: 'absolute', top: -10},
   frame: {
+    flexGrow: 1,
     width: '100%',
     padding: 10,
     borderRadius: 8,
     transform: [{rotate: '-4deg'}],
   },
-  picture: {aspectRatio: 1, overflow: 'hidden'},
+  picture: {flexGrow: 1, overflow: 'hidden'},
 });

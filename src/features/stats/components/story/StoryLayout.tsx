@@ -65,7 +65,7 @@ export function StoryLayout({
         {caption ? (
           <AppText
             variant="subheading"
-            numberOfLines={4}
+            numberOfLines={isNarrow ? 6 : 3}
             style={styles.caption}>
             {caption}
           </AppText>

@@ -18,6 +18,7 @@ export function TotalsPage({review, palette}: StoryPageProps): ReactElement {
   const {year, concertCount, yearCounts, firstConcert} = review;
   const {t} = useTranslation('stats', {keyPrefix: 'review.totals'});
   const formatters = useFormatters();
+  const totals = listTotals(review, formatters);
   return (
     <StoryLayout
       palette={palette}
@@ -44,12 +45,12 @@ export function TotalsPage({review, palette}: StoryPageProps): ReactElement {
         </Starburst>
       </View>
       <View style={styles.totals}>
-        {listTotals(review, formatters).map(({label, value}, index) => (
+        {totals.map(({label, value}, index) => (
           <Sticker
             key={label}
             palette={palette}
             tiltDegrees={TILT_DEGREES[index] ?? 0}
-            style={styles.total}>
+            style={[styles.total, totals.length % 2 === 0 && styles.halfWidth]}>
             <AppText variant="heading">{value}</AppText>
             <AppText variant="overline">{label}</AppText>
           </Sticker>
@@ -69,5 +70,6 @@ const styles = StyleSheet.create({
     gap: 14,
     marginTop: 12,
   },
-  total: {flexGrow: 1, flexBasis: '40%', alignItems: 'center'},
+  halfWidth: {flexBasis: '40%'},
+  total: {flexGrow: 1, alignItems: 'center'},
 });

@@ -1,0 +1,117 @@
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {
+  ArtistSummary,
+  VenueSummary,
+} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  rankCountries,
+  type CityCount,
+  type Counted,
+  type NameCount,
+} from '@stublight/domain/stats/rankings';
+import type {SongCount} from '../../database/queries/rankingQueries';
+import type {RankingKind, RouteLink} from '../../routes';
+import type {StatsOverview} from './queries/selectStatsOverview';
+
+/** The length of each ranking on Stats, except that of the artists. */
+export const SHORT_RANKING_LENGTH = 5;
+
+export interface RankingItem extends NameCount {
+  detail?: string;
+  /** Seeds a picture. */
+  image?: {name: string; imageUrl?: string | null};
+  /** Selects the item's concerts. */
+  filter: ConcertFilter;
+  /** The item's own page, which covers all years. */
+  link?: RouteLink;
+}
+
+export interface Ranking {
+  kind: RankingKind;
+  items: RankingItem[];
+}
+
+export function toArtistItem({
+  id,
+  name,
+  imageUrl,
+  concertCount,
+}: Counted<ArtistSummary>): RankingItem {
+  return {
+    name,
+    concertCount,
+    image: {name, imageUrl},
+    filter: {seenArtistIds: [id]},
+    link: {name: 'Artist', params: {artistId: id}},
+  };
+}
+
+export function toVenueItem({
+  id,
+  name,
+  city,
+  concertCount,
+}: Counted<VenueSummary>): RankingItem {
+  return {
+    name,
+    concertCount,
+    detail: city,
+    filter: {venueIds: [id]},
+    link: {name: 'Venue', params: {venueId: id}},
+  };
+}
+
+export function toCityItem({
+  name,
+  country,
+  venueIds,
+  concertCount,
+}: CityCount): RankingItem {
+  return {name, concertCount, detail: country, filter: {venueIds}};
+}
+
+export function toCountryItem({name, concertCount}: NameCount): RankingItem {
+  return {name, concertCount, filter: {country: name}};
+}
+
+export function toSongItem({
+  title,
+  artistId,
+  artistName,
+  concertCount,
+}: SongCount): RankingItem {
+  return {
+    name: title,
+    concertCount,
+    detail: artistName,
+    filter: {songTitle: title, artistIds: [artistId]},
+  };
+}
+
+export function toCompanionItem({name, concertCount}: NameCount): RankingItem {
+  return {name, concertCount, filter: {companion: name}};
+}
+
+/** Returns the rankings that need no query beyond the overview's. */
+export function listOverviewRankings({
+  topArtists,
+  venues,
+  cities,
+}: StatsOverview): Ranking[] {
+  const countries = rankCountries(venues);
+  return [
+    {kind: 'artists', items: topArtists.map(toArtistItem)},
+    {
+      kind: 'venues',
+      items: venues.slice(0, SHORT_RANKING_LENGTH).map(toVenueItem),
+    },
+    {
+      kind: 'cities',
+      items: cities.slice(0, SHORT_RANKING_LENGTH).map(toCityItem),
+    },
+    {
+      kind: 'countries',
+      items: countries.slice(0, SHORT_RANKING_LENGTH).map(toCountryItem),
+    },
+  ];
+}
