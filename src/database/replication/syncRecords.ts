@@ -6,7 +6,7 @@ import {
   type SyncPullArgs,
   type SyncPullResult,
 } from '@nozbe/watermelondb/sync';
-import {attemptAsync, noop} from 'es-toolkit';
+import {noop} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
 import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
 import {mergeWithServerRecord} from '@stublight/domain/records/mergeWithServerRecord';
@@ -196,10 +196,12 @@ export async function syncRecords(
   transport: SyncTransport,
   options: SyncOptions = {},
 ): Promise<RecordRejection[]> {
-  const [pullError] = await attemptAsync(() =>
-    pullAllPages(database, transport, options),
-  );
-  const rejections = await pushQueue(database, transport);
-  if (pullError) throw pullError;
-  return rejections;
+  try {
+    await pullAllPages(database, transport, options);
+  } catch (pullError) {
+    // The push's error must not hide the pull's, which can end the session.
+    await pushQueue(database, transport).catch(noop);
+    throw pullError;
+  }
+  return pushQueue(database, transport);
 }
