@@ -48,3 +48,18 @@ test('counts two names for one city centre as one city', () => {
     ]),
   ).toMatchObject([{name: 'Köln', concertCount: 2}]);
 });
+
+test('counts venues with their own pins by their canonical city', () => {
+  const venues = ['Camden', 'London'].map((city, index) => ({
+    city,
+    canonicalCity: 'London',
+    region: '',
+    country: '',
+    lat: index,
+    lng: 0,
+    locationPrecision: 'city',
+    concertCount: 1,
+  }));
+
+  expect(rankCities(venues)).toMatchObject([{name: 'London', concertCount: 2}]);
+});

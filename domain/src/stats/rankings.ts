@@ -10,7 +10,9 @@ export type CityCount = Counted<{
   venueIds: string[];
 }>;
 
-type VenueCount = Counted<VenueSummary & {canonicalCity?: string | null}>;
+export type VenueCount = Counted<
+  VenueSummary & {canonicalCity?: string | null}
+>;
 type Group<Item> = [Item, ...Item[]];
 
 function groupByNormalizedKey<Item>(

@@ -1,10 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {type Sql} from 'sql-template-tag';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {
-  ArtistSummary,
-  VenueSummary,
-} from '@stublight/domain/concerts/resolvedConcert';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
   rankCities,
   rankCountries,
@@ -12,6 +9,7 @@ import {
   type CityCount,
   type Counted,
   type NameCount,
+  type VenueCount,
 } from '@stublight/domain/stats/rankings';
 import {selectRows} from '../selectRows';
 import {ARTIST_RANK_COLUMNS, ARTIST_RANK_ORDER} from './artistRankSql';
@@ -70,10 +68,10 @@ export function selectTopVenues(
   database: Database,
   filter: ConcertFilter,
   nowMs: number,
-): Promise<Counted<VenueSummary>[]> {
+): Promise<VenueCount[]> {
   return selectRows(
     database,
-    sql`select ${VENUE_SUMMARY_COLUMNS}, sum(visitCount) as concertCount
+    sql`select ${VENUE_SUMMARY_COLUMNS}, canonicalCity, sum(visitCount) as concertCount
         from (
           select venueId, count(*) as visitCount, total(rating) as totalRating from concerts
           where ${buildConcertCondition(filter, nowMs)} group by venueId

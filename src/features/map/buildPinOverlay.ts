@@ -108,7 +108,9 @@ export function buildPinOverlay(
 ): PinOverlay {
   const {colors} = theme;
   const fillColor = buildPinColor(colors.accentFill, colors.emphasis);
-  const cityNames = pins.map(pin => toDrawableLabel(pin.venues[0].city));
+  const cityNames = pins.map(({venues: [venue]}) =>
+    toDrawableLabel(venue.canonicalCity ?? venue.city),
+  );
   return {
     source: buildSource(pins, highlightedPins),
     layers: [

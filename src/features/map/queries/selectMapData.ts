@@ -1,15 +1,15 @@
 import type {Database} from '@nozbe/watermelondb';
-import type {VenueSummary} from '@stublight/domain/concerts/resolvedConcert';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {
   rankCities,
   rankCountries,
   type Counted,
+  type VenueCount,
 } from '@stublight/domain/stats/rankings';
 import {selectTopVenues} from '../../../database/queries/rankingQueries';
 
-export type MapVenue = Counted<VenueSummary>;
+export type MapVenue = VenueCount;
 
 /** The venues that share one point, the most visited first. */
 export type MapPin = Counted<Coordinates & {venues: [MapVenue, ...MapVenue[]]}>;
