@@ -26,7 +26,7 @@ function groupByNormalizedKey<Item>(
   ) as Group<Item>[];
 }
 
-function sumConcertCounts(items: Counted<unknown>[]): number {
+export function sumConcertCounts(items: Counted<unknown>[]): number {
   return sumBy(items, item => item.concertCount);
 }
 
@@ -104,7 +104,7 @@ export function rankCities(venues: VenueCount[]): CityCount[] {
   );
 }
 
-export function rankCountries(venues: VenueCount[]): NameCount[] {
+export function rankCountries(venues: Counted<{country: string}>[]): NameCount[] {
   return rankNames(
     venues.map(({country, concertCount}) => ({name: country, concertCount})),
   );

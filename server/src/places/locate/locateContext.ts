@@ -1,6 +1,7 @@
-import {compact, sumBy, union, uniq} from 'es-toolkit';
+import {sumBy, union} from 'es-toolkit';
 import {MAX_AUTOMATIC_TIMESTAMP} from '@stublight/domain/places/locateTasks';
 import type {Place} from '@stublight/domain/places/placeSchemas';
+import {rankCountries, sumConcertCounts} from '@stublight/domain/stats/rankings';
 import type {Queryable} from '../../database/createPool';
 import {toCanonicalTimezone} from '../toCanonicalTimezone';
 import {selectVisitedPlaces, type VisitedPlace} from '../visitedPlaces';
@@ -72,10 +73,6 @@ export async function selectDiaryEvidence(
   };
 }
 
-export function sumConcertCounts(items: {concertCount: number}[]): number {
-  return sumBy(items, item => item.concertCount);
-}
-
 /** Home is the device's country and any that holds a fifth of the diary. */
 export function buildLocateContext({
   deviceCountries,
@@ -84,12 +81,9 @@ export function buildLocateContext({
   visitedPlaces,
 }: DiaryEvidence): LocateContext {
   const totalCount = sumConcertCounts(diaryCities) + unlocatedConcertCount;
-  const getShare = (country: string): number =>
-    sumConcertCounts(diaryCities.filter(city => city.country === country)) /
-    totalCount;
-  const diaryCountries = compact(
-    uniq(diaryCities.map(city => city.country)),
-  ).filter(country => getShare(country) >= MIN_HOME_SHARE);
+  const diaryCountries = rankCountries(diaryCities)
+    .filter(({concertCount}) => concertCount / totalCount >= MIN_HOME_SHARE)
+    .map(country => country.name);
   return {
     homeCountries: union(deviceCountries, diaryCountries),
     diaryCities,

@@ -1,4 +1,5 @@
 import {compact} from 'es-toolkit';
+import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../../database/createPool';
 import {isAreaKey} from '../areas';
 import {hasUnknownArea, matchCitiesWithTypos} from '../matchCities';
@@ -13,7 +14,7 @@ import {
   matchVenuesInCities,
   suggestVenues,
 } from './knownVenues';
-import {isAbroad, type LocateContext} from './locateContext';
+import {isAbroad, isInDiary, type LocateContext} from './locateContext';
 import {
   applyPlace,
   sortCities,
@@ -73,6 +74,23 @@ async function locateWithoutSurvivor(
   return suggestPlaces(compact([...sortCities(candidates, context), venue]));
 }
 
+/**
+ * Returns the places that conflict with a village of which the row has only the name:
+ * the known venue elsewhere, since the dataset lacks many districts, and the largest town abroad.
+ */
+async function listConflictingPlaces(
+  database: Queryable,
+  {name, parts, candidates}: CityRow,
+  city: CityCandidate,
+  context: LocateContext,
+): Promise<Place[]> {
+  if (city.population >= MAX_VILLAGE_POPULATION || parts.length > 1 || isInDiary(city, context)) return [];
+  return compact([
+    await findUniqueVenue(database, name, [], context),
+    candidates.find(town => town.population >= MIN_TOWN_POPULATION),
+  ]);
+}
+
 /** Locates a venue whose row states a city. */
 export async function locateInCity(
   database: Queryable,
@@ -108,12 +126,6 @@ export async function locateInCity(
   if (city === undefined || isDoubtful)
     return suggestPlaces([...venues, ...cities]);
 
-  // The dataset lacks many districts, so a village may only be the homonym of one.
-  const isBareVillage =
-    city.population < MAX_VILLAGE_POPULATION && parts.length === 1;
-  const venueElsewhere =
-    isBareVillage && (await findUniqueVenue(database, name, [], context));
-  return venueElsewhere
-    ? suggestPlaces([venueElsewhere, city])
-    : applyPlace(city);
+  const conflicts = await listConflictingPlaces(database, row, city, context);
+  return conflicts.length > 0 ? suggestPlaces([...conflicts, city]) : applyPlace(city);
 }

@@ -103,6 +103,7 @@ test.each([
 test.each([
   ['the name of a city abroad', LONDON, {name: 'Valencia'}],
   ['a name that only starts with a city', NEW_YORK, {name: 'Lincoln Tavern'}],
+  ['a village that has a town abroad as its homonym', LONDON, {city: 'Springfield'}],
   ['a common name', LONDON, {name: 'Students Union'}],
   ['a city abroad before an unknown area', LONDON, {city: 'Melbourne, Derbys'}],
 ])('does not locate %s', async (_description, timezone, venue) => {
@@ -143,6 +144,18 @@ test('takes the homonym at home that the diary already has', async () => {
   );
 
   expect(place.city).toBe('Newcastle upon Tyne');
+});
+
+test("a trip abroad does not unsettle a city in the diary's main country", async () => {
+  const {place} = await locateFrom(LONDON, {city: 'Manchester'}, {city: 'Leeds'}, {city: 'Chicago'});
+
+  expect(place.countryCode).toBe('GB');
+});
+
+test("does not put a British diary's town in the device's country", async () => {
+  const {place} = await locateFrom(NEW_YORK, {city: 'Stamford'}, {city: 'Leeds', concertCount: 9});
+
+  expect(place).toBeNull();
 });
 
 test('ignores an unknown timezone', async () => {

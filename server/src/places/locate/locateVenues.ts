@@ -4,13 +4,13 @@ import type {
   LocateResponse,
   TypedVenue,
 } from '@stublight/domain/places/placeSchemas';
+import {rankCountries, sumConcertCounts} from '@stublight/domain/stats/rankings';
 import type {Queryable} from '../../database/createPool';
 import {findCountryName} from '../areas';
 import {MAX_VISITED_PLACE_COUNT} from '../visitedPlaces';
 import {
   buildLocateContext,
   selectDiaryEvidence,
-  sumConcertCounts,
   type DiaryEvidence,
   type LocateContext,
 } from './locateContext';
@@ -70,12 +70,17 @@ export async function locateVenues(
   const storedContext = buildLocateContext(evidence);
   await locateEntries(database, entries, storedContext);
 
-  // Another home changes the candidates of every venue.
-  const {homeCountries} = buildLocateContext(
-    addBatchEvidence(evidence, entries),
-  );
-  if (!isEqual(homeCountries, storedContext.homeCountries))
-    await locateEntries(database, entries, {...storedContext, homeCountries});
+  // Another home adds candidates, which reopen every place outside the diary's main home.
+  const {homeCountries, diaryCities} = buildLocateContext(addBatchEvidence(evidence, entries));
+  if (!isEqual(homeCountries, storedContext.homeCountries)) {
+    const [mainCountry] = rankCountries(diaryCities);
+    const mainHome = storedContext.homeCountries.find(country => country === mainCountry?.name);
+    await locateEntries(
+      database,
+      entries.filter(({place}) => place === null || place.country !== mainHome),
+      {...storedContext, homeCountries},
+    );
+  }
 
   await locateEntries(
     database,
