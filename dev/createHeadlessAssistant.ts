@@ -65,7 +65,7 @@ export function createHeadlessAssistant(
   today: string,
 ): HeadlessAssistant {
   const provider = createBuiltInProvider(pool);
-  const context = {userId: NIL_UUID, today};
+  const context = {userId: NIL_UUID, today, timezone: getDeviceTimezone()};
   const formatters = createFormatters({locale: 'en-GB', uses24HourClock: true});
   const nowMs = toEpochMs(
     {localDate: today, localTime: '12:00'},
@@ -87,7 +87,6 @@ export function createHeadlessAssistant(
         ...context,
         provider,
         resolveFacts,
-        timezone: getDeviceTimezone(),
       }).then(keepIfConcert),
 
     answerQuestion: async (database, question) => {

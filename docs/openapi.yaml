@@ -2633,6 +2633,9 @@ paths:
                   type: string
                   format: date
                   pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                timezone:
+                  default: UTC
+                  type: string
                 text:
                   type: string
                   minLength: 1
@@ -2781,6 +2784,8 @@ paths:
                         type: string
                       startTime:
                         type: string
+                      doorsTime:
+                        type: string
                     additionalProperties: false
                   uncertainFields:
                     type: array
@@ -2814,17 +2819,30 @@ paths:
                   - code
                   - message
                 additionalProperties: false
-  /assistant/scans:
+  /assistant/bookings:
     post:
-      summary: Extract a concert draft from the bytes of a JPEG, PNG or WebP image
-      parameters:
-        - schema:
-            type: string
-            format: date
-            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
-          in: query
-          name: today
-          required: true
+      summary: Extract a concert draft from the text of a booking email
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                today:
+                  type: string
+                  format: date
+                  pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                timezone:
+                  default: UTC
+                  type: string
+                text:
+                  type: string
+                  minLength: 1
+                  maxLength: 20000
+              required:
+                - today
+                - text
       security:
         - session: []
       responses:
@@ -2966,6 +2984,8 @@ paths:
                         type: string
                       startTime:
                         type: string
+                      doorsTime:
+                        type: string
                     additionalProperties: false
                   uncertainFields:
                     type: array
@@ -2980,6 +3000,216 @@ paths:
                         - festivalName
                         - priceMinorUnits
                         - seat
+                required:
+                  - values
+                  - uncertainFields
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /assistant/scans:
+    post:
+      summary:
+        Extract a concert draft from the bytes of an image, a PDF, an email, a
+        Wallet pass or a calendar file
+      parameters:
+        - schema:
+            type: string
+            format: date
+            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+          in: query
+          name: today
+          required: true
+        - schema:
+            default: UTC
+            type: string
+          in: query
+          name: timezone
+          required: false
+      security:
+        - session: []
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  values:
+                    type: object
+                    properties:
+                      tourName:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 200
+                          - type: 'null'
+                      festivalName:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 200
+                          - type: 'null'
+                      seat:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 200
+                          - type: 'null'
+                      priceMinorUnits:
+                        anyOf:
+                          - type: integer
+                            minimum: 0
+                            maximum: 2000000000
+                          - type: 'null'
+                      currency:
+                        anyOf:
+                          - type: string
+                            pattern: ^[A-Z]{3}$
+                          - type: 'null'
+                      rating:
+                        type: integer
+                        minimum: 0
+                        maximum: 5
+                      companions:
+                        maxItems: 50
+                        type: array
+                        items:
+                          type: string
+                          minLength: 1
+                          maxLength: 200
+                      lineup:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            role:
+                              type: string
+                              enum:
+                                - headliner
+                                - support
+                            wasSeen:
+                              type: boolean
+                            artist:
+                              type: object
+                              properties:
+                                name:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 200
+                                catalogId:
+                                  anyOf:
+                                    - type: string
+                                      minLength: 1
+                                      maxLength: 200
+                                    - type: 'null'
+                                imageUrl:
+                                  anyOf:
+                                    - type: string
+                                      maxLength: 2000
+                                      pattern: ^https?:\/\/\S+$
+                                    - type: 'null'
+                              required:
+                                - name
+                              additionalProperties: false
+                          required:
+                            - role
+                            - wasSeen
+                            - artist
+                          additionalProperties: false
+                      venue:
+                        type: object
+                        properties:
+                          city:
+                            type: string
+                            maxLength: 200
+                          region:
+                            type: string
+                            maxLength: 200
+                          country:
+                            type: string
+                            maxLength: 200
+                          lat:
+                            anyOf:
+                              - type: number
+                                minimum: -90
+                                maximum: 90
+                              - type: 'null'
+                          lng:
+                            anyOf:
+                              - type: number
+                                minimum: -180
+                                maximum: 180
+                              - type: 'null'
+                          locationPrecision:
+                            type: string
+                            enum:
+                              - exact
+                              - city
+                              - none
+                          timezone:
+                            type:
+                              - string
+                              - 'null'
+                          placeId:
+                            anyOf:
+                              - type: string
+                                minLength: 1
+                                maxLength: 200
+                              - type: 'null'
+                          name:
+                            type: string
+                        required:
+                          - name
+                        additionalProperties: false
+                      date:
+                        type: string
+                      startTime:
+                        type: string
+                      doorsTime:
+                        type: string
+                    additionalProperties: false
+                  uncertainFields:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - lineup
+                        - venue
+                        - date
+                        - startTime
+                        - tourName
+                        - festivalName
+                        - priceMinorUnits
+                        - seat
+                  printedText:
+                    type: string
+                  attachments:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        fileName:
+                          type: string
+                        base64:
+                          type: string
+                      required:
+                        - fileName
+                        - base64
+                      additionalProperties: false
                 required:
                   - values
                   - uncertainFields

@@ -112,7 +112,7 @@ export const scenes = [
   {
     name: 'partly-located',
     async open({page, user, openApp}) {
-      const cities = ['New York', 'Chicago', 'Madrid', 'Reykjavik'];
+      const cities = ['New York', 'Chicago', 'Madrid', 'Oslo'];
       await user.addConcerts(
         {},
         {},

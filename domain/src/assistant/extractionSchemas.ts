@@ -11,21 +11,18 @@ export const MAX_SCAN_PIXELS = 2_000;
 export const MAX_PDF_PAGE_COUNT = 20;
 export const MAX_BOOKING_TEXT_LENGTH = 20_000;
 
-const todaySchema = z.object({
+export const scanQuerySchema = z.object({
   /** The user's calendar date, on which relative dates depend. */
   today: z.iso.date(),
-});
-
-export const scanQuerySchema = todaySchema.extend({
-  /** The device's IANA timezone. It serves for a UTC time at a venue that is not located. */
+  /** The device's IANA timezone. It names the home country, and serves for a UTC time at a venue that is not located. */
   timezone: z.string().refine(isKnownTimezone).default('UTC'),
 });
 
-export const bookingTextRequestSchema = todaySchema.extend({
+export const bookingTextRequestSchema = scanQuerySchema.extend({
   text: createTextSchema(MAX_BOOKING_TEXT_LENGTH).trim().min(1),
 });
 
-export const descriptionRequestSchema = todaySchema.extend({
+export const descriptionRequestSchema = scanQuerySchema.extend({
   text: createTextSchema(MAX_DESCRIPTION_LENGTH).trim().min(1),
 });
 

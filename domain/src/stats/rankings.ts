@@ -104,7 +104,9 @@ export function rankCities(venues: VenueCount[]): CityCount[] {
   );
 }
 
-export function rankCountries(venues: Counted<{country: string}>[]): NameCount[] {
+export function rankCountries(
+  venues: Counted<{country: string}>[],
+): NameCount[] {
   return rankNames(
     venues.map(({country, concertCount}) => ({name: country, concertCount})),
   );

@@ -39,6 +39,8 @@ export interface ExtractionContext {
   userId: string;
   /** `YYYY-MM-DD` */
   today: string;
+  /** The device's IANA timezone. */
+  timezone?: string;
   /** Aborts when the client disconnects. */
   signal?: AbortSignal;
 }

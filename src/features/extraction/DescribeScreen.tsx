@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
+import {getDeviceTimezone} from '@stublight/domain/time/timezones';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
@@ -39,7 +40,12 @@ export function DescribeScreen(): ReactElement {
     await openDraft({
       source: 'description',
       fallbackValues: {notes: description},
-      extract: today => readDescription({text: description, today}).unwrap(),
+      extract: today =>
+        readDescription({
+          text: description,
+          today,
+          timezone: getDeviceTimezone(),
+        }).unwrap(),
     });
   }
 

@@ -79,7 +79,7 @@ function isBlank(value: unknown): boolean {
 export async function buildExtraction(
   database: Queryable,
   facts: ConcertFacts,
-  {userId, today}: ExtractionContext,
+  {userId, today, timezone}: ExtractionContext,
   catalog?: CatalogContext,
 ): Promise<Extraction> {
   const [artists, venue] = await Promise.all([
@@ -87,11 +87,16 @@ export async function buildExtraction(
       compact(facts.artists.map(toName)).slice(0, MAX_LINEUP_SIZE),
       catalog,
     ),
-    resolveVenue(database, userId, {
-      name: toName(facts.venue),
-      city: toName(facts.city),
-      area: toName(facts.area),
-    }),
+    resolveVenue(
+      database,
+      userId,
+      {
+        name: toName(facts.venue),
+        city: toName(facts.city),
+        area: toName(facts.area),
+      },
+      timezone,
+    ),
   ]);
   const allValues: Values = {
     ...toSchedule(facts, today),

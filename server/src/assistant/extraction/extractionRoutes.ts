@@ -45,13 +45,13 @@ function createDisconnectSignal({raw: response}: FastifyReply): AbortSignal {
 
 async function runExtraction<Result extends Extraction>(
   reply: FastifyReply,
-  today: string,
+  {today, timezone}: {today: string; timezone: string},
   extract: (context: DraftContext) => Promise<Result>,
 ): Promise<Result> {
   const {request} = reply;
   const {config, pool} = request.server;
   const signal = createDisconnectSignal(reply);
-  const context = {userId: request.session.userId, today, signal};
+  const context = {userId: request.session.userId, today, timezone, signal};
 
   async function extractConcert(): Promise<Result> {
     const catalog = isMusicConfigured(config)
@@ -109,7 +109,7 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
       },
     },
     ({body}, reply) =>
-      runExtraction(reply, body.today, context =>
+      runExtraction(reply, body, context =>
         provider.readDescription(body.text, context).then(context.resolveFacts),
       ),
   );
@@ -124,7 +124,7 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
       },
     },
     ({body}, reply) =>
-      runExtraction(reply, body.today, context =>
+      runExtraction(reply, body, context =>
         provider
           .readBooking(layOutEmail(body.text), context)
           .then(context.resolveFacts),
@@ -143,12 +143,12 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
         response: {200: ticketExtractionSchema},
       },
     },
-    ({body, query: {today, timezone}}, reply) =>
-      runExtraction(reply, today, context =>
+    ({body, query}, reply) =>
+      runExtraction(reply, query, context =>
         extractTicket(Buffer.isBuffer(body) ? body : Buffer.alloc(0), {
           ...context,
           provider,
-          timezone,
+          timezone: query.timezone,
         }),
       ),
   );

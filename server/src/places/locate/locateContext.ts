@@ -1,7 +1,10 @@
 import {sumBy, union} from 'es-toolkit';
 import {MAX_AUTOMATIC_TIMESTAMP} from '@stublight/domain/places/locateTasks';
 import type {Place} from '@stublight/domain/places/placeSchemas';
-import {rankCountries, sumConcertCounts} from '@stublight/domain/stats/rankings';
+import {
+  rankCountries,
+  sumConcertCounts,
+} from '@stublight/domain/stats/rankings';
 import type {Queryable} from '../../database/createPool';
 import {toCanonicalTimezone} from '../toCanonicalTimezone';
 import {selectVisitedPlaces, type VisitedPlace} from '../visitedPlaces';

@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit';
+import {compact, sortBy} from 'es-toolkit';
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../../database/createPool';
 import {isAreaKey} from '../areas';
@@ -84,7 +84,12 @@ async function listConflictingPlaces(
   city: CityCandidate,
   context: LocateContext,
 ): Promise<Place[]> {
-  if (city.population >= MAX_VILLAGE_POPULATION || parts.length > 1 || isInDiary(city, context)) return [];
+  if (
+    city.population >= MAX_VILLAGE_POPULATION ||
+    parts.length > 1 ||
+    isInDiary(city, context)
+  )
+    return [];
   return compact([
     await findUniqueVenue(database, name, [], context),
     candidates.find(town => town.population >= MIN_TOWN_POPULATION),
@@ -127,5 +132,9 @@ export async function locateInCity(
     return suggestPlaces([...venues, ...cities]);
 
   const conflicts = await listConflictingPlaces(database, row, city, context);
-  return conflicts.length > 0 ? suggestPlaces([...conflicts, city]) : applyPlace(city);
+  return conflicts.length > 0
+    ? suggestPlaces(
+        sortBy([city, ...conflicts], [place => place.placeId === null]),
+      )
+    : applyPlace(city);
 }

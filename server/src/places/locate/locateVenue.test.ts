@@ -103,7 +103,11 @@ test.each([
 test.each([
   ['the name of a city abroad', LONDON, {name: 'Valencia'}],
   ['a name that only starts with a city', NEW_YORK, {name: 'Lincoln Tavern'}],
-  ['a village that has a town abroad as its homonym', LONDON, {city: 'Springfield'}],
+  [
+    'a village that has a town abroad as its homonym',
+    LONDON,
+    {city: 'Springfield'},
+  ],
   ['a common name', LONDON, {name: 'Students Union'}],
   ['a city abroad before an unknown area', LONDON, {city: 'Melbourne, Derbys'}],
 ])('does not locate %s', async (_description, timezone, venue) => {
@@ -147,13 +151,22 @@ test('takes the homonym at home that the diary already has', async () => {
 });
 
 test("a trip abroad does not unsettle a city in the diary's main country", async () => {
-  const {place} = await locateFrom(LONDON, {city: 'Manchester'}, {city: 'Leeds'}, {city: 'Chicago'});
+  const {place} = await locateFrom(
+    LONDON,
+    {city: 'Manchester'},
+    {city: 'Leeds'},
+    {city: 'Chicago'},
+  );
 
   expect(place.countryCode).toBe('GB');
 });
 
 test("does not put a British diary's town in the device's country", async () => {
-  const {place} = await locateFrom(NEW_YORK, {city: 'Stamford'}, {city: 'Leeds', concertCount: 9});
+  const {place} = await locateFrom(
+    NEW_YORK,
+    {city: 'Stamford'},
+    {city: 'Leeds', concertCount: 9},
+  );
 
   expect(place).toBeNull();
 });

@@ -4,7 +4,10 @@ import type {
   LocateResponse,
   TypedVenue,
 } from '@stublight/domain/places/placeSchemas';
-import {rankCountries, sumConcertCounts} from '@stublight/domain/stats/rankings';
+import {
+  rankCountries,
+  sumConcertCounts,
+} from '@stublight/domain/stats/rankings';
 import type {Queryable} from '../../database/createPool';
 import {findCountryName} from '../areas';
 import {MAX_VISITED_PLACE_COUNT} from '../visitedPlaces';
@@ -71,10 +74,14 @@ export async function locateVenues(
   await locateEntries(database, entries, storedContext);
 
   // Another home adds candidates, which reopen every place outside the diary's main home.
-  const {homeCountries, diaryCities} = buildLocateContext(addBatchEvidence(evidence, entries));
+  const {homeCountries, diaryCities} = buildLocateContext(
+    addBatchEvidence(evidence, entries),
+  );
   if (!isEqual(homeCountries, storedContext.homeCountries)) {
     const [mainCountry] = rankCountries(diaryCities);
-    const mainHome = storedContext.homeCountries.find(country => country === mainCountry?.name);
+    const mainHome = storedContext.homeCountries.find(
+      country => country === mainCountry?.name,
+    );
     await locateEntries(
       database,
       entries.filter(({place}) => place === null || place.country !== mainHome),
