@@ -72,7 +72,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     plugins: {'react-native': reactNative},
     rules: {
-      'react-native/no-raw-text': ['error', {skip: ['AppText']}],
+      'react-native/no-raw-text': ['error', {skip: ['AppText', 'StubText']}],
       'no-restricted-imports': [
         'error',
         {

@@ -68,7 +68,16 @@ export type RootStackParamList = {
   Playlist: {concertId: string};
 
   /** `filterLabel` names `filter` on its chip, such as "Saturdays in 2026". */
-  Search: {filter?: ConcertFilter; filterLabel?: string} | undefined;
+  Search:
+    | {filter?: ConcertFilter; filterLabel?: string; segment?: 'artists'}
+    | undefined;
+  Diary: {filter?: ConcertFilter} | undefined;
+  /** `concertId` is any day of the edition. */
+  Festival: {concertId: string};
+  Companion: {name: string};
+  Tour: {name: string; artistId: string};
+  Song: {title: string; artistId: string};
+  Songs: {filter: ConcertFilter; artistId: string};
   Artist: {artistId: string};
   ArtistMatch: {artistId: string};
   MergeArtist: {artistId: string};

@@ -17,6 +17,7 @@ const DATE_STYLES = {
   shortMonthYear: {month: 'short', year: 'numeric'},
   weekday: {weekday: 'long'},
   shortWeekday: {weekday: 'short'},
+  dayMonth: {day: 'numeric', month: 'short'},
   /** Fri 15 Jan */
   upcoming: {weekday: 'short', day: 'numeric', month: 'short'},
   /** 15 Jan 2027 */

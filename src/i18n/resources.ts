@@ -6,14 +6,17 @@ import bios from './en/bios.json';
 import bulkEdit from './en/bulkEdit.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
+import companions from './en/companions.json';
 import concertDay from './en/concertDay.json';
 import concertDetail from './en/concertDetail.json';
 import concertForm from './en/concertForm.json';
 import csvImport from './en/csvImport.json';
+import diary from './en/diary.json';
 import diaryExport from './en/diaryExport.json';
 import discover from './en/discover.json';
 import errors from './en/errors.json';
 import extraction from './en/extraction.json';
+import festivals from './en/festivals.json';
 import home from './en/home.json';
 import map from './en/map.json';
 import music from './en/music.json';
@@ -27,7 +30,9 @@ import search from './en/search.json';
 import setlists from './en/setlists.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
+import songs from './en/songs.json';
 import stats from './en/stats.json';
+import tours from './en/tours.json';
 import venues from './en/venues.json';
 import weather from './en/weather.json';
 import widgets from './en/widgets.json';
@@ -44,13 +49,16 @@ export const englishResources = {
   chat,
   common,
   concertDay,
+  companions,
   concertDetail,
   concertForm,
   csvImport,
+  diary,
   diaryExport,
   discover,
   errors,
   extraction,
+  festivals,
   home,
   map,
   music,
@@ -64,7 +72,9 @@ export const englishResources = {
   setlists,
   settings,
   sharing,
+  songs,
   stats,
+  tours,
   venues,
   weather,
   widgets,

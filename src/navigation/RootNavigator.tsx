@@ -1,9 +1,11 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ThumbnailContext} from '../components/concerts/ConcertImage';
 import {FooterAccessoryContext} from '../components/layout/ScreenFooter';
 import {SignInScreen} from '../features/account/SignInScreen';
 import {VerifyCodeScreen} from '../features/account/VerifyCodeScreen';
+import {AttachmentImage} from '../features/attachments/AttachmentImage';
 import {MiniPlayer} from '../features/music/MiniPlayer';
 import {MusicOnboardingScreen} from '../features/music/MusicOnboardingScreen';
 import {SharedTicketScreen} from '../features/sharing/SharedTicketScreen';
@@ -17,6 +19,7 @@ import {renderDiaryScreens} from './renderDiaryScreens';
 import {RootStack} from './RootStack';
 
 const MINI_PLAYER = <MiniPlayer />;
+const THUMBNAILS = {Thumbnail: AttachmentImage};
 
 export function RootNavigator(): ReactElement {
   const {t} = useTranslation();
@@ -48,35 +51,37 @@ export function RootNavigator(): ReactElement {
       theme={theme}
       linking={linking}
       onReady={hideLaunchScreen}>
-      <FooterAccessoryContext value={MINI_PLAYER}>
-        <RootStack.Navigator
-          screenOptions={{headerShown: false, title: t('appName')}}>
-          {!isSignedIn && (
-            <>
+      <ThumbnailContext value={THUMBNAILS}>
+        <FooterAccessoryContext value={MINI_PLAYER}>
+          <RootStack.Navigator
+            screenOptions={{headerShown: false, title: t('appName')}}>
+            {!isSignedIn && (
+              <>
+                <RootStack.Screen
+                  name="SignIn"
+                  getComponent={() => SignInScreen}
+                />
+                <RootStack.Screen
+                  name="VerifyCode"
+                  getComponent={() => VerifyCodeScreen}
+                />
+              </>
+            )}
+            {isSignedIn && isOnboarding && (
               <RootStack.Screen
-                name="SignIn"
-                getComponent={() => SignInScreen}
+                name="MusicOnboarding"
+                getComponent={() => MusicOnboardingScreen}
               />
-              <RootStack.Screen
-                name="VerifyCode"
-                getComponent={() => VerifyCodeScreen}
-              />
-            </>
-          )}
-          {isSignedIn && isOnboarding && (
+            )}
+            {isSignedIn && !isOnboarding && renderDiaryScreens()}
             <RootStack.Screen
-              name="MusicOnboarding"
-              getComponent={() => MusicOnboardingScreen}
+              name="SharedTicket"
+              navigationKey={String(isSignedIn)}
+              getComponent={() => SharedTicketScreen}
             />
-          )}
-          {isSignedIn && !isOnboarding && renderDiaryScreens()}
-          <RootStack.Screen
-            name="SharedTicket"
-            navigationKey={String(isSignedIn)}
-            getComponent={() => SharedTicketScreen}
-          />
-        </RootStack.Navigator>
-      </FooterAccessoryContext>
+          </RootStack.Navigator>
+        </FooterAccessoryContext>
+      </ThumbnailContext>
       <BackgroundTasks />
     </NavigationContainer>
   );

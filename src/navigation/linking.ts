@@ -23,7 +23,10 @@ export function createLinkingOptions(
         },
         // A link's query can hold only text, so the params that are objects are dropped.
         AddConcert: {path: 'add', parse: {draft: noop}},
-        Search: {path: 'search', parse: {filter: noop}},
+        Search: {path: 'search', parse: {filter: noop, segment: noop}},
+        Diary: {path: 'diary', parse: {filter: noop}},
+        Festival: 'festival/:concertId',
+        Companion: 'companion/:name',
         ConcertDetail: 'concert/:concertId',
         ConcertLookup: {path: 'open', alias: ['next']},
         Artist: 'artist/:artistId',

@@ -9,15 +9,18 @@ import {VenueScreen} from '../features/artistsAndVenues/VenueScreen';
 import {AttachmentsScreen} from '../features/attachments/AttachmentsScreen';
 import {AttachmentViewerScreen} from '../features/attachments/AttachmentViewerScreen';
 import {AskHistoryScreen} from '../features/chat/AskHistoryScreen';
+import {CompanionScreen} from '../features/companions/CompanionScreen';
 import {MorningAfterScreen} from '../features/concertDay/MorningAfterScreen';
 import {ConcertDetailScreen} from '../features/concertDetail/ConcertDetailScreen';
 import {AddConcertScreen} from '../features/concertForm/AddConcertScreen';
 import {EditConcertScreen} from '../features/concertForm/EditConcertScreen';
 import {ConcertLookupScreen} from '../features/deepLinks/ConcertLookupScreen';
+import {DiaryScreen} from '../features/diary/DiaryScreen';
 import {ShelfScreen} from '../features/discover/ShelfScreen';
 import {ExportScreen} from '../features/export/ExportScreen';
 import {DescribeScreen} from '../features/extraction/DescribeScreen';
 import {ScanScreen} from '../features/extraction/ScanScreen';
+import {FestivalScreen} from '../features/festivals/FestivalScreen';
 import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
 import {ImportScreen} from '../features/import/ImportScreen';
 import {UnlocatedVenuesScreen} from '../features/map/UnlocatedVenuesScreen';
@@ -38,9 +41,12 @@ import {PrivacyScreen} from '../features/settings/PrivacyScreen';
 import {SyncStatusScreen} from '../features/settings/SyncStatusScreen';
 import {UnitSettingsScreen} from '../features/settings/UnitSettingsScreen';
 import {ShareConcertScreen} from '../features/sharing/ShareConcertScreen';
+import {SongScreen} from '../features/songs/SongScreen';
+import {SongsScreen} from '../features/songs/SongsScreen';
 import {CalendarScreen} from '../features/stats/CalendarScreen';
 import {RankingScreen} from '../features/stats/RankingScreen';
 import {YearInReviewScreen} from '../features/stats/YearInReviewScreen';
+import {TourScreen} from '../features/tours/TourScreen';
 import {RootStack} from './RootStack';
 import {TabNavigator} from './TabNavigator';
 
@@ -94,6 +100,12 @@ export function renderDiaryScreens(): ReactElement {
       />
       <RootStack.Screen name="Playlist" getComponent={() => PlaylistScreen} />
       <RootStack.Screen name="Search" getComponent={() => SearchScreen} />
+      <RootStack.Screen name="Diary" getComponent={() => DiaryScreen} />
+      <RootStack.Screen name="Festival" getComponent={() => FestivalScreen} />
+      <RootStack.Screen name="Companion" getComponent={() => CompanionScreen} />
+      <RootStack.Screen name="Tour" getComponent={() => TourScreen} />
+      <RootStack.Screen name="Song" getComponent={() => SongScreen} />
+      <RootStack.Screen name="Songs" getComponent={() => SongsScreen} />
       <RootStack.Screen name="Artist" getComponent={() => ArtistScreen} />
       <RootStack.Screen
         name="ArtistMatch"

@@ -45,6 +45,19 @@ export const TYPOGRAPHY = {
   monoSmall: {fontFamily: FONTS.mono, fontSize: 13, lineHeight: 18},
   mono: {fontFamily: FONTS.mono, fontSize: 15, lineHeight: 22},
   monoLarge: {fontFamily: FONTS.mono, fontSize: 28, lineHeight: 34},
+  stubTitle: {
+    fontFamily: FONTS.black,
+    fontSize: 18,
+    lineHeight: 20,
+    letterSpacing: -0.3,
+  },
+  stubCaption: {fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 15},
+  stubValue: {
+    fontFamily: FONTS.mono,
+    fontSize: 11,
+    lineHeight: 14,
+    textTransform: 'uppercase',
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

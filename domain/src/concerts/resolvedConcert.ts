@@ -1,6 +1,12 @@
 import type {ArtworkSeed} from '../artwork/generateArtwork';
 import type {SyncMetadata} from '../records/recordSchemas';
-import type {Artist, Concert, LineupRole, Venue} from '../records/recordTypes';
+import type {
+  Artist,
+  Attachment,
+  Concert,
+  LineupRole,
+  Venue,
+} from '../records/recordTypes';
 import {getLocalYear} from '../time/localDates';
 
 export type ArtistSummary = Pick<
@@ -27,6 +33,8 @@ export interface ResolvedConcert extends Concert {
   /** Never empty. Headliners come first. */
   lineup: LineupEntry[];
   headliner: ArtistSummary;
+  /** The attachment that the user chose, or else the first photo. */
+  cover: Attachment | null;
 }
 
 export function getConcertTitle(

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {ArtworkSeed} from '@stublight/domain/artwork/generateArtwork';
 import {RADII} from '../../theme/metrics';
 import {GeneratedArtwork} from './GeneratedArtwork';
 import {ImageWithFallback} from './ImageWithFallback';
 
 interface ArtistImageProps {
-  /** `year` is for a festival. */
-  artist: {name: string; year?: number; imageUrl?: string | null};
+  artist: ArtworkSeed & {imageUrl?: string | null};
   /** The side of a thumbnail. Without it, the image fills its parent. */
   size?: number;
   isRound?: boolean;
@@ -14,7 +14,7 @@ interface ArtistImageProps {
 
 /** The catalogue image, or generated artwork while it loads or if there is none. */
 export function ArtistImage({
-  artist: {name, year, imageUrl},
+  artist: {name, year, family, paletteName, imageUrl},
   size,
   isRound,
 }: ArtistImageProps): ReactElement {
@@ -29,7 +29,12 @@ export function ArtistImage({
   return (
     <View aria-hidden style={[styles.frame, frameStyle]}>
       <ImageWithFallback uri={imageUrl}>
-        <GeneratedArtwork name={name} year={year} />
+        <GeneratedArtwork
+          name={name}
+          year={year}
+          family={family}
+          paletteName={paletteName}
+        />
       </ImageWithFallback>
     </View>
   );

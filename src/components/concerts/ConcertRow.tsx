@@ -2,17 +2,16 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  getArtworkSeed,
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import {useFormatters} from '../../i18n/useFormatters';
-import {ArtistImage} from '../artwork/ArtistImage';
 import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {AppText} from '../primitives/AppText';
 import {Card} from '../primitives/Card';
 import {Icon} from '../primitives/Icon';
 import {useAppNavigation} from '../useAppNavigation';
+import {ConcertImage} from './ConcertImage';
 import {formatDaysUntil} from './formatTimeUntil';
 import {RatingStars} from './RatingStars';
 import {useDaysUntil} from './useDaysUntil';
@@ -78,13 +77,7 @@ export const ConcertRow = memo(function ConcertRow({
     <Card
       onPress={onPress ? () => onPress(concert) : openConcert}
       style={styles.card}>
-      <ArtistImage
-        artist={{
-          ...getArtworkSeed(concert),
-          imageUrl: concert.headliner.imageUrl,
-        }}
-        size={56}
-      />
+      <ConcertImage concert={concert} size={56} />
       <View style={[styles.body, !isNarrow && styles.wideBody]}>
         <View style={[styles.column, !isNarrow && styles.wideNames]}>
           <View style={styles.line}>

@@ -9,16 +9,17 @@ import {Screen, ScrollScreen} from '../layout/Screen';
 import {CardListSkeleton} from '../lists/CardList';
 
 interface EntityFallbackProps {
-  table: MergeableTable;
+  /** The i18n namespace that words the screen. */
+  namespace: MergeableTable | 'festivals' | 'companions' | 'tours' | 'songs';
   isLoading: boolean;
 }
 
-/** The screen of an artist or a venue that is loading or unknown. */
+/** The screen of an artist, a venue or another subject that is loading or unknown. */
 export function EntityFallback({
-  table,
+  namespace,
   isLoading,
 }: EntityFallbackProps): ReactElement {
-  const {t} = useTranslation(table);
+  const {t} = useTranslation(namespace);
   const isFirstSync = useIsFirstSync();
   if (isLoading || isFirstSync) {
     return (

@@ -1,7 +1,14 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
-import {selectRecords, excludeDeleted, selectRows} from '../selectRows';
+import {
+  selectRecords,
+  excludeDeleted,
+  selectRows,
+  toSqlList,
+} from '../selectRows';
+
+const OLDEST_FIRST_SQL = sql`createdAt, fileName, id`;
 
 /** Returns tickets, then photos, then documents, each oldest first. */
 export function selectAttachments(
@@ -12,7 +19,25 @@ export function selectAttachments(
     database,
     'attachments',
     sql`concertId = ${concertId} and ${excludeDeleted('attachments')}
-        order by kind <> 'ticket', kind <> 'photo', createdAt, fileName, id`,
+        order by kind <> 'ticket', kind <> 'photo', ${OLDEST_FIRST_SQL}`,
+  );
+}
+
+/** Returns, for each concert that has one, the chosen cover or else the first photo. */
+export function selectCovers(
+  database: Database,
+  concertIds: string[],
+): Promise<Attachment[]> {
+  const isOwnAttachment = sql`concertId = concerts.id and ${excludeDeleted('attachments')}`;
+  return selectRecords(
+    database,
+    'attachments',
+    sql`id in (
+      select coalesce(
+        (select id from attachments where ${isOwnAttachment} and id = concerts.coverAttachmentId),
+        (select id from attachments where ${isOwnAttachment} and kind = 'photo' order by ${OLDEST_FIRST_SQL} limit 1)
+      ) from concerts where id in ${toSqlList(concertIds)}
+    )`,
   );
 }
 

@@ -1,5 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
-import {groupBy, uniq} from 'es-toolkit';
+import {groupBy, keyBy, uniq} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {getConcertStatus} from '@stublight/domain/concerts/concertStatus';
 import type {
@@ -10,6 +10,7 @@ import type {
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {Concert, LineupRole} from '@stublight/domain/records/recordTypes';
 import {selectRows, toSqlList} from '../selectRows';
+import {selectCovers} from './attachmentQueries';
 import {LINEUP_SQL} from './lineupSql';
 import {buildAliasesSql} from './mergeSql';
 import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
@@ -72,16 +73,16 @@ export async function resolveConcerts(
   nowMs: number,
 ): Promise<ResolvedConcert[]> {
   if (concerts.length === 0) return [];
-  const [venuesByStoredId, lineupRows] = await Promise.all([
+  const concertIds = concerts.map(concert => concert.id);
+  const [venuesByStoredId, lineupRows, covers] = await Promise.all([
     selectVenuesByStoredId(
       database,
       uniq(concerts.map(concert => concert.venueId)),
     ),
-    selectLineupRows(
-      database,
-      concerts.map(concert => concert.id),
-    ),
+    selectLineupRows(database, concertIds),
+    selectCovers(database, concertIds),
   ]);
+  const coversByConcertId = keyBy(covers, cover => cover.concertId);
   const lineupRowsByConcertId = groupBy(lineupRows, row => row.concertId);
 
   return concerts.flatMap(concert => {
@@ -98,6 +99,7 @@ export async function resolveConcerts(
       venue,
       lineup,
       headliner: lineup[0].artist,
+      cover: coversByConcertId[concert.id] ?? null,
     };
   });
 }

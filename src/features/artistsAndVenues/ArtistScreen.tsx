@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {buildLineup} from '@stublight/domain/concerts/concertInput';
+import {HeardSongsSection} from '../../components/concerts/HeardSongsSection';
 import {EntityFallback} from '../../components/entities/EntityFallback';
 import type {SheetAction} from '../../components/sheets/ActionSheet';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {useCapabilities} from '../../store/capabilitiesApi';
+import {useConcertSelection} from '../bulkEdit/useConcertSelection';
 import {SimilarArtistsSection} from '../discover/SimilarArtistsSection';
 import {ArtistMusicSection} from '../music/ArtistMusicSection';
 import {PlayArtistButton} from '../music/PlayArtistButton';
@@ -14,7 +16,6 @@ import {WishlistSection} from '../wishlist/WishlistSection';
 import {ArtistBioSection} from './components/ArtistBioSection';
 import {ConcertsSection} from './components/ConcertsSection';
 import {EntityScreen} from './components/EntityScreen';
-import {MostHeardSongsSection} from './components/MostHeardSongsSection';
 import {selectArtistDetails} from './queries/selectArtistDetails';
 
 export function ArtistScreen({
@@ -23,14 +24,17 @@ export function ArtistScreen({
 }: ScreenProps<'Artist'>): ReactElement {
   const {t} = useTranslation('artists');
   const hasCatalog = useCapabilities()?.music;
+  const selection = useConcertSelection();
   const details = useTimeDependentQuery(
     selectArtistDetails,
     route.params.artistId,
   );
   if (!details)
-    return <EntityFallback table="artists" isLoading={details === undefined} />;
+    return (
+      <EntityFallback namespace="artists" isLoading={details === undefined} />
+    );
 
-  const {artist, history, mostHeardSongs, wishlistEntry} = details;
+  const {artist, history, songQuery, songs, wishlistEntry} = details;
   const artistId = artist.id;
   const matchAction: SheetAction = {
     icon: 'image-edit-outline',
@@ -50,6 +54,7 @@ export function ArtistScreen({
       table="artists"
       entity={artist}
       history={history}
+      selection={selection}
       menuActions={hasCatalog ? [matchAction, mergeAction] : [mergeAction]}
       footerButtons={
         <>
@@ -62,9 +67,10 @@ export function ArtistScreen({
         table="artists"
         entityId={artistId}
         history={history}
+        selection={selection}
         draft={{values: {lineup: buildLineup([artist])}}}
       />
-      <MostHeardSongsSection artistId={artistId} songs={mostHeardSongs} />
+      <HeardSongsSection songs={songs} query={songQuery} />
       <ArtistBioSection artist={artist} />
       <ArtistMusicSection artist={artist} />
       <SimilarArtistsSection artist={artist} />

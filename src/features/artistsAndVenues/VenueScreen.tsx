@@ -8,6 +8,7 @@ import {Section} from '../../components/layout/Section';
 import {Button} from '../../components/primitives/Button';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
+import {useConcertSelection} from '../bulkEdit/useConcertSelection';
 import {openDirections} from '../map/openDirections';
 import {VenueMapSection} from '../map/VenueMapSection';
 import {ConcertsSection} from './components/ConcertsSection';
@@ -19,12 +20,15 @@ export function VenueScreen({
   navigation,
 }: ScreenProps<'Venue'>): ReactElement {
   const {t} = useTranslation('venues');
+  const selection = useConcertSelection();
   const details = useTimeDependentQuery(
     selectVenueDetails,
     route.params.venueId,
   );
   if (!details)
-    return <EntityFallback table="venues" isLoading={details === undefined} />;
+    return (
+      <EntityFallback namespace="venues" isLoading={details === undefined} />
+    );
 
   const {venue, history, mostSeenArtists} = details;
   const venueId = venue.id;
@@ -34,6 +38,7 @@ export function VenueScreen({
       table="venues"
       entity={venue}
       history={history}
+      selection={selection}
       subtitle={formatVenueLocation(venue)}
       menuActions={[
         {
@@ -60,6 +65,7 @@ export function VenueScreen({
         table="venues"
         entityId={venueId}
         history={history}
+        selection={selection}
         draft={{values: {venue}}}
       />
       {mostSeenArtists.length > 0 && (

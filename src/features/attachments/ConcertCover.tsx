@@ -1,45 +1,19 @@
 import type {ReactElement} from 'react';
-import {
-  getArtworkSeed,
-  type ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
-import {ArtistImage} from '../../components/artwork/ArtistImage';
-import {selectAttachments} from '../../database/queries/attachmentQueries';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
-import {AttachmentImage} from './components/AttachmentImage';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {ConcertImage} from '../../components/concerts/ConcertImage';
+import {AttachmentImage} from './AttachmentImage';
 
-/** The thumbnail shows while the original downloads. */
-function CoverPhoto({
-  concert,
-}: {
-  concert: ResolvedConcert;
-}): ReactElement | null {
-  const attachments = useDatabaseQuery(selectAttachments, concert.id);
-  const cover = attachments?.find(({id}) => id === concert.coverAttachmentId);
-  if (cover === undefined) return null;
-  return (
-    <>
-      <AttachmentImage attachment={cover} variant="thumbnail" />
-      <AttachmentImage attachment={cover} variant="original" />
-    </>
-  );
-}
-
-/** Fills its parent with the cover photo, or else the headliner's image. */
+/** A `ConcertImage` at full resolution. The thumbnail shows while the original downloads. */
 export function ConcertCover({
   concert,
 }: {
   concert: ResolvedConcert;
 }): ReactElement {
+  const thumbnail = <ConcertImage concert={concert} />;
+  if (concert.cover === null) return thumbnail;
   return (
-    <>
-      <ArtistImage
-        artist={{
-          ...getArtworkSeed(concert),
-          imageUrl: concert.headliner.imageUrl,
-        }}
-      />
-      {concert.coverAttachmentId !== null && <CoverPhoto concert={concert} />}
-    </>
+    <AttachmentImage attachment={concert.cover} variant="original">
+      {thumbnail}
+    </AttachmentImage>
   );
 }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {CompanionsSection} from '../../components/concerts/CompanionsSection';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {HeroScreen} from '../../components/layout/HeroScreen';
 import {useSheet} from '../../components/sheets/useSheet';
@@ -11,7 +12,6 @@ import {RemindersSection} from '../reminders/RemindersSection';
 import {SetlistSection} from '../setlists/SetlistSection';
 import {SharedNotice} from '../sharing/SharedNotice';
 import {WeatherSection} from '../weather/WeatherSection';
-import {CompanionsSection} from './components/CompanionsSection';
 import {ConcertActionBar} from './components/ConcertActionBar';
 import {ConcertHeadline} from './components/ConcertHeadline';
 import {ConcertMenu} from './components/ConcertMenu';

@@ -10,6 +10,8 @@ export function VenueLocationScreen({
 }: ScreenProps<'VenueLocation'>): ReactElement {
   const venue = useDatabaseQuery(selectVenue, route.params.venueId);
   if (!venue)
-    return <EntityFallback table="venues" isLoading={venue === undefined} />;
+    return (
+      <EntityFallback namespace="venues" isLoading={venue === undefined} />
+    );
   return <VenueLocationForm key={venue.id} venue={venue} />;
 }

@@ -22,7 +22,9 @@ export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
   const initialFilter: ConcertFilter = omit(routeFilter, ['text']);
   const [filter, setFilter] = useState(initialFilter);
   const [text, setText] = useState(routeFilter.text ?? '');
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('concerts');
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>(
+    route.params?.segment ?? 'concerts',
+  );
   const emptyState = (
     <SearchEmptyState
       text={text.trim()}

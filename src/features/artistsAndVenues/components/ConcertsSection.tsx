@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConcertRow} from '../../../components/concerts/ConcertRow';
+import {View} from 'react-native';
+import {DiaryRow} from '../../../components/concerts/DiaryRow';
+import {PerformanceRow} from '../../../components/concerts/PerformanceRow';
 import {Section} from '../../../components/layout/Section';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
@@ -8,13 +10,19 @@ import {Card} from '../../../components/primitives/Card';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {buildEntityFilter} from '../../../database/queries/buildEntityFilter';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
+import {useFormatters} from '../../../i18n/useFormatters';
 import type {ConcertDraft} from '../../../routes';
+import {
+  getSelectionProps,
+  type ConcertSelection,
+} from '../../bulkEdit/useConcertSelection';
 import type {EntityHistory} from '../queries/selectEntityHistory';
 
 interface ConcertsSectionProps {
   table: MergeableTable;
   entityId: string;
   history: EntityHistory;
+  selection: ConcertSelection;
   /** Prefills the form that the section's Add button opens. */
   draft: ConcertDraft;
 }
@@ -23,10 +31,12 @@ export function ConcertsSection({
   table,
   entityId,
   history,
+  selection,
   draft,
 }: ConcertsSectionProps): ReactElement {
   const {t} = useTranslation([table, 'common']);
   const navigation = useAppNavigation();
+  const {formatConcertDate} = useFormatters();
   const {items: concerts, totalCount} = history.latestConcerts;
   return (
     <Section
@@ -37,13 +47,24 @@ export function ConcertsSection({
         accessibilityLabel: t('concerts.add'),
         onPress: () => navigation.navigate('AddConcert', {draft}),
       }}>
-      {concerts.map(concert => (
-        <ConcertRow
-          key={concert.id}
-          concert={concert}
-          locationText={table === 'venues' ? concert.venue.city : undefined}
-        />
-      ))}
+      <View>
+        {concerts.map(concert => {
+          const rowProps = {concert, ...getSelectionProps(selection, concert)};
+          return table === 'artists' ? (
+            <PerformanceRow
+              key={concert.id}
+              {...rowProps}
+              artistId={entityId}
+            />
+          ) : (
+            <DiaryRow
+              key={concert.id}
+              {...rowProps}
+              caption={formatConcertDate(concert, 'full')}
+            />
+          );
+        })}
+      </View>
       {totalCount === 0 && (
         <Card>
           <AppText color="textSubtle">{t('concerts.empty')}</AppText>

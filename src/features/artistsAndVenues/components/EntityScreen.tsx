@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
+import {AttendanceCard} from '../../../components/concerts/AttendanceCard';
 import {HeroScreen} from '../../../components/layout/HeroScreen';
 import {HeroTitle} from '../../../components/layout/HeroTitle';
 import {Badge} from '../../../components/primitives/Badge';
@@ -11,10 +12,12 @@ import {
   type SheetAction,
 } from '../../../components/sheets/ActionSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {buildEntityFilter} from '../../../database/queries/buildEntityFilter';
 import type {Entity} from '../../../database/queries/entityQueries';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
+import {BulkEditBar} from '../../bulkEdit/BulkEditBar';
+import type {ConcertSelection} from '../../bulkEdit/useConcertSelection';
 import type {EntityHistory} from '../queries/selectEntityHistory';
-import {AttendanceCard} from './AttendanceCard';
 import {RenameSheet} from './RenameSheet';
 
 interface EntityScreenProps {
@@ -22,6 +25,7 @@ interface EntityScreenProps {
   table: MergeableTable;
   entity: Entity;
   history: EntityHistory;
+  selection: ConcertSelection;
   subtitle?: string;
   /** Follow Rename in the menu. */
   menuActions: SheetAction[];
@@ -33,6 +37,7 @@ export function EntityScreen({
   table,
   entity,
   history,
+  selection,
   subtitle,
   menuActions,
   footerButtons,
@@ -63,8 +68,17 @@ export function EntityScreen({
           onPress={openMenuSheet}
         />
       }
-      footer={<View style={styles.footer}>{footerButtons}</View>}>
-      <AttendanceCard table={table} history={history} />
+      footer={
+        selection.isActive ? (
+          <BulkEditBar
+            selection={selection}
+            filter={buildEntityFilter(table, entity.id)}
+          />
+        ) : (
+          <View style={styles.footer}>{footerButtons}</View>
+        )
+      }>
+      <AttendanceCard namespace={table} attendance={history} />
       {children}
       <ActionSheet
         {...menuSheet}

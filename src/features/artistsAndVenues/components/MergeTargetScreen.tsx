@@ -41,7 +41,9 @@ export function MergeTargetScreen({
   }
 
   if (!source)
-    return <EntityFallback table={table} isLoading={source === undefined} />;
+    return (
+      <EntityFallback namespace={table} isLoading={source === undefined} />
+    );
   return (
     <Screen title={t('merge.title')}>
       <View style={styles.searchField}>

@@ -41,7 +41,7 @@ test.each([
       firstDate: null,
       latestConcerts: {totalCount: 1},
     },
-    mostHeardSongs: [],
+    songs: {items: []},
   });
 });
 
@@ -92,7 +92,7 @@ test('ranks the songs of merged artists together, ignoring case', async () => {
   await addArtistSongs(database, concertIds[1], 'Osees', ['The Dream']);
   await mergeByName(database, 'artists', 'Oh Sees', 'Osees');
 
-  expect((await selectDetails('Osees')).mostHeardSongs).toEqual([
+  expect((await selectDetails('Osees')).songs.items).toMatchObject([
     {title: 'The Dream', concertCount: 2},
     {title: 'Nite Expo', concertCount: 1},
   ]);

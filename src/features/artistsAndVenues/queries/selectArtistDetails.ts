@@ -1,46 +1,27 @@
 import type {Database} from '@nozbe/watermelondb';
-import sql from 'sql-template-tag';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {selectArtist} from '../../../database/queries/artistQueries';
-import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
-import {buildAttendanceFilter} from '../../../database/queries/buildEntityFilter';
-import {buildMergedIdsSql} from '../../../database/queries/mergeSql';
+import type {Page} from '../../../database/queries/pageQueries';
+import {
+  selectSongPage,
+  type HeardSong,
+  type SongQuery,
+} from '../../../database/queries/songQueries';
 import {
   selectWishlistEntry,
   type WishlistEntry,
 } from '../../../database/queries/wishlistQueries';
-import {selectRows, excludeDeleted} from '../../../database/selectRows';
 import {selectEntityHistory, type EntityHistory} from './selectEntityHistory';
-
-export interface HeardSong {
-  title: string;
-  concertCount: number;
-}
 
 interface ArtistDetails {
   artist: ArtistSummary;
   history: EntityHistory;
-  mostHeardSongs: HeardSong[];
+  songQuery: SongQuery;
+  songs: Page<HeardSong>;
   wishlistEntry: WishlistEntry | null;
 }
 
-const MAX_SONG_COUNT = 5;
-
-function selectMostHeardSongs(
-  database: Database,
-  artistId: string,
-  nowMs: number,
-): Promise<HeardSong[]> {
-  return selectRows(
-    database,
-    sql`select min(item.title) as title, count(distinct item.concertId) as concertCount
-        from setlist_items item join concerts on concerts.id = item.concertId
-        where ${excludeDeleted('item')} and item.artistId in ${buildMergedIdsSql('artists', [artistId])}
-          and ${buildConcertCondition(buildAttendanceFilter('artists', artistId), nowMs)}
-        group by item.normalizedTitle
-        order by concertCount desc, item.normalizedTitle limit ${MAX_SONG_COUNT}`,
-  );
-}
+const SONG_RANGE = {offset: 0, limit: 5};
 
 /** Follows merges. Returns null for an unknown `artistId`. */
 export async function selectArtistDetails(
@@ -50,10 +31,14 @@ export async function selectArtistDetails(
 ): Promise<ArtistDetails | null> {
   const artist = await selectArtist(database, artistId);
   if (artist === null) return null;
-  const [history, mostHeardSongs, wishlistEntry] = await Promise.all([
+  const songQuery: SongQuery = {
+    artistId: artist.id,
+    filter: {statuses: ['attended']},
+  };
+  const [history, songs, wishlistEntry] = await Promise.all([
     selectEntityHistory(database, 'artists', artist.id, nowMs),
-    selectMostHeardSongs(database, artist.id, nowMs),
+    selectSongPage(database, songQuery, SONG_RANGE, nowMs),
     selectWishlistEntry(database, artist.id),
   ]);
-  return {artist, history, mostHeardSongs, wishlistEntry};
+  return {artist, history, songQuery, songs, wishlistEntry};
 }

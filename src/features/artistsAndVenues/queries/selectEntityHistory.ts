@@ -1,9 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
-import {compact, last, mean} from 'es-toolkit';
-import sql from 'sql-template-tag';
-import type {ConcertDate} from '@stublight/domain/concerts/concertSchedule';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {
   buildAttendanceFilter,
   buildEntityFilter,
@@ -13,19 +9,17 @@ import {
   selectConcertPage,
   type Page,
 } from '../../../database/queries/pageQueries';
-import {selectRows} from '../../../database/selectRows';
+import {
+  selectAttendance,
+  type Attendance,
+} from '../../../database/queries/selectAttendance';
 
-export interface EntityHistory {
-  attendedCount: number;
-  /** Null if no attended concert is rated. */
-  averageRating: number | null;
-  firstDate: ConcertDate | null;
-  lastDate: ConcertDate | null;
+export interface EntityHistory extends Attendance {
   /** Of any status. */
   latestConcerts: Page<ResolvedConcert>;
 }
 
-const LATEST_CONCERT_RANGE = {offset: 0, limit: 5};
+const LATEST_CONCERT_RANGE = {offset: 0, limit: 10};
 
 /** `id` is canonical. */
 export async function selectEntityHistory(
@@ -34,12 +28,8 @@ export async function selectEntityHistory(
   id: string,
   nowMs: number,
 ): Promise<EntityHistory> {
-  const [attendedConcerts, latestConcerts] = await Promise.all([
-    selectRows<ConcertDate & {rating: number}>(
-      database,
-      sql`select localDate, datePrecision, rating from concerts
-          where ${buildConcertCondition(buildAttendanceFilter(table, id), nowMs)} order by startAt`,
-    ),
+  const [attendance, latestConcerts] = await Promise.all([
+    selectAttendance(database, buildAttendanceFilter(table, id), nowMs),
     selectConcertPage(
       database,
       {filter: buildEntityFilter(table, id)},
@@ -47,12 +37,5 @@ export async function selectEntityHistory(
       nowMs,
     ),
   ]);
-  const ratings = compact(attendedConcerts.map(concert => concert.rating));
-  return {
-    attendedCount: attendedConcerts.length,
-    averageRating: ratings.length > 0 ? mean(ratings) : null,
-    firstDate: attendedConcerts[0] ?? null,
-    lastDate: last(attendedConcerts) ?? null,
-    latestConcerts,
-  };
+  return {...attendance, latestConcerts};
 }

@@ -11,7 +11,7 @@ import {useAppNavigation} from '../../../components/useAppNavigation';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
 import {KIND_ICONS, UPLOAD_STATE_ICONS} from '../attachmentIcons';
-import {AttachmentImage} from './AttachmentImage';
+import {AttachmentImage} from '../AttachmentImage';
 
 const MAX_TILE_FONT_SCALE = 1.3;
 

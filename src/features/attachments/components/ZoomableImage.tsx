@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {MOTION_DURATION_MS} from '../../../theme/metrics';
+import {useTheme} from '../../../theme/ThemeContext';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -59,17 +60,21 @@ export interface ZoomProps {
 interface ZoomableImageProps extends ZoomProps {
   uri: string;
   label: string;
+  /** For a ticket, which can be black on transparent. */
+  isOnWhite: boolean;
   onError: () => void;
 }
 
 export function ZoomableImage({
   uri,
   label,
+  isOnWhite,
   frame,
   isZoomed,
   onZoomChange,
   onError,
 }: ZoomableImageProps): ReactElement {
+  const {colors} = useTheme();
   const zoom = useSharedValue<Zoom>({scale: 1, x: 0, y: 0});
   const zoomStyle = useAnimatedStyle(() => {
     const {scale, x, y} = zoom.get();
@@ -105,7 +110,12 @@ export function ZoomableImage({
         panGesture,
         doubleTapGesture,
       )}>
-      <View collapsable={false} style={styles.frame}>
+      <View
+        collapsable={false}
+        style={[
+          styles.frame,
+          isOnWhite && {backgroundColor: colors.artworkLight},
+        ]}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
             accessible

@@ -1,7 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasKnownDay} from '@stublight/domain/concerts/concertSchedule';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import type {
+  LineupEntry,
+  ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {Section} from '../../../components/layout/Section';
 import {Button} from '../../../components/primitives/Button';
@@ -24,16 +27,24 @@ export function LineupSection({
     ? concert.lineup
     : concert.lineup.slice(0, COLLAPSED_ENTRY_COUNT);
 
+  function formatRole({role, wasSeen}: LineupEntry): string | undefined {
+    if (!wasSeen) return t('notSeen');
+    if (concert.festivalName !== null && role === 'support') return undefined;
+    return t(`concertForm:role.${role}`);
+  }
+
   return (
     <Section icon="account-music-outline" title={t('lineup')}>
       <ListCard>
-        {entries.map(({artist, role, wasSeen}) => (
+        {entries.map(entry => (
           <ListRow
-            key={artist.id}
-            title={artist.name}
-            subtitle={wasSeen ? t(`concertForm:role.${role}`) : t('notSeen')}
-            leading={<ArtistImage artist={artist} size={40} isRound />}
-            onPress={() => navigation.push('Artist', {artistId: artist.id})}
+            key={entry.artist.id}
+            title={entry.artist.name}
+            subtitle={formatRole(entry)}
+            leading={<ArtistImage artist={entry.artist} size={40} isRound />}
+            onPress={() =>
+              navigation.push('Artist', {artistId: entry.artist.id})
+            }
           />
         ))}
         {entries.length < concert.lineup.length && (

@@ -1,10 +1,13 @@
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
 import {Card} from '../../../components/primitives/Card';
 import {Separator} from '../../../components/primitives/Separator';
+import {Touchable} from '../../../components/primitives/Touchable';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import type {ArtistSetlist} from '../queries/setlistQueries';
 import {SetlistHeading} from './SetlistHeading';
 import {SongLine} from './SongLine';
@@ -22,6 +25,7 @@ export function SetlistCard({
   isArtistShown,
 }: SetlistCardProps): ReactElement {
   const {t} = useTranslation('setlists');
+  const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && items.length > MAX_UNCOLLAPSED_SONG_COUNT;
   const visibleItems = isCollapsed
@@ -47,13 +51,17 @@ export function SetlistCard({
           {item.isEncore !== (items[index - 1]?.isEncore ?? false) && (
             <Separator label={item.isEncore ? t('encore') : t('mainSet')} />
           )}
-          <View accessible style={styles.song}>
+          <Touchable
+            onPress={() =>
+              navigation.push('Song', {title: item.title, artistId: artist.id})
+            }
+            style={[styles.song, styles.songButton]}>
             <SongLine
               song={item}
               index={index}
               tag={taggedItemIds.includes(item.id) ? firstHeardTag : undefined}
             />
-          </View>
+          </Touchable>
         </Fragment>
       ))}
       {isCollapsed && (
@@ -71,4 +79,5 @@ export function SetlistCard({
 const styles = StyleSheet.create({
   card: {paddingVertical: 9},
   song: {paddingVertical: 6},
+  songButton: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
 });

@@ -1,22 +1,22 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TicketValues} from '../../../components/concerts/TicketCard';
-import {Card} from '../../../components/primitives/Card';
-import type {MergeableTable} from '../../../database/queries/mergeSql';
-import {useFormatters} from '../../../i18n/useFormatters';
-import type {EntityHistory} from '../queries/selectEntityHistory';
+import type {Attendance} from '../../database/queries/selectAttendance';
+import {useFormatters} from '../../i18n/useFormatters';
+import {Card} from '../primitives/Card';
+import {TicketValues} from './TicketCard';
 
 interface AttendanceCardProps {
-  table: MergeableTable;
-  history: EntityHistory;
+  /** The i18n namespace that words the dates, such as "First heard". */
+  namespace: 'artists' | 'venues' | 'songs';
+  attendance: Attendance;
 }
 
 export function AttendanceCard({
-  table,
-  history: {attendedCount, firstDate, lastDate, averageRating},
+  namespace,
+  attendance: {attendedCount, firstDate, lastDate, averageRating},
 }: AttendanceCardProps): ReactElement | null {
-  const {t} = useTranslation([table, 'common']);
+  const {t} = useTranslation([namespace, 'common']);
   const {formatConcertDate, formatNumber} = useFormatters();
   if (firstDate === null || lastDate === null) return null;
   return (

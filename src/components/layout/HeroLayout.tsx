@@ -1,0 +1,56 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {SCREEN_GUTTER} from '../../theme/metrics';
+import {DarkThemeScope} from '../../theme/ThemeContext';
+import {HeroToolbar} from './HeroToolbar';
+import {ScreenFooter} from './ScreenFooter';
+
+export interface HeroLayoutProps extends PropsWithChildren {
+  /** Appears in the toolbar once the hero has scrolled away. */
+  title: string;
+  renderHero: (scrollY: SharedValue<number>) => ReactNode;
+  /** `IconButton`s of the overlay variant. */
+  toolbarActions?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A scrolling screen whose dark hero lies under the status bar and a floating toolbar. */
+export function HeroLayout({
+  title,
+  renderHero,
+  toolbarActions,
+  footer,
+  children,
+}: HeroLayoutProps): ReactElement {
+  const isFocused = useIsFocused();
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollY.set(event.contentOffset.y),
+  );
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <DarkThemeScope>
+        <HeroToolbar title={title} scrollY={scrollY}>
+          {toolbarActions}
+        </HeroToolbar>
+      </DarkThemeScope>
+      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+        {renderHero(scrollY)}
+        <View style={styles.content}>{children}</View>
+      </Animated.ScrollView>
+      <ScreenFooter>{footer}</ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  content: {gap: 16, paddingHorizontal: SCREEN_GUTTER, paddingBottom: 24},
+});

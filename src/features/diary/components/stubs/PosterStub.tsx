@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
+import {GeneratedArtwork} from '../../../../components/artwork/GeneratedArtwork';
+import {PaletteSurface} from '../../../../components/artwork/PaletteSurface';
+import {Perforation} from '../../../../components/artwork/Perforation';
+import {StubOutcome} from '../../../../components/concerts/StubOutcome';
+import {StubText} from '../../../../components/concerts/StubText';
+import {formatEntityName} from '../../../../components/entities/formatEntityName';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import type {DiaryEntry} from '../../queries/selectDiaryEntries';
+
+export function PosterStub({concerts}: DiaryEntry): ReactElement {
+  const {formatConcertDate} = useFormatters();
+  const [concert] = concerts;
+  const {name} = concert.headliner;
+  const palette = getArtworkPalette({name});
+  return (
+    <>
+      <View style={styles.artwork}>
+        <GeneratedArtwork name={name} />
+      </View>
+      <PaletteSurface palette={palette} fill="light" style={styles.heading}>
+        <StubText variant="stubTitle" numberOfLines={2}>
+          {name}
+        </StubText>
+        <StubText variant="stubCaption">
+          {formatEntityName(concert.venue)}
+        </StubText>
+      </PaletteSurface>
+      <Perforation lineColor={palette.dark} notchSize={10} />
+      <PaletteSurface palette={palette} fill="light" style={styles.footer}>
+        <StubText variant="stubValue">{formatConcertDate(concert)}</StubText>
+        <StubOutcome concerts={concerts} />
+      </PaletteSurface>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The overlaps hide the seams that a tilt would show.
+  artwork: {flex: 1, marginBottom: -1},
+  heading: {
+    marginBottom: -1,
+    paddingHorizontal: 10,
+    paddingTop: 8,
+    paddingBottom: 7,
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+  },
+});

@@ -1,0 +1,93 @@
+import {uniq} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Svg, {Path} from 'react-native-svg';
+import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
+import {buildStarPath} from '@stublight/domain/artwork/pathData';
+import {
+  formatEditionTitle,
+  type FestivalEdition,
+  type FestivalSummary,
+} from '@stublight/domain/concerts/festivalEditions';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
+import {
+  formatFestivalDates,
+  formatFestivalSize,
+} from '../../../components/concerts/formatFestival';
+import {formatEntityName} from '../../../components/entities/formatEntityName';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
+import {AppText} from '../../../components/primitives/AppText';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {useTheme} from '../../../theme/ThemeContext';
+import {HangingPass} from './HangingPass';
+import {Wristband} from './Wristband';
+
+const BURST_PATH = buildStarPath([190, 190], 16, 190, 140);
+/** A longer word would break beside the pass. */
+const LARGE_TITLE_PATTERN = /^(\S{1,9}( |$)){1,4}$/;
+
+interface FestivalHeroProps {
+  edition: FestivalEdition;
+  days: ResolvedConcert[];
+  summary: FestivalSummary;
+}
+
+/** It is shared as an image, so it names no companion. */
+export function FestivalHero({
+  edition,
+  days,
+  summary,
+}: FestivalHeroProps): ReactElement {
+  const {colors} = useTheme();
+  const formatters = useFormatters();
+  const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
+  const palette = getArtworkPalette(edition);
+  const title = formatEditionTitle(edition);
+  const dates = formatFestivalDates(
+    edition.firstDate,
+    edition.lastDate,
+    formatters,
+  );
+  return (
+    <View style={{backgroundColor: colors.background}}>
+      <PaletteSurface
+        palette={palette}
+        fill="dark"
+        style={[
+          styles.hero,
+          !isNarrow && styles.wideHero,
+          {paddingTop: insets.top + 66},
+        ]}>
+        <Svg aria-hidden width={380} height={380} style={styles.burst}>
+          <Path d={BURST_PATH} fill={palette.primary} opacity={0.14} />
+        </Svg>
+        <HangingPass edition={edition} footer={dates} />
+        <View style={[styles.text, !isNarrow && styles.wideText]}>
+          <AppText
+            role="heading"
+            variant={LARGE_TITLE_PATTERN.test(title) ? 'title' : 'subheading'}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="emphasis" numberOfLines={3}>
+            {uniq(days.map(day => formatEntityName(day.venue))).join(' · ')}
+          </AppText>
+        </View>
+      </PaletteSurface>
+      <Wristband
+        palette={palette}
+        text={`${dates} · ${formatFestivalSize(summary)}`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {gap: 16, paddingHorizontal: 20, paddingBottom: 44, overflow: 'hidden'},
+  wideHero: {flexDirection: 'row-reverse', alignItems: 'flex-end'},
+  burst: {position: 'absolute', top: 10, right: -90},
+  text: {gap: 6},
+  wideText: {flex: 1},
+});
