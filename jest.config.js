@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@exodus/bytes',
   'entities',
+  'exifreader',
   'immer',
   'react-redux',
   'sql-template-tag',

@@ -7,6 +7,7 @@ export interface FileStorage {
   /** Returns a location for a file or directory that the system may delete later. `''` names the app's whole cache. */
   getCacheUri(relativePath: string): string;
   fileExists(uri: string): Promise<boolean>;
+  getByteCount(uri: string): Promise<number>;
   /** Reads the whole file, or its first `maxByteCount` bytes. */
   readBytes(uri: string, maxByteCount?: number): Promise<Uint8Array>;
   readText(uri: string): Promise<string>;

@@ -8,4 +8,6 @@ export interface ImagePicker {
   takePhoto(): Promise<CameraResult>;
   /** Resolves with no files when the user cancels. */
   pickImages(maxCount: number): Promise<PickedFile[]>;
+  /** Like `pickImages`, but each file is an unchanged copy, with its EXIF data and position. */
+  pickOriginalImages(maxCount?: number): Promise<PickedFile[]>;
 }

@@ -27,6 +27,7 @@ export function createFakeFileStorage() {
     getCacheUri: relativePath =>
       compact(['file:///cache', relativePath]).join('/'),
     fileExists: async uri => files.has(uri),
+    getByteCount: async uri => readFile(uri).length,
     readBytes: async (uri, maxByteCount) =>
       new Uint8Array(readFile(uri).subarray(0, maxByteCount)),
     readText: async uri => readFile(uri).toString(),

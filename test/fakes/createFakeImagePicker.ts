@@ -4,6 +4,7 @@ export function createFakeImagePicker() {
     cameraResult: {status: 'cancelled'},
     pickedFiles: [],
     takePhoto: async () => picker.cameraResult,
+    pickOriginalImages: maxCount => picker.pickImages(maxCount),
     pickImages: async maxCount => picker.pickedFiles.slice(0, maxCount),
   };
   return picker;

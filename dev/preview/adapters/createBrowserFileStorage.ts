@@ -18,6 +18,7 @@ export function createBrowserFileStorage(): FileStorage {
       const cache = await openFileCache();
       return (await cache.match(uri)) !== undefined;
     },
+    getByteCount: async uri => (await readBlob(uri)).size,
     readBytes: async (uri, maxByteCount) => {
       const blob = await readBlob(uri);
       return new Uint8Array(await blob.slice(0, maxByteCount).arrayBuffer());

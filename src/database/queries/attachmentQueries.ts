@@ -8,7 +8,7 @@ import {
   toSqlList,
 } from '../selectRows';
 
-const OLDEST_FIRST_SQL = sql`createdAt, fileName, id`;
+const OLDEST_FIRST_SQL = sql`captureTime is null, captureTime, createdAt, fileName, id`;
 
 /** Returns tickets, then photos, then documents, each oldest first. */
 export function selectAttachments(

@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
@@ -10,6 +11,7 @@ import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {AddAttachmentSheet} from './components/AddAttachmentSheet';
 import {AttachmentGrid} from './components/AttachmentGrid';
 import {AdditionNotices, UploadNotice} from './components/AttachmentNotices';
+import {MIN_MOSAIC_PHOTO_COUNT, PhotoMosaic} from './components/PhotoMosaic';
 import {useAddAttachments} from './useAddAttachments';
 
 const MAX_TILE_COUNT = 6;
@@ -25,6 +27,9 @@ export function AttachmentsSection({
   const [addSheet, openAddSheet] = useSheet();
   if (attachments === undefined) return null;
 
+  const [photos, otherFiles] = partition(attachments, ({kind}) => kind === 'photo');
+  const hasMosaic = photos.length >= MIN_MOSAIC_PHOTO_COUNT;
+  const gridAttachments = hasMosaic ? otherFiles : attachments;
   return (
     <Section
       icon="image-multiple-outline"
@@ -35,14 +40,16 @@ export function AttachmentsSection({
         onPress: openAddSheet,
       }}>
       <AdditionNotices {...additionStatus} />
-      {attachments.length === 0 ? (
+      {attachments.length === 0 && (
         <Card onPress={openAddSheet}>
           <AppText color="textSubtle">{t('empty.prompt')}</AppText>
         </Card>
-      ) : (
+      )}
+{hasMosaic && <PhotoMosaic photos={photos} coverAttachmentId={concert.coverAttachmentId} />}
+{gridAttachments.length > 0 && (
         <AttachmentGrid
           concert={concert}
-          attachments={attachments}
+          attachments={gridAttachments}
           maxTileCount={MAX_TILE_COUNT}
         />
       )}

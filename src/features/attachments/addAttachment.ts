@@ -26,7 +26,7 @@ import {
 } from '../../sync/attachmentPaths';
 import {deleteOrphanedFiles} from './deleteAttachmentFiles';
 
-async function validateFile(
+export async function validateFile(
   fileStorage: FileStorage,
   file: PickedFile,
 ): Promise<FileFormat> {
@@ -83,6 +83,7 @@ export function addAttachment(
   concertId: string,
   file: PickedFile,
   kind: Attachment['kind'],
+  source?: Pick<Attachment, 'captureTime' | 'sourceBytes'>,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, {database, platform}) => {
     const format = await validateFile(platform.fileStorage, file);
@@ -100,6 +101,7 @@ export function addAttachment(
         return [
           planCreation('attachments', createRandomId(), {
             ...fileKey,
+            ...source,
             concertId,
             kind,
             fileName: buildFileName(file.fileName, format),

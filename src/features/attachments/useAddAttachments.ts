@@ -7,6 +7,8 @@ import type {PickedFile} from '../../platform/PickedFile';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useAppDispatch} from '../../store/hooks';
 import {addAttachment} from './addAttachment';
+import {addPhoto} from './addPhoto';
+import {readPhoto} from './readPhoto';
 
 export interface AdditionStatus {
   /** The file that is being stored, counted from 1. */
@@ -26,8 +28,13 @@ export function useAddAttachments(
   const {t} = useTranslation('attachments');
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const {haptics} = usePlatform();
+  const {fileStorage, haptics} = usePlatform();
   const [status, setStatus] = useState<AdditionStatus>({refusals: []});
+
+  async function addFile(file: PickedFile, kind: Attachment['kind']): Promise<void> {
+    if (kind !== 'photo') return dispatch(addAttachment(concertId, file, kind));
+    return dispatch(addPhoto(concertId, await readPhoto(fileStorage, file)));
+  }
 
   const addFiles: AddFiles = async (files, kind) => {
     if (files.length === 0) return;
@@ -37,7 +44,7 @@ export function useAddAttachments(
         progress: {number: index + 1, count: files.length},
         refusals: [],
       });
-      await dispatch(addAttachment(concertId, file, kind)).catch(
+      await addFile(file, kind).catch(
         (error: unknown) =>
           refusals.push({
             fileName: file.fileName,

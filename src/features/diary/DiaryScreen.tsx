@@ -65,14 +65,21 @@ export function DiaryScreen({
             label={t('search')}
             onPress={() => navigation.push('Search', {filter})}
           />
-
-          <IconButton
-            icon="tune-variant"
-            label={t('filters')}
-            aria-expanded={isFilterBarOpen || hasFilters}
-            color={hasFilters ? 'accentText' : 'text'}
-            onPress={() => setIsFilterBarOpen(!isFilterBarOpen)}
-          />
+          {view === 'photos' ? (
+            <IconButton
+              icon="image-plus-outline"
+              label={t('addPhotos')}
+              onPress={() => navigation.navigate('AddPhotos')}
+            />
+          ) : (
+            <IconButton
+              icon="tune-variant"
+              label={t('filters')}
+              aria-expanded={isFilterBarOpen || hasFilters}
+              color={hasFilters ? 'accentText' : 'text'}
+              onPress={() => setIsFilterBarOpen(!isFilterBarOpen)}
+            />
+          )}
         </View>
       }
       footer={

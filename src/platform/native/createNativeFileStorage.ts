@@ -40,6 +40,7 @@ export function createNativeFileStorage(): FileStorage {
     getCacheUri: relativePath =>
       convertPathToUri(`${CACHE_DIRECTORY}/${relativePath}`),
     fileExists: uri => exists(convertUriToPath(uri)),
+    getByteCount: async uri => (await stat(convertUriToPath(uri))).size,
     readBytes: async (uri, maxByteCount = Infinity) => {
       const path = convertUriToPath(uri);
       const {size} = await stat(path);

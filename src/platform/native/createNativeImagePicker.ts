@@ -15,6 +15,13 @@ const PHOTO_OPTIONS = {
   assetRepresentationMode: 'compatible',
 } as const;
 
+const ORIGINAL_OPTIONS = {
+  mediaType: 'photo',
+  quality: 1,
+  assetRepresentationMode: 'current',
+} as const;
+const NO_SELECTION_LIMIT = 0;
+
 function getPickedFiles({
   assets = [],
   errorCode,
@@ -48,6 +55,7 @@ async function takePhoto(): Promise<CameraResult> {
 export function createNativeImagePicker(): ImagePicker {
   return {
     takePhoto,
+    pickOriginalImages: async (maxCount = NO_SELECTION_LIMIT) => getPickedFiles(await launchImageLibrary({...ORIGINAL_OPTIONS, selectionLimit: maxCount})),
     pickImages: async maxCount =>
       getPickedFiles(
         await launchImageLibrary({...PHOTO_OPTIONS, selectionLimit: maxCount}),

@@ -18,7 +18,7 @@ const SOURCES = [
   {
     name: 'gallery',
     icon: 'image-multiple-outline',
-    picker: 'images',
+    picker: 'originals',
     kind: 'photo',
   },
   {name: 'camera', icon: 'camera-outline', picker: 'camera', kind: 'photo'},
@@ -64,6 +64,7 @@ export function AddAttachmentSheet({
 
   async function pickFiles(picker: Source['picker']): Promise<PickedFile[]> {
     if (picker === 'camera') return takePhoto();
+    if (picker === 'originals') return imagePicker.pickOriginalImages(MAX_ATTACHMENTS_PER_CONCERT);
     if (picker === 'pdf')
       return compact([await documentPicker.pickDocument('pdf')]);
     return imagePicker.pickImages(MAX_ATTACHMENTS_PER_CONCERT);
@@ -97,7 +98,7 @@ export function AddAttachmentSheet({
         title={t(`camera.${cameraStatus}.title`)}
         message={t(`camera.${cameraStatus}.message`)}
         confirmLabel={t('camera.useGallery')}
-        onConfirm={() => addFromSource({picker: 'images', kind: 'photo'})}>
+        onConfirm={() => addFromSource({picker: 'originals', kind: 'photo'})}>
         {cameraStatus === 'denied' && (
           <Button
             isCompact

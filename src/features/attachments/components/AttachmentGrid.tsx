@@ -21,7 +21,7 @@ export function AttachmentGrid({
     attachments.length > maxTileCount
       ? attachments.slice(0, maxTileCount - 1)
       : attachments;
-  const hiddenCount = attachments.length - visibleAttachments.length;
+  const hiddenAttachments = attachments.slice(visibleAttachments.length);
   return (
     <View style={styles.grid}>
       {visibleAttachments.map(attachment => (
@@ -32,11 +32,11 @@ export function AttachmentGrid({
           />
         </View>
       ))}
-      {hiddenCount > 0 && (
+      {hiddenAttachments[0] && (
         <View style={styles.cell}>
           <OverflowTile
-            concertId={concert.id}
-            hiddenCount={hiddenCount}
+            attachment={hiddenAttachments[0]}
+            hiddenCount={hiddenAttachments.length}
             totalCount={attachments.length}
           />
         </View>

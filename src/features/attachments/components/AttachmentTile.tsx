@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {isImage} from '@stublight/domain/attachments/fileFormats';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {AppText} from '../../../components/primitives/AppText';
@@ -18,11 +18,14 @@ const MAX_TILE_FONT_SCALE = 1.3;
 interface AttachmentTileProps {
   attachment: Attachment;
   isCover: boolean;
+  /** Replaces the rounded square. */
+  style?: StyleProp<ViewStyle>;
 }
 
 export function AttachmentTile({
   attachment,
   isCover,
+  style,
 }: AttachmentTileProps): ReactElement {
   const {t} = useTranslation('attachments');
   const styles = useStyles();
@@ -46,10 +49,10 @@ export function AttachmentTile({
       onPress={() =>
         navigation.navigate('AttachmentViewer', {concertId, attachmentId})
       }
-      style={styles.tile}>
+      style={[styles.tile, style ?? styles.square]}>
       <Icon name={KIND_ICONS[kind]} size={28} color="accentText" />
       {isImage(attachment) ? (
-        <AttachmentImage attachment={attachment} variant="thumbnail" />
+        <AttachmentImage attachment={attachment} />
       ) : (
         <AppText
           variant="caption"
@@ -72,13 +75,16 @@ export function AttachmentTile({
 }
 
 interface OverflowTileProps {
-  concertId: string;
+  /** The first hidden attachment, which shows behind the count. */
+  attachment: Attachment;
+  style?: StyleProp<ViewStyle>;
   hiddenCount: number;
   totalCount: number;
 }
 
 export function OverflowTile({
-  concertId,
+  attachment,
+  style,
   hiddenCount,
   totalCount,
 }: OverflowTileProps): ReactElement {
@@ -88,9 +94,11 @@ export function OverflowTile({
   return (
     <Touchable
       aria-label={t('seeAll', {count: totalCount})}
-      onPress={() => navigation.navigate('Attachments', {concertId})}
-      style={styles.tile}>
-      <AppText variant="subheading" color="accentText">
+      onPress={() => navigation.navigate('Attachments', {concertId: attachment.concertId})}
+      style={[styles.tile, style ?? styles.square]}>
+      {isImage(attachment) && <AttachmentImage attachment={attachment} />}
+      <View style={styles.dimmer} />
+      <AppText variant="subheading" color="artworkLight">
         {t('moreCount', {count: hiddenCount})}
       </AppText>
     </Touchable>
@@ -99,16 +107,14 @@ export function OverflowTile({
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
-    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
     overflow: 'hidden',
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  square: {aspectRatio: 1, borderRadius: RADII.card, borderWidth: 1, borderColor: colors.outline},
+  dimmer: {position: 'absolute', inset: 0, backgroundColor: colors.overlay},
   fileName: {alignSelf: 'stretch', paddingHorizontal: 8},
   badges: {
     position: 'absolute',

@@ -33,6 +33,10 @@ export function DiaryEmptyState({
         icon="image-multiple-outline"
         title={t('noPhotos.title')}
         message={t('noPhotos.message')}
+        action={{
+          label: t('noPhotos.action'),
+          onPress: () => navigation.navigate('AddPhotos'),
+        }}
       />
     );
   }

@@ -1,0 +1,6 @@
+import type {PhotoChoices} from '../planPhotoImport';
+
+export interface ChoiceProps {
+  choices: PhotoChoices;
+  onChoose: (changes: Partial<PhotoChoices>) => void;
+}
