@@ -1,77 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
-import sharp from 'sharp';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {createRandomId} from '@stublight/domain/records/recordIds';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
-import {planCreation} from '../../src/database/mutations/recordChanges';
+import {planAutomaticEdit, planCreation} from '../../src/database/mutations/recordChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
-import {selectHomeFeed} from '../../src/features/home/queries/selectHomeFeed';
-import {drawStageScene} from '../drawStageScene';
-import {renderPrintedImage} from '../renderPrintedImage';
+import {selectPendingUploads} from '../../src/database/queries/attachmentQueries';
+import {selectConcerts} from '../../src/database/queries/concertQueries';
+import {renderDemoFiles, type DemoFile} from './renderDemoFiles';
 
-const PHOTO_FILE_NAMES = ['opener.jpg', 'front-row.jpg', 'encore.jpg'];
-
-export interface DemoFile extends Pick<
-  Attachment,
-  'concertId' | 'kind' | 'fileName' | 'storageKey'
-> {
-  content: Buffer;
-}
-
-async function renderTicket({
-  id,
-  headliner,
-  venue,
-  localDate,
-}: ResolvedConcert): Promise<DemoFile> {
-  const layout = [
-    '1 DEMO TICKET',
-    `6 ${headliner.name}`,
-    `2 ${venue.name}`,
-    `1 ${localDate}~ADMIT ONE`,
-  ].join('\\');
-  return {
-    concertId: id,
-    kind: 'ticket',
-    fileName: 'ticket.jpg',
-    storageKey: createRandomId(),
-    content: await renderPrintedImage(layout),
-  };
-}
-
-async function renderPhoto(
-  concertId: string,
-  fileName: string,
-): Promise<DemoFile> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1200" viewBox="0 0 100 100">${drawStageScene(fileName)}</svg>`;
-  return {
-    concertId,
-    kind: 'photo',
-    fileName,
-    storageKey: createRandomId(),
-    content: await sharp(Buffer.from(svg)).jpeg().toBuffer(),
-  };
-}
-
-/** Writes the records of a ticket for the next concert and photos of the latest, and returns the files to upload. */
-export async function addDemoAttachments(
-  database: Database,
-  nowMs: number,
-): Promise<DemoFile[]> {
-  const {
-    featured,
-    recent: [latestConcert],
-  } = await selectHomeFeed(database, nowMs);
-  if (!featured || !latestConcert)
-    throw new Error('database lacks an upcoming or a past concert');
-
-  const files = await Promise.all([
-    renderTicket(featured),
-    ...PHOTO_FILE_NAMES.map(fileName =>
-      renderPhoto(latestConcert.id, fileName),
-    ),
-  ]);
-  await writeChanges(database, nowMs, () =>
+function writeAttachments(database: Database, files: DemoFile[]): Promise<void> {
+  return writeChanges(database, Date.now(), () =>
     files.map(({content, ...fields}) =>
       planCreation('attachments', createRandomId(), {
         ...fields,
@@ -81,5 +17,45 @@ export async function addDemoAttachments(
       }),
     ),
   );
-  return files;
+}
+
+function markAttachmentsUploaded(database: Database): Promise<void> {
+  return writeChanges(database, Date.now(), async () =>
+    (await selectPendingUploads(database)).map(({id}) =>
+      planAutomaticEdit('attachments', id, {uploadState: 'uploaded'}),
+    ),
+  );
+}
+
+async function uploadDemoFile(
+  apiUrl: string,
+  token: string,
+  {storageKey, content}: DemoFile,
+): Promise<void> {
+  const {ok, status} = await fetch(`${apiUrl}/files/${storageKey}`, {
+    method: 'PUT',
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'application/octet-stream',
+    },
+    body: new Uint8Array(content),
+  });
+  if (!ok)
+    throw new Error(
+      `Upload of storageKey ${storageKey} received status ${status}`,
+    );
+}
+
+/** Adds tickets and photos to the demo diary of a headless device, and uploads them. */
+export async function addDemoAttachments(
+  {database, syncRecords}: {database: Database; syncRecords: () => Promise<unknown>},
+  apiUrl: string,
+  token: string,
+): Promise<void> {
+  const files = await renderDemoFiles(await selectConcerts(database, {filter: {}}, Date.now()));
+  await writeAttachments(database, files);
+  await syncRecords();
+  for (const file of files) await uploadDemoFile(apiUrl, token, file);
+  await markAttachmentsUploaded(database);
+  await syncRecords();
 }

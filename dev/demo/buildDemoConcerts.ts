@@ -11,7 +11,8 @@ import {
   toUtcDate,
 } from '@stublight/domain/time/localDates';
 import {DEMO_HEADLINERS, DEMO_SUPPORT_ARTISTS} from './demoArtists';
-import {DEMO_FESTIVAL_VENUE, DEMO_VENUES} from './demoVenues';
+import {DEMO_FESTIVALS, type DemoFestival} from './demoFestivals';
+import {DEMO_VENUES} from './demoVenues';
 
 const CANDIDATE_DATE_COUNT = 160;
 const HISTORY_DAY_COUNT = 15 * 365;
@@ -30,7 +31,7 @@ function findTourName(headlinerName: string, year: number): string | null {
   return tours?.findLast(tour => tour.firstYear <= year)?.name ?? null;
 }
 
-/** Builds about 150 invented concerts over 15 years, dated relative to `today`. */
+/** Builds about 170 invented concerts over 15 years, dated relative to `today`. */
 export function buildDemoConcerts(today: string): ConcertInput[] {
   const getRandom = createRandomGenerator('demo diary');
 
@@ -85,16 +86,16 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
     };
   }
 
-  function buildFestivalDay(date: string, dayIndex: number): ConcertInput {
-    const artists = [
-      ...DEMO_HEADLINERS.slice(4, 12),
-      ...DEMO_SUPPORT_ARTISTS.slice(0, 8),
-    ].filter((_, index) => index % 2 === dayIndex);
+  function buildFestivalDay(festival: DemoFestival, year: number, dayIndex: number): ConcertInput {
+    const date = `${year}-${festival.monthDays[dayIndex]}`;
+    const artists = [...DEMO_HEADLINERS.slice(4), ...DEMO_SUPPORT_ARTISTS]
+      .filter((artist, index) => artist.firstYear <= year && (index + year) % 5 > 0)
+      .filter((_, index) => index % festival.monthDays.length === dayIndex);
     return {
       ...buildConcert(date),
       tourName: null,
-      festivalName: 'All Points East',
-      venue: DEMO_FESTIVAL_VENUE,
+      festivalName: festival.name,
+      venue: festival.venue,
       startTime: '14:00',
       endTime: '23:00',
       seat: null,
@@ -123,8 +124,10 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
     ),
     buildConcert(getAnniversary(8), 'IDLES'),
     buildConcert(getAnniversary(4), 'Bicep'),
-    ...[`${currentYear - 1}-08-21`, `${currentYear - 1}-08-22`].map(
-      buildFestivalDay,
+    ...DEMO_FESTIVALS.flatMap(festival =>
+      festival.ages.flatMap(age =>
+        festival.monthDays.map((_, dayIndex) => buildFestivalDay(festival, currentYear - age, dayIndex)),
+      ),
     ),
     ...pastDates.map(date => buildConcert(date)),
     {...buildConcert(`${currentYear - 2}-10-17`), status: 'missed'},

@@ -95,8 +95,14 @@ export const DEMO_VENUES = [
   ...buildVenues(PARIS, ['La Cigale']),
 ];
 
-export const DEMO_FESTIVAL_VENUE: VenueInput = {
-  ...LONDON,
-  name: 'Victoria Park',
+export const VICTORIA_PARK: VenueInput = {...LONDON, name: 'Victoria Park', locationPrecision: 'city'};
+export const BRAMHAM_PARK: VenueInput = {...LEEDS, name: 'Bramham Park', locationPrecision: 'city'};
+export const GLANUSK_PARK: VenueInput = {
+  ...UNITED_KINGDOM,
+  name: 'Glanusk Park',
+  city: 'Crickhowell',
+  region: 'Wales',
+  lat: 51.86,
+  lng: -3.138,
   locationPrecision: 'city',
 };

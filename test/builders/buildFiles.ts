@@ -10,6 +10,31 @@ export async function buildPhotoFile(name = 'crowd.jpg', exif = {}) {
   return {name, mimeType: 'image/jpeg', buffer};
 }
 
+/** `captureTime` is `YYYY-MM-DD HH:mm`. */
+export function buildCaptureExif(captureTime, coordinates) {
+  const toRationals = degrees => `${Math.round(Math.abs(degrees) * 1000)}/1000 0/1 0/1`;
+  return {
+    IFD2: {DateTimeOriginal: `${captureTime.replaceAll('-', ':')}:00`},
+    ...(coordinates && {
+      IFD3: {
+        GPSLatitudeRef: coordinates.lat < 0 ? 'S' : 'N',
+        GPSLatitude: toRationals(coordinates.lat),
+        GPSLongitudeRef: coordinates.lng < 0 ? 'W' : 'E',
+        GPSLongitude: toRationals(coordinates.lng),
+      },
+    }),
+  };
+}
+
+/** A plain 8 by 8 JPEG with the EXIF data of `buildCaptureExif`. */
+export async function buildCapturedPhoto(captureTime, coordinates) {
+  const buffer = await sharp({create: {width: 8, height: 8, channels: 3, background: 'indigo'}})
+    .withExif(buildCaptureExif(captureTime, coordinates))
+    .jpeg()
+    .toBuffer();
+  return {name: `IMG_${captureTime.replace(/\D/g, '')}.jpg`, mimeType: 'image/jpeg', buffer};
+}
+
 export function buildPdfFile(name = 'e-ticket.pdf') {
   const content = 'BT /F1 36 Tf 40 320 Td (ADMIT ONE) Tj ET 40 80 220 160 re f';
   const lines = [

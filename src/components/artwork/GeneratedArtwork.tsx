@@ -48,7 +48,7 @@ export const GeneratedArtwork = memo(function GeneratedArtwork(
   seed: ArtworkSeed,
 ): ReactElement {
   return (
-    <View aria-hidden testID="generated-artwork" style={styles.frame}>
+    <View aria-hidden style={styles.frame}>
       <Svg
         width="100%"
         height="100%"

@@ -21,7 +21,6 @@ export function ImageWithFallback({
       {uri ? (
         <Image
           key={uri}
-          testID="image"
           source={{uri}}
           // Android's fade would start after the children have gone.
           fadeDuration={0}
