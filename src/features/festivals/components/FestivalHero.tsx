@@ -1,6 +1,6 @@
 import {uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
 import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
@@ -19,14 +19,16 @@ import {
 import {formatEntityName} from '../../../components/entities/formatEntityName';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
+import {DisplayText} from '../../../components/primitives/DisplayText';
 import {useFormatters} from '../../../i18n/useFormatters';
+import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/ThemeContext';
 import {HangingPass} from './HangingPass';
 import {Wristband} from './Wristband';
 
 const BURST_PATH = buildStarPath([190, 190], 16, 190, 140);
-/** A longer word would break beside the pass. */
-const LARGE_TITLE_PATTERN = /^(\S{1,9}( |$)){1,4}$/;
+const PASS_COLUMN_WIDTH = 160;
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 interface FestivalHeroProps {
   edition: FestivalEdition;
@@ -44,6 +46,7 @@ export function FestivalHero({
   const formatters = useFormatters();
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrowLayout();
+  const {width} = useWindowDimensions();
   const palette = getArtworkPalette(edition);
   const title = formatEditionTitle(edition);
   const dates = formatFestivalDates(
@@ -66,11 +69,7 @@ export function FestivalHero({
         </Svg>
         <HangingPass edition={edition} footer={dates} />
         <View style={[styles.text, !isNarrow && styles.wideText]}>
-          <AppText
-            role="heading"
-            variant={LARGE_TITLE_PATTERN.test(title) ? 'title' : 'subheading'}>
-            {title}
-          </AppText>
+<DisplayText role="heading" maxFontSize={title.length > MAX_LARGE_TITLE_LENGTH ? 22 : 36} maxWidth={width - 2 * SCREEN_GUTTER - (isNarrow ? 0 : PASS_COLUMN_WIDTH)}>{title}</DisplayText>
           <AppText variant="caption" color="emphasis" numberOfLines={3}>
             {uniq(days.map(day => formatEntityName(day.venue))).join(' · ')}
           </AppText>
@@ -85,7 +84,7 @@ export function FestivalHero({
 }
 
 const styles = StyleSheet.create({
-  hero: {gap: 16, paddingHorizontal: 20, paddingBottom: 44, overflow: 'hidden'},
+  hero: {gap: 16, paddingHorizontal: SCREEN_GUTTER, paddingBottom: 44, overflow: 'hidden'},
   wideHero: {flexDirection: 'row-reverse', alignItems: 'flex-end'},
   burst: {position: 'absolute', top: 10, right: -90},
   text: {gap: 6},
