@@ -28,7 +28,7 @@ export interface TicketFile extends PickedFile {
 export interface ConcertDraft {
   values: Partial<ConcertInput>;
   /** Selects the notice above the form. */
-  source?: 'description' | 'scan' | 'failedExtraction';
+  source?: 'description' | 'scan' | 'failedExtraction' | 'photos';
   /** The fields that the form highlights. */
   uncertainFields?: (keyof ConcertInput)[];
   ticketImage?: PickedFile;
@@ -71,6 +71,7 @@ export type RootStackParamList = {
   Search:
     | {filter?: ConcertFilter; filterLabel?: string; segment?: 'artists'}
     | undefined;
+  AddPhotos: undefined;
   Diary: {filter?: ConcertFilter} | undefined;
   /** `concertId` is any day of the edition. */
   Festival: {concertId: string};

@@ -1,12 +1,18 @@
 import type {Database} from '@nozbe/watermelondb';
 import {createRandomId} from '@stublight/domain/records/recordIds';
-import {planAutomaticEdit, planCreation} from '../../src/database/mutations/recordChanges';
+import {
+  planAutomaticEdit,
+  planCreation,
+} from '../../src/database/mutations/recordChanges';
 import {writeChanges} from '../../src/database/mutations/writeChanges';
 import {selectPendingUploads} from '../../src/database/queries/attachmentQueries';
 import {selectConcerts} from '../../src/database/queries/concertQueries';
 import {renderDemoFiles, type DemoFile} from './renderDemoFiles';
 
-function writeAttachments(database: Database, files: DemoFile[]): Promise<void> {
+function writeAttachments(
+  database: Database,
+  files: DemoFile[],
+): Promise<void> {
   return writeChanges(database, Date.now(), () =>
     files.map(({content, ...fields}) =>
       planCreation('attachments', createRandomId(), {
@@ -48,11 +54,16 @@ async function uploadDemoFile(
 
 /** Adds tickets and photos to the demo diary of a headless device, and uploads them. */
 export async function addDemoAttachments(
-  {database, syncRecords}: {database: Database; syncRecords: () => Promise<unknown>},
+  {
+    database,
+    syncRecords,
+  }: {database: Database; syncRecords: () => Promise<unknown>},
   apiUrl: string,
   token: string,
 ): Promise<void> {
-  const files = await renderDemoFiles(await selectConcerts(database, {filter: {}}, Date.now()));
+  const files = await renderDemoFiles(
+    await selectConcerts(database, {filter: {}}, Date.now()),
+  );
   await writeAttachments(database, files);
   await syncRecords();
   for (const file of files) await uploadDemoFile(apiUrl, token, file);

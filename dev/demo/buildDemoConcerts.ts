@@ -86,10 +86,16 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
     };
   }
 
-  function buildFestivalDay(festival: DemoFestival, year: number, dayIndex: number): ConcertInput {
+  function buildFestivalDay(
+    festival: DemoFestival,
+    year: number,
+    dayIndex: number,
+  ): ConcertInput {
     const date = `${year}-${festival.monthDays[dayIndex]}`;
     const artists = [...DEMO_HEADLINERS.slice(4), ...DEMO_SUPPORT_ARTISTS]
-      .filter((artist, index) => artist.firstYear <= year && (index + year) % 5 > 0)
+      .filter(
+        (artist, index) => artist.firstYear <= year && (index + year) % 5 > 0,
+      )
       .filter((_, index) => index % festival.monthDays.length === dayIndex);
     return {
       ...buildConcert(date),
@@ -126,7 +132,9 @@ export function buildDemoConcerts(today: string): ConcertInput[] {
     buildConcert(getAnniversary(4), 'Bicep'),
     ...DEMO_FESTIVALS.flatMap(festival =>
       festival.ages.flatMap(age =>
-        festival.monthDays.map((_, dayIndex) => buildFestivalDay(festival, currentYear - age, dayIndex)),
+        festival.monthDays.map((_, dayIndex) =>
+          buildFestivalDay(festival, currentYear - age, dayIndex),
+        ),
       ),
     ),
     ...pastDates.map(date => buildConcert(date)),

@@ -11,7 +11,22 @@ export interface DemoFestival {
 }
 
 export const DEMO_FESTIVALS: DemoFestival[] = [
-  {name: 'All Points East', venue: VICTORIA_PARK, monthDays: ['08-21', '08-22'], ages: [1, 4]},
-  {name: 'Green Man', venue: GLANUSK_PARK, monthDays: ['08-15', '08-16', '08-17'], ages: [2, 3, 5, 9]},
-  {name: 'Leeds Festival', venue: BRAMHAM_PARK, monthDays: ['08-26', '08-27'], ages: [10]},
+  {
+    name: 'All Points East',
+    venue: VICTORIA_PARK,
+    monthDays: ['08-21', '08-22'],
+    ages: [1, 4],
+  },
+  {
+    name: 'Green Man',
+    venue: GLANUSK_PARK,
+    monthDays: ['08-15', '08-16', '08-17'],
+    ages: [2, 3, 5, 9],
+  },
+  {
+    name: 'Leeds Festival',
+    venue: BRAMHAM_PARK,
+    monthDays: ['08-26', '08-27'],
+    ages: [10],
+  },
 ];

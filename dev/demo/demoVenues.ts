@@ -95,8 +95,16 @@ export const DEMO_VENUES = [
   ...buildVenues(PARIS, ['La Cigale']),
 ];
 
-export const VICTORIA_PARK: VenueInput = {...LONDON, name: 'Victoria Park', locationPrecision: 'city'};
-export const BRAMHAM_PARK: VenueInput = {...LEEDS, name: 'Bramham Park', locationPrecision: 'city'};
+export const VICTORIA_PARK: VenueInput = {
+  ...LONDON,
+  name: 'Victoria Park',
+  locationPrecision: 'city',
+};
+export const BRAMHAM_PARK: VenueInput = {
+  ...LEEDS,
+  name: 'Bramham Park',
+  locationPrecision: 'city',
+};
 export const GLANUSK_PARK: VenueInput = {
   ...UNITED_KINGDOM,
   name: 'Glanusk Park',

@@ -12,7 +12,10 @@ const PHOTO_COUNTS = [8, 1, 2, 1, 3, 1, 4, 1, 1];
 const RECENT_CONCERT_COUNT = 9;
 const SCANNED_CONCERT_INDEXES = [5, 21, 60];
 
-export interface DemoFile extends Pick<Attachment, 'concertId' | 'kind' | 'fileName' | 'storageKey'> {
+export interface DemoFile extends Pick<
+  Attachment,
+  'concertId' | 'kind' | 'fileName' | 'storageKey'
+> {
   content: Buffer;
 }
 
@@ -21,8 +24,18 @@ const renderScene = memoize((sceneIndex: number) => {
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 });
 
-async function renderTicket({id, headliner, venue, localDate}: ResolvedConcert): Promise<DemoFile> {
-  const layout = ['1 DEMO TICKET', `6 ${headliner.name}`, `2 ${venue.name}`, `1 ${localDate}~ADMIT ONE`].join('\\');
+async function renderTicket({
+  id,
+  headliner,
+  venue,
+  localDate,
+}: ResolvedConcert): Promise<DemoFile> {
+  const layout = [
+    '1 DEMO TICKET',
+    `6 ${headliner.name}`,
+    `2 ${venue.name}`,
+    `1 ${localDate}~ADMIT ONE`,
+  ].join('\\');
   return {
     concertId: id,
     kind: 'ticket',
@@ -32,9 +45,12 @@ async function renderTicket({id, headliner, venue, localDate}: ResolvedConcert):
   };
 }
 
-function renderPhotos(concert: ResolvedConcert, concertIndex: number): Promise<DemoFile>[] {
+function renderPhotos(
+  concert: ResolvedConcert,
+  concertIndex: number,
+): Promise<DemoFile>[] {
   const photoCount = PHOTO_COUNTS[concertIndex % PHOTO_COUNTS.length] ?? 1;
-  return range(photoCount).map(async photoIndex => ({
+  return range(photoCount).map(async (photoIndex): Promise<DemoFile> => ({
     concertId: concert.id,
     kind: 'photo',
     fileName: `IMG_${1000 + 10 * concertIndex + photoIndex}.jpg`,
@@ -44,12 +60,19 @@ function renderPhotos(concert: ResolvedConcert, concertIndex: number): Promise<D
 }
 
 /** Renders a few tickets, and photos of the recent concerts, the favourites and the festivals. `concerts` is newest first. */
-export function renderDemoFiles(concerts: ResolvedConcert[]): Promise<DemoFile[]> {
-  const nextConcerts = concerts.filter(({status}) => status === 'upcoming').slice(-1);
+export function renderDemoFiles(
+  concerts: ResolvedConcert[],
+): Promise<DemoFile[]> {
+  const nextConcerts = concerts
+    .filter(({status}) => status === 'upcoming')
+    .slice(-1);
   const attendedConcerts = concerts.filter(({status}) => status === 'attended');
-  const scannedConcerts = attendedConcerts.filter((_, index) => SCANNED_CONCERT_INDEXES.includes(index));
+  const scannedConcerts = attendedConcerts.filter((_, index) =>
+    SCANNED_CONCERT_INDEXES.includes(index),
+  );
   const photographedConcerts = attendedConcerts.filter(
-    ({favourite, festivalName}, index) => index < RECENT_CONCERT_COUNT || favourite || festivalName !== null,
+    ({favourite, festivalName}, index) =>
+      index < RECENT_CONCERT_COUNT || favourite || festivalName !== null,
   );
   return Promise.all([
     ...[...nextConcerts, ...scannedConcerts].map(renderTicket),

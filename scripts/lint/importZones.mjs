@@ -19,6 +19,7 @@ const FEATURES = [
   'concertDetail',
   'concertDay',
   'diary',
+  'photoImport',
   'festivals',
   'companions',
   'tours',

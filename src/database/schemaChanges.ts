@@ -35,6 +35,8 @@ export const SCHEMA_CHANGES: SchemaChange[] = [
       ['concerts', 'notesVersions'],
       ['concerts', 'companionToggles'],
       ['concerts', 'doorsTime'],
+      ['attachments', 'captureTime'],
+      ['attachments', 'sourceBytes'],
       ['artists', 'nameKey'],
       ['venues', 'nameKey'],
       ['venues', 'canonicalCity'],

@@ -20,6 +20,7 @@ import festivals from './en/festivals.json';
 import home from './en/home.json';
 import map from './en/map.json';
 import music from './en/music.json';
+import photoImport from './en/photoImport.json';
 import places from './en/places.json';
 import player from './en/player.json';
 import playlists from './en/playlists.json';
@@ -62,6 +63,7 @@ export const englishResources = {
   home,
   map,
   music,
+  photoImport,
   places,
   player,
   playlists,

@@ -25,6 +25,7 @@ export function createLinkingOptions(
         AddConcert: {path: 'add', parse: {draft: noop}},
         Search: {path: 'search', parse: {filter: noop, segment: noop}},
         Diary: {path: 'diary', parse: {filter: noop}},
+        AddPhotos: 'photos',
         Festival: 'festival/:concertId',
         Companion: 'companion/:name',
         ConcertDetail: 'concert/:concertId',

@@ -29,6 +29,7 @@ import {AlbumScreen} from '../features/music/AlbumScreen';
 import {ArtistMatchScreen} from '../features/music/ArtistMatchScreen';
 import {MusicSettingsScreen} from '../features/music/MusicSettingsScreen';
 import {PlaylistScreen} from '../features/music/PlaylistScreen';
+import {AddPhotosScreen} from '../features/photoImport/AddPhotosScreen';
 import {PaywallScreen} from '../features/premium/PaywallScreen';
 import {SubscriptionScreen} from '../features/premium/SubscriptionScreen';
 import {RecentlyDeletedScreen} from '../features/recentlyDeleted/RecentlyDeletedScreen';
@@ -100,6 +101,11 @@ export function renderDiaryScreens(): ReactElement {
       />
       <RootStack.Screen name="Playlist" getComponent={() => PlaylistScreen} />
       <RootStack.Screen name="Search" getComponent={() => SearchScreen} />
+      <RootStack.Screen
+        name="AddPhotos"
+        getComponent={() => AddPhotosScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
       <RootStack.Screen name="Diary" getComponent={() => DiaryScreen} />
       <RootStack.Screen name="Festival" getComponent={() => FestivalScreen} />
       <RootStack.Screen name="Companion" getComponent={() => CompanionScreen} />

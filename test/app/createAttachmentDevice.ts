@@ -18,7 +18,7 @@ export async function createAttachmentDevice(apiUrl = '', token = '') {
     imageResizer: createFakeImageResizer(fileStorage),
   };
   const {dispatch, getState} = createStore(
-    {apiUrl, database, platform},
+    {apiUrl, database, platform, reportUnexpectedError: () => {}},
     {session: {token, account: null, isExpired: false, isOnboarding: false}},
   );
   const uploadFiles = () =>

@@ -12,7 +12,8 @@ export async function buildPhotoFile(name = 'crowd.jpg', exif = {}) {
 
 /** `captureTime` is `YYYY-MM-DD HH:mm`. */
 export function buildCaptureExif(captureTime, coordinates) {
-  const toRationals = degrees => `${Math.round(Math.abs(degrees) * 1000)}/1000 0/1 0/1`;
+  const toRationals = degrees =>
+    `${Math.round(Math.abs(degrees) * 1000)}/1000 0/1 0/1`;
   return {
     IFD2: {DateTimeOriginal: `${captureTime.replaceAll('-', ':')}:00`},
     ...(coordinates && {
@@ -28,11 +29,17 @@ export function buildCaptureExif(captureTime, coordinates) {
 
 /** A plain 8 by 8 JPEG with the EXIF data of `buildCaptureExif`. */
 export async function buildCapturedPhoto(captureTime, coordinates) {
-  const buffer = await sharp({create: {width: 8, height: 8, channels: 3, background: 'indigo'}})
+  const buffer = await sharp({
+    create: {width: 8, height: 8, channels: 3, background: 'indigo'},
+  })
     .withExif(buildCaptureExif(captureTime, coordinates))
     .jpeg()
     .toBuffer();
-  return {name: `IMG_${captureTime.replace(/\D/g, '')}.jpg`, mimeType: 'image/jpeg', buffer};
+  return {
+    name: `IMG_${captureTime.replace(/\D/g, '')}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer,
+  };
 }
 
 export function buildPdfFile(name = 'e-ticket.pdf') {

@@ -11,11 +11,21 @@ const IN_LEEDS = {lat: 53.814, lng: -1.571};
 
 async function reviewPhoto({page, openApp}, captureTime) {
   await openApp('/photos');
-  await chooseFiles(page, 'Choose photos', await buildCapturedPhoto(captureTime, IN_LEEDS));
+  await chooseFiles(
+    page,
+    'Choose photos',
+    await buildCapturedPhoto(captureTime, IN_LEEDS),
+  );
 }
 
-test('one drag of the scrubber reaches a distant year', async ({page, user, openApp}) => {
-  const dates = range(2004, 2025).flatMap(year => range(10, 25).map(day => `${year}-05-${day}`));
+test('one drag of the scrubber reaches a distant year', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  const dates = range(2004, 2025).flatMap(year =>
+    range(10, 25).map(day => `${year}-05-${day}`),
+  );
   await user.addConcerts(...dates.map(date => ({date})));
   await openApp('/diary');
   const scrubber = page.getByRole('slider', {name: 'Year'});
@@ -28,7 +38,12 @@ test('one drag of the scrubber reaches a distant year', async ({page, user, open
 });
 
 test('renaming a festival renames every day', async ({page, user, openApp}) => {
-  await user.addConcerts(...['2024-08-16', '2024-08-17'].map(date => ({date, festivalName: 'Grean Man'})));
+  await user.addConcerts(
+    ...['2024-08-16', '2024-08-17'].map(date => ({
+      date,
+      festivalName: 'Grean Man',
+    })),
+  );
   await openApp('/diary');
   await pressButton(page, /^Grean Man/);
 
@@ -45,8 +60,16 @@ for (const [linkName, expectedText] of [
   ['Blue Weekend Tour', 'Tour · 1 night'],
   [/Bros/, 'Heard once'],
 ]) {
-  test(`a concert leads to the page of ${linkName}`, async ({page, user, openApp}) => {
-    const concertId = await addConcertWithSetlists(user, {companions: ['Priya'], tourName: 'Blue Weekend Tour'}, 'Bros');
+  test(`a concert leads to the page of ${linkName}`, async ({
+    page,
+    user,
+    openApp,
+  }) => {
+    const concertId = await addConcertWithSetlists(
+      user,
+      {companions: ['Priya'], tourName: 'Blue Weekend Tour'},
+      'Bros',
+    );
     await openApp(`/concert/${concertId}`);
 
     await pressButton(page, linkName);
@@ -55,7 +78,11 @@ for (const [linkName, expectedText] of [
   });
 }
 
-test('a photo from the small hours is stored with its concert, without EXIF data', async ({page, user, openApp}) => {
+test('a photo from the small hours is stored with its concert, without EXIF data', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await user.addConcerts({date: '2024-11-23'});
   await reviewPhoto({page, openApp}, '2024-11-24 00:40');
 
@@ -67,7 +94,10 @@ test('a photo from the small hours is stored with its concert, without EXIF data
   expect(exif).toBeUndefined();
 });
 
-test('adding the concert of an unmatched night matches its photos', async ({page, openApp}) => {
+test('adding the concert of an unmatched night matches its photos', async ({
+  page,
+  openApp,
+}) => {
   await reviewPhoto({page, openApp}, '2024-10-17 21:00');
 
   await pressButton(page, 'Add this show');
@@ -78,7 +108,11 @@ test('adding the concert of an unmatched night matches its photos', async ({page
   await expect(getButton(page, 'Add 1 photo to 1 show')).toBeVisible();
 });
 
-test("an accepted photo position becomes the venue's pin", async ({page, user, openApp}) => {
+test("an accepted photo position becomes the venue's pin", async ({
+  page,
+  user,
+  openApp,
+}) => {
   const [concertId] = await user.addConcerts({date: '2024-11-23'});
   await reviewPhoto({page, openApp}, '2024-11-23 21:00');
 

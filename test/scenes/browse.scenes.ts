@@ -1,18 +1,32 @@
 import {range} from 'es-toolkit';
 import {addDemoAttachments} from '../../dev/demo/addDemoAttachments';
 import {selectFestivalEditions} from '../../src/database/queries/festivalQueries';
-import {buildCaptureExif, buildCapturedPhoto, buildPhotoFile} from '../builders/buildFiles';
+import {
+  buildCaptureExif,
+  buildCapturedPhoto,
+  buildPhotoFile,
+} from '../builders/buildFiles';
 import {getButton, getVisibleText, pressButton} from '../e2e/support/actions';
 import {getEntityPath} from '../e2e/support/entityActions';
 import {chooseFiles, uploadAttachments} from '../e2e/support/mediaActions';
 import {defineLoadingScene} from './defineLoadingScene';
 
-const LONG_NAME = 'The World Is a Beautiful Place & I Am No Longer Afraid to Die';
+const LONG_NAME =
+  'The World Is a Beautiful Place & I Am No Longer Afraid to Die';
 const LONG_CONCERTS = [
-  {artists: [LONG_NAME], date: '2024-11-23', rating: 4, companions: [LONG_NAME]},
+  {
+    artists: [LONG_NAME],
+    date: '2024-11-23',
+    rating: 4,
+    companions: [LONG_NAME],
+  },
   {artists: [LONG_NAME], date: '2024-10-02'},
   {artists: ['東京事変'], date: '2024-09', status: 'missed'},
-  {festivalName: `${LONG_NAME} Fest`, artists: range(40).map(index => `Artist ${index + 1}`), date: '2024-08-16'},
+  {
+    festivalName: `${LONG_NAME} Fest`,
+    artists: range(40).map(index => `Artist ${index + 1}`),
+    date: '2024-08-16',
+  },
   {artists: ['Godspeed You! Black Emperor'], date: '2024'},
 ];
 
@@ -24,12 +38,17 @@ async function addIllustratedDiary({stack, user}) {
 async function openDiaryView({page, openApp}, viewName) {
   await openApp('/diary');
   await page.getByRole('tab', {name: viewName}).click();
-  await getButton(page, /, (\d+ \w+ )?\d{4}/).first().waitFor();
+  await getButton(page, /, (\d+ \w+ )?\d{4}/)
+    .first()
+    .waitFor();
 }
 
 /** Thumbnails download after their tiles have mounted. */
 function waitForImages(page, imageCount) {
-  return page.locator('img').nth(imageCount - 1).waitFor({state: 'attached'});
+  return page
+    .locator('img')
+    .nth(imageCount - 1)
+    .waitFor({state: 'attached'});
 }
 
 function defineTextScene(name, path, text, concerts = []) {
@@ -50,12 +69,18 @@ async function openDemoArtist({user, openApp}) {
 
 function buildNightPhotos(date, photoCount, coordinates) {
   return range(photoCount).map(index =>
-    buildPhotoFile(`${index} ${date}.jpg`, buildCaptureExif(`${date} 21:${10 + 7 * index}`, coordinates)),
+    buildPhotoFile(
+      `${index} ${date}.jpg`,
+      buildCaptureExif(`${date} 21:${10 + 7 * index}`, coordinates),
+    ),
   );
 }
 
 async function openPhotoReview({page, user, openApp}, photos) {
-  await user.addConcerts({artists: ['Self Esteem'], date: '2026-03-14'}, {artists: ['Mogwai'], date: '2026-02-21'});
+  await user.addConcerts(
+    {artists: ['Self Esteem'], date: '2026-03-14'},
+    {artists: ['Mogwai'], date: '2026-02-21'},
+  );
   await openApp('/photos');
   const files = photos ?? [
     ...buildNightPhotos('2026-10-17', 6),
@@ -82,7 +107,7 @@ export const scenes = [
     async open(fixtures) {
       await addIllustratedDiary(fixtures);
       await openDiaryView(fixtures, viewName);
-      await waitForImages(fixtures.page, viewName === 'Stubs' ? 1 : 9);
+      await waitForImages(fixtures.page, viewName === 'Stubs' ? 1 : 13);
     },
   })),
   ...['List', 'Stubs'].map(viewName => ({
@@ -126,8 +151,12 @@ export const scenes = [
     async open(fixtures) {
       await addIllustratedDiary(fixtures);
       await openDiaryView(fixtures, 'Photos');
-      await getButton(fixtures.page, /\d{4}$/).first().click();
-      await getButton(fixtures.page, 'See all 8').locator('img').waitFor({state: 'attached'});
+      await getButton(fixtures.page, /\d{4}$/)
+        .first()
+        .click();
+      await getButton(fixtures.page, 'See all 8')
+        .locator('img')
+        .waitFor({state: 'attached'});
     },
   },
   {
@@ -135,12 +164,22 @@ export const scenes = [
     async open(fixtures) {
       const {page, context, user, openApp} = fixtures;
       const [concertId] = await user.addConcerts({});
-      await uploadAttachments(fixtures, concertId, {photo: [await buildPhotoFile('cover.jpg'), await buildPhotoFile('encore.jpg')]});
+      await uploadAttachments(fixtures, concertId, {
+        photo: [
+          await buildPhotoFile('cover.jpg'),
+          await buildPhotoFile('encore.jpg'),
+        ],
+      });
       await openApp(`/concert/${concertId}`);
-      await getButton(page, /encore/).locator('img').waitFor({state: 'attached'});
+      await getButton(page, /encore/)
+        .locator('img')
+        .waitFor({state: 'attached'});
       await context.setOffline(true);
       await pressButton(page, /encore/);
-      await page.getByText(/^This is a small copy/).last().waitFor();
+      await page
+        .getByText(/^This is a small copy/)
+        .last()
+        .waitFor();
     },
   },
   {
@@ -148,7 +187,11 @@ export const scenes = [
     isMain: true,
     async open(fixtures) {
       await addIllustratedDiary(fixtures);
-      const [edition] = await selectFestivalEditions(fixtures.user.database, {festivalName: 'Green Man'}, Date.now());
+      const [edition] = await selectFestivalEditions(
+        fixtures.user.database,
+        {festivalName: 'Green Man'},
+        Date.now(),
+      );
       await fixtures.openApp(`/festival/${edition.concertIds[0]}`);
       await waitForImages(fixtures.page, 3);
     },
@@ -169,7 +212,11 @@ export const scenes = [
       await pressButton(page, 'Share your pass');
     },
   },
-  defineTextScene('festival-missing', '/festival/unknown', "This festival isn't here"),
+  defineTextScene(
+    'festival-missing',
+    '/festival/unknown',
+    "This festival isn't here",
+  ),
   {
     name: 'companion',
     isMain: true,
@@ -179,14 +226,25 @@ export const scenes = [
       await page.getByText('Top artists together').waitFor();
     },
   },
-  defineTextScene('companion-one-concert', `/companion/${encodeURIComponent(LONG_NAME)}`, 'show together', LONG_CONCERTS),
-  defineTextScene('companion-missing', '/companion/Nobody', 'No shows together'),
+  defineTextScene(
+    'companion-one-concert',
+    `/companion/${encodeURIComponent(LONG_NAME)}`,
+    'show together',
+    LONG_CONCERTS,
+  ),
+  defineTextScene(
+    'companion-missing',
+    '/companion/Nobody',
+    'No shows together',
+  ),
   {
     name: 'tour',
     async open(fixtures) {
       const {page} = fixtures;
       await openDemoArtist(fixtures);
-      await getButton(page, /Romance Tour/).first().click();
+      await getButton(page, /Romance Tour/)
+        .first()
+        .click();
       await pressButton(page, 'Romance Tour');
       await page.getByText('Your dates').waitFor();
     },
@@ -196,7 +254,9 @@ export const scenes = [
     isMain: true,
     async open(fixtures) {
       await openDemoArtist(fixtures);
-      await getButton(fixtures.page, /, heard \d+ times$/).first().click();
+      await getButton(fixtures.page, /, heard \d+ times$/)
+        .first()
+        .click();
       await fixtures.page.getByText('Where you heard it').waitFor();
     },
   },
@@ -209,7 +269,11 @@ export const scenes = [
     },
   },
   defineTextScene('add-photos', '/photos', 'Each photo finds its show'),
-  {name: 'add-photos-review', isMain: true, open: fixtures => openPhotoReview(fixtures)},
+  {
+    name: 'add-photos-review',
+    isMain: true,
+    open: fixtures => openPhotoReview(fixtures),
+  },
   {
     name: 'add-photos-choice',
     async open(fixtures) {
@@ -231,7 +295,14 @@ export const scenes = [
   {
     name: 'add-photos-over-limit',
     async open(fixtures) {
-      await openPhotoReview(fixtures, range(53).map(minute => buildCapturedPhoto(`2026-03-14 21:${String(minute).padStart(2, '0')}`)));
+      await openPhotoReview(
+        fixtures,
+        range(53).map(minute =>
+          buildCapturedPhoto(
+            `2026-03-14 21:${String(minute).padStart(2, '0')}`,
+          ),
+        ),
+      );
       await pressButton(fixtures.page, 'Add 50 photos to 1 show');
       await fixtures.page.getByText('50 photos added').waitFor();
     },

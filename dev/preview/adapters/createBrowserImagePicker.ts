@@ -10,7 +10,8 @@ export function createBrowserImagePicker(): ImagePicker {
       const [file] = await pickBrowserFiles({accept: 'image/*'});
       return file ? {status: 'captured', file} : {status: 'cancelled'};
     },
-    pickOriginalImages: () => pickBrowserFiles({accept: 'image/*', multiple: true}),
+    pickOriginalImages: () =>
+      pickBrowserFiles({accept: 'image/*', multiple: true}),
     pickImages: maxCount =>
       pickBrowserFiles({accept: 'image/*', multiple: maxCount > 1}),
   };

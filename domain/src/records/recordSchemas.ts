@@ -169,6 +169,14 @@ const attachmentSchema = syncMetadataSchema.extend({
   mime: nameSchema,
   bytes: z.int().min(0).max(MAX_ATTACHMENT_BYTES),
   uploadState: z.enum(['pending', 'uploaded', 'failed']),
+  /** `YYYY-MM-DDTHH:mm:ss` on the camera's wall clock. */
+  captureTime: z.iso
+    .datetime({local: true})
+    .length(19)
+    .nullable()
+    .default(null),
+  /** The size of a photo before it was encoded again. */
+  sourceBytes: countSchema.nullable().default(null),
 });
 
 const playlistTrackSchema = syncMetadataSchema.extend({

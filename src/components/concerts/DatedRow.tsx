@@ -1,13 +1,12 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {ArtworkPalette} from '@stublight/domain/artwork/palettes';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {useFormatters} from '../../i18n/useFormatters';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {FONTS} from '../../theme/typography';
-import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {AppText} from '../primitives/AppText';
 import {Icon} from '../primitives/Icon';
 import {RadioIcon} from '../primitives/RadioIcon';
@@ -15,6 +14,8 @@ import {Touchable} from '../primitives/Touchable';
 import {useAppNavigation} from '../useAppNavigation';
 import {DateBlock} from './DateBlock';
 import {RatingStars} from './RatingStars';
+
+const MAX_ONE_LINE_FONT_SCALE = 1.25;
 
 export interface RowSelectionProps {
   /** Undefined while the list has no selection. */
@@ -54,7 +55,9 @@ export function DatedRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {formatConcertDate} = useFormatters();
-  const lineCount = useIsNarrowLayout() ? 2 : 1;
+  const hasLargeText =
+    useWindowDimensions().fontScale > MAX_ONE_LINE_FONT_SCALE;
+  const lineCount = hasLargeText ? 2 : 1;
   const {id: concertId, status, rating, favourite} = concert;
   const statusText =
     warning ?? (status !== 'attended' && t(`status.${status}`));
@@ -99,7 +102,7 @@ export function DatedRow({
             variant="caption"
             color="textSubtle"
             numberOfLines={lineCount}
-            style={styles.caption}>
+            style={hasLargeText ? styles.fullLine : styles.caption}>
             {caption}
           </AppText>
           {favourite && <Icon name="heart" size={12} color="warning" />}
@@ -138,6 +141,12 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.outline,
   },
   suffix: {fontFamily: FONTS.regular},
-  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  fullLine: {width: '100%'},
   caption: {flex: 1},
 }));

@@ -22,13 +22,16 @@ export const DiaryRow = memo(function DiaryRow({
   concert,
   ...rowProps
 }: DiaryRowProps): ReactElement {
+  const {venue} = concert;
   return (
     <DatedRow
       concert={concert}
       palette={getArtworkPalette(getArtworkSeed(concert))}
       title={getConcertTitle(concert)}
       titleSuffix={formatOtherArtists(concert)}
-      caption={formatEntityName(concert.venue)}
+      caption={
+        venue.name.includes(venue.city) ? venue.name : formatEntityName(venue)
+      }
       {...rowProps}
     />
   );

@@ -29,7 +29,7 @@ create table "setlist_items" ("id" primary key, "_changed", "_status", "createdA
 create index if not exists "setlist_items_concertId" on "setlist_items" ("concertId");
 create index if not exists "setlist_items_artistId" on "setlist_items" ("artistId");
 create index if not exists "setlist_items__status" on "setlist_items" ("_status");
-create table "attachments" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "concertId", "kind", "fileName", "storageKey", "mime", "bytes", "uploadState", "pulledFutureTimestamp");
+create table "attachments" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "concertId", "kind", "fileName", "storageKey", "mime", "bytes", "uploadState", "captureTime", "sourceBytes", "pulledFutureTimestamp");
 create index if not exists "attachments_concertId" on "attachments" ("concertId");
 create index if not exists "attachments__status" on "attachments" ("_status");
 create table "playlist_tracks" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "concertId", "position", "catalogId", "title", "artistName", "durationMs", "artworkUrl", "previewUrl", "songUrl", "pulledFutureTimestamp");

@@ -27,7 +27,10 @@ export function AttachmentsSection({
   const [addSheet, openAddSheet] = useSheet();
   if (attachments === undefined) return null;
 
-  const [photos, otherFiles] = partition(attachments, ({kind}) => kind === 'photo');
+  const [photos, otherFiles] = partition(
+    attachments,
+    ({kind}) => kind === 'photo',
+  );
   const hasMosaic = photos.length >= MIN_MOSAIC_PHOTO_COUNT;
   const gridAttachments = hasMosaic ? otherFiles : attachments;
   return (
@@ -45,8 +48,13 @@ export function AttachmentsSection({
           <AppText color="textSubtle">{t('empty.prompt')}</AppText>
         </Card>
       )}
-{hasMosaic && <PhotoMosaic photos={photos} coverAttachmentId={concert.coverAttachmentId} />}
-{gridAttachments.length > 0 && (
+      {hasMosaic && (
+        <PhotoMosaic
+          photos={photos}
+          coverAttachmentId={concert.coverAttachmentId}
+        />
+      )}
+      {gridAttachments.length > 0 && (
         <AttachmentGrid
           concert={concert}
           attachments={gridAttachments}

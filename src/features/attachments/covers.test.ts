@@ -13,11 +13,16 @@ beforeEach(async () => {
 });
 
 async function addImage(name, kind) {
-  await device.addFile(concertId, {...(await buildCapturedPhoto('2024-11-23 21:00')), name}, kind);
+  await device.addFile(
+    concertId,
+    {...(await buildCapturedPhoto('2024-11-23 21:00')), name},
+    kind,
+  );
 }
 
 async function selectCoverName() {
-  return (await selectConcert(device.database, concertId, Date.now())).cover?.fileName;
+  return (await selectConcert(device.database, concertId, Date.now())).cover
+    ?.fileName;
 }
 
 test('the first photo is the cover', async () => {
@@ -32,7 +37,12 @@ test('a chosen photo replaces it', async () => {
   await addImage('second.jpg');
   const [, second] = await device.listAttachments(concertId);
 
-  await editConcertFields(device.database, concertId, {coverAttachmentId: second.id}, Date.now());
+  await editConcertFields(
+    device.database,
+    concertId,
+    {coverAttachmentId: second.id},
+    Date.now(),
+  );
 
   expect(await selectCoverName()).toBe('second.jpg');
 });

@@ -24,20 +24,35 @@ export type PickedPhoto = PickedFile & PhotoMetadata;
 async function parseMetadata(bytes: Uint8Array): Promise<PhotoMetadata> {
   // The reader rejects a file without metadata, which is then an undated photo.
   const tags = await exifReader.load(bytes).catch(() => undefined);
-  const captureTime = tags?.exif?.DateTimeOriginal?.description.replace(/^(\d+):(\d+):(\d+) /, '$1-$2-$3T');
+  const captureTime = tags?.exif?.DateTimeOriginal?.description.replace(
+    /^(\d+):(\d+):(\d+) /,
+    '$1-$2-$3T',
+  );
   // Android redacts a position by writing zeros.
-  const position = tags?.gps?.Latitude && {lat: tags.gps.Latitude, lng: tags.gps.Longitude};
+  const position = tags?.gps?.Latitude && {
+    lat: tags.gps.Latitude,
+    lng: tags.gps.Longitude,
+  };
   return {
-    captureTime: recordSchemas.attachments.shape.captureTime.safeParse(captureTime).data ?? null,
+    captureTime:
+      recordSchemas.attachments.shape.captureTime.safeParse(captureTime).data ??
+      null,
     coordinates: coordinatesSchema.safeParse(position).data ?? null,
   };
 }
 
 /** Adds the capture time and the position from an original's EXIF data. */
-export async function readPhoto(fileStorage: FileStorage, file: PickedFile): Promise<PickedPhoto> {
+export async function readPhoto(
+  fileStorage: FileStorage,
+  file: PickedFile,
+): Promise<PickedPhoto> {
   const header = await fileStorage.readBytes(file.uri, EXIF_BYTE_COUNT);
   const metadata = await parseMetadata(header);
-  if (metadata.captureTime !== null || detectFileFormat(header)?.mime === 'image/jpeg') return {...file, ...metadata};
+  if (
+    metadata.captureTime !== null ||
+    detectFileFormat(header)?.mime === 'image/jpeg'
+  )
+    return {...file, ...metadata};
   // The other formats can store EXIF data after the pixels.
   const bytes = await fileStorage.readBytes(file.uri, MAX_ATTACHMENT_BYTES);
   return {...file, ...(await parseMetadata(bytes))};

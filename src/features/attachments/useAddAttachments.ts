@@ -31,7 +31,10 @@ export function useAddAttachments(
   const {fileStorage, haptics} = usePlatform();
   const [status, setStatus] = useState<AdditionStatus>({refusals: []});
 
-  async function addFile(file: PickedFile, kind: Attachment['kind']): Promise<void> {
+  async function addFile(
+    file: PickedFile,
+    kind: Attachment['kind'],
+  ): Promise<void> {
     if (kind !== 'photo') return dispatch(addAttachment(concertId, file, kind));
     return dispatch(addPhoto(concertId, await readPhoto(fileStorage, file)));
   }
@@ -44,12 +47,11 @@ export function useAddAttachments(
         progress: {number: index + 1, count: files.length},
         refusals: [],
       });
-      await addFile(file, kind).catch(
-        (error: unknown) =>
-          refusals.push({
-            fileName: file.fileName,
-            reason: getErrorMessage(error, 'attachments'),
-          }),
+      await addFile(file, kind).catch((error: unknown) =>
+        refusals.push({
+          fileName: file.fileName,
+          reason: getErrorMessage(error, 'attachments'),
+        }),
       );
     }
     setStatus({refusals});

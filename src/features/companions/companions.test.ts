@@ -13,7 +13,12 @@ beforeEach(async () => {
 const selectPriya = () => selectCompanionDetails(database, 'Priya', Date.now());
 
 test('counts the attended concerts under any case of the whole name', async () => {
-  await addConcerts(database, {companions: ['priya']}, {companions: ['Priya'], status: 'missed'}, {companions: ['Priyanka']});
+  await addConcerts(
+    database,
+    {companions: ['priya']},
+    {companions: ['Priya'], status: 'missed'},
+    {companions: ['Priyanka']},
+  );
 
   expect(await selectPriya()).toMatchObject({attendedCount: 1});
 });
@@ -34,7 +39,9 @@ test('ranks the artists seen together, with the last date', async () => {
 });
 
 test('renaming to the name of another companion lists that name once', async () => {
-  const [concertId] = await addConcerts(database, {companions: ['Pri', 'Tom', 'Priya']});
+  const [concertId] = await addConcerts(database, {
+    companions: ['Pri', 'Tom', 'Priya'],
+  });
 
   await renameCompanion(database, 'Pri', 'Priya', Date.now());
 

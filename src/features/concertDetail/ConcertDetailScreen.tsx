@@ -1,5 +1,8 @@
 import type {ReactElement} from 'react';
-import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  getConcertTitle,
+  type ResolvedConcert,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {CompanionsSection} from '../../components/concerts/CompanionsSection';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {HeroScreen} from '../../components/layout/HeroScreen';
@@ -20,6 +23,10 @@ import {ConcertToolbarActions} from './components/ConcertToolbarActions';
 import {LineupSection} from './components/LineupSection';
 import {NotesSection} from './components/NotesSection';
 
+function leadsWithPhotos({status, cover}: ResolvedConcert): boolean {
+  return status === 'attended' && cover !== null;
+}
+
 export function ConcertDetailScreen({
   route,
 }: ScreenProps<'ConcertDetail'>): ReactElement {
@@ -38,13 +45,19 @@ export function ConcertDetailScreen({
             />
           }
           footer={<ConcertActionBar concert={concert} />}>
-          <ConcertTicket concert={concert} />
+          {!leadsWithPhotos(concert) && <ConcertTicket concert={concert} />}
+          {concert.status === 'attended' && (
+            <AttachmentsSection concert={concert} />
+          )}
+          {leadsWithPhotos(concert) && <ConcertTicket concert={concert} />}
           <SharedNotice concert={concert} />
           {concert.festivalName !== null && <LineupSection concert={concert} />}
           <WeatherSection concert={concert} />
           <RemindersSection concert={concert} />
           <SetlistSection concert={concert} />
-          <AttachmentsSection concert={concert} />
+          {concert.status !== 'attended' && (
+            <AttachmentsSection concert={concert} />
+          )}
           <NotesSection concert={concert} />
           {concert.festivalName === null && <LineupSection concert={concert} />}
           <CompanionsSection companions={concert.companions} />

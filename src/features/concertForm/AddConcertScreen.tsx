@@ -48,7 +48,8 @@ export function AddConcertScreen({
         error => showToast({message: getErrorMessage(error, 'attachments')}),
       );
     }
-    navigation.replace('ConcertDetail', {concertId});
+    if (source === 'photos') navigation.popTo('AddPhotos');
+    else navigation.replace('ConcertDetail', {concertId});
     return concertId;
   }
 

@@ -3,7 +3,10 @@ import {createTestServices, renderScreen} from '../../../test/app/renderScreen';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {DiaryScreen} from './DiaryScreen';
 
-const FESTIVAL_DAYS = ['2024-08-16', '2024-08-17'].map(date => ({date, festivalName: 'Green Man'}));
+const FESTIVAL_DAYS = ['2024-08-16', '2024-08-17'].map(date => ({
+  date,
+  festivalName: 'Green Man',
+}));
 
 async function renderDiary(...concertOverrides) {
   const services = await createTestServices();
@@ -14,7 +17,9 @@ async function renderDiary(...concertOverrides) {
 test('a long press on a festival selects all its days', async () => {
   await renderDiary(...FESTIVAL_DAYS);
 
-  await userEvent.longPress(await screen.findByRole('button', {name: /^Green Man/}));
+  await userEvent.longPress(
+    await screen.findByRole('button', {name: /^Green Man/}),
+  );
 
   expect(await screen.findByText(/^2 .*selected/)).toBeOnTheScreen();
 });

@@ -42,22 +42,14 @@ export function FestivalScreen({route}: ScreenProps<'Festival'>): ReactElement {
       title={formatEditionTitle(edition)}
       renderHero={() => hero}
       toolbarActions={
-        <>
-          <IconButton
-            variant="overlay"
-            icon="pencil-outline"
-            label={t('rename.title')}
-            onPress={openRenameSheet}
-          />
-          <IconButton
-            variant="overlay"
-            icon="export-variant"
-            label={t('share')}
-            onPress={openShareSheet}
-          />
-        </>
+        <IconButton
+          variant="overlay"
+          icon="export-variant"
+          label={t('share')}
+          onPress={openShareSheet}
+        />
       }>
-      <FestivalDaysSection days={days} />
+      <FestivalDaysSection days={days} onRename={openRenameSheet} />
       <OtherEditionsSection editions={otherEditions} />
       <FestivalArtistsSection artists={summary.seenArtists} />
       <CompanionsSection companions={summary.companions} />

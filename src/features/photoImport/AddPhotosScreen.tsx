@@ -7,9 +7,11 @@ import {DEFAULT_CHOICES} from './planPhotoImport';
 import {usePhotoImport} from './usePhotoImport';
 
 export function AddPhotosScreen(): ReactElement {
-  const {photos, progress, result, pickPhotos, addPhotos, cancelTask} = usePhotoImport();
+  const {photos, progress, result, pickPhotos, addPhotos, cancelTask} =
+    usePhotoImport();
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
-  if (progress) return <ProgressStep progress={progress} onCancel={cancelTask} />;
+  if (progress)
+    return <ProgressStep progress={progress} onCancel={cancelTask} />;
   if (result) return <ResultStep result={result} />;
   if (photos.length === 0) return <PickStep onPick={pickPhotos} />;
   return (

@@ -18,10 +18,19 @@ interface ImportOptions {
 }
 
 /** Stores one photo at a time, so that memory holds one image and a cancellation keeps the earlier ones. */
-export function importPhotos(matches: PhotoMatch[], {signal, onProgress}: ImportOptions): AppThunk<Promise<PhotoImportResult>> {
+export function importPhotos(
+  matches: PhotoMatch[],
+  {signal, onProgress}: ImportOptions,
+): AppThunk<Promise<PhotoImportResult>> {
   return async (dispatch, _getState, {reportUnexpectedError}) => {
-    const queue = matches.flatMap(match => match.photosToAdd.map(photo => ({match, photo})));
-    const result: PhotoImportResult = {concertIds: [], failures: [], skippedCount: queue.length};
+    const queue = matches.flatMap(match =>
+      match.photosToAdd.map(photo => ({match, photo})),
+    );
+    const result: PhotoImportResult = {
+      concertIds: [],
+      failures: [],
+      skippedCount: queue.length,
+    };
     for (const {match, photo} of queue) {
       if (signal.aborted) break;
       result.skippedCount -= 1;
@@ -30,7 +39,10 @@ export function importPhotos(matches: PhotoMatch[], {signal, onProgress}: Import
         result.concertIds.push(match.concert.id);
       } catch (error) {
         reportUnexpectedError(error);
-        result.failures.push({match, reason: getErrorMessage(error, 'attachments')});
+        result.failures.push({
+          match,
+          reason: getErrorMessage(error, 'attachments'),
+        });
         if (getErrorCode(error) === 'storage_failed') break;
       }
       onProgress(queue.length - result.skippedCount);

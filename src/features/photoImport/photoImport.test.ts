@@ -2,10 +2,17 @@ import {noop, range} from 'es-toolkit';
 import {createAttachmentDevice} from '../../../test/app/createAttachmentDevice';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {LEEDS_VENUE} from '../../../test/builders/buildConcertInput';
-import {buildCapturedPhoto, buildTextFile} from '../../../test/builders/buildFiles';
+import {
+  buildCapturedPhoto,
+  buildTextFile,
+} from '../../../test/builders/buildFiles';
 import {readPhoto} from '../attachments/readPhoto';
 import {importPhotos} from './importPhotos';
-import {DEFAULT_CHOICES, listCaptureNights, planPhotoImport} from './planPhotoImport';
+import {
+  DEFAULT_CHOICES,
+  listCaptureNights,
+  planPhotoImport,
+} from './planPhotoImport';
 import {selectPhotoTargets} from './queries/selectPhotoTargets';
 
 const IN_LEEDS = {lat: 53.814, lng: -1.571};
@@ -15,7 +22,10 @@ let concertId;
 
 beforeEach(async () => {
   device = await createAttachmentDevice();
-  [concertId] = await addConcerts(device.database, {date: '2024-11-23', startTime: '19:30'});
+  [concertId] = await addConcerts(device.database, {
+    date: '2024-11-23',
+    startTime: '19:30',
+  });
 });
 
 /** Each item is a capture time or a file. */
@@ -23,16 +33,28 @@ async function planImport(...items) {
   const {database, fileStorage} = device;
   const photos = await Promise.all(
     items.map(async item => {
-      const {name, buffer} = await (typeof item === 'string' ? buildCapturedPhoto(item) : item);
+      const {name, buffer} = await (typeof item === 'string'
+        ? buildCapturedPhoto(item)
+        : item);
       return readPhoto(fileStorage, fileStorage.addTemporaryFile(name, buffer));
     }),
   );
-  const targets = await selectPhotoTargets(database, listCaptureNights(photos), Date.now());
+  const targets = await selectPhotoTargets(
+    database,
+    listCaptureNights(photos),
+    Date.now(),
+  );
   return planPhotoImport(photos, targets, DEFAULT_CHOICES);
 }
 
 function runImport({matches}, options) {
-  return device.dispatch(importPhotos(matches, {signal: new AbortController().signal, onProgress: noop, ...options}));
+  return device.dispatch(
+    importPhotos(matches, {
+      signal: new AbortController().signal,
+      onProgress: noop,
+      ...options,
+    }),
+  );
 }
 
 async function findMatchedName(captureTime) {
@@ -50,12 +72,28 @@ describe('matching', () => {
   });
 
   test.each([
-    ['the closer of two concerts', {date: '2024-11-23', startTime: '13:00'}, '2024-11-23 14:00'],
-    ['a concert that starts after midnight', {date: '2024-06-02', startTime: '01:00'}, '2024-06-01 23:50'],
-    ['a concert that runs past dawn', {date: '2024-06-01', startTime: '23:00', endTime: '08:00'}, '2024-06-02 07:00'],
+    [
+      'the closer of two concerts',
+      {date: '2024-11-23', startTime: '13:00'},
+      '2024-11-23 14:00',
+    ],
+    [
+      'a concert that starts after midnight',
+      {date: '2024-06-02', startTime: '01:00'},
+      '2024-06-01 23:50',
+    ],
+    [
+      'a concert that runs past dawn',
+      {date: '2024-06-01', startTime: '23:00', endTime: '08:00'},
+      '2024-06-02 07:00',
+    ],
     [
       "a concert abroad by the venue's clock",
-      {date: '2024-06-01', startTime: '12:00', venue: {...LEEDS_VENUE, name: 'Budokan', timezone: 'Asia/Tokyo'}},
+      {
+        date: '2024-06-01',
+        startTime: '12:00',
+        venue: {...LEEDS_VENUE, name: 'Budokan', timezone: 'Asia/Tokyo'},
+      },
       '2024-06-01 18:00',
     ],
   ])('finds %s', async (_, overrides, captureTime) => {
@@ -70,23 +108,36 @@ describe('matching', () => {
   ])('ignores a concert %s', async (_, overrides) => {
     await addConcerts(device.database, overrides);
 
-    expect((await planImport('2024-06-01 21:00')).unmatchedNights).toMatchObject([{night: '2024-06-01'}]);
+    expect(
+      (await planImport('2024-06-01 21:00')).unmatchedNights,
+    ).toMatchObject([{night: '2024-06-01'}]);
   });
 
   test('counts a file without a valid capture time as undated', async () => {
-    expect((await planImport(buildTextFile('notes.jpg'), '0000-00-00 00:00')).undatedCount).toBe(2);
+    expect(
+      (await planImport(buildTextFile('notes.jpg'), '0000-00-00 00:00'))
+        .undatedCount,
+    ).toBe(2);
   });
 
   test('leaves out the latest photos above the limit of 50', async () => {
-    const {matches} = await planImport(...range(51).map(minute => `2024-11-23 21:${String(minute).padStart(2, '0')}`));
+    const {matches} = await planImport(
+      ...range(51).map(
+        minute => `2024-11-23 21:${String(minute).padStart(2, '0')}`,
+      ),
+    );
 
-    expect(matches[0].photosOverLimit).toMatchObject([{captureTime: '2024-11-23T21:50:00'}]);
+    expect(matches[0].photosOverLimit).toMatchObject([
+      {captureTime: '2024-11-23T21:50:00'},
+    ]);
   });
 });
 
 describe('the venue pin', () => {
   test('is offered from a photo taken during the concert', async () => {
-    const {matches} = await planImport(buildCapturedPhoto('2024-11-23 21:00', IN_LEEDS));
+    const {matches} = await planImport(
+      buildCapturedPhoto('2024-11-23 21:00', IN_LEEDS),
+    );
 
     expect(matches[0].pin).toEqual(IN_LEEDS);
   });
@@ -96,7 +147,9 @@ describe('the venue pin', () => {
     ['taken in another city', '2024-11-23 21:00', {lat: 51.5, lng: -0.1}],
     ['with a redacted position', '2024-11-23 21:00', {lat: 0, lng: 0}],
   ])('is not offered from a photo %s', async (_, captureTime, coordinates) => {
-    const {matches} = await planImport(buildCapturedPhoto(captureTime, coordinates));
+    const {matches} = await planImport(
+      buildCapturedPhoto(captureTime, coordinates),
+    );
 
     expect(matches[0].pin).toBeNull();
   });
@@ -117,7 +170,10 @@ describe('adding', () => {
     const photo = await buildCapturedPhoto('2024-11-23 21:00');
     await runImport(await planImport(photo));
 
-    expect(await planImport({...photo, name: 'other.jpg'})).toMatchObject({duplicateCount: 1, matches: []});
+    expect(await planImport({...photo, name: 'other.jpg'})).toMatchObject({
+      duplicateCount: 1,
+      matches: [],
+    });
   });
 
   test('keeps the photos before a cancellation', async () => {
@@ -135,6 +191,9 @@ describe('adding', () => {
     const plan = await planImport('2024-11-23 21:00', '2024-11-23 22:00');
     device.fileStorage.copyFile = () => Promise.reject(new Error('ENOSPC'));
 
-    expect(await runImport(plan)).toMatchObject({skippedCount: 1, failures: [{reason: expect.stringContaining('Free up some space')}]});
+    expect(await runImport(plan)).toMatchObject({
+      skippedCount: 1,
+      failures: [{reason: expect.stringContaining('Free up some space')}],
+    });
   });
 });

@@ -1,5 +1,18 @@
-import {countBy, groupBy, orderBy, partition, sortBy, uniq, uniqBy} from 'es-toolkit';
-import {findPhotoConcerts, getCaptureNight, getConcertHours, suggestVenuePin} from '@stublight/domain/attachments/photoMatching';
+import {
+  countBy,
+  groupBy,
+  orderBy,
+  partition,
+  sortBy,
+  uniq,
+  uniqBy,
+} from 'es-toolkit';
+import {
+  findPhotoConcerts,
+  getCaptureNight,
+  getConcertHours,
+  suggestVenuePin,
+} from '@stublight/domain/attachments/photoMatching';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
@@ -16,7 +29,11 @@ export interface PhotoChoices {
   pinnedConcertIds: string[];
 }
 
-export const DEFAULT_CHOICES: PhotoChoices = {excludedUris: [], concertIdsByUri: {}, pinnedConcertIds: []};
+export const DEFAULT_CHOICES: PhotoChoices = {
+  excludedUris: [],
+  concertIdsByUri: {},
+  pinnedConcertIds: [],
+};
 
 export interface PhotoMatch {
   concert: ResolvedConcert;
@@ -48,19 +65,26 @@ function isDated(photo: PickedPhoto): photo is DatedPhoto {
 }
 
 export function listCaptureNights(photos: PickedPhoto[]): string[] {
-  return uniq(photos.filter(isDated).map(photo => getCaptureNight(photo.captureTime)));
+  return uniq(
+    photos.filter(isDated).map(photo => getCaptureNight(photo.captureTime)),
+  );
 }
 
 /** The size tells the photos of a burst apart. An attachment without a source is known only by its name. */
-function removeDuplicates(photos: DatedPhoto[], attachments: PhotoTargets['attachments']): DatedPhoto[] {
-  const getSourceKey = ({captureTime, byteCount}: DatedPhoto): string => `${captureTime} ${byteCount}`;
+function removeDuplicates(
+  photos: DatedPhoto[],
+  attachments: PhotoTargets['attachments'],
+): DatedPhoto[] {
+  const getSourceKey = ({captureTime, byteCount}: DatedPhoto): string =>
+    `${captureTime} ${byteCount}`;
   const storedKeys = new Set(
     attachments.map(({captureTime, sourceBytes, fileName}) =>
       sourceBytes === null ? fileName : `${captureTime} ${sourceBytes}`,
     ),
   );
   return uniqBy(photos, getSourceKey).filter(
-    photo => !storedKeys.has(getSourceKey(photo)) && !storedKeys.has(photo.fileName),
+    photo =>
+      !storedKeys.has(getSourceKey(photo)) && !storedKeys.has(photo.fileName),
   );
 }
 
@@ -74,15 +98,26 @@ export function planPhotoImport(
   const concertHours = concerts.map(getConcertHours);
   const excludedUris = new Set(choices.excludedUris);
   const isIncluded = ({uri}: DatedPhoto): boolean => !excludedUris.has(uri);
-  const attachmentCounts = countBy(attachments, attachment => attachment.concertId);
+  const attachmentCounts = countBy(
+    attachments,
+    attachment => attachment.concertId,
+  );
 
   const assignments = newPhotos.map(photo => {
     const candidates = findPhotoConcerts(photo.captureTime, concertHours);
-    const concert = candidates.find(({id}) => id === choices.concertIdsByUri[photo.uri]) ?? candidates[0];
+    const concert =
+      candidates.find(({id}) => id === choices.concertIdsByUri[photo.uri]) ??
+      candidates[0];
     return {photo, candidates, concertId: concert?.id ?? ''};
   });
-  const [matched, unmatched] = partition(assignments, ({candidates}) => candidates.length > 0);
-  const assignmentsByConcertId = groupBy(matched, assignment => assignment.concertId);
+  const [matched, unmatched] = partition(
+    assignments,
+    ({candidates}) => candidates.length > 0,
+  );
+  const assignmentsByConcertId = groupBy(
+    matched,
+    assignment => assignment.concertId,
+  );
   const photosByNight = groupBy(
     unmatched.map(({photo}) => photo).filter(isIncluded),
     photo => getCaptureNight(photo.captureTime),
@@ -92,10 +127,15 @@ export function planPhotoImport(
     const ownAssignments = assignmentsByConcertId[concert.id] ?? [];
     const photos = ownAssignments.map(({photo}) => photo);
     const includedPhotos = photos.filter(isIncluded);
-    const freeCount = Math.max(0, MAX_ATTACHMENTS_PER_CONCERT - (attachmentCounts[concert.id] ?? 0));
+    const freeCount = Math.max(
+      0,
+      MAX_ATTACHMENTS_PER_CONCERT - (attachmentCounts[concert.id] ?? 0),
+    );
     return {
       concert,
-      otherConcerts: uniq(ownAssignments.flatMap(({candidates}) => candidates)).filter(other => other !== concert),
+      otherConcerts: uniq(
+        ownAssignments.flatMap(({candidates}) => candidates),
+      ).filter(other => other !== concert),
       photos,
       photosToAdd: includedPhotos.slice(0, freeCount),
       photosOverLimit: includedPhotos.slice(freeCount),
@@ -104,7 +144,10 @@ export function planPhotoImport(
   }
 
   return {
-    matches: concerts.filter(({id}) => id in assignmentsByConcertId).map(buildMatch).reverse(),
+    matches: concerts
+      .filter(({id}) => id in assignmentsByConcertId)
+      .map(buildMatch)
+      .reverse(),
     unmatchedNights: orderBy(
       Object.entries(photosByNight).map(([night, photos]) => ({night, photos})),
       [({photos}) => photos.length, 'night'],

@@ -44,11 +44,15 @@ export function usePhotoImport(): PhotoImport {
     const temporaryUris = temporaryUrisRef.current;
     return () => {
       controllerRef.current?.abort();
-      for (const uri of temporaryUris) fileStorage.deletePath(uri).catch(reportUnexpectedError);
+      for (const uri of temporaryUris)
+        fileStorage.deletePath(uri).catch(reportUnexpectedError);
     };
   }, [fileStorage, reportUnexpectedError]);
 
-  function startTask(task: PhotoProgress['task'], totalCount: number): AbortSignal {
+  function startTask(
+    task: PhotoProgress['task'],
+    totalCount: number,
+  ): AbortSignal {
     controllerRef.current = new AbortController();
     setProgress({task, doneCount: 0, totalCount});
     return controllerRef.current.signal;
@@ -62,7 +66,11 @@ export function usePhotoImport(): PhotoImport {
       temporaryUrisRef.current.push(...files.map(file => file.uri));
       for (const file of files) {
         if (signal.aborted) break;
-        setProgress({task: 'reading', doneCount: readPhotos.length, totalCount: files.length});
+        setProgress({
+          task: 'reading',
+          doneCount: readPhotos.length,
+          totalCount: files.length,
+        });
         readPhotos.push(await readPhoto(fileStorage, file));
       }
     } catch (error) {
@@ -78,7 +86,8 @@ export function usePhotoImport(): PhotoImport {
     const importResult = await dispatch(
       importPhotos(matches, {
         signal: startTask('adding', totalCount),
-        onProgress: doneCount => setProgress({task: 'adding', doneCount, totalCount}),
+        onProgress: doneCount =>
+          setProgress({task: 'adding', doneCount, totalCount}),
       }),
     );
     if (importResult.concertIds.length === totalCount) haptics.playSuccess();
@@ -86,5 +95,12 @@ export function usePhotoImport(): PhotoImport {
     setProgress(undefined);
   }
 
-  return {photos, progress, result, pickPhotos, addPhotos, cancelTask: () => controllerRef.current?.abort()};
+  return {
+    photos,
+    progress,
+    result,
+    pickPhotos,
+    addPhotos,
+    cancelTask: () => controllerRef.current?.abort(),
+  };
 }

@@ -42,7 +42,10 @@ export function SongScreen({route}: ScreenProps<'Song'>): ReactElement {
       {concerts.totalCount === 0 && (
         <Notice tone="neutral" message={t('notHeard')} />
       )}
-      <AttendanceCard namespace="songs" attendance={attendance} />
+      <AttendanceCard
+        namespace="songs"
+        attendance={{...attendance, averageRating: null}}
+      />
       <PerformancesSection
         title={t('concerts')}
         artistId={artist.id}

@@ -55,7 +55,13 @@ async function takePhoto(): Promise<CameraResult> {
 export function createNativeImagePicker(): ImagePicker {
   return {
     takePhoto,
-    pickOriginalImages: async (maxCount = NO_SELECTION_LIMIT) => getPickedFiles(await launchImageLibrary({...ORIGINAL_OPTIONS, selectionLimit: maxCount})),
+    pickOriginalImages: async (maxCount = NO_SELECTION_LIMIT) =>
+      getPickedFiles(
+        await launchImageLibrary({
+          ...ORIGINAL_OPTIONS,
+          selectionLimit: maxCount,
+        }),
+      ),
     pickImages: async maxCount =>
       getPickedFiles(
         await launchImageLibrary({...PHOTO_OPTIONS, selectionLimit: maxCount}),

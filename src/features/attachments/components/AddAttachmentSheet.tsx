@@ -64,7 +64,8 @@ export function AddAttachmentSheet({
 
   async function pickFiles(picker: Source['picker']): Promise<PickedFile[]> {
     if (picker === 'camera') return takePhoto();
-    if (picker === 'originals') return imagePicker.pickOriginalImages(MAX_ATTACHMENTS_PER_CONCERT);
+    if (picker === 'originals')
+      return imagePicker.pickOriginalImages(MAX_ATTACHMENTS_PER_CONCERT);
     if (picker === 'pdf')
       return compact([await documentPicker.pickDocument('pdf')]);
     return imagePicker.pickImages(MAX_ATTACHMENTS_PER_CONCERT);

@@ -94,7 +94,9 @@ export function OverflowTile({
   return (
     <Touchable
       aria-label={t('seeAll', {count: totalCount})}
-      onPress={() => navigation.navigate('Attachments', {concertId: attachment.concertId})}
+      onPress={() =>
+        navigation.navigate('Attachments', {concertId: attachment.concertId})
+      }
       style={[styles.tile, style ?? styles.square]}>
       {isImage(attachment) && <AttachmentImage attachment={attachment} />}
       <View style={styles.dimmer} />
@@ -113,7 +115,12 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.card,
   },
-  square: {aspectRatio: 1, borderRadius: RADII.card, borderWidth: 1, borderColor: colors.outline},
+  square: {
+    aspectRatio: 1,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
   dimmer: {position: 'absolute', inset: 0, backgroundColor: colors.overlay},
   fileName: {alignSelf: 'stretch', paddingHorizontal: 8},
   badges: {

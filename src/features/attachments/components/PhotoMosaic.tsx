@@ -15,31 +15,55 @@ interface PhotoMosaicProps {
 }
 
 /** One tall tile beside up to four small ones. With more photos, the last tile opens them all. */
-export function PhotoMosaic({photos, coverAttachmentId}: PhotoMosaicProps): ReactElement {
-  const [tallTile, ...smallTiles] = photos.slice(0, MAX_TILE_COUNT).map((photo, index) => {
-    const hiddenCount = photos.length - index;
-    return index === MAX_TILE_COUNT - 1 && hiddenCount > 1 ? (
-      <OverflowTile key={photo.id} attachment={photo} hiddenCount={hiddenCount} totalCount={photos.length} style={styles.tile} />
-    ) : (
-      <AttachmentTile key={photo.id} attachment={photo} isCover={photo.id === coverAttachmentId} style={styles.tile} />
-    );
-  });
+export function PhotoMosaic({
+  photos,
+  coverAttachmentId,
+}: PhotoMosaicProps): ReactElement {
+  const [tallTile, ...smallTiles] = photos
+    .slice(0, MAX_TILE_COUNT)
+    .map((photo, index) => {
+      const hiddenCount = photos.length - index;
+      return index === MAX_TILE_COUNT - 1 && hiddenCount > 1 ? (
+        <OverflowTile
+          key={photo.id}
+          attachment={photo}
+          hiddenCount={hiddenCount}
+          totalCount={photos.length}
+          style={styles.tile}
+        />
+      ) : (
+        <AttachmentTile
+          key={photo.id}
+          attachment={photo}
+          isCover={photo.id === coverAttachmentId}
+          style={styles.tile}
+        />
+      );
+    });
   return (
     <View style={styles.mosaic}>
       {tallTile}
       <View style={styles.column}>
-        {chunk(smallTiles, Math.ceil(smallTiles.length / 2)).map((rowTiles, index) => (
-          <View key={index} style={styles.row}>
-            {rowTiles}
-          </View>
-        ))}
+        {chunk(smallTiles, Math.ceil(smallTiles.length / 2)).map(
+          (rowTiles, index) => (
+            <View key={index} style={styles.row}>
+              {rowTiles}
+            </View>
+          ),
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mosaic: {aspectRatio: 1.72, flexDirection: 'row', gap: TILE_GAP, overflow: 'hidden', borderRadius: RADII.card},
+  mosaic: {
+    aspectRatio: 1.72,
+    flexDirection: 'row',
+    gap: TILE_GAP,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+  },
   column: {flex: 1.32, gap: TILE_GAP},
   row: {flex: 1, flexDirection: 'row', gap: TILE_GAP},
   tile: {flex: 1},

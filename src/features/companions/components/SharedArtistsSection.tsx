@@ -21,7 +21,7 @@ const STUB_PATH =
 
 /** One overlapping stub for each concert. */
 function StubTally({concertCount}: {concertCount: number}): ReactElement {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const stubCount = Math.min(concertCount, MAX_STUB_COUNT);
   return (
     <Svg aria-hidden width={stubCount * STUB_SPACING + 14} height={34}>
@@ -30,7 +30,7 @@ function StubTally({concertCount}: {concertCount: number}): ReactElement {
           key={index}
           d={STUB_PATH}
           fill={colors.emphasisFill}
-          stroke={colors.card}
+          stroke={isDark ? colors.card : colors.emphasisOutline}
           transform={`translate(${3 + index * STUB_SPACING} 3) rotate(${index % 2 ? 5 : -5} 9 14)`}
         />
       ))}

@@ -8,6 +8,7 @@ import type {ConcertSelection} from '../../bulkEdit/useConcertSelection';
 import {buildDiaryItems, type DiaryItem, type DiaryView} from '../diaryItems';
 import {formatYearSummary} from '../formatYearSummary';
 import type {DiaryYear} from '../queries/selectDiaryYears';
+import {CollectionLinks} from './CollectionLinks';
 import {EntryBlock} from './EntryBlock';
 import {YearHeader} from './YearHeader';
 import {YearScrubber} from './YearScrubber';
@@ -110,6 +111,7 @@ export function YearList({
         onScrollBeginDrag={() => {
           scrubbedYearRef.current = undefined;
         }}
+        ListHeaderComponent={view === 'list' ? CollectionLinks : null}
         ListHeaderComponentStyle={styles.links}
         contentContainerStyle={styles.content}
       />

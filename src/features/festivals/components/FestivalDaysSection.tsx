@@ -70,14 +70,25 @@ function FestivalDayRow({day}: {day: ResolvedConcert}): ReactElement {
   );
 }
 
+interface FestivalDaysSectionProps {
+  days: ResolvedConcert[];
+  onRename: () => void;
+}
+
 export function FestivalDaysSection({
   days,
-}: {
-  days: ResolvedConcert[];
-}): ReactElement {
+  onRename,
+}: FestivalDaysSectionProps): ReactElement {
   const {t} = useTranslation('festivals');
   return (
-    <Section icon="calendar-blank-outline" title={t('days')}>
+    <Section
+      icon="calendar-blank-outline"
+      title={t('days')}
+      action={{
+        label: t('rename.action'),
+        accessibilityLabel: t('rename.title'),
+        onPress: onRename,
+      }}>
       <ListCard>
         {days.map(day => (
           <FestivalDayRow key={day.id} day={day} />

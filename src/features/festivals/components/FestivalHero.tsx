@@ -69,8 +69,15 @@ export function FestivalHero({
         </Svg>
         <HangingPass edition={edition} footer={dates} />
         <View style={[styles.text, !isNarrow && styles.wideText]}>
-<DisplayText role="heading" maxFontSize={title.length > MAX_LARGE_TITLE_LENGTH ? 22 : 36} maxWidth={width - 2 * SCREEN_GUTTER - (isNarrow ? 0 : PASS_COLUMN_WIDTH)}>{title}</DisplayText>
-          <AppText variant="caption" color="emphasis" numberOfLines={3}>
+          <DisplayText
+            role="heading"
+            maxFontSize={title.length > MAX_LARGE_TITLE_LENGTH ? 22 : 36}
+            maxWidth={
+              width - 2 * SCREEN_GUTTER - (isNarrow ? 0 : PASS_COLUMN_WIDTH)
+            }>
+            {title}
+          </DisplayText>
+          <AppText variant="caption" numberOfLines={3}>
             {uniq(days.map(day => formatEntityName(day.venue))).join(' · ')}
           </AppText>
         </View>
@@ -84,7 +91,12 @@ export function FestivalHero({
 }
 
 const styles = StyleSheet.create({
-  hero: {gap: 16, paddingHorizontal: SCREEN_GUTTER, paddingBottom: 44, overflow: 'hidden'},
+  hero: {
+    gap: 16,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: 44,
+    overflow: 'hidden',
+  },
   wideHero: {flexDirection: 'row-reverse', alignItems: 'flex-end'},
   burst: {position: 'absolute', top: 10, right: -90},
   text: {gap: 6},

@@ -6,12 +6,22 @@ import {selectFestivalDetails} from './selectFestivalDetails';
 /** Returns the details of the first concert. */
 async function selectDetails(...concertOverrides) {
   const database = await createMemoryDatabase();
-  const [concertId] = await addConcerts(database, ...concertOverrides.map(overrides => ({festivalName: 'Download', ...overrides})));
+  const [concertId] = await addConcerts(
+    database,
+    ...concertOverrides.map(overrides => ({
+      festivalName: 'Download',
+      ...overrides,
+    })),
+  );
   return selectFestivalDetails(database, concertId, Date.now());
 }
 
 test('finds the whole edition from any of its days', async () => {
-  const {days} = await selectDetails({date: '2023-06-10'}, {date: '2023-06-09'}, {date: '2019-06-14'});
+  const {days} = await selectDetails(
+    {date: '2023-06-10'},
+    {date: '2023-06-09'},
+    {date: '2019-06-14'},
+  );
 
   expect(days.map(day => day.localDate)).toEqual(['2023-06-09', '2023-06-10']);
 });

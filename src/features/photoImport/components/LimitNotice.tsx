@@ -7,7 +7,11 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import type {PhotoMatch} from '../planPhotoImport';
 
 /** Names the photos by their time, because iOS gives picked files random names. */
-export function LimitNotice({match: {concert, photosOverLimit}}: {match: PhotoMatch}): ReactElement | null {
+export function LimitNotice({
+  match: {concert, photosOverLimit},
+}: {
+  match: PhotoMatch;
+}): ReactElement | null {
   const {t} = useTranslation('photoImport');
   const {formatTime} = useFormatters();
   const [firstPhoto] = photosOverLimit;

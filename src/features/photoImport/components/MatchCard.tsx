@@ -3,7 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
-import {getArtworkSeed, getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  getArtworkSeed,
+  getConcertTitle,
+} from '@stublight/domain/concerts/resolvedConcert';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 import {DateBlock} from '../../../components/concerts/DateBlock';
 import {Card} from '../../../components/primitives/Card';
@@ -23,7 +26,12 @@ interface MatchCardProps extends ChoiceProps {
   onOpen: () => void;
 }
 
-export function MatchCard({match, onOpen, choices, onChoose}: MatchCardProps): ReactElement {
+export function MatchCard({
+  match,
+  onOpen,
+  choices,
+  onChoose,
+}: MatchCardProps): ReactElement {
   const {t} = useTranslation(['photoImport', 'diary']);
   const {concert, otherConcerts, photos, photosToAdd, pin} = match;
   const title = getConcertTitle(concert);
@@ -33,7 +41,12 @@ export function MatchCard({match, onOpen, choices, onChoose}: MatchCardProps): R
 
   function movePhotos(concertId: string): void {
     const movedEntries = uris.map(uri => [uri, concertId] as const);
-    onChoose({concertIdsByUri: {...choices.concertIdsByUri, ...Object.fromEntries(movedEntries)}});
+    onChoose({
+      concertIdsByUri: {
+        ...choices.concertIdsByUri,
+        ...Object.fromEntries(movedEntries),
+      },
+    });
   }
 
   return (
@@ -43,18 +56,39 @@ export function MatchCard({match, onOpen, choices, onChoose}: MatchCardProps): R
         aria-checked={isIncluded}
         title={title}
         subtitle={`${concert.venue.name}, ${getLocalYear(concert.localDate)} · ${t('diary:photoCount', {count: photosToAdd.length})}`}
-        leading={<DateBlock date={concert} palette={getArtworkPalette(getArtworkSeed(concert))} surface="card" />}
+        leading={
+          <DateBlock
+            date={concert}
+            palette={getArtworkPalette(getArtworkSeed(concert))}
+            surface="card"
+          />
+        }
         trailing={<RadioIcon isSelected={isIncluded} />}
-        onPress={() => onChoose({excludedUris: (isIncluded ? union : difference)(choices.excludedUris, uris)})}
+        onPress={() =>
+          onChoose({
+            excludedUris: (isIncluded ? union : difference)(
+              choices.excludedUris,
+              uris,
+            ),
+          })
+        }
       />
-      <Touchable aria-label={t('choosePhotos', {title})} onPress={onOpen} style={[styles.strip, !isIncluded && styles.excludedStrip]}>
+      <Touchable
+        aria-label={t('choosePhotos', {title})}
+        onPress={onOpen}
+        style={[styles.strip, !isIncluded && styles.excludedStrip]}>
         <PhotoStrip photos={photosToAdd.length > 0 ? photosToAdd : photos} />
       </Touchable>
       <LimitNotice match={match} />
       {(pin !== null || otherConcerts.length > 0) && (
         <ChipGroup>
           {otherConcerts.map(other => (
-            <Chip key={other.id} icon="swap-horizontal" label={t('moveTo', {title: getConcertTitle(other)})} onPress={() => movePhotos(other.id)} />
+            <Chip
+              key={other.id}
+              icon="swap-horizontal"
+              label={t('moveTo', {title: getConcertTitle(other)})}
+              onPress={() => movePhotos(other.id)}
+            />
           ))}
           {pin !== null && (
             <Chip
@@ -62,7 +96,11 @@ export function MatchCard({match, onOpen, choices, onChoose}: MatchCardProps): R
               isSelected={isPinned}
               icon={isPinned ? 'map-marker-check' : 'map-marker-plus-outline'}
               label={t('pinVenue')}
-              onPress={() => onChoose({pinnedConcertIds: xor(choices.pinnedConcertIds, [concert.id])})}
+              onPress={() =>
+                onChoose({
+                  pinnedConcertIds: xor(choices.pinnedConcertIds, [concert.id]),
+                })
+              }
             />
           )}
         </ChipGroup>

@@ -20,7 +20,12 @@ interface PhotoChoiceSheetProps extends ChoiceProps {
   onClose: () => void;
 }
 
-export function PhotoChoiceSheet({match, onClose, choices: {excludedUris}, onChoose}: PhotoChoiceSheetProps): ReactElement {
+export function PhotoChoiceSheet({
+  match,
+  onClose,
+  choices: {excludedUris},
+  onChoose,
+}: PhotoChoiceSheetProps): ReactElement {
   const {t} = useTranslation(['photoImport', 'common']);
   const styles = useStyles();
   const {formatTime} = useFormatters();
@@ -40,10 +45,15 @@ export function PhotoChoiceSheet({match, onClose, choices: {excludedUris}, onCho
               key={photo.uri}
               role="checkbox"
               aria-checked={isIncluded}
-              aria-label={t('choice.photo', {time: formatTime(photo.captureTime.slice(11, 16))})}
-              onPress={() => onChoose({excludedUris: xor(excludedUris, [photo.uri])})}
+              aria-label={t('choice.photo', {
+                time: formatTime(photo.captureTime.slice(11, 16)),
+              })}
+              onPress={() =>
+                onChoose({excludedUris: xor(excludedUris, [photo.uri])})
+              }
               style={styles.cell}>
-              <View style={!match.photosToAdd.includes(photo) && styles.omitted}>
+              <View
+                style={!match.photosToAdd.includes(photo) && styles.omitted}>
                 <PhotoPreview photo={photo} />
               </View>
               <View style={styles.mark}>
@@ -61,5 +71,11 @@ const useStyles = createThemedStyles(colors => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -2},
   cell: {width: '25%', padding: 2},
   omitted: {opacity: 0.35},
-  mark: {position: 'absolute', top: 6, right: 6, borderRadius: RADII.round, backgroundColor: colors.background},
+  mark: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    borderRadius: RADII.round,
+    backgroundColor: colors.background,
+  },
 }));

@@ -12,7 +12,15 @@ const TILE_COUNT = 5;
 /** A square as wide as its parent. The original is decoded at that size. */
 export function PhotoPreview({photo}: {photo: PickedPhoto}): ReactElement {
   const styles = useStyles();
-  return <Image aria-hidden accessibilityIgnoresInvertColors source={{uri: photo.uri}} resizeMethod="resize" style={styles.image} />;
+  return (
+    <Image
+      aria-hidden
+      accessibilityIgnoresInvertColors
+      source={{uri: photo.uri}}
+      resizeMethod="resize"
+      style={styles.image}
+    />
+  );
 }
 
 export function PhotoStrip({photos}: {photos: PickedPhoto[]}): ReactElement {
@@ -27,7 +35,10 @@ export function PhotoStrip({photos}: {photos: PickedPhoto[]}): ReactElement {
             {photo && <PhotoPreview photo={photo} />}
             {index === TILE_COUNT - 1 && photos.length > TILE_COUNT && (
               <View style={styles.overflow}>
-                <AppText variant="cardTitle" color="artworkLight" allowFontScaling={false}>
+                <AppText
+                  variant="cardTitle"
+                  color="artworkLight"
+                  allowFontScaling={false}>
                   {t('moreCount', {count: photos.length - index})}
                 </AppText>
               </View>
@@ -42,7 +53,12 @@ export function PhotoStrip({photos}: {photos: PickedPhoto[]}): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   strip: {flexDirection: 'row', gap: 4},
   tile: {flex: 1},
-  image: {width: '100%', aspectRatio: 1, borderRadius: RADII.thumbnail, backgroundColor: colors.cardElevated},
+  image: {
+    width: '100%',
+    aspectRatio: 1,
+    borderRadius: RADII.thumbnail,
+    backgroundColor: colors.cardElevated,
+  },
   overflow: {
     position: 'absolute',
     inset: 0,

@@ -19,12 +19,23 @@ export function PickStep({onPick}: {onPick: () => void}): ReactElement {
     <ScrollScreen
       title={t('title')}
       backButton="close"
-      footer={<Button icon="image-multiple-outline" label={t('pick.action')} onPress={onPick} />}>
+      footer={
+        <Button
+          icon="image-multiple-outline"
+          label={t('pick.action')}
+          onPress={onPick}
+        />
+      }>
       <TicketFan />
       <StepTitle title={t('pick.title')} description={t('pick.description')} />
       <ListCard>
         {POINTS.map(({name, icon}) => (
-          <ListRow key={name} icon={icon} title={t(`pick.${name}.title`)} subtitle={t(`pick.${name}.subtitle`)} />
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`pick.${name}.title`)}
+            subtitle={t(`pick.${name}.subtitle`)}
+          />
         ))}
       </ListCard>
     </ScrollScreen>

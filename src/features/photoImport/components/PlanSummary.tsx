@@ -17,30 +17,50 @@ export function PlanSummary({plan, photos}: PlanSummaryProps): ReactElement {
   const {t} = useTranslation(['photoImport', 'diary']);
   const {colors} = useTheme();
   const allGroups = [
-    {name: 'matched', color: colors.success, count: sumBy(plan.matches, match => match.photos.length)},
-    {name: 'unmatched', color: colors.emphasisFill, count: sumBy(plan.unmatchedNights, night => night.photos.length)},
+    {
+      name: 'matched',
+      color: colors.success,
+      count: sumBy(plan.matches, match => match.photos.length),
+    },
+    {
+      name: 'unmatched',
+      color: colors.emphasisFill,
+      count: sumBy(plan.unmatchedNights, night => night.photos.length),
+    },
     {name: 'duplicates', color: colors.accent, count: plan.duplicateCount},
     {name: 'undated', color: colors.textSubtle, count: plan.undatedCount},
   ] as const;
   const groups = allGroups.filter(({count}) => count > 0);
   return (
     <View style={styles.summary}>
-      <StepTitle title={t('summary', {photos: t('diary:photoCount', {count: photos.length}), count: listCaptureNights(photos).length})} />
+      <StepTitle
+        title={t('summary', {
+          photos: t('diary:photoCount', {count: photos.length}),
+          count: listCaptureNights(photos).length,
+        })}
+      />
       <View style={styles.bar}>
         {groups.map(({name, color, count}) => (
-          <View key={name} style={[styles.segment, {flexGrow: count, backgroundColor: color}]} />
+          <View
+            key={name}
+            style={[styles.segment, {flexGrow: count, backgroundColor: color}]}
+          />
         ))}
       </View>
       <View style={styles.legend}>
         {groups.map(({name, color, count}) => (
           <View key={name} style={styles.legendItem}>
             <View style={[styles.dot, {backgroundColor: color}]} />
-            <AppText variant="caption" color="textSubtle">{t(`groups.${name}`, {count})}</AppText>
+            <AppText variant="caption" color="textSubtle">
+              {t(`groups.${name}`, {count})}
+            </AppText>
           </View>
         ))}
       </View>
       {plan.undatedCount > 0 && (
-        <AppText variant="caption" color="textSubtle">{t('undatedHint')}</AppText>
+        <AppText variant="caption" color="textSubtle">
+          {t('undatedHint')}
+        </AppText>
       )}
     </View>
   );

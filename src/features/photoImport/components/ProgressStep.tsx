@@ -13,7 +13,10 @@ interface ProgressStepProps {
   onCancel: () => void;
 }
 
-export function ProgressStep({progress: {task, doneCount, totalCount}, onCancel}: ProgressStepProps): ReactElement {
+export function ProgressStep({
+  progress: {task, doneCount, totalCount},
+  onCancel,
+}: ProgressStepProps): ReactElement {
   const {t} = useTranslation('photoImport');
   const title = t(`progress.${task}`);
   const hasStarted = totalCount > 0;
@@ -23,13 +26,28 @@ export function ProgressStep({progress: {task, doneCount, totalCount}, onCancel}
     <ScrollScreen
       title={t('title')}
       backButton="close"
-      footer={hasStarted && <Button variant="secondary" label={t('progress.stop')} onPress={onCancel} />}>
+      footer={
+        hasStarted && (
+          <Button
+            variant="secondary"
+            label={t('progress.stop')}
+            onPress={onCancel}
+          />
+        )
+      }>
       <EmptyState
         icon="image-multiple-outline"
         title={title}
-        message={hasStarted ? t('progress.position', {doneCount, totalCount}) : t('progress.waiting')}>
+        message={
+          hasStarted
+            ? t('progress.position', {doneCount, totalCount})
+            : t('progress.waiting')
+        }>
         <View style={styles.bar}>
-          <ProgressBar label={title} fraction={hasStarted ? doneCount / totalCount : 0} />
+          <ProgressBar
+            label={title}
+            fraction={hasStarted ? doneCount / totalCount : 0}
+          />
         </View>
       </EmptyState>
     </ScrollScreen>

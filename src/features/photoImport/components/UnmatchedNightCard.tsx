@@ -15,18 +15,31 @@ import type {UnmatchedNight} from '../planPhotoImport';
 import type {ChoiceProps} from './ChoiceProps';
 import {PhotoStrip} from './PhotoStrip';
 
-export function UnmatchedNightCard({night, photos, choices, onChoose}: UnmatchedNight & ChoiceProps): ReactElement {
+export function UnmatchedNightCard({
+  night,
+  photos,
+  choices,
+  onChoose,
+}: UnmatchedNight & ChoiceProps): ReactElement {
   const {t} = useTranslation('photoImport');
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {formatDate, formatTime} = useFormatters();
-  const times = compact([photos[0], photos.at(-1)]).map(photo => formatTime(photo.captureTime.slice(11, 16)));
+  const times = compact([photos[0], photos.at(-1)]).map(photo =>
+    formatTime(photo.captureTime.slice(11, 16)),
+  );
   return (
     <Card style={styles.card}>
       <ListRow
         title={t('unmatched.title')}
         subtitle={`${formatDate(night, 'full')} · ${uniq(times).join('–')}`}
-        leading={<DateBlock date={parsePartialDate(night)} palette={ARTWORK_PALETTES.bone} surface="card" />}
+        leading={
+          <DateBlock
+            date={parsePartialDate(night)}
+            palette={ARTWORK_PALETTES.bone}
+            surface="card"
+          />
+        }
       />
       <PhotoStrip photos={photos} />
       <View style={styles.buttons}>
@@ -34,7 +47,14 @@ export function UnmatchedNightCard({night, photos, choices, onChoose}: Unmatched
           isCompact
           variant="secondary"
           label={t('unmatched.exclude')}
-          onPress={() => onChoose({excludedUris: union(choices.excludedUris, photos.map(photo => photo.uri))})}
+          onPress={() =>
+            onChoose({
+              excludedUris: union(
+                choices.excludedUris,
+                photos.map(photo => photo.uri),
+              ),
+            })
+          }
           style={styles.button}
         />
         <Button
@@ -42,7 +62,11 @@ export function UnmatchedNightCard({night, photos, choices, onChoose}: Unmatched
           variant="tinted"
           icon="plus"
           label={t('unmatched.addConcert')}
-          onPress={() => navigation.push('AddConcert', {draft: {values: {date: night}, source: 'photos'}})}
+          onPress={() =>
+            navigation.push('AddConcert', {
+              draft: {values: {date: night}, source: 'photos'},
+            })
+          }
           style={styles.button}
         />
       </View>

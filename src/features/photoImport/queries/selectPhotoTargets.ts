@@ -5,16 +5,32 @@ import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {addLocalDays} from '@stublight/domain/time/localDates';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {resolveConcerts} from '../../../database/queries/resolveConcerts';
-import {excludeDeleted, selectRecords, selectRows, toSqlList} from '../../../database/selectRows';
+import {
+  excludeDeleted,
+  selectRecords,
+  selectRows,
+  toSqlList,
+} from '../../../database/selectRows';
 
 export interface PhotoTargets {
   concerts: ResolvedConcert[];
-  attachments: Pick<Attachment, 'concertId' | 'fileName' | 'captureTime' | 'sourceBytes'>[];
+  attachments: Pick<
+    Attachment,
+    'concertId' | 'fileName' | 'captureTime' | 'sourceBytes'
+  >[];
 }
 
 /** Returns the concerts on or next to `nights` that were not missed or cancelled, and their attachments. */
-export async function selectPhotoTargets(database: Database, nights: string[], nowMs: number): Promise<PhotoTargets> {
-  const dates = nights.flatMap(night => [addLocalDays(night, -1), night, addLocalDays(night, 1)]);
+export async function selectPhotoTargets(
+  database: Database,
+  nights: string[],
+  nowMs: number,
+): Promise<PhotoTargets> {
+  const dates = nights.flatMap(night => [
+    addLocalDays(night, -1),
+    night,
+    addLocalDays(night, 1),
+  ]);
   const records = await selectRecords(
     database,
     'concerts',

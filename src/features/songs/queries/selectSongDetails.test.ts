@@ -12,7 +12,12 @@ test("leaves out another artist's song of the same title", async () => {
   await addSetlist(database, secondId, 'Intro', 1);
   const {headliner} = await selectConcert(database, firstId, Date.now());
 
-  const {concerts} = await selectSongDetails(database, 'intro', headliner.id, Date.now());
+  const {concerts} = await selectSongDetails(
+    database,
+    'intro',
+    headliner.id,
+    Date.now(),
+  );
 
   expect(concerts.items).toMatchObject([{id: firstId}]);
 });
