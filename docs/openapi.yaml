@@ -678,6 +678,10 @@ paths:
                     type: array
                     items:
                       type: string
+                  serverTime:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
                 required:
                   - rejections
                 additionalProperties: false

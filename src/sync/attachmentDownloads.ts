@@ -4,6 +4,7 @@ import {isImage} from '@stublight/domain/attachments/fileFormats';
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import {CodedError} from '@stublight/domain/CodedError';
 import {selectUploadedTickets} from '../database/queries/attachmentQueries';
+import {queueFileChecks} from '../database/replication/queueSyncedRecords';
 import type {AppThunk} from '../store/storeTypes';
 import {getAttachmentPath, type AttachmentFileKey} from './attachmentPaths';
 import {runTransfers} from './runTransfers';
@@ -41,7 +42,7 @@ export function ensureAttachmentFile(
   attachment: AttachmentFileKey,
   variant: FileVariant = 'original',
 ): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, {platform: {fileStorage}}) => {
+  return async (dispatch, _getState, {database, platform: {fileStorage}}) => {
     const uri = fileStorage.getDocumentUri(
       getAttachmentPath(attachment, variant),
     );
@@ -55,6 +56,8 @@ export function ensureAttachmentFile(
     activeDownloadsByUri.set(uri, download);
     const status = await download;
     if (status === 200) return uri;
+    if (status === 404)
+      await database.write(() => queueFileChecks(database, [attachment]));
     throw new CodedError(
       status === 404 ? 'file_not_found' : 'invalid_response',
       `Download of storageKey ${attachment.storageKey} received status ${status}`,

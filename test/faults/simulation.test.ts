@@ -13,6 +13,10 @@ test.concurrent.each(range(SEED_COUNT))(
     expect(await runSimulation(replicas, seed)).toEqual({
       divergedDeviceCount: 0,
       lostEdits: [],
+      lostNotesLines: [],
+      revivedNotes: [],
+      wrongCompanions: [],
+      doubledSongs: [],
       incompleteConcerts: [],
       rejections: [],
     });

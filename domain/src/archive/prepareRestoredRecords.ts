@@ -20,10 +20,18 @@ const KEEPS_DELETED_RECORDS: Record<TableName, boolean> = {
   chat_messages: false,
 };
 
-interface RestoredRecords {
+export interface RestoredRecords {
   records: RecordsByTable;
   /** Maps each attachment's `storageKey` to the one that its file has in the archive. */
   archivedStorageKeys: Map<unknown, string>;
+}
+
+/** The result is the same on every restore until that record is deleted too. */
+export function deriveRestoredId(
+  id: string,
+  deletedIds: ReadonlySet<string>,
+): string {
+  return deriveUsableId('restored', id, deletedIds);
 }
 
 /** The server may have purged a deleted attachment's file, so a copy gets a new `storageKey` too. */
@@ -33,7 +41,7 @@ function prepareAttachment(
   deletedIds: ReadonlySet<string>,
 ): SyncedRecord {
   const moved = moveChild('attachments', archived, concertId);
-  const id = deriveUsableId('restored', moved.id, deletedIds);
+  const id = deriveRestoredId(moved.id, deletedIds);
   if (id !== moved.id) return {...moved, id, storageKey: deriveId(id, 'file')};
   return moved === archived
     ? archived
@@ -44,11 +52,12 @@ function prepareAttachment(
  * Returns the archive's undeleted records as this diary has to store them. The
  * server ignores a purged concert's id for good, and may purge a deleted one at
  * any time, so a concert in `deletedIds` gets a new id, as do its children. So
- * does an attachment in `deletedIds`.
+ * does an attachment in `deletedIds`. A concert in `duplicateIds` takes the id there.
  */
 export function prepareRestoredRecords(
   archived: RecordsByTable,
   deletedIds: ReadonlySet<string>,
+  duplicateIds: ReadonlyMap<string, string>,
 ): RestoredRecords {
   const records: RecordsByTable = {};
   for (const table of TABLE_NAMES)
@@ -58,7 +67,8 @@ export function prepareRestoredRecords(
 
   const concertIds = new Map<unknown, string>();
   records.concerts = records.concerts?.map(concert => {
-    const id = deriveUsableId('restored', concert.id, deletedIds);
+    const id =
+      duplicateIds.get(concert.id) ?? deriveRestoredId(concert.id, deletedIds);
     concertIds.set(concert.id, id);
     return moveConcert(concert, id);
   });

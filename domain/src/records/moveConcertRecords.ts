@@ -1,5 +1,6 @@
 import {deriveId} from './recordIds';
-import type {SyncedRecord, TableName} from './recordTypes';
+import type {SetlistItem, SyncedRecord, TableName} from './recordTypes';
+import {deriveMovedSetlistItemId} from './setlistItemIds';
 
 /** Returns `concert` under `id`, in no import and not shared. */
 export function moveConcert(concert: SyncedRecord, id: string): SyncedRecord {
@@ -25,5 +26,9 @@ export function moveChild(
 ): SyncedRecord {
   if (concertId === child.concertId) return child;
   const key = table === 'concert_artists' ? String(child.artistId) : child.id;
-  return {...child, concertId, id: deriveId(concertId, key)};
+  const id =
+    table === 'setlist_items'
+      ? deriveMovedSetlistItemId(child as SetlistItem, concertId)
+      : deriveId(concertId, key);
+  return {...child, concertId, id};
 }

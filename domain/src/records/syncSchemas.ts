@@ -1,6 +1,6 @@
 import {isPlainObject} from 'es-toolkit';
 import {z} from 'zod';
-import type {SyncedRecord, TableName} from './recordTypes';
+import type {SyncedRecord, TableName, TableRecord} from './recordTypes';
 import {TABLE_NAMES} from './tables';
 
 const MAX_PUSH_RECORD_COUNT = 5_000;
@@ -12,6 +12,13 @@ export const MAX_PAGE_BYTES = 700_000;
 const MAX_FIELD_TIMESTAMP_COUNT = 50;
 
 export type RecordsByTable = Partial<Record<TableName, SyncedRecord[]>>;
+
+export function getTableRecords<Table extends TableName>(
+  records: RecordsByTable,
+  table: Table,
+): TableRecord<Table>[] {
+  return (records[table] ?? []) as TableRecord<Table>[];
+}
 
 export function countRecords(
   records: Partial<Record<TableName, unknown[]>>,
@@ -68,6 +75,8 @@ export const pushResponseSchema = z.object({
   rejections: z.array(recordRejectionSchema),
   /** Present if the push held records of purged concerts, which are not stored. */
   purgedConcertIds: z.array(z.string()).optional(),
+  /** The server's clock, in epoch milliseconds. */
+  serverTime: z.int().optional(),
 });
 
 export const pullQuerySchema = z.object({

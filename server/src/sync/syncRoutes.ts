@@ -34,13 +34,15 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
         response: {200: pushResponseSchema},
       },
     },
-    request =>
-      pushRecords(
+    async request => ({
+      ...(await pushRecords(
         server.pool,
         server.config,
         request.session.userId,
         request.body.records,
-      ),
+      )),
+      serverTime: Date.now(),
+    }),
   );
 
   server.get(

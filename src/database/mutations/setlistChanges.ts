@@ -1,7 +1,6 @@
-import {deriveId, deriveUsableId} from '@stublight/domain/records/recordIds';
 import type {RecordFields} from '@stublight/domain/records/recordTypes';
+import {deriveSetlistItemId} from '@stublight/domain/records/setlistItemIds';
 import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
-import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {planCreation, planUserEdit, type RecordChange} from './recordChanges';
 
 /**
@@ -14,11 +13,12 @@ export function planSetlistItemCreations(
 ): RecordChange[] {
   const usedIds = new Set(existingIds);
   return items.map(item => {
-    const id = deriveUsableId(
-      'reprise',
-      deriveId(item.concertId, item.artistId, normalizeText(item.title)),
-      usedIds,
-    );
+    let occurrence = 0;
+    let id = deriveSetlistItemId(item, occurrence);
+    while (usedIds.has(id)) {
+      occurrence += 1;
+      id = deriveSetlistItemId(item, occurrence);
+    }
     usedIds.add(id);
     return planCreation('setlist_items', id, item);
   });

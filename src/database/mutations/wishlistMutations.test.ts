@@ -1,9 +1,12 @@
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
+import {addConcerts} from '../../../test/builders/addConcerts';
+import {buildRelativeSchedule} from '../../../test/builders/buildConcertInput';
 import {mergeByName} from '../../../test/builders/entityRecords';
 import {selectWishlist} from '../queries/wishlistQueries';
 import {
   addWishlistItem,
   editWishlistNote,
+  removeBookedWishlistEntries,
   removeWishlistEntry,
 } from './wishlistMutations';
 
@@ -20,6 +23,24 @@ test('adding an artist again keeps the note', async () => {
 
   expect(await selectWishlist(database)).toMatchObject([{note: 'Standing'}]);
 });
+
+test.each([
+  [0, 'an upcoming concert that they support', ['Pulp', 'osees'], 48],
+  [1, 'their past concert', ['Osees'], -48],
+  [1, "another artist's upcoming concert", ['Pulp'], 48],
+])(
+  '%i entries remain after saving %s',
+  async (expected, _name, artists, hourCount) => {
+    const [concertId] = await addConcerts(database, {
+      artists,
+      ...buildRelativeSchedule(hourCount),
+    });
+
+    await removeBookedWishlistEntries(database, concertId, Date.now());
+
+    expect(await selectWishlist(database)).toHaveLength(expected);
+  },
+);
 
 describe('after a merge of two wishlisted artists', () => {
   let entry;

@@ -1,5 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {millisecondsInMinute} from 'date-fns/constants';
+import {maxBy} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
 import type {SyncedRecord} from '@stublight/domain/records/recordTypes';
 import {
@@ -13,6 +14,7 @@ import {toRecord, type DatabaseRow} from '../rowMapping';
 import {selectRows} from '../selectRows';
 
 const CLOCK_TOLERANCE_MS = 5 * millisecondsInMinute;
+const LAST_LOWERED_KEY = 'lastLoweredTimestamp';
 
 /** Returns a pulled row's `pulledFutureTimestamp`: 0 if an edit at `serverTime` would beat every field. */
 export function getFutureTimestamp(
@@ -24,8 +26,7 @@ export function getFutureTimestamp(
 
 /**
  * Lowers the queued timestamps of a fast clock to `serverTime`, before any other
- * device sees them. Call it after a complete pull, which shows what the server
- * already holds: a record that is far ahead there stays as it is.
+ * device sees them. A record that is already far ahead on the server stays as it is.
  */
 export function lowerFutureTimestamps(
   database: Database,
@@ -33,6 +34,9 @@ export function lowerFutureTimestamps(
 ): Promise<void> {
   const maxTimestamp = serverTime + CLOCK_TOLERANCE_MS;
   return database.write(async () => {
+    // Keeps an edit above this device's previous one, which it may not have pulled back yet.
+    const lastLowered =
+      (await database.localStorage.get<number>(LAST_LOWERED_KEY)) ?? 0;
     const records: RecordsByTable = {};
     for (const table of TABLE_NAMES) {
       const rows = await selectRows<
@@ -47,11 +51,18 @@ export function lowerFutureTimestamps(
           toRecord(table, row),
           Math.max(
             serverTime,
-            row.pulledFutureTimestamp + MIN_EDIT_INTERVAL_MS,
+            Math.max(row.pulledFutureTimestamp, lastLowered) +
+              MIN_EDIT_INTERVAL_MS,
           ),
         ),
       );
     }
+    const latestRecord = maxBy(
+      Object.values(records).flat(),
+      record => record.updatedAt,
+    );
+    if (latestRecord === undefined) return;
+    await database.localStorage.set(LAST_LOWERED_KEY, latestRecord.updatedAt);
     await storeRecords(database, records);
   });
 }

@@ -20,17 +20,21 @@ export async function queueSyncedRecords(
   );
 }
 
-/** The server sets a pushed attachment whose file it lacks back to pending, and a device that has the file then uploads it. */
-export function requestFileChecks(
+/**
+ * The server sets a pushed attachment whose file it lacks back to pending, and a
+ * device that has the file then uploads it. Call it inside `database.write`.
+ */
+export function queueFileChecks(
   database: Database,
-  storageKeys: string[],
+  attachments: {storageKey: string}[],
 ): Promise<void> {
-  return database.write(() =>
-    queueSyncedRecords(
-      database,
-      'attachments',
-      Q.where('uploadState', 'uploaded'),
-      Q.where('storageKey', Q.oneOf(storageKeys)),
+  return queueSyncedRecords(
+    database,
+    'attachments',
+    Q.where('uploadState', 'uploaded'),
+    Q.where(
+      'storageKey',
+      Q.oneOf(attachments.map(({storageKey}) => storageKey)),
     ),
   );
 }

@@ -22,6 +22,7 @@ import {
 import {storePurgedConcertIds} from '../purgedConcertIds';
 import {toDatabaseRow, toRecord} from '../rowMapping';
 import {selectRows, toSqlList} from '../selectRows';
+import {markPullCompleted} from './completedPull';
 import {
   finishFullSyncRequest,
   isFullSyncRequested,
@@ -108,6 +109,7 @@ async function getPullCursor(
   return lastPulledAt ?? 0;
 }
 
+/** Resolves with the server's time. */
 async function pullAllPages(
   database: Database,
   transport: SyncTransport,
@@ -115,7 +117,7 @@ async function pullAllPages(
     onProgress,
     hasFile = async ({uploadState}) => uploadState !== 'uploaded',
   }: SyncOptions,
-): Promise<void> {
+): Promise<number | undefined> {
   let nextPage: Promise<PullResponse> | undefined;
   let serverTime: number | undefined;
   let hasPulledChanges = false;
@@ -156,16 +158,22 @@ async function pullAllPages(
       onDidPullChanges: () => finishFullSyncRequest(database),
     });
   } while (nextPage !== undefined);
+  await markPullCompleted(database);
   if (hasPulledChanges) await restoreChangedImports(database, Date.now());
-  if (serverTime !== undefined && (await hasUnsyncedChanges({database})))
-    await lowerFutureTimestamps(database, serverTime);
+  return serverTime;
 }
 
 async function pushQueue(
   database: Database,
   transport: SyncTransport,
+  pulledServerTime?: number,
 ): Promise<RecordRejection[]> {
   if (!(await hasUnsyncedChanges({database}))) return [];
+  // After a failed pull, an empty push gets the server's time.
+  const serverTime =
+    pulledServerTime ?? (await transport.pushRecords({})).serverTime;
+  if (serverTime !== undefined)
+    await lowerFutureTimestamps(database, serverTime);
   let pushOutcome: PushOutcome | undefined;
   await synchronize({
     database,
@@ -196,12 +204,13 @@ export async function syncRecords(
   transport: SyncTransport,
   options: SyncOptions = {},
 ): Promise<RecordRejection[]> {
+  let serverTime: number | undefined;
   try {
-    await pullAllPages(database, transport, options);
+    serverTime = await pullAllPages(database, transport, options);
   } catch (pullError) {
     // The push's error must not hide the pull's, which can end the session.
     await pushQueue(database, transport).catch(noop);
     throw pullError;
   }
-  return pushQueue(database, transport);
+  return pushQueue(database, transport, serverTime);
 }

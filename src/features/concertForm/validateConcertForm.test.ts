@@ -21,6 +21,7 @@ test.each([
   [{date: 'dateOutOfRange'}, {date: '1949'}],
   [{date: 'dateOutOfRange'}, {date: '2032-02-01'}],
   [{date: 'partialFutureDate'}, {date: '2027-06'}],
+  [{endTime: 'endEqualsStart'}, {startTime: '20:00', endTime: '20:00'}],
   [{priceText: 'invalidPrice'}, {priceText: 'forty'}],
   [{priceText: 'invalidCurrency'}, {priceText: '40', currency: '£'}],
   [{notes: 'notesTooLong'}, {notes: 'x'.repeat(10_001)}],

@@ -54,7 +54,7 @@ export function exportArchive(
   ) =>
     runWithTemporaryDirectory(fileStorage, async directoryUri => {
       const contentUri = `${directoryUri}/content`;
-      const records = await selectAllRecords(database);
+      const records = await database.read(() => selectAllRecords(database));
       await fileStorage.writeText(
         `${contentUri}/${RECORDS_FILE_NAME}`,
         formatArchiveJson(records, nowMs),

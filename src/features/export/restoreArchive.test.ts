@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {mapValues, range} from 'es-toolkit';
 import {strToU8, unzipSync, zipSync} from 'fflate';
 import sql from 'sql-template-tag';
 import {createRandomId} from '@stublight/domain/records/recordIds';
@@ -9,6 +9,7 @@ import {importCsv} from '../../../dev/import/importCsv';
 import {runInTransaction} from '../../../server/src/database/runInTransaction';
 import {purgeConcerts} from '../../../server/src/sync/purgedConcerts';
 import {addConcerts} from '../../../test/builders/addConcerts';
+import {addSetlist} from '../../../test/builders/addSetlist';
 import {buildCsvLines} from '../../../test/builders/planCsv';
 import {createFakeFileStorage} from '../../../test/fakes/createFakeFileStorage';
 import {createFakeZipArchiver} from '../../../test/fakes/createFakeZipArchiver';
@@ -24,6 +25,7 @@ import {
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectAttachments} from '../../database/queries/attachmentQueries';
 import {selectConcerts} from '../../database/queries/concertQueries';
+import {syncRecords} from '../../database/replication/syncRecords';
 import {selectRecords} from '../../database/selectRows';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {deleteAttachment} from '../attachments/attachmentMutations';
@@ -257,6 +259,107 @@ describe('a photo that was deleted from an existing concert', () => {
       excessFileCount: 1,
     });
   });
+});
+
+describe('into a diary that has the concert under another id', () => {
+  let storedId;
+  let zipBytes;
+
+  beforeEach(async () => {
+    const concertId = await addConcertWithCover();
+    await editConcertFields(
+      device.database,
+      concertId,
+      {rating: 3, seat: 'Stalls'},
+      Date.now(),
+    );
+    await addSetlist(device.database, concertId, 'Smile\nBros');
+    zipBytes = await exportZip();
+    [storedId] = await addConcerts(otherAccountDevice.database, {
+      notes: 'Imported',
+      rating: 5,
+    });
+  });
+
+  test('fills the empty fields and keeps both notes', async () => {
+    await restoreZip(otherAccountDevice, zipBytes);
+
+    expect(await getConcerts(otherAccountDevice)).toMatchObject([
+      {id: storedId, notes: 'Imported\n\nArchived', rating: 5, seat: 'Stalls'},
+    ]);
+  });
+
+  test('adds the files', async () => {
+    await restoreZip(otherAccountDevice, zipBytes);
+
+    expect(await readOnlyCover(otherAccountDevice)).toEqual({
+      content: 'photo',
+      uploadState: 'pending',
+    });
+  });
+
+  test('adds only the missing songs', async () => {
+    await addSetlist(otherAccountDevice.database, storedId, 'Smile');
+
+    await restoreZip(otherAccountDevice, zipBytes);
+
+    expect(
+      await selectRecords(
+        otherAccountDevice.database,
+        'setlist_items',
+        sql`1 order by position`,
+      ),
+    ).toMatchObject([{title: 'Smile'}, {title: 'Bros', concertId: storedId}]);
+  });
+
+  test('changes nothing the second time', async () => {
+    await restoreZip(otherAccountDevice, zipBytes);
+    const expected = await selectAllTables(otherAccountDevice);
+
+    await restoreZip(otherAccountDevice, zipBytes);
+
+    expect(await selectAllTables(otherAccountDevice)).toEqual(expected);
+  });
+
+  test('adds the concert if two stored ones match it', async () => {
+    await addConcerts(otherAccountDevice.database, {});
+
+    expect(await restoreZip(otherAccountDevice, zipBytes)).toMatchObject({
+      addedConcertCount: 1,
+      duplicateCount: 0,
+    });
+  });
+});
+
+test('leaves out and counts a truncated file', async () => {
+  await addConcertWithCover();
+  const entries = mapValues(unzipSync(await exportZip()), (bytes, path) =>
+    path.startsWith('attachments/') ? bytes.slice(0, 2) : bytes,
+  );
+
+  expect(await restoreZip(otherAccountDevice, zipSync(entries))).toMatchObject({
+    addedFileCount: 0,
+    missingFileCount: 1,
+  });
+});
+
+test('queues a stored attachment, so that the server checks for its file', async () => {
+  await addConcertWithCover();
+  const zipBytes = await exportZip();
+  await syncRecords(device.database, {
+    pullRecords: () => device.user.pullRecords(),
+    pushRecords: async () => ({rejections: []}),
+  });
+
+  await restoreZip(device, zipBytes);
+
+  expect(
+    await selectRecords(
+      device.database,
+      'attachments',
+      sql`_status = 'updated'`,
+    ),
+  ).toHaveLength(1);
 });
 
 test('restoring twice adds nothing', async () => {

@@ -1,16 +1,23 @@
 import type {Database} from '@nozbe/watermelondb';
 import {parseArchiveJson} from '@stublight/domain/archive/archiveFormat';
-import {prepareRestoredRecords} from '@stublight/domain/archive/prepareRestoredRecords';
+import {planRestore} from '@stublight/domain/archive/planRestore';
 import {CodedError} from '@stublight/domain/CodedError';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
-import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
+import {
+  getTableRecords,
+  type RecordsByTable,
+} from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {mergeWithStoredRecords} from '../../database/mutations/mergeWithStoredRecords';
 import {storeRecords} from '../../database/mutations/storeRecords';
+import {queueFileChecks} from '../../database/replication/queueSyncedRecords';
 import type {PlatformAdapters} from '../../platform/PlatformAdapters';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 import {RECORDS_FILE_NAME} from './exportArchive';
-import {countStoredConcerts, selectDeletedIds} from './queries/archiveQueries';
+import {
+  countStoredConcerts,
+  selectAllRecords,
+  selectDeletedIds,
+} from './queries/archiveQueries';
 import {restoreAttachments, type OmittedFileCounts} from './restoreAttachments';
 import {runWithTemporaryDirectory} from './shareFiles';
 
@@ -18,6 +25,8 @@ type ArchiveAdapters = Pick<PlatformAdapters, 'fileStorage' | 'zipArchiver'>;
 
 export interface RestoreReport extends OmittedFileCounts {
   addedConcertCount: number;
+  /** The concerts that the diary already had under another id. */
+  duplicateCount: number;
   addedFileCount: number;
   invalidRecordCount: number;
 }
@@ -51,14 +60,17 @@ export function restoreArchive(
       await extractRecordsJson(adapters, zipUri, directoryUri),
     );
     return database.write(async () => {
-      const {records, archivedStorageKeys} = prepareRestoredRecords(
+      const {records, archivedStorageKeys, duplicateCount} = planRestore(
         archive.records,
+        await selectAllRecords(database),
         await selectDeletedIds(database),
+        Date.now(),
       );
+      const attachments = getTableRecords(records, 'attachments');
       const {addedAttachments, ...omittedFileCounts} = await restoreAttachments(
         database,
         fileStorage,
-        records.attachments as Attachment[],
+        attachments,
         ({storageKey, mime}) =>
           `${directoryUri}/${getAttachmentPath({storageKey: archivedStorageKeys.get(storageKey) ?? storageKey, mime})}`,
       );
@@ -72,7 +84,9 @@ export function restoreArchive(
 
       const previousConcertCount = await countStoredConcerts(database);
       await storeRecords(database, changedRecords);
+      await queueFileChecks(database, attachments);
       return {
+        duplicateCount,
         addedConcertCount:
           (await countStoredConcerts(database)) - previousConcertCount,
         invalidRecordCount: archive.invalidRecordCount,

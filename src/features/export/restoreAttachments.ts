@@ -7,7 +7,7 @@ import type {FileStorage} from '../../platform/FileStorage';
 import {getAttachmentPath} from '../../sync/attachmentPaths';
 
 export interface OmittedFileCounts {
-  /** The attachments left out because neither the archive nor the diary has their file. */
+  /** The attachments left out because neither the archive nor the diary has their whole file. */
   missingFileCount: number;
   /** The attachments left out because their concert has `MAX_ATTACHMENTS_PER_CONCERT`. */
   excessFileCount: number;
@@ -27,12 +27,22 @@ export async function restoreAttachments(
   const storedIds = new Set(storedRows.map(row => row.id));
   const countsByConcertId = countBy(storedRows, row => row.concertId);
 
-  /** Resolves with whether the archive has the file. */
+  async function hasWholeFile(
+    uri: string,
+    {bytes}: Attachment,
+  ): Promise<boolean> {
+    return (
+      (await fileStorage.fileExists(uri)) &&
+      (await fileStorage.getByteCount(uri)) >= bytes
+    );
+  }
+
+  /** Resolves with whether the archive has the whole file. */
   async function restoreFile(attachment: Attachment): Promise<boolean> {
     const archivedUri = getArchivedUri(attachment);
     const uri = fileStorage.getDocumentUri(getAttachmentPath(attachment));
-    const isArchived = await fileStorage.fileExists(archivedUri);
-    if (isArchived && !(await fileStorage.fileExists(uri)))
+    const isArchived = await hasWholeFile(archivedUri, attachment);
+    if (isArchived && !(await hasWholeFile(uri, attachment)))
       await fileStorage.copyFile(archivedUri, uri);
     return isArchived;
   }

@@ -3,14 +3,17 @@ import {planDeletion} from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {selectUndoPlan} from './queries/selectUndoPlan';
 
-/** Deletes the import job, and those of its concerts that are as it left them. */
-export function undoImport(
+/** Deletes the concerts that are as the import left them and, if there are any, its job. Returns their number. */
+export async function undoImport(
   database: Database,
   importJobId: string,
   nowMs: number,
-): Promise<void> {
-  return writeChanges(database, nowMs, async () => {
+): Promise<number> {
+  let deletedCount = 0;
+  await writeChanges(database, nowMs, async () => {
     const {deletedConcertIds} = await selectUndoPlan(database, importJobId);
+    deletedCount = deletedConcertIds.length;
+    if (deletedCount === 0) return [];
     return [
       planDeletion('import_jobs', importJobId, nowMs),
       ...deletedConcertIds.map(concertId =>
@@ -18,4 +21,5 @@ export function undoImport(
       ),
     ];
   });
+  return deletedCount;
 }

@@ -2,6 +2,7 @@ import initSqlJs from 'sql.js';
 import {createSqlJsAdapter} from '../../../dev/database/createSqlJsAdapter';
 import {createDatabase} from '../../../src/database/createDatabase';
 import {syncRecords} from '../../../src/database/replication/syncRecords';
+import {applyLoweredTimestamps, selectRecordsById} from './invariants';
 
 class InjectedFault extends Error {}
 
@@ -17,7 +18,8 @@ const OUTCOMES = [...FAULTS, ...Array(12).fill('deliver')];
 
 /** A device with its own SQLite file and clock, whose requests meet random faults. */
 export async function createSimulatedDevice({
-  transport,
+  serverTransport,
+  getServerTime,
   random,
   clockOffsetMs,
   delayedRequests,
@@ -27,7 +29,29 @@ export async function createSimulatedDevice({
   const openDatabase = () =>
     createDatabase(options => createSqlJsAdapter(connection, options));
 
+  async function trackLoweredTimestamps() {
+    if (device.edits.some(edit => edit.timestamp > getServerTime()))
+      applyLoweredTimestamps(
+        device.edits,
+        await selectRecordsById(device.database),
+      );
+  }
+
+  const transport = {
+    ...serverTransport,
+    async pullRecords(since) {
+      const page = await serverTransport.pullRecords(since);
+      return {...page, serverTime: getServerTime()};
+    },
+    async pushRecords(records) {
+      await trackLoweredTimestamps();
+      const response = await serverTransport.pushRecords(records);
+      return {...response, serverTime: getServerTime()};
+    },
+  };
+
   async function sendWithFaults(sendRequest) {
+    await trackLoweredTimestamps();
     const outcome = random.pickItem(OUTCOMES);
     if (outcome === 'delayRequest') delayedRequests.push(sendRequest);
     if (outcome === 'delayRequest' || outcome === 'dropRequest')
@@ -52,6 +76,7 @@ export async function createSimulatedDevice({
 
   const device = {
     clockOffsetMs,
+    edits: [],
     database: openDatabase(),
     syncWithoutFaults: () => syncRecords(device.database, transport),
     syncWithFaults: () =>

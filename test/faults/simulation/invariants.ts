@@ -31,7 +31,9 @@ export function findStampedEdits(recordsBefore, recordsAfter) {
   return [...recordsAfter.values()].flatMap(record =>
     Object.entries(record.fieldTimestamps)
       .filter(
+        // `findWrongCompanions` checks that field, which is a union.
         ([field, timestamp]) =>
+          field !== 'companions' &&
           recordsBefore.get(record.id)?.fieldTimestamps[field] !== timestamp,
       )
       .map(([field, timestamp]) => ({
@@ -42,6 +44,14 @@ export function findStampedEdits(recordsBefore, recordsAfter) {
         value: getUserValue(record, field),
       })),
   );
+}
+
+/** A device's timestamp for a field falls only when it corrects its fast clock. */
+export function applyLoweredTimestamps(deviceEdits, recordsById) {
+  for (const edit of deviceEdits) {
+    const timestamp = recordsById.get(edit.id)?.fieldTimestamps[edit.field];
+    edit.timestamp = Math.min(edit.timestamp, timestamp ?? Infinity);
+  }
 }
 
 /** Returns the fields that do not hold a user edit with their highest timestamp. */

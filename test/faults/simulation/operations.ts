@@ -1,8 +1,5 @@
 import {range} from 'es-toolkit';
-import {
-  buildLineup,
-  toConcertInput,
-} from '@stublight/domain/concerts/concertInput';
+import {buildLineup} from '@stublight/domain/concerts/concertInput';
 import {changeScheduleTimezone} from '@stublight/domain/concerts/concertSchedule';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {
@@ -13,15 +10,14 @@ import {
   planAutomaticEdit,
   planUserEdit,
 } from '../../../src/database/mutations/recordChanges';
-import {planSetlistCreation} from '../../../src/database/mutations/setlistChanges';
 import {
   deleteConcert,
   editConcertFields,
   restoreConcert,
-  updateConcert,
 } from '../../../src/database/mutations/updateConcert';
 import {writeChanges} from '../../../src/database/mutations/writeChanges';
 import {buildConcertInput} from '../../builders/buildConcertInput';
+import {CONTENT_OPERATIONS, submitForm} from './contentOperations';
 
 const ARTIST_NAMES = [
   'Pulp',
@@ -49,24 +45,16 @@ const pickVenue = random => ({
 const pickDate = random =>
   `${2000 + random.pickInteger(25)}-06-1${random.pickInteger(10)}`;
 
-/** `tourName` orders the concerts alike in each run of a seed, which their random ids cannot. */
-function buildRandomInput(random) {
+/** `tourName` orders the concerts by creation, which their random ids cannot. */
+function buildRandomInput(random, journal) {
+  journal.concertCount += 1;
   return buildConcertInput({
-    tourName: `Tour ${random.pickInteger(1e9)}`,
+    tourName: `Tour ${1000 + journal.concertCount}`,
     lineup: pickLineup(random),
     venue: pickVenue(random),
     date: pickDate(random),
     startTime: '19:30',
   });
-}
-
-function submitForm({database, concert, nowMs}, inputChanges) {
-  return updateConcert(
-    database,
-    concert,
-    {...toConcertInput(concert), ...inputChanges},
-    nowMs,
-  );
 }
 
 function mergeInto({database, nowMs}, table, source, target) {
@@ -77,12 +65,12 @@ function mergeInto({database, nowMs}, table, source, target) {
   );
 }
 
-export function addRandomConcert({database, random, nowMs}) {
-  return createConcert(database, buildRandomInput(random), nowMs);
+export function addRandomConcert({database, random, journal, nowMs}) {
+  return createConcert(database, buildRandomInput(random, journal), nowMs);
 }
 
-function importConcerts({database, random, nowMs}) {
-  const inputs = range(3).map(() => buildRandomInput(random));
+function importConcerts({database, random, journal, nowMs}) {
+  const inputs = range(3).map(() => buildRandomInput(random, journal));
   const importJobId = createRandomId();
   return writeChanges(database, nowMs, async () => {
     const planConcert = await loadConcertPlanner(database, inputs, nowMs);
@@ -90,12 +78,10 @@ function importConcerts({database, random, nowMs}) {
   });
 }
 
-/** Each takes `{database, random, nowMs, concert, otherConcert}`. */
+/** Each takes the context that `performEdit` builds. */
 export const USER_OPERATIONS = [
   addRandomConcert,
   importConcerts,
-  context =>
-    submitForm(context, {notes: `Notes ${context.random.pickInteger(1000)}`}),
   context => submitForm(context, {date: pickDate(context.random)}),
   context => submitForm(context, {venue: pickVenue(context.random)}),
   context => submitForm(context, {lineup: pickLineup(context.random)}),
@@ -126,12 +112,7 @@ export const USER_OPERATIONS = [
     ),
   ({database, concert, nowMs}) => deleteConcert(database, concert.id, nowMs),
   ({database, concert, nowMs}) => restoreConcert(database, concert.id, nowMs),
-  ({database, concert, nowMs}) =>
-    writeChanges(database, nowMs, () =>
-      planSetlistCreation(concert.id, concert.headliner.id, [
-        {title: 'Intro', isEncore: false, note: null},
-      ]),
-    ),
+  ...CONTENT_OPERATIONS,
 ];
 
 export function locateVenue({database, random, concert, nowMs}) {

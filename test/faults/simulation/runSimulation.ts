@@ -1,11 +1,19 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {isEqual, sortBy} from 'es-toolkit';
+import {deriveId} from '@stublight/domain/records/recordIds';
 import {createSession} from '../../../server/src/auth/sessions';
 import {runInTransaction} from '../../../server/src/database/runInTransaction';
 import {purgeConcerts} from '../../../server/src/sync/purgedConcerts';
 import {findOrCreateUserId} from '../../../server/src/users/accounts';
 import {createSyncTransport} from '../../../src/sync/syncTransport';
 import {createUniqueEmail} from '../../server/testApi';
+import {
+  findDoubledSongs,
+  findLostNotesLines,
+  findRevivedNotes,
+  findWrongCompanions,
+} from './contentInvariants';
+import {createJournal} from './contentOperations';
 import {createRandomSource} from './createRandomSource';
 import {createSimulatedDevice} from './createSimulatedDevice';
 import {
@@ -33,12 +41,13 @@ export async function runSimulation(replicas, seed) {
     token,
   }));
   const delayedRequests = [];
-  const userEdits = [];
+  const journal = createJournal();
   const incompleteConcerts = [];
-  const purgedIds = new Set();
+  const purgedConcerts = [];
   let trueTimeMs = Date.parse('2026-01-01T00:00Z');
 
-  async function performEdit({database, clockOffsetMs}) {
+  async function performEdit(device) {
+    const {database, clockOffsetMs, openFormConcert} = device;
     const concerts = sortBy(await selectAllConcerts(database), ['tourName']);
     const runOperation =
       concerts.length === 0
@@ -51,28 +60,38 @@ export async function runSimulation(replicas, seed) {
       nowMs: trueTimeMs + clockOffsetMs,
       concert: random.pickItem(concerts),
       otherConcert: random.pickItem(concerts),
+      firstConcert: concerts[0],
+      openFormConcert: recordsBefore.has(openFormConcert?.id)
+        ? openFormConcert
+        : concerts[0],
+      journal,
     });
+    device.openFormConcert = concerts[0];
     if (runOperation !== locateVenue)
-      userEdits.push(
+      device.edits.push(
         ...findStampedEdits(recordsBefore, await selectRecordsById(database)),
       );
   }
 
   async function purgeDeletedConcerts() {
-    const {rows} = await pool.query(
-      'select id from concerts where user_id = $1 and deleted_at is not null',
-      [userId],
+    const {concerts = []} = (await transport.pullRecords(0)).records;
+    purgedConcerts.push(
+      ...concerts.filter(concert => concert.deletedAt !== null),
     );
-    rows.forEach(row => purgedIds.add(row.id));
     await runInTransaction(pool, client =>
-      purgeConcerts(client, userId, [...purgedIds]),
+      purgeConcerts(
+        client,
+        userId,
+        purgedConcerts.map(concert => concert.id),
+      ),
     );
   }
 
   const devices = await Promise.all(
     [0, millisecondsInDay, -millisecondsInDay].map(clockOffsetMs =>
       createSimulatedDevice({
-        transport,
+        serverTransport: transport,
+        getServerTime: () => trueTimeMs,
         random,
         clockOffsetMs,
         delayedRequests,
@@ -93,14 +112,19 @@ export async function runSimulation(replicas, seed) {
   }
 
   const rejections = [];
-  for (const device of [...devices, ...devices])
+  for (const device of [...devices, ...devices, ...devices])
     rejections.push(...(await device.syncWithoutFaults()));
-  const serverRecords = Object.values(
-    (await transport.pullRecords(0)).records,
-  ).flat();
+  const {records} = await transport.pullRecords(0);
+  const concerts = records.concerts ?? [];
+  const serverRecords = Object.values(records).flat();
   const serverState = new Map(serverRecords.map(record => [record.id, record]));
   const deviceStates = await Promise.all(
     devices.map(device => selectRecordsById(device.database)),
+  );
+  const doubledSongs = await findDoubledSongs(devices[0].database);
+  // The copy of a purged concert also holds edits that were made under the purged id.
+  const purgedIds = new Set(
+    purgedConcerts.flatMap(({id}) => [id, deriveId('rescued', id)]),
   );
   devices.forEach(device => device.close());
 
@@ -108,7 +132,18 @@ export async function runSimulation(replicas, seed) {
     divergedDeviceCount: deviceStates.filter(
       state => !isEqual(state, serverState),
     ).length,
-    lostEdits: findLostEdits(userEdits, serverState, purgedIds),
+    lostEdits: findLostEdits(
+      devices.flatMap(device => device.edits),
+      serverState,
+      purgedIds,
+    ),
+    lostNotesLines: findLostNotesLines(journal, [
+      ...concerts,
+      ...purgedConcerts,
+    ]),
+    revivedNotes: findRevivedNotes(journal, concerts),
+    wrongCompanions: findWrongCompanions(journal, concerts),
+    doubledSongs,
     incompleteConcerts,
     rejections,
   };

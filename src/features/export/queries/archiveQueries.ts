@@ -9,18 +9,18 @@ import {
   selectRows,
 } from '../../../database/selectRows';
 
-export function selectAllRecords(database: Database): Promise<RecordsByTable> {
-  // A reader keeps sync from writing between two tables.
-  return database.read(async () => {
-    const records: RecordsByTable = {};
-    for (const table of TABLE_NAMES)
-      records[table] = await selectRecords(
-        database,
-        table,
-        sql`1 order by createdAt, id`,
-      );
-    return records;
-  });
+/** Call it inside a reader or a writer, which keeps sync from writing between two tables. */
+export async function selectAllRecords(
+  database: Database,
+): Promise<RecordsByTable> {
+  const records: RecordsByTable = {};
+  for (const table of TABLE_NAMES)
+    records[table] = await selectRecords(
+      database,
+      table,
+      sql`1 order by createdAt, id`,
+    );
+  return records;
 }
 
 /** Returns the ids of deleted attachments, and of deleted or purged concerts. */

@@ -45,13 +45,12 @@ export function UndoImportSheet({
   const runMutation = useDatabaseMutation();
   const showToast = useShowToast();
 
-  async function confirmUndo(): Promise<void> {
-    const isUndone = await runMutation((database, nowMs) =>
-      undoImport(database, importJobId, nowMs),
-    );
-    if (!isUndone) return;
-    showToast({message: t('done')});
-    onUndone?.();
+  function confirmUndo(): void {
+    runMutation(async (database, nowMs) => {
+      const deletedCount = await undoImport(database, importJobId, nowMs);
+      showToast({message: deletedCount > 0 ? t('done') : t('nothingDeleted')});
+      if (deletedCount > 0) onUndone?.();
+    });
   }
 
   return (
