@@ -35,7 +35,7 @@ const test = baseTest.extend({
   /** The viewer on the first of two photos that another device has uploaded. */
   viewerPage: async ({page, stack, user, openApp, concertId}, provide) => {
     const photos = await Promise.all(
-      ['first.jpg', 'second.jpg'].map(buildPhotoFile),
+      ['first.jpg', 'second.jpg'].map(name => buildPhotoFile(name)),
     );
     await uploadAttachments({stack, user}, concertId, {photo: photos});
     await openApp(`/concert/${concertId}`);
@@ -53,7 +53,7 @@ test('several photos are added at once and backed up', async ({
   detailPage: page,
 }) => {
   const photos = await Promise.all(
-    ['first.jpg', 'second.jpg'].map(buildPhotoFile),
+    ['first.jpg', 'second.jpg'].map(name => buildPhotoFile(name)),
   );
 
   await attachFiles(page, 'Choose photos', photos);
