@@ -1,3 +1,4 @@
+import {findEntityId} from '../builders/entityRecords';
 import {getButton, pressButton} from '../e2e/support/actions';
 import {openWishlist} from '../e2e/support/entityActions';
 import {defineLoadingScene} from './defineLoadingScene';
@@ -42,6 +43,31 @@ export const scenes = [
     async open(fixtures) {
       await fixtures.user.addDemoDiary();
       await openDiscover(fixtures, 'artists to see next');
+    },
+  },
+  {
+    name: 'shelf-emptied',
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await fixtures.user.addConcerts({
+        artists: ['Local Headliner', 'Sprints'],
+      });
+      await openDiscover(fixtures, 'Seen as support');
+      await pressButton(fixtures.page, /^See all: Seen as support/);
+      await pressButton(fixtures.page, 'Not interested in Sprints');
+      await fixtures.page.getByText("That's everyone").waitFor();
+    },
+  },
+  {
+    name: 'similar-artists',
+    async open({page, user, openApp}) {
+      await user.addConcerts({artists: ['IDLES']});
+      await openApp(
+        `/artist/${await findEntityId(user.database, 'artists', 'IDLES')}`,
+      );
+      await page
+        .getByRole('heading', {name: 'Similar artists'})
+        .evaluate(heading => heading.scrollIntoView());
     },
   },
   defineLoadingScene('recommendations-loading', '/discover'),

@@ -6,25 +6,17 @@ import {Section} from '../../components/layout/Section';
 import {AppText} from '../../components/primitives/AppText';
 import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
-import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {settingsChanged} from '../../store/settingsSlice';
 import {DefaultReminderPicker} from './components/DefaultReminderPicker';
 import {PermissionNotice} from './components/PermissionNotice';
-import {reconcileNotifications} from './reconcileNotifications';
 
 export function ReminderSettingsScreen(): ReactElement {
   const {t} = useTranslation('reminders');
   const dispatch = useAppDispatch();
-  const reportUnexpectedError = useErrorReporter();
   const isMorningAfterEnabled = useAppSelector(
     state => state.settings.isMorningAfterEnabled,
   );
-
-  function setMorningAfterEnabled(isEnabled: boolean): void {
-    dispatch(settingsChanged({isMorningAfterEnabled: isEnabled}));
-    dispatch(reconcileNotifications()).catch(reportUnexpectedError);
-  }
 
   return (
     <ScrollScreen title={t('title')}>
@@ -42,7 +34,9 @@ export function ReminderSettingsScreen(): ReactElement {
             title={t('settings.morningAfterTitle')}
             subtitle={t('settings.morningAfterMessage')}
             value={isMorningAfterEnabled}
-            onValueChange={setMorningAfterEnabled}
+            onValueChange={value =>
+              dispatch(settingsChanged({isMorningAfterEnabled: value}))
+            }
           />
         </ListCard>
       </Section>

@@ -1,6 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+import {useEffect} from 'react';
 import type {TableName} from '@stublight/domain/records/recordTypes';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useSessionTask} from '../../sync/useSessionTask';
 import {reconcileNotifications} from './reconcileNotifications';
 
@@ -18,8 +19,14 @@ const INTERVAL_MS = 5 * millisecondsInMinute;
 
 export function useNotificationReconciler(): void {
   const dispatch = useAppDispatch();
-  useSessionTask(() => dispatch(reconcileNotifications()), {
+  const isMorningAfterEnabled = useAppSelector(
+    state => state.settings.isMorningAfterEnabled,
+  );
+  const runNow = useSessionTask(() => dispatch(reconcileNotifications()), {
     tables: SOURCE_TABLES,
     intervalMs: INTERVAL_MS,
   });
+  useEffect(() => {
+    runNow();
+  }, [isMorningAfterEnabled, runNow]);
 }

@@ -2,6 +2,7 @@ import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {View} from 'react-native';
+import {useStore} from 'react-redux';
 import {CodedError} from '@stublight/domain/CodedError';
 import {
   getConcertTitle,
@@ -11,6 +12,7 @@ import {hasUnsyncedTicket} from '../../database/queries/unsyncedQueries';
 import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {useFormatters} from '../../i18n/useFormatters';
 import {usePlatform} from '../../platform/PlatformContext';
+import type {RootState} from '../../store/storeTypes';
 import {useSyncNow} from '../../sync/RecordSyncProvider';
 import {useCreateShareLinkMutation} from './sharingApi';
 
@@ -29,6 +31,7 @@ export function useTicketSharing(
   const reportUnexpectedError = useErrorReporter();
   const {formatConcertDate} = useFormatters();
   const {shareSheet, viewCapture} = usePlatform();
+  const store = useStore<RootState>();
   const database = useDatabase();
   const syncNow = useSyncNow();
   const [createShareLink] = useCreateShareLinkMutation();
@@ -38,7 +41,9 @@ export function useTicketSharing(
   /** The first sync pushes the concert and its playlist, and the second pulls `shareToken`. */
   async function createLinkMessage(): Promise<string> {
     await syncNow();
-    if (await hasUnsyncedTicket(database, concert))
+    const {errorCode, rejections} = store.getState().sync;
+    const hasSyncFailed = errorCode !== null || rejections.length > 0;
+    if (hasSyncFailed && (await hasUnsyncedTicket(database, concert)))
       throw new CodedError(
         'unsynced_changes',
         `concertId ${concert.id} has queued changes`,

@@ -20,6 +20,8 @@ import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
 import {useAttachmentFile} from '../../attachments/useAttachmentFile';
 
+const MAX_THUMBNAIL_FONT_SCALE = 1.4;
+
 function TicketThumbnail({ticket}: {ticket: Attachment}): ReactElement {
   const {uri} = useAttachmentFile(ticket, 'thumbnail');
   return (
@@ -40,6 +42,7 @@ export function TicketStub({
   const {t} = useTranslation('concertDay', {keyPrefix: 'ticket'});
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const {fontScale} = useWindowDimensions();
   const concertId = concert.id;
   const attachments = useDatabaseQuery(selectAttachments, concertId);
   const tickets = attachments?.filter(({kind}) => kind === 'ticket') ?? [];
@@ -59,13 +62,15 @@ export function TicketStub({
       palette={getArtworkPalette(getArtworkSeed(concert))}
       fill="light"
       style={[styles.stub, style]}>
-      <View aria-hidden style={styles.thumbnail}>
-        {ticket && isImage(ticket) ? (
-          <TicketThumbnail ticket={ticket} />
-        ) : (
-          <Icon name={ticket ? 'file-pdf-box' : 'ticket-outline'} size={44} />
-        )}
-      </View>
+      {fontScale <= MAX_THUMBNAIL_FONT_SCALE && (
+        <View aria-hidden style={styles.thumbnail}>
+          {ticket && isImage(ticket) ? (
+            <TicketThumbnail ticket={ticket} />
+          ) : (
+            <Icon name={ticket ? 'file-pdf-box' : 'ticket-outline'} size={44} />
+          )}
+        </View>
+      )}
       {attachments && (
         <View style={styles.body}>
           <View style={styles.labels}>

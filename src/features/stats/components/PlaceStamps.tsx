@@ -29,7 +29,7 @@ function StampText({place, maxWidth, color}: StampTextProps): ReactElement {
       <DisplayText
         align="center"
         numberOfLines={2}
-        maxFontSize={place.name.length > MAX_LARGE_NAME_LENGTH ? 8.5 : 11}
+        maxFontSize={place.name.length > MAX_LARGE_NAME_LENGTH ? 8.5 : 11.5}
         maxWidth={maxWidth}
         style={{maxWidth, color}}>
         {place.name.toUpperCase()}

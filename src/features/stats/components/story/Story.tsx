@@ -30,6 +30,7 @@ export function Story({review}: {review: YearReview}): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowLayout();
   const {width} = useWindowDimensions();
   const [shareSheet, openShareSheet] = useSheet();
   const [pageName, setPageName] = useState<StoryPage['name']>();
@@ -92,7 +93,7 @@ export function Story({review}: {review: YearReview}): ReactElement {
           <Button
             variant="inverse"
             icon="export-variant"
-            label={t('sharePage')}
+            label={t(isNarrow ? 'share' : 'sharePage')}
             onPress={openShareSheet}
             style={styles.button}
           />
