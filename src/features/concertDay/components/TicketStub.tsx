@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
 import {isImage} from '@stublight/domain/attachments/fileFormats';
 import {

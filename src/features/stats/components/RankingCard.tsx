@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import type {RankingKind} from '../../../routes';
-import type {RankingItem} from '../queries/selectRanking';
+import type {RankingItem} from '../rankingItems';
 import {RankingRow} from './RankingRow';
 import {TitledCard} from './TitledCard';
 

@@ -6,7 +6,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
-import type {RankingItem} from '../queries/selectRanking';
+import type {RankingItem} from '../rankingItems';
 import {useOpenConcerts} from '../useOpenConcerts';
 
 interface RankingRowProps {

@@ -11,6 +11,7 @@ import {
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PaletteSurface} from '../../../../components/artwork/PaletteSurface';
+import {useIsNarrowLayout} from '../../../../components/layout/useIsNarrowLayout';
 import {Button} from '../../../../components/primitives/Button';
 import {useSheet} from '../../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../../components/useAppNavigation';
