@@ -37,7 +37,7 @@ const PARTIAL_DATE_PATTERNS = [
   String.raw`(?<=^[([]?)${YEARLESS_DATE}(?!\w)`,
   String.raw`(?<=[\s(])${YEARLESS_DATE}(?=\)|\]?$| [-–—|] )`,
   String.raw`^${MONTH}(?=:| [-–—] )|(?<=\()${MONTH}(?=\))`,
-  String.raw`(?<=[([,|] ?| [-–—] | in )${FULL_YEAR}(?=[)\],]|\.?$| [-–—|] )`,
+  String.raw`(?<=[([,|] ?| [-–—] | in )${FULL_YEAR}(?=[)\],?]|\.?$| [-–—|] )`,
   String.raw`^${FULL_YEAR}(?=[\s:,])|(?<!\bthe)\s${FULL_YEAR}(?=$|:| [-–—] )`,
 ].map(source => new RegExp(source, 'i'));
 
@@ -49,7 +49,7 @@ export function extractDate(line: string): {date: string; remainder: string} {
   const match = pattern?.exec(line);
   if (!match) return {date: '', remainder: line};
   const prefix = line.slice(0, match.index).replace(/ on $/, '');
-  const suffix = line.slice(match.index + match[0].length);
+  const suffix = line.slice(match.index + match[0].length).replace(/^\?/, '');
   return {
     date: match[0].trim(),
     remainder: `${prefix}\t${suffix}`

@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import {parseFestivalName} from '../../../concerts/festivalNames';
 import {WELL_KNOWN_NAMES} from '../../names/wellKnownNames';
+import {isRegion} from '../../values/parseLocation';
 
 /** What a line of a list says besides its date. Any part can be blank. */
 export interface ListEntry {
@@ -68,7 +69,7 @@ function splitSinglePart(text: string): string[] {
   return /^(.+?)(?:[,;]| \/) (.+)$/.exec(text)?.slice(1) ?? [text];
 }
 
-/** Reads "Low at Union Chapel, London - sold out" or "Low - Union Chapel - London". */
+/** Reads "Low at Union Chapel, London - sold out" or "Low - Union Chapel - London". A lone "Duluth, MN" stands in for the venue. */
 export function parseListEntry(text: string): ListEntry {
   const parts = cleanParts(text.split(PART_SEPARATOR_PATTERN));
   // In a later part, "at" belongs to a remark.
@@ -88,6 +89,22 @@ export function parseListEntry(text: string): ListEntry {
 
   const [placeName, remark] = splitRemark(place);
   const [venue, location] = splitPlace(placeName);
+  if (
+    atIndex === -1 &&
+    location === '' &&
+    /^[A-Z]{2}\b/.test(venue) &&
+    isRegion(venue.replace(/ \(.*/, ''))
+  ) {
+    const cityAndRegion = `${artist}, ${venue.slice(0, 2)}`;
+    const notes = compact([venue.slice(3), remark, ...details]).join(' - ');
+    return {
+      artist: '',
+      venue: cityAndRegion,
+      location: cityAndRegion,
+      notes,
+      isPositional: true,
+    };
+  }
   const hasLocationPart =
     location === '' && PLACE_NAME_PATTERN.test(details[0] ?? '');
   return {

@@ -20,6 +20,7 @@ interface Heading {
 interface ListRow extends ListEntry, Heading {
   rowNumber: number;
   festival: string;
+  isStruckOut: boolean;
   urls: string[];
 }
 
@@ -116,28 +117,33 @@ function parseItems(lines: string[]): {
   const items: ListItem[] = [];
   const headingRowNumbers: number[] = [];
   let heading: Heading = {year: '', date: ''};
+  // The artist of the lines that name none, as in a list that is grouped by artist.
+  let title = '';
   let rowCount = 0;
   for (let index = findBodyIndex(lines); index < lines.length; index++) {
     const line = lines[index] ?? '';
     const depth = MARKER_PATTERN.exec(line)?.[0].length ?? 0;
     const markedText = toPlainText(line.slice(depth, MAX_PARSED_LENGTH));
     if (!/[^\s*=_`~|-]/.test(markedText)) continue;
+    const text = markedText.replace(/^#+ |~~/g, '');
     const nextHeading = readHeading(markedText, heading);
     if (nextHeading) {
       heading = nextHeading;
+      if (heading.date === '' && !/\d{4}/.test(text)) title = text;
       assertRowLimit(headingRowNumbers.push(index + 1));
       continue;
     }
 
     assertRowLimit(++rowCount);
-    const text = markedText.replace(/^#+ /, '');
     const entry = parseLine(text, heading);
     const row: ListRow = {
       ...entry,
+      artist: entry.artist || title,
       date: entry.date || heading.date,
       notes: entry.notes + line.slice(MAX_PARSED_LENGTH),
       rowNumber: index + 1,
       festival: '',
+      isStruckOut: markedText.includes('~~'),
       urls: findUrls(line),
     };
     const parent = items.at(-1);
@@ -147,6 +153,7 @@ function parseItems(lines: string[]): {
       (parent.row.date !== '' || parent.depth > 0) &&
       depth > parent.depth &&
       entry.date === '';
+    if (!isChild && entry.date === '' && entry.venue === '') title = text;
     if (isChild) parent.children.push({row, text});
     else items.push({row, depth, children: []});
   }
@@ -169,6 +176,7 @@ export function parseTextList(lines: string[]): LogSheet {
           ['Venue', row.venue],
           ['City', row.location],
           ['Festival', row.festival],
+          ['Status', row.isStruckOut ? 'Struck out' : ''],
           ['Notes', row.notes],
           ['Links', row.urls.join('\n')],
         ]),
