@@ -1,3 +1,4 @@
+import {memoize} from 'es-toolkit';
 import type {
   SyncedRecord,
   TableName,
@@ -8,18 +9,36 @@ import {getDerivedColumns} from './derivedColumns';
 
 export type DatabaseRow = Record<string, string | number | boolean | null>;
 
+interface ColumnEncoder {
+  name: string;
+  encode: (record: SyncedRecord) => DatabaseRow[string];
+}
+
+/** Returns an encoder for each of the table's field columns and derived columns. */
+export const getColumnEncoders = memoize(
+  (table: TableName): ColumnEncoder[] => [
+    ...getFieldColumns(table).map(({name, type}): ColumnEncoder => ({
+      name,
+      encode:
+        type === 'json'
+          ? record => JSON.stringify(record[name])
+          : record => record[name] as DatabaseRow[string],
+    })),
+    ...Object.entries(getDerivedColumns(table)).map(([name, encode]) => ({
+      name,
+      encode,
+    })),
+  ],
+);
+
 export function toDatabaseRow(
   table: TableName,
   record: SyncedRecord,
 ): DatabaseRow {
-  const row: Record<string, unknown> = {};
-  for (const {name, type} of getFieldColumns(table)) {
-    row[name] = type === 'json' ? JSON.stringify(record[name]) : record[name];
-  }
-  for (const [name, getValue] of Object.entries(getDerivedColumns(table))) {
-    row[name] = getValue(record);
-  }
-  return row as DatabaseRow;
+  const row: DatabaseRow = {};
+  for (const {name, encode} of getColumnEncoders(table))
+    row[name] = encode(record);
+  return row;
 }
 
 export function toRecord<Table extends TableName>(

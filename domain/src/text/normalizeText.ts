@@ -2,9 +2,12 @@ import {deburr} from 'es-toolkit';
 
 // `deburr` loops in JavaScript, which is slow without a JIT, so it sees only these.
 const NON_ASCII_PATTERN = /[^ -~]+/g;
+// Most text has none of these, and needs only its case folded.
+const FOLDABLE_PATTERN = /[^ -_a-~]| {2}/;
 
 /** Folds case, Latin accents, apostrophe style, character width and spacing. */
 export function normalizeText(text: string): string {
+  if (!FOLDABLE_PATTERN.test(text)) return text.toLowerCase().trim();
   return text
     .normalize('NFKC')
     .toLowerCase()

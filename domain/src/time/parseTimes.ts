@@ -106,6 +106,7 @@ export function extractTimes(text: string): {
   times: string[];
   remainder: string;
 } {
+  if (text.search(TIME_PATTERN) === -1) return {times: [], remainder: text};
   const expandedText = expandRangeHours(text);
   const writtenTimes = [...expandedText.matchAll(TIME_PATTERN)].flatMap(
     ([match, hour, minute, meridiem, colonMinute, frenchMinute]) => {

@@ -2,6 +2,9 @@ import {Q, type Database, type Model} from '@nozbe/watermelondb';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {toDatabaseRow, type DatabaseRow} from '../rowMapping';
+import {insertRecords} from './insertRecords';
+
+const MIN_BULK_RECORD_COUNT = 200;
 
 function prepareRowUpdate(
   model: Model,
@@ -32,6 +35,11 @@ export async function storeRecords(
       modelsById: new Map(models.map(model => [model.id, model])),
     });
   }
+
+  const isBulkInsert =
+    tableWrites.every(({modelsById}) => modelsById.size === 0) &&
+    tableWrites.some(({records}) => records.length >= MIN_BULK_RECORD_COUNT);
+  if (isBulkInsert) return insertRecords(database, tableWrites);
 
   // WatermelonDB requires a prepared update to reach `batch` synchronously.
   const preparedModels = tableWrites.flatMap(({table, records, modelsById}) =>

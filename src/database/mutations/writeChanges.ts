@@ -23,9 +23,10 @@ function sanitizeValue(value: unknown): unknown {
 
 function applyChange(
   record: SyncedRecord | undefined,
-  {kind, table, id, ...change}: RecordChange,
+  change: RecordChange,
   nowMs: number,
 ): SyncedRecord {
+  const {kind, table, id} = change;
   const fields = mapValues(change.fields, sanitizeValue);
   if (record === undefined) {
     if (kind === 'creation')

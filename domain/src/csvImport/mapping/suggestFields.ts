@@ -124,6 +124,7 @@ function fillRequiredFields(columns: ColumnSummary[]): ColumnSummary[] {
     column =>
       column.field !== 'year' &&
       column.field !== 'price' &&
+      column.field !== 'artist' &&
       isDateColumn(column),
   );
   const withArtist = fillMissingField(

@@ -12,6 +12,10 @@ test.each([
   'Datum,Künstler,Halle,Stadt,Vorgruppe,Eintritt',
   'Date,Artiste,Salle,Ville,Première partie,Prix',
   'Fecha,Artista,Recinto,Ciudad,Teloneros,Precio',
+  'Data,Banda,Local,Cidade,Abertura,Preço',
+  'Data,Gruppo,Locale,Città,Spalla,Prezzo',
+  'Datum,Artiest,Zaal,Plaats,Voorprogramma,Prijs',
+  'When,Orchestra,Hall,Town,Soloist,Cost',
 ])('maps the headers %s', header => {
   const mapping = suggestFor([header, '2019-03-14,Low,Koko,London,Beak,20']);
 

@@ -44,6 +44,19 @@ export function toPlainBilling(names: string[]): Billing {
   };
 }
 
+export const EMPTY_BILLING = toPlainBilling([]);
+
+export function joinBillings(first: Billing, second: Billing): Billing {
+  if (first === EMPTY_BILLING) return second;
+  if (second === EMPTY_BILLING) return first;
+  return {
+    artists: first.artists.concat(second.artists),
+    festivalName: first.festivalName || second.festivalName,
+    tourName: first.tourName || second.tourName,
+    remarks: first.remarks.concat(second.remarks),
+  };
+}
+
 /** Returns a memoized parser that splits at `separators`, and elsewhere only where `evidence` shows a lineup. */
 export function createBillingParser(
   separators: Separator[],

@@ -99,3 +99,13 @@ test('keeps a name whole that is both a cell and part of a comma list', () => {
     ['Low', 'Slaughter Beach, Dog'],
   ]);
 });
+
+test('splits every comma list in a column whose names recur', () => {
+  expect(
+    planLineups([
+      ['Low, Beak'],
+      ['Beak, Slint'],
+      ['Duster, Tyler, The Creator'],
+    ])[2],
+  ).toEqual(['Duster', 'Tyler, The Creator']);
+});

@@ -153,3 +153,79 @@ test('completes a lineup that crosses the free limit', () => {
 
   expect(getLineups(plan).at(-1)).toEqual(['Band 50', 'Beak']);
 });
+
+test('reads roles from notes, and keeps the rest of a note', () => {
+  const {concerts} = planSameDate('Artist,Notes', [
+    'Beak,"Support, very late"',
+    'Low,',
+  ]);
+
+  expect(concerts).toMatchObject([
+    {artists: ['Low', 'Beak'], notes: 'very late'},
+  ]);
+});
+
+test("joins a headliner's own row to the rows that name it in a column", () => {
+  expect(planSameDate('Band,Headliner', ['Beak,Low', 'Low,Low'])).toMatchObject(
+    {
+      concerts: [{artists: ['Low', 'Beak']}],
+      skippedRows: [],
+    },
+  );
+});
+
+test("joins an artist's second set at a festival", () => {
+  expect(
+    planSameDate('Artist,Festival,Price', ['Low,Quay,', 'Low,Quay,40']),
+  ).toMatchObject({
+    concerts: [{priceMinorUnits: 4000}],
+    skippedRows: [],
+  });
+});
+
+test.each([
+  ['own times and prices', ['Low,6pm,10', 'Beak,9pm,30'], [['Low'], ['Beak']]],
+  ['one price all evening', ['Low,9pm,20', 'Beak,8pm,20'], [['Low', 'Beak']]],
+  ['one price hours apart', ['Low,1pm,20', 'Beak,9pm,20'], [['Low'], ['Beak']]],
+  ['set times', ['Low,9pm,20', 'Beak,8pm,'], [['Low', 'Beak']]],
+  [
+    'a set before the second ticket',
+    ['Low,1pm,10', 'Beak,9pm,30', 'Slint,8pm,'],
+    [['Low'], ['Beak', 'Slint']],
+  ],
+  ['an early and a late show', ['Low,6pm,', 'Low,9pm,'], [['Low'], ['Low']]],
+])('groups rows with %s', (_name, rows, expected) => {
+  expect(getLineups(planSameDate('Artist,Time,Price', rows))).toEqual(expected);
+});
+
+test.each([
+  ['Rating', ['Low,5', 'Beak,3'], {field: 'rating', value: '3'}],
+  ['Price', ['Low,20', 'Beak,15'], {field: 'price', value: '15.00 GBP'}],
+  ['Time', ['Low,9pm', 'Beak,8pm'], {field: 'startTime', value: '20:00'}],
+])('warns of the %s that grouping drops', (header, rows, expected) => {
+  expect(planSameDate(`Artist,${header}`, rows).warnings).toEqual([
+    {rowNumber: 3, code: 'dropped_value', ...expected},
+  ]);
+});
+
+test('finds no duplicate in another city', () => {
+  expect(
+    planSameDate('Artist,City', ['Low,Leeds', 'Low,York']).skippedRows,
+  ).toEqual([]);
+});
+
+test('skips a month-only row whose exact day follows', () => {
+  const plan = planCsv([
+    'Date,Artist,Venue',
+    'March 2019,Low,Koko',
+    '2019-03-14,Low,Koko',
+  ]);
+
+  expect(plan.skippedRows).toEqual([{rowNumber: 2, reason: 'duplicate'}]);
+});
+
+test('warns that a mapping without headers is a guess', () => {
+  expect(planCsv(['2019-03-14,Low,Koko']).warnings).toEqual([
+    {rowNumber: 1, code: 'guessed_mapping'},
+  ]);
+});

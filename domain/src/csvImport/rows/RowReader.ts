@@ -1,6 +1,6 @@
 import {MAX_NAME_LENGTH} from '../../limits';
 import type {ImportField} from '../mapping/importFields';
-import {toPlainBilling, type Billing} from '../names/parseBilling';
+import {EMPTY_BILLING, joinBillings, type Billing} from '../names/parseBilling';
 import {truncateText} from '../values/truncateText';
 import type {RowWarning} from './parsedRow';
 
@@ -13,18 +13,6 @@ export interface FieldColumn {
 }
 
 export type ColumnsByField = Partial<Record<ImportField, FieldColumn[]>>;
-
-const EMPTY_BILLING = toPlainBilling([]);
-
-function joinBillings(first: Billing, second: Billing): Billing {
-  if (first === EMPTY_BILLING) return second;
-  return {
-    artists: first.artists.concat(second.artists),
-    festivalName: first.festivalName || second.festivalName,
-    tourName: first.tourName || second.tourName,
-    remarks: first.remarks.concat(second.remarks),
-  };
-}
 
 function foldFullWidth(text: string): string {
   return text.replace(/[\uff01-\uffe6]/g, character =>

@@ -51,6 +51,8 @@ test.each([
   ['GPS', '"1.57W, 53.81N"', {lat: 53.81, lng: -1.57}],
   ['GPS', '"51.53 N, 0.14 W"', {lat: 51.53, lng: -0.14}],
   ['Start,End', '7:30 PM,11pm', {time: '19:30', endTime: '23:00'}],
+  ['Doors,Start', '7pm,8pm', {doorsTime: '19:00', time: '20:00'}],
+  ['Doors', '7pm', {doorsTime: null, time: '19:00'}],
   ['Favorite', 'Yes.', {favourite: true}],
   ['Section,Row,Seat', '102,F,12', {seat: 'Section 102, Row F, Seat 12'}],
   ['Went with', '"Mum, Dad & Sam"', {companions: ['Mum', 'Dad', 'Sam']}],
@@ -164,4 +166,28 @@ test('ignores a column total when detecting the rating scale', () => {
 
 test('reads a rating in full-width digits', () => {
   expect(parseRating('４', 5)).toBe(4);
+});
+
+const planTimestamp = (timestamp, header, cell) =>
+  planCsv([`Date,Artist,Venue,${header}`, `${timestamp},Low,Koko,${cell}`]);
+
+test.each([
+  ['2019-03-15T03:00:00Z', 'Timezone', 'America/Denver', '2019-03-14', '21:00'],
+  ['2019-03-15T03:00:00.000Z', 'State', 'OR', '2019-03-14', '20:00'],
+  ['2019-03-14T23:00:00Z', 'Country', 'France', '2019-03-15', null],
+  ['2019-03-15T00:00:00Z', 'Timezone', 'America/Denver', '2019-03-15', null],
+])('reads %s with the %s %s as %s', (timestamp, header, cell, date, time) => {
+  expect(planTimestamp(timestamp, header, cell)).toMatchObject({
+    concerts: [{date, time}],
+    warnings: [],
+  });
+});
+
+test('keeps the written day of a UTC time in an unknown timezone, with a warning', () => {
+  expect(
+    planTimestamp('2019-03-15T03:00:00Z', 'City', 'Springfield'),
+  ).toMatchObject({
+    concerts: [{date: '2019-03-15'}],
+    warnings: [{code: 'unknown_timezone'}],
+  });
 });

@@ -1,10 +1,15 @@
-import {partition} from 'es-toolkit';
+import {partition, without} from 'es-toolkit';
 import type {LineupEntryInput} from '../../concerts/concertInput';
 import {removeFestivalEdition} from '../../concerts/festivalNames';
 import {parseNameList} from '../../csvExport/nameList';
 import type {LineupRole} from '../../records/recordTypes';
 import {toNameKey} from '../../text/nameKey';
-import {toPlainBilling, type Billing} from '../names/parseBilling';
+import {ARTIST_FIELDS} from '../mapping/importFields';
+import {
+  joinBillings,
+  toPlainBilling,
+  type Billing,
+} from '../names/parseBilling';
 import type {RowReader} from './RowReader';
 
 export interface RowLineup extends Omit<Billing, 'artists'> {
@@ -13,6 +18,8 @@ export interface RowLineup extends Omit<Billing, 'artists'> {
   /** The artists that the row is about, without those that only a headliner column names. */
   artistNames: string[];
 }
+
+const SECONDARY_FIELDS = without(ARTIST_FIELDS, 'artist');
 
 /** Returns the artist of an event title such as "Nils Frahm at Funkhaus". */
 function removeVenueSuffix(title: string, venueName: string): string {
@@ -74,6 +81,23 @@ function markUnseen(
   }));
 }
 
+function toRowLineup(
+  {festivalName, tourName, remarks}: Billing,
+  entries: LineupEntryInput[],
+  ownEntries = entries,
+): RowLineup {
+  return {
+    lineup:
+      entries.length > 1
+        ? partition(entries, entry => entry.role === 'headliner').flat()
+        : entries,
+    artistNames: ownEntries.map(entry => entry.artist.name),
+    festivalName,
+    tourName,
+    remarks,
+  };
+}
+
 /**
  * A headliner column makes the artist column's names support acts. Otherwise all
  * of them are headliners beside a support column, and only the first without one.
@@ -82,8 +106,11 @@ export function readLineup(
   reader: RowReader,
   sources: MainBillingSources,
 ): RowLineup {
-  const headliners = reader.getBilling('headliner');
   const main = readMainBilling(reader, sources);
+  if (!SECONDARY_FIELDS.some(field => reader.hasColumn(field)))
+    return toRowLineup(main, toEntries(main, 1));
+
+  const headliners = reader.getBilling('headliner');
   const support = reader.getBilling('support');
   const unseen = reader.getBilling('unseen');
 
@@ -93,22 +120,9 @@ export function readLineup(
     headliners.artists.length > 0 ? 0 : mainHeadlinerCount,
   ).concat(toEntries(support, 0), toEntries(unseen, 0));
   const entries = toEntries(headliners, Infinity).concat(ownEntries);
-  const orderedEntries =
-    entries.length > 1
-      ? partition(entries, entry => entry.role === 'headliner').flat()
-      : entries;
-  return {
-    lineup: markUnseen(orderedEntries, unseen),
-    artistNames: (ownEntries.length > 0 ? ownEntries : entries).map(
-      entry => entry.artist.name,
-    ),
-    festivalName:
-      main.festivalName || headliners.festivalName || support.festivalName,
-    tourName: main.tourName || headliners.tourName || support.tourName,
-    remarks: headliners.remarks.concat(
-      main.remarks,
-      support.remarks,
-      unseen.remarks,
-    ),
-  };
+  return toRowLineup(
+    [main, headliners, support, unseen].reduce(joinBillings),
+    markUnseen(entries, unseen),
+    ownEntries.length > 0 ? ownEntries : entries,
+  );
 }

@@ -102,3 +102,25 @@ test('does not take the ";" between artists for the delimiter', () => {
 
   expect(concerts[0].artists).toEqual(['Low', 'Beak', 'Slint', 'Duster']);
 });
+
+test.each(['"', '""""', "''", '〃', 'ditto'])(
+  'repeats the value above the ditto mark %s',
+  mark => {
+    const {rows} = readTextTable(
+      `Date,Venue,Artist,City\n2019,Koko,Low,Leeds\n2020,${mark},Beak,${mark}\n2021,${mark},"A, B",${mark}`,
+    );
+
+    expect(rows.slice(1).map(row => row.cells)).toEqual([
+      ['2020', 'Koko', 'Beak', 'Leeds'],
+      ['2021', 'Koko', 'A, B', 'Leeds'],
+    ]);
+  },
+);
+
+test('does not take a quoted comma for ditto marks', () => {
+  const {rows} = readTextTable(
+    'Date,Artist,Venue\n2019,Low,Koko\n2020,",",Scala',
+  );
+
+  expect(rows[1].cells).toEqual(['2020', ',', 'Scala']);
+});

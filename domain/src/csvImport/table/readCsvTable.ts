@@ -1,5 +1,5 @@
 import {decodeHTMLStrict} from 'entities/decode';
-import {compact, partition, range} from 'es-toolkit';
+import {partition, range} from 'es-toolkit';
 import {unescapeFormula} from '../../csvExport/formatCsv';
 import {DIARY_CSV_HEADERS} from '../../csvExport/formatDiaryCsv';
 import {CsvImportError} from '../CsvImportError';
@@ -125,5 +125,5 @@ export function getColumnValues(
   table: CsvTable,
   columnIndex: number,
 ): string[] {
-  return compact(table.rows.map(row => row.cells[columnIndex]));
+  return table.rows.map(row => row.cells[columnIndex] ?? '').filter(Boolean);
 }

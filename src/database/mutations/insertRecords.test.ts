@@ -1,0 +1,61 @@
+import {range} from 'es-toolkit';
+import sql from 'sql-template-tag';
+import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
+import {selectRows} from '../selectRows';
+import {planCreation, planUserEdit} from './recordChanges';
+import {writeChanges} from './writeChanges';
+
+const BULK_COUNT = 300;
+
+function createArtists(database, count) {
+  return writeChanges(database, 1000, () =>
+    range(count).map(index =>
+      planCreation('artists', `id-${index}`, {
+        name: `The Béaks ${index}`,
+        catalogId: null,
+        imageUrl: null,
+        isDismissed: false,
+        mergedIntoId: null,
+      }),
+    ),
+  );
+}
+
+const selectFirstArtist = database =>
+  selectRows(database, sql`select * from artists where id = 'id-0'`);
+
+test('a bulk insert stores the row that a single insert does', async () => {
+  const bulkDatabase = await createMemoryDatabase();
+  const singleDatabase = await createMemoryDatabase();
+
+  await createArtists(bulkDatabase, BULK_COUNT);
+  await createArtists(singleDatabase, 1);
+
+  expect(await selectFirstArtist(bulkDatabase)).toEqual(
+    await selectFirstArtist(singleDatabase),
+  );
+});
+
+test('a bulk insert notifies observers', async () => {
+  const database = await createMemoryDatabase();
+  const observer = vi.fn();
+  database.withChangesForTables(['artists']).subscribe(observer);
+  observer.mockClear();
+
+  await createArtists(database, BULK_COUNT);
+
+  expect(observer).toHaveBeenCalledOnce();
+});
+
+test('a record from a bulk insert can be edited', async () => {
+  const database = await createMemoryDatabase();
+  await createArtists(database, BULK_COUNT);
+
+  await writeChanges(database, 2000, () => [
+    planUserEdit('artists', 'id-0', {name: 'Low'}),
+  ]);
+
+  expect(await selectFirstArtist(database)).toMatchObject([
+    {name: 'Low', _status: 'created'},
+  ]);
+});
