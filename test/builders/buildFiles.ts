@@ -4,7 +4,7 @@ import {drawStageScene} from '../../dev/drawStageScene';
 // Each builder returns the `{name, mimeType, buffer}` that Playwright's `setFiles` takes.
 
 /** A 1200 by 630 JPEG of a stage that `name` seeds. `exif` is as sharp's `withExif` takes it. */
-export async function buildPhotoFile(name = 'crowd.jpg', exif = {}) {
+export async function buildPhotoFile(name = 'crowd.jpg', {exif = {}} = {}) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="630" viewBox="0 30 100 52.5">${drawStageScene(name)}</svg>`;
   const buffer = await sharp(Buffer.from(svg)).withExif(exif).jpeg().toBuffer();
   return {name, mimeType: 'image/jpeg', buffer};

@@ -69,10 +69,9 @@ async function openDemoArtist({user, openApp}) {
 
 function buildNightPhotos(date, photoCount, coordinates) {
   return range(photoCount).map(index =>
-    buildPhotoFile(
-      `${index} ${date}.jpg`,
-      buildCaptureExif(`${date} 21:${10 + 7 * index}`, coordinates),
-    ),
+    buildPhotoFile(`${index} ${date}.jpg`, {
+      exif: buildCaptureExif(`${date} 21:${10 + 7 * index}`, coordinates),
+    }),
   );
 }
 

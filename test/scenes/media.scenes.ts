@@ -228,9 +228,10 @@ export const scenes = [
     async open(fixtures) {
       await openGalleryConcert(fixtures);
       await fixtures.context.setOffline(true);
-      await pressButton(fixtures.page, /^Ticket, /);
+      await pressButton(fixtures.page, /^Document, /);
       await fixtures.page
         .getByRole('heading', {name: "You're offline"})
+        .last()
         .waitFor();
     },
   },

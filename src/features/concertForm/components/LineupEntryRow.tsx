@@ -11,6 +11,7 @@ import {Touchable} from '../../../components/primitives/Touchable';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {hasHeadliner} from '../lineupEdits';
+import {useFormField} from '../useFormField';
 import {LineupEntrySheet} from './LineupEntrySheet';
 import {RemoveArtistButton} from './RemoveArtistButton';
 
@@ -38,6 +39,8 @@ export function LineupEntryRow({
   const [entrySheet, openEntrySheet] = useSheet();
   const {artist, role, wasSeen} = entry;
   const isHeadliner = role === 'headliner';
+  const isFestival = useFormField('festivalName').value.trim() !== '';
+  const roleKey = isFestival && !isHeadliner ? 'festivalArtist' : role;
   const hasSeenToggle = canBeMissed || !wasSeen;
 
   function toggleHeadliner(): void {
@@ -63,7 +66,7 @@ export function LineupEntryRow({
           </AppText>
           <View style={styles.roleLine}>
             <AppText variant="caption" color="textSubtle">
-              {wasSeen ? t(`role.${role}`) : t('common:status.missed')}
+              {wasSeen ? t(`role.${roleKey}`) : t('common:status.missed')}
             </AppText>
             <Icon name="pencil-outline" size={14} color="textSubtle" />
           </View>
