@@ -31,7 +31,6 @@ export interface ConcertDraft {
   source?: 'description' | 'scan' | 'failedExtraction' | 'photos';
   /** The fields that the form highlights. */
   uncertainFields?: (keyof ConcertInput)[];
-  ticketImage?: PickedFile;
   /** Become ticket attachments on save. */
   ticketFiles?: PickedFile[];
   /** The screen that a save returns to, in place of opening the concert. */

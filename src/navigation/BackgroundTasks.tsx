@@ -1,6 +1,7 @@
 import {useAccountRefresh} from '../features/account/useAccountRefresh';
 import {useDeviceCleanup} from '../features/account/useDeviceCleanup';
 import {useAttachmentTransfers} from '../features/attachments/useAttachmentTransfers';
+import {useIncomingFiles} from '../features/extraction/useIncomingFiles';
 import {useVenueLocator} from '../features/map/useVenueLocator';
 import {useArtistImageMatcher} from '../features/music/useArtistImageMatcher';
 import {usePlaybackController} from '../features/music/usePlaybackController';
@@ -20,6 +21,7 @@ export function BackgroundTasks(): null {
   usePlaybackController();
   useNotificationReconciler();
   useNotificationNavigation();
+  useIncomingFiles();
   useSnapshotPublisher();
   return null;
 }

@@ -37,7 +37,7 @@ export function createLinkingOptions(
         ImportHistory: 'imports',
         Export: 'export',
         Describe: 'describe',
-        Scan: 'scan',
+        Scan: {path: 'scan', parse: {file: noop}},
         AskHistory: 'ask',
         SharedTicket: 's/:token',
       },

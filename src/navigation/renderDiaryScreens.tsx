@@ -19,6 +19,8 @@ import {DiaryScreen} from '../features/diary/DiaryScreen';
 import {ShelfScreen} from '../features/discover/ShelfScreen';
 import {ExportScreen} from '../features/export/ExportScreen';
 import {DescribeScreen} from '../features/extraction/DescribeScreen';
+import {PasteBookingScreen} from '../features/extraction/PasteBookingScreen';
+import {ScanBatchScreen} from '../features/extraction/ScanBatchScreen';
 import {ScanScreen} from '../features/extraction/ScanScreen';
 import {FestivalScreen} from '../features/festivals/FestivalScreen';
 import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
@@ -156,6 +158,16 @@ export function renderDiaryScreens(): ReactElement {
       <RootStack.Screen
         name="Scan"
         getComponent={() => ScanScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="ScanBatch"
+        getComponent={() => ScanBatchScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen
+        name="PasteBooking"
+        getComponent={() => PasteBookingScreen}
         options={SLIDE_UP_OPTIONS}
       />
       <RootStack.Screen

@@ -13,6 +13,8 @@ export interface FileStorage {
   readText(uri: string): Promise<string>;
   /** Writes UTF-8, and creates missing parent directories. */
   writeText(uri: string, text: string): Promise<void>;
+  /** Like `writeText`, for the bytes that `base64` encodes. */
+  writeBase64(uri: string, base64: string): Promise<void>;
   /** Replaces the destination, and creates missing parent directories. */
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Returns no names for a missing directory. */

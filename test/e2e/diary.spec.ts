@@ -32,7 +32,7 @@ test('a fresh account sees "No concerts yet" with four add options', async ({
 
   await expect(page.getByText('No concerts yet')).toBeVisible();
   await expect(
-    getButton(page, /^(Add Artist|Describe|Scan|Import CSV)/),
+    getButton(page, /^(Add Type|Describe|Scan|Import CSV)/),
   ).toHaveCount(4);
 });
 

@@ -32,6 +32,8 @@ export function createFakeFileStorage() {
       new Uint8Array(readFile(uri).subarray(0, maxByteCount)),
     readText: async uri => readFile(uri).toString(),
     writeText: async (uri, text) => writeFile(uri, text),
+    writeBase64: async (uri, base64) =>
+      writeFile(uri, Buffer.from(base64, 'base64')),
     copyFile: async (sourceUri, destinationUri) =>
       writeFile(destinationUri, readFile(sourceUri)),
     listFileNames: async directoryUri =>

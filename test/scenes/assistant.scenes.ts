@@ -1,12 +1,9 @@
 import {addChatExchange} from '../../src/features/chat/chatMessages';
-import {buildTicketImage} from '../builders/buildTicketImage';
 import {getButton, pressButton} from '../e2e/support/actions';
 import {
   askQuestion,
-  denyCamera,
   exhaustExtractionQuota,
   openChat,
-  pickScanImage,
   submitDescription,
 } from '../e2e/support/assistantActions';
 import {openArtist} from '../e2e/support/musicActions';
@@ -70,28 +67,6 @@ export const scenes = [
       await openExtraction(fixtures, /^Describe/);
       await submitDescription(fixtures.page, 'qwerty uiop');
       await getButton(fixtures.page, 'Save').waitFor();
-    },
-  },
-  {
-    name: 'scan',
-    isMain: true,
-    open: fixtures => openExtraction(fixtures, /^Scan/),
-  },
-  {
-    name: 'scan-camera-denied',
-    async open(fixtures) {
-      await openExtraction(fixtures, /^Scan/);
-      await denyCamera(fixtures.page);
-      await pressButton(fixtures.page, 'Take a photo');
-    },
-  },
-  {
-    name: 'scan-reading',
-    async open(fixtures) {
-      await fixtures.page.route('**/assistant/scans*', () => {});
-      await openExtraction(fixtures, /^Scan/);
-      await pickScanImage(fixtures.page, await buildTicketImage());
-      await fixtures.page.getByRole('progressbar').waitFor();
     },
   },
   {

@@ -1,3 +1,4 @@
+import {fromBase64} from '@exodus/bytes/base64.js';
 import {uniq} from 'es-toolkit';
 import type {FileStorage} from '../../../src/platform/FileStorage';
 import {getFileUri, openFileCache, readBlob, writeBlob} from './browserFiles';
@@ -25,6 +26,8 @@ export function createBrowserFileStorage(): FileStorage {
     },
     readText: async uri => (await readBlob(uri)).text(),
     writeText: (uri, text) => writeBlob(uri, new Blob([text])),
+    writeBase64: (uri, base64) =>
+      writeBlob(uri, new Blob([fromBase64(base64)])),
     copyFile: async (sourceUri, destinationUri) =>
       writeBlob(destinationUri, await readBlob(sourceUri)),
     listFileNames: async directoryUri => {

@@ -1,4 +1,5 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
+import {StackActions} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
@@ -9,7 +10,7 @@ import {planSetlistCreation} from '../../database/mutations/setlistChanges';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps} from '../../routes';
 import {useAppDispatch} from '../../store/hooks';
-import {addAttachment} from '../attachments/addAttachment';
+import {attachTickets} from '../attachments/attachTickets';
 import {ConcertForm} from './components/ConcertForm';
 import {toSubmittedInput, type ConcertFormValues} from './concertFormValues';
 
@@ -21,7 +22,8 @@ export function AddConcertScreen({
     values: initialInput = {},
     source,
     uncertainFields,
-    ticketImage,
+    ticketFiles = [],
+    returnRoute,
   } = route.params?.draft ?? {};
   const {t} = useTranslation('concertForm');
   const database = useDatabase();
@@ -43,12 +45,12 @@ export function AddConcertScreen({
           parseSetlistText(values.setlistText),
         ),
     );
-    if (ticketImage) {
-      await dispatch(addAttachment(concertId, ticketImage, 'ticket')).catch(
-        error => showToast({message: getErrorMessage(error, 'attachments')}),
-      );
-    }
-    if (source === 'photos') navigation.popTo('AddPhotos');
+    await dispatch(attachTickets(concertId, ticketFiles)).catch(error =>
+      showToast({message: getErrorMessage(error, 'attachments')}),
+    );
+    if (returnRoute)
+      navigation.dispatch(StackActions.popTo(returnRoute, {}, {merge: true}));
+    else if (source === 'photos') navigation.popTo('AddPhotos');
     else navigation.replace('ConcertDetail', {concertId});
     return concertId;
   }
@@ -65,8 +67,12 @@ export function AddConcertScreen({
       {(source === 'description' || source === 'scan') && (
         <Notice icon="creation" message={t(`source.${source}`)} />
       )}
-      {source === 'failedExtraction' && ticketImage && (
-        <Notice tone="neutral" icon="paperclip" message={t('imageKept')} />
+      {ticketFiles.length > 0 && (
+        <Notice
+          tone="neutral"
+          icon="paperclip"
+          message={t('ticketsKept', {count: ticketFiles.length})}
+        />
       )}
     </ConcertForm>
   );

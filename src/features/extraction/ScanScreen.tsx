@@ -1,96 +1,124 @@
+import {StackActions} from '@react-navigation/native';
+import {compact} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
-import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
+import {ConcertRow} from '../../components/concerts/ConcertRow';
 import {Notice} from '../../components/feedback/Notice';
+import {useShowToast} from '../../components/feedback/ToastProvider';
 import {useAnnouncement} from '../../components/feedback/useAnnouncement';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {StepTitle} from '../../components/layout/StepTitle';
-import {Button} from '../../components/primitives/Button';
-import type {PickedFile} from '../../platform/PickedFile';
-import {usePlatform} from '../../platform/PlatformContext';
-import type {ConcertDraft} from '../../routes';
-import {useAppDispatch} from '../../store/hooks';
+import {getErrorCode} from '../../errors/getErrorCode';
+import {getErrorMessage} from '../../i18n/getErrorMessage';
+import type {ScreenProps, TicketFile} from '../../routes';
 import {AvailabilityNotice} from './components/AvailabilityNotice';
+import {
+  ImageSourceButtons,
+  type PickerError,
+} from './components/ImageSourceButtons';
 import {ManualEntryButton} from './components/ManualEntryButton';
 import {ScanFrame} from './components/ScanFrame';
-import {scanImage} from './scanImage';
-import {useExtraction} from './useExtraction';
+import {TicketActions} from './components/TicketActions';
+import {useTicketQueue, type Ticket} from './useTicketQueue';
 
-type PickerError = 'denied' | 'unavailable' | 'pickerFailed' | 'tooLarge';
+/** The file itself is at fault, so the screen stays to say why. */
+const FILE_ERROR_CODES = [
+  'encrypted_file',
+  'damaged_file',
+  'too_many_pages',
+  'undecodable_image',
+  'body_too_large',
+  'file_too_large',
+];
 
-export function ScanScreen(): ReactElement {
+type Step =
+  | 'pick'
+  | 'reading'
+  | 'blocked'
+  | 'matched'
+  | 'suggested'
+  | 'refused'
+  | 'draft';
+
+function getStep(ticket: Ticket | undefined): Step {
+  if (ticket === undefined) return 'pick';
+  if (ticket.status === 'queued') return 'reading';
+  if (ticket.status === 'blocked') return 'blocked';
+  if (ticket.match) return ticket.match.isConfident ? 'matched' : 'suggested';
+  return FILE_ERROR_CODES.includes(getErrorCode(ticket.error))
+    ? 'refused'
+    : 'draft';
+}
+
+/** Reads one image or booking file. */
+export function ScanScreen({
+  route,
+  navigation,
+}: ScreenProps<'Scan'>): ReactElement {
   const {t} = useTranslation('extraction', {keyPrefix: 'scan'});
-  const dispatch = useAppDispatch();
-  const {imagePicker} = usePlatform();
-  const {remainingCount, isAvailable, isExtracting, openDraft} =
-    useExtraction();
-  const [image, setImage] = useState<PickedFile>();
+  const showToast = useShowToast();
+  const [file, setFile] = useState(route.params?.file);
   const [pickerError, setPickerError] = useState<PickerError>();
-  const hasCamera = pickerError !== 'denied' && pickerError !== 'unavailable';
-  useAnnouncement(
-    isExtracting ? t('readingHeading') : pickerError && t(pickerError),
-  );
 
-  async function readImage(ticketImage: PickedFile): Promise<void> {
-    if (ticketImage.byteCount > MAX_ATTACHMENT_BYTES)
-      return setPickerError('tooLarge');
-    setPickerError(undefined);
-    setImage(ticketImage);
-    await openDraft({
-      source: 'scan',
-      ticketImage,
-      fallbackValues: {},
-      extract: today => dispatch(scanImage(ticketImage.uri, today)),
+  function openDraft(settledTicket: Ticket): void {
+    if (getStep(settledTicket) !== 'draft') return;
+    const {draft, error} = settledTicket;
+    if (error) showToast({message: getErrorMessage(error, 'extraction')});
+    // Another file can have opened above this screen in the meantime.
+    navigation.dispatch({
+      ...StackActions.replace('AddConcert', {draft}),
+      source: route.key,
+      target: navigation.getState().key,
     });
   }
 
-  async function takePhoto(): Promise<void> {
-    const result = await imagePicker.takePhoto();
-    if (result.status === 'captured') await readImage(result.file);
-    else if (result.status !== 'cancelled') setPickerError(result.status);
+  function readFiles(files: TicketFile[]): void {
+    setPickerError(undefined);
+    if (files.length > 1) navigation.replace('ScanBatch', {files});
+    else setFile(files[0]);
   }
 
-  async function pickImage(): Promise<void> {
-    const [file] = await imagePicker.pickImages(1);
-    if (file) await readImage(file);
-  }
-
-  const manualDraft: ConcertDraft = image
-    ? {values: {}, source: 'failedExtraction', ticketImage: image}
-    : {values: {}};
-  const reportPickerFailure = (): void => setPickerError('pickerFailed');
-  const pickerButtons = (
-    <>
-      <Button
-        variant={hasCamera ? 'primary' : 'secondary'}
-        icon="camera-outline"
-        label={t('takePhoto')}
-        disabled={isExtracting}
-        onPress={() => takePhoto().catch(reportPickerFailure)}
-      />
-      <Button
-        variant={hasCamera ? 'secondary' : 'primary'}
-        icon="image-outline"
-        label={t('pickImage')}
-        disabled={isExtracting}
-        onPress={() => pickImage().catch(reportPickerFailure)}
-      />
-    </>
+  const {
+    tickets: [ticket],
+    remainingCount,
+    isAvailable,
+  } = useTicketQueue(compact([file]), openDraft);
+  const step = getStep(ticket);
+  const isReading = step === 'reading' || step === 'draft';
+  const textKey = `steps.${isReading ? 'reading' : step}` as const;
+  useAnnouncement(
+    pickerError ? t(pickerError) : ticket && t(`${textKey}.title`),
   );
 
-  return (
-    <ScrollScreen
-      title={t('title')}
-      backButton="close"
-      footer={
-        isAvailable ? pickerButtons : <ManualEntryButton draft={manualDraft} />
-      }>
-      <StepTitle
-        title={t(isExtracting ? 'readingHeading' : 'heading')}
-        description={t(isExtracting ? 'readingDescription' : 'description')}
+  function renderFooter(): ReactElement | undefined {
+    if (ticket)
+      return isReading ? undefined : <TicketActions ticket={ticket} />;
+    if (!isAvailable) return <ManualEntryButton draft={{values: {}}} />;
+    return (
+      <ImageSourceButtons
+        error={pickerError}
+        onPick={readFiles}
+        onError={setPickerError}
       />
-      <AvailabilityNotice remainingCount={remainingCount} />
+    );
+  }
+
+  return (
+    <ScrollScreen title={t('title')} backButton="close" footer={renderFooter()}>
+      <StepTitle
+        title={t(`${textKey}.title`)}
+        description={t(`${textKey}.description`)}
+      />
+      {ticket?.status !== 'read' && step !== 'refused' && (
+        <AvailabilityNotice remainingCount={remainingCount} />
+      )}
+      {step === 'refused' && (
+        <Notice
+          tone="warning"
+          message={getErrorMessage(ticket?.error, 'extraction')}
+        />
+      )}
       {pickerError && (
         <Notice
           tone="warning"
@@ -105,7 +133,8 @@ export function ScanScreen(): ReactElement {
           }
         />
       )}
-      <ScanFrame imageUri={isExtracting ? image?.uri : undefined} />
+      {ticket?.match && <ConcertRow concert={ticket.match.concert} />}
+      <ScanFrame file={file} isReading={isReading} />
     </ScrollScreen>
   );
 }

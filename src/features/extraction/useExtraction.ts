@@ -7,20 +7,19 @@ import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {getErrorCode} from '../../errors/getErrorCode';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ConcertDraft} from '../../routes';
-import {useIsOnline, useIsPremium} from '../../store/hooks';
-import {useGetExtractionQuotaQuery} from './extractionApi';
+import {
+  useExtractionQuota,
+  type ExtractionAvailability,
+} from './useExtractionQuota';
 
-interface ExtractionInput extends Pick<ConcertDraft, 'ticketImage'> {
+export interface ExtractionInput {
   source: 'description' | 'scan';
   /** What the form keeps if the extraction fails. */
   fallbackValues: ConcertDraft['values'];
   extract(today: string): Promise<Extraction>;
 }
 
-interface ExtractionState {
-  /** Null for a premium account, and until the server answers. */
-  remainingCount: number | null;
-  isAvailable: boolean;
+interface ExtractionState extends ExtractionAvailability {
   isExtracting: boolean;
   /** Replaces the screen with the concert form, whether or not the extraction succeeds. */
   openDraft(input: ExtractionInput): Promise<void>;
@@ -30,11 +29,8 @@ export function useExtraction(): ExtractionState {
   const navigation = useAppNavigation();
   const reportUnexpectedError = useErrorReporter();
   const showToast = useShowToast();
-  const isOnline = useIsOnline();
-  const isPremium = useIsPremium();
-  const {data: quota, refetch: refetchQuota} = useGetExtractionQuotaQuery();
+  const {remainingCount, isAvailable, refetchQuota} = useExtractionQuota();
   const [isExtracting, setIsExtracting] = useState(false);
-  const remainingCount = isPremium ? null : (quota?.remainingCount ?? null);
 
   function openForm(draft: ConcertDraft): void {
     navigation.replace('AddConcert', {draft});
@@ -42,7 +38,7 @@ export function useExtraction(): ExtractionState {
 
   function handleFailure(
     error: unknown,
-    {ticketImage, fallbackValues}: ExtractionInput,
+    {fallbackValues}: ExtractionInput,
   ): void {
     showToast({message: getErrorMessage(error, 'extraction')});
     if (getErrorCode(error) === 'extraction_quota_exceeded') refetchQuota();
@@ -50,18 +46,16 @@ export function useExtraction(): ExtractionState {
       openForm({
         values: fallbackValues,
         source: 'failedExtraction',
-        ticketImage,
       });
   }
 
   async function openDraft(input: ExtractionInput): Promise<void> {
-    const {source, ticketImage, extract} = input;
+    const {source, extract} = input;
     setIsExtracting(true);
     // The user can close the screen during the request.
     try {
       const extraction = await extract(getDeviceLocalDate(Date.now()));
-      if (navigation.isFocused())
-        openForm({...extraction, source, ticketImage});
+      if (navigation.isFocused()) openForm({...extraction, source});
     } catch (error) {
       reportUnexpectedError(error);
       if (navigation.isFocused()) handleFailure(error, input);
@@ -71,7 +65,7 @@ export function useExtraction(): ExtractionState {
 
   return {
     remainingCount,
-    isAvailable: isOnline && remainingCount !== 0,
+    isAvailable,
     isExtracting,
     openDraft,
   };

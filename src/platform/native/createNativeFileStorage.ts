@@ -54,6 +54,8 @@ export function createNativeFileStorage(): FileStorage {
     readText: uri => readFile(convertUriToPath(uri), 'utf8'),
     writeText: (uri, text) =>
       writeAtomically(uri, path => writeFile(path, text, 'utf8')),
+    writeBase64: (uri, base64) =>
+      writeAtomically(uri, path => writeFile(path, base64, 'base64')),
     copyFile: (sourceUri, destinationUri) =>
       writeAtomically(destinationUri, path =>
         copyFile(convertUriToPath(sourceUri), path),

@@ -5,16 +5,34 @@ export async function submitDescription(page, text) {
   await pressButton(page, 'Fill in the details');
 }
 
-export async function pickScanImage(
-  page,
-  buffer,
-  buttonName = 'Choose from gallery',
-) {
+async function pickFiles(page, buttonName, buffersByName) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   await (
     await fileChooser
-  ).setFiles({name: 'ticket.jpg', mimeType: 'image/jpeg', buffer});
+  ).setFiles(
+    Object.entries(buffersByName).map(([name, buffer]) => ({
+      name,
+      buffer,
+      mimeType: 'application/octet-stream',
+    })),
+  );
+}
+
+/** `images` is one JPEG or several. */
+export function pickScanImage(
+  page,
+  images,
+  buttonName = 'Choose from gallery',
+) {
+  const entries = [images]
+    .flat()
+    .map((image, index) => [`ticket-${index + 1}.jpg`, image]);
+  return pickFiles(page, buttonName, Object.fromEntries(entries));
+}
+
+export function pickBookingFile(page, name, buffer) {
+  return pickFiles(page, 'Choose a file', {[name]: buffer});
 }
 
 export function denyCamera(page) {

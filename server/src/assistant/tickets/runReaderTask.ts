@@ -1,6 +1,5 @@
 import {fork, type ChildProcess} from 'node:child_process';
 import {on} from 'node:events';
-import {clearTimeout, setTimeout} from 'node:timers';
 import {compact, Semaphore} from 'es-toolkit';
 import {HttpError} from '../../http/HttpError';
 import {TICKET_READER_PATH} from '../../paths';
@@ -16,11 +15,11 @@ const NODE_OPTIONS = [
 ];
 
 const processSlots = new Semaphore(MAX_PROCESS_COUNT);
-const idleTimersByProcess = new Map<ChildProcess, NodeJS.Timeout>();
+const idleTimersByProcess = new Map<ChildProcess, AbortSignal>();
 
 function acquireProcess(): ChildProcess {
   for (const [reader, idleTimer] of idleTimersByProcess) {
-    clearTimeout(idleTimer);
+    idleTimer.onabort = null;
     idleTimersByProcess.delete(reader);
     if (reader.connected) return reader;
   }
@@ -42,11 +41,13 @@ function acquireProcess(): ChildProcess {
 
 function releaseProcess(reader: ChildProcess): void {
   reader.channel?.unref();
-  const idleTimer = setTimeout(() => {
+  // Unlike `setTimeout`, it does not keep the parent process alive.
+  const idleTimer = AbortSignal.timeout(IDLE_TIMEOUT_MS);
+  idleTimer.onabort = (): void => {
     idleTimersByProcess.delete(reader);
     reader.kill();
-  }, IDLE_TIMEOUT_MS);
-  idleTimersByProcess.set(reader, idleTimer.unref());
+  };
+  idleTimersByProcess.set(reader, idleTimer);
 }
 
 /** Native inference cannot be interrupted, so an abort kills the process. */

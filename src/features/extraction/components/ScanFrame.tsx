@@ -1,6 +1,6 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,8 +9,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import {TicketFan} from '../../../components/artwork/TicketFan';
 import {Card} from '../../../components/primitives/Card';
+import type {TicketFile} from '../../../routes';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
+import {TicketPreview} from './TicketPreview';
 
 const SWEEP_DURATION_MS = 1_400;
 const FRAME_INSET = 16;
@@ -39,28 +41,30 @@ function SweepLine(): ReactElement {
   return <Animated.View style={[styles.sweepLine, sweepStyle]} />;
 }
 
-/** A viewfinder around an illustration, or around the image that is being read. */
-export function ScanFrame({imageUri}: {imageUri?: string}): ReactElement {
+/** A viewfinder around an illustration, or around the file to read. */
+export function ScanFrame({
+  file,
+  isReading,
+}: {
+  file?: TicketFile;
+  isReading: boolean;
+}): ReactElement {
   const {t} = useTranslation('extraction');
   const styles = useStyles();
   return (
     <Card style={styles.frame}>
-      {imageUri === undefined ? (
+      {file === undefined ? (
         <View style={styles.illustration}>
           <TicketFan />
         </View>
       ) : (
         <View
           accessible
-          role="progressbar"
+          role={isReading ? 'progressbar' : 'img'}
           aria-label={t('scan.preview')}
           style={styles.preview}>
-          <Image
-            source={{uri: imageUri}}
-            resizeMode="contain"
-            style={StyleSheet.absoluteFill}
-          />
-          <SweepLine />
+          <TicketPreview file={file} />
+          {isReading && <SweepLine />}
         </View>
       )}
       {CORNERS.map((position, index) => (

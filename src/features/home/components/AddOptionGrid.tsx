@@ -5,7 +5,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {IconTile} from '../../../components/primitives/IconTile';
 
-const MIN_OPTION_WIDTH = 125;
+const MIN_OPTION_WIDTH = 160;
 
 const ADD_OPTIONS = [
   {route: 'AddConcert', icon: 'plus', tone: 'accent'},
@@ -34,13 +34,15 @@ export function AddOptionGrid({
             styles.option,
             {minWidth: MIN_OPTION_WIDTH * Math.min(fontScale, 2)},
           ]}>
-          <IconTile icon={icon} tone={tone} size={44} />
-          <AppText variant="cardTitle" style={styles.title}>
-            {t(`addOptions.${route}.title`)}
-          </AppText>
-          <AppText variant="caption" color="textSubtle">
-            {t(`addOptions.${route}.subtitle`)}
-          </AppText>
+          <IconTile icon={icon} tone={tone} size={40} />
+          <View style={styles.text}>
+            <AppText variant="cardTitle">
+              {t(`addOptions.${route}.title`)}
+            </AppText>
+            <AppText variant="caption" color="textSubtle">
+              {t(`addOptions.${route}.subtitle`)}
+            </AppText>
+          </View>
         </Card>
       ))}
     </View>
@@ -48,7 +50,15 @@ export function AddOptionGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-  option: {flexGrow: 1, flexBasis: '40%'},
-  title: {marginTop: 12},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  option: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 11,
+    paddingRight: 4,
+  },
+  text: {flex: 1},
 });

@@ -19,7 +19,8 @@ export const VENUE_NOUNS = createWordSet(`
   union uni university warehouse
 `);
 const LEADING_VENUE_NOUNS = createWordSet(
-  'arena cafe club estadio house palais palau sala salle stade teatro theatre',
+  `arena auditorio bar cafe cinema club estadio house pabellon palacio palais palau plaza polideportivo
+  sala salle stade teatro theatre velodromo zenith`,
 );
 const FESTIVAL_NOUNS = createWordSet('festival fest weekender');
 const LINKING_WORDS = createWordSet('of de di the and');

@@ -82,6 +82,19 @@ function isPartyName(name: PrintedName, {names}: Page): boolean {
   );
 }
 
+/** True below another name in type as large, since a bill starts with its headliner. */
+function continuesBill(name: PrintedName, page: Page): boolean {
+  return page.names.some(
+    other =>
+      other.kind === 'unknown' &&
+      other.nextCue === undefined &&
+      other.cue !== 'party' &&
+      other.height > 0.8 * name.height &&
+      findLineBelow(other.line, page.lines) === name.line &&
+      !isVenueLike(other.tokens, page),
+  );
+}
+
 function scoreHeadliner(name: PrintedName, page: Page): number {
   const {line, tokens, cue, nextCue, kind, separator} = name;
   const isFirstPart = separator === undefined;
@@ -109,6 +122,7 @@ function scoreHeadliner(name: PrintedName, page: Page): number {
     1.5 * Number(listFollowingNames(name, page)[0]?.kind === 'tour') +
     Number(repeatCount > 1 && !isRecognized(line)) -
     Number(!isFirstPart) -
+    1.2 * Number(continuesBill(name, page)) -
     1.5 * Number(line.rowIndex > (page.dateLine?.rowIndex ?? Infinity)) -
     4 * Number(cue === 'support' || cue === 'at') -
     7 * Number(isPresenter) -
@@ -150,6 +164,7 @@ function scoreVenue(name: PrintedName, page: Page): number {
     Number(isRecognized(line) && getSizeRatio(name, page) < 0.6) -
     3 * Number(!isKnown && page.knownNames.findArtist(tokens) !== undefined) -
     3 * Number(cue === 'support' || cue === 'artistLabel') -
+    Number(!isKnown && / (road|street|avenue|lane)$/i.test(name.text)) -
     3 * Number(!isKnown && isPartyName(name, page)) -
     getPlacementPenalty(name, page)
   );
@@ -165,8 +180,11 @@ function toChoice(
   chosen: Candidate | undefined,
   candidates: Candidate[],
   otherRole: Candidate | undefined,
+  {dateLine}: Page,
 ): Choice | undefined {
   if (chosen === undefined) return undefined;
+  const isUndatedText = !dateLine && !isRecognized(chosen.name.line);
+  const minScore = isUndatedText ? STATED_SCORE : MIN_EVIDENT_SCORE;
   const hasRival = candidates.some(
     ({name, score}) =>
       ![chosen, otherRole].some(
@@ -177,7 +195,7 @@ function toChoice(
   );
   return {
     name: chosen.name,
-    isEvident: chosen.score >= MIN_EVIDENT_SCORE && !hasRival,
+    isEvident: chosen.score >= minScore && !hasRival,
   };
 }
 
@@ -208,7 +226,7 @@ export function chooseHeadlinerAndVenue(page: Page): {
     ({headliner, venue}) => (headliner?.score ?? 0) + (venue?.score ?? 0),
   );
   return {
-    headliner: toChoice(best?.headliner, headliners, best?.venue),
-    venue: toChoice(best?.venue, venues, best?.headliner),
+    headliner: toChoice(best?.headliner, headliners, best?.venue, page),
+    venue: toChoice(best?.venue, venues, best?.headliner, page),
   };
 }

@@ -75,20 +75,24 @@ function toExactPatterns(namesByIndex: string[]): RegExp[] {
 const MONTH_PATTERNS = toExactPatterns(MONTH_NAMES);
 const WEEKDAY_PATTERNS = toExactPatterns(WEEKDAY_NAMES);
 
+/** Bounds the work on a line of numbers. */
+const MAX_READING_COUNT = 8;
+
 const GAP = String.raw`[\s.,:;'"·•*|/-]{0,4}`;
-const MONTH = `(?<monthName>${MONTH_NAMES.map(toNamePattern).join('|')})`;
+const ANY_MONTH = `(?:${MONTH_NAMES.map(toNamePattern).join('|')})`;
+const MONTH = `(?<monthName>${ANY_MONTH})`;
 const WEEKDAY = `(?:(?<![a-z])(?<weekday>${WEEKDAY_NAMES.map(toNamePattern).join('|')})${GAP}(?:(?:the|den|le|night|evening|eve)${GAP})?)`;
-const ORDINAL = '(?:st|nd|rd|th|er|o(?= ))?';
+const ORDINAL = '(?:st|nd|rd|t[he]|er|o(?= ))?';
 const DAY = String.raw`(?<day>[0-3]?\d)${ORDINAL}`;
 const LAST_DAY = String.raw`(?:\.? ?(?:[-–&]|y|al|au|et|bis|to) ?[0-3]?\d${ORDINAL}(?![\d:]| ?[ap]m)){0,3}`;
 const NOT_A_TIME = String.raw`(?![\d+]|[:.h]\d\d(?!\d)| ?(?:[ap]\.?m|uhr|h|hrs?|horas|€)(?![a-z]))`;
-const YEAR = String.raw`(?<year>${FULL_YEAR}|(?<!\d[:.])\d\d${NOT_A_TIME})`;
+const YEAR = String.raw`(?<year>${FULL_YEAR}|(?<!\d[:.])\d\d${NOT_A_TIME}(?! ${ANY_MONTH}\b))`;
 
 const DATE_PATTERNS = [
   // 2019-03-14
   String.raw`${WEEKDAY}?(?<!\d)(?<year>${FULL_YEAR})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?!\d)`,
   // Thu Mar 14, 2019
-  String.raw`(?:${WEEKDAY}|(?<![a-z]))${MONTH}${GAP}${DAY}${LAST_DAY}(?:${GAP}${YEAR}|${NOT_A_TIME})(?<!${MONTH.replace('<monthName>', ':')}${GAP}${FULL_YEAR})`,
+  String.raw`(?:${WEEKDAY}|(?<![a-z]))${MONTH}${GAP}${DAY}${LAST_DAY}(?:${GAP}${YEAR}|${NOT_A_TIME})(?<!${ANY_MONTH}${GAP}${FULL_YEAR})`,
   // jueves 14 de marzo de 2019
   String.raw`(?:${WEEKDAY}|(?<![\da-z]|\d[:.]))${DAY}${LAST_DAY}${GAP}(?:(?:de|of) ?)?${MONTH}(?:${GAP}(?:del? ?)?${YEAR}|(?![a-z]))`,
   // 14.03.19
@@ -136,10 +140,14 @@ function toPrintedDates(match: RegExpExecArray): PrintedDate[] {
 /** Returns every reading of every date in `text`. Readings can overlap. */
 export function findPrintedDates(text: string): PrintedDate[] {
   if (!/\d/.test(text)) return [];
-  const plainText = removeAccents(text);
+  const plainText = removeAccents(text).replace(
+    /(?<=\d)O(?![CKF])|\bO(?=\d)/g,
+    '0',
+  );
   return DATE_PATTERNS.flatMap(pattern => [...plainText.matchAll(pattern)])
     .flatMap(toPrintedDates)
     .filter(
       ({day, month}) => day >= 1 && day <= 31 && month >= 1 && month <= 12,
-    );
+    )
+    .slice(0, MAX_READING_COUNT);
 }

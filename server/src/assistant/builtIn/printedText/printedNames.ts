@@ -1,6 +1,11 @@
 import {dropRightWhile} from 'es-toolkit';
 import type {ParseContext} from '../concerts/mentions';
-import {isFestival, isLargeCity, isVenueLike} from '../concerts/placeMentions';
+import {
+  isFestival,
+  isLargeCity,
+  isVenueLike,
+  VENUE_NOUNS,
+} from '../concerts/placeMentions';
 import {findPrefixLength} from '../text/phrases';
 import {getTokenText, joinKeys, type Token} from '../text/sentence';
 import {wordPattern} from '../text/words';
@@ -19,7 +24,7 @@ export interface PrintedName extends PhraseText {
   separator?: string;
 }
 
-const ADDRESS_PATTERN = wordPattern`^\d+\w? .*(?:street|st|road|rd|avenue|ave|lane|boulevard|blvd|way|place|square|drive|broadway)|^\d+ [nsew][. ]+\w+|^\d{3,4} [a-z]+$|[a-z]{1,2}\d\w? \d[a-z]{2}$|^(?:\d+ )?(?:rue|calle|avenida|avda|paseo|carrer|bd|quai)|\w*(?:stra(?:ss|ß|b)e|str\.?|weg|allee|damm|platz) \d+`;
+const ADDRESS_PATTERN = wordPattern`^\w{0,2}\d[\w-]* .*(?:street|st|road|rd|avenue|ave?|lane|boulevard|blvd|way|place|square|drive|broadway)|^\d+ [nsew][. ]+\w+|^\d{3,4} [a-z]+$|[a-z]{1,2}\d\w? \d[a-z]{2}$|^(?:\d+ )?(?:rue|calle|avenida|avda|paseo|carrer|bd|quai)|\w*(?:stra(?:ss|ß|b)e|str\.?|weg|allee|damm|platz) \d+`;
 const TOUR_PATTERN = wordPattern`tour|gira|tournee`;
 const BILLING_SUFFIX_PATTERN =
   / (?:live in concert|in concert|en concierto|en concert|en directo|on tour|live|tickets)$/;
@@ -39,7 +44,17 @@ function groupTokensByLine({
   });
 }
 
-/** Splits at list punctuation and "+", which a known name or a number such as "10,000" may hold. */
+/** The "000" of "10,000" and a last word such as "Arena" are no names by themselves. */
+function continuesName(token: Token, tokens: Token[]): boolean {
+  return (
+    token.text === '000' ||
+    (token === tokens.at(-1) &&
+      token.separator === ':' &&
+      VENUE_NOUNS.has(token.key))
+  );
+}
+
+/** Splits at list punctuation and "+", which a known name may hold. */
 function splitAtPunctuation(
   tokens: Token[],
 ): Pick<PrintedName, 'tokens' | 'separator'>[] {
@@ -52,7 +67,7 @@ function splitAtPunctuation(
       index > 0 &&
       tokens.slice(0, index).every(({label}) => label === 'name');
     const isBreak =
-      /[,;:·•|/(–—-]/.test(token.separator) && token.text !== '000';
+      /[,;:·•|/(–—-]/.test(token.separator) && !continuesName(token, tokens);
     if (token.label === null && token.text === '+')
       parts.push({tokens: [], separator: '+'});
     else if (index > 0 && (isBreak || startsTourName))
@@ -96,7 +111,7 @@ function classifyName(
 ): NameKind {
   const {knownNames} = context;
   const keys = joinKeys(tokens);
-  if (isFestival(tokens, context)) return 'festival';
+  if (isFestival(tokens, context) || /-fest\b/i.test(text)) return 'festival';
   if (knownNames.isVenue(tokens)) return 'unknown';
   if (findCityTokens(tokens, context).length > 0) return 'city';
   if (knownNames.findArtist(tokens)) return 'unknown';
@@ -116,7 +131,7 @@ export function findPrintedNames(
 ): PrintedName[] {
   const {sentence, knownNames} = context;
   const phraseTokens = groupTokensByLine(sentence);
-  return phrases.flatMap((phrase, phraseIndex) =>
+  const names = phrases.flatMap((phrase, phraseIndex) =>
     splitAtPunctuation(phraseTokens[phraseIndex] ?? []).flatMap(part => {
       const tokens = dropBillingSuffix(part.tokens);
       const text = getTokenText(sentence, tokens);
@@ -137,5 +152,16 @@ export function findPrintedNames(
         kind: classifyName(tokens, text, context),
       };
     }),
+  );
+  // "Plus special guests" can end the bill, and then the venue and its city follow.
+  const placeLines = names
+    .filter(({kind, separator}) => kind === 'city' && separator)
+    .map(({line}) => line);
+  return names.map(name =>
+    name.cue === 'support' &&
+    placeLines.includes(name.line) &&
+    !/guest|with|support|\+/i.test(name.line.text)
+      ? {...name, cue: undefined}
+      : name,
   );
 }

@@ -24,11 +24,7 @@ import {
   isRecognized,
   type PrintedLine,
 } from './printedLines';
-import {
-  DATE_LABEL,
-  removeAccents,
-  TRANSACTION_PATTERN,
-} from './ticketVocabulary';
+import {DATE_LABEL, endsWithTransaction} from './ticketVocabulary';
 
 interface DateContext {
   /** `YYYY-MM-DD` */
@@ -141,6 +137,7 @@ function rateDate(
     weekday === undefined &&
     isLegible(line) &&
     !isCode &&
+    (year.length === 4 || order !== undefined) &&
     !(isOrderAmbiguous && (country === undefined || country === 'Canada'));
   return {
     localDate,
@@ -167,9 +164,7 @@ export function readPrintedDate(
     findPrintedDates(passage.text).map(date => ({
       date,
       passage,
-      isTransaction: TRANSACTION_PATTERN.test(
-        removeAccents(passage.text.slice(0, date.start)),
-      ),
+      isTransaction: endsWithTransaction(passage.text.slice(0, date.start)),
     })),
   );
   // A booking is read years later, so its own date anchors a date without a year.

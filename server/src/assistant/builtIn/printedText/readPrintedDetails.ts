@@ -9,21 +9,21 @@ import {findPrintedDates} from './findPrintedDates';
 import {isLegible, isRecognized, type PrintedLine} from './printedLines';
 import {
   DOORS_LABEL,
+  endsWithTransaction,
   PRICE_LABEL,
   removeAccents,
   SEAT_LABEL,
-  TRANSACTION_PATTERN,
 } from './ticketVocabulary';
 
 const START_LABEL = '(?:show|starts?|time|beginn|hora|inicio|debut)';
-const TIME_PATTERN = wordPattern`\d\d?(?:[:.] ?\d\d|:)? ?[ap]\.?m\.?|\d\d?(?:[:.]\d\d)? ?uhr|\d\d?h(?:\d\d)?|\d\d?:\d\d(?! club)(?: ?h|p)?|(?<=(?:${DOORS_LABEL}|${START_LABEL}):? )\d\d?\.\d\d`;
+const TIME_PATTERN = wordPattern`\d\d?(?:[:.] ?\d\d|:)? ?[ap]\.?m\.?|\d\d?(?:[:.]\d\d)? ?(?:uhr|horas)|\d\d?h(?:\d\d)?|\d\d?:\d\d(?! club)(?: ?h|p)?|(?<=(?:${DOORS_LABEL}|${START_LABEL}):? )\d\d?\.\d\d`;
 const DOORS_PATTERN = new RegExp(
   String.raw`\b${DOORS_LABEL}(?: at| ab| a las| a)?\W*$`,
   'i',
 );
 const END_TIME_PATTERN =
   /(\b(curfew|till|to|ends?|ende|bis|fin)\W*|[\dm] ?[-–] ?)$/i;
-const SEAT_PATTERN = wordPattern`(${SEAT_LABEL}) ?[:.]? ?([a-z]?\d{1,4}[a-z]?(?:-\d{1,4})?(?![.,:]\d)|(?<=[: ])([a-z])\3?)`;
+const SEAT_PATTERN = wordPattern`(${SEAT_LABEL}) ?[:.]? ?((?:[a-z]{1,3}-?)?\d{1,4}[a-z]?(?:-\d{1,4})?(?![.,:]\d)|(?<=[: ])([a-z])\3?)`;
 const STANDING_PATTERN = wordPattern`general admission|(?:stalls )?standing|stehplatz|placement libre`;
 const AMOUNT_PATTERN = /\d+[.,] ?\d\d(?!\d)/;
 const SURCHARGE_PATTERN = wordPattern`\w*fees?|\w*charges?|tax|delivery|postage|levy|insurance|donat\w+|gastos|\w*gebuhr\w*|versand\w*|frais`;
@@ -59,15 +59,16 @@ function listTimes(
   const text = removeAccents(maskDates(line.text));
   const matches = findAll(TIME_PATTERN, text);
   // In "7pm doors, 8pm show", each label follows its time.
-  const hasTrailingLabels = /^\W*\d[\d:.]* ?([ap]m)? doors/i.test(text);
+  const hasTrailingLabels =
+    /^(?:\W*|.*[/|] )\d[\d:.]* ?([ap]m)? doors?\b/i.test(text);
   return matches.flatMap((match, index) => {
     const prefix = text.slice(0, match.index);
-    if (TRANSACTION_PATTERN.test(prefix) || END_TIME_PATTERN.test(prefix))
-      return [];
+    if (endsWithTransaction(prefix) || END_TIME_PATTERN.test(prefix)) return [];
     const timeText = match[0]
       .replace(/: (?=\d)/, ':')
       .replace(/:(?= ?[ap])/i, '')
-      .replace(/p$/i, 'pm');
+      .replace(/p$/i, 'pm')
+      .replace(/horas/i, 'uhr');
     const [value] = parseTimes(timeText) ?? [];
     if (value === undefined) return [];
     return {

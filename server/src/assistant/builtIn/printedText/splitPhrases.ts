@@ -51,7 +51,7 @@ const CUE_SOURCES: Record<Cue, string> = {
   venueLabel: String.raw`^${VENUE_LABEL} ?:`,
   address: String.raw`^${ADDRESS_LABEL} ?:`,
   presents: String.raw`presents\b|\b(?:proudly )?(?:presents?|presentan?|presenten?t?|prasentier(?:t|en)|welcomes?(?: to)?)\b`,
-  billing: String.raw`\b(?:an? ?(?:evening|audience|night) ?with|(?:e-?)?tickets? (?:for|to see|to)(?! (?:this|the event|your|be)\b)|(?:order|booking|confirmation|purchase) for|(?:you're|you are) (?:going to see|going to|seeing|off to see|off to)|entradas? para|(?:tickets?|karten?) fur|billets? pour)\b|\b(?:confirmation|confirmed|your (?:e-?)?tickets?) ?[:–-]`,
+  billing: String.raw`\b(?:an? ?(?:evening|audience|night) ?with|(?:e-?)?tickets? (?:for|to see|to)(?! (?:this|the event|your|be)\b)|(?:order|booking|confirmation|purchase|details) for|(?:you're|you are) (?:going to see|going to|seeing|off to see|off to)|entradas? para|(?:tickets?|karten?) fur|billets? pour)\b|\b(?:confirmation|confirmed|your (?:e-?)?tickets?) ?[:–-]`,
   support: String.raw`(?:(?:\b(?:with|plus|and)|[+&]) ?)?(?:very ?)?(?:\bspecial ?guests?|\bsupport(?:ed by| from| by| acts?)?|\bartistas? invitad[oa]s?|\bpremiere partie|\bteloneros?|\bvorband)\b|(?:\b(?:with|plus|and)|[+&]) ?guests?\b|\b(?:with|featuring|feat)\b|\bw/|^(?:plus|con|mit|avec)\b| plus |^\+| and$`,
   at: String.raw`\b(?:live )?at\b|(?<!\S)@`,
 };
@@ -63,7 +63,7 @@ const CUE_PATTERN = new RegExp(
 );
 /** A masked detail, a row of stars, or the end of a sentence. */
 const BREAK_PATTERN =
-  /¦+|\s*[*#]+\s*|(?<=\p{Ll}{4})[.!?] (?=\p{Lu}\p{Ll}* \p{Ll})/u;
+  /(?: (?:scheduled |is )?(?:on|for) )?¦+|\s*[*#]+\s*|(?<=\p{Ll}{4})[.!?] (?=\p{Lu}\p{Ll}* \p{Ll})/u;
 const MAIL_PREFIX_PATTERN =
   /^(?:(?:subject|asunto|betreff|objet|fwd?|re|wg|tr) ?: ?)+/i;
 

@@ -15,7 +15,7 @@ const fieldsSchema = z
       currencyCode: z.string().optional().catch(undefined),
       dateStyle: z.string().optional().catch(undefined),
       timeStyle: z.string().optional().catch(undefined),
-      ignoresTimeZone: z.boolean().catch(false),
+      ignoresTimeZone: z.boolean().optional().catch(undefined),
     }),
   )
   .catch([]);
@@ -51,6 +51,11 @@ const passSchema = z.object({
       venueName: z.string(),
       eventStartDate: z.string(),
       venueDoorsOpenDate: z.string(),
+      seats: z.array(z.record(z.string(), z.coerce.string())),
+      totalPrice: z.object({
+        amount: z.coerce.string(),
+        currencyCode: z.string(),
+      }),
     })
     .partial()
     .catch({}),

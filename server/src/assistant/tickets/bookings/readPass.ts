@@ -1,5 +1,5 @@
 import {format} from 'date-fns';
-import {compact, lowerCase, partition} from 'es-toolkit';
+import {compact, lowerCase, partition, uniqBy} from 'es-toolkit';
 import {toWallClock} from '@stublight/domain/time/timezones';
 import {
   FIELD_LABEL_PATTERN,
@@ -7,7 +7,7 @@ import {
 } from '../../builtIn/printedText/ticketVocabulary';
 import {layOutText} from '../TextBox';
 import type {Booking, BookingFile} from './Booking';
-import {openPass, type PassField} from './openPass';
+import {openPass, type Pass, type PassField} from './openPass';
 import {renderPassImage} from './renderPassImage';
 
 const TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d:\d\d)[\d:.]*(Z|[+-][\d:]+)?$/;
@@ -25,12 +25,7 @@ function parseUtcTimestamp(value = ''): number | undefined {
 
 /** Formats a value as Wallet shows it, where a UTC time is in the device's `timezone`. */
 function formatValue(
-  {
-    value,
-    currencyCode,
-    dateStyle,
-    timeStyle,
-  }: Partial<PassField> & {value: string},
+  {value, currencyCode, dateStyle, timeStyle}: PassField,
   timezone: string,
 ): string {
   if (currencyCode) return `${value} ${currencyCode}`;
@@ -68,6 +63,49 @@ function formatFieldLine(
     : `${label} ${text}`;
 }
 
+/** A newer pass states its event in semantic tags, and can leave it out of its fields. */
+function listSemanticFields({semantics}: Pass): PassField[] {
+  const [seat] = semantics.seats ?? [];
+  const price = semantics.totalPrice;
+  return Object.entries({
+    Event: semantics.performerNames?.join(' + ') || semantics.eventName,
+    Venue: semantics.venueName,
+    Date: semantics.eventStartDate,
+    Doors: semantics.venueDoorsOpenDate,
+    Section: seat?.seatSection,
+    Row: seat?.seatRow,
+    Seat: seat?.seatNumber,
+    Total: price && `${price.amount} ${price.currencyCode}`,
+  }).flatMap(([label, value]) => (value ? {key: label, label, value} : []));
+}
+
+function isDoorsField({key, label}: PassField): boolean {
+  return /door|gate|einlass|puertas|portes/i.test(key + label);
+}
+
+/** Returns the fields on the front of the pass, its title first. */
+function listFrontFields(
+  pass: Pass,
+  layout: NonNullable<Pass['generic']>,
+): PassField[] {
+  const fields = [
+    ...listSemanticFields(pass),
+    ...layout.primaryFields,
+    ...layout.headerFields,
+    ...layout.secondaryFields,
+    ...layout.auxiliaryFields,
+    {key: 'relevantDate', label: 'Date', value: pass.relevantDate},
+  ].filter(({value}) => value !== '');
+  return uniqBy<PassField, string>(
+    fields,
+    ({key, label}) => lowerCase(label) || key,
+  ).map(field =>
+    field.ignoresTimeZone
+      ? {...field, value: field.value.replace(TIMESTAMP_PATTERN, '$1')}
+      : field,
+  );
+}
+
 /** Reads a Wallet pass. A boarding pass, a coupon or a store card gives no text. */
 export async function readPass({
   bytes,
@@ -77,68 +115,40 @@ export async function readPass({
   const layout = pass.eventTicket ?? pass.generic;
   if (layout === undefined) return {pages: [], attachments: []};
 
-  const {
-    performerNames,
-    eventName,
-    venueName,
-    eventStartDate,
-    venueDoorsOpenDate,
-  } = pass.semantics;
-  const frontFields = [
-    ...layout.primaryFields,
-    ...layout.headerFields,
-    ...layout.secondaryFields,
-    ...layout.auxiliaryFields,
-  ].map(field =>
-    field.ignoresTimeZone
-      ? {...field, value: field.value.replace(TIMESTAMP_PATTERN, '$1')}
-      : field,
+  const frontFields = listFrontFields(pass, layout);
+  const [utcFields, otherFields] = partition(
+    frontFields,
+    ({value}) => parseUtcTimestamp(value) !== undefined,
   );
-  const [doorsFields, startFields] = partition(
-    frontFields.filter(({value}) => isTimestamp(value)),
-    ({key, label}) => /door|gate|einlass|puertas|portes/i.test(key + label),
+  const [[doorsField], [startField = doorsField]] = partition(
+    utcFields,
+    isDoorsField,
   );
-  const start = eventStartDate ?? startFields[0]?.value ?? pass.relevantDate;
-  const doors = venueDoorsOpenDate ?? doorsFields[0]?.value ?? '';
-  const formatLocalTime = (label: string, value: string): string | false =>
-    isTimestamp(value) &&
-    parseUtcTimestamp(value) === undefined &&
-    `${label}: ${formatValue({value, ...(label === 'Doors' && {timeStyle: 'short'})}, timezone)}`;
   const formatField = (field: PassField): PassField => ({
     ...field,
     value: formatValue(field, timezone),
   });
-  const lineup = performerNames?.join(' + ') || eventName;
-  const text = compact([
-    lineup && `Event: ${lineup}`,
-    venueName && `Venue: ${venueName}`,
-    ...[...frontFields, ...layout.backFields]
-      .filter(({value}) => !isTimestamp(value))
-      .map(field => {
-        const isTitle =
-          pass.eventTicket && !lineup && field === layout.primaryFields[0];
-        return formatFieldLine(formatField(field), isTitle ? 'Event' : '');
-      })
-      .toSpliced(
-        frontFields.length,
-        0,
-        ...compact([
-          formatLocalTime('Date', start),
-          formatLocalTime('Doors', doors),
-        ]),
-      ),
-    pass.logoText,
-    `Seller: ${pass.organizationName}`,
-  ]).join('\n');
+  const lines = [...otherFields, ...layout.backFields].map(field => {
+    const isTitle = pass.eventTicket && field === layout.primaryFields[0];
+    // A timestamp that is shown as a time also holds the date.
+    const fullField = {...field, dateStyle: undefined, timeStyle: undefined};
+    return formatFieldLine(formatField(fullField), isTitle ? 'Event' : '');
+  });
   const image = await renderPassImage({
     issuer: pass.logoText || pass.organizationName,
-    fields: frontFields.map(formatField).filter(({value}) => value !== ''),
+    fields: frontFields.map(formatField),
     barcodes: compact([...pass.barcodes, pass.barcode]),
   });
   return {
-    pages: [layOutText(text)],
+    pages: [
+      layOutText(
+        [...lines, pass.logoText, `Seller: ${pass.organizationName}`].join(
+          '\n',
+        ),
+      ),
+    ],
     attachments: [{fileName: 'Wallet pass.png', bytes: image}],
-    startAtMs: parseUtcTimestamp(start),
-    doorsAtMs: parseUtcTimestamp(doors),
+    startAtMs: parseUtcTimestamp(startField?.value),
+    doorsAtMs: parseUtcTimestamp(doorsField?.value),
   };
 }

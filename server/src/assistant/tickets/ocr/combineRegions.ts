@@ -2,12 +2,14 @@ import {maxBy, meanBy, sortBy, sumBy} from 'es-toolkit';
 import type {TextRegion} from './detectTextRegions';
 import {BACKGROUND_WINDOW_PIXELS} from './rasters';
 
+type Bounds = Omit<TextRegion, 'angle'>;
+
 /** Regions within this many radians run in one direction. */
 const ANGLE_TOLERANCE = 0.12;
 /** Steeper text is a seller's logo or a serial number along the edge. */
 const MAX_TEXT_ANGLE = 0.7;
 /** Gaps and offsets are relative to the height of the type. */
-const MAX_WORD_GAP = 0.5;
+const MAX_WORD_GAP = 0.6;
 const MAX_BASELINE_OFFSET = 0.3;
 const MIN_HEIGHT_RATIO = 0.6;
 const MIN_OVERLAP_RATIO = 0.35;
@@ -56,7 +58,7 @@ function joinRegions(left: TextRegion, right: TextRegion): TextRegion {
 }
 
 /** The detector breaks faded or widely spaced lines into words, and misses the letters between them. */
-function joinWords(regions: TextRegion[]): TextRegion[] {
+export function joinWords(regions: TextRegion[]): TextRegion[] {
   const phrases: TextRegion[] = [];
   const levelRegions = regions.filter(
     ({angle}) => Math.abs(angle) < MAX_TEXT_ANGLE,
@@ -69,7 +71,7 @@ function joinWords(regions: TextRegion[]): TextRegion[] {
   return phrases;
 }
 
-function overlaps(first: TextRegion, second: TextRegion): boolean {
+export function overlaps(first: Bounds, second: Bounds): boolean {
   const overlapsAlong = (axis: 'x' | 'y', side: 'width' | 'height'): boolean =>
     (first[side] + second[side]) / 2 - Math.abs(first[axis] - second[axis]) >
     MIN_OVERLAP_RATIO * Math.min(first[side], second[side]);
@@ -81,22 +83,10 @@ export function isHeadline({width, height}: TextRegion): boolean {
   return height > 1.3 * BACKGROUND_WINDOW_PIXELS && width > height;
 }
 
-/**
- * Prefers the regions found without the background, which hold no watermark.
- * The colour image adds what that erases: headline type, and white on a colour.
- */
-export function combineRegions(
-  inkRegions: TextRegion[],
-  colourRegions: TextRegion[],
-): TextRegion[] {
-  const colourPhrases = joinWords(colourRegions);
-  const headlines = colourPhrases.filter(isHeadline);
-  const addUncovered = (
-    kept: TextRegion[],
-    others: TextRegion[],
-  ): TextRegion[] => [
+/** Takes each region that no region of an earlier list overlaps. */
+export function combineRegions(...regionLists: TextRegion[][]): TextRegion[] {
+  return regionLists.reduce((kept, regions) => [
     ...kept,
-    ...others.filter(region => !kept.some(other => overlaps(region, other))),
-  ];
-  return [joinWords(inkRegions), colourPhrases].reduce(addUncovered, headlines);
+    ...regions.filter(region => !kept.some(other => overlaps(region, other))),
+  ]);
 }

@@ -1,3 +1,4 @@
+import {mean} from 'es-toolkit';
 import sharp, {type Sharp} from 'sharp';
 
 /** Interleaved 8-bit RGB pixels. */
@@ -26,6 +27,14 @@ export async function toRaster(image: Sharp): Promise<Raster> {
 
 export function openRaster({pixels, width, height}: Raster): Sharp {
   return sharp(pixels, {raw: {width, height, channels: 3}});
+}
+
+/** True for light text on a dark ground, as on most posters. */
+export async function isDark(raster: Raster): Promise<boolean> {
+  const {pixels} = await toRaster(
+    openRaster(raster).resize(1, 1, {fit: 'fill'}),
+  );
+  return mean([...pixels]) < MAX_DARK_BACKGROUND_LEVEL;
 }
 
 async function estimateBackground(grey: Raster): Promise<Raster> {
