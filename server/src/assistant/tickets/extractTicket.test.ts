@@ -53,6 +53,10 @@ async function sendBookingText(text) {
   ).json();
 }
 
+async function getRemainingCount(user) {
+  return (await user.sendRequest('GET', '/assistant/quota')).json().remainingCount;
+}
+
 function buildBlankPng(width, height = width) {
   return sharp({create: {width, height, channels: 3, background: 'white'}})
     .png()
@@ -77,6 +81,23 @@ describe('images', () => {
       date: '2022-02-18',
     });
   });
+});
+
+test('stops a scan and returns its extraction when the client disconnects', async () => {
+  const user = await createTestUser(api);
+  const controller = new AbortController();
+  const request = fetch(`${api.url}/assistant/scans?today=${TODAY}`, {
+    method: 'POST',
+    headers: {authorization: `Bearer ${user.token}`, 'content-type': 'application/octet-stream'},
+    body: await buildTicketImage(),
+    signal: controller.signal,
+  });
+  await expect.poll(() => getRemainingCount(user), {timeout: 30_000}).toBe(2);
+
+  controller.abort();
+
+  await expect(request).rejects.toThrow();
+  await expect.poll(() => getRemainingCount(user), {timeout: 30_000}).toBe(3);
 });
 
 describe('PDFs', () => {
@@ -304,8 +325,6 @@ test.each([
     const {code} = await scanFile(await buildBytes(), user);
 
     expect(code).toBe(expectedCode);
-    expect((await user.sendRequest('GET', '/assistant/quota')).json()).toEqual({
-      remainingCount: 3,
-    });
+    expect(await getRemainingCount(user)).toBe(3);
   },
 );
