@@ -43,6 +43,19 @@ test.describe('Scan', () => {
       .toEqual([{date: '2022-02-18', mime: 'image/jpeg'}]);
   });
 
+  test('returns to the batch after its draft is saved', async ({page}) => {
+    await pickScanImage(page, [
+      await buildTicketImage(),
+      Buffer.from('damaged'),
+    ]);
+    await page.getByText('2 tickets').waitFor();
+
+    await getButton(page, 'Add this show').first().click();
+    await pressButton(page, 'Save');
+
+    await expect(getVisibleText(page, '1 attached').first()).toBeVisible();
+  });
+
   test('offers the gallery when the camera is denied', async ({page}) => {
     await denyCamera(page);
     await pressButton(page, 'Take a photo');

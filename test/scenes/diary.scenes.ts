@@ -77,6 +77,7 @@ export const scenes = [
   },
   {
     name: 'add-sheet',
+    isMain: true,
     async open(fixtures) {
       await fixtures.user.addConcerts(buildRelativeSchedule(50));
       await openHome(fixtures, 'Next show');

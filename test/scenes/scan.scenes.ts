@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {renderPrintedImage} from '../../dev/renderPrintedImage';
 import {
   BOOKING_TEXT,
@@ -7,9 +8,15 @@ import {
 import {getButton, pressButton} from '../e2e/support/actions';
 import {
   denyCamera,
+  dropFile,
   pickBookingFile,
   pickScanImage,
 } from '../e2e/support/assistantActions';
+
+const TRANSPARENT_TICKET = `<svg width="800" height="500" font-family="sans-serif" font-size="44" text-anchor="middle">
+  <text x="400" y="190" font-size="80">GLASS HARBOUR</text>
+  <text x="400" y="270">Roundhouse, London</text>
+  <text x="400" y="340">Friday 14 June 2024</text></svg>`;
 
 const STUBS = [
   ['Wolf Alice', 'O2 Academy Leeds', '2022-02-18'],
@@ -104,9 +111,26 @@ export const scenes = [
     name: 'booking-offline',
     async open(fixtures) {
       await openAddSheet(fixtures);
+      await fixtures.page.evaluate(() =>
+        Promise.all([...document.fonts].map(font => font.load())),
+      );
       await fixtures.context.setOffline(true);
       await pickBookingFile(fixtures.page, 'Tickets 4471.pkpass', buildPass());
       await getButton(fixtures.page, 'Add it yourself').waitFor();
+    },
+  },
+  {
+    name: 'transparent-ticket',
+    async open({page, openApp}) {
+      await openApp();
+      await getButton(page, 'Add a show').waitFor();
+      await dropFile(
+        page,
+        'ticket.png',
+        await sharp(Buffer.from(TRANSPARENT_TICKET)).png().toBuffer(),
+      );
+      await pressButton(page, 'Save');
+      await getButton(page, /ticket\.png/).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -4,6 +4,8 @@ import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {useAppDispatch, useCanReachApi} from '../../store/hooks';
 import {ensureAttachmentFile} from '../../sync/attachmentDownloads';
 
+const TRANSPARENT_MIME_TYPES = ['image/png', 'image/webp', 'image/gif'];
+
 /** Both fields are undefined while the file loads. */
 interface FileOutcome {
   uri?: string;
@@ -12,9 +14,14 @@ interface FileOutcome {
 
 /** Downloads a file that the device lacks, and tries again on reconnect or when its upload ends. */
 export function useAttachmentFile(
-  {storageKey, mime, uploadState}: Attachment,
-  variant: FileVariant,
+  {storageKey, mime, kind, uploadState}: Attachment,
+  requestedVariant: FileVariant,
 ): FileOutcome & {retryDownload: () => void} {
+  // A thumbnail is a JPEG, in which Android turns transparency black.
+  const variant =
+    kind === 'ticket' && TRANSPARENT_MIME_TYPES.includes(mime)
+      ? 'original'
+      : requestedVariant;
   const dispatch = useAppDispatch();
   const canReachApi = useCanReachApi();
   const [outcome, setOutcome] = useState<FileOutcome & {storageKey: string}>();

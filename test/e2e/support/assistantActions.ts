@@ -35,6 +35,18 @@ export function pickBookingFile(page, name, buffer) {
   return pickFiles(page, 'Choose a file', {[name]: buffer});
 }
 
+/** The preview's stand-in for a file from another app. */
+export function dropFile(page, name, buffer) {
+  return page.evaluate(
+    ([fileName, bytes]) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([new Uint8Array(bytes)], fileName));
+      window.dispatchEvent(new DragEvent('drop', {dataTransfer}));
+    },
+    [name, [...buffer]],
+  );
+}
+
 export function denyCamera(page) {
   return page.evaluate(() =>
     localStorage.setItem('cameraPermission', 'denied'),

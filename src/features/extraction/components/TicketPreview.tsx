@@ -1,32 +1,56 @@
-import type {ReactElement} from 'react';
-import {Image, View} from 'react-native';
+import {noop} from 'es-toolkit';
+import {useEffect, useState, type ReactElement} from 'react';
+import {Image, View, type ImageSize} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
 import {IconTile} from '../../../components/primitives/IconTile';
 import type {TicketFile} from '../../../routes';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {RADII} from '../../../theme/metrics';
 import {BookingTile} from './BookingTile';
 
-/** Fills its parent with an image on white, or with the illustration and name of another file. */
+/** The view takes the image's shape, so that white shows only through its transparent parts. */
+function TicketImage({uri}: {uri: string}): ReactElement {
+  const styles = useStyles();
+  const [frame, setFrame] = useState<ImageSize>({width: 0, height: 0});
+  const [size, setSize] = useState<ImageSize>();
+  useEffect(() => {
+    Image.getSize(uri, (width, height) => setSize({width, height}), noop);
+  }, [uri]);
+  const scale = size
+    ? Math.min(frame.width / size.width, frame.height / size.height)
+    : 0;
+  return (
+    <View
+      style={styles.frame}
+      onLayout={event => setFrame(event.nativeEvent.layout)}>
+      {size ? (
+        <Image
+          aria-hidden
+          accessibilityIgnoresInvertColors
+          source={{uri}}
+          resizeMode="contain"
+          resizeMethod="resize"
+          style={[
+            styles.image,
+            {width: scale * size.width, height: scale * size.height},
+          ]}
+        />
+      ) : (
+        <IconTile icon="image-outline" tone="neutral" />
+      )}
+    </View>
+  );
+}
+
+/** Fills its parent with an image, or with the illustration and name of another file. */
 export function TicketPreview({
   file: {uri, fileName, format},
 }: {
   file: TicketFile;
 }): ReactElement {
   const styles = useStyles();
-  if (format === 'image')
-    return (
-      <Image
-        aria-hidden
-        accessibilityIgnoresInvertColors
-        source={{uri}}
-        resizeMode="contain"
-        resizeMethod="resize"
-        style={styles.image}
-      />
-    );
+  if (format === 'image') return <TicketImage key={uri} uri={uri} />;
   return (
-    <View style={styles.file}>
+    <View style={styles.frame}>
       {format === 'other' ? (
         <IconTile icon="file-question-outline" tone="neutral" size={72} />
       ) : (
@@ -40,11 +64,15 @@ export function TicketPreview({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  frame: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 10},
   image: {
-    flex: 1,
-    borderRadius: RADII.thumbnail,
+    position: 'absolute',
+    borderRadius: 8,
     backgroundColor: colors.artworkLight,
   },
-  file: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 10},
-  tile: {flexShrink: 0},
+  tile: {
+    flexShrink: 0,
+    margin: 20,
+    transform: [{scale: 1.4}, {rotate: '-4deg'}],
+  },
 }));

@@ -29,7 +29,7 @@ export function TicketRow({
   const isNarrow = useIsNarrowLayout();
   const title = concert
     ? getConcertTitle(concert)
-    : (draft.values.lineup?.[0]?.artist.name ?? file.fileName);
+    : (draft.values.lineup?.[0]?.artist.name ?? t('unread'));
   return (
     <Card style={styles.card}>
       {file.format === 'image' ? (
