@@ -22,7 +22,6 @@ async function openEditForm({page, user, openApp}, overrides) {
 export const scenes = [
   {
     name: 'notes-conflict',
-    isMain: true,
     async open({page, user, openApp}) {
       const [concertId] = await user.addConcerts({
         notes: `${NOTES}\nLost a shoe in the pit.`,
@@ -40,7 +39,6 @@ export const scenes = [
   },
   {
     name: 'form-deleted',
-    isMain: true,
     async open(fixtures) {
       const concertId = await openEditForm(fixtures, {rating: 4});
       await fixtures.page.getByRole('radio', {name: 'Missed'}).click();
@@ -69,7 +67,7 @@ export const scenes = [
     name: 'edit-artist',
     async open(fixtures) {
       await openEditForm(fixtures);
-      await pressButton(fixtures.page, 'Edit Radiohed');
+      await pressButton(fixtures.page, 'Edit Caribou');
       await getButton(fixtures.page, 'Done').waitFor();
     },
   },

@@ -1,10 +1,10 @@
+import {memoize} from 'es-toolkit';
 import {fillConcertFields} from '../concerts/fillConcertFields';
 import {fillVenueLocation} from '../places/fillVenueLocation';
 import type {SetlistItem, SyncedRecord} from '../records/recordTypes';
 import {applyUserEdit} from '../records/stampRecords';
 import {getTableRecords, type RecordsByTable} from '../records/syncSchemas';
-import {filterByTitle} from '../setlists/omitDoubledSongs';
-import {toNameKey} from '../text/nameKey';
+import {normalizeText} from '../text/normalizeText';
 import type {EntityLookup} from './entityLookup';
 
 /** One concert with its child records on each side, all under the stored concert's id. */
@@ -29,11 +29,11 @@ function appendRecords<Ordered extends {id: string; position: number}>(
 function filterByArtist<Child extends {artistId: string}>(
   children: Child[],
   artistId: string,
-  {getArtist}: EntityLookup,
+  {getArtistKey}: EntityLookup,
 ): Child[] {
-  const nameKey = toNameKey(getArtist(artistId).name);
+  const nameKey = getArtistKey(artistId);
   return children.filter(
-    child => toNameKey(getArtist(child.artistId).name) === nameKey,
+    child => getArtistKey(child.artistId) === nameKey,
   );
 }
 
@@ -59,11 +59,12 @@ function completeSetlists({
 }: DuplicateRecords): SyncedRecord[] {
   const storedLineup = getTableRecords(stored, 'concert_artists');
   const storedItems = getTableRecords(stored, 'setlist_items');
+  const normalizeTitle = memoize(normalizeText);
   const missingItems: SetlistItem[] = [];
   const editedItems: SyncedRecord[] = [];
   for (const item of getTableRecords(archived, 'setlist_items')) {
     const [storedItem] = filterByArtist(
-      filterByTitle(storedItems, item.title),
+      storedItems.filter(({title}) => normalizeTitle(title) === normalizeTitle(item.title)),
       item.artistId,
       entities,
     );

@@ -1,10 +1,13 @@
+import {memoize} from 'es-toolkit';
 import {mergeRecords} from '../records/mergeRecords';
 import type {Artist, TableRecord, Venue} from '../records/recordTypes';
 import {getTableRecords, type RecordsByTable} from '../records/syncSchemas';
+import {toNameKey} from '../text/nameKey';
 
-/** Each function returns the canonical record, as it will be after the restore. */
+/** Each function reads the canonical record, as it will be after the restore. */
 export interface EntityLookup {
   getArtist: (id: string) => Artist;
+  getArtistKey: (id: string) => string;
   getVenue: (id: string) => Venue;
 }
 
@@ -41,8 +44,10 @@ function createTableLookup<Table extends 'artists' | 'venues'>(
 }
 
 export function createEntityLookup(recordSets: RecordsByTable[]): EntityLookup {
+  const getArtist = createTableLookup('artists', recordSets);
   return {
-    getArtist: createTableLookup('artists', recordSets),
+    getArtist,
+    getArtistKey: memoize((id: string) => toNameKey(getArtist(id).name)),
     getVenue: createTableLookup('venues', recordSets),
   };
 }

@@ -1,11 +1,8 @@
 import {hasUnsyncedChanges} from '@nozbe/watermelondb/sync';
 import {range} from 'es-toolkit';
 import {toConcertInput} from '@stublight/domain/concerts/concertInput';
-import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
-import {runInTransaction} from '../../../server/src/database/runInTransaction';
-import {purgeConcerts} from '../../../server/src/sync/purgedConcerts';
+import {setUpTwoDevices} from '../../../test/app/setUpTwoDevices';
 import {addConcerts} from '../../../test/builders/addConcerts';
-import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
 import {createFormatters} from '../../i18n/createFormatters';
 import {
   deleteConcert,
@@ -14,28 +11,9 @@ import {
 } from '../mutations/updateConcert';
 import {countConcerts, selectConcert} from '../queries/concertQueries';
 
-const api = setUpTestApi();
-let user;
-let phone;
-let tablet;
-
-beforeEach(async () => {
-  user = await createTestUser(api);
-  phone = await createHeadlessDevice(api.url, user.token);
-  tablet = await createHeadlessDevice(api.url, user.token);
-});
+const {api, user, phone, tablet, syncDevices, addSyncedConcert, purgeConcert} = setUpTwoDevices();
 
 afterEach(() => vi.unstubAllEnvs());
-
-async function syncDevices() {
-  for (const device of [phone, tablet, phone]) await device.syncRecords();
-}
-
-async function addSyncedConcert(overrides) {
-  const [concertId] = await addConcerts(phone.database, overrides);
-  await syncDevices();
-  return concertId;
-}
 
 const getConcert = (device, concertId) =>
   selectConcert(device.database, concertId, Date.now());
@@ -161,12 +139,10 @@ test('a rejected concert syncs once it is corrected', async () => {
   expect((await getConcert(tablet, concertId)).notes).toBe('Shorter');
 });
 
-test('a purge removes a concert and its queued edits from a device', async () => {
+test('a purge removes a concert from a device, and leaves nothing queued', async () => {
   const concertId = await addSyncedConcert();
   await editConcertFields(tablet.database, concertId, {rating: 5}, Date.now());
-  await runInTransaction(api.server.pool, client =>
-    purgeConcerts(client, user.id, [concertId]),
-  );
+  await purgeConcert(concertId);
 
   await tablet.syncRecords();
 

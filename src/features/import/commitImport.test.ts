@@ -213,3 +213,12 @@ test('any optional cells give records that the server accepts', async () => {
       recordSchemas[table].array().safeParse(await selectAll(table)).error,
     ).toBeUndefined();
 });
+
+test('an undo that removes nothing reports 0', async () => {
+  await importText(CSV);
+  const [job] = await selectAll('import_jobs');
+  for (const {id} of await selectAll('concerts'))
+    await writeChanges(database, LATER_MS, () => [planUserEdit('concerts', id, {favourite: true})]);
+
+  expect(await undoImport(database, job.id, LATER_MS)).toBe(0);
+});

@@ -36,8 +36,8 @@ export function DeletedConcertCard({
   const concertId = concert.id;
 
   function restoreWithToast(): void {
-    runMutation(async (_database, nowMs) => {
-      await restoreConcert(database, concertId, nowMs);
+    runMutation(async () => {
+      await restoreConcert(database, concertId, Date.now());
       showToast({
         message: t('restored'),
         action: {
