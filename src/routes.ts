@@ -35,8 +35,6 @@ export interface ConcertDraft {
   ticketFiles?: PickedFile[];
   /** The screen that a save returns to, in place of opening the concert. */
   returnRoute?: 'ScanBatch';
-  /** Leave the wishlist on save. */
-  wishlistItemIds?: string[];
 }
 
 export type TabParamList = {
