@@ -71,7 +71,7 @@ test('an artist that replaces the headliner headlines', async ({
 
   await expect(getLineupRows(page)).toContainText([
     'CaribouHeadliner',
-    /^Pulp\W$/,
-    /^Mogwai\W$/,
+    /^Pulp\W+$/,
+    /^Mogwai\W+$/,
   ]);
 });

@@ -91,11 +91,13 @@ export function DatedRow({
       style={styles.row}>
       <DateBlock date={concert} palette={palette} />
       <View style={styles.body}>
-        <AppText variant="cardTitle" numberOfLines={lineCount}>
-          {title}
-          <AppText variant="caption" color="textSubtle" style={styles.suffix}>
-            {titleSuffix && `  ${titleSuffix}`}
-          </AppText>
+        <AppText
+          variant="caption"
+          color="textSubtle"
+          numberOfLines={lineCount}
+          style={styles.titleLine}>
+          <AppText variant="cardTitle">{title}</AppText>
+          {titleSuffix && `  ${titleSuffix}`}
         </AppText>
         <View style={styles.line}>
           <AppText
@@ -140,7 +142,7 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 0.5,
     borderColor: colors.outline,
   },
-  suffix: {fontFamily: FONTS.regular},
+  titleLine: {fontFamily: FONTS.regular, lineHeight: 20},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

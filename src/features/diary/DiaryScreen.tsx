@@ -2,28 +2,23 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
-import {CardListSkeleton} from '../../components/lists/CardList';
 import {IconButton} from '../../components/primitives/IconButton';
-import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
-import {useIsFirstSync} from '../../store/hooks';
 import {MIN_TOUCH_SIZE, SCREEN_GUTTER} from '../../theme/metrics';
 import {BulkEditBar} from '../bulkEdit/BulkEditBar';
 import {useConcertSelection} from '../bulkEdit/useConcertSelection';
 import {FilterBar} from '../filters/FilterBar';
 import {getActiveKeys} from '../filters/filterChips';
+import {DiaryContent} from './components/DiaryContent';
 import {DiaryEmptyState} from './components/DiaryEmptyState';
 import {ViewTabs} from './components/ViewTabs';
-import {YearList} from './components/YearList';
 import type {DiaryView} from './diaryItems';
-import {selectDiaryYears} from './queries/selectDiaryYears';
 
 export function DiaryScreen({
   route,
   navigation,
 }: ScreenProps<'Diary'>): ReactElement {
   const {t} = useTranslation('diary');
-  const isFirstSync = useIsFirstSync();
   const selection = useConcertSelection();
   const [view, setView] = useState<DiaryView>('list');
   const [topYear, setTopYear] = useState<number>();
@@ -31,29 +26,6 @@ export function DiaryScreen({
   const [isFilterBarOpen, setIsFilterBarOpen] = useState(false);
   const hasFilters = getActiveKeys(filter).length > 0;
   const viewFilter = view === 'photos' ? {...filter, hasPhotos: true} : filter;
-  const years = useTimeDependentQuery(selectDiaryYears, viewFilter);
-
-  function renderContent(): ReactElement {
-    if (years === undefined || (years.length === 0 && isFirstSync))
-      return <CardListSkeleton />;
-    if (years[0] === undefined)
-      return (
-        <DiaryEmptyState
-          view={view}
-          onClearFilters={hasFilters ? () => setFilter({}) : undefined}
-        />
-      );
-    return (
-      <YearList
-        key={JSON.stringify([view, years[0].filter])}
-        view={view}
-        years={years}
-        topYear={topYear}
-        onTopYearChange={setTopYear}
-        selection={selection}
-      />
-    );
-  }
 
   return (
     <Screen
@@ -99,7 +71,20 @@ export function DiaryScreen({
           />
         )}
       </View>
-      {renderContent()}
+      <DiaryContent
+        key={JSON.stringify(viewFilter)}
+        view={view}
+        filter={viewFilter}
+        topYear={topYear}
+        onTopYearChange={setTopYear}
+        selection={selection}
+        emptyState={
+          <DiaryEmptyState
+            view={view}
+            onClearFilters={hasFilters ? () => setFilter({}) : undefined}
+          />
+        }
+      />
     </Screen>
   );
 }

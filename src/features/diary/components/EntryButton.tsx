@@ -1,5 +1,6 @@
 import {compact, difference, union} from 'es-toolkit';
 import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {
   summarizeFestival,
@@ -28,6 +29,7 @@ export function EntryButton({
   style,
   children,
 }: PropsWithChildren<EntryButtonProps>): ReactElement {
+  const {t} = useTranslation('diary');
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {formatConcertDate} = useFormatters();
@@ -62,6 +64,8 @@ export function EntryButton({
       aria-label={label}
       onPress={selection.isActive ? toggleEntry : openEntry}
       onLongPress={toggleEntry}
+      accessibilityActions={[{name: 'longpress', label: t('select')}]}
+      onAccessibilityAction={toggleEntry}
       style={style}>
       {children}
       {selection.isActive && (

@@ -17,7 +17,7 @@ import {YearScrubber} from './YearScrubber';
 const DRAW_DISTANCE = 600;
 const VIEWABILITY_CONFIG = {minimumViewTime: 0, itemVisiblePercentThreshold: 5};
 
-interface YearListProps {
+export interface YearListProps {
   view: DiaryView;
   years: DiaryYear[];
   /** The year at the top of the screen. The list opens there. */

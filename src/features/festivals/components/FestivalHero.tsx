@@ -28,7 +28,7 @@ import {Wristband} from './Wristband';
 
 const BURST_PATH = buildStarPath([190, 190], 16, 190, 140);
 const PASS_COLUMN_WIDTH = 160;
-const MAX_LARGE_TITLE_LENGTH = 32;
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 interface FestivalHeroProps {
   edition: FestivalEdition;
@@ -49,6 +49,10 @@ export function FestivalHero({
   const {width} = useWindowDimensions();
   const palette = getArtworkPalette(edition);
   const title = formatEditionTitle(edition);
+  // An import can store the festival's name as its venue.
+  const locations = days.map(({venue}) =>
+    venue.name === edition.name ? venue.city : formatEntityName(venue),
+  );
   const dates = formatFestivalDates(
     edition.firstDate,
     edition.lastDate,
@@ -71,14 +75,14 @@ export function FestivalHero({
         <View style={[styles.text, !isNarrow && styles.wideText]}>
           <DisplayText
             role="heading"
-            maxFontSize={title.length > MAX_LARGE_TITLE_LENGTH ? 22 : 36}
+            maxFontSize={title.length > MAX_LARGE_TITLE_LENGTH ? 26 : 36}
             maxWidth={
               width - 2 * SCREEN_GUTTER - (isNarrow ? 0 : PASS_COLUMN_WIDTH)
             }>
             {title}
           </DisplayText>
           <AppText variant="caption" numberOfLines={3}>
-            {uniq(days.map(day => formatEntityName(day.venue))).join(' · ')}
+            {uniq(locations).join(' · ')}
           </AppText>
         </View>
       </PaletteSurface>

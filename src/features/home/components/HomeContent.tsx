@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {
   ListSkeleton,
   SkeletonBlock,
@@ -15,6 +14,7 @@ import {useIsFirstSync} from '../../../store/hooks';
 import {RADII} from '../../../theme/metrics';
 import {RatingPrompt} from '../../concertDay/RatingPrompt';
 import {TonightCard} from '../../concertDay/TonightCard';
+import {ConcertCards} from '../../festivals/ConcertCards';
 import {selectHomeFeed} from '../queries/selectHomeFeed';
 import {HomeEmptyState} from './HomeEmptyState';
 import {NextConcertTicket} from './NextConcertTicket';
@@ -56,9 +56,7 @@ export function HomeContent(): ReactElement {
         </ListCard>
       )}
       {feed.upcoming.length > 0 && <Separator label={t('comingUp')} />}
-      {feed.upcoming.map(concert => (
-        <ConcertRow key={concert.id} concert={concert} />
-      ))}
+      <ConcertCards concerts={feed.upcoming} />
       {feed.hasMoreUpcoming && (
         <Button
           variant="secondary"
@@ -74,9 +72,7 @@ export function HomeContent(): ReactElement {
       {feed.recent.length > 0 && (
         <>
           <Separator label={t('recent')} />
-          {feed.recent.map(concert => (
-            <ConcertRow key={concert.id} concert={concert} />
-          ))}
+          <ConcertCards concerts={feed.recent} />
           <Button
             variant="secondary"
             label={t('seeAll')}

@@ -55,7 +55,7 @@ export function MatchCard({
         role="checkbox"
         aria-checked={isIncluded}
         title={title}
-        subtitle={`${concert.venue.name}, ${getLocalYear(concert.localDate)} · ${t('diary:photoCount', {count: photosToAdd.length})}`}
+        subtitle={`${t('diary:photoCount', {count: photosToAdd.length})} · ${concert.venue.city || concert.venue.name}, ${getLocalYear(concert.localDate)}`}
         leading={
           <DateBlock
             date={concert}

@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {CardListSkeleton} from '../../../components/lists/CardList';
+import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
+import {useIsFirstSync} from '../../../store/hooks';
+import {selectDiaryYears} from '../queries/selectDiaryYears';
+import {YearList, type YearListProps} from './YearList';
+
+interface DiaryContentProps extends Omit<YearListProps, 'years'> {
+  filter: ConcertFilter;
+  emptyState: ReactElement;
+}
+
+export function DiaryContent({
+  filter,
+  emptyState,
+  ...listProps
+}: DiaryContentProps): ReactElement {
+  const isFirstSync = useIsFirstSync();
+  const years = useTimeDependentQuery(selectDiaryYears, filter);
+  if (years === undefined || (years.length === 0 && isFirstSync))
+    return <CardListSkeleton />;
+  if (years.length === 0) return emptyState;
+  return <YearList key={listProps.view} years={years} {...listProps} />;
+}
