@@ -120,10 +120,7 @@ export async function readPass({
     frontFields,
     ({value}) => parseUtcTimestamp(value) !== undefined,
   );
-  const [[doorsField], [startField = doorsField]] = partition(
-    utcFields,
-    isDoorsField,
-  );
+  const [[doorsField], [startField]] = partition(utcFields, isDoorsField);
   const formatField = (field: PassField): PassField => ({
     ...field,
     value: formatValue(field, timezone),
@@ -148,7 +145,7 @@ export async function readPass({
       ),
     ],
     attachments: [{fileName: 'Wallet pass.png', bytes: image}],
-    startAtMs: parseUtcTimestamp(startField?.value),
+    startAtMs: parseUtcTimestamp((startField ?? doorsField)?.value),
     doorsAtMs: parseUtcTimestamp(doorsField?.value),
   };
 }
