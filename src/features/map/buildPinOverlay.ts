@@ -1,4 +1,7 @@
-import type {CircleLayerSpecification} from '@maplibre/maplibre-react-native';
+import type {
+  CircleLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-react-native';
 import {
   MAX_MAP_ZOOM,
   PIN_SOURCE_ID,
@@ -9,8 +12,10 @@ import {getLandColor, MAP_FONTS} from './buildBasemapStyle';
 import type {MapPin} from './queries/selectMapData';
 
 type CirclePaint = NonNullable<CircleLayerSpecification['paint']>;
+type SymbolLayout = NonNullable<SymbolLayerSpecification['layout']>;
 
 const CLUSTER_RADIUS = 50;
+const MIN_VENUE_LABEL_ZOOM = 9;
 const MIN_PIN_RADIUS = 15;
 const MAX_PIN_RADIUS = 21;
 const HALO_WIDTH = 7;
@@ -69,6 +74,30 @@ function buildSource(
   };
 }
 
+/** Names the city from afar, and closer in the venue. A cluster takes the name of its first pin: "Roundhouse +3". */
+function buildLabelField(pins: MapPin[]): SymbolLayout['text-field'] {
+  const cityNames = pins.map(({venues: [venue]}) =>
+    toDrawableLabel(venue.canonicalCity ?? venue.city),
+  );
+  return [
+    'step',
+    ['zoom'],
+    ['to-string', ['at', ['get', 'pinIndex'], ['literal', cityNames]]],
+    MIN_VENUE_LABEL_ZOOM,
+    [
+      'case',
+      ['has', 'point_count'],
+      [
+        'concat',
+        ['at', ['get', 'pinIndex'], ['literal', pins.map(getPinLabel)]],
+        ' +',
+        ['to-string', ['-', ['get', 'point_count'], 1]],
+      ],
+      ['get', 'label'],
+    ],
+  ];
+}
+
 function buildPinColor(
   color: string,
   highlightedColor: string,
@@ -108,9 +137,6 @@ export function buildPinOverlay(
 ): PinOverlay {
   const {colors} = theme;
   const fillColor = buildPinColor(colors.accentFill, colors.emphasis);
-  const cityNames = pins.map(({venues: [venue]}) =>
-    toDrawableLabel(venue.canonicalCity ?? venue.city),
-  );
   return {
     source: buildSource(pins, highlightedPins),
     layers: [
@@ -124,13 +150,7 @@ export function buildPinOverlay(
         type: 'symbol',
         source: PIN_SOURCE_ID,
         layout: {
-          // A cluster takes the city of its most visited pin.
-          'text-field': [
-            'case',
-            ['has', 'point_count'],
-            ['to-string', ['at', ['get', 'pinIndex'], ['literal', cityNames]]],
-            ['get', 'label'],
-          ],
+          'text-field': buildLabelField(pins),
           'text-font': MAP_FONTS.semiBold,
           'text-size': 12,
           'text-variable-anchor': ['top', 'left', 'right', 'bottom'],

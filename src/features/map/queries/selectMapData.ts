@@ -1,9 +1,11 @@
 import type {Database} from '@nozbe/watermelondb';
+import {orderBy} from 'es-toolkit';
 import type {Coordinates} from '@stublight/domain/places/coordinates';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {
   rankCities,
   rankCountries,
+  type CityCount,
   type Counted,
   type VenueCount,
 } from '@stublight/domain/stats/rankings';
@@ -17,7 +19,7 @@ export type MapPin = Counted<Coordinates & {venues: [MapVenue, ...MapVenue[]]}>;
 export interface MapData {
   /** Located or not, the most visited first. */
   venues: MapVenue[];
-  /** The most visited first. */
+  /** Those of the most visited city first, and in a city the most visited first. */
   pins: MapPin[];
   cityCount: number;
   countryCount: number;
@@ -32,7 +34,7 @@ export const MAP_FILTER_STATUSES: Record<MapFilter, ConcertStatus[]> = {
   upcoming: ['upcoming'],
 };
 
-function groupIntoPins(venues: MapVenue[]): MapPin[] {
+function groupIntoPins(venues: MapVenue[], cities: CityCount[]): MapPin[] {
   const pinsByPoint = new Map<string, MapPin>();
   for (const venue of venues) {
     const {lat, lng, concertCount} = venue;
@@ -46,8 +48,16 @@ function groupIntoPins(venues: MapVenue[]): MapPin[] {
       pinsByPoint.set(point, {lat, lng, concertCount, venues: [venue]});
     }
   }
-  return [...pinsByPoint.values()].sort(
-    (first, second) => second.concertCount - first.concertCount,
+  const cityCounts = new Map(
+    cities.flatMap(city => city.venueIds.map(id => [id, city.concertCount])),
+  );
+  return orderBy(
+    [...pinsByPoint.values()],
+    [
+      pin => cityCounts.get(pin.venues[0].id) ?? pin.concertCount,
+      'concertCount',
+    ],
+    ['desc', 'desc'],
   );
 }
 
@@ -61,10 +71,11 @@ export async function selectMapData(
     {statuses: MAP_FILTER_STATUSES[filter]},
     nowMs,
   );
+  const cities = rankCities(venues);
   return {
     venues,
-    pins: groupIntoPins(venues),
-    cityCount: rankCities(venues).length,
+    pins: groupIntoPins(venues, cities),
+    cityCount: cities.length,
     countryCount: rankCountries(venues).length,
     unlocatedVenueCount: venues.filter(venue => venue.lat === null).length,
   };
