@@ -41,9 +41,6 @@ const typedVenueSchema = z.object({
   coordinates: coordinatesSchema.optional(),
 });
 
-/** The device's IANA timezone, whose country counts as home. An unknown name is ignored. */
-export const deviceTimezoneSchema = textSchema.optional();
-
 export const locateRequestSchema = z.object({
   venues: z
     .array(
@@ -53,7 +50,8 @@ export const locateRequestSchema = z.object({
       }),
     )
     .max(MAX_LOCATE_BATCH_SIZE),
-  timezone: deviceTimezoneSchema,
+  /** The device's IANA timezone, whose country counts as home. An unknown name is ignored. */
+  timezone: textSchema.optional(),
 });
 const locateResultSchema = z.object({
   /** Null for an unknown or ambiguous place. */

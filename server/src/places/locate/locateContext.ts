@@ -1,4 +1,4 @@
-import {sumBy, union} from 'es-toolkit';
+import {union} from 'es-toolkit';
 import {MAX_AUTOMATIC_TIMESTAMP} from '@stublight/domain/places/locateTasks';
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import {
