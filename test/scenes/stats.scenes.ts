@@ -72,6 +72,7 @@ export const scenes = [
     },
   },
   defineScrolledScene('charts', 'All', 'By year'),
+  defineScrolledScene('festivals', 'All', 'Festivals'),
   defineScrolledScene('rankings', 'All', 'Most seen'),
   defineScrolledScene(
     'firsts-and-spending',
@@ -84,6 +85,15 @@ export const scenes = [
   {
     name: 'locked-year',
     open: fixtures => openStats(fixtures, LAST_YEAR, false),
+  },
+  {
+    name: 'empty-ranking',
+    async open({page, user, openApp}) {
+      await user.addConcerts({});
+      await openApp('/diary');
+      await pressButton(page, 'Festivals');
+      await page.getByText('Nothing to rank yet').waitFor();
+    },
   },
   {name: 'loading', open: fixtures => openDuringFirstSync(fixtures, '/stats')},
   {

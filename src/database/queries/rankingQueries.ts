@@ -1,6 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {type Sql} from 'sql-template-tag';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {PLACEHOLDER_ARTIST_NAME} from '@stublight/domain/concerts/placeholderArtist';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
   rankCities,
@@ -11,6 +12,7 @@ import {
   type NameCount,
   type VenueCount,
 } from '@stublight/domain/stats/rankings';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {selectRows} from '../selectRows';
 import {ARTIST_RANK_COLUMNS, ARTIST_RANK_ORDER} from './artistRankSql';
 import {buildConcertCondition} from './buildConcertCondition';
@@ -34,7 +36,8 @@ export type Spending = Counted<{currency: string; totalMinorUnits: number}>;
 /** Returns the `from` and `where` clauses of the lineup entries seen at the matching concerts. */
 export function buildSeenLineupSql(filter: ConcertFilter, nowMs: number): Sql {
   return sql`from ${LINEUP_SQL} lineup join concerts on concerts.id = lineup.concertId
-    where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}`;
+    where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}
+      and lineup.artistId not in (select id from artists where nameKey = ${toNameKey(PLACEHOLDER_ARTIST_NAME)})`;
 }
 
 /** Returns the top artists, and as `totalCount` the number of artists seen. */

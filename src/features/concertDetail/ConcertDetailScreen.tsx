@@ -10,6 +10,7 @@ import {useSheet} from '../../components/sheets/useSheet';
 import type {ScreenProps} from '../../routes';
 import {AttachmentsSection} from '../attachments/AttachmentsSection';
 import {ConcertCover} from '../attachments/ConcertCover';
+import {DoorTicket} from '../concertDay/DoorTicket';
 import {VenueMapSection} from '../map/VenueMapSection';
 import {RemindersSection} from '../reminders/RemindersSection';
 import {SetlistSection} from '../setlists/SetlistSection';
@@ -45,6 +46,7 @@ export function ConcertDetailScreen({
             />
           }
           footer={<ConcertActionBar concert={concert} />}>
+          <DoorTicket concert={concert} />
           {!leadsWithPhotos(concert) && <ConcertTicket concert={concert} />}
           {concert.status === 'attended' && (
             <AttachmentsSection concert={concert} />

@@ -9,7 +9,10 @@ import {
   type Counted,
   type NameCount,
 } from '@stublight/domain/stats/rankings';
+import type {FestivalCount} from '../../database/queries/festivalQueries';
 import type {SongCount} from '../../database/queries/rankingQueries';
+import type {TourCount} from '../../database/queries/selectTours';
+import {i18n} from '../../i18n/i18n';
 import type {RankingKind, RouteLink} from '../../routes';
 import type {StatsOverview} from './queries/selectStatsOverview';
 
@@ -18,8 +21,10 @@ export const SHORT_RANKING_LENGTH = 5;
 
 export interface RankingItem extends NameCount {
   detail?: string;
+  /** Replaces "times". */
+  unit?: 'days';
   /** Seeds a picture. */
-  image?: {name: string; imageUrl?: string | null};
+  image?: {name: string; year?: number; imageUrl?: string | null};
   /** Selects the item's concerts. */
   filter: ConcertFilter;
   /** The item's own page, which covers all years. */
@@ -74,6 +79,37 @@ export function toCountryItem({name, concertCount}: NameCount): RankingItem {
   return {name, concertCount, filter: {country: name}};
 }
 
+export function toFestivalItem({
+  latestEdition: {name, year, concertIds},
+  editionCount,
+  concertCount,
+}: FestivalCount): RankingItem {
+  return {
+    name,
+    concertCount,
+    unit: 'days',
+    detail: i18n.t('stats:editions', {count: editionCount, year}),
+    image: {name, year},
+    filter: {festivalName: name},
+    link: {name: 'Festival', params: {concertId: concertIds[0]}},
+  };
+}
+
+export function toTourItem({
+  name,
+  artistId,
+  artistName,
+  concertCount,
+}: TourCount): RankingItem {
+  return {
+    name,
+    concertCount,
+    detail: artistName,
+    filter: {tourName: name, artistIds: [artistId]},
+    link: {name: 'Tour', params: {name, artistId}},
+  };
+}
+
 export function toSongItem({
   title,
   artistId,
@@ -85,11 +121,17 @@ export function toSongItem({
     concertCount,
     detail: artistName,
     filter: {songTitle: title, artistIds: [artistId]},
+    link: {name: 'Song', params: {title, artistId}},
   };
 }
 
 export function toCompanionItem({name, concertCount}: NameCount): RankingItem {
-  return {name, concertCount, filter: {companion: name}};
+  return {
+    name,
+    concertCount,
+    filter: {companion: name},
+    link: {name: 'Companion', params: {name}},
+  };
 }
 
 /** Returns the rankings that need no query beyond the overview's. */

@@ -1,5 +1,6 @@
 import {uniqBy} from 'es-toolkit';
 import {buildLineup, type LineupEntryInput} from '../../concerts/concertInput';
+import {PLACEHOLDER_ARTIST_NAME} from '../../concerts/placeholderArtist';
 import {
   MAX_COMPANION_COUNT,
   MAX_LINEUP_SIZE,
@@ -16,7 +17,7 @@ export interface FinalConcert extends MergedConcert {
 }
 
 /** A concert needs an artist, and a festival is none. */
-const PLACEHOLDER_LINEUP = buildLineup([{name: 'Various Artists'}]);
+const PLACEHOLDER_LINEUP = buildLineup([{name: PLACEHOLDER_ARTIST_NAME}]);
 
 function promoteFirstArtist(lineup: LineupEntryInput[]): LineupEntryInput[] {
   return lineup.map((entry, index) =>

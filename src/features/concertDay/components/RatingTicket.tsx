@@ -9,9 +9,9 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
-import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
 import {Perforation} from '../../../components/artwork/Perforation';
+import {ConcertImage} from '../../../components/concerts/ConcertImage';
 import {RatingInput} from '../../../components/concerts/RatingStars';
 import {useDaysUntil} from '../../../components/concerts/useDaysUntil';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
@@ -43,8 +43,7 @@ export function RatingTicket({
     maxStartAt: concert.startAt,
   };
   const ordinal = useTimeDependentQuery(countConcerts, filter);
-  const seed = getArtworkSeed(concert);
-  const palette = getArtworkPalette(seed);
+  const palette = getArtworkPalette(getArtworkSeed(concert));
   const overline = compact([
     wasYesterday ? t('lastNight') : formatConcertDate(concert, 'upcoming'),
     ordinal && t('concertNumber', {number: ordinal}),
@@ -63,10 +62,7 @@ export function RatingTicket({
         </View>
         {!isNarrow && (
           <View style={[styles.frame, {backgroundColor: palette.light}]}>
-            <ArtistImage
-              artist={{...seed, imageUrl: concert.headliner.imageUrl}}
-              size={74}
-            />
+            <ConcertImage concert={concert} size={74} />
           </View>
         )}
       </PaletteSurface>

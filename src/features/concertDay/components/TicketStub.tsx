@@ -12,8 +12,6 @@ import {
   getArtworkSeed,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
-import type {Attachment} from '@stublight/domain/records/recordTypes';
-import {ImageWithFallback} from '../../../components/artwork/ImageWithFallback';
 import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
@@ -23,18 +21,9 @@ import {selectAttachments} from '../../../database/queries/attachmentQueries';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {RADII} from '../../../theme/metrics';
-import {useAttachmentFile} from '../../attachments/useAttachmentFile';
+import {AttachmentImage} from '../../attachments/AttachmentImage';
 
 const MAX_THUMBNAIL_FONT_SCALE = 1.4;
-
-function TicketThumbnail({ticket}: {ticket: Attachment}): ReactElement {
-  const {uri} = useAttachmentFile(ticket, 'thumbnail');
-  return (
-    <ImageWithFallback uri={uri}>
-      <Icon name="qrcode" size={52} />
-    </ImageWithFallback>
-  );
-}
 
 /** The seat, and the concert's ticket in one tap. */
 export function TicketStub({
@@ -70,7 +59,9 @@ export function TicketStub({
       {fontScale <= MAX_THUMBNAIL_FONT_SCALE && (
         <View aria-hidden style={styles.thumbnail}>
           {ticket && isImage(ticket) ? (
-            <TicketThumbnail ticket={ticket} />
+            <AttachmentImage attachment={ticket}>
+              <Icon name="qrcode" size={44} />
+            </AttachmentImage>
           ) : (
             <Icon name={ticket ? 'file-pdf-box' : 'ticket-outline'} size={44} />
           )}

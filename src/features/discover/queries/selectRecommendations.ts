@@ -2,6 +2,7 @@ import type {Database} from '@nozbe/watermelondb';
 import {keyBy} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
+import {PLACEHOLDER_ARTIST_NAME} from '@stublight/domain/concerts/placeholderArtist';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
   sumWeightsByArtistId,
@@ -64,7 +65,7 @@ async function selectExcludedArtistIds(
     database,
     sql`select coalesce(alias.canonicalId, artists.id) as id
         from artists left join ${buildAliasesSql('artists')} alias on alias.id = artists.id
-        where artists.isDismissed or artists.id in (select artistId from wishlist_items where ${excludeDeleted('wishlist_items')})
+        where artists.isDismissed or artists.name = ${PLACEHOLDER_ARTIST_NAME} or artists.id in (select artistId from wishlist_items where ${excludeDeleted('wishlist_items')})
         union
         select artistId from ${LINEUP_SQL} where concertId in (
           select id from concerts where ${buildConcertCondition({statuses: ['upcoming']}, nowMs)}

@@ -16,6 +16,7 @@ import {RatingPrompt} from '../../concertDay/RatingPrompt';
 import {TonightCard} from '../../concertDay/TonightCard';
 import {ConcertCards} from '../../festivals/ConcertCards';
 import {selectHomeFeed} from '../queries/selectHomeFeed';
+import {DiaryLink} from './DiaryLink';
 import {HomeEmptyState} from './HomeEmptyState';
 import {NextConcertTicket} from './NextConcertTicket';
 import {OnThisDayStrip} from './OnThisDayStrip';
@@ -55,6 +56,7 @@ export function HomeContent(): ReactElement {
           />
         </ListCard>
       )}
+      <DiaryLink />
       {feed.upcoming.length > 0 && <Separator label={t('comingUp')} />}
       <ConcertCards concerts={feed.upcoming} />
       {feed.hasMoreUpcoming && (
@@ -76,7 +78,7 @@ export function HomeContent(): ReactElement {
           <Button
             variant="secondary"
             label={t('seeAll')}
-            onPress={() => navigation.navigate('Search')}
+            onPress={() => navigation.navigate('Diary')}
           />
         </>
       )}

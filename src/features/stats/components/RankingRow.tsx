@@ -23,7 +23,7 @@ export function RankingRow({
   maxCount,
   year,
 }: RankingRowProps): ReactElement {
-  const {name, detail, image, concertCount, filter, link} = item;
+  const {name, detail, image, concertCount, unit, filter, link} = item;
   const {t} = useTranslation('stats');
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -59,7 +59,7 @@ export function RankingRow({
         />
       </View>
       <AppText variant="label" align="right" style={styles.count}>
-        {t('times', {count: concertCount})}
+        {t(unit ?? 'times', {count: concertCount})}
       </AppText>
     </Touchable>
   );

@@ -1,10 +1,8 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
-import {TicketFan} from '../../../components/artwork/TicketFan';
-import {RowCard} from '../../../components/lists/RowCard';
+import {TicketFanRow} from '../../../components/lists/TicketFanRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import type {PeriodCount} from '../../../database/queries/periodQueries';
@@ -34,19 +32,10 @@ export function YearReviewCard({
   const today = getDeviceLocalDate(useCurrentMinute());
   const year = selectedYear ?? getDefaultYear(yearCounts, today);
   return (
-    <RowCard
+    <TicketFanRow
       title={t('cardTitle', {year})}
       subtitle={t('cardSubtitle')}
-      leading={
-        <View style={styles.illustration}>
-          <TicketFan stubWidth={32} />
-        </View>
-      }
       onPress={() => navigation.navigate('YearInReview', {year})}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: {width: 80},
-});

@@ -1,5 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {selectTopFestivals} from '../../../database/queries/festivalQueries';
 import {selectFirstSeenArtists} from '../../../database/queries/firstSeenQueries';
 import {
   selectTopArtists,
@@ -9,6 +10,7 @@ import {
   selectTopSongs,
   selectTopVenues,
 } from '../../../database/queries/rankingQueries';
+import {selectTours} from '../../../database/queries/selectTours';
 import {NO_LIMIT} from '../../../database/selectRows';
 import type {RankingKind} from '../../../routes';
 import {
@@ -16,7 +18,9 @@ import {
   toCityItem,
   toCompanionItem,
   toCountryItem,
+  toFestivalItem,
   toSongItem,
+  toTourItem,
   toVenueItem,
   type RankingItem,
 } from '../rankingItems';
@@ -47,8 +51,10 @@ const RANKING_SELECTORS: Record<RankingKind, RankingSelector> = {
     (await selectTopCities(database, filter, nowMs)).map(toCityItem),
   countries: async (database, filter, nowMs) =>
     (await selectTopCountries(database, filter, nowMs)).map(toCountryItem),
-  festivals: async () => [],
-  tours: async () => [],
+  festivals: async (database, filter, nowMs) =>
+    (await selectTopFestivals(database, filter, nowMs)).map(toFestivalItem),
+  tours: async (database, filter, nowMs) =>
+    (await selectTours(database, filter, nowMs)).map(toTourItem),
   songs: async (database, filter, nowMs, limit) =>
     (await selectTopSongs(database, filter, nowMs, limit)).map(toSongItem),
   companions: async (database, filter, nowMs) =>

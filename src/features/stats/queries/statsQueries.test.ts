@@ -119,6 +119,28 @@ test('measures the furthest venue from the most visited one', async () => {
   });
 });
 
+test('ranks a festival by its days over all editions', async () => {
+  const days = ['2019-08-16', '2019-08-17', '2024-08-16'].map(date => ({
+    date,
+    festivalName: 'Green Man',
+  }));
+
+  const {rankings} = await computeStats(null, ...days);
+
+  expect(rankings.find(({kind}) => kind === 'festivals').items).toMatchObject([
+    {name: 'Green Man', concertCount: 3, detail: '2 times'},
+  ]);
+});
+
+test('does not count the placeholder of an unknown lineup as an artist', async () => {
+  const stats = await computeStats(null, {
+    artists: ['Various Artists'],
+    festivalName: 'Green Man',
+  });
+
+  expect(stats.artistCount).toBe(0);
+});
+
 describe('against a naive calculation', () => {
   const concertArbitrary = fc.record({
     date: fc.constantFrom(

@@ -1,18 +1,14 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  getArtworkSeed,
-  getConcertTitle,
-} from '@stublight/domain/concerts/resolvedConcert';
+import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
-import {ArtistImage} from '../../../../components/artwork/ArtistImage';
-import {ImageWithFallback} from '../../../../components/artwork/ImageWithFallback';
+import {ConcertArtwork} from '../../../../components/concerts/ConcertImage';
 import {RatingStars} from '../../../../components/concerts/RatingStars';
 import {AppText} from '../../../../components/primitives/AppText';
 import {DisplayText} from '../../../../components/primitives/DisplayText';
 import {useFormatters} from '../../../../i18n/useFormatters';
-import {useAttachmentFile} from '../../../attachments/useAttachmentFile';
+import {AttachmentImage} from '../../../attachments/AttachmentImage';
 import {FramedPicture} from './FramedPicture';
 import {Sticker} from './Sticker';
 import {StoryLayout} from './StoryLayout';
@@ -22,13 +18,11 @@ function Photo({
   photo,
   children,
 }: PropsWithChildren<{photo: Attachment}>): ReactElement {
-  const original = useAttachmentFile(photo, 'original');
-  const thumbnail = useAttachmentFile(photo, 'thumbnail');
   return (
     <View testID="story-photo" style={StyleSheet.absoluteFill}>
-      <ImageWithFallback uri={original.uri ?? thumbnail.uri}>
-        {children}
-      </ImageWithFallback>
+      <AttachmentImage attachment={photo} variant="original">
+        <AttachmentImage attachment={photo}>{children}</AttachmentImage>
+      </AttachmentImage>
     </View>
   );
 }
@@ -49,14 +43,7 @@ export function BestConcertPage({
   const names = shownDetails.includes('companions')
     ? concert.companions.join(', ')
     : '';
-  const artwork = (
-    <ArtistImage
-      artist={{
-        ...getArtworkSeed(concert),
-        imageUrl: concert.headliner.imageUrl,
-      }}
-    />
-  );
+  const artwork = <ConcertArtwork concert={concert} />;
 
   return (
     <StoryLayout

@@ -1,0 +1,2 @@
+/** Stands in the lineup of a festival whose artists are unknown. It is never counted or recommended. */
+export const PLACEHOLDER_ARTIST_NAME = 'Various Artists';
