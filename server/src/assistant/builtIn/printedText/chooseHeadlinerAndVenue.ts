@@ -88,10 +88,10 @@ function continuesBill(name: PrintedName, page: Page): boolean {
     other =>
       other.kind === 'unknown' &&
       other.nextCue === undefined &&
-      other.cue !== 'party' &&
       other.height > 0.8 * name.height &&
       findLineBelow(other.line, page.lines) === name.line &&
-      !isVenueLike(other.tokens, page),
+      !isVenueLike(other.tokens, page) &&
+      !isPartyName(other, page),
   );
 }
 

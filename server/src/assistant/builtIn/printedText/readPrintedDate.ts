@@ -12,6 +12,8 @@ import {
   getWeekday,
   parseYear,
 } from '../dates/dateRanges';
+import {findDates} from '../dates/findDates';
+import {CALENDAR_PERIOD_RULES} from '../dates/periodRules';
 import {wordPattern} from '../text/words';
 import {
   findPrintedDates,
@@ -31,6 +33,10 @@ interface DateContext {
   today: string;
   /** Decides the order of a numeric date. */
   country: string | undefined;
+}
+
+export interface DateReading extends Reading<string> {
+  line: PrintedLine;
 }
 
 /** Text that can hold a date, and the line where it stands. */
@@ -155,11 +161,27 @@ function rateDate(
   };
 }
 
+/** A torn stub or a poster can show only "June 2019". */
+function readPrintedMonth(
+  lines: PrintedLine[],
+  today: string,
+): DateReading | undefined {
+  const context = {today, tense: 'none', isMonthFirst: false} as const;
+  return lines.filter(isRecognized).flatMap(line =>
+    findDates(line.text, context, CALENDAR_PERIOD_RULES).flatMap(
+      ({fromDate, toDate}) => {
+        const value = fromDate.slice(0, 'YYYY-MM'.length);
+        return toDate.startsWith(value) ? {value, line, isUncertain: true} : [];
+      },
+    ),
+  )[0];
+}
+
 /** Returns the concert's date and its line, among the dates of the sale, the order and the email. */
 export function readPrintedDate(
   lines: PrintedLine[],
   {today, country}: DateContext,
-): (Reading<string> & {line: PrintedLine}) | undefined {
+): DateReading | undefined {
   const mentions = listPassages(lines).flatMap(passage =>
     findPrintedDates(passage.text).map(date => ({
       date,
@@ -185,7 +207,8 @@ export function readPrintedDate(
     return localDate ? rateDate(date, localDate, passage, country) : [];
   });
   const best = maxBy(candidates, ({score}) => score);
-  if (best === undefined || best.score < MIN_SCORE) return undefined;
+  if (best === undefined || best.score < MIN_SCORE)
+    return readPrintedMonth(lines, today);
   const hasRival = candidates.some(
     ({localDate, score}) =>
       localDate !== best.localDate && best.score - score < MIN_SCORE_LEAD,

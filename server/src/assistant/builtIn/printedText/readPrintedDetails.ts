@@ -7,6 +7,7 @@ import {getMatchSpan, maskSpan} from '../text/sentence';
 import {wordPattern} from '../text/words';
 import {findPrintedDates} from './findPrintedDates';
 import {isLegible, isRecognized, type PrintedLine} from './printedLines';
+import type {DateReading} from './readPrintedDate';
 import {
   DOORS_LABEL,
   endsWithTransaction,
@@ -136,10 +137,8 @@ function readSeat(lines: PrintedLine[]): Reading<string> | undefined {
     ),
   );
   // "Platz 1" and "Place 4" alone are addresses.
-  if (parts.some(({label}) => !/^Pla(tz|ce)$/.test(label))) {
-    const firstIndex = parts.findIndex(
-      ({label}) => !/^Pla(tz|ce)$/.test(label),
-    );
+  const firstIndex = parts.findIndex(({label}) => !/^Pla(tz|ce)$/.test(label));
+  if (firstIndex !== -1) {
     const seatParts = uniqBy(parts.slice(firstIndex), ({label}) =>
       label.slice(0, 3),
     );
@@ -156,10 +155,9 @@ function readSeat(lines: PrintedLine[]): Reading<string> | undefined {
     : {value: capitalize(standingArea), isUncertain: false};
 }
 
-/** `date` and its line come from `readPrintedDate`. */
 export function readPrintedDetails(
   lines: PrintedLine[],
-  date: (Reading<string> & {line: PrintedLine}) | undefined,
+  date: DateReading | undefined,
   country: string | undefined,
 ): ConcertDetails {
   const times = sortBy(lines, [

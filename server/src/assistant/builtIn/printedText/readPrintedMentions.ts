@@ -4,7 +4,6 @@ import {readVenue} from '../concerts/placeMentions';
 import {
   chooseHeadlinerAndVenue,
   listFollowingNames,
-  type Choice,
   type Page,
 } from './chooseHeadlinerAndVenue';
 import {isRecognized} from './printedLines';

@@ -71,6 +71,12 @@ describe('lineup', () => {
     expect(facts.artists).toEqual(['Glass Harbour']);
   });
 
+  test('keeps a comma inside a headline', async () => {
+    expect((await readLines('QUILL, MARSH & FINCH')).artists).toEqual([
+      'Quill, Marsh & Finch',
+    ]);
+  });
+
   test('keeps a backing band with its singer', async () => {
     expect((await readLines('ADA QUILL', '& THE INKWELLS')).artists).toEqual([
       'Ada Quill & the Inkwells',
@@ -154,6 +160,10 @@ describe('date', () => {
     expect((await readLines('LOW TIDE TOUR 2009', '28 JUNE')).date).toBe(
       '2009-06-28',
     );
+  });
+
+  test('reads a month without a day', async () => {
+    expect((await readLines('JUNE 2019')).date).toBe('2019-06');
   });
 
   test('reads a date on stacked lines', async () => {

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
-import {InferenceSession, Tensor} from 'onnxruntime-node';
+import {Tensor} from 'onnxruntime-common';
+import {InferenceSession} from 'onnxruntime-node';
 import type {Raster} from './rasters';
 
 /** PaddleOCR's PP-OCRv4. */
