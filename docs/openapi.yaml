@@ -612,6 +612,7 @@ paths:
                       - reminders
                       - wishlist_items
                       - chat_messages
+                      - skipped_suggestions
                   additionalProperties:
                     maxItems: 5000
                     type: array
@@ -655,6 +656,7 @@ paths:
                             - reminders
                             - wishlist_items
                             - chat_messages
+                            - skipped_suggestions
                         id:
                           type: string
                         code:

@@ -7,8 +7,10 @@ import {
 import {inspectCsv} from './inspect/inspectCsv';
 import {inspectDescriptions} from './inspect/inspectDescriptions';
 import {inspectLocations} from './inspect/inspectLocations';
+import {inspectLineup, inspectSetlist} from './inspect/inspectPastedText';
 import {inspectPlaces} from './inspect/inspectPlaces';
 import {inspectQuestions} from './inspect/inspectQuestions';
+import {inspectSearches} from './inspect/inspectSearches';
 import {inspectTicket} from './inspect/inspectTicket';
 
 const INSPECTORS = new Map([
@@ -18,6 +20,9 @@ const INSPECTORS = new Map([
   ['place', inspectPlaces],
   ['ticket', inspectTicket],
   ['locate', inspectLocations],
+  ['search', inspectSearches],
+  ['setlist', inspectSetlist],
+  ['lineup', inspectLineup],
 ]);
 
 async function inspectFile(): Promise<void> {

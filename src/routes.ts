@@ -66,7 +66,12 @@ export type RootStackParamList = {
 
   /** `filterLabel` names `filter` on its chip, such as "Saturdays in 2026". */
   Search:
-    | {filter?: ConcertFilter; filterLabel?: string; segment?: 'artists'}
+    | {
+        filter?: ConcertFilter;
+        filterLabel?: string;
+        text?: string;
+        segment?: 'artists';
+      }
     | undefined;
   AddPhotos: undefined;
   Diary: {filter?: ConcertFilter} | undefined;
@@ -98,6 +103,7 @@ export type RootStackParamList = {
   /** `file` is one that another app opened in Stublight. */
   Import: {file?: PickedFile} | undefined;
   ImportHistory: undefined;
+  Cleanup: undefined;
   Export: undefined;
   RecentlyDeleted: undefined;
 

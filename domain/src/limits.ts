@@ -3,6 +3,7 @@ export const MAX_YEARS_AHEAD = 5;
 export const MAX_RATING = 5;
 
 export const MAX_NAME_LENGTH = 200;
+export const MAX_FORMER_NAME_COUNT = 10;
 export const MAX_NOTES_LENGTH = 10_000;
 export const MAX_SHORT_NOTE_LENGTH = 1_000;
 export const MAX_URL_LENGTH = 2_000;

@@ -1,7 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import type {Pool} from 'pg';
-import {decodeCsv} from '@stublight/domain/csvImport/table/decodeCsv';
 import {openDevPool} from '../../dev/postgres';
+import {readLines} from './textFiles';
 
 /** Prints one line of JSON for each line of the file. */
 export async function printLineResults(
@@ -9,16 +8,7 @@ export async function printLineResults(
   maxLineLength: number,
   inspectLine: (line: string, pool: Pool) => Promise<unknown>,
 ): Promise<void> {
-  const text = decodeCsv(await readFile(filePath));
-  const lines = (text.match(/.*(\r\n|\r|\n)|.+/g) ?? []).map(line =>
-    line.trim(),
-  );
-  const longLineIndex = lines.findIndex(line => line.length > maxLineLength);
-  if (longLineIndex !== -1)
-    throw new Error(
-      `Line ${longLineIndex + 1} of ${filePath} exceeds ${maxLineLength} characters`,
-    );
-
+  const lines = await readLines(filePath, maxLineLength);
   const pool = await openDevPool();
   try {
     for (const line of lines)

@@ -34,6 +34,7 @@ const FEATURES = [
   'extraction',
   'concertForm',
   'import',
+  'cleanup',
   'export',
   'recentlyDeleted',
   'wishlist',

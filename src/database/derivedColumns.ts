@@ -5,7 +5,8 @@ import type {
   TableName,
   TableRecord,
 } from '@stublight/domain/records/recordTypes';
-import {foldPunctuation, toNameKey} from '@stublight/domain/text/nameKey';
+import {toSearchText} from '@stublight/domain/search/searchText';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import {
   normalizeName,
   normalizeText,
@@ -26,14 +27,15 @@ const DERIVED_COLUMNS: {
   artists: {
     normalizedName: artist => normalizeName(artist.name),
     nameKey: artist => toNameKey(artist.name),
-    searchText: artist => normalizeText(artist.name),
+    searchText: artist => toSearchText(artist.name, ...artist.formerNames),
   },
   venues: {
     normalizedName: venue => normalizeName(venue.name),
     nameKey: venue => toNameKey(venue.name),
     normalizedCity: venue => normalizeText(venue.city),
     normalizedCountry: venue => normalizeText(venue.country),
-    searchText: venue => joinNormalizedValues([venue.name, venue.city]),
+    searchText: venue =>
+      toSearchText(venue.name, venue.city, ...venue.formerNames),
   },
   concerts: {
     monthDay: concert =>
@@ -43,16 +45,16 @@ const DERIVED_COLUMNS: {
     tourKey: ({tourName}) => (tourName ? toNameKey(tourName) : ''),
     normalizedCompanions: concert => joinNormalizedValues(concert.companions),
     searchText: concert =>
-      joinNormalizedValues([
+      toSearchText(
         concert.tourName,
         concert.festivalName,
         concert.notes,
         ...concert.companions,
-      ]),
+      ),
   },
   setlist_items: {
     normalizedTitle: item => normalizeText(item.title),
-    searchText: item => foldPunctuation(normalizeText(item.title)),
+    searchText: item => toSearchText(item.title),
   },
 };
 

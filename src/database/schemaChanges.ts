@@ -26,7 +26,7 @@ const VERSION_1_TABLES: TableName[] = [
 export const SCHEMA_CHANGES: SchemaChange[] = [
   {
     toVersion: 2,
-    addedTables: [],
+    addedTables: ['skipped_suggestions'],
     addedColumns: [
       ...VERSION_1_TABLES.map((table): [TableName, string] => [
         table,
@@ -37,7 +37,9 @@ export const SCHEMA_CHANGES: SchemaChange[] = [
       ['concerts', 'doorsTime'],
       ['attachments', 'captureTime'],
       ['attachments', 'sourceBytes'],
+      ['artists', 'formerNames'],
       ['artists', 'nameKey'],
+      ['venues', 'formerNames'],
       ['venues', 'nameKey'],
       ['venues', 'canonicalCity'],
       ['concerts', 'festivalKey'],

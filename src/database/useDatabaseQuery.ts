@@ -26,6 +26,8 @@ function useObservedQuery<Result>({
   useEffect(() => {
     let latestRunId = 0;
     let isStale = false;
+    let isRunning = false;
+    let isClosed = false;
 
     function storeChangedResult(result: Result): void {
       if (isEqual(latestResultRef.current, result)) return;
@@ -33,15 +35,26 @@ function useObservedQuery<Result>({
       setState({result});
     }
 
+    /** Changes that arrive during a run share one further run. */
+    async function runUntilCurrent(): Promise<void> {
+      isRunning = true;
+      while (isRunning && !isClosed) {
+        const runId = latestRunId;
+        try {
+          const result = await runCurrentQuery();
+          if (runId === latestRunId) storeChangedResult(result);
+        } catch (error) {
+          if (runId === latestRunId) setState({error});
+        }
+        isRunning = runId !== latestRunId;
+      }
+    }
+
     function refreshResult(): void {
       isStale = latestRunId > 0 && navigation?.isFocused() === false;
       if (isStale) return;
       latestRunId += 1;
-      const runId = latestRunId;
-      runCurrentQuery().then(
-        result => runId === latestRunId && storeChangedResult(result),
-        (error: unknown) => runId === latestRunId && setState({error}),
-      );
+      if (!isRunning) runUntilCurrent();
     }
 
     const subscription = database
@@ -55,6 +68,7 @@ function useObservedQuery<Result>({
       ? subscribeToMinutes(refreshResult)
       : undefined;
     return () => {
+      isClosed = true;
       latestRunId += 1;
       subscription.unsubscribe();
       removeFocusListener?.();

@@ -5,6 +5,7 @@ import auth from './en/auth.json';
 import bios from './en/bios.json';
 import bulkEdit from './en/bulkEdit.json';
 import chat from './en/chat.json';
+import cleanup from './en/cleanup.json';
 import common from './en/common.json';
 import companions from './en/companions.json';
 import concertDay from './en/concertDay.json';
@@ -48,6 +49,7 @@ export const englishResources = {
   bios,
   bulkEdit,
   chat,
+  cleanup,
   common,
   concertDay,
   companions,

@@ -35,6 +35,7 @@ export function createLinkingOptions(
         RecentlyDeleted: 'recently-deleted',
         Import: 'import',
         ImportHistory: 'imports',
+        Cleanup: 'tidy-up',
         Export: 'export',
         Describe: 'describe',
         Scan: {path: 'scan', parse: {file: noop}},

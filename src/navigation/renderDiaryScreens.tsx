@@ -9,6 +9,7 @@ import {VenueScreen} from '../features/artistsAndVenues/VenueScreen';
 import {AttachmentsScreen} from '../features/attachments/AttachmentsScreen';
 import {AttachmentViewerScreen} from '../features/attachments/AttachmentViewerScreen';
 import {AskHistoryScreen} from '../features/chat/AskHistoryScreen';
+import {CleanupScreen} from '../features/cleanup/CleanupScreen';
 import {CompanionScreen} from '../features/companions/CompanionScreen';
 import {MorningAfterScreen} from '../features/concertDay/MorningAfterScreen';
 import {ConcertDetailScreen} from '../features/concertDetail/ConcertDetailScreen';
@@ -179,6 +180,7 @@ export function renderDiaryScreens(): ReactElement {
         name="ImportHistory"
         getComponent={() => ImportHistoryScreen}
       />
+      <RootStack.Screen name="Cleanup" getComponent={() => CleanupScreen} />
       <RootStack.Screen name="Export" getComponent={() => ExportScreen} />
       <RootStack.Screen
         name="RecentlyDeleted"

@@ -14,6 +14,7 @@ export function buildArtist(overrides = {}) {
   return buildRecord(
     {
       name: 'Wolf Alice',
+      formerNames: [],
       catalogId: null,
       imageUrl: null,
       isDismissed: false,
@@ -27,6 +28,7 @@ export function buildVenue(overrides = {}) {
   return buildRecord(
     {
       name: 'Brudenell Social Club',
+      formerNames: [],
       city: 'Leeds',
       region: '',
       country: 'United Kingdom',

@@ -19,7 +19,7 @@ import {
 import {expect, test} from './support/fixtures';
 
 test.describe('Search', () => {
-  const getResults = page => getButton(page, /^(Björk|Mogwai|Pulp) /);
+  const getResults = page => getButton(page, /^(Björk|Mogwai|Pulp), /);
 
   test.beforeEach(async ({page, user, openApp}) => {
     await user.addConcerts(

@@ -60,6 +60,7 @@ test('several lines pasted into the song input become several songs', async ({
   editorPage: page,
 }) => {
   await page.getByLabel('Add a song').fill('Silk\nGiant Peach');
+  await pressButton(page, 'Add 2 songs');
 
   await expectSongs(page, ['1, Smile', '2, Bros', '3, Silk', '4, Giant Peach']);
 });

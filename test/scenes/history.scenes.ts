@@ -48,6 +48,13 @@ export const scenes = [
   defineSearchScene('search-venues', page =>
     page.getByRole('tab', {name: 'Venues'}).click(),
   ),
+  defineSearchScene('search-corrected', async page => {
+    await page.getByLabel('Search your diary').fill('pirya 2024');
+    await page.getByText(/^Nothing for/).waitFor();
+  }),
+  defineSearchScene('search-companion-filter', page =>
+    pressButton(page, 'Friend'),
+  ),
   defineSearchScene('search-no-matches', page =>
     page.getByLabel('Search your diary').fill('東京事変'),
   ),

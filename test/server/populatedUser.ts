@@ -61,6 +61,7 @@ function buildRecordsOfEveryTable() {
     }),
     reminders: buildRecords({concertId, offsetMinutes: 60}),
     wishlist_items: buildRecords({artistId, note: PRIVATE_TEXT}),
+    skipped_suggestions: buildRecords({suggestionKey: PRIVATE_TEXT}),
     chat_messages: buildRecords({
       role: 'user',
       text: PRIVATE_TEXT,

@@ -18,6 +18,7 @@ const KEEPS_DELETED_RECORDS: Record<TableName, boolean> = {
   reminders: false,
   wishlist_items: false,
   chat_messages: false,
+  skipped_suggestions: false,
 };
 
 export interface RestoredRecords {

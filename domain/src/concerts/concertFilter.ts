@@ -3,8 +3,6 @@ import type {ConcertStatus} from '../records/recordTypes';
 /** A concert must meet every condition that is set. An unknown part of a date meets none. */
 export interface ConcertFilter {
   ids?: string[];
-  /** Each word occurs in an artist, venue, city, tour, festival, song, companion or the notes. */
-  text?: string;
   /** Any of these artists is in the lineup. */
   artistIds?: string[];
   /** Any of these artists is in the lineup and was seen. */

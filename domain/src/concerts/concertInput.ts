@@ -15,7 +15,10 @@ export type ArtistInput = Pick<Artist, 'name'> &
 
 /** Names a venue. Without `id`, it resolves by name and city to an existing or a new record. */
 export type VenueInput = Pick<Venue, 'name'> &
-  Partial<Pick<Venue, 'id'> & Omit<RecordFields<'venues'>, 'mergedIntoId'>>;
+  Partial<
+    Pick<Venue, 'id'> &
+      Omit<RecordFields<'venues'>, 'mergedIntoId' | 'formerNames'>
+  >;
 
 export interface LineupEntryInput {
   artist: ArtistInput;

@@ -14,7 +14,10 @@ export type ArtistSummary = Pick<
   'id' | 'name' | 'catalogId' | 'imageUrl'
 >;
 export type VenueSummary = Pick<Venue, 'id'> &
-  Omit<Venue, keyof SyncMetadata | 'mergedIntoId' | 'canonicalCity'>;
+  Omit<
+    Venue,
+    keyof SyncMetadata | 'mergedIntoId' | 'formerNames' | 'canonicalCity'
+  >;
 
 export interface LineupEntry {
   artist: ArtistSummary;

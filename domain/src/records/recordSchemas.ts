@@ -5,6 +5,7 @@ import {
   MAX_CITED_CONCERT_COUNT,
   MAX_COMPANION_COUNT,
   MAX_COMPANION_TOGGLE_COUNT,
+  MAX_FORMER_NAME_COUNT,
   MAX_IMPORT_ROW_COUNT,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
@@ -25,6 +26,11 @@ const epochMsSchema = z.int().min(Date.UTC(1900, 0)).max(MAX_EPOCH_MS);
 const countSchema = z.int32().nonnegative();
 const shortTextSchema = createTextSchema(MAX_NAME_LENGTH);
 const nameSchema = shortTextSchema.min(1);
+/** The names before each rename, which Search still finds. */
+const formerNamesSchema = z
+  .array(nameSchema)
+  .max(MAX_FORMER_NAME_COUNT)
+  .default([]);
 const shortNoteSchema = createTextSchema(MAX_SHORT_NOTE_LENGTH);
 const httpUrlSchema =
   createTextSchema(MAX_URL_LENGTH).regex(/^https?:\/\/\S+$/);
@@ -48,6 +54,7 @@ const preferencesSchema = syncMetadataSchema.extend({
 
 const artistSchema = syncMetadataSchema.extend({
   name: nameSchema,
+  formerNames: formerNamesSchema,
   catalogId: nameSchema.nullable(),
   imageUrl: httpUrlSchema.nullable(),
   /** True after "Not interested" in Discover. */
@@ -58,6 +65,7 @@ const artistSchema = syncMetadataSchema.extend({
 const venueSchema = syncMetadataSchema
   .extend({
     name: nameSchema,
+    formerNames: formerNamesSchema,
     city: shortTextSchema,
     region: shortTextSchema,
     country: shortTextSchema,
@@ -208,6 +216,11 @@ const chatMessageSchema = syncMetadataSchema.extend({
   citedConcertIds: z.array(idSchema).max(MAX_CITED_CONCERT_COUNT),
 });
 
+const skippedSuggestionSchema = syncMetadataSchema.extend({
+  /** A key of a Tidy up suggestion. */
+  suggestionKey: shortNoteSchema,
+});
+
 /**
  * Every synced table, each after the tables that it references. A field added to
  * a released table needs a `.default()`.
@@ -225,6 +238,7 @@ export const recordSchemas = {
   reminders: reminderSchema,
   wishlist_items: wishlistItemSchema,
   chat_messages: chatMessageSchema,
+  skipped_suggestions: skippedSuggestionSchema,
 };
 
 export type SyncMetadata = z.infer<typeof syncMetadataSchema>;

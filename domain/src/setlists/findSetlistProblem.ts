@@ -1,7 +1,7 @@
 import {MAX_NAME_LENGTH, MAX_SHORT_NOTE_LENGTH} from '../limits';
 import type {SetlistSong} from './parseSetlistText';
 
-const MAX_SETLIST_SIZE = 200;
+export const MAX_SETLIST_SIZE = 200;
 
 /** Returns why `songs` cannot be one artist's setlist, or undefined if they can. */
 export function findSetlistProblem(

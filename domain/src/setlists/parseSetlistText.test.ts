@@ -20,6 +20,13 @@ test.each([
   '- Airbag\n• Creep',
   'Set 1:\nAirbag\n-----\nSet 2:\nCreep',
   'Airbag\nPlay Video\nCreep\nPlay Video',
+  '1\nAirbag\n4:47\n2\nCreep\n3:58',
+  'Airbag\t4:47\nCreep (3:58)',
+  '0:00 Airbag\n1:04:47 - Creep',
+  '‘Airbag’\n"Creep"',
+  'Airbag >\nCreep',
+  'Set 1: Airbag -> Creep',
+  'Jun 23\nSetlist\nShare setlist\nAirbag\nB-Stage:\nCreep\nI was there\n91 fans',
 ])('reads two titles from %j', text => {
   expect(parseTitles(text)).toEqual(['Airbag', 'Creep']);
 });
@@ -77,6 +84,57 @@ test('reads a parenthesised line in an unnumbered list as a song', () => {
   expect(parseTitles('Airbag\n(Nice Dream)')).toEqual([
     'Airbag',
     '(Nice Dream)',
+  ]);
+});
+
+test.each([
+  'Airbag\n(Acoustic)\nCreep',
+  'Airbag (Acoustic)\nCreep',
+  'Airbag [Acoustic]\nCreep',
+  'Airbag*\nCreep\n* Acoustic',
+  'Set 1: Airbag[1], Creep\n[1] Acoustic',
+])('reads a note from %j', text => {
+  expect(parseSetlistText(text)).toEqual([
+    {title: 'Airbag', isEncore: false, note: 'Acoustic'},
+    {title: 'Creep', isEncore: false, note: null},
+  ]);
+});
+
+test('reads any bracketed line before "Play Video" as a note', () => {
+  expect(parseSetlistText('Airbag\n(Thom fell)\nPlay Video')).toEqual([
+    {title: 'Airbag', isEncore: false, note: 'Thom fell'},
+  ]);
+});
+
+test('keeps the brackets, commas and times that belong to titles', () => {
+  const titles = [
+    'Street Spirit (Fade Out)',
+    'Paint It, Black',
+    'Turn, Turn, Turn',
+    '(I Can’t Get No) Satisfaction',
+    'John 3:16',
+    '5:15',
+  ];
+
+  expect(parseTitles(titles.join('\n'))).toEqual(titles);
+});
+
+test('splits a line for each set at commas and segues', () => {
+  const songs = parseSetlistText('Set 1: Sand, Fuego > Waves\nE: Bug, Fee');
+
+  expect(songs.map(({title, isEncore}) => [title, isEncore])).toEqual([
+    ['Sand', false],
+    ['Fuego', false],
+    ['Waves', false],
+    ['Bug', true],
+    ['Fee', true],
+  ]);
+});
+
+test('keeps the comma of an encore in a list with a line for each song', () => {
+  expect(parseTitles('Angie\nEncore: Paint It, Black')).toEqual([
+    'Angie',
+    'Paint It, Black',
   ]);
 });
 

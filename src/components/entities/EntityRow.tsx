@@ -12,12 +12,15 @@ const IMAGE_SIZE = 48;
 interface EntityRowProps {
   table: MergeableTable;
   entity: CountedEntity;
+  /** Ends the subtitle. */
+  detail?: string;
   onPress: () => void;
 }
 
 export function EntityRow({
   table,
   entity,
+  detail,
   onPress,
 }: EntityRowProps): ReactElement {
   const {t} = useTranslation(table);
@@ -27,6 +30,7 @@ export function EntityRow({
       subtitle={compact([
         entity.city,
         t('attendedCount', {count: entity.attendedCount}),
+        detail,
       ]).join(' · ')}
       leading={
         table === 'artists' ? (

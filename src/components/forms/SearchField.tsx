@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_QUERY_LENGTH} from '@stublight/domain/search/parseSearchTerms';
 import {IconButton} from '../primitives/IconButton';
 import type {AppTextInputProps} from './AppTextInput';
 import {TextField} from './TextField';
-
-/** Each word of a query adds subqueries and bound parameters to its SQL. */
-const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps extends AppTextInputProps {
   label: string;

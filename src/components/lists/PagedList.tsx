@@ -11,6 +11,7 @@ import {CardList, CardListSkeleton} from './CardList';
 /** More rows than a screen shows. */
 const BLOCK_ROW_COUNT = 20;
 const SKELETON_ROW_HEIGHT = 82;
+const COMPACT_SKELETON_ROW_HEIGHT = 56;
 const VIEWABILITY_CONFIG = {minimumViewTime: 0};
 
 /** Covers the block of the first visible row and the blocks on both sides of it. */
@@ -32,6 +33,8 @@ interface PagedListProps<Query, Item> {
   /** Not called for an empty result. */
   renderHeader?: (totalCount: number) => ReactElement;
   emptyState: ReactElement;
+  /** For rows that are not cards, and have no gap between them. */
+  isCompact?: boolean;
 }
 
 /**
@@ -44,6 +47,7 @@ export function PagedList<Query, Item>({
   renderItem,
   renderHeader,
   emptyState,
+  isCompact,
 }: PagedListProps<Query, Item>): ReactElement {
   const listRef = useRef<FlashListRef<number>>(null);
   const queryKey = JSON.stringify(query);
@@ -74,6 +78,7 @@ export function PagedList<Query, Item>({
       ref={listRef}
       data={rowIndexes}
       keyExtractor={String}
+      {...(isCompact && {ItemSeparatorComponent: null})}
       // A row can be taller than the skeleton that it replaces.
       maintainVisibleContentPosition={{disabled: false}}
       viewabilityConfig={VIEWABILITY_CONFIG}
@@ -87,7 +92,9 @@ export function PagedList<Query, Item>({
         if (item === undefined)
           return (
             <SkeletonBlock
-              height={SKELETON_ROW_HEIGHT}
+              height={
+                isCompact ? COMPACT_SKELETON_ROW_HEIGHT : SKELETON_ROW_HEIGHT
+              }
               borderRadius={RADII.card}
             />
           );

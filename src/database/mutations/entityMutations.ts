@@ -1,9 +1,11 @@
 import type {Database} from '@nozbe/watermelondb';
-import {pickBy} from 'es-toolkit';
+import {pickBy, uniqBy} from 'es-toolkit';
+import {MAX_FORMER_NAME_COUNT} from '@stublight/domain/limits';
 import {fillVenueLocation} from '@stublight/domain/places/fillVenueLocation';
 import type {VenueLocation} from '@stublight/domain/places/placeConversions';
 import {getFieldGroups} from '@stublight/domain/records/fieldGroups';
 import type {Venue} from '@stublight/domain/records/recordTypes';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import type {MergeableTable} from '../queries/mergeSql';
 import {selectRecordsByIds} from '../selectRows';
 import {planUserEdit, type RecordChange} from './recordChanges';
@@ -27,7 +29,16 @@ export function renameEntity(
   name: string,
   nowMs: number,
 ): Promise<void> {
-  return writeChanges(database, nowMs, () => [planUserEdit(table, id, {name})]);
+  return writeChanges(database, nowMs, async () => {
+    const records = await selectRecordsByIds(database, table, [id]);
+    return records.map(record => {
+      const formerNames = uniqBy(
+        [name, record.name, ...record.formerNames],
+        toNameKey,
+      ).slice(1, 1 + MAX_FORMER_NAME_COUNT);
+      return planUserEdit(table, id, {name, formerNames});
+    });
+  });
 }
 
 async function selectVenueRecord(

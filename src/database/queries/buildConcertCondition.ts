@@ -1,5 +1,4 @@
-import {uniq} from 'es-toolkit';
-import sql, {join, raw, type Sql} from 'sql-template-tag';
+import sql, {join, type Sql} from 'sql-template-tag';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
 import {toNameKey} from '@stublight/domain/text/nameKey';
@@ -7,11 +6,7 @@ import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {joinNormalizedValues} from '../derivedColumns';
 import {toSqlList, excludeDeleted} from '../selectRows';
 import {LINEUP_SQL} from './lineupSql';
-import {
-  buildAliasesSql,
-  buildMergedIdsSql,
-  type MergeableTable,
-} from './mergeSql';
+import {buildAliasesSql, buildMergedIdsSql} from './mergeSql';
 import {buildHeardSongCondition} from './setlistSql';
 
 type Filter = Required<ConcertFilter>;
@@ -39,46 +34,22 @@ function buildStatusCondition(status: ConcertStatus, nowMs: number): Sql {
   }
 }
 
-/** Returns a subquery of the ids whose canonical record meets `condition`. */
-function buildMatchingIdsSql(table: MergeableTable, condition: Sql): Sql {
-  return sql`(
-    select id from ${raw(table)} where ${condition} and id not in (select id from ${buildAliasesSql(table)})
-    union all
-    select alias.id from ${buildAliasesSql(table)} alias
-    join ${raw(table)} canonical on canonical.id = alias.canonicalId where ${condition}
-  )`;
-}
-
 function buildLineupCondition(condition: Sql): Sql {
   return sql`concerts.id in (select concertId from ${LINEUP_SQL} where ${condition})`;
 }
 
+/** `condition` applies to the canonical venue. */
 function buildVenueCondition(condition: Sql): Sql {
-  return sql`concerts.venueId in ${buildMatchingIdsSql('venues', condition)}`;
-}
-
-function buildWordCondition(word: string): Sql {
-  const containsWord = sql`instr(searchText, ${word}) > 0`;
-  return sql`(
-    instr(concerts.searchText, ${word}) > 0
-    or ${buildVenueCondition(containsWord)}
-    or ${buildLineupCondition(sql`storedArtistId in ${buildMatchingIdsSql('artists', containsWord)}`)}
-    or concerts.id in (select concertId from setlist_items where instr(normalizedTitle, ${word}) > 0 and ${buildHeardSongCondition('setlist_items')})
+  return sql`concerts.venueId in (
+    select id from venues where ${condition} and id not in (select id from ${buildAliasesSql('venues')})
+    union all
+    select alias.id from ${buildAliasesSql('venues')} alias
+    join venues canonical on canonical.id = alias.canonicalId where ${condition}
   )`;
 }
 
 const CONDITION_BUILDERS: ConditionBuilders = {
   ids: ids => sql`concerts.id in ${toSqlList(ids)}`,
-  text: text =>
-    join(
-      [
-        sql`1`,
-        ...uniq(normalizeText(text).match(/\S+/g) ?? []).map(
-          buildWordCondition,
-        ),
-      ],
-      ' and ',
-    ),
   artistIds: ids =>
     buildLineupCondition(
       sql`storedArtistId in ${buildMergedIdsSql('artists', ids)}`,

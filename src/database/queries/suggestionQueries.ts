@@ -5,10 +5,9 @@ import type {
   ArtistSummary,
   VenueSummary,
 } from '@stublight/domain/concerts/resolvedConcert';
-import {
-  normalizeName,
-  normalizeText,
-} from '@stublight/domain/text/normalizeText';
+import {parseSearchTerms} from '@stublight/domain/search/parseSearchTerms';
+import {toNameKey} from '@stublight/domain/text/nameKey';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {selectRows, excludeDeleted} from '../selectRows';
 import {buildAliasesSql, type MergeableTable} from './mergeSql';
 import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
@@ -22,15 +21,14 @@ function buildSuggestionsSql(
   text: string,
   useCountSql: Sql,
 ): Sql {
-  const name = normalizeName(text);
-  const wordConditions = name
-    .split(' ')
-    .map(word => sql`instr(searchText, ${word}) > 0`);
+  const termConditions = parseSearchTerms(text).map(
+    term => sql`instr(searchText || nameKey, ${term.fragment}) > 0`,
+  );
   return sql`from ${raw(table)}
-    where ${name === '' ? sql`1` : join(wordConditions, ' and ')}
+    where ${join([sql`1`, ...termConditions], ' and ')}
       and id not in (select id from ${buildAliasesSql(table)} where id <> canonicalId)
       and (${useCountSql} > 0 or id in (select canonicalId from ${buildAliasesSql(table)}))
-    order by instr(normalizedName, ${name}) = 1 desc, ${useCountSql} desc, name
+    order by instr(nameKey, ${toNameKey(text)}) = 1 desc, ${useCountSql} desc, name
     limit ${SUGGESTION_COUNT}`;
 }
 

@@ -29,6 +29,7 @@ const KINDS_BY_TABLE = {
   chat_messages: 'chatMessages',
   import_jobs: 'importJobs',
   preferences: 'preferences',
+  skipped_suggestions: 'preferences',
 } as const satisfies Record<TableName, string>;
 
 export type UnsyncedKind = (typeof KINDS_BY_TABLE)[TableName] | 'uploads';

@@ -2,12 +2,12 @@ create table "local_storage" ("key" varchar(16) primary key not null, "value" te
 create index "local_storage_key_index" on "local_storage" ("key");
 create table "preferences" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "reminderDefaultHours", "pulledFutureTimestamp");
 create index if not exists "preferences__status" on "preferences" ("_status");
-create table "artists" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "name", "catalogId", "imageUrl", "isDismissed", "mergedIntoId", "normalizedName", "nameKey", "searchText", "pulledFutureTimestamp");
+create table "artists" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "name", "formerNames", "catalogId", "imageUrl", "isDismissed", "mergedIntoId", "normalizedName", "nameKey", "searchText", "pulledFutureTimestamp");
 create index if not exists "artists_mergedIntoId" on "artists" ("mergedIntoId");
 create index if not exists "artists_normalizedName" on "artists" ("normalizedName");
 create index if not exists "artists_nameKey" on "artists" ("nameKey");
 create index if not exists "artists__status" on "artists" ("_status");
-create table "venues" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "name", "city", "region", "country", "lat", "lng", "locationPrecision", "timezone", "placeId", "mergedIntoId", "canonicalCity", "normalizedName", "nameKey", "normalizedCity", "normalizedCountry", "searchText", "pulledFutureTimestamp");
+create table "venues" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "name", "formerNames", "city", "region", "country", "lat", "lng", "locationPrecision", "timezone", "placeId", "mergedIntoId", "canonicalCity", "normalizedName", "nameKey", "normalizedCity", "normalizedCountry", "searchText", "pulledFutureTimestamp");
 create index if not exists "venues_mergedIntoId" on "venues" ("mergedIntoId");
 create index if not exists "venues_normalizedName" on "venues" ("normalizedName");
 create index if not exists "venues_nameKey" on "venues" ("nameKey");
@@ -43,3 +43,5 @@ create index if not exists "wishlist_items_artistId" on "wishlist_items" ("artis
 create index if not exists "wishlist_items__status" on "wishlist_items" ("_status");
 create table "chat_messages" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "role", "text", "citedConcertIds", "pulledFutureTimestamp");
 create index if not exists "chat_messages__status" on "chat_messages" ("_status");
+create table "skipped_suggestions" ("id" primary key, "_changed", "_status", "createdAt", "updatedAt", "deletedAt", "fieldTimestamps", "suggestionKey", "pulledFutureTimestamp");
+create index if not exists "skipped_suggestions__status" on "skipped_suggestions" ("_status");

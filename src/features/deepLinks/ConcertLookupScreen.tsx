@@ -21,7 +21,7 @@ function ConcertLookup({
   useEffect(() => {
     if (concertId) navigation.replace('ConcertDetail', {concertId});
     else if (hasNoMatch && name !== '')
-      navigation.replace('Search', {filter: {text: name}});
+      navigation.replace('Search', {text: name});
   }, [concertId, hasNoMatch, name, navigation]);
 
   return (

@@ -50,7 +50,6 @@ const LABEL_FORMATTERS: {
   [Key in FilterKey]: (value: Filter[Key], context: LabelContext) => string;
 } = {
   ids: ids => t('ids', {count: ids.length}),
-  text: text => t('quoted', {text}),
   artistIds: formatNames,
   seenArtistIds: (ids, context) =>
     t('seenArtists', {names: formatNames(ids, context)}),

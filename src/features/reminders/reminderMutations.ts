@@ -6,6 +6,7 @@ import {
   planCreation,
   planDeletion,
   planUserEdit,
+  type RecordChange,
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
 import {PREFERENCES_ID} from './queries/reminderQueries';
@@ -16,14 +17,16 @@ function getReminderId({concertId, offsetMinutes}: ReminderKey): string {
   return deriveId('reminders', concertId, String(offsetMinutes));
 }
 
+export function planReminderCreation(reminder: ReminderKey): RecordChange {
+  return planCreation('reminders', getReminderId(reminder), reminder);
+}
+
 export function addReminder(
   database: Database,
   reminder: ReminderKey,
   nowMs: number,
 ): Promise<void> {
-  return writeChanges(database, nowMs, () => [
-    planCreation('reminders', getReminderId(reminder), reminder),
-  ]);
+  return writeChanges(database, nowMs, () => [planReminderCreation(reminder)]);
 }
 
 export function removeReminder(

@@ -1,46 +1,84 @@
-import {isEqual, omit} from 'es-toolkit';
+import type {Database} from '@nozbe/watermelondb';
+import {useDatabase} from '@nozbe/watermelondb/react';
+import {isEqual} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {MAX_QUERY_LENGTH} from '@stublight/domain/search/parseSearchTerms';
+import {Notice} from '../../components/feedback/Notice';
 import {SearchField} from '../../components/forms/SearchField';
 import {Screen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/primitives/SegmentedControl';
+import {
+  loadSearchIndexes,
+  type SearchSegment,
+} from '../../database/search/loadSearchIndexes';
+import {selectSearchedText} from '../../database/search/searchPages';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
 import {SCREEN_GUTTER} from '../../theme/metrics';
+import {useConcertSelection} from '../bulkEdit/useConcertSelection';
 import {FilterBar} from '../filters/FilterBar';
 import {getActiveKeys} from '../filters/filterChips';
 import {ConcertResults} from './components/ConcertResults';
 import {EntityResults} from './components/EntityResults';
+import {SearchEditBar} from './components/SearchEditBar';
 import {SearchEmptyState} from './components/SearchEmptyState';
 
-const SEGMENTS = ['concerts', 'artists', 'venues'] as const;
+const SEGMENTS: SearchSegment[] = ['concerts', 'artists', 'venues'];
+
+/** Returns both texts, since the field is already a keystroke ahead of the result. */
+async function selectSpelling(
+  database: Database,
+  segment: SearchSegment,
+  typedText: string,
+): Promise<{typedText: string; searchedText: string}> {
+  const searchedText = await selectSearchedText(database, segment, typedText);
+  return {typedText, searchedText};
+}
 
 export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
-  const {filter: routeFilter = {}, filterLabel} = route.params ?? {};
+  const {
+    filter: initialFilter = {},
+    filterLabel,
+    text: initialText = '',
+  } = route.params ?? {};
   const {t} = useTranslation('search');
-  const initialFilter: ConcertFilter = omit(routeFilter, ['text']);
+  const database = useDatabase();
+  const selection = useConcertSelection();
   const [filter, setFilter] = useState(initialFilter);
-  const [text, setText] = useState(routeFilter.text ?? '');
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>(
+  const [typedText, setTypedText] = useState(
+    initialText.slice(0, MAX_QUERY_LENGTH),
+  );
+  const [segment, setSegment] = useState<SearchSegment>(
     route.params?.segment ?? 'concerts',
   );
+  const spelling = useDatabaseQuery(selectSpelling, segment, typedText.trim());
+  const text = spelling?.searchedText ?? typedText;
   const emptyState = (
     <SearchEmptyState
-      text={text.trim()}
+      text={text}
       hasFilters={getActiveKeys(filter).length > 0}
       onClearFilters={() => setFilter({})}
     />
   );
 
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      footer={
+        selection.isActive &&
+        segment === 'concerts' && (
+          <SearchEditBar selection={selection} filter={filter} text={text} />
+        )
+      }>
       <View style={styles.controls}>
         <SearchField
           label={t('field')}
           placeholder={t(`placeholder.${segment}`)}
-          value={text}
-          onChangeText={setText}
+          value={typedText}
+          onFocus={() => loadSearchIndexes(database)}
+          onChangeText={setTypedText}
         />
         <SegmentedControl
           segments={SEGMENTS.map(value => ({
@@ -59,10 +97,17 @@ export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
           }
           onChange={setFilter}
         />
+        {spelling && spelling.typedText !== text && (
+          <View aria-live="polite">
+            <Notice icon="auto-fix" message={t('corrected', spelling)} />
+          </View>
+        )}
       </View>
       {segment === 'concerts' ? (
         <ConcertResults
-          filter={{...filter, text}}
+          filter={filter}
+          text={text}
+          selection={selection}
           initialOrder={
             isEqual(filter.statuses, ['upcoming']) ? 'oldest' : 'newest'
           }

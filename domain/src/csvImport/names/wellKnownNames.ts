@@ -12,6 +12,7 @@ export const WELL_KNOWN_NAMES = [
   'Emerson, Lake & Palmer',
   'Fear, and Loathing in Las Vegas',
   'I, the Mighty',
+  'Into It / Over It',
   'Invent, Animate',
   'Kitty, Daisy & Lewis',
   'Medeski, Martin & Wood',

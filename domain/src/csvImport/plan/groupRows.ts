@@ -1,10 +1,10 @@
 import {minBy, sortBy} from 'es-toolkit';
 import {hasKnownDay, parsePartialDate} from '../../concerts/concertSchedule';
+import {groupByKey} from '../../groupByKey';
 import {countMinutesApart} from '../../time/parseTimes';
 import type {ValidRow} from '../rows/parsedRow';
 import type {NameKeyGetter} from '../rows/rowContext';
 import {areSeparateStartTimes} from './diaryIndex';
-import {groupByKey} from './groupByKey';
 
 /** The rows of one concert. */
 export interface RowGroup {

@@ -1,9 +1,9 @@
 import {compact, uniq} from 'es-toolkit';
 import {removeFestivalEdition} from '../../concerts/festivalNames';
+import {groupByKey} from '../../groupByKey';
 import {countDaysBetween} from '../../time/localDates';
 import type {ValidRow} from '../rows/parsedRow';
 import {hasVenueWord} from '../values/hasVenueWord';
-import {groupByKey} from './groupByKey';
 
 /**
  * Returns the venues of the rows that only say "Festival" which are the festival's

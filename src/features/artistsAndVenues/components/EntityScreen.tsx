@@ -17,6 +17,7 @@ import type {Entity} from '../../../database/queries/entityQueries';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
 import {BulkEditBar} from '../../bulkEdit/BulkEditBar';
 import type {ConcertSelection} from '../../bulkEdit/useConcertSelection';
+import {MergedNamesSection} from '../../cleanup/MergedNamesSection';
 import type {EntityHistory} from '../queries/selectEntityHistory';
 import {RenameSheet} from './RenameSheet';
 
@@ -80,6 +81,7 @@ export function EntityScreen({
       }>
       <AttendanceCard namespace={table} attendance={history} />
       {children}
+      <MergedNamesSection table={table} entityId={entity.id} />
       <ActionSheet
         {...menuSheet}
         title={name}

@@ -11,12 +11,10 @@ import {PagedList} from '../../../components/lists/PagedList';
 import {AppText} from '../../../components/primitives/AppText';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {
-  selectEntityPage,
-  type Entity,
-} from '../../../database/queries/entityQueries';
+import type {Entity} from '../../../database/queries/entityQueries';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
+import {selectMergeTargetPage} from '../../cleanup/queries/mergeQueries';
 import {MergeSheet} from './MergeSheet';
 
 interface MergeTargetScreenProps {
@@ -54,14 +52,14 @@ export function MergeTargetScreen({
         />
       </View>
       <PagedList
-        selectPage={selectEntityPage}
-        query={{table, text, excludedId: source.id}}
+        selectPage={selectMergeTargetPage}
+        query={{table, text, source}}
         renderHeader={() => (
           <AppText color="textSubtle">
             {t('merge.instruction', {source: formatEntityName(source)})}
           </AppText>
         )}
-        renderItem={entity => (
+        renderItem={({entity}) => (
           <EntityRow
             table={table}
             entity={entity}

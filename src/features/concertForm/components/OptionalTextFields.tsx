@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
+import {parseSetlistText} from '@stublight/domain/setlists/parseSetlistText';
 import {Field} from '../../../components/forms/Field';
 import {TextField} from '../../../components/forms/TextField';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {SetlistPreview} from '../../setlists/SetlistPreview';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
 
@@ -87,14 +89,17 @@ export function SetlistField({
     );
   }
   return (
-    <TextField
-      multiline
-      label={t('sections.setlist')}
-      hint={t('setlistHint')}
-      error={setlistText.error}
-      autoFocus={autoFocus}
-      value={setlistText.value}
-      onChangeText={setlistText.setValue}
-    />
+    <>
+      <TextField
+        multiline
+        label={t('sections.setlist')}
+        hint={t('setlistHint')}
+        error={setlistText.error}
+        autoFocus={autoFocus}
+        value={setlistText.value}
+        onChangeText={setlistText.setValue}
+      />
+      <SetlistPreview songs={parseSetlistText(setlistText.value)} />
+    </>
   );
 }

@@ -1,8 +1,14 @@
+import {difference, xor} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {parseLineupText} from '@stublight/domain/concerts/parseLineupText';
+import {MAX_LINEUP_SIZE} from '@stublight/domain/limits';
+import {Field} from '../../../components/forms/Field';
 import {TextField} from '../../../components/forms/TextField';
 import {Button} from '../../../components/primitives/Button';
+import {Chip} from '../../../components/primitives/Chip';
+import {ChipGroup} from '../../../components/primitives/ChipRow';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
 
 export function PasteLineupSheet({
@@ -11,11 +17,14 @@ export function PasteLineupSheet({
 }: SheetState & {onAdd: (names: string[]) => void}): ReactElement {
   const {t} = useTranslation('concertForm');
   const [text, setText] = useState('');
-  const names = parseLineupText(text);
+  const [excludedNames, setExcludedNames] = useState<string[]>([]);
+  const readNames = parseLineupText(text);
+  const names = difference(readNames, excludedNames);
 
   function addNames(): void {
     onAdd(names);
     setText('');
+    setExcludedNames([]);
     sheetState.onClose();
   }
 
@@ -38,8 +47,29 @@ export function PasteLineupSheet({
         label={t('lineupText')}
         placeholder={t('lineupText')}
         value={text}
+        style={styles.input}
         onChangeText={setText}
       />
+      {readNames.length > 0 && (
+        <Field label={t('lineupPreview')}>
+          <ChipGroup>
+            {readNames.slice(0, MAX_LINEUP_SIZE).map(name => (
+              <Chip
+                key={name}
+                role="checkbox"
+                icon={names.includes(name) ? 'check' : 'plus'}
+                label={name}
+                isSelected={names.includes(name)}
+                onPress={() => setExcludedNames(xor(excludedNames, [name]))}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {maxHeight: 140},
+});

@@ -7,10 +7,10 @@ import {ListSkeleton} from '../../../components/feedback/Skeleton';
 import {SearchField} from '../../../components/forms/SearchField';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
 import {useDeferredSheetAction} from '../../../components/sheets/useDeferredSheetAction';
-import {selectConcerts} from '../../../database/queries/concertQueries';
+import {selectConcertMatchPage} from '../../../database/search/searchPages';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 
-const MAX_RESULT_COUNT = 12;
+const RESULT_RANGE = {offset: 0, limit: 12};
 
 interface ConcertSearchProps {
   onSelect: (concert: ResolvedConcert) => void;
@@ -19,10 +19,12 @@ interface ConcertSearchProps {
 function ConcertSearch({onSelect}: ConcertSearchProps): ReactElement {
   const {t} = useTranslation('extraction', {keyPrefix: 'picker'});
   const [text, setText] = useState('');
-  const concerts = useTimeDependentQuery(selectConcerts, {
-    filter: {text},
-    limit: MAX_RESULT_COUNT,
-  });
+  const page = useTimeDependentQuery(
+    selectConcertMatchPage,
+    {filter: {}, text},
+    RESULT_RANGE,
+  );
+  const concerts = page?.items.map(match => match.concert);
   return (
     <>
       <SearchField label={t('search')} value={text} onChangeText={setText} />

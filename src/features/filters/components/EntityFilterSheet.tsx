@@ -5,8 +5,8 @@ import {Notice} from '../../../components/feedback/Notice';
 import {SearchField} from '../../../components/forms/SearchField';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {buildEntityFilter} from '../../../database/queries/buildEntityFilter';
-import {selectEntityPage} from '../../../database/queries/entityQueries';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
+import {selectEntityMatchPage} from '../../../database/search/searchPages';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import type {FilterSheetProps} from './FilterSheetProps';
 
@@ -21,7 +21,7 @@ function EntityPicker({table, onSelect}: EntityPickerProps): ReactElement {
   const {t} = useTranslation('search');
   const [text, setText] = useState('');
   const page = useTimeDependentQuery(
-    selectEntityPage,
+    selectEntityMatchPage,
     {table, text},
     SUGGESTION_RANGE,
   );
@@ -32,7 +32,7 @@ function EntityPicker({table, onSelect}: EntityPickerProps): ReactElement {
         value={text}
         onChangeText={setText}
       />
-      {page?.items.map(entity => (
+      {page?.items.map(({entity}) => (
         <EntityRow
           key={entity.id}
           table={table}

@@ -12,6 +12,7 @@ import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../../store/hooks';
 import {RADII} from '../../../theme/metrics';
+import {DuplicatesNotice} from '../../cleanup/DuplicatesNotice';
 import {RatingPrompt} from '../../concertDay/RatingPrompt';
 import {TonightCard} from '../../concertDay/TonightCard';
 import {ConcertCards} from '../../festivals/ConcertCards';
@@ -57,6 +58,7 @@ export function HomeContent(): ReactElement {
         </ListCard>
       )}
       <DiaryLink />
+      <DuplicatesNotice />
       {feed.upcoming.length > 0 && <Separator label={t('comingUp')} />}
       <ConcertCards concerts={feed.upcoming} />
       {feed.hasMoreUpcoming && (

@@ -11,6 +11,7 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useIsPremium} from '../../../store/hooks';
+import {CleanupOffer} from '../../cleanup/CleanupOffer';
 import {shareCsv} from '../../export/shareFiles';
 import type {ImportDraft} from '../importDraft';
 import type {ImportReport} from '../useImportCommit';
@@ -110,6 +111,7 @@ export function ReportStep({
           ]}
         />
         <FreeLimitNotice rowCount={plan.rowResults.length} />
+        {importJobId !== null && <CleanupOffer />}
         <ListCard>
           {draft.file.sheets.length > 1 && (
             <ListRow

@@ -1,59 +1,69 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {
   ConcertFilter,
   ConcertOrder,
 } from '@stublight/domain/concerts/concertFilter';
-import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {getLocalYear} from '@stublight/domain/time/localDates';
-import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {PagedList} from '../../../components/lists/PagedList';
-import {Separator} from '../../../components/primitives/Separator';
-import {selectConcertPage} from '../../../database/queries/pageQueries';
+import {
+  selectConcertMatchPage,
+  type ConcertMatch,
+} from '../../../database/search/searchPages';
+import {
+  getSelectionProps,
+  type ConcertSelection,
+} from '../../bulkEdit/useConcertSelection';
+import {ConcertMatchRow} from './ConcertMatchRow';
 import {ResultsHeader} from './ResultsHeader';
 
 const ORDERS: ConcertOrder[] = ['newest', 'oldest', 'rating'];
 
 interface ConcertResultsProps {
   filter: ConcertFilter;
+  text: string;
   initialOrder: ConcertOrder;
+  selection: ConcertSelection;
   emptyState: ReactElement;
 }
 
 /** Concerts under a separator for each year, or for each rating when sorted by rating. */
 export function ConcertResults({
   filter,
+  text,
   initialOrder,
+  selection,
   emptyState,
 }: ConcertResultsProps): ReactElement {
   const {t} = useTranslation(['search', 'common']);
   const [order, setOrder] = useState(initialOrder);
 
-  function getGroupLabel({localDate, rating}: ResolvedConcert): string {
+  function getGroupLabel({concert: {localDate, rating}}: ConcertMatch): string {
     if (order !== 'rating') return String(getLocalYear(localDate));
     return rating > 0 ? t('common:stars', {count: rating}) : t('unrated');
   }
 
-  function renderConcert(
-    concert: ResolvedConcert,
-    previousConcert: ResolvedConcert | undefined,
+  function renderMatch(
+    match: ConcertMatch,
+    previousMatch: ConcertMatch | undefined,
   ): ReactElement {
-    const label = getGroupLabel(concert);
+    const label = getGroupLabel(match);
     const isFirstOfGroup =
-      !previousConcert || getGroupLabel(previousConcert) !== label;
+      !previousMatch || getGroupLabel(previousMatch) !== label;
     return (
-      <View style={styles.item}>
-        {isFirstOfGroup && <Separator label={label} />}
-        <ConcertRow concert={concert} />
-      </View>
+      <ConcertMatchRow
+        {...match}
+        {...getSelectionProps(selection, match.concert)}
+        groupLabel={isFirstOfGroup ? label : undefined}
+      />
     );
   }
 
   return (
     <PagedList
-      selectPage={selectConcertPage}
-      query={{filter, order}}
+      isCompact
+      selectPage={selectConcertMatchPage}
+      query={{filter, text, order}}
       emptyState={emptyState}
       renderHeader={count => (
         <ResultsHeader
@@ -63,11 +73,7 @@ export function ConcertResults({
           onOrderChange={setOrder}
         />
       )}
-      renderItem={renderConcert}
+      renderItem={renderMatch}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  item: {gap: 10},
-});

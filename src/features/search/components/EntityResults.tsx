@@ -1,19 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EntityRow} from '../../../components/entities/EntityRow';
 import {PagedList} from '../../../components/lists/PagedList';
-import {useAppNavigation} from '../../../components/useAppNavigation';
+import type {EntityOrder} from '../../../database/queries/entityQueries';
 import {
-  selectEntityPage,
-  type EntityOrder,
-  type EntityQuery,
-} from '../../../database/queries/entityQueries';
+  selectEntityMatchPage,
+  type EntitySearch,
+} from '../../../database/search/searchPages';
+import {EntityMatchRow} from './EntityMatchRow';
 import {ResultsHeader} from './ResultsHeader';
 
 const ORDERS: EntityOrder[] = ['attendedCount', 'name'];
 
 interface EntityResultsProps {
-  query: EntityQuery;
+  query: EntitySearch;
   emptyState: ReactElement;
 }
 
@@ -22,18 +21,12 @@ export function EntityResults({
   emptyState,
 }: EntityResultsProps): ReactElement {
   const {t} = useTranslation('search');
-  const navigation = useAppNavigation();
   const [order, setOrder] = useState<EntityOrder>('attendedCount');
   const {table} = query;
 
-  function openEntity(id: string): void {
-    if (table === 'artists') navigation.push('Artist', {artistId: id});
-    else navigation.push('Venue', {venueId: id});
-  }
-
   return (
     <PagedList
-      selectPage={selectEntityPage}
+      selectPage={selectEntityMatchPage}
       query={{...query, order}}
       emptyState={emptyState}
       renderHeader={count => (
@@ -44,13 +37,7 @@ export function EntityResults({
           onOrderChange={setOrder}
         />
       )}
-      renderItem={entity => (
-        <EntityRow
-          table={table}
-          entity={entity}
-          onPress={() => openEntity(entity.id)}
-        />
-      )}
+      renderItem={match => <EntityMatchRow table={table} {...match} />}
     />
   );
 }

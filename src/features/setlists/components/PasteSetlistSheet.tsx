@@ -1,5 +1,6 @@
 import {useState, useTransition, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
 import {
   parseSetlistText,
@@ -9,20 +10,24 @@ import {Notice} from '../../../components/feedback/Notice';
 import {TextField} from '../../../components/forms/TextField';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
+import {SetlistPreview} from '../SetlistPreview';
 import type {SetlistActions} from '../useSetlistActions';
 
 interface PasteSetlistSheetProps extends SheetState {
+  initialText?: string;
   existingSongs: SetlistSong[];
   onAdd: SetlistActions['appendSongs'];
+  onHidden?: () => void;
 }
 
 export function PasteSetlistSheet({
+  initialText = '',
   existingSongs,
   onAdd,
   ...sheetState
 }: PasteSetlistSheetProps): ReactElement {
   const {t} = useTranslation('setlists');
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [isSaving, startSaving] = useTransition();
   const songs = parseSetlistText(text);
   const problem = findSetlistProblem([...existingSongs, ...songs]);
@@ -57,8 +62,14 @@ export function PasteSetlistSheet({
         label={t('paste.field')}
         placeholder={t('paste.field')}
         value={text}
+        style={styles.input}
         onChangeText={setText}
       />
+      <SetlistPreview songs={songs} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {maxHeight: 140},
+});

@@ -2,21 +2,20 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
-import {
-  parseSetlistText,
-  type SetlistSong,
-} from '@stublight/domain/setlists/parseSetlistText';
+import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {TextField} from '../../../components/forms/TextField';
 import {Chip} from '../../../components/primitives/Chip';
 import {ChipRow} from '../../../components/primitives/ChipRow';
 import {IconButton} from '../../../components/primitives/IconButton';
+import {useSheet} from '../../../components/sheets/useSheet';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {
   selectSongSuggestions,
   type SetlistKey,
 } from '../queries/setlistQueries';
 import type {SetlistActions} from '../useSetlistActions';
+import {PasteSetlistSheet} from './PasteSetlistSheet';
 
 interface SongComposerProps {
   setlistKey: SetlistKey;
@@ -31,32 +30,33 @@ export function SongComposer({
 }: SongComposerProps): ReactElement {
   const {t} = useTranslation('setlists');
   const [text, setText] = useState('');
+  const [pastedText, setPastedText] = useState('');
+  const [pasteSheet, openPasteSheet] = useSheet();
   const [error, setError] = useState<string>();
   const suggestions =
     useDatabaseQuery(selectSongSuggestions, setlistKey, text) ?? [];
   const typedTitle = text.trim();
 
   /** A song that follows an encore is an encore too. */
-  async function addSongs(enteredSongs: SetlistSong[]): Promise<void> {
-    const songs = existingSongs.at(-1)?.isEncore
-      ? enteredSongs.map(song => ({...song, isEncore: true}))
-      : enteredSongs;
-    const problem = findSetlistProblem([...existingSongs, ...songs]);
+  async function addSong(title: string): Promise<void> {
+    if (title === '') return;
+    const isEncore = existingSongs.at(-1)?.isEncore ?? false;
+    const song = {title, isEncore, note: null};
+    const problem = findSetlistProblem([...existingSongs, song]);
     setError(problem && t(`problems.${problem}`));
     if (problem) return;
 
     setText('');
-    const isSaved = await onAdd(songs);
+    const isSaved = await onAdd([song]);
     if (!isSaved) setText(text);
-  }
-
-  function addSong(title: string): void {
-    if (title !== '') addSongs([{title, isEncore: false, note: null}]);
   }
 
   /** The input is multiline, so that a pasted setlist keeps its line breaks. */
   function changeText(newText: string): void {
-    if (newText.includes('\n')) addSongs(parseSetlistText(newText));
+    if (newText.trim().includes('\n')) {
+      setPastedText(newText);
+      openPasteSheet();
+    } else if (newText.includes('\n')) addSong(newText.trim());
     else setText(newText);
   }
 
@@ -102,6 +102,14 @@ export function SongComposer({
         }
       />
       <DiscardGuard hasUnsavedChanges={typedTitle !== ''} />
+      <PasteSetlistSheet
+        key={pastedText}
+        {...pasteSheet}
+        initialText={pastedText}
+        existingSongs={existingSongs}
+        onAdd={onAdd}
+        onHidden={() => setPastedText('')}
+      />
     </>
   );
 }

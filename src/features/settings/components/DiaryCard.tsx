@@ -9,6 +9,7 @@ import {useSyncSummary} from '../useSyncSummary';
 const LINKS = [
   {route: 'Import', icon: 'file-table-outline'},
   {route: 'ImportHistory', icon: 'history'},
+  {route: 'Cleanup', icon: 'broom'},
   {route: 'Export', icon: 'tray-arrow-up'},
   {route: 'RecentlyDeleted', icon: 'delete-restore'},
 ] as const;

@@ -1,0 +1,50 @@
+import {pull, uniq} from 'es-toolkit';
+import {MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
+import type {SetlistItem} from '@stublight/domain/records/recordTypes';
+import {joinNotes} from '@stublight/domain/setlists/songNotes';
+import {toNameKey} from '@stublight/domain/text/nameKey';
+import {
+  planUserEdit,
+  type RecordChange,
+} from '../../../database/mutations/recordChanges';
+
+function isSameSong(first: SetlistItem, second: SetlistItem): boolean {
+  return (
+    first.artistId === second.artistId &&
+    toNameKey(first.title) === toNameKey(second.title)
+  );
+}
+
+/**
+ * Moves the songs that the first setlist lacks to its end. A song in several
+ * setlists stays once, with all its notes, and a reprise stays a reprise.
+ */
+export function planSetlistMerge(
+  concertId: string,
+  [keptSongs = [], ...otherSetlists]: SetlistItem[][],
+): RecordChange[] {
+  const songs = keptSongs.map(song => ({...song}));
+  for (const otherSongs of otherSetlists) {
+    const unmatchedSongs = [...songs];
+    for (const otherSong of otherSongs) {
+      const match = unmatchedSongs.find(song => isSameSong(song, otherSong));
+      if (match) {
+        pull(unmatchedSongs, [match]);
+        match.isEncore ||= otherSong.isEncore;
+        match.note = joinNotes(uniq([match.note, otherSong.note]));
+      } else {
+        const position = Math.max(-1, ...songs.map(song => song.position)) + 1;
+        songs.push({...otherSong, position});
+      }
+    }
+  }
+  return songs.map(({id, artistId, position, isEncore, note}) =>
+    planUserEdit('setlist_items', id, {
+      concertId,
+      artistId,
+      position,
+      isEncore,
+      note: note?.slice(0, MAX_SHORT_NOTE_LENGTH) ?? null,
+    }),
+  );
+}
