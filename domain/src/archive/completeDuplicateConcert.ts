@@ -32,9 +32,7 @@ function filterByArtist<Child extends {artistId: string}>(
   {getArtistKey}: EntityLookup,
 ): Child[] {
   const nameKey = getArtistKey(artistId);
-  return children.filter(
-    child => getArtistKey(child.artistId) === nameKey,
-  );
+  return children.filter(child => getArtistKey(child.artistId) === nameKey);
 }
 
 function completeLineup({
@@ -64,7 +62,9 @@ function completeSetlists({
   const editedItems: SyncedRecord[] = [];
   for (const item of getTableRecords(archived, 'setlist_items')) {
     const [storedItem] = filterByArtist(
-      storedItems.filter(({title}) => normalizeTitle(title) === normalizeTitle(item.title)),
+      storedItems.filter(
+        ({title}) => normalizeTitle(title) === normalizeTitle(item.title),
+      ),
       item.artistId,
       entities,
     );

@@ -11,7 +11,8 @@ import {
 } from '../mutations/updateConcert';
 import {countConcerts, selectConcert} from '../queries/concertQueries';
 
-const {api, user, phone, tablet, syncDevices, addSyncedConcert, purgeConcert} = setUpTwoDevices();
+const {api, user, phone, tablet, syncDevices, addSyncedConcert, purgeConcert} =
+  setUpTwoDevices();
 
 afterEach(() => vi.unstubAllEnvs());
 

@@ -218,7 +218,9 @@ test('an undo that removes nothing reports 0', async () => {
   await importText(CSV);
   const [job] = await selectAll('import_jobs');
   for (const {id} of await selectAll('concerts'))
-    await writeChanges(database, LATER_MS, () => [planUserEdit('concerts', id, {favourite: true})]);
+    await writeChanges(database, LATER_MS, () => [
+      planUserEdit('concerts', id, {favourite: true}),
+    ]);
 
   expect(await undoImport(database, job.id, LATER_MS)).toBe(0);
 });
