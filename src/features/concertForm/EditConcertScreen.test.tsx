@@ -33,6 +33,7 @@ const pullPurge = (purgedConcertIds, cursor) =>
   syncRecords(services.database, {
     pullRecords: async () => ({records: {}, purgedConcertIds, cursor, latestCursor: cursor}),
     pushRecords: async () => ({rejections: []}),
+    getMaxPushBytes: () => Infinity,
   });
 
 test('restores a concert that was deleted meanwhile, with the typed notes', async () => {

@@ -349,6 +349,7 @@ test('queues a stored attachment, so that the server checks for its file', async
   await syncRecords(device.database, {
     pullRecords: () => device.user.pullRecords(),
     pushRecords: async () => ({rejections: []}),
+    getMaxPushBytes: () => Infinity,
   });
 
   await restoreZip(device, zipBytes);
