@@ -149,7 +149,7 @@ function scoreVenue(name: PrintedName, page: Page): number {
   const textBelow = findLineBelow(line, page.lines)?.text ?? '';
   const isPresenter = nextCue === 'presents';
   return (
-    0.3 +
+    0.3 * Number(separator !== ',' && separator !== '+') +
     (tokens.length > 1 ? 4 : 2.5) * Number(isKnown) +
     3 * Number(!isKnown && isVenueLike(tokens, page)) +
     4 * Number(cue === 'at' && isFirstPart) +
