@@ -11,15 +11,16 @@ import type {
   ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {Counted} from '@stublight/domain/stats/rankings';
+import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
 import {
   countConcerts,
   selectConcerts,
 } from '../../../database/queries/concertQueries';
+import {LINEUP_SQL} from '../../../database/queries/lineupSql';
 import {
   selectPeriodCounts,
   type PeriodCount,
 } from '../../../database/queries/periodQueries';
-import {buildSeenLineupSql} from '../../../database/queries/rankingQueries';
 import {ARTIST_SUMMARY_COLUMNS} from '../../../database/queries/summaryColumns';
 import {selectRows} from '../../../database/selectRows';
 
@@ -44,6 +45,7 @@ function selectSharedArtists(
   filter: ConcertFilter,
   nowMs: number,
 ): Promise<SharedArtist[]> {
+  // `cross join` filters the concerts first, in place of a scan of every lineup.
   // SQLite takes `datePrecision` from the row that has the maximum.
   return selectRows(
     database,
@@ -51,7 +53,8 @@ function selectSharedArtists(
         from (
           select lineup.artistId as artistId, count(distinct concerts.rowid) as concertCount,
             max(localDate) as localDate, datePrecision
-          ${buildSeenLineupSql(filter, nowMs)}
+          from concerts cross join ${LINEUP_SQL} lineup on lineup.concertId = concerts.id
+          where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}
           group by lineup.artistId order by 2 desc, 3 desc limit ${TOP_ARTIST_COUNT}
         ) join artists on artists.id = artistId
         order by concertCount desc, localDate desc`,
