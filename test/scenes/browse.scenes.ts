@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 import {addDemoAttachments} from '../../dev/demo/addDemoAttachments';
+import {selectConcerts} from '../../src/database/queries/concertQueries';
 import {selectFestivalEditions} from '../../src/database/queries/festivalQueries';
 import {
   buildCaptureExif,
@@ -239,12 +240,14 @@ export const scenes = [
   ),
   {
     name: 'tour',
-    async open(fixtures) {
-      const {page} = fixtures;
-      await openDemoArtist(fixtures);
-      await getButton(page, /Romance Tour/)
-        .first()
-        .click();
+    async open({page, user, openApp}) {
+      await user.addDemoDiary();
+      const [concert] = await selectConcerts(
+        user.database,
+        {filter: {tourName: 'Romance Tour'}},
+        Date.now(),
+      );
+      await openApp(`/concert/${concert.id}`);
       await pressButton(page, 'Romance Tour');
       await page.getByText('Your dates').waitFor();
     },

@@ -9,9 +9,9 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
-import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
 import {Perforation} from '../../../components/artwork/Perforation';
+import {ConcertArtwork} from '../../../components/concerts/ConcertImage';
 import {formatConcertSubtitle} from '../../../components/concerts/formatConcertSubtitle';
 import {TicketValues} from '../../../components/concerts/TicketCard';
 import {AppText} from '../../../components/primitives/AppText';
@@ -35,8 +35,7 @@ export function ShareableTicket({
   const {t} = useTranslation(['sharing', 'common']);
   const styles = useStyles();
   const {formatDate, formatConcertDate, formatStartTime} = useFormatters();
-  const seed = getArtworkSeed(concert);
-  const palette = getArtworkPalette(seed);
+  const palette = getArtworkPalette(getArtworkSeed(concert));
   const subtitle = formatConcertSubtitle(concert);
   const startTime = formatStartTime(concert);
   const dateValues = compact([
@@ -52,9 +51,7 @@ export function ShareableTicket({
     <View ref={ref} collapsable={false} style={styles.canvas}>
       <View style={styles.ticket}>
         <View style={styles.artwork}>
-          <ArtistImage
-            artist={{...seed, imageUrl: concert.headliner.imageUrl}}
-          />
+          <ConcertArtwork concert={concert} />
           {concert.status === 'cancelled' ? (
             <Badge tone="error" label={t('common:status.cancelled')} />
           ) : (
