@@ -28,7 +28,7 @@ test('a concert by a known artist at a known venue takes at most seven taps from
   const getTapCount = await startCountingTaps(page);
 
   await pressButton(page, 'Add a show');
-  await pressButton(page, /^Add Artist/);
+  await pressButton(page, /^Add Type it in/);
   await expect(page.getByLabel('Add artist')).toBeFocused();
   await page.keyboard.type('wol');
   await pressButton(page, 'Wolf Alice In your diary');
