@@ -1,4 +1,4 @@
-import {sortBy} from 'es-toolkit';
+import {memoize, sortBy} from 'es-toolkit';
 import type {FastifyPluginAsync} from 'fastify';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {
@@ -14,6 +14,7 @@ import {
   FAKE_SONGS,
   type FakeArtist,
 } from './fakeCatalog';
+import {localizeArtistName, toStorefrontSongId} from './storefronts';
 
 const MAX_SEARCH_LIMIT = 25;
 const SIMILAR_ARTIST_COUNT = 4;
@@ -70,14 +71,18 @@ function getViewResources(
   }
 }
 
-/** A search term that contains `fail:<status>`, `fail:html` or `fail:hang` fails in that way. */
+/** A search term that contains `fail:<status>`, `fail:html` or `fail:hang` fails in that way; `fail:burst` gets 429 for a second. */
 export const fakeCatalogRoutes: FastifyPluginAsync = async server => {
+  const getBurstEndAt = memoize((_term: string) => Date.now() + 1_000);
+
   server.get<{Querystring: {term: string; types: string; limit?: string}}>(
     '/search',
     (request, reply) => {
       const {term, types} = request.query;
       const limit = Number(request.query.limit ?? 5);
       const failure = /fail:(\d{3}|html|hang)/.exec(term)?.[1];
+      if (term.includes('fail:burst') && Date.now() < getBurstEndAt(term))
+        return sendError(reply, 429, 'Too many requests');
       if (failure === 'hang') return reply.hijack();
       if (failure === 'html')
         return reply.type('text/html').send('<p>Maintenance');
@@ -93,7 +98,12 @@ export const fakeCatalogRoutes: FastifyPluginAsync = async server => {
       const origin = server.listeningOrigin;
       const resources =
         types === 'artists'
-          ? searchArtists(term).map(artist => toArtistResource(origin, artist))
+          ? searchArtists(term).map(artist =>
+              toArtistResource(origin, {
+                ...artist,
+                name: localizeArtistName(artist.name, request),
+              }),
+            )
           : searchSongs(term).map(song => toSongResource(origin, song));
       const data = resources.slice(0, limit);
       return reply.send({results: data.length > 0 ? {[types]: {data}} : {}});
@@ -114,6 +124,24 @@ export const fakeCatalogRoutes: FastifyPluginAsync = async server => {
       return reply.send(buildPage(request, resources));
     },
   );
+
+  server.get<{
+    Params: {storefront: string};
+    Querystring: {'filter[equivalents]': string};
+  }>('/songs', ({params, query}) => {
+    const equivalents = Object.fromEntries(
+      query['filter[equivalents]']
+        .split(',')
+        .map(id => [
+          id,
+          [{id: toStorefrontSongId(id, params.storefront), type: 'songs'}],
+        ]),
+    );
+    return {
+      data: Object.values(equivalents).flat(),
+      meta: {filters: {equivalents}},
+    };
+  });
 
   server.get<{Params: {id: string}}>('/albums/:id', (request, reply) => {
     const album = FAKE_ALBUMS.find(({id}) => id === request.params.id);

@@ -3,10 +3,12 @@ import type {FastifyPluginAsync, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import {buildPage, sendError} from './appleMusicResponses';
 import {FAKE_SONGS} from './fakeCatalog';
+import {toStorefrontSongId} from './storefronts';
 
 /** A user token is `<account kind>.<any unique text>`. */
 const accountKindSchema = z.enum([
   'subscriber',
+  'japaneseSubscriber',
   /** Library requests return 400 with code 40015. */
   'nonSubscriber',
   /** Every request returns 401. */
@@ -48,6 +50,10 @@ function getAccountKind(
   return accountKindSchema.safeParse(getUserToken(request).split('.')[0]).data;
 }
 
+function getStorefront(request: FastifyRequest): string {
+  return getAccountKind(request) === 'japaneseSubscriber' ? 'jp' : 'gb';
+}
+
 function toPlaylistResource({id, name, description}: FakePlaylist): object {
   return {
     id,
@@ -70,7 +76,9 @@ export const fakeLibraryRoutes: FastifyPluginAsync<{
       return sendError(reply, 400, 'No subscription', '40015');
   });
 
-  server.get('/storefront', () => ({data: [{id: 'gb', type: 'storefronts'}]}));
+  server.get('/storefront', request => ({
+    data: [{id: getStorefront(request), type: 'storefronts'}],
+  }));
 
   server.get('/library/playlists', request => {
     if (getAccountKind(request) === 'lagging') return {data: []};
@@ -92,7 +100,11 @@ export const fakeLibraryRoutes: FastifyPluginAsync<{
       id: `p.${randomUUID()}`,
       userToken: getUserToken(request),
       songTitles: creation.relationships.tracks.data.map(
-        track => FAKE_SONGS.find(song => song.id === track.id)?.name,
+        track =>
+          FAKE_SONGS.find(
+            song =>
+              toStorefrontSongId(song.id, getStorefront(request)) === track.id,
+          )?.name,
       ),
     };
     playlists.push(playlist);

@@ -5,6 +5,7 @@ import {sendError} from './appleMusicResponses';
 import {fakeCatalogRoutes} from './fakeCatalogRoutes';
 import {fakeLibraryRoutes, type FakePlaylist} from './fakeLibraryRoutes';
 import {fakeMediaRoutes} from './fakeMediaRoutes';
+import {getSupportedLanguageTags} from './storefronts';
 
 const TEAM_ID = 'FAKETEAM01';
 
@@ -29,6 +30,12 @@ export async function startFakeMusicService(
         return sendError(reply, 401, 'Invalid developer token');
       }
     });
+    api.get('/test', (_request, reply) => reply.send());
+    api.get<{Params: {id: string}}>('/storefronts/:id', ({params: {id}}) => ({
+      data: [
+        {id, attributes: {supportedLanguageTags: getSupportedLanguageTags(id)}},
+      ],
+    }));
     api.register(fakeCatalogRoutes, {prefix: '/catalog/:storefront'});
     api.register(fakeLibraryRoutes, {prefix: '/me', playlists});
   };

@@ -1,6 +1,6 @@
 import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 import {findByName} from '@stublight/domain/text/nameKey';
-import type {CatalogContext} from './catalogContext';
+import {getEnglishLanguageTag, type CatalogContext} from './catalogContext';
 import {artistResourceSchema} from './catalogResources';
 import {createPageSchema} from './paging';
 import {searchCatalog} from './searchCatalog';
@@ -27,11 +27,11 @@ export async function findCatalogArtist(
 }
 
 export async function getSimilarArtists(
-  {client, basePath}: CatalogContext,
+  context: CatalogContext,
   artistId: string,
 ): Promise<CatalogArtist[]> {
-  const page = await client.getCatalogResource(
-    `${basePath}/artists/${artistId}/view/similar-artists?limit=${SIMILAR_ARTIST_COUNT}`,
+  const page = await context.client.getCatalogResource(
+    `${context.basePath}/artists/${artistId}/view/similar-artists?limit=${SIMILAR_ARTIST_COUNT}&l=${await getEnglishLanguageTag(context)}`,
     artistPageSchema,
   );
   return page?.data ?? [];

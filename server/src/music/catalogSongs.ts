@@ -1,6 +1,7 @@
+import {z} from 'zod';
 import type {Song} from '@stublight/domain/music/catalogSchemas';
 import type {SongQuery} from '@stublight/domain/music/playlistSchemas';
-import type {CatalogContext} from './catalogContext';
+import {getEnglishLanguageTag, type CatalogContext} from './catalogContext';
 import {songResourceSchema} from './catalogResources';
 import {findMatchingSong} from './findMatchingSong';
 import {createPageSchema} from './paging';
@@ -11,11 +12,11 @@ const TOP_SONG_COUNT = 10;
 export const songPageSchema = createPageSchema(songResourceSchema);
 
 export async function getTopSongs(
-  {client, basePath}: CatalogContext,
+  context: CatalogContext,
   artistId: string,
 ): Promise<Song[]> {
-  const page = await client.getCatalogResource(
-    `${basePath}/artists/${artistId}/view/top-songs?limit=${TOP_SONG_COUNT}`,
+  const page = await context.client.getCatalogResource(
+    `${context.basePath}/artists/${artistId}/view/top-songs?limit=${TOP_SONG_COUNT}&l=${await getEnglishLanguageTag(context)}`,
     songPageSchema,
   );
   return page?.data ?? [];
@@ -31,4 +32,26 @@ export async function findCatalogSong(
     `${query.artistName} ${query.title}`,
   );
   return findMatchingSong(songs?.data ?? [], query);
+}
+
+const equivalentsResponseSchema = z.object({
+  meta: z.object({
+    filters: z.object({
+      equivalents: z.record(z.string(), z.array(z.object({id: z.string()}))),
+    }),
+  }),
+});
+
+/** Returns each song's id in the context's storefront. A song without an equivalent keeps its id. */
+export async function getEquivalentSongIds(
+  {client, basePath}: CatalogContext,
+  songIds: string[],
+): Promise<string[]> {
+  const response = await client.getCatalogResource(
+    `${basePath}/songs?filter[equivalents]=${songIds.join()}`,
+    equivalentsResponseSchema,
+  );
+  return songIds.map(
+    id => response?.meta.filters.equivalents[id]?.[0]?.id ?? id,
+  );
 }

@@ -1,7 +1,7 @@
 import {millisecondsInDay, millisecondsInHour} from 'date-fns/constants';
 import {memoize} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {Config} from '../config';
 import {createResponseCache} from '../http/createResponseCache';
 import {
@@ -9,6 +9,7 @@ import {
   sendProviderRequest,
   type ProviderResponse,
 } from '../http/providerRequests';
+import {createRequestThrottle} from './createRequestThrottle';
 import {assertMusicConfigured, type CompleteMusicConfig} from './musicConfig';
 import {signDeveloperToken} from './signDeveloperToken';
 
@@ -39,36 +40,44 @@ function createMusicClient(config: CompleteMusicConfig): MusicClient {
     fetchMethod: () => signDeveloperToken(config, TOKEN_LIFETIME_MS),
   });
 
-  async function getAuthorization(): Promise<string> {
-    return `Bearer ${await tokenCache.forceFetch(config.MUSIC_KEY_ID)}`;
+  const throttleRequest = createRequestThrottle();
+
+  async function sendRequest(
+    path: string,
+    headers: Record<string, string> = {},
+    body?: object,
+  ): Promise<ProviderResponse> {
+    const token = await tokenCache.forceFetch(config.MUSIC_KEY_ID);
+    return throttleRequest(() =>
+      sendProviderRequest(
+        new URL(path, config.MUSIC_API_URL),
+        config.MUSIC_TIMEOUT_MS,
+        {
+          method: body ? 'POST' : 'GET',
+          headers: {...headers, authorization: `Bearer ${token}`},
+          body: JSON.stringify(body),
+        },
+      ),
+    );
   }
 
   return {
-    getCatalogResource(path, schema) {
-      const url = new URL(path, config.MUSIC_API_URL);
-      return readThroughCache(url, async () => {
-        const response = await sendProviderRequest(
-          url,
-          config.MUSIC_TIMEOUT_MS,
-          {
-            headers: {authorization: await getAuthorization()},
-          },
-        );
+    getCatalogResource: (path, schema) =>
+      readThroughCache(new URL(path, config.MUSIC_API_URL), async () => {
+        const response = await sendRequest(path);
         if (response.status === 404) return null;
         return parseProviderResponse(response, schema);
-      });
-    },
+      }),
     async sendUserRequest(userToken, path, body) {
-      const url = new URL(path, config.MUSIC_API_URL);
-      return sendProviderRequest(url, config.MUSIC_TIMEOUT_MS, {
-        method: body ? 'POST' : 'GET',
-        headers: {
-          authorization: await getAuthorization(),
-          'content-type': 'application/json',
-          'music-user-token': userToken,
-        },
-        body: JSON.stringify(body),
-      });
+      const response = await sendRequest(
+        path,
+        {'content-type': 'application/json', 'music-user-token': userToken},
+        body,
+      );
+      // 401 means no subscription only if the developer token is valid, which /v1/test checks.
+      if (response.status === 401)
+        parseProviderResponse(await sendRequest('/v1/test'), z.unknown());
+      return response;
     },
   };
 }

@@ -51,6 +51,16 @@ test('saves the songs in order', async () => {
   ]);
 });
 
+test('saves songs that were drafted in another storefront', async () => {
+  const user = await createLinkedUser('japaneseSubscriber');
+
+  await savePlaylist(user);
+
+  expect(await user.listPlaylists()).toMatchObject([
+    {songTitles: ['Favourite', 'Starburster']},
+  ]);
+});
+
 test('a retry returns the first playlist', async () => {
   const user = await createLinkedUser();
   const {playlistId} = await savePlaylist(user);

@@ -3,6 +3,8 @@ import {z} from 'zod';
 import {libraryPlaylistSchema} from '@stublight/domain/music/playlistSchemas';
 import {HttpError} from '../http/HttpError';
 import {decryptToken} from '../secrets';
+import {getCatalogContext} from './catalogContext';
+import {getEquivalentSongIds} from './catalogSongs';
 import {getMusicClient} from './musicClient';
 import {deleteMusicLink, findMusicLink} from './musicLinks';
 import {savePlaylistOnce} from './savePlaylistOnce';
@@ -37,11 +39,20 @@ export const playlistRoutes: FastifyPluginAsyncZod = async server => {
         response: {200: z.object({playlistId: z.string()})},
       },
     },
-    async ({body, session: {userId}}) => {
+    async request => {
+      const {body} = request;
+      const {userId} = request.session;
       try {
         const library = await getLibraryContext(userId);
+        const songIds = await getEquivalentSongIds(
+          await getCatalogContext(request),
+          body.songIds,
+        );
         return {
-          playlistId: await savePlaylistOnce(pool, library, userId, body),
+          playlistId: await savePlaylistOnce(pool, library, userId, {
+            ...body,
+            songIds,
+          }),
         };
       } catch (error) {
         if (error instanceof HttpError && error.code === 'music_link_required')

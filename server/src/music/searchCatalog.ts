@@ -1,9 +1,10 @@
 import {z} from 'zod';
-import type {CatalogContext} from './catalogContext';
+import {getEnglishLanguageTag, type CatalogContext} from './catalogContext';
 import {artistResourceSchema, songResourceSchema} from './catalogResources';
 import {createPageSchema} from './paging';
 
 const RESULT_LIMIT = 15;
+const NON_LATIN_LETTER_PATTERN = /(?!\p{Script=Latin})\p{L}/u;
 
 // A type without matches has no key.
 const searchResponseSchema = z.object({
@@ -14,7 +15,7 @@ const searchResponseSchema = z.object({
 });
 
 export async function searchCatalog(
-  {client, basePath}: CatalogContext,
+  context: CatalogContext,
   type: 'artists' | 'songs',
   text: string,
 ): Promise<z.infer<typeof searchResponseSchema>['results']> {
@@ -23,8 +24,11 @@ export async function searchCatalog(
     types: type,
     limit: String(RESULT_LIMIT),
   });
-  const response = await client.getCatalogResource(
-    `${basePath}/search?${query}`,
+  // A name in another script matches only the storefront's own spelling.
+  if (!NON_LATIN_LETTER_PATTERN.test(text))
+    query.set('l', await getEnglishLanguageTag(context));
+  const response = await context.client.getCatalogResource(
+    `${context.basePath}/search?${query}`,
     searchResponseSchema,
   );
   return response?.results ?? {};

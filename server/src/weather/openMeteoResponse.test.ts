@@ -22,6 +22,15 @@ test("takes an hour's precipitation from the entry at its end", () => {
   ]);
 });
 
+test('takes the condition from the same entry as the precipitation', () => {
+  const [hour] = convertHourly({
+    weather_code: [0, 63, 0],
+    precipitation_probability: [0, 100, 0],
+  });
+
+  expect(hour).toMatchObject({condition: 'rain', precipitationPercent: 100});
+});
+
 test('leaves out an hour whose temperature is null', () => {
   expect(convertHourly({temperature_2m: [null, 0, 8]})).toMatchObject([
     {temperatureCelsius: 0},
@@ -37,7 +46,7 @@ test.each([
   [42, 'unknown'],
   [null, 'unknown'],
 ])('maps WMO code %s to %s', (wmoCode, expectedCondition) => {
-  expect(convertHourly({weather_code: [wmoCode]})[0].condition).toBe(
+  expect(convertHourly({weather_code: [0, wmoCode]})[0].condition).toBe(
     expectedCondition,
   );
 });

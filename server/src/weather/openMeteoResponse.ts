@@ -43,9 +43,9 @@ function toCondition(wmoCode: number | null): WeatherCondition {
 }
 
 /**
- * Open-Meteo reports precipitation for the preceding hour, so each hour takes it
- * from the next entry, and the last entry supplies nothing else. An hour without
- * a temperature is left out.
+ * Open-Meteo reports precipitation, and the weather code derived from it, for the
+ * preceding hour. Each hour takes both from the next entry, and the last entry
+ * supplies nothing else. An hour without a temperature is left out.
  */
 export function toForecastHours({
   hourly,
@@ -55,7 +55,7 @@ export function toForecastHours({
     if (temperatureCelsius === null) return [];
     return {
       startAt: secondsToMilliseconds(epochSeconds),
-      condition: toCondition(hourly.weather_code[index] ?? null),
+      condition: toCondition(hourly.weather_code[index + 1] ?? null),
       isDaylight: hourly.is_day[index] === 1,
       temperatureCelsius,
       apparentTemperatureCelsius: hourly.apparent_temperature[index] ?? null,

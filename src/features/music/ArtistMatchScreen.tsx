@@ -10,14 +10,17 @@ import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {selectArtist} from '../../database/queries/artistQueries';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
+import {useAppDispatch} from '../../store/hooks';
 import {ArtistMatchResults} from './components/ArtistMatchResults';
 import {setArtistMatch} from './matchArtists';
+import {closeArtistQueue} from './playerThunks';
 
 export function ArtistMatchScreen({
   route,
   navigation,
 }: ScreenProps<'ArtistMatch'>): ReactElement {
   const {t} = useTranslation('music');
+  const dispatch = useAppDispatch();
   const runMutation = useDatabaseMutation();
   const showToast = useShowToast();
   const artist = useDatabaseQuery(selectArtist, route.params.artistId);
@@ -31,6 +34,7 @@ export function ArtistMatchScreen({
       setArtistMatch(database, artist.id, match, nowMs),
     );
     if (!isSaved) return;
+    dispatch(closeArtistQueue(artist.id));
     showToast({message: match ? t('match.saved') : t('match.removed')});
     if (navigation.isFocused()) navigation.goBack();
   };

@@ -4,6 +4,7 @@ import {createStore} from '../../store/createStore';
 import {sessionEnded} from '../../store/sessionSlice';
 import {connectivityChanged} from '../../store/syncSlice';
 import {
+  closeArtistQueue,
   closePlayer,
   handlePlaybackEvent,
   playNextSong,
@@ -212,4 +213,16 @@ test('ignores a queue that arrives after a sign-out', async () => {
   await dispatch(playQueue(QUEUE, 0));
 
   expect(audioPlayer.isPlaying).toBe(false);
+});
+
+test.each([
+  ['artist-2', undefined],
+  ['artist-3', 'artist-1,artist-2'],
+])('a new match for %s leaves the queue %s', async (artistId, expectedId) => {
+  const {dispatch, getPlayerState} = createPlayer();
+  await dispatch(playQueue({...QUEUE, id: 'artist-1,artist-2'}, 0));
+
+  await dispatch(closeArtistQueue(artistId));
+
+  expect(getPlayerState().queue?.id).toBe(expectedId);
 });

@@ -135,3 +135,11 @@ export function handlePlaybackEvent(event: PlaybackEvent): PlayerThunk {
     else dispatch(statusChanged(event.type));
   };
 }
+
+/** Closes the player if it has a lineup's queue with songs of `artistId`. */
+export function closeArtistQueue(artistId: string): PlayerThunk {
+  return async (dispatch, getState) => {
+    if (getState().player.queue?.id.includes(artistId))
+      await dispatch(closePlayer());
+  };
+}

@@ -3,7 +3,7 @@ import {addConcerts} from '../../../test/builders/addConcerts';
 import {buildSong} from '../../../test/builders/buildSong';
 import {editConcertFields} from '../../database/mutations/updateConcert';
 import {selectConcert} from '../../database/queries/concertQueries';
-import {storePlaylist} from './playlistRecords';
+import {clearLibraryPlaylistIds, storePlaylist} from './playlistRecords';
 import {selectPlaylistTracks} from './queries/playlistQueries';
 
 let database;
@@ -48,4 +48,10 @@ test('the same songs keep playlistId', async () => {
   await storeTitles('Silk', 'Bros');
 
   expect(await getPlaylistId()).toBe('p.1');
+});
+
+test('unlinking the library clears playlistId', async () => {
+  await clearLibraryPlaylistIds(database, Date.now());
+
+  expect(await getPlaylistId()).toBeNull();
 });

@@ -8,7 +8,10 @@ import {
   planUserEdit,
 } from '../../database/mutations/recordChanges';
 import {writeChanges} from '../../database/mutations/writeChanges';
-import {selectPlaylistTracks} from './queries/playlistQueries';
+import {
+  selectConcertsInLibrary,
+  selectPlaylistTracks,
+} from './queries/playlistQueries';
 
 function getCatalogId(song: Song): string {
   return song.catalogId;
@@ -45,4 +48,16 @@ export function storePlaylist(
       planUserEdit('concerts', concertId, {playlistId: null}),
     ];
   });
+}
+
+/** Clears every `playlistId`, since the next linked library may be another one. */
+export function clearLibraryPlaylistIds(
+  database: Database,
+  nowMs: number,
+): Promise<void> {
+  return writeChanges(database, nowMs, async () =>
+    (await selectConcertsInLibrary(database)).map(({id}) =>
+      planUserEdit('concerts', id, {playlistId: null}),
+    ),
+  );
 }

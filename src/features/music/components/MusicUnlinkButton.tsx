@@ -5,15 +5,18 @@ import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {Button} from '../../../components/primitives/Button';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
 import {useAppDispatch, useIsOnline} from '../../../store/hooks';
 import {refreshAccount} from '../../../store/refreshAccount';
 import {musicApi} from '../musicApi';
+import {clearLibraryPlaylistIds} from '../playlistRecords';
 
 export function MusicUnlinkButton(): ReactElement {
   const {t} = useTranslation('music');
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const runMutation = useDatabaseMutation();
   const isOnline = useIsOnline();
   const [confirmSheet, openConfirmSheet] = useSheet();
   const [deleteMusicLink, {isLoading}] = musicApi.useDeleteMusicLinkMutation();
@@ -21,6 +24,7 @@ export function MusicUnlinkButton(): ReactElement {
   async function unlinkAccount(): Promise<void> {
     try {
       await deleteMusicLink().unwrap();
+      await runMutation(clearLibraryPlaylistIds);
       await dispatch(refreshAccount());
       showToast({message: t('unlink.done')});
     } catch (error) {

@@ -7,6 +7,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {Button} from '../../../components/primitives/Button';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useAccount} from '../../../store/hooks';
 import type {LibrarySave} from '../useLibrarySave';
 import {useMusicAvailability} from '../useMusicAvailability';
 import {LibrarySaveButton} from './LibrarySaveButton';
@@ -29,7 +30,8 @@ export function StoredPlaylist({
   const {t} = useTranslation('playlists');
   const navigation = useAppNavigation();
   const availability = useMusicAvailability();
-  const isInLibrary = concert.playlistId !== null;
+  const isLinked = useAccount()?.musicLinked === true;
+  const isInLibrary = isLinked && concert.playlistId !== null;
   const canSave = !isInLibrary && availability === 'available';
 
   return (

@@ -5,6 +5,7 @@ import {
   selectCount,
   selectRecords,
   excludeDeleted,
+  selectRows,
 } from '../../../database/selectRows';
 
 export function selectPlaylistTracks(
@@ -25,5 +26,14 @@ export function countPlaylistTracks(
   return selectCount(
     database,
     sql`select count(*) as count from playlist_tracks where concertId = ${concertId} and ${excludeDeleted('playlist_tracks')}`,
+  );
+}
+
+export function selectConcertsInLibrary(
+  database: Database,
+): Promise<{id: string}[]> {
+  return selectRows(
+    database,
+    sql`select id from concerts where playlistId is not null`,
   );
 }
