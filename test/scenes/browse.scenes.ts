@@ -47,8 +47,7 @@ async function openDiaryView({page, openApp}, viewName) {
 /** Thumbnails download after their tiles have mounted. */
 function waitForImages(page, imageCount) {
   return page
-    .locator('img')
-    .filter({visible: true})
+    .locator('img[src*="/attachments/"]')
     .nth(imageCount - 1)
     .waitFor({state: 'attached'});
 }

@@ -52,12 +52,16 @@ export function YearBars({
           />
         ))}
       </View>
-      <View style={styles.bars}>
-        <StubText variant="stubValue">{firstYear}</StubText>
-        <StubText variant="stubValue">
+      <View aria-hidden style={styles.bars}>
+        <StubText variant="stubValue" allowFontScaling={false}>
+          {firstYear}
+        </StubText>
+        <StubText variant="stubValue" allowFontScaling={false}>
           {t('peak', {year: peakYear, count: maxCount})}
         </StubText>
-        <StubText variant="stubValue">{lastYear}</StubText>
+        <StubText variant="stubValue" allowFontScaling={false}>
+          {lastYear}
+        </StubText>
       </View>
     </View>
   );

@@ -113,6 +113,7 @@ export function YearScrubber({
         onResponderMove={followDrag}
         style={styles.target}>
         <View
+          aria-hidden
           style={[
             styles.track,
             {height: (years.length - 1) * yearHeight + TRACK_WIDTH},
