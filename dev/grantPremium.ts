@@ -5,7 +5,7 @@ export async function grantPremium(
   userId: string,
 ): Promise<void> {
   await database.query(
-    `update users set premium_expires_at = now() + interval '1 year' where id = $1`,
+    `update users set granted_premium_expires_at = now() + interval '1 year' where id = $1`,
     [userId],
   );
 }

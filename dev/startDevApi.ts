@@ -58,6 +58,8 @@ export async function startDevApi({
     FILES_DIRECTORY: filesDirectory,
     SECRET_KEY: 'development-only-secret-key-0123456789',
     LOG_LEVEL: 'warn',
+    OPERATOR_NAME: 'Example Operator',
+    OPERATOR_EMAIL: 'support@stublight.test',
     TRUSTED_PROXIES: 'none',
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: '100000',
     REQUESTS_PER_IP_PER_MINUTE: '100000000',

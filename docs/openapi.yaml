@@ -39,6 +39,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -72,6 +74,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -120,6 +124,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -156,6 +162,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -237,6 +245,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -346,6 +356,46 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /auth/apple/notifications:
+    post:
+      summary: Receive a Sign in with Apple server-to-server notification
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                payload:
+                  type: string
+              required:
+                - payload
+      security: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema: {}
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -371,6 +421,10 @@ paths:
                       pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
                     name:
                       type: string
+                    signedInAt:
+                      type: integer
+                      minimum: -9007199254740991
+                      maximum: 9007199254740991
                     lastUsedAt:
                       type: integer
                       minimum: -9007199254740991
@@ -380,6 +434,7 @@ paths:
                   required:
                     - sessionId
                     - name
+                    - signedInAt
                     - lastUsedAt
                     - isCurrent
                   additionalProperties: false
@@ -393,6 +448,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -419,6 +476,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -455,6 +514,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -507,6 +568,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -538,6 +601,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -580,6 +645,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -698,6 +765,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -740,6 +809,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -775,6 +846,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -819,6 +892,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -913,6 +988,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1104,6 +1181,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -1159,6 +1238,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1268,6 +1349,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -1322,6 +1405,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1423,6 +1508,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -1488,6 +1575,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1578,6 +1667,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -1656,6 +1747,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -1689,6 +1782,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -1713,6 +1808,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1744,6 +1841,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1786,6 +1885,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1851,6 +1952,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -1955,6 +2058,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2001,6 +2106,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2036,6 +2143,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2067,6 +2176,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -2187,6 +2298,8 @@ paths:
                         type: string
                       message:
                         type: string
+                      subcode:
+                        type: string
                     required:
                       - code
                       - message
@@ -2202,6 +2315,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -2234,6 +2349,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2265,6 +2382,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2290,6 +2409,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2314,6 +2435,89 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
+                    type: string
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /legal/privacy:
+    get:
+      summary: Get the page "Privacy policy"
+      security: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema: {}
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  subcode:
+                    type: string
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /legal/terms:
+    get:
+      summary: Get the page "Terms of use"
+      security: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema: {}
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  subcode:
+                    type: string
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /legal/delete-account:
+    get:
+      summary: Get the page "Delete your account"
+      security: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema: {}
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -2530,6 +2734,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2584,6 +2790,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -2620,6 +2828,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -2821,6 +3031,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -3020,6 +3232,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -3231,6 +3445,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -3282,6 +3498,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code
@@ -3346,6 +3564,8 @@ paths:
                     type: string
                   message:
                     type: string
+                  subcode:
+                    type: string
                 required:
                   - code
                   - message
@@ -3382,6 +3602,8 @@ paths:
                   code:
                     type: string
                   message:
+                    type: string
+                  subcode:
                     type: string
                 required:
                   - code

@@ -67,6 +67,7 @@ const SERVER_MODULES = [
   'music',
   'weather',
   'appLinks',
+  'legal',
   'openApi',
   'users',
   'http',

@@ -7,6 +7,8 @@ const REQUIRED_VARIABLES = {
   FILES_DIRECTORY: '/var/lib/stublight',
   SMTP_URL: 'smtp://127.0.0.1',
   MAIL_FROM: 'hello@example.com',
+  OPERATOR_NAME: 'Example Operator',
+  OPERATOR_EMAIL: 'support@stublight.test',
   TRUSTED_PROXIES: 'none',
 };
 

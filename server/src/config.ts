@@ -25,6 +25,8 @@ const coreConfigSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().positive().default(10),
   SECRET_KEY: z.string().min(32),
   FILES_DIRECTORY: z.string(),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_EMAIL: z.email(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),

@@ -5,6 +5,7 @@ import type {Pool} from 'pg';
 import {accountRoutes} from './account/accountRoutes';
 import {appLinkRoutes} from './appLinks/appLinkRoutes';
 import {assistantRoutes} from './assistant/assistantRoutes';
+import {appleNotificationRoutes} from './auth/appleNotificationRoutes';
 import {emailSignInRoutes} from './auth/emailSignInRoutes';
 import {platformSignInRoutes} from './auth/platformSignInRoutes';
 import {requireSessions} from './auth/requireSessions';
@@ -20,6 +21,7 @@ import {healthRoutes} from './health/healthRoutes';
 import {handleError, handleUnknownRoute} from './http/handleError';
 import {limitConcurrentRequests} from './http/limitConcurrentRequests';
 import {limitRequestsPerIp} from './http/limitRequestsPerIp';
+import {legalRoutes} from './legal/legalRoutes';
 import {createLoggingOptions} from './logging/createLoggingOptions';
 import {musicRoutes} from './music/musicRoutes';
 import {registerOpenApi} from './openApi/registerOpenApi';
@@ -45,6 +47,7 @@ const PLUGINS = [
   capabilitiesRoutes,
   emailSignInRoutes,
   platformSignInRoutes,
+  appleNotificationRoutes,
   sessionRoutes,
   accountRoutes,
   syncRoutes,
@@ -54,6 +57,7 @@ const PLUGINS = [
   weatherRoutes,
   sharingRoutes,
   appLinkRoutes,
+  legalRoutes,
   assistantRoutes,
   purgeJob,
   expiredRowsJob,

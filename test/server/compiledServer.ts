@@ -35,6 +35,8 @@ export async function startCompiledServer(environmentOverrides = {}) {
     DATABASE_URL: inject('databaseUrl'),
     FILES_DIRECTORY: filesDirectory,
     SECRET_KEY: 'production-test-secret-key-0123456789',
+    OPERATOR_NAME: 'Example Operator',
+    OPERATOR_EMAIL: 'support@stublight.test',
     TRUSTED_PROXIES: 'none',
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: 100_000,
     ...environmentOverrides,

@@ -17,10 +17,12 @@ export const PRIVATE_TEXT = 'Cried during the encore';
 const PLACES_TABLE_NAMES = [
   'cities',
   'city_names',
+  'county_names',
   'imported_venues',
   'place_dataset',
   'place_venues',
   'place_words',
+  'timezone_countries',
 ];
 
 function buildRecordsOfEveryTable() {

@@ -1,7 +1,13 @@
 import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import {once} from 'es-toolkit';
 import Fastify, {type FastifyReply, type FastifyRequest} from 'fastify';
-import {exportJWK, generateKeyPair, jwtVerify, SignJWT} from 'jose';
+import {
+  exportJWK,
+  generateKeyPair,
+  jwtVerify,
+  SignJWT,
+  type JWTPayload,
+} from 'jose';
 import type {PlatformCredential} from '@stublight/domain/account/authSchemas';
 import {hashToken} from '../../../server/src/secrets';
 import type {FakeService} from '../FakeService';
@@ -18,6 +24,10 @@ interface FormRoute {
   Body: Record<'client_id' | 'client_secret' | 'code' | 'token', string>;
 }
 
+interface NotificationRoute {
+  Body: {type: string; email: string; claims?: JWTPayload};
+}
+
 /** Starts an issuer of Apple and Google identity tokens, with Apple's token and revocation routes. */
 export async function startFakeIdentityService(
   port: number,
@@ -30,6 +40,13 @@ export async function startFakeIdentityService(
   >();
   const emailsByRefreshToken = new Map<string, string>();
 
+  async function signClaims(claims: JWTPayload): Promise<string> {
+    const nowSeconds = Math.floor(Date.now() / 1000);
+    return new SignJWT({iat: nowSeconds, exp: nowSeconds + 600, ...claims})
+      .setProtectedHeader({alg: 'RS256', kid: KEY_ID})
+      .sign((await getSigningKeys()).privateKey);
+  }
+
   async function issueCredential({
     provider,
     email,
@@ -40,17 +57,14 @@ export async function startFakeIdentityService(
       provider === 'apple'
         ? {nonce: hashToken(nonce)}
         : {hd: email.split('@')[1]};
-    const identityToken = await new SignJWT({
+    const identityToken = await signClaims({
       ...STANDARD_CLAIMS[provider],
       ...providerClaims,
       sub: hashToken(`${provider}:${email}`),
-      exp: Math.floor(Date.now() / 1000) + 600,
       email,
       email_verified: true,
       ...claims,
-    })
-      .setProtectedHeader({alg: 'RS256', kid: KEY_ID})
-      .sign((await getSigningKeys()).privateKey);
+    });
     if (provider === 'google') return {provider, identityToken};
 
     const authorizationCode = randomUUID();
@@ -106,6 +120,22 @@ export async function startFakeIdentityService(
     issueCredential(body),
   );
   server.get('/authorized-emails', () => [...emailsByRefreshToken.values()]);
+  // Returns the body that Apple posts when the user of `email` changes their account.
+  server.post<NotificationRoute>(
+    '/notifications',
+    async ({body: {type, email, claims}}) => ({
+      payload: await signClaims({
+        ...STANDARD_CLAIMS.apple,
+        jti: randomUUID(),
+        events: JSON.stringify({
+          type,
+          sub: hashToken(`apple:${email}`),
+          event_time: Date.now(),
+        }),
+        ...claims,
+      }),
+    }),
+  );
 
   const url = await server.listen({host: '127.0.0.1', port});
   return {

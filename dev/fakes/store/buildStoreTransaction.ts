@@ -10,22 +10,29 @@ export const STORE_APP = {
 
 export interface StoreTransaction {
   transactionId: string;
+  originalTransactionId: string;
   productId: string;
-  appAccountToken: string;
+  appAccountToken?: string;
+  purchaseDate: number;
   expiresDate: number;
   revocationDate?: number;
 }
 
+/** A renewal, an upgrade and a resubscription all continue the subscription of `previous`. */
 export function buildStoreTransaction(
-  accountId: string,
+  appAccountToken: string | undefined,
   productId = PREMIUM_PRODUCT_IDS.yearly,
+  previous?: StoreTransaction,
 ): StoreTransaction {
+  const transactionId = randomUUID();
   const monthCount = productId === PREMIUM_PRODUCT_IDS.yearly ? 12 : 1;
   return {
     ...STORE_APP,
-    transactionId: randomUUID(),
+    transactionId,
+    originalTransactionId: previous?.originalTransactionId ?? transactionId,
     productId,
-    appAccountToken: accountId,
+    appAccountToken,
+    purchaseDate: Date.now(),
     expiresDate: addMonths(Date.now(), monthCount).getTime(),
   };
 }

@@ -1,31 +1,26 @@
 import {sendApiRequest} from '../../../src/http/sendApiRequest';
 import type {Billing} from '../../../src/platform/Billing';
-import type {SecureStorage} from '../../../src/platform/SecureStorage';
-import {loadPersistedState} from '../../../src/store/persistence';
 
-/** Buys from the fake store, whose customer is the account in `secureStorage`. */
+/** Buys from the fake store as the device's Apple Account. */
 export function createDevBilling(
   storeUrl: string,
-  secureStorage: SecureStorage,
+  appleAccountId: string,
 ): Billing {
   const connection = {apiUrl: storeUrl, token: null};
+  const customerPath = `/customers/${appleAccountId}`;
 
-  async function fetchEntitlements(): Promise<string[]> {
-    const {session} = await loadPersistedState(secureStorage);
-    if (!session?.account) return [];
-    return sendApiRequest(connection, {
-      path: `/customers/${session.account.id}/entitlements`,
-    });
+  function fetchEntitlements(): Promise<string[]> {
+    return sendApiRequest(connection, {path: `${customerPath}/entitlements`});
   }
 
   return {
     isAvailable: true,
     products: () => sendApiRequest(connection, {path: '/products'}),
-    purchase: (productId, accountId) =>
+    purchase: (productId, appAccountToken) =>
       sendApiRequest(connection, {
         method: 'POST',
-        path: `/customers/${accountId}/purchases`,
-        body: {productId},
+        path: `${customerPath}/purchases`,
+        body: {productId, appAccountToken},
       }),
     restore: fetchEntitlements,
     entitlement: fetchEntitlements,

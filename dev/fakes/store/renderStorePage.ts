@@ -1,33 +1,26 @@
 import {escape} from 'es-toolkit';
-import type {StoreTransaction} from './buildStoreTransaction';
+import {
+  findActiveTransaction,
+  PURCHASE_OUTCOMES,
+  SUBSCRIPTION_EVENTS,
+  type StoreCustomer,
+} from './storeCustomer';
 
-const PURCHASE_OUTCOMES = [
-  'purchased',
-  'pending',
-  'cancelled',
-  'failed',
-] as const;
-
-export interface StoreCustomer {
-  accountId: string;
-  /** How each purchase ends. `failed` also fails a restore. */
-  outcome: (typeof PURCHASE_OUTCOMES)[number];
-  /** Set while the customer is premium. */
-  transaction?: StoreTransaction;
-}
-
-function renderCustomer({
-  accountId,
-  outcome,
-  transaction,
-}: StoreCustomer): string {
+function renderCustomer(customer: StoreCustomer): string {
+  const active = findActiveTransaction(customer);
   const options = PURCHASE_OUTCOMES.map(
-    value => `<option ${value === outcome ? 'selected' : ''}>${value}</option>`,
+    value =>
+      `<option ${value === customer.outcome ? 'selected' : ''}>${value}</option>`,
   );
-  return `<form id="${escape(accountId)}" onchange="saveCustomer(this)">
-    <h2>Account ${escape(accountId)}</h2>
-    <p><label><input type="checkbox" name="isPremium" ${transaction ? 'checked' : ''}> Premium</label>
-    <p><label>A purchase ends as <select name="outcome">${options.join('')}</select></label>
+  const buttons = Object.keys(SUBSCRIPTION_EVENTS).map(
+    event =>
+      `<button type="button" onclick="saveCustomer(form, {event: '${event}'})">${event}</button>`,
+  );
+  return `<form id="${escape(customer.appleAccountId)}">
+    <h2>Apple Account ${escape(customer.appleAccountId)}</h2>
+    <p><label><input type="checkbox" onchange="saveCustomer(form, {isPremium: checked})" ${active ? 'checked' : ''}> Premium</label>
+    ${active ? `<p>${escape(active.productId)} until ${new Date(active.expiresDate).toDateString()} ${buttons.join(' ')}` : ''}
+    <p><label>A purchase ends as <select onchange="saveCustomer(form, {outcome: value})">${options.join('')}</select></label>
   </form>`;
 }
 
@@ -35,12 +28,13 @@ export function renderStorePage(customers: StoreCustomer[]): string {
   return `<!doctype html><html lang="en"><title>Stublight dev store</title>
     <meta name="color-scheme" content="dark light">
     <script>
-      function saveCustomer({id, isPremium, outcome}) {
-        fetch('customers/' + id, {
+      async function saveCustomer(form, settings) {
+        await fetch('customers/' + form.id, {
           method: 'PUT',
           headers: {'content-type': 'application/json'},
-          body: JSON.stringify({isPremium: isPremium.checked, outcome: outcome.value}),
+          body: JSON.stringify(settings),
         });
+        location.reload();
       }
     </script>
     <body style="font: 18px/1.5 system-ui; margin: 3rem"><h1>Dev store</h1>

@@ -2,13 +2,16 @@ import Fastify from 'fastify';
 import {PREMIUM_PRODUCT_IDS} from '@stublight/domain/billing/billingSchemas';
 import {sendApiRequest} from '../../../src/http/sendApiRequest';
 import type {FakeService} from '../FakeService';
-import {
-  buildStoreTransaction,
-  STORE_APP,
-  type StoreTransaction,
-} from './buildStoreTransaction';
+import {STORE_APP, type StoreTransaction} from './buildStoreTransaction';
 import {createStoreSigner, type StoreSigner} from './createStoreSigner';
-import {renderStorePage, type StoreCustomer} from './renderStorePage';
+import {renderStorePage} from './renderStorePage';
+import {
+  completePurchase,
+  findActiveTransaction,
+  SUBSCRIPTION_EVENTS,
+  type StoreCustomer,
+  type StorePurchase,
+} from './storeCustomer';
 
 const PRODUCTS = [
   {id: PREMIUM_PRODUCT_IDS.yearly, displayPrice: '£19.99', price: 19.99},
@@ -17,17 +20,18 @@ const PRODUCTS = [
 const FAILURE = {code: 'store_failed', message: 'outcome is set to failed'};
 
 interface CustomerRoute<Body = unknown> {
-  Params: {accountId: string};
+  Params: {appleAccountId: string};
   Body: Body;
 }
 
 interface CustomerSettings {
   outcome?: StoreCustomer['outcome'];
-  /** True subscribes and false refunds, each with a notification to the API. */
+  /** True approves the pending purchase, or subscribes outside the app. False refunds. */
   isPremium?: boolean;
+  event?: keyof typeof SUBSCRIPTION_EVENTS;
 }
 
-/** Starts a store with one customer for each account, and a page that sets their state. */
+/** Starts a store that notifies the API of changes outside the app, and a page that makes them. */
 export async function startFakeStore(
   port: number,
   apiUrl: string,
@@ -35,12 +39,12 @@ export async function startFakeStore(
   const signer = await createStoreSigner();
   const customers = new Map<string, StoreCustomer>();
 
-  function findOrCreateCustomer(accountId: string): StoreCustomer {
-    const customer = customers.get(accountId) ?? {
-      accountId,
+  function findOrCreateCustomer(appleAccountId: string): StoreCustomer {
+    const customer = customers.get(appleAccountId) ?? {
+      appleAccountId,
       outcome: 'purchased',
     };
-    customers.set(accountId, customer);
+    customers.set(appleAccountId, customer);
     return customer;
   }
 
@@ -61,20 +65,25 @@ export async function startFakeStore(
 
   async function updateCustomer(
     customer: StoreCustomer,
-    {outcome = customer.outcome, isPremium}: CustomerSettings,
+    {outcome = customer.outcome, isPremium, event}: CustomerSettings,
   ): Promise<void> {
-    const {transaction} = customer;
+    const active = findActiveTransaction(customer);
+    const eventName = isPremium === false ? 'refund' : event;
     customer.outcome = outcome;
-    if (isPremium === true && !transaction) {
-      customer.transaction = buildStoreTransaction(customer.accountId);
-      await sendNotification('SUBSCRIBED', customer.transaction);
+    if (isPremium && !active) {
+      const purchase = customer.pendingPurchase ?? {
+        productId: PREMIUM_PRODUCT_IDS.yearly,
+      };
+      await sendNotification(
+        'SUBSCRIBED',
+        completePurchase(customer, purchase),
+      );
     }
-    if (isPremium === false && transaction) {
-      customer.transaction = undefined;
-      await sendNotification('REFUND', {
-        ...transaction,
-        revocationDate: Date.now(),
-      });
+    if (eventName && active) {
+      const {notificationType, buildTransaction} =
+        SUBSCRIPTION_EVENTS[eventName];
+      customer.latestTransaction = buildTransaction(active);
+      await sendNotification(notificationType, customer.latestTransaction);
     }
   }
 
@@ -85,33 +94,29 @@ export async function startFakeStore(
       .send(renderStorePage([...customers.values()])),
   );
   server.put<CustomerRoute<CustomerSettings>>(
-    '/customers/:accountId',
+    '/customers/:appleAccountId',
     ({params, body}) =>
-      updateCustomer(findOrCreateCustomer(params.accountId), body),
+      updateCustomer(findOrCreateCustomer(params.appleAccountId), body),
   );
   server.get('/products', () => PRODUCTS);
-  server.post<CustomerRoute<{productId: string}>>(
-    '/customers/:accountId/purchases',
+  server.post<CustomerRoute<StorePurchase>>(
+    '/customers/:appleAccountId/purchases',
     async ({params, body}, reply) => {
-      const customer = findOrCreateCustomer(params.accountId);
+      const customer = findOrCreateCustomer(params.appleAccountId);
       const status = customer.outcome;
       if (status === 'failed') return reply.status(503).send(FAILURE);
+      if (status === 'pending') customer.pendingPurchase = body;
       if (status !== 'purchased') return {status};
-      customer.transaction = buildStoreTransaction(
-        params.accountId,
-        body.productId,
-      );
-      return {
-        status,
-        signedTransaction: await signer.signPayload(customer.transaction),
-      };
+      const transaction = completePurchase(customer, body);
+      return {status, signedTransaction: await signer.signPayload(transaction)};
     },
   );
   server.get<CustomerRoute>(
-    '/customers/:accountId/entitlements',
+    '/customers/:appleAccountId/entitlements',
     async ({params}, reply) => {
-      const {outcome, transaction} = findOrCreateCustomer(params.accountId);
-      if (outcome === 'failed') return reply.status(503).send(FAILURE);
+      const customer = findOrCreateCustomer(params.appleAccountId);
+      if (customer.outcome === 'failed') return reply.status(503).send(FAILURE);
+      const transaction = findActiveTransaction(customer);
       return transaction ? [await signer.signPayload(transaction)] : [];
     },
   );

@@ -16,6 +16,7 @@ export const accountDeletionSchema = z.object({
 export const deviceSchema = z.object({
   sessionId: z.uuid(),
   name: z.string(),
+  signedInAt: z.int(),
   /** Accurate to an hour. */
   lastUsedAt: z.int(),
   isCurrent: z.boolean(),

@@ -97,7 +97,8 @@ test('deletion reaches a device whose session had expired', async () => {
 
   await deleteAccount(await createTestUser(api, {email: tablet.email}));
 
-  expect((await tablet.sendRequest('GET', '/account')).json().code).toBe(
-    'session_revoked',
-  );
+  expect((await tablet.sendRequest('GET', '/account')).json()).toMatchObject({
+    code: 'session_revoked',
+    subcode: 'account_deleted',
+  });
 });

@@ -4,10 +4,7 @@ import {
   accountSchema,
   storageUsageSchema,
 } from '@stublight/domain/account/accountSchemas';
-import {revokeAppleToken} from '../auth/appleTokens';
-import {selectEncryptedAppleTokens} from '../auth/platformIdentities';
 import {sumStoredBytes} from '../files/storedFiles';
-import {decryptToken} from '../secrets';
 import {countStoredRecords} from '../sync/recordLimit';
 import {getAccount} from '../users/accounts';
 import {deleteAccount} from './deleteAccount';
@@ -53,20 +50,13 @@ export const accountRoutes: FastifyPluginAsyncZod = async server => {
     },
     async request => {
       const {userId} = request.session;
-      const encryptedTokens = await selectEncryptedAppleTokens(pool, userId);
-      await deleteAccount(pool, config, userId);
-      try {
-        for (const encryptedToken of encryptedTokens) {
-          await revokeAppleToken(
-            config,
-            await decryptToken(encryptedToken, config.SECRET_KEY),
-          );
-        }
-        return {hasUnrevokedAppleToken: false};
-      } catch (error) {
-        request.log.warn({err: error}, 'Revoking an Apple token failed');
-        return {hasUnrevokedAppleToken: true};
-      }
+      const {appleRevocationError} = await deleteAccount(pool, config, userId);
+      if (appleRevocationError)
+        request.log.warn(
+          {err: appleRevocationError},
+          'Revoking an Apple token failed',
+        );
+      return {hasUnrevokedAppleToken: appleRevocationError !== null};
     },
   );
 };

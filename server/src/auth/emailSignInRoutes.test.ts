@@ -1,8 +1,11 @@
+import {once} from 'node:events';
+import {createServer} from 'node:net';
 import {readSignInCode} from '../../../dev/fakes/inbox/readSignInCode';
 import {
   createTestUser,
   createUniqueEmail,
   setUpTestApi,
+  startTestApi,
 } from '../../../test/server/testApi';
 import {hashWithKey} from '../secrets';
 
@@ -134,5 +137,60 @@ describe('with a limit of one request per IP', () => {
       (await requestCode(createUniqueEmail(), limitedApi.server, '127.0.0.2'))
         .statusCode,
     ).toBe(429);
+  });
+});
+
+describe('a failed send', () => {
+  let failingApi;
+
+  beforeAll(async () => {
+    const smtpServer = createServer(socket =>
+      socket.end('421 Unavailable\r\n'),
+    );
+    await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+    failingApi = await startTestApi({
+      SMTP_URL: `smtp://127.0.0.1:${smtpServer.address().port}`,
+      SIGN_IN_REQUESTS_PER_IP_PER_HOUR: '1',
+      LOG_LEVEL: 'silent',
+    });
+    return () => failingApi.close().then(() => smtpServer.close());
+  });
+
+  function requestUndeliverableCode(email) {
+    return requestCode(email, failingApi.server, '127.0.0.77');
+  }
+
+  test('counts towards no limit', async () => {
+    const email = createUniqueEmail();
+    for (let count = 0; count < 5; count++)
+      await requestUndeliverableCode(email);
+
+    expect((await requestUndeliverableCode(email)).json().code).toBe(
+      'email_not_sent',
+    );
+  });
+
+  test('leaves no redeemable code', async () => {
+    const email = createUniqueEmail();
+    await requestUndeliverableCode(email);
+
+    expect((await verifyCode(email, '000000')).json().code).toBe(
+      'expired_code',
+    );
+  });
+
+  test('keeps the previous code valid', async () => {
+    const {email, code} = await receiveCode();
+    await requestUndeliverableCode(email);
+
+    expect((await verifyCode(email, code)).statusCode).toBe(200);
+  });
+
+  test('resets no attempts', async () => {
+    const {email, code, wrongCode} = await receiveCode();
+    await Promise.all([1, 2, 3, 4, 5].map(() => verifyCode(email, wrongCode)));
+    await requestUndeliverableCode(email);
+
+    expect((await verifyCode(email, code)).json().code).toBe('expired_code');
   });
 });

@@ -5,15 +5,19 @@ import {
   emailVerifyRequestSchema,
   sessionSchema,
 } from '@stublight/domain/account/authSchemas';
-import {enforceRateLimit} from '../http/enforceRateLimit';
+import {enforceRateLimit, refundRateLimits} from '../http/enforceRateLimit';
 import {HttpError} from '../http/HttpError';
 import {hashWithKey} from '../secrets';
 import {findOrCreateUserId, getAccount} from '../users/accounts';
 import {buildSignInEmail} from './buildSignInEmail';
 import {createMailTransport} from './createMailTransport';
-import {limitSignInRequests} from './limitSignInRequests';
+import {getSignInIpKey, limitSignInRequests} from './limitSignInRequests';
 import {createSession} from './sessions';
-import {issueSignInCode, redeemSignInCode} from './signInCodes';
+import {
+  generateSignInCode,
+  redeemSignInCode,
+  storeSignInCode,
+} from './signInCodes';
 
 const CODES_PER_ADDRESS_PER_HOUR = 5;
 
@@ -34,25 +38,29 @@ export const emailSignInRoutes: FastifyPluginAsyncZod = async server => {
     },
     async (request, reply) => {
       const {email} = request.body;
+      const addressKey = `sign-in-address:${hashWithKey(email, config.SECRET_KEY)}`;
       await enforceRateLimit(pool, {
-        key: `sign-in-address:${hashWithKey(email, config.SECRET_KEY)}`,
+        key: addressKey,
         maxRequestCount: CODES_PER_ADDRESS_PER_HOUR,
         windowSeconds: secondsInHour,
       });
-      const code = await issueSignInCode(pool, config.SECRET_KEY, email);
+      const code = generateSignInCode();
       await mailTransport
         .sendMail({
           from: config.MAIL_FROM,
           to: email,
           ...buildSignInEmail(code),
         })
-        .catch((error: NodeJS.ErrnoException) => {
+        .catch(async (error: NodeJS.ErrnoException) => {
+          await refundRateLimits(pool, [addressKey, getSignInIpKey(request)]);
           throw new HttpError(
             502,
             'email_not_sent',
             `SMTP delivery failed with code ${error.code}`,
           );
         });
+      // Only a sent code replaces the previous one and resets its attempts.
+      await storeSignInCode(pool, config.SECRET_KEY, email, code);
       return reply.status(204).send();
     },
   );

@@ -51,16 +51,20 @@ function createKeySet(url: URL): JWTVerifyGetKey {
     });
 }
 
-async function verifyClaims(
-  identityToken: string,
+export function createAppleKeySet(config: Config): JWTVerifyGetKey {
+  return createKeySet(new URL('/auth/keys', config.APPLE_SIGN_IN_URL));
+}
+
+export async function verifyClaims<Claims>(
+  token: string,
   keySet: JWTVerifyGetKey,
-  options: Pick<JWTVerifyOptions, 'issuer' | 'audience'>,
-): Promise<IdentityClaims> {
+  options: Pick<JWTVerifyOptions, 'issuer' | 'audience' | 'requiredClaims'>,
+): Promise<Claims> {
   try {
-    const {payload} = await jwtVerify<IdentityClaims>(identityToken, keySet, {
-      ...options,
+    const {payload} = await jwtVerify<Claims>(token, keySet, {
       algorithms: ['RS256'],
       requiredClaims: ['sub', 'exp'],
+      ...options,
     });
     return payload;
   } catch (error) {
@@ -68,7 +72,7 @@ async function verifyClaims(
     throw new HttpError(
       400,
       'invalid_credential',
-      `identityToken is invalid: ${error.message}`,
+      `The token is invalid: ${error.message}`,
     );
   }
 }
@@ -81,19 +85,21 @@ function getVerifiedEmail(claims: IdentityClaims): string | null {
 export function createIdentityVerifier(
   config: Config,
 ): (credential: PlatformCredential) => Promise<PlatformIdentity> {
-  const appleKeySet = createKeySet(
-    new URL('/auth/keys', config.APPLE_SIGN_IN_URL),
-  );
+  const appleKeySet = createAppleKeySet(config);
   const googleKeySet = createKeySet(new URL(config.GOOGLE_JWKS_URL));
 
   async function verifyAppleToken(
     identityToken: string,
     nonce: string,
   ): Promise<PlatformIdentity> {
-    const claims = await verifyClaims(identityToken, appleKeySet, {
-      issuer: APPLE_ISSUER,
-      audience: config.APPLE_BUNDLE_ID,
-    });
+    const claims = await verifyClaims<IdentityClaims>(
+      identityToken,
+      appleKeySet,
+      {
+        issuer: APPLE_ISSUER,
+        audience: config.APPLE_BUNDLE_ID,
+      },
+    );
     if (claims.nonce !== hashToken(nonce)) {
       throw new HttpError(
         400,
@@ -111,10 +117,14 @@ export function createIdentityVerifier(
   async function verifyGoogleToken(
     identityToken: string,
   ): Promise<PlatformIdentity> {
-    const claims = await verifyClaims(identityToken, googleKeySet, {
-      issuer: GOOGLE_ISSUERS,
-      audience: config.GOOGLE_CLIENT_IDS,
-    });
+    const claims = await verifyClaims<IdentityClaims>(
+      identityToken,
+      googleKeySet,
+      {
+        issuer: GOOGLE_ISSUERS,
+        audience: config.GOOGLE_CLIENT_IDS,
+      },
+    );
     const email = getVerifiedEmail(claims);
     // Any other address can have changed owner since Google verified it.
     const isHostedByGoogle =

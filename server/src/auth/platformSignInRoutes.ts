@@ -48,8 +48,10 @@ export const platformSignInRoutes: FastifyPluginAsyncZod = async server => {
         identity,
         await fetchEncryptedRefreshToken(config, body, identity.subject),
       );
+      const appleSubject =
+        identity.provider === 'apple' ? identity.subject : undefined;
       return {
-        token: await createSession(pool, userId, body.deviceName),
+        token: await createSession(pool, userId, body.deviceName, appleSubject),
         account: await getAccount(pool, config, userId),
       };
     },

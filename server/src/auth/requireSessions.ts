@@ -1,7 +1,7 @@
 import type {FastifyInstance} from 'fastify';
 import type {Queryable} from '../database/createPool';
 import {HttpError} from '../http/HttpError';
-import {isSessionRevoked, resumeSession, type RequestSession} from './sessions';
+import {findRevocation, resumeSession, type RequestSession} from './sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -21,11 +21,13 @@ async function authenticateToken(
   if (token !== undefined) {
     const session = await resumeSession(database, token);
     if (session) return session;
-    if (await isSessionRevoked(database, token)) {
+    const revocation = await findRevocation(database, token);
+    if (revocation) {
       throw new HttpError(
         401,
         'session_revoked',
         'The session was signed out, or its account was deleted',
+        revocation.isAccountDeleted ? 'account_deleted' : undefined,
       );
     }
   }

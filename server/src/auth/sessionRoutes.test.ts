@@ -60,3 +60,15 @@ test('does not report a session that a restored backup lacks as revoked', async 
 
   expect(await getAccountErrorCode(user)).toBe('unauthenticated');
 });
+
+test('lists when a device signed in', async () => {
+  const user = await createTestUser(api);
+  await api.server.pool.query(
+    `update sessions set created_at = '2026-03-01T19:30Z' where user_id = $1`,
+    [user.id],
+  );
+
+  expect(await listDevices(user)).toMatchObject([
+    {signedInAt: Date.parse('2026-03-01T19:30Z')},
+  ]);
+});

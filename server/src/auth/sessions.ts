@@ -16,11 +16,12 @@ export async function createSession(
   database: Queryable,
   userId: string,
   deviceName: string,
+  appleSubject?: string,
 ): Promise<string> {
   const token = createRandomToken();
   await database.query(
-    'insert into sessions (user_id, token_hash, device_name) values ($1, $2, $3)',
-    [userId, hashToken(token), deviceName],
+    'insert into sessions (user_id, token_hash, device_name, apple_subject) values ($1, $2, $3, $4)',
+    [userId, hashToken(token), deviceName, appleSubject],
   );
   return token;
 }
@@ -50,15 +51,15 @@ export async function resumeSession(
   return session;
 }
 
-export async function isSessionRevoked(
+export async function findRevocation(
   database: Queryable,
   token: string,
-): Promise<boolean> {
-  const {rowCount} = await database.query(
-    'select from revoked_sessions where token_hash = $1',
+): Promise<{isAccountDeleted: boolean} | undefined> {
+  const {rows} = await database.query<{isAccountDeleted: boolean}>(
+    'select is_account_deleted as "isAccountDeleted" from revoked_sessions where token_hash = $1',
     [hashToken(token)],
   );
-  return rowCount === 1;
+  return rows[0];
 }
 
 export async function revokeSession(
@@ -68,20 +69,36 @@ export async function revokeSession(
 ): Promise<void> {
   await database.query(
     `with deleted as (delete from sessions where user_id = $1 and id = $2 returning token_hash)
-     insert into revoked_sessions select token_hash from deleted`,
+     insert into revoked_sessions (token_hash) select token_hash from deleted`,
     [userId, sessionId],
   );
 }
 
 /** Includes the expired sessions, whose devices still hold the diary. */
-export async function revokeAllSessions(
+export async function revokeDeletedAccountSessions(
   database: Queryable,
   userId: string,
 ): Promise<void> {
   await database.query(
     `with deleted as (delete from sessions where user_id = $1 returning token_hash)
-     insert into revoked_sessions select token_hash from deleted`,
+     insert into revoked_sessions (token_hash, is_account_deleted) select token_hash, true from deleted`,
     [userId],
+  );
+}
+
+/** Unlike a revocation, an expiry leaves each device its diary. */
+export async function expireAllSessions(database: Queryable): Promise<void> {
+  await database.query(`update sessions set last_used_at = 'epoch'`);
+}
+
+export async function expireAppleSessions(
+  database: Queryable,
+  appleSubject: string,
+  createdBefore: Date,
+): Promise<void> {
+  await database.query(
+    `update sessions set last_used_at = 'epoch' where apple_subject = $1 and created_at < $2`,
+    [appleSubject, createdBefore],
   );
 }
 
@@ -92,6 +109,7 @@ export async function selectDevices(
 ): Promise<Device[]> {
   const {rows} = await database.query<Device>(
     `select id as "sessionId", device_name as name, id = $2 as "isCurrent",
+       (extract(epoch from created_at) * 1000)::bigint as "signedInAt",
        (extract(epoch from last_used_at) * 1000)::bigint as "lastUsedAt"
      from sessions
      where user_id = $1 and last_used_at > now() - make_interval(days => $3)

@@ -8,16 +8,20 @@ import {hashWithKey} from '../secrets';
 
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Stores and returns a random code that replaces any earlier one for `email`. */
-export async function issueSignInCode(
-  database: Queryable,
-  secretKey: string,
-  email: string,
-): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
+export function generateSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
   );
+}
+
+/** Replaces any earlier code for `email`. */
+export async function storeSignInCode(
+  database: Queryable,
+  secretKey: string,
+  email: string,
+  code: string,
+): Promise<void> {
   await database.query(
     `insert into sign_in_codes (email_hash, code_hash, expires_at)
      values ($1, $2, now() + make_interval(mins => $3))
@@ -29,7 +33,6 @@ export async function issueSignInCode(
       SIGN_IN_CODE_TTL_MINUTES,
     ],
   );
-  return code;
 }
 
 /**

@@ -78,7 +78,6 @@ test('accepts an account token in upper case', async () => {
 test.each([
   ['another bundle', {bundleId: 'com.example.other'}],
   ['another product', {productId: 'app.stublight.tip'}],
-  ['no account token', {appAccountToken: undefined}],
   ['no expiry', {expiresDate: undefined}],
   ['the sandbox environment', {environment: 'Sandbox'}],
   ['the Xcode environment', {environment: 'Xcode'}],
@@ -203,6 +202,14 @@ test('keeps premium when an earlier period is refunded', async () => {
   });
 
   expect((await getSubscription(user)).status).toBe('active');
+});
+
+test('ends a transaction that is marked as upgraded', async () => {
+  const {user, transaction} = await createSubscriber();
+
+  await submitTransaction(user, {...transaction, isUpgraded: true});
+
+  expect((await getSubscription(user)).status).toBe('lapsed');
 });
 
 test('rejects a notification signed under another root', async () => {

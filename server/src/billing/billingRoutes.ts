@@ -50,17 +50,17 @@ export const billingRoutes: FastifyPluginAsyncZod<BillingOptions> = async (
         throw new HttpError(
           400,
           'invalid_transaction',
-          'signedTransaction lacks a premium productId, an expiresDate or an appAccountToken',
+          'signedTransaction lacks a premium productId or an expiresDate',
         );
       }
-      if (transaction.appAccountToken !== userId) {
+      const ownerId = await applyStoreTransaction(pool, transaction, userId);
+      if (ownerId !== userId) {
         throw new HttpError(
           403,
           'account_mismatch',
-          `appAccountToken of signedTransaction is not account id ${userId}`,
+          `signedTransaction does not belong to account id ${userId}`,
         );
       }
-      await applyStoreTransaction(pool, transaction);
       return getAccount(pool, config, userId);
     },
   );
@@ -76,7 +76,7 @@ export const billingRoutes: FastifyPluginAsyncZod<BillingOptions> = async (
     },
     async ({body}, reply) => {
       const transaction = await verifier.verifyNotification(body.signedPayload);
-      if (transaction) await applyStoreTransaction(pool, transaction);
+      if (transaction) await applyStoreTransaction(pool, transaction, null);
       return reply.status(204).send();
     },
   );

@@ -10,9 +10,12 @@ const ENABLE_ONLINE_CHECKS = false;
 
 const premiumTransactionSchema = z.object({
   transactionId: z.string(),
+  originalTransactionId: z.string(),
   productId: z.enum(PREMIUM_PRODUCT_IDS),
-  /** The id of the account that made the purchase. */
-  appAccountToken: z.guid().toLowerCase(),
+  /** The id of the account that made the purchase. A purchase outside the app has none. */
+  appAccountToken: z.guid().optional(),
+  isUpgraded: z.boolean().optional(),
+  purchaseDate: z.coerce.date(),
   signedDate: z.coerce.date(),
   expiresDate: z.coerce.date(),
   revocationDate: z.coerce.date().optional(),

@@ -1,9 +1,10 @@
-/** An error that reaches the client as `{code, message}` with `statusCode`. */
+/** An error that reaches the client as `{code, message, subcode}` with `statusCode`. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    readonly subcode?: string,
   ) {
     super(message);
   }

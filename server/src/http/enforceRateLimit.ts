@@ -32,3 +32,14 @@ export async function enforceRateLimit(
     rows[0]?.remainingSeconds ?? windowSeconds,
   );
 }
+
+/** Takes back the request that `enforceRateLimit` counted for each of `keys`. */
+export async function refundRateLimits(
+  database: Queryable,
+  keys: string[],
+): Promise<void> {
+  await database.query(
+    'update rate_limits set request_count = request_count - 1 where key = any($1) and request_count > 0',
+    [keys],
+  );
+}

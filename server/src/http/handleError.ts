@@ -45,13 +45,13 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const {statusCode, code, message} =
+  const {statusCode, code, message, subcode} =
     error instanceof HttpError ? error : toHttpError(error, request);
   if (UPSTREAM_FAILURE_STATUS_CODES.includes(statusCode))
     request.log.warn({code}, message);
   if (error instanceof RateLimitError)
     reply.header('retry-after', error.retryAfterSeconds);
-  return reply.status(statusCode).send({code, message});
+  return reply.status(statusCode).send({code, message, subcode});
 }
 
 export function handleUnknownRoute(request: FastifyRequest): never {

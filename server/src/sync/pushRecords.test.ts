@@ -162,7 +162,7 @@ test('rejects the 51st imported concert and its lineup on a free account', async
 
 test('accepts a large import from an account whose premium has lapsed', async () => {
   await api.server.pool.query(
-    `update users set premium_expires_at = '2020-01-01' where id = $1`,
+    `update users set granted_premium_expires_at = '2020-01-01' where id = $1`,
     [user.id],
   );
 
