@@ -16,14 +16,14 @@ const nativeAdapters = createNativeAdapters(systemPresentation);
 registerApp({
   platformAdapters: {
     ...nativeAdapters,
-    billing: createDevBilling(
-      getFakeUrl('store'),
-      nativeAdapters.secureStorage,
-    ),
-    identityProvider: createDevIdentityProvider(
-      getFakeUrl('identity'),
-      () => 'platform@stublight.test',
-    ),
+    billing: createDevBilling(getFakeUrl('store'), 'phone'),
+    identityProvider: {
+      ...nativeAdapters.identityProvider,
+      ...createDevIdentityProvider(
+        getFakeUrl('identity'),
+        () => 'platform@stublight.test',
+      ),
+    },
   },
   apiUrl: `http://127.0.0.1:${DEV_API_PORT}`,
 });

@@ -2,12 +2,11 @@ import type {Database} from '@nozbe/watermelondb';
 
 const OWNER_ID_KEY = 'ownerId';
 
-/** True if the device's records belong to the account of `accountId`. */
-export async function isDatabaseOwner(
+/** Returns the id of the account whose records the device holds, or undefined after a reset. */
+export function getDatabaseOwnerId(
   database: Database,
-  accountId: string,
-): Promise<boolean> {
-  return (await database.localStorage.get(OWNER_ID_KEY)) === accountId;
+): Promise<string | undefined> {
+  return database.localStorage.get<string>(OWNER_ID_KEY);
 }
 
 export function setDatabaseOwner(

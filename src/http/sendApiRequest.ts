@@ -104,7 +104,11 @@ export async function sendApiRequest<Result>(
   if (status < 300 && body !== undefined) return body as Result;
 
   const {data: errorBody} = apiErrorBodySchema.safeParse(body);
-  if (errorBody) throw new CodedError(errorBody.code, errorBody.message);
+  if (errorBody)
+    throw new CodedError(
+      errorBody.subcode ?? errorBody.code,
+      errorBody.message,
+    );
   throw new CodedError(
     'invalid_response',
     `status ${status} came with an unexpected body`,

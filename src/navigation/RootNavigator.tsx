@@ -11,7 +11,7 @@ import {MusicOnboardingScreen} from '../features/music/MusicOnboardingScreen';
 import {SharedTicketScreen} from '../features/sharing/SharedTicketScreen';
 import {useApiUrl} from '../http/ApiUrlContext';
 import {usePlatform} from '../platform/PlatformContext';
-import {useAppSelector} from '../store/hooks';
+import {useAppSelector, useIsSessionExpired} from '../store/hooks';
 import {useTheme} from '../theme/ThemeContext';
 import {BackgroundTasks} from './BackgroundTasks';
 import {createLinkingOptions} from './linking';
@@ -28,6 +28,7 @@ export function RootNavigator(): ReactElement {
   const apiUrl = useApiUrl();
   const isSignedIn = useAppSelector(state => state.session.token !== null);
   const isOnboarding = useAppSelector(state => state.session.isOnboarding);
+  const isSessionExpired = useIsSessionExpired();
   const linking = useMemo(
     () => createLinkingOptions(apiUrl, isSignedIn),
     [apiUrl, isSignedIn],
@@ -55,7 +56,14 @@ export function RootNavigator(): ReactElement {
         <FooterAccessoryContext value={MINI_PLAYER}>
           <RootStack.Navigator
             screenOptions={{headerShown: false, title: t('appName')}}>
-            {!isSignedIn && (
+            {isSignedIn && isOnboarding && (
+              <RootStack.Screen
+                name="MusicOnboarding"
+                getComponent={() => MusicOnboardingScreen}
+              />
+            )}
+            {isSignedIn && !isOnboarding && renderDiaryScreens()}
+            {(!isSignedIn || isSessionExpired) && (
               <>
                 <RootStack.Screen
                   name="SignIn"
@@ -67,13 +75,6 @@ export function RootNavigator(): ReactElement {
                 />
               </>
             )}
-            {isSignedIn && isOnboarding && (
-              <RootStack.Screen
-                name="MusicOnboarding"
-                getComponent={() => MusicOnboardingScreen}
-              />
-            )}
-            {isSignedIn && !isOnboarding && renderDiaryScreens()}
             <RootStack.Screen
               name="SharedTicket"
               navigationKey={String(isSignedIn)}

@@ -1,5 +1,5 @@
 import type {Dispatch} from '@reduxjs/toolkit';
-import {premiumRefused, sessionEnded, sessionExpired} from './sessionSlice';
+import {premiumChanged, sessionEnded, sessionExpired} from './sessionSlice';
 
 /** Updates the stored session from the `errorCode` of a request that was sent with its token. */
 export function handleSessionError(
@@ -8,5 +8,6 @@ export function handleSessionError(
 ): void {
   if (errorCode === 'unauthenticated') dispatch(sessionExpired());
   if (errorCode === 'session_revoked') dispatch(sessionEnded('revoked'));
-  if (errorCode === 'premium_required') dispatch(premiumRefused());
+  if (errorCode === 'account_deleted') dispatch(sessionEnded('deleted'));
+  if (errorCode === 'premium_required') dispatch(premiumChanged(false));
 }

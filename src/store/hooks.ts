@@ -22,6 +22,14 @@ export function useHasDiaryScreens(): boolean {
   );
 }
 
+export function useIsSessionExpired(): boolean {
+  return useAppSelector(state => state.session.isExpired);
+}
+
+export function useHasUnconfirmedPurchase(): boolean {
+  return useAppSelector(state => state.session.unconfirmedTransaction !== null);
+}
+
 export function useIsOnline(): boolean {
   return useAppSelector(state => state.sync.isOnline);
 }

@@ -16,6 +16,10 @@ export interface SessionState {
   endReason: SessionEndReason | null;
   /** Stored, so that a cleanup that was interrupted runs again at the next launch. */
   isCleanupPending: boolean;
+  /** The tokens that this device has given up and the server has yet to revoke. */
+  discardedTokens: string[];
+  /** A paid transaction that the server has yet to answer. */
+  unconfirmedTransaction: string | null;
 }
 
 const initialState: SessionState = {
@@ -25,6 +29,8 @@ const initialState: SessionState = {
   isOnboarding: false,
   endReason: null,
   isCleanupPending: false,
+  discardedTokens: [],
+  unconfirmedTransaction: null,
 };
 
 export const sessionSlice = createSlice({
@@ -32,9 +38,9 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     sessionStarted: (
-      _,
+      {discardedTokens},
       {payload}: PayloadAction<Session & {isOnboarding: boolean}>,
-    ): SessionState => ({...initialState, ...payload}),
+    ): SessionState => ({...initialState, ...payload, discardedTokens}),
     onboardingFinished(state): void {
       state.isOnboarding = false;
     },
@@ -42,22 +48,38 @@ export const sessionSlice = createSlice({
       if (state.account?.id === payload.id)
         Object.assign(state.account, payload);
     },
-    premiumRefused(state): void {
-      if (state.account) state.account.premium = false;
+    premiumChanged(state, {payload}: PayloadAction<boolean>): void {
+      if (state.account) state.account.premium = payload;
+    },
+    purchaseCompleted(state, {payload}: PayloadAction<string>): void {
+      state.unconfirmedTransaction = payload;
+    },
+    transactionAnswered(state, {payload}: PayloadAction<string>): void {
+      if (state.unconfirmedTransaction === payload)
+        state.unconfirmedTransaction = null;
     },
     sessionExpired(state): void {
       state.isExpired = state.token !== null;
     },
     sessionEnded: (
-      _,
+      {discardedTokens},
       {payload}: PayloadAction<SessionEndReason>,
     ): SessionState => ({
       ...initialState,
+      discardedTokens,
       endReason: payload,
       isCleanupPending: payload !== 'expired',
     }),
     cleanupFinished(state): void {
       state.isCleanupPending = false;
+    },
+    tokenDiscarded(state, {payload}: PayloadAction<string>): void {
+      state.discardedTokens.push(payload);
+    },
+    tokenRevoked(state, {payload}: PayloadAction<string>): void {
+      state.discardedTokens = state.discardedTokens.filter(
+        token => token !== payload,
+      );
     },
   },
 });
@@ -66,8 +88,12 @@ export const {
   sessionStarted,
   onboardingFinished,
   accountReceived,
-  premiumRefused,
+  premiumChanged,
+  purchaseCompleted,
+  transactionAnswered,
   sessionExpired,
   sessionEnded,
   cleanupFinished,
+  tokenDiscarded,
+  tokenRevoked,
 } = sessionSlice.actions;

@@ -1,6 +1,6 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {RecordRejection} from '@stublight/domain/records/syncSchemas';
-import {sessionEnded} from './sessionSlice';
+import {sessionEnded, sessionStarted} from './sessionSlice';
 
 interface SyncState {
   isOnline: boolean;
@@ -58,7 +58,7 @@ export const syncSlice = createSlice({
     }),
   },
   extraReducers: builder =>
-    builder.addCase(sessionEnded, ({isOnline}) => ({
+    builder.addMatcher(isAnyOf(sessionStarted, sessionEnded), ({isOnline}) => ({
       ...initialState,
       isOnline,
     })),

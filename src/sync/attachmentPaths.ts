@@ -1,6 +1,8 @@
 import {getFileExtension} from '@stublight/domain/attachments/fileFormats';
 import type {FileVariant} from '@stublight/domain/attachments/fileSchemas';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
+import type {FileCheck} from '../database/replication/rescuePurgedConcerts';
+import type {FileStorage} from '../platform/FileStorage';
 
 export const ATTACHMENTS_DIRECTORY = 'attachments';
 
@@ -17,6 +19,13 @@ export function getAttachmentPath(
   const suffix =
     variant === 'thumbnail' ? 'thumbnail.jpg' : getFileExtension(mime);
   return `${ATTACHMENTS_DIRECTORY}/${storageKey}.${suffix}`;
+}
+
+export function createFileCheck(fileStorage: FileStorage): FileCheck {
+  return attachment =>
+    fileStorage.fileExists(
+      fileStorage.getDocumentUri(getAttachmentPath(attachment)),
+    );
 }
 
 export function parseStorageKey(fileName: string): string {

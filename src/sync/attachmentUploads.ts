@@ -11,7 +11,7 @@ import {
 import {fetchStorageUsage} from '../store/storageUsageApi';
 import type {AppThunk} from '../store/storeTypes';
 import {storageChecked} from '../store/syncSlice';
-import {getAttachmentPath} from './attachmentPaths';
+import {createFileCheck} from './attachmentPaths';
 import {runTransfers} from './runTransfers';
 import {sendFileRequest} from './sendFileRequest';
 
@@ -63,10 +63,7 @@ export function uploadPendingAttachments(
     // A record without its file came from another device, which uploads it and reports the outcome.
     const localFiles = await filterAsync(
       await selectPendingUploads(database),
-      attachment =>
-        fileStorage.fileExists(
-          fileStorage.getDocumentUri(getAttachmentPath(attachment)),
-        ),
+      createFileCheck(fileStorage),
       {concurrency: 1},
     );
     const fittingFiles = await dispatch(selectFilesThatFit(localFiles));

@@ -8,7 +8,7 @@ import {
   syncStarted,
   syncSucceeded,
 } from '../store/syncSlice';
-import {getAttachmentPath} from './attachmentPaths';
+import {createFileCheck} from './attachmentPaths';
 import {createPageLimits, createSyncTransport} from './syncTransport';
 
 /** Outlives a run, so that the retry after a failure uses smaller pages. */
@@ -29,10 +29,7 @@ export function runRecordSync(): AppThunk<Promise<void>> {
     try {
       const rejections = await syncRecords(database, transport, {
         onProgress: fraction => dispatch(syncProgressed(fraction)),
-        hasFile: attachment =>
-          platform.fileStorage.fileExists(
-            platform.fileStorage.getDocumentUri(getAttachmentPath(attachment)),
-          ),
+        hasFile: createFileCheck(platform.fileStorage),
       });
       if (isSameSession())
         dispatch(syncSucceeded({rejections, nowMs: Date.now()}));

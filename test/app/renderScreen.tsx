@@ -4,6 +4,8 @@ import {configure, renderAsync} from '@testing-library/react-native';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {AppProviders} from '../../src/AppProviders';
 import {createAppServices} from '../../src/createAppServices';
+import {setDatabaseOwner} from '../../src/database/databaseOwner';
+import {markPullCompleted} from '../../src/database/replication/completedPull';
 import {sessionStarted} from '../../src/store/sessionSlice';
 import {connectivityChanged} from '../../src/store/syncSlice';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
@@ -19,6 +21,7 @@ const Stack = createNativeStackNavigator();
 export async function createTestServices({
   isPremium = false,
   isOnline = false,
+  hasCompletedPull = true,
 } = {}) {
   jest
     .spyOn(globalThis, 'fetch')
@@ -34,6 +37,8 @@ export async function createTestServices({
     premium: isPremium,
     musicLinked: false,
   };
+  await setDatabaseOwner(services.database, account.id);
+  if (hasCompletedPull) await markPullCompleted(services.database);
   services.store.dispatch(
     sessionStarted({token: 'test-token', account, isOnboarding: false}),
   );

@@ -1,6 +1,8 @@
+import {readSignInCode} from '../../dev/fakes/inbox/readSignInCode';
 import {
   attemptAccountSwitch,
   attemptPurchase,
+  expireSessions,
   expireSessionWithUnsyncedEdit,
   makeUnsyncedEdit,
   openPaywall,
@@ -14,9 +16,10 @@ import {
   getButton,
   getVisibleText,
   pressButton,
+  requestSignInCode,
   signInThroughForm,
 } from './support/actions';
-import {expect, test} from './support/fixtures';
+import {createUser, expect, test} from './support/fixtures';
 
 async function selectDeviceNames(pool, userId) {
   const {rows} = await pool.query(
@@ -53,13 +56,10 @@ async function deleteAccount(fixtures) {
   ).waitFor();
 }
 
-/** Returns the signed transaction. */
-async function purchaseOutsideApp(page, accountId) {
-  const response = await page.request.post(
-    `/fakes/store/customers/${accountId}/purchases`,
-    {data: {productId: 'app.stublight.premium.yearly'}},
-  );
-  return (await response.json()).signedTransaction;
+function purchaseOnAnotherDevice({page, user}, appAccountToken) {
+  return page.request.post(`/fakes/store/customers/${user.email}/purchases`, {
+    data: {productId: 'app.stublight.premium.yearly', appAccountToken},
+  });
 }
 
 test.describe('platform sign-in', () => {
@@ -89,10 +89,18 @@ test.describe('platform sign-in', () => {
 });
 
 test.describe('signing out', () => {
-  test('revokes the session', async ({page, pool, user, openApp}) => {
+  test('revokes the session once the API is reachable, after a restart', async ({
+    page,
+    pool,
+    user,
+    openApp,
+  }) => {
     await openSettings({page, openApp});
-
+    await page.route('**/sessions/current', route => route.abort());
     await signOut(page);
+
+    await page.reload();
+    await page.unroute('**/sessions/current');
 
     await expect
       .poll(() => selectDeviceNames(pool, user.id))
@@ -112,7 +120,9 @@ test.describe('signing out', () => {
     await page.route('**/sync/pull*', route => route.abort());
     await signInThroughForm(page, stack, user.email);
 
-    await expect(getVisibleText(page, 'No concerts yet')).toBeVisible();
+    await expect(
+      getVisibleText(page, "Your diary hasn't loaded yet"),
+    ).toBeVisible();
   });
 
   test('names the unsynced changes first', async ({page, user, openApp}) => {
@@ -163,7 +173,7 @@ test.describe("over an expired session's unsynced edit", () => {
     });
     await attemptAccountSwitch({page, stack, user});
 
-    await pressButton(page, 'Go back');
+    await pressButton(page, 'Cancel');
     await signInThroughForm(page, stack, user.email);
 
     await expect.poll(() => isFavouriteOnServer(pool, concertId)).toBe(true);
@@ -179,10 +189,68 @@ test.describe("over an expired session's unsynced edit", () => {
     await expireSessionWithUnsyncedEdit({page, pool, user, openApp});
     await attemptAccountSwitch({page, stack, user});
 
-    await pressRows(page, 'Switch and lose them', 'Not now');
+    await pressRows(page, 'Erase and switch', 'Not now');
 
     await expect(getVisibleText(page, 'No concerts yet')).toBeVisible();
   });
+});
+
+test('Sign-in leads back to the diary offline', async ({
+  context,
+  page,
+  pool,
+  user,
+  openApp,
+}) => {
+  await expireSessionWithUnsyncedEdit({page, pool, user, openApp});
+  await context.setOffline(true);
+
+  await pressButton(page, 'Back to your diary');
+
+  await expect(getButton(page, /^Wolf Alice/)).toBeVisible();
+});
+
+test('signing in from Devices returns to the list', async ({
+  page,
+  stack,
+  pool,
+  user,
+  openApp,
+}) => {
+  await openSettings({page, openApp}, 'Account');
+  await expireSessions({pool, user});
+  await pressRows(page, 'Devices', 'Sign in');
+
+  await requestSignInCode(page, user.email);
+  await page
+    .getByLabel('Six-digit code')
+    .fill(await readSignInCode(stack.fakeUrls.inbox, user.email));
+
+  await expect(getVisibleText(page, /^This device/)).toBeVisible();
+});
+
+test('a device pushes its diary to a server whose backup predates the account', async ({
+  page,
+  stack,
+  pool,
+  user,
+  openApp,
+}) => {
+  const [concertId] = await user.addConcerts({});
+  await openSettings({page, openApp});
+  await pool.query('delete from users where id = $1', [user.id]);
+  await page.goto('/');
+  await pressButton(page, 'Sign in');
+
+  await signInThroughForm(page, stack, user.email);
+
+  await expect
+    .poll(
+      async () =>
+        (await pool.query('select from concerts where id = $1', [concertId]))
+          .rowCount,
+    )
+    .toBe(1);
 });
 
 test.describe('deleting the account', () => {
@@ -217,10 +285,7 @@ test.describe('deleting the account', () => {
     await secondPage.reload();
 
     await expect(
-      getVisibleText(
-        secondPage,
-        'This phone was signed out from another device.',
-      ),
+      getVisibleText(secondPage, 'Your account has been deleted.'),
     ).toBeVisible();
   });
 });
@@ -264,13 +329,17 @@ test.describe('the paywall', () => {
     await expect(getVisibleText(page, /^Paid until/)).toBeVisible();
   });
 
-  test('delivers a purchase once the API is reachable again', async ({
+  test('remembers a purchase through a restart until the API is reachable', async ({
     page,
     user,
     openApp,
   }) => {
     await page.route('**/billing/transactions', route => route.abort());
     await attemptPurchase({page, user, openApp}, 'purchased');
+    await getVisibleText(page, 'Your purchase went through.').waitFor();
+
+    await page.goto('/settings');
+    await pressRows(page, 'Subscription', 'Subscribe or restore');
     await getVisibleText(page, 'Your purchase went through.').waitFor();
 
     await page.unroute('**/billing/transactions');
@@ -284,7 +353,7 @@ test.describe('the paywall', () => {
     openApp,
   }) => {
     await openPaywall({page, openApp});
-    await purchaseOutsideApp(page, user.id);
+    await purchaseOnAnotherDevice({page, user}, user.id);
 
     await pressButton(page, 'Restore purchases');
 
@@ -293,16 +362,14 @@ test.describe('the paywall', () => {
 
   test("does not restore another account's purchase", async ({
     page,
+    stack,
+    pool,
+    user,
     openApp,
   }) => {
     await openPaywall({page, openApp});
-    const signedTransaction = await purchaseOutsideApp(
-      page,
-      crypto.randomUUID(),
-    );
-    await page.route('**/entitlements', route =>
-      route.fulfill({json: [signedTransaction]}),
-    );
+    const otherUser = await createUser({stack, pool});
+    await purchaseOnAnotherDevice({page, user}, otherUser.id);
 
     await pressButton(page, 'Restore purchases');
 
@@ -330,6 +397,7 @@ test('a refund ends premium and keeps the diary', async ({
   await user.addConcerts({});
   await updateStoreCustomer({page, user}, {isPremium: true});
   await openSettings({page, openApp});
+  await getVisibleText(page, 'Premium is on').waitFor();
 
   await updateStoreCustomer({page, user}, {isPremium: false});
   await page.reload();

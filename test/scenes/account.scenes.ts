@@ -1,12 +1,15 @@
 import {createSession} from '../../server/src/auth/sessions';
+import {buildAttachment} from '../builders/buildRecords';
 import {
   attemptAccountSwitch,
   attemptPurchase,
+  expireSessions,
   expireSessionWithUnsyncedEdit,
   makeUnsyncedEdit,
   openPaywall,
   openSettings,
   openSettingsTab,
+  pressRows,
   signInWithProvider,
   updateStoreCustomer,
 } from '../e2e/support/accountActions';
@@ -24,6 +27,12 @@ function buildPurchaseScene(outcome, expectedText) {
       await getVisibleText(fixtures.page, expectedText).waitFor();
     },
   };
+}
+
+function emulateAndroid(page) {
+  return page.addInitScript(() =>
+    Object.defineProperty(navigator, 'userAgent', {value: 'Android'}),
+  );
 }
 
 export const scenes = [
@@ -65,6 +74,61 @@ export const scenes = [
       await page.goto('/');
       await requestSignInCode(page, user.email);
       await page.getByLabel('Six-digit code').fill('481');
+    },
+  },
+  {
+    name: 'verify-code-wrong',
+    async open({page, user}) {
+      await page.goto('/');
+      await requestSignInCode(page, user.email);
+      await page.getByLabel('Six-digit code').fill('000000');
+      await getVisibleText(page, "That code isn't right").waitFor();
+    },
+  },
+  ...['privacy', 'terms', 'delete-account'].map(name => ({
+    name: `legal-${name}`,
+    open: ({page}) => page.goto(`/api/legal/${name}`),
+  })),
+  {
+    name: 'first-sync-failed',
+    async open({page, openApp}) {
+      await page.route('**/sync/pull*', route => route.abort());
+      await openApp();
+      await getVisibleText(page, "hasn't loaded yet").waitFor();
+    },
+  },
+  {
+    name: 'sync-missing-file',
+    async open(fixtures) {
+      const {page, user} = fixtures;
+      const [concertId] = await user.addConcerts({});
+      await page.request.post('/api/sync/push', {
+        headers: {authorization: `Bearer ${user.token}`},
+        data: {records: {attachments: [buildAttachment({concertId})]}},
+      });
+      await openSettings(fixtures, 'Sync');
+      await getVisibleText(page, "hasn't arrived").waitFor();
+    },
+  },
+  {
+    name: 'share-expired',
+    async open(fixtures) {
+      const {page, user, openApp} = fixtures;
+      const [concertId] = await user.addConcerts({});
+      await openApp(`/concert/${concertId}`);
+      await pressRows(page, 'Share');
+      await expireSessions(fixtures);
+      await pressButton(page, /^Share.* link/);
+      await getVisibleText(page, 'Sign in again to share').waitFor();
+    },
+  },
+  {
+    name: 'devices-expired',
+    async open(fixtures) {
+      await openSettings(fixtures, 'Account');
+      await expireSessions(fixtures);
+      await pressRows(fixtures.page, 'Devices');
+      await getVisibleText(fixtures.page, 'Sign in to see').waitFor();
     },
   },
   {
@@ -169,9 +233,7 @@ export const scenes = [
   {
     name: 'paywall-android',
     async open(fixtures) {
-      await fixtures.page.addInitScript(() =>
-        Object.defineProperty(navigator, 'userAgent', {value: 'Android'}),
-      );
+      await emulateAndroid(fixtures.page);
       await openPaywall(fixtures);
       await getVisibleText(
         fixtures.page,
@@ -186,6 +248,13 @@ export const scenes = [
       await updateStoreCustomer(fixtures, {isPremium: true});
       await openSettings(fixtures, 'Subscription');
       await getVisibleText(fixtures.page, 'Paid until').waitFor();
+    },
+  },
+  {
+    name: 'subscription-android',
+    async open(fixtures) {
+      await emulateAndroid(fixtures.page);
+      await openSettings(fixtures, 'Subscription');
     },
   },
   {

@@ -5,7 +5,7 @@ import {requestFakeCredential} from './requestFakeCredential';
 export function createDevIdentityProvider(
   identityUrl: string,
   chooseEmail: () => string | null,
-): IdentityProvider {
+): Omit<IdentityProvider, 'SignInButton'> {
   return {
     availableProviders: ['apple', 'google'],
     async requestCredential(provider) {

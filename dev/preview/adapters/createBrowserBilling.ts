@@ -1,10 +1,10 @@
 import type {Billing} from '../../../src/platform/Billing';
 import {createDevBilling} from '../../fakes/store/createDevBilling';
-import {browserSecureStorage} from './browserSecureStorage';
 
 export function createBrowserBilling(): Billing {
+  const appleAccountId = localStorage.getItem('appleAccountId') ?? 'browser';
   return {
-    ...createDevBilling('/fakes/store', browserSecureStorage),
+    ...createDevBilling('/fakes/store', appleAccountId),
     // Emulating an Android device in the browser shows that platform's paywall.
     isAvailable: !navigator.userAgent.includes('Android'),
   };

@@ -2,9 +2,11 @@ import {createHeadlessDevice} from '../../../dev/createHeadlessDevice';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
 import {pushAttachment} from '../../../test/server/testFiles';
-import {countUnsyncedItems} from './unsyncedQueries';
+import {countMissingFiles, countUnsyncedItems} from './unsyncedQueries';
 
 const api = setUpTestApi();
+const hasEveryFile = async () => true;
+const hasNoFile = async () => false;
 
 async function createDevice() {
   const user = await createTestUser(api);
@@ -15,7 +17,7 @@ test('counts a new concert once, not its lineup entries', async () => {
   const {database} = await createDevice();
   await addConcerts(database, {artists: ['Wolf Alice', 'Florence Road']});
 
-  expect(await countUnsyncedItems(database)).toEqual([
+  expect(await countUnsyncedItems(database, hasEveryFile)).toEqual([
     {kind: 'concerts', count: 1},
     {kind: 'artists', count: 2},
     {kind: 'venues', count: 1},
@@ -28,7 +30,7 @@ test('counts nothing after a sync', async () => {
 
   await syncRecords();
 
-  expect(await countUnsyncedItems(database)).toEqual([]);
+  expect(await countUnsyncedItems(database, hasEveryFile)).toEqual([]);
 });
 
 test.each(['pending', 'failed'])(
@@ -39,8 +41,18 @@ test.each(['pending', 'failed'])(
 
     await syncRecords();
 
-    expect(await countUnsyncedItems(database)).toEqual([
+    expect(await countUnsyncedItems(database, hasEveryFile)).toEqual([
       {kind: 'uploads', count: 1},
     ]);
   },
 );
+
+test("counts another device's pending upload as missing, not as unsynced", async () => {
+  const {user, database, syncRecords} = await createDevice();
+  await pushAttachment(user, {uploadState: 'pending'});
+
+  await syncRecords();
+
+  expect(await countUnsyncedItems(database, hasNoFile)).toEqual([]);
+  expect(await countMissingFiles(database, hasNoFile)).toBe(1);
+});

@@ -1,12 +1,16 @@
 import type {Database} from '@nozbe/watermelondb';
-import {uniq} from 'es-toolkit';
+import {filterAsync, uniq} from 'es-toolkit';
 import sql, {join, raw, type Sql} from 'sql-template-tag';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import type {TableName} from '@stublight/domain/records/recordTypes';
+import type {
+  Attachment,
+  TableName,
+} from '@stublight/domain/records/recordTypes';
 import {
   CONCERT_CHILD_TABLES,
   TABLE_NAMES,
 } from '@stublight/domain/records/tables';
+import type {FileCheck} from '../replication/rescuePurgedConcerts';
 import {
   excludeDeleted,
   selectCount,
@@ -51,23 +55,51 @@ function buildQueuedIdsSql(table: TableName): Sql {
 }
 
 function buildUnsyncedSql(kind: UnsyncedKind): Sql {
-  if (kind === 'uploads')
-    return sql`select concertId from attachments where uploadState <> 'uploaded' and ${excludeDeleted('attachments')}`;
   const tables = TABLE_NAMES.filter(table => KINDS_BY_TABLE[table] === kind);
   return join(tables.map(buildQueuedIdsSql), ' union ');
+}
+
+/** Returns the attachments that are not uploaded and that `isIncluded` accepts. */
+async function selectUploads(
+  database: Database,
+  isIncluded: FileCheck,
+): Promise<Attachment[]> {
+  const attachments = await selectRecords(
+    database,
+    'attachments',
+    sql`uploadState <> 'uploaded' and ${excludeDeleted('attachments')}`,
+  );
+  return filterAsync(attachments, isIncluded);
+}
+
+/** Counts the files that neither the server nor this device has. */
+export async function countMissingFiles(
+  database: Database,
+  hasFile: FileCheck,
+): Promise<number> {
+  const attachments = await selectUploads(
+    database,
+    async attachment => !(await hasFile(attachment)),
+  );
+  return attachments.length;
 }
 
 /** Counts what exists only on this device. Returns no entry for a kind that is fully synced. */
 export async function countUnsyncedItems(
   database: Database,
+  hasFile: FileCheck,
 ): Promise<UnsyncedCount[]> {
+  const uploads = await selectUploads(database, hasFile);
   const counts = await Promise.all(
     UNSYNCED_KINDS.map(async kind => ({
       kind,
-      count: await selectCount(
-        database,
-        sql`select count(*) as count from (${buildUnsyncedSql(kind)})`,
-      ),
+      count:
+        kind === 'uploads'
+          ? uploads.length
+          : await selectCount(
+              database,
+              sql`select count(*) as count from (${buildUnsyncedSql(kind)})`,
+            ),
     })),
   );
   return counts.filter(({count}) => count > 0);
@@ -75,13 +107,19 @@ export async function countUnsyncedItems(
 
 export async function selectUnsyncedConcerts(
   database: Database,
+  hasFile: FileCheck,
   limit: number,
   nowMs: number,
 ): Promise<ResolvedConcert[]> {
+  const uploads = await selectUploads(database, hasFile);
+  const uploadConcertIds = uniq(uploads.map(upload => upload.concertId)).slice(
+    0,
+    limit,
+  );
   const records = await selectRecords(
     database,
     'concerts',
-    sql`id in (${buildUnsyncedSql('concerts')} union ${buildUnsyncedSql('uploads')})
+    sql`(id in (${buildUnsyncedSql('concerts')}) or id in ${toSqlList(uploadConcertIds)})
         and ${excludeDeleted('concerts')} order by startAt desc limit ${limit}`,
   );
   return resolveConcerts(database, records, nowMs);

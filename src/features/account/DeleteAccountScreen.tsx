@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
+import {SessionExpiredNotice} from '../../components/feedback/SessionExpiredNotice';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {StepTitle} from '../../components/layout/StepTitle';
 import {Button} from '../../components/primitives/Button';
@@ -9,9 +10,16 @@ import {ListRow} from '../../components/primitives/ListRow';
 import {Separator} from '../../components/primitives/Separator';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {useSheet} from '../../components/sheets/useSheet';
+import {getErrorCode} from '../../errors/getErrorCode';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps} from '../../routes';
-import {useAppDispatch, useIsOnline} from '../../store/hooks';
+import {
+  useAppDispatch,
+  useHasUnconfirmedPurchase,
+  useIsOnline,
+  useIsPremium,
+  useIsSessionExpired,
+} from '../../store/hooks';
 import {sessionEnded} from '../../store/sessionSlice';
 import {useGetSubscriptionQuery} from '../premium/premiumApi';
 import {useDeleteAccountMutation} from './accountApi';
@@ -23,14 +31,24 @@ const ERASED_ITEMS = [
   {name: 'devices', icon: 'devices'},
 ] as const;
 
+function useMayHaveSubscription(): boolean {
+  const {data: subscription, isError} = useGetSubscriptionQuery();
+  const isPremium = useIsPremium();
+  const hasUnconfirmedPurchase = useHasUnconfirmedPurchase();
+  if (isError || hasUnconfirmedPurchase) return true;
+  if (subscription === undefined) return isPremium;
+  return subscription.status === 'active' && subscription.plan !== null;
+}
+
 export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const {t} = useTranslation('account', {keyPrefix: 'delete'});
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const isSessionExpired = useIsSessionExpired();
   const [sheet, openSheet] = useSheet();
-  const {data: subscription} = useGetSubscriptionQuery();
+  const mayHaveSubscription = useMayHaveSubscription();
   const [deleteAccount, {error, isLoading}] = useDeleteAccountMutation();
 
   async function confirmDeletion(): Promise<void> {
@@ -49,13 +67,16 @@ export function DeleteAccountScreen({
       footer={
         <>
           {!isOnline && <OfflineNotice message={t('offline')} />}
-          {isOnline && error && (
+          {isOnline && isSessionExpired && (
+            <SessionExpiredNotice message={t('sessionExpired')} />
+          )}
+          {isOnline && error && getErrorCode(error) !== 'unauthenticated' && (
             <Notice tone="error" message={getErrorMessage(error)} />
           )}
           <Button
             variant="destructive"
             label={t('action')}
-            disabled={!isOnline}
+            disabled={!isOnline || isSessionExpired}
             isLoading={isLoading}
             onPress={openSheet}
           />
@@ -70,7 +91,7 @@ export function DeleteAccountScreen({
           onPress={() => navigation.navigate('Export')}
         />
       </ListCard>
-      {subscription?.status === 'active' && subscription.plan !== null && (
+      {mayHaveSubscription && (
         <Notice tone="warning" message={t('subscription')} />
       )}
       <Separator label={t('erased')} />

@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/feedback/EmptyState';
 import {ErrorState, OfflineState} from '../../components/feedback/ErrorState';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {AppText} from '../../components/primitives/AppText';
 import {ListCard} from '../../components/primitives/ListCard';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
-import {useIsOnline} from '../../store/hooks';
+import type {ScreenProps} from '../../routes';
+import {useIsOnline, useIsSessionExpired} from '../../store/hooks';
 import {useGetDevicesQuery} from './accountApi';
 import {DeviceRow} from './components/DeviceRow';
 
@@ -33,11 +35,27 @@ function DeviceList(): ReactElement {
   );
 }
 
-export function DevicesScreen(): ReactElement {
-  const {t} = useTranslation('account');
+export function DevicesScreen({
+  navigation,
+}: ScreenProps<'Devices'>): ReactElement {
+  const {t} = useTranslation(['account', 'auth']);
+  const isSessionExpired = useIsSessionExpired();
   return (
     <ScrollScreen title={t('devices.title')}>
-      <DeviceList />
+      {isSessionExpired ? (
+        <EmptyState
+          icon="account-alert-outline"
+          tone="warning"
+          title={t('devices.expiredTitle')}
+          message={t('devices.expiredMessage')}
+          action={{
+            label: t('auth:signIn'),
+            onPress: () => navigation.navigate('SignIn'),
+          }}
+        />
+      ) : (
+        <DeviceList />
+      )}
     </ScrollScreen>
   );
 }

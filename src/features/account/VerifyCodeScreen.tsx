@@ -7,6 +7,7 @@ import {
 import {FormScreen} from '../../components/forms/FormScreen';
 import {StepTitle} from '../../components/layout/StepTitle';
 import {Button} from '../../components/primitives/Button';
+import {getErrorCode} from '../../errors/getErrorCode';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {ScreenProps} from '../../routes';
@@ -15,6 +16,8 @@ import {AccountSwitchSheet} from './components/AccountSwitchSheet';
 import {CodeInput} from './components/CodeInput';
 import {ResendCodeButton} from './components/ResendCodeButton';
 import {useSessionStart} from './useSessionStart';
+
+const REFUSAL_CODES = ['incorrect_code', 'expired_code'];
 
 export function VerifyCodeScreen({
   route,
@@ -28,12 +31,13 @@ export function VerifyCodeScreen({
     useVerifyEmailCodeMutation();
 
   async function submitCode(enteredCode: string): Promise<void> {
-    const {data: session} = await verifyEmailCode({
+    const result = await verifyEmailCode({
       email,
       code: enteredCode,
       deviceName,
     });
-    if (session) await requestSessionStart(session);
+    if (result.data) await requestSessionStart(result.data);
+    else if (REFUSAL_CODES.includes(getErrorCode(result.error))) setCode('');
   }
 
   function changeCode(nextCode: string): void {
@@ -41,6 +45,11 @@ export function VerifyCodeScreen({
     setCode(nextCode);
     if (nextCode.length === SIGN_IN_CODE_LENGTH) submitCode(nextCode);
     else reset();
+  }
+
+  function clearCode(): void {
+    setCode('');
+    reset();
   }
 
   return (
@@ -63,7 +72,7 @@ export function VerifyCodeScreen({
         error={error && getErrorMessage(error, 'auth')}
         onChange={changeCode}
       />
-      <ResendCodeButton email={email} />
+      <ResendCodeButton email={email} onSent={clearCode} />
       <AccountSwitchSheet {...sheetProps} />
     </FormScreen>
   );

@@ -1,26 +1,30 @@
 import type {Session} from '@stublight/domain/account/authSchemas';
-import {isDatabaseOwner, setDatabaseOwner} from '../../database/databaseOwner';
+import {setDatabaseOwner} from '../../database/databaseOwner';
 import {requestFullSync} from '../../database/replication/fullSync';
 import {capabilitiesApi} from '../../store/capabilitiesApi';
-import {sessionStarted} from '../../store/sessionSlice';
+import {sessionEnded, sessionStarted} from '../../store/sessionSlice';
 import type {AppThunk} from '../../store/storeTypes';
+import type {DiaryAction} from './chooseDiaryAction';
 import {clearDeviceData} from './clearDeviceData';
 
-/** Keeps the device's data, with its unsynced queue, only if it belongs to the session's account. */
-export function startSession(session: Session): AppThunk<Promise<void>> {
+export function startSession(
+  session: Session,
+  diaryAction: DiaryAction,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, {database}) => {
     const capabilities =
       capabilitiesApi.endpoints.getCapabilities.select()(getState()).data;
-    const isNewOwner = !(await isDatabaseOwner(database, session.account.id));
-    if (isNewOwner) {
+    if (diaryAction === 'erase') {
+      // Closes the diary's screens, which an expired session keeps open under Sign-in.
+      if (getState().session.isExpired) dispatch(sessionEnded('expired'));
       await dispatch(clearDeviceData());
-      await setDatabaseOwner(database, session.account.id);
     } else {
       // A restore from backup expires every session, and the server then lacks recent records.
       await requestFullSync(database);
     }
+    await setDatabaseOwner(database, session.account.id);
     const isOnboarding =
-      isNewOwner &&
+      diaryAction === 'erase' &&
       capabilities?.music === true &&
       !session.account.musicLinked;
     dispatch(sessionStarted({...session, isOnboarding}));

@@ -82,3 +82,15 @@ test('a rating given the morning after opens the rest of the sheet', async () =>
   await screen.findByLabelText('4 stars');
   expect(navigationActions).toMatchObject([{payload: {name: 'MorningAfter'}}]);
 });
+
+test('does not call the diary empty before a first complete sync', async () => {
+  await renderScreen(
+    HomeScreen,
+    await createTestServices({hasCompletedPull: false}),
+  );
+
+  expect(
+    await screen.findByText("Your diary hasn't loaded yet"),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('No concerts yet')).toBeNull();
+});

@@ -7,6 +7,7 @@ import {useAppNavigation} from '../../components/useAppNavigation';
 import {countConcerts} from '../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../store/hooks';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {MapFilterChips} from './components/MapFilterChips';
 import {MapSkeleton} from './components/MapSkeleton';
 import {MapSummary} from './components/MapSummary';
@@ -38,16 +39,18 @@ export function MapScreen(): ReactElement {
           <MapSkeleton />
         ) : (
           <ScrollView contentContainerStyle={styles.emptyContent}>
-            <EmptyState
-              icon="map-marker-multiple-outline"
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{
-                label: t('empty.action'),
-                icon: 'plus',
-                onPress: () => navigation.navigate('AddConcert'),
-              }}
-            />
+            <FirstSyncGuard>
+              <EmptyState
+                icon="map-marker-multiple-outline"
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={{
+                  label: t('empty.action'),
+                  icon: 'plus',
+                  onPress: () => navigation.navigate('AddConcert'),
+                }}
+              />
+            </FirstSyncGuard>
           </ScrollView>
         )}
       </>

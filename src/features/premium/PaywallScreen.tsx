@@ -8,6 +8,7 @@ import {usePlatform} from '../../platform/PlatformContext';
 import type {ScreenProps} from '../../routes';
 import {useIsPremium} from '../../store/hooks';
 import {PremiumTicket} from './components/PremiumTicket';
+import {findResultStatus, PurchaseNotice} from './components/PurchaseNotice';
 import {PurchasePanel} from './components/PurchasePanel';
 import {usePurchaseFlow} from './usePurchaseFlow';
 
@@ -33,12 +34,26 @@ export function PaywallScreen({
     if (isPremium && isFocused) returnToPreviousScreen();
   }, [isPremium, isFocused]);
 
+  const resultStatus = findResultStatus(flow);
+  const notice = resultStatus && (
+    <PurchaseNotice status={resultStatus} error={flow.error} />
+  );
+
   // With large text or a small screen, a fixed panel would leave no room for the features.
   return (
     <ScrollScreen
       title={t('title')}
       backButton="close"
-      footer={!isNarrow && <PurchasePanel flow={flow} />}>
+      footer={
+        isNarrow ? (
+          notice
+        ) : (
+          <>
+            {notice}
+            <PurchasePanel flow={flow} />
+          </>
+        )
+      }>
       <PremiumTicket
         title={t(feature ? `features.${feature}.headline` : 'headline')}
         highlightedFeature={feature}>

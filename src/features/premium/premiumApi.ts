@@ -1,9 +1,11 @@
+import {noop} from 'es-toolkit';
 import type {Account} from '@stublight/domain/account/accountSchemas';
 import type {
   Subscription,
   TransactionRequest,
 } from '@stublight/domain/billing/billingSchemas';
 import {api} from '../../store/api';
+import {premiumChanged} from '../../store/sessionSlice';
 import type {ThunkServices} from '../../store/storeTypes';
 import {buildPlanOffers, type PlanOffer} from './buildPlanOffers';
 
@@ -21,6 +23,11 @@ export const premiumApi = api.injectEndpoints({
     }),
     getSubscription: builder.query<Subscription, void>({
       query: () => ({path: '/billing/subscription'}),
+      // The cached account can predate a purchase on another device.
+      async onQueryStarted(_, {dispatch, queryFulfilled}) {
+        const result = await queryFulfilled.catch(noop);
+        if (result) dispatch(premiumChanged(result.data.status === 'active'));
+      },
       providesTags: ['Subscription'],
       keepUnusedDataFor: 0,
     }),

@@ -1,5 +1,5 @@
 import {getErrorCode} from '../../errors/getErrorCode';
-import {accountReceived} from '../../store/sessionSlice';
+import {accountReceived, transactionAnswered} from '../../store/sessionSlice';
 import type {AppThunk} from '../../store/storeTypes';
 import {premiumApi} from './premiumApi';
 
@@ -9,12 +9,15 @@ export function submitTransactions(
 ): AppThunk<Promise<void>> {
   return async dispatch => {
     for (const signedTransaction of signedTransactions) {
-      const account = await dispatch(
+      const {data: account, error} = await dispatch(
         premiumApi.endpoints.submitTransaction.initiate(
           {signedTransaction},
           {track: false},
         ),
-      ).unwrap();
+      );
+      if (account || isTransactionRefused(error))
+        dispatch(transactionAnswered(signedTransaction));
+      if (!account) throw error;
       dispatch(accountReceived(account));
     }
   };

@@ -1,11 +1,20 @@
 import {usePlatform} from '../../platform/PlatformContext';
-import {useAppDispatch, useCanReachApi, useIsPremium} from '../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useCanReachApi,
+  useIsPremium,
+} from '../../store/hooks';
 import {useBackgroundTask} from '../../sync/useBackgroundTask';
 import {isTransactionRefused, submitTransactions} from './submitTransactions';
 
 interface EntitlementSyncOptions {
   isEnabled?: boolean;
   intervalMs?: number;
+}
+
+function ignoreRefusal(error: unknown): void {
+  if (!isTransactionRefused(error)) throw error;
 }
 
 /** While the account is not premium, submits any purchase or renewal that the server has missed. */
@@ -18,16 +27,31 @@ export function useEntitlementSync({
   const canReachApi = useCanReachApi();
   const isPremium = useIsPremium();
 
-  async function submitEntitlements(): Promise<void> {
-    try {
-      await dispatch(submitTransactions(await billing.entitlement()));
-    } catch (error) {
-      if (!isTransactionRefused(error)) throw error;
-    }
-  }
+  useBackgroundTask(
+    async () =>
+      dispatch(submitTransactions(await billing.entitlement())).catch(
+        ignoreRefusal,
+      ),
+    {
+      isEnabled: isEnabled && billing.isAvailable && canReachApi && !isPremium,
+      intervalMs,
+    },
+  );
+}
 
-  useBackgroundTask(submitEntitlements, {
-    isEnabled: isEnabled && billing.isAvailable && canReachApi && !isPremium,
-    intervalMs,
-  });
+/** Submits a paid transaction until the server answers, also after a restart. */
+export function usePurchaseConfirmation(): void {
+  const dispatch = useAppDispatch();
+  const canReachApi = useCanReachApi();
+  const transaction = useAppSelector(
+    state => state.session.unconfirmedTransaction,
+  );
+
+  useBackgroundTask(
+    async () => {
+      if (transaction)
+        await dispatch(submitTransactions([transaction])).catch(ignoreRefusal);
+    },
+    {isEnabled: canReachApi && transaction !== null},
+  );
 }

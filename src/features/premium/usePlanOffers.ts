@@ -1,6 +1,6 @@
 import {usePlatform} from '../../platform/PlatformContext';
 import {capabilitiesApi} from '../../store/capabilitiesApi';
-import {useAppSelector, useIsOnline} from '../../store/hooks';
+import {useIsOnline, useIsSessionExpired} from '../../store/hooks';
 import type {PlanOffer} from './buildPlanOffers';
 import {useGetPlanOffersQuery} from './premiumApi';
 
@@ -17,7 +17,7 @@ type PlanOffersState =
 export function usePlanOffers(): PlanOffersState {
   const {billing} = usePlatform();
   const isOnline = useIsOnline();
-  const isSessionExpired = useAppSelector(state => state.session.isExpired);
+  const isSessionExpired = useIsSessionExpired();
   const capabilitiesQuery = capabilitiesApi.useGetCapabilitiesQuery();
   const offersQuery = useGetPlanOffersQuery(undefined, {
     skip: !billing.isAvailable,

@@ -1,7 +1,12 @@
 import {useState} from 'react';
 import {usePlatform} from '../../platform/PlatformContext';
-import {useAccount, useAppDispatch} from '../../store/hooks';
+import {
+  useAccount,
+  useAppDispatch,
+  useHasUnconfirmedPurchase,
+} from '../../store/hooks';
 import {refreshAccount} from '../../store/refreshAccount';
+import {purchaseCompleted} from '../../store/sessionSlice';
 import {isTransactionRefused, submitTransactions} from './submitTransactions';
 import {useEntitlementSync} from './useEntitlementSync';
 
@@ -31,22 +36,24 @@ export function usePurchaseFlow(): PurchaseFlow {
   const dispatch = useAppDispatch();
   const {billing} = usePlatform();
   const account = useAccount();
+  const hasUnconfirmedPurchase = useHasUnconfirmedPurchase();
   const [state, setState] = useState<Pick<PurchaseFlow, 'status' | 'error'>>({
     status: 'idle',
   });
   useEntitlementSync({
-    isEnabled: state.status === 'pending' || state.status === 'unconfirmed',
+    isEnabled: state.status === 'pending',
     intervalMs: POLL_INTERVAL_MS,
   });
 
   async function confirmPurchase(signedTransaction: string): Promise<void> {
+    dispatch(purchaseCompleted(signedTransaction));
     try {
       await dispatch(submitTransactions([signedTransaction]));
-      setState({status: 'idle'});
     } catch (error) {
+      // `usePurchaseConfirmation` retries after any other failure.
       if (isTransactionRefused(error)) throw error;
-      setState({status: 'unconfirmed'});
     }
+    setState({status: 'idle'});
   }
 
   async function purchaseProduct(productId: string): Promise<void> {
@@ -73,5 +80,11 @@ export function usePurchaseFlow(): PurchaseFlow {
     }
   }
 
-  return {...state, purchaseProduct, restorePurchases};
+  const isBusy = state.status === 'purchasing' || state.status === 'restoring';
+  return {
+    status: hasUnconfirmedPurchase && !isBusy ? 'unconfirmed' : state.status,
+    error: state.error,
+    purchaseProduct,
+    restorePurchases,
+  };
 }

@@ -9,9 +9,12 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {AppText} from '../../components/primitives/AppText';
 import {Card} from '../../components/primitives/Card';
 import {Separator} from '../../components/primitives/Separator';
+import {countMissingFiles} from '../../database/queries/unsyncedQueries';
+import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useAppSelector} from '../../store/hooks';
+import {useFileCheck} from '../../sync/useFileCheck';
 import {RejectionNotices} from './components/RejectionNotices';
 import {StorageSection} from './components/StorageSection';
 import {SyncButton} from './components/SyncButton';
@@ -36,6 +39,7 @@ export function SyncStatusScreen(): ReactElement {
   const {t} = useTranslation('settings', {keyPrefix: 'sync'});
   const {status, icon, tone, unsyncedCounts} = useSyncSummary();
   const {errorCode, lastSyncedAt} = useAppSelector(state => state.sync);
+  const missingFileCount = useDatabaseQuery(countMissingFiles, useFileCheck());
 
   return (
     <ScrollScreen title={t('title')} footer={<SyncButton />}>
@@ -52,6 +56,13 @@ export function SyncStatusScreen(): ReactElement {
         <Notice tone="neutral" message={getErrorMessage({code: errorCode})} />
       )}
       <RejectionNotices />
+      {missingFileCount ? (
+        <Notice
+          tone="neutral"
+          icon="devices"
+          message={t('missingFiles', {count: missingFileCount})}
+        />
+      ) : null}
       {status !== 'expired' && <StorageSection />}
       {unsyncedCounts.length > 0 && (
         <>

@@ -6,6 +6,7 @@ import {
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useAppSelector} from '../../store/hooks';
 import type {RootState} from '../../store/storeTypes';
+import {useFileCheck} from '../../sync/useFileCheck';
 import type {Tone} from '../../theme/colors';
 
 const STATUS_STYLES = {
@@ -41,7 +42,7 @@ function getSyncStatus(
 }
 
 export function useSyncSummary(): SyncSummary {
-  const unsyncedCounts = useDatabaseQuery(countUnsyncedItems);
+  const unsyncedCounts = useDatabaseQuery(countUnsyncedItems, useFileCheck());
   const status = useAppSelector(state =>
     getSyncStatus(state, unsyncedCounts?.length === 0),
   );

@@ -4,15 +4,17 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {ConcertLoader} from '../../components/concerts/ConcertLoader';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
+import {SessionExpiredNotice} from '../../components/feedback/SessionExpiredNotice';
 import {Screen} from '../../components/layout/Screen';
 import {Button} from '../../components/primitives/Button';
 import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {getErrorCode} from '../../errors/getErrorCode';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps} from '../../routes';
-import {useIsOnline} from '../../store/hooks';
+import {useIsOnline, useIsSessionExpired} from '../../store/hooks';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {countPlaylistTracks} from '../music/queries/playlistQueries';
 import {useMusicAvailability} from '../music/useMusicAvailability';
@@ -28,6 +30,7 @@ function ShareConcertContent({
   const {t} = useTranslation('sharing');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const isSessionExpired = useIsSessionExpired();
   const isMusicConfigured = useMusicAvailability() !== 'notConfigured';
   const ticketRef = useRef<View>(null);
   const trackCount = useDatabaseQuery(countPlaylistTracks, concert.id);
@@ -42,13 +45,16 @@ function ShareConcertContent({
       footer={
         <>
           {!isOnline && <OfflineNotice message={t('offline')} />}
-          {error !== undefined && (
+          {isOnline && isSessionExpired && (
+            <SessionExpiredNotice message={t('sessionExpired')} />
+          )}
+          {error !== undefined && getErrorCode(error) !== 'unauthenticated' && (
             <Notice tone="error" message={getErrorMessage(error, 'sharing')} />
           )}
           <Button
             icon="export-variant"
             label={t('shareLink')}
-            disabled={!isOnline}
+            disabled={!isOnline || isSessionExpired}
             isLoading={activeMode === 'linkAndImage'}
             onPress={() => shareTicket('linkAndImage')}
           />

@@ -7,6 +7,7 @@ import {
   type PlatformCredential,
 } from '@stublight/domain/account/authSchemas';
 import type {IdentityProvider, IdentityProviderName} from '../IdentityProvider';
+import {NativeSignInButton} from './NativeSignInButton';
 
 async function requestAppleCredential(): Promise<PlatformCredential | null> {
   try {
@@ -48,6 +49,7 @@ export function createNativeIdentityProvider(): IdentityProvider {
   if (appleAuth.isSupported) availableProviders.push('apple');
   if (googleClientId) availableProviders.push('google');
   return {
+    SignInButton: NativeSignInButton,
     availableProviders,
     requestCredential: provider =>
       provider === 'apple'

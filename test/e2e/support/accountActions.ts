@@ -22,9 +22,9 @@ export function openPaywall(fixtures) {
   return openSettings(fixtures, 'Subscription', 'Subscribe or restore');
 }
 
-/** `settings` takes the fake store's `outcome` and `isPremium`. */
+/** `settings` takes the fake store's `outcome`, `isPremium` and `event`. */
 export function updateStoreCustomer({page, user}, settings) {
-  return page.request.put(`/fakes/store/customers/${user.id}`, {
+  return page.request.put(`/fakes/store/customers/${user.email}`, {
     data: settings,
     failOnStatusCode: true,
   });
@@ -57,14 +57,18 @@ export function openSettingsTab(page) {
   return page.getByRole('tab', {name: 'Settings'}).click();
 }
 
-/** Leaves the app on Sign-in, over the unsynced edit of an expired session. */
-export async function expireSessionWithUnsyncedEdit(fixtures) {
-  const {page, pool, user} = fixtures;
-  const concertId = await makeUnsyncedEdit(fixtures);
-  await pool.query(
+export function expireSessions({pool, user}) {
+  return pool.query(
     `update sessions set last_used_at = 'epoch' where user_id = $1`,
     [user.id],
   );
+}
+
+/** Leaves the app on Sign-in, over the unsynced edit of an expired session. */
+export async function expireSessionWithUnsyncedEdit(fixtures) {
+  const {page} = fixtures;
+  const concertId = await makeUnsyncedEdit(fixtures);
+  await expireSessions(fixtures);
   await pressButton(page, /^Sign in/);
   await page.unroute('**/sync/push');
   return concertId;
@@ -76,7 +80,7 @@ export async function attemptAccountSwitch({page, stack, user}) {
   await page
     .getByLabel('Six-digit code')
     .fill(await readSignInCode(stack.fakeUrls.inbox, email));
-  await getButton(page, 'Switch and lose them').waitFor();
+  await getButton(page, 'Erase and switch').waitFor();
 }
 
 /** A null `email` cancels the fake provider's prompt. */

@@ -19,10 +19,11 @@ async function openSignedIn(page, pool, userId, path) {
     token: await createSession(pool, userId, 'Test phone'),
     account: await getAccount(pool, {}, userId),
   };
-  await page.addInitScript(sessionJson => {
-    if (window === window.top && localStorage.getItem('session') === null)
-      localStorage.setItem('session', sessionJson);
-  }, JSON.stringify(session));
+  await page.addInitScript(initialSession => {
+    if (window !== window.top || localStorage.getItem('session')) return;
+    localStorage.setItem('session', JSON.stringify(initialSession));
+    localStorage.setItem('appleAccountId', initialSession.account.email);
+  }, session);
   await page.goto(path);
 }
 

@@ -13,6 +13,14 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
+/** Digits that do not fit after `code` start a new code, as a paste or autofill into a used field does. */
+function parseCode(text: string, code: string): string {
+  const digits = text.replace(/\D/g, '');
+  const newDigits =
+    digits.length > SIGN_IN_CODE_LENGTH ? digits.replace(code, '') : digits;
+  return newDigits.slice(0, SIGN_IN_CODE_LENGTH);
+}
+
 /** One real input, for autofill, paste and screen readers, over a cell for each digit. */
 export function CodeInput({
   code,
@@ -41,9 +49,7 @@ export function CodeInput({
           inputMode="numeric"
           autoComplete="one-time-code"
           value={code}
-          onChangeText={text =>
-            onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
-          }
+          onChangeText={text => onChange(parseCode(text, code))}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Device} from '@stublight/domain/account/accountSchemas';
-import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
+import {
+  getDeviceLocalDate,
+  getDeviceTimezone,
+  toWallClock,
+} from '@stublight/domain/time/timezones';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {ListRow} from '../../../components/primitives/ListRow';
@@ -13,11 +17,20 @@ import {useRevokeSessionMutation} from '../accountApi';
 
 export function DeviceRow({device}: {device: Device}): ReactElement {
   const {t} = useTranslation('account', {keyPrefix: 'devices'});
-  const {formatDate} = useFormatters();
+  const {formatDate, formatTime} = useFormatters();
   const showToast = useShowToast();
   const [sheet, openSheet] = useSheet();
   const [revokeSession, {isLoading}] = useRevokeSessionMutation();
   const name = device.name || t('unnamed');
+  const {localDate, localTime} = toWallClock(
+    device.signedInAt,
+    getDeviceTimezone(),
+  );
+  const subtitle = t(device.isCurrent ? 'current' : 'other', {
+    signInDate: formatDate(localDate, 'medium'),
+    signInTime: formatTime(localTime),
+    lastUseDate: formatDate(getDeviceLocalDate(device.lastUsedAt), 'medium'),
+  });
 
   async function signOutDevice(): Promise<void> {
     const {error} = await revokeSession(device.sessionId);
@@ -32,7 +45,7 @@ export function DeviceRow({device}: {device: Device}): ReactElement {
         icon="cellphone-check"
         tone="success"
         title={name}
-        subtitle={t('current')}
+        subtitle={subtitle}
       />
     );
   return (
@@ -40,9 +53,7 @@ export function DeviceRow({device}: {device: Device}): ReactElement {
       <ListRow
         icon="cellphone"
         title={name}
-        subtitle={t('lastUsed', {
-          date: formatDate(getDeviceLocalDate(device.lastUsedAt), 'medium'),
-        })}
+        subtitle={subtitle}
         trailing={
           <IconButton
             icon="logout"

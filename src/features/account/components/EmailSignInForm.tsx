@@ -6,12 +6,14 @@ import {TextField} from '../../../components/forms/TextField';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
+import {useAccount} from '../../../store/hooks';
 import {useRequestEmailCodeMutation} from '../accountApi';
 
 export function EmailSignInForm(): ReactElement {
   const {t} = useTranslation('auth');
   const navigation = useAppNavigation();
-  const [emailText, setEmailText] = useState('');
+  const expiredAccount = useAccount();
+  const [emailText, setEmailText] = useState(expiredAccount?.email ?? '');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [requestEmailCode, {isLoading}] = useRequestEmailCodeMutation();
 

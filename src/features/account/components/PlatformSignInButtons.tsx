@@ -2,12 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Notice} from '../../../components/feedback/Notice';
-import {Button} from '../../../components/primitives/Button';
 import {Separator} from '../../../components/primitives/Separator';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
 import type {IdentityProviderName} from '../../../platform/IdentityProvider';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useCapabilities} from '../../../store/capabilitiesApi';
+import {useTheme} from '../../../theme/ThemeContext';
 import {useSignInWithPlatformMutation} from '../accountApi';
 import {useSessionStart} from '../useSessionStart';
 import {AccountSwitchSheet} from './AccountSwitchSheet';
@@ -16,10 +16,11 @@ import {AccountSwitchSheet} from './AccountSwitchSheet';
 export function PlatformSignInButtons(): ReactElement | null {
   const {t} = useTranslation('auth');
   const {identityProvider, deviceInfo} = usePlatform();
+  const {isDark} = useTheme();
   const capabilities = useCapabilities();
   const [signInWithPlatform] = useSignInWithPlatformMutation();
   const {requestSessionStart, sheetProps} = useSessionStart();
-  const [activeProvider, setActiveProvider] = useState<IdentityProviderName>();
+  const [isSigningIn, setIsSigningIn] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const providers = identityProvider.availableProviders.filter(
     provider => capabilities?.[`${provider}SignIn`],
@@ -28,8 +29,9 @@ export function PlatformSignInButtons(): ReactElement | null {
   async function signInWithProvider(
     provider: IdentityProviderName,
   ): Promise<void> {
+    if (isSigningIn) return;
     setErrorMessage(undefined);
-    setActiveProvider(provider);
+    setIsSigningIn(true);
     try {
       const credential = await identityProvider.requestCredential(provider);
       if (credential === null) return;
@@ -38,23 +40,20 @@ export function PlatformSignInButtons(): ReactElement | null {
     } catch (error) {
       setErrorMessage(getErrorMessage(error, 'auth'));
     } finally {
-      setActiveProvider(undefined);
+      setIsSigningIn(false);
     }
   }
 
   if (providers.length === 0) return null;
   return (
     <View style={styles.buttons}>
-      <Separator label={t('or')} />
+      <Separator label={t(isSigningIn ? 'signingIn' : 'or')} />
       {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
       {providers.map(provider => (
-        <Button
+        <identityProvider.SignInButton
           key={provider}
-          variant={provider === 'apple' ? 'inverse' : 'secondary'}
-          icon={provider}
-          label={t(`signInWith.${provider}`)}
-          isLoading={activeProvider === provider}
-          disabled={activeProvider !== undefined && activeProvider !== provider}
+          provider={provider}
+          isDarkTheme={isDark}
           onPress={() => signInWithProvider(provider)}
         />
       ))}

@@ -8,7 +8,15 @@ import {useRequestEmailCodeMutation} from '../accountApi';
 
 const RESEND_DELAY_SECONDS = 30;
 
-export function ResendCodeButton({email}: {email: string}): ReactElement {
+interface ResendCodeButtonProps {
+  email: string;
+  onSent: () => void;
+}
+
+export function ResendCodeButton({
+  email,
+  onSent,
+}: ResendCodeButtonProps): ReactElement {
   const {t} = useTranslation('auth');
   const showToast = useShowToast();
   const [requestEmailCode, {isLoading}] = useRequestEmailCodeMutation();
@@ -28,7 +36,9 @@ export function ResendCodeButton({email}: {email: string}): ReactElement {
     showToast({
       message: error ? getErrorMessage(error, 'auth') : t('codeResent'),
     });
-    if (!error) setSentAt(Date.now());
+    if (error) return;
+    setSentAt(Date.now());
+    onSent();
   }
 
   return (

@@ -5,7 +5,9 @@ import {useAppSelector} from '../../../store/hooks';
 
 export function SessionEndNotice(): ReactElement | null {
   const {t} = useTranslation('auth');
-  const endReason = useAppSelector(state => state.session.endReason);
+  const endReason = useAppSelector(({session}) =>
+    session.isExpired ? 'expired' : session.endReason,
+  );
   if (endReason === null || endReason === 'signedOut') return null;
   return <Notice message={t(`sessionEnd.${endReason}`)} />;
 }

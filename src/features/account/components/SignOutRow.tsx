@@ -7,20 +7,20 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {countUnsyncedItems} from '../../../database/queries/unsyncedQueries';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {sessionEnded} from '../../../store/sessionSlice';
-import {revokeToken} from '../revokeToken';
+import {sessionEnded, tokenDiscarded} from '../../../store/sessionSlice';
+import {useFileCheck} from '../../../sync/useFileCheck';
 
 export function SignOutRow(): ReactElement {
   const {t} = useTranslation('account', {keyPrefix: 'signOut'});
   const dispatch = useAppDispatch();
   const token = useAppSelector(state => state.session.token);
-  const unsyncedCounts = useDatabaseQuery(countUnsyncedItems);
+  const unsyncedCounts = useDatabaseQuery(countUnsyncedItems, useFileCheck());
   const [sheet, openSheet] = useSheet();
   const variant = unsyncedCounts?.length === 0 ? 'synced' : 'unsynced';
 
   function signOut(): void {
     dispatch(sessionEnded('signedOut'));
-    dispatch(revokeToken(token));
+    if (token) dispatch(tokenDiscarded(token));
   }
 
   return (

@@ -3,6 +3,7 @@ import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {CardListSkeleton} from '../../../components/lists/CardList';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../../store/hooks';
+import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import {selectDiaryYears} from '../queries/selectDiaryYears';
 import {YearList, type YearListProps} from './YearList';
 
@@ -20,6 +21,6 @@ export function DiaryContent({
   const years = useTimeDependentQuery(selectDiaryYears, filter);
   if (years === undefined || (years.length === 0 && isFirstSync))
     return <CardListSkeleton />;
-  if (years.length === 0) return emptyState;
+  if (years.length === 0) return <FirstSyncGuard>{emptyState}</FirstSyncGuard>;
   return <YearList key={listProps.view} years={years} {...listProps} />;
 }

@@ -11,6 +11,7 @@ import {Separator} from '../../../components/primitives/Separator';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../../store/hooks';
+import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import {RADII} from '../../../theme/metrics';
 import {DuplicatesNotice} from '../../cleanup/DuplicatesNotice';
 import {RatingPrompt} from '../../concertDay/RatingPrompt';
@@ -36,7 +37,12 @@ export function HomeContent(): ReactElement {
       </ListSkeleton>
     );
   }
-  if (isEmpty) return <HomeEmptyState />;
+  if (isEmpty)
+    return (
+      <FirstSyncGuard>
+        <HomeEmptyState />
+      </FirstSyncGuard>
+    );
 
   return (
     <>

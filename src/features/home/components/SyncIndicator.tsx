@@ -1,16 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, OfflineNotice} from '../../../components/feedback/Notice';
+import {SessionExpiredNotice} from '../../../components/feedback/SessionExpiredNotice';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {sessionEnded} from '../../../store/sessionSlice';
+import {useAppSelector, useIsSessionExpired} from '../../../store/hooks';
+import {useHasCompletedPull} from '../../../sync/useHasCompletedPull';
 
 /** Shows nothing while sync is healthy. */
 export function SyncIndicator(): ReactElement | null {
   const {t} = useTranslation('home', {keyPrefix: 'sync'});
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const isSessionExpired = useAppSelector(state => state.session.isExpired);
+  const hasCompletedPull = useHasCompletedPull();
+  const isSessionExpired = useIsSessionExpired();
   const {isOnline, progress, errorCode, rejections} = useAppSelector(
     state => state.sync,
   );
@@ -19,17 +20,7 @@ export function SyncIndicator(): ReactElement | null {
     onPress: () => navigation.navigate('SyncStatus'),
   };
 
-  if (isSessionExpired)
-    return (
-      <Notice
-        tone="warning"
-        message={t('expired')}
-        action={{
-          label: t('signIn'),
-          onPress: () => dispatch(sessionEnded('expired')),
-        }}
-      />
-    );
+  if (isSessionExpired) return <SessionExpiredNotice message={t('expired')} />;
   if (!isOnline) return <OfflineNotice message={t('offline')} />;
   if (progress !== null)
     return (
@@ -43,7 +34,7 @@ export function SyncIndicator(): ReactElement | null {
       <Notice
         tone="neutral"
         icon="cloud-sync-outline"
-        message={t('retrying')}
+        message={t(hasCompletedPull ? 'retrying' : 'incomplete')}
         action={detailsAction}
       />
     );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FREE_IMPORT_ROW_COUNT} from '@stublight/domain/limits';
 import {Notice} from '../../../components/feedback/Notice';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {usePlatform} from '../../../platform/PlatformContext';
 import {useIsPremium} from '../../../store/hooks';
 
 /** Tells a free account of its limit, unless the file's `rowCount` is within it. */
@@ -13,6 +14,7 @@ export function FreeLimitNotice({
 }): ReactElement | null {
   const {t} = useTranslation('csvImport', {keyPrefix: 'freeLimit'});
   const navigation = useAppNavigation();
+  const {billing} = usePlatform();
   const isPremium = useIsPremium();
   if (
     isPremium ||
@@ -27,7 +29,7 @@ export function FreeLimitNotice({
         rowCount,
       })}
       action={{
-        label: t('action'),
+        label: t(billing.isAvailable ? 'action' : 'learnMore'),
         onPress: () => navigation.navigate('Paywall', {feature: 'import'}),
       }}
     />

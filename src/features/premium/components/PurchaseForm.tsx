@@ -1,17 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
+import {LegalLink} from '../../../components/LegalLink';
 import {AppText} from '../../../components/primitives/AppText';
 import {Button} from '../../../components/primitives/Button';
-import {useAppNavigation} from '../../../components/useAppNavigation';
 import type {PlanOffer} from '../buildPlanOffers';
 import type {PurchaseFlow} from '../usePurchaseFlow';
 import {PlanCard} from './PlanCard';
-import {PurchaseNotice} from './PurchaseNotice';
-
-const STANDARD_TERMS_URL =
-  'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 
 interface PurchaseFormProps {
   offers: PlanOffer[];
@@ -25,13 +21,11 @@ export function PurchaseForm({
   flow,
 }: PurchaseFormProps): ReactElement {
   const {t} = useTranslation('premium');
-  const navigation = useAppNavigation();
   const isNarrow = useIsNarrowLayout();
   const [selectedOffer, setSelectedOffer] = useState(defaultOffer);
 
   return (
     <>
-      <PurchaseNotice flow={flow} />
       <View
         role="radiogroup"
         aria-label={t('plan')}
@@ -66,19 +60,8 @@ export function PurchaseForm({
             disabled={flow.status === 'purchasing'}
             onPress={flow.restorePurchases}
           />
-          <Button
-            isCompact
-            role="link"
-            variant="text"
-            label={t('terms')}
-            onPress={() => Linking.openURL(STANDARD_TERMS_URL)}
-          />
-          <Button
-            isCompact
-            variant="text"
-            label={t('privacy')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
+          <LegalLink page="terms" />
+          <LegalLink page="privacy" />
         </View>
       </View>
     </>

@@ -5,21 +5,36 @@ import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
 import type {PurchaseFlow} from '../usePurchaseFlow';
 
+const RESULT_STATUSES = [
+  'pending',
+  'unconfirmed',
+  'cancelled',
+  'nothingToRestore',
+  'failed',
+] as const;
+
+type PurchaseResultStatus = (typeof RESULT_STATUSES)[number];
+
+export function findResultStatus(
+  flow: PurchaseFlow,
+): PurchaseResultStatus | undefined {
+  return RESULT_STATUSES.find(status => status === flow.status);
+}
+
 export function PurchaseNotice({
-  flow: {status, error},
+  status,
+  error,
 }: {
-  flow: PurchaseFlow;
-}): ReactElement | null {
+  status: PurchaseResultStatus;
+  error: unknown;
+}): ReactElement {
   const {t} = useTranslation('premium');
-  const isWaiting = status === 'pending' || status === 'unconfirmed';
-  const hasMessage =
-    isWaiting || status === 'cancelled' || status === 'nothingToRestore';
-  const message = hasMessage ? t(`purchase.${status}`) : undefined;
+  const message = status === 'failed' ? undefined : t(`purchase.${status}`);
   useAnnouncement(message);
 
-  if (status === 'failed')
+  if (message === undefined)
     return <Notice tone="error" message={getErrorMessage(error, 'premium')} />;
-  if (message === undefined) return null;
-  if (isWaiting) return <Notice icon="clock-outline" message={message} />;
+  if (status === 'pending' || status === 'unconfirmed')
+    return <Notice icon="clock-outline" message={message} />;
   return <Notice tone="neutral" message={message} />;
 }

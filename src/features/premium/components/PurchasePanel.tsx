@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, OfflineNotice} from '../../../components/feedback/Notice';
+import {SessionExpiredNotice} from '../../../components/feedback/SessionExpiredNotice';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {RADII} from '../../../theme/metrics';
 import {usePlanOffers} from '../usePlanOffers';
@@ -37,6 +38,8 @@ export function PurchasePanel({flow}: {flow: PurchaseFlow}): ReactElement {
       );
     case 'offline':
       return <OfflineNotice message={t('unavailable.offline')} />;
+    case 'sessionExpired':
+      return <SessionExpiredNotice message={t('unavailable.sessionExpired')} />;
     default:
       return <Notice message={t(`unavailable.${offersState.status}`)} />;
   }

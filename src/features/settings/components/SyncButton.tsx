@@ -1,22 +1,22 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/primitives/Button';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {sessionEnded} from '../../../store/sessionSlice';
+import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useAppSelector, useIsSessionExpired} from '../../../store/hooks';
 import {useSyncNow} from '../../../sync/RecordSyncProvider';
 
 export function SyncButton(): ReactElement {
   const {t} = useTranslation('settings', {keyPrefix: 'sync'});
-  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const syncNow = useSyncNow();
-  const isSessionExpired = useAppSelector(state => state.session.isExpired);
+  const isSessionExpired = useIsSessionExpired();
   const {isOnline, isSyncing} = useAppSelector(state => state.sync);
 
   if (isSessionExpired)
     return (
       <Button
         label={t('signIn')}
-        onPress={() => dispatch(sessionEnded('expired'))}
+        onPress={() => navigation.navigate('SignIn')}
       />
     );
   return (

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
+import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import type {StatsOverview} from '../queries/selectStatsOverview';
 import {useOpenConcerts} from '../useOpenConcerts';
 import {DetailCards} from './DetailCards';
@@ -25,7 +26,12 @@ export function StatsContent({
   if (overview === undefined || (overview.concertCount === 0 && isFirstSync))
     return <StatsSkeleton />;
   const {year, concertCount, yearCounts} = overview;
-  if (concertCount === 0) return <StatsEmptyState />;
+  if (concertCount === 0)
+    return (
+      <FirstSyncGuard>
+        <StatsEmptyState />
+      </FirstSyncGuard>
+    );
   if (year !== null && !isPremium)
     return <LockedYear year={year} concertCount={concertCount} />;
 
