@@ -23,6 +23,10 @@ export const scenes = [
     async open(fixtures) {
       await fixtures.user.grantPremium();
       await fixtures.user.addDemoDiary();
+      await fixtures.user.addConcerts(
+        {artists: ['The Maccabees'], date: '2017-06-30', rating: 5},
+        {artists: ['Wild Beasts'], date: '2018-02-17', rating: 4},
+      );
       await openDiscover(fixtures, 'New to you');
     },
   },

@@ -46,7 +46,7 @@ export function StatsScreen(): ReactElement {
           </ChipRow>
         </View>
       )}
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView key={selectedYear} contentContainerStyle={styles.content}>
         <StatsContent overview={overview} />
       </ScrollView>
     </>

@@ -15,7 +15,7 @@ import {RADII} from '../../../theme/metrics';
 import {useWishlistActions} from '../../wishlist/useWishlistActions';
 import {useRecommendationActions} from '../useRecommendationActions';
 
-const MAX_WIDTH_SCALE = 1.6;
+const MAX_WIDTH_SCALE = 2;
 
 interface ArtistCardProps {
   artist: ArtistInput;

@@ -8,7 +8,7 @@ import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {TitledCard} from './TitledCard';
 
-const ITEM_WIDTH = 92;
+const ITEM_WIDTH = 112;
 
 export function FirstSeenCard({
   year,
