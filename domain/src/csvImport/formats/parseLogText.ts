@@ -3,14 +3,19 @@ import {findDelimiter} from './findDelimiter';
 import {isJsonText, parseJsonLog} from './json/parseJsonLog';
 import {hasMarkdownTable, parseMarkdownTable} from './list/parseMarkdownTable';
 import {parseTextList} from './list/parseTextList';
-import {assertSizeLimit, type LogSheet} from './logSheet';
+import {assertRowLimit, assertSizeLimit, type LogSheet} from './logSheet';
 import {parseCsvRows} from './parseCsvRows';
 
 /** Twice the longest row that a diary can export. */
 const MAX_LINE_LENGTH = 250_000;
+/** Far above the row limit, since a cell can have line breaks. */
+const MAX_LINE_COUNT = 200_000;
+/** Text that was copied from a chat or a wiki can be inside a Markdown code fence. */
+const CODE_FENCE_PATTERN = /^```\w*(?=\n)|\n```\s*$/g;
 const SEP_LINE_PATTERN = /^"?sep=([,;\t|])"?[,;\t ]*\n/i;
 
-function assertLineLimit(lines: string[]): void {
+function assertLineLimits(lines: string[]): void {
+  if (lines.length > MAX_LINE_COUNT) assertRowLimit(lines.length);
   const index = lines.findIndex(line => line.length > MAX_LINE_LENGTH);
   if (index !== -1) {
     throw new CsvImportError(
@@ -30,11 +35,15 @@ export function parseLogText(fileText: string): LogSheet {
     );
   }
   // A DOS end-of-file mark can follow the last row.
-  const text = fileText.replace(/\r{1,2}\n|\r/g, '\n').replaceAll('\x1a', '');
-  if (isJsonText(text)) return parseJsonLog(text);
+  const text = fileText
+    .replace(/\r{1,2}\n|\r/g, '\n')
+    .replaceAll('\x1a', '')
+    .replace(CODE_FENCE_PATTERN, '');
+  const jsonText = text.replace(/^(\s*\/\/.*\n)+/, '');
+  if (isJsonText(jsonText)) return parseJsonLog(jsonText);
 
   const lines = text.split('\n');
-  assertLineLimit(lines);
+  assertLineLimits(lines);
   const statedDelimiter = SEP_LINE_PATTERN.exec(text)?.[1];
   if (statedDelimiter)
     return {rows: parseCsvRows(lines.slice(1), statedDelimiter)};

@@ -3,7 +3,10 @@ import {createBillingParser} from './parseBilling';
 
 const parseBilling = createBillingParser(
   ['semicolon', 'withWord'],
-  createNameEvidence(['Low', 'Beak', 'Neil Young'], ['Beak: The Early Years']),
+  createNameEvidence(
+    ['Low', 'Beak', 'Neil Young', 'Iron & Wine'],
+    ['Beak: The Early Years'],
+  ),
 );
 const getNames = text => parseBilling(text).artists.map(({name}) => name);
 
@@ -14,6 +17,7 @@ test.each([
   ['Slint (w. Duster)', ['Slint', 'Duster']],
   ['Low, Slint', ['Low', 'Slint']],
   ['Low/Slint', ['Low', 'Slint']],
+  ['Iron & Wine & Low', ['Iron & Wine', 'Low']],
   ['Low & Beak', ['Low', 'Beak']],
   ['Low, Slint and Beak', ['Low', 'Slint', 'Beak']],
 ])('finds the artists of %s', (text, expected) => {

@@ -21,6 +21,14 @@ function splitAtConjunction(
 ): string[] {
   const parts = splitAt(text, CONJUNCTION_PATTERN);
   if (parts.length === 1 || parts.every(isArtist)) return parts;
+  // "Tom Petty & the Heartbreakers & Jackson Browne"
+  const halves = [...text.matchAll(new RegExp(CONJUNCTION_PATTERN, 'g'))]
+    .map(match => [
+      text.slice(0, match.index),
+      text.slice(match.index + match[0].length),
+    ])
+    .find(names => names.every(isArtist));
+  if (halves) return halves;
   const isPairOfArtists =
     isListEnd &&
     parts.length === 2 &&

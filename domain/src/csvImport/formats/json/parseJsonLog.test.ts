@@ -62,6 +62,12 @@ test('reads JSON Lines', () => {
   expect(planCsv(lines).concerts).toHaveLength(2);
 });
 
+test('reads JSON inside a code fence', () => {
+  expect(
+    planCsv(['```json', JSON.stringify([LOW]), '```']).concerts,
+  ).toHaveLength(1);
+});
+
 test('refuses truncated JSON', () => {
   expect(() => planCsv(['[{"date": "2014'])).toThrow(
     expect.objectContaining({code: 'invalid_json'}),

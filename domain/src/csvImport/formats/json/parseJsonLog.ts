@@ -33,7 +33,11 @@ export function parseJsonLog(text: string): LogSheet {
   const objects = findConcertObjects(root, flattenObject);
   if (objects.length === 0 && Array.isArray(root) && root.every(Array.isArray))
     return {
-      rows: toCsvRows(root.map(row => row.map(value => String(value ?? '')))),
+      rows: toCsvRows(
+        root.map(row =>
+          row.map(value => (typeof value === 'object' ? '' : String(value))),
+        ),
+      ),
     };
   assertRowLimit(objects.length);
   return buildNamedSheet(

@@ -12,6 +12,7 @@ export function findUrls(line: string): string[] {
 /** Removes links, URLs, HTML tags and emphasis from one line of Markdown. */
 export function toPlainText(line: string): string {
   return line
+    .replace(/[\u00a0\u202f]/g, ' ')
     .replace(LINK_PATTERN, (_match, imageMark: string, label: string) =>
       imageMark || LINK_LABEL_PATTERN.test(label) ? '' : label,
     )

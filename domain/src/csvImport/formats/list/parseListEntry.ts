@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import {parseFestivalName} from '../../../concerts/festivalNames';
 import {WELL_KNOWN_NAMES} from '../../names/wellKnownNames';
+import {hasVenueWord} from '../../values/hasVenueWord';
 import {isRegion} from '../../values/parseLocation';
 
 /** What a line of a list says besides its date. Any part can be blank. */
@@ -28,7 +29,9 @@ function splitAtVenue(text: string): [artist: string, place: string] | null {
     text,
   );
   const match =
-    /(^| )@|@ /.exec(maskedText) ?? /(^| )(live )?at /.exec(maskedText);
+    /(^| )@|@ /.exec(maskedText) ??
+    /(^| )(live )?at /.exec(maskedText) ??
+    (text.includes(',') ? / A[Tt] (?!T[Hh][Ee] )/.exec(maskedText) : null);
   return (
     match && [
       text.slice(0, match.index),
@@ -44,7 +47,12 @@ function splitPlace(text: string): [venue: string, location: string] {
     /^([^,(]+) \(([^()]+,[^()]+)\)$/.exec(text) ??
     /^([^,]+),(.*)$/.exec(text) ??
     [];
-  return [venue.replace(/^the /, ''), location];
+  const isCity =
+    /^ ?[A-Z]{2}$/.test(location) && isRegion(location) && !hasVenueWord(venue);
+  return [
+    venue.replace(/^the /, ''),
+    isCity && !text.includes(' in ') ? text : location,
+  ];
 }
 
 /** Splits off a remark in parentheses or in a sentence of its own. */

@@ -18,6 +18,7 @@ test.each([
   '* [Low](https://example.com/low_(band)) (Union Chapel, London, 2014-03-14)',
   '- 2014-03-14 Low at Union Chapel, London [Setlist](https://example.com)',
   '### 2014-03-14 Low at Union Chapel, London',
+  '14\u00a0March 2014 Low At Union Chapel, London',
   '[2014-03-14] Low, Union Chapel, London',
   'Saw Low at Union Chapel in London on 14 March 2014.',
 ])('reads the line %s', line => {
