@@ -22,6 +22,7 @@ test.each([
   ['Windows-1252', Buffer.from(PLAIN_TEXT, 'latin1')],
   ['UTF-16LE with tabs', Buffer.from(`\ufeff${joinRows('\t')}`, 'utf16le')],
   ['UTF-16BE', Buffer.from(`\ufeff${PLAIN_TEXT}`, 'utf16le').swap16()],
+  ['decomposed accents', Buffer.from(PLAIN_TEXT.normalize('NFD'))],
   ['semicolons', Buffer.from(joinRows(';'))],
   ['CRLF', Buffer.from(joinRows(',', '\r\n'))],
   ['CR', Buffer.from(joinRows(',', '\r'))],

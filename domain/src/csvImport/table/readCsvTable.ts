@@ -30,11 +30,12 @@ const DITTO_PATTERN =
   /^(-? ?(["“”„〃″]{1,2}|''|’’) ?-?|ditto|idem|same as above)$/i;
 /** Most rows have none of these, and need no work on their cells. */
 const UNCLEAN_TEXT_PATTERN =
-  /['’"“”„〃″&=\u00a0\u200b\ufeff]| {2}|ditto|idem|same as/i;
+  /['’"“”„〃″&=\u00a0\u200b\ufeff]|[\u0300-\u036f]| {2}|ditto|idem|same as/i;
 
 function cleanCell(cell: string): string {
   if (!UNCLEAN_TEXT_PATTERN.test(cell)) return cell;
   return decodeHTMLStrict(unescapeFormula(cell))
+    .normalize()
     .replace(/^="(.*)"$/, '$1')
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[ \u00a0]+/g, ' ')

@@ -54,7 +54,11 @@ function readHeading(text: string, previous: Heading): Heading | null {
   const isConcert =
     parseFestivalName(title) !== null ||
     (date !== '' && date !== year && parseListEntry(remainder).venue !== '');
-  return isConcert ? null : {year: year ?? previous.year, date: ''};
+  // "# Exported: 2025-10-23" is about the file.
+  const isMetadata = date !== year && remainder.includes(': \t');
+  return isConcert
+    ? null
+    : {year: year && !isMetadata ? year : previous.year, date: ''};
 }
 
 function parseLine(text: string, heading: Heading): ListEntry & Heading {
