@@ -1,9 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {EmptyState} from '../../components/feedback/EmptyState';
+import {NoConcertsState} from '../../components/concerts/NoConcertsState';
 import {TabHeader} from '../../components/layout/TabHeader';
-import {useAppNavigation} from '../../components/useAppNavigation';
 import {countConcerts} from '../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {useIsFirstSync} from '../../store/hooks';
@@ -17,7 +16,6 @@ import {selectMapData, type MapFilter} from './queries/selectMapData';
 
 export function MapScreen(): ReactElement {
   const {t} = useTranslation('map');
-  const navigation = useAppNavigation();
   const isFirstSync = useIsFirstSync();
   const [isListShown, setIsListShown] = useState(false);
   const [chosenFilter, setChosenFilter] = useState<MapFilter>('all');
@@ -40,15 +38,10 @@ export function MapScreen(): ReactElement {
         ) : (
           <ScrollView contentContainerStyle={styles.emptyContent}>
             <FirstSyncGuard>
-              <EmptyState
+              <NoConcertsState
                 icon="map-marker-multiple-outline"
                 title={t('empty.title')}
                 message={t('empty.message')}
-                action={{
-                  label: t('empty.action'),
-                  icon: 'plus',
-                  onPress: () => navigation.navigate('AddConcert'),
-                }}
               />
             </FirstSyncGuard>
           </ScrollView>

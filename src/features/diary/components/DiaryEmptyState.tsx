@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import type {DiaryView} from '../diaryItems';
@@ -41,15 +42,10 @@ export function DiaryEmptyState({
     );
   }
   return (
-    <EmptyState
+    <NoConcertsState
       icon="ticket-confirmation-outline"
       title={t('noConcerts.title')}
       message={t('noConcerts.message')}
-      action={{
-        label: t('noConcerts.action'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('AddConcert'),
-      }}
     />
   );
 }

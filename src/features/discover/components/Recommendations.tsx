@@ -2,10 +2,9 @@ import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SHELF_NAMES} from '@stublight/domain/recommendations/shelves';
-import {EmptyState} from '../../../components/feedback/EmptyState';
+import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Button} from '../../../components/primitives/Button';
-import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
 import {RADII, SCREEN_GUTTER} from '../../../theme/metrics';
 import {useRecommendationActions} from '../useRecommendationActions';
@@ -17,7 +16,6 @@ const SKELETON_CARD_HEIGHTS = [190, 150, 110];
 
 export function Recommendations(): ReactElement {
   const {t} = useTranslation('discover');
-  const navigation = useAppNavigation();
   const isPremium = useIsPremium();
   const isFirstSync = useIsFirstSync();
   const feed = useRecommendationFeed();
@@ -56,15 +54,10 @@ export function Recommendations(): ReactElement {
         />
       ))}
       {recommendations.length === 0 && (
-        <EmptyState
+        <NoConcertsState
           icon="compass-outline"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{
-            icon: 'plus',
-            label: t('empty.action'),
-            onPress: () => navigation.navigate('AddConcert'),
-          }}
         />
       )}
       {dismissedArtistIds.length > 0 && (

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {ListSkeleton} from '../../../components/feedback/Skeleton';
-import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useIsFirstSync} from '../../../store/hooks';
 
 interface SearchEmptyStateProps {
@@ -17,7 +17,6 @@ export function SearchEmptyState({
   onClearFilters,
 }: SearchEmptyStateProps): ReactElement {
   const {t} = useTranslation('search');
-  const navigation = useAppNavigation();
   const isFirstSync = useIsFirstSync();
   if (hasFilters) {
     return (
@@ -42,15 +41,10 @@ export function SearchEmptyState({
   }
   if (isFirstSync) return <ListSkeleton />;
   return (
-    <EmptyState
+    <NoConcertsState
       icon="ticket-confirmation-outline"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{
-        icon: 'plus',
-        label: t('empty.action'),
-        onPress: () => navigation.navigate('AddConcert'),
-      }}
     />
   );
 }

@@ -1,21 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/feedback/EmptyState';
-import {useAppNavigation} from '../../../components/useAppNavigation';
+import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 
 export function StatsEmptyState(): ReactElement {
   const {t} = useTranslation('stats', {keyPrefix: 'empty'});
-  const navigation = useAppNavigation();
   return (
-    <EmptyState
+    <NoConcertsState
       icon="chart-box-outline"
       title={t('title')}
       message={t('message')}
-      action={{
-        label: t('action'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('AddConcert'),
-      }}
     />
   );
 }
