@@ -20,14 +20,15 @@ function defineSelectionScene(name, buttonLabel, isMain = false) {
     name,
     isMain,
     async open({page, user, openApp}) {
-      await user.addDemoDiary();
+      await user.addConcerts(...UNTIDY_CONCERTS.slice(1, 8), {
+        artists: ['Mogwai'],
+        date: '2021-08-21',
+        festivalName: 'Green Man',
+      });
       await openApp('/search');
-      await page.getByLabel('Search your diary').fill('wolf alice');
-      await page.getByText(/^\d\d? shows$/).waitFor();
-      await getButton(page, /^Wolf Alice/)
-        .first()
-        .click({delay: 700});
-      await page.getByRole('checkbox').nth(2).click();
+      await getButton(page, /^Wolf Alice/).click({delay: 700});
+      await page.getByRole('checkbox', {name: /^Big Theif/}).click();
+      await page.getByText('2 selected').waitFor();
       if (buttonLabel)
         await pressButton(page.getByRole('toolbar'), buttonLabel);
     },
@@ -38,13 +39,7 @@ export const scenes = [
   {
     name: 'queue',
     isMain: true,
-    async open(fixtures) {
-      await openCleanup(fixtures, [
-        ...UNTIDY_CONCERTS.slice(1),
-        {venue: AMBIGUOUS_VENUE, date: '2015'},
-      ]);
-      await fixtures.page.getByText('Confirm a location').waitFor();
-    },
+    open: fixtures => openCleanup(fixtures, UNTIDY_CONCERTS.slice(1)),
   },
   {
     name: 'queue-long-names',
@@ -70,6 +65,17 @@ export const scenes = [
       await pressButton(page, 'Merge');
       await page.getByText('All tidy').waitFor();
       await pressButton(page, 'Your changes');
+    },
+  },
+  {
+    name: 'queue-location',
+    async open(fixtures) {
+      await openCleanup(fixtures, [
+        ...UNTIDY_CONCERTS.slice(0, 2),
+        ...UNTIDY_CONCERTS.slice(-2),
+        {venue: AMBIGUOUS_VENUE},
+      ]);
+      await fixtures.page.getByText('Confirm a location').waitFor();
     },
   },
   {name: 'empty', open: fixtures => openCleanup(fixtures, [{}])},

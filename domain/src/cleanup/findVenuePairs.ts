@@ -1,5 +1,6 @@
-import {difference, groupBy} from 'es-toolkit';
+import {groupBy} from 'es-toolkit';
 import {areDifferentRegions} from '../concerts/areDifferentRegions';
+import {removeStopWords, toCanonicalSpelling} from '../places/placeWords';
 import {countTypos} from '../text/countTypos';
 import {toNameKey, toNameWords} from '../text/nameKey';
 import type {SpellingPair} from './buildMergeSuggestions';
@@ -7,14 +8,6 @@ import type {DiarySummary, DiaryVenue} from './cleanupTypes';
 import {findTypoPairs} from './findTypoPairs';
 import {findEqualKeyPairs} from './pairs';
 
-const STOP_WORDS = ['the', 'and', 'at', 'of', 'in'];
-const SPELLING_VARIANTS = new Map([
-  ['02', 'o2'],
-  ['amphitheater', 'amphitheatre'],
-  ['center', 'centre'],
-  ['saint', 'st'],
-  ['theater', 'theatre'],
-]);
 /** People leave these off the end of a name: "Nassau" for "Nassau Coliseum". */
 const TYPE_WORDS_PATTERN =
   /( (amphitheatre|arena|arts|auditorium|ballroom|cafe|casino|centre|club|coliseum|hall|music|park|pavilion|playhouse|social|stadium|theatre))+$/;
@@ -27,9 +20,7 @@ type WordedVenue = DiaryVenue & {words: string[]};
 type VenuePair = [WordedVenue, WordedVenue];
 
 function toVenueWords(text: string): string[] {
-  return difference(toNameWords(text), STOP_WORDS).map(
-    word => SPELLING_VARIANTS.get(word) ?? word,
-  );
+  return removeStopWords(toNameWords(text)).map(toCanonicalSpelling);
 }
 
 function isSameCity([first, second]: VenuePair): boolean {

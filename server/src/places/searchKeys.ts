@@ -1,19 +1,10 @@
 import {distance} from 'fastest-levenshtein';
+import {
+  removeStopWords,
+  toCanonicalSpelling,
+} from '@stublight/domain/places/placeWords';
 import {foldPunctuation} from '@stublight/domain/text/nameKey';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
-
-const CANONICAL_SPELLINGS = new Map([
-  ['02', 'o2'],
-  ['amphitheater', 'amphitheatre'],
-  ['center', 'centre'],
-  ['ft', 'fort'],
-  ['mt', 'mount'],
-  ['saint', 'st'],
-  ['sankt', 'st'],
-  ['theater', 'theatre'],
-]);
-
-const STOP_WORDS = new Set(['and', 'at', 'in', 'of', 'the']);
 
 const MAX_WORD_COUNT = 12;
 const MIN_LENGTH_FOR_ONE_TYPO = 5;
@@ -26,9 +17,7 @@ function splitWords(text: string): string[] {
     ' $& ',
   );
   const words = foldPunctuation(spacedText).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return words
-    .slice(0, MAX_WORD_COUNT)
-    .map(word => CANONICAL_SPELLINGS.get(word) ?? word);
+  return words.slice(0, MAX_WORD_COUNT).map(toCanonicalSpelling);
 }
 
 /** Folds case, accents, punctuation and spelling variants: "St. Louis" and "Saint Louis" share a key. */
@@ -37,7 +26,7 @@ export function toSearchKey(text: string): string {
 }
 
 export function toVenueWords(text: string): string[] {
-  return splitWords(text).filter(word => !STOP_WORDS.has(word));
+  return removeStopWords(splitWords(text));
 }
 
 /** Like `toSearchKey`, without stop words: "The Hare & Hounds" and "Hare and Hounds" share a key. */

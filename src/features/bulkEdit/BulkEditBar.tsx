@@ -93,7 +93,12 @@ export function BulkEditBar({
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
   count: {flexGrow: 1},
   selectAllButton: {flexShrink: 1, paddingHorizontal: 0},
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {DuplicateSuggestion} from '@stublight/domain/cleanup/findDuplicateSuggestions';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {DiaryRow} from '../../../components/concerts/DiaryRow';
 import {SuggestionCard, type CardProps} from './SuggestionCard';
 
@@ -18,7 +19,12 @@ export function DuplicateCard(
       acceptLabel={t('merge.accept')}>
       <View>
         {[kept, ...duplicates].map(concert => (
-          <DiaryRow key={concert.id} concert={concert} detail={concert.notes} />
+          <DiaryRow
+            key={concert.id}
+            concert={concert}
+            caption={`${getLocalYear(concert.localDate)} · ${concert.venue.name}`}
+            detail={concert.notes}
+          />
         ))}
       </View>
     </SuggestionCard>

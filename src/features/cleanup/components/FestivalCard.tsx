@@ -1,8 +1,10 @@
+import {uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
 import type {FestivalSuggestion} from '@stublight/domain/cleanup/cleanupTypes';
+import {getLocalYear} from '@stublight/domain/time/localDates';
 import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
 import {DateBlock} from '../../../components/concerts/DateBlock';
 import {AppText} from '../../../components/primitives/AppText';
@@ -17,12 +19,15 @@ export function FestivalCard(
   const {t} = useTranslation('cleanup');
   const {subject, festivalName, days} = cardProps.suggestion;
   const palette = getArtworkPalette({name: festivalName});
+  const years = days.map(day => getLocalYear(day.localDate));
   const hiddenDayCount = days.length - MAX_SHOWN_DAY_COUNT;
   return (
     <SuggestionCard
       {...cardProps}
       title={t('festival.title', {count: days.length})}
-      caption={t(`festival.caption.${subject}`)}
+      caption={t(`festival.caption.${subject}`, {
+        years: uniq([years[0], years.at(-1)]).join('–'),
+      })}
       acceptLabel={t('festival.accept')}>
       <Transformation
         before={

@@ -33,7 +33,7 @@ function StepRow({
       subtitle={suggestions
         .slice(0, MAX_LISTED_OUTCOME_COUNT)
         .map(formatOutcome)
-        .join('\n')}>
+        .join(' · ')}>
       <Button
         isCompact
         variant="tinted"
