@@ -4,6 +4,8 @@ module.exports = {
     '@react-native-firebase/crashlytics': {
       platforms: {ios: {scriptPhases: []}},
     },
+    // Only iOS needs it, and on Android it would link Google's install-referrer library.
+    'react-native-device-info': {platforms: {android: null}},
     // Sign in with Apple is offered only on iOS.
     '@invertase/react-native-apple-authentication': {
       platforms: {android: null},

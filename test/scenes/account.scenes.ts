@@ -213,6 +213,16 @@ export const scenes = [
   buildPurchaseScene('cancelled', 'Purchase cancelled'),
   buildPurchaseScene('failed', "couldn't finish that"),
   {
+    name: 'paywall-unconfirmed-large-text',
+    async open(fixtures) {
+      const {page} = fixtures;
+      await page.route('**/billing/transactions', route => route.abort());
+      await attemptPurchase(fixtures, 'purchased');
+      await page.evaluate(() => window.setFontScale(2));
+      await getVisibleText(page, 'Your purchase went through').waitFor();
+    },
+  },
+  {
     name: 'paywall-loading',
     async open(fixtures) {
       await fixtures.page.route('**/store/products', () => {});

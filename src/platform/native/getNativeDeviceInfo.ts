@@ -1,4 +1,3 @@
-import {Platform} from 'react-native';
 import {
   getCountry,
   getCurrencies,
@@ -7,15 +6,11 @@ import {
   usesMetricSystem,
 } from 'react-native-localize';
 import type {DeviceInfo} from '../DeviceInfo';
-
-function getDeviceName(): string {
-  if (Platform.OS === 'android') return Platform.constants.Model;
-  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
-}
+import {getDeviceModel} from './getDeviceModel';
 
 export function getNativeDeviceInfo(): DeviceInfo {
   return {
-    deviceName: getDeviceName(),
+    deviceName: getDeviceModel(),
     locale: getLocales()[0]?.languageTag ?? 'en',
     countryCode: getCountry(),
     currency: getCurrencies()[0] ?? 'USD',
