@@ -4,7 +4,7 @@
  */
 export interface FileStorage {
   getDocumentUri(relativePath: string): string;
-  /** Returns a location for a file or directory that the system may delete later. `''` names the app's whole cache. */
+  /** Returns a location for a file or directory that the system may delete later. */
   getCacheUri(relativePath: string): string;
   fileExists(uri: string): Promise<boolean>;
   getByteCount(uri: string): Promise<number>;
@@ -21,4 +21,6 @@ export interface FileStorage {
   listFileNames(directoryUri: string): Promise<string[]>;
   /** Deletes a file, or a directory with its content. A missing path is no error. */
   deletePath(uri: string): Promise<void>;
+  /** Also deletes the copies that the pickers, the resizer and view captures have left. */
+  clearCache(): Promise<void>;
 }

@@ -45,6 +45,12 @@ export function createFakeFileStorage() {
     deletePath: async uri => {
       for (const fileUri of [uri, ...listUrisBelow(uri)]) files.delete(fileUri);
     },
+    clearCache: async () => {
+      for (const uri of ['file:///cache', 'file:///temporary'].flatMap(
+        listUrisBelow,
+      ))
+        files.delete(uri);
+    },
 
     readFile,
     writeFile,

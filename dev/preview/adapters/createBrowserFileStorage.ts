@@ -11,6 +11,12 @@ async function listUrisBelow(directoryUri: string): Promise<string[]> {
     .filter(uri => uri.startsWith(`${directoryUri}/`));
 }
 
+async function deletePath(uri: string): Promise<void> {
+  const cache = await openFileCache();
+  const fileUris = [uri, ...(await listUrisBelow(uri))];
+  await Promise.all(fileUris.map(fileUri => cache.delete(fileUri)));
+}
+
 export function createBrowserFileStorage(): FileStorage {
   return {
     getDocumentUri: relativePath => getFileUri(`documents/${relativePath}`),
@@ -37,10 +43,7 @@ export function createBrowserFileStorage(): FileStorage {
       );
       return uniq(encodedNames).map(decodeURIComponent);
     },
-    deletePath: async uri => {
-      const cache = await openFileCache();
-      const fileUris = [uri, ...(await listUrisBelow(uri))];
-      await Promise.all(fileUris.map(fileUri => cache.delete(fileUri)));
-    },
+    deletePath,
+    clearCache: () => deletePath(getFileUri('cache')),
   };
 }

@@ -10,7 +10,7 @@ export function clearDeviceData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {database, platform}) => {
     await resetDatabase(database);
     await deleteAttachmentFiles(platform.fileStorage);
-    await platform.fileStorage.deletePath(platform.fileStorage.getCacheUri(''));
+    await platform.fileStorage.clearCache();
     await accountStorage.clear();
     dispatch(api.util.resetApiState());
     dispatch(cleanupFinished());

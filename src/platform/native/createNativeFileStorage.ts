@@ -11,6 +11,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {fromBase64} from '@exodus/bytes/base64.js';
 import type {FileStorage} from '../FileStorage';
+import {deleteLibraryCopies} from './deleteLibraryCopies';
 import {
   convertPathToUri,
   convertUriToPath,
@@ -19,7 +20,6 @@ import {
   runWithTemporaryPath,
 } from './nativeFiles';
 
-/** Libraries use the caches directory too, so the app clears only its own part. */
 const CACHE_DIRECTORY = `${CachesDirectoryPath}/stublight`;
 
 /** A write that fails, as on a full disk, leaves the destination as it was. */
@@ -65,5 +65,9 @@ export function createNativeFileStorage(): FileStorage {
       return (await exists(path)) ? readdir(path) : [];
     },
     deletePath: uri => deletePathIfExists(convertUriToPath(uri)),
+    clearCache: async () => {
+      await deletePathIfExists(CACHE_DIRECTORY);
+      await deleteLibraryCopies();
+    },
   };
 }
