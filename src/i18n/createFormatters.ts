@@ -17,6 +17,7 @@ const DATE_STYLES = {
   shortMonthYear: {month: 'short', year: 'numeric'},
   weekday: {weekday: 'long'},
   shortWeekday: {weekday: 'short'},
+  narrowWeekday: {weekday: 'narrow'},
   dayMonth: {day: 'numeric', month: 'short'},
   /** Fri 15 Jan */
   upcoming: {weekday: 'short', day: 'numeric', month: 'short'},
@@ -26,6 +27,8 @@ const DATE_STYLES = {
   long: {day: 'numeric', month: 'long', year: 'numeric'},
   /** Fri, 15 Jan 2027 */
   full: {weekday: 'short', day: 'numeric', month: 'short', year: 'numeric'},
+  /** Friday 15 January 2027 */
+  spoken: {weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;

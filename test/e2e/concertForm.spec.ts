@@ -5,6 +5,7 @@ import {
   pickCalendarDate,
   pressButton,
   pressButtonTwice,
+  pressCalendarDay,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
 
@@ -34,7 +35,7 @@ test('a concert by a known artist at a known venue takes at most seven taps from
   await pressButton(page, 'Wolf Alice In your diary');
   await pressButton(page, /^Brudenell Social Club/);
   await pressButton(page, 'Date');
-  await pressButton(page, '15');
+  await pressCalendarDay(page, 15);
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', {name: 'Wolf Alice'})).toBeVisible();
@@ -64,7 +65,7 @@ test('the calendar steps from December into the next year', async ({
   await pressButton(page, 'Date');
 
   await pressButton(page, 'Next month');
-  await pressButton(page, '31');
+  await pressCalendarDay(page, 31);
 
   await expect(getButton(page, 'Date, Sat, 31 Jan 2026')).toBeVisible();
 });

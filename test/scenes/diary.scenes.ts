@@ -167,6 +167,15 @@ export const scenes = [
     },
   },
   {
+    name: 'form-price',
+    isMain: true,
+    async open(fixtures) {
+      await openConcert(fixtures, FULL_CONCERT);
+      await pressButton(fixtures.page, 'Edit');
+      await fixtures.page.getByRole('textbox', {name: 'Price'}).fill('142.50');
+    },
+  },
+  {
     name: 'form-optional-fields',
     async open(fixtures) {
       await openConcert(fixtures, FULL_CONCERT);

@@ -1,12 +1,13 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {ArtworkPalette} from '@stublight/domain/artwork/palettes';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {useFormatters} from '../../i18n/useFormatters';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {FONTS} from '../../theme/typography';
+import {useHasLargeText} from '../layout/useHasLargeText';
 import {AppText} from '../primitives/AppText';
 import {Icon} from '../primitives/Icon';
 import {RadioIcon} from '../primitives/RadioIcon';
@@ -14,8 +15,6 @@ import {Touchable} from '../primitives/Touchable';
 import {useAppNavigation} from '../useAppNavigation';
 import {DateBlock} from './DateBlock';
 import {RatingStars} from './RatingStars';
-
-const MAX_ONE_LINE_FONT_SCALE = 1.25;
 
 export interface RowSelectionProps {
   /** Undefined while the list has no selection. */
@@ -55,8 +54,7 @@ export function DatedRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {formatConcertDate} = useFormatters();
-  const hasLargeText =
-    useWindowDimensions().fontScale > MAX_ONE_LINE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const lineCount = hasLargeText ? 2 : 1;
   const {id: concertId, status, rating, favourite} = concert;
   const statusText =

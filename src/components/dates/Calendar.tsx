@@ -9,6 +9,7 @@ import {
   MIN_CONCERT_DATE,
 } from '@stublight/domain/concerts/concertSchedule';
 import {useFormatters} from '../../i18n/useFormatters';
+import {useHasLargeText} from '../layout/useHasLargeText';
 import {Chip} from '../primitives/Chip';
 import {IconButton} from '../primitives/IconButton';
 import {DayGrid} from './DayGrid';
@@ -25,6 +26,7 @@ interface CalendarProps {
 export function Calendar({date, today, onSelect}: CalendarProps): ReactElement {
   const {t} = useTranslation('common', {keyPrefix: 'dates'});
   const {formatDate} = useFormatters();
+  const hasLargeText = useHasLargeText();
   const [month, setMonth] = useState(
     (date || today).slice(0, 'YYYY-MM'.length),
   );
@@ -52,7 +54,11 @@ export function Calendar({date, today, onSelect}: CalendarProps): ReactElement {
         />
         <Chip
           isSelected
-          label={monthName}
+          label={
+            hasLargeText
+              ? formatDate(`${month}-01`, 'shortMonthYear')
+              : monthName
+          }
           trailingIcon={isPickingMonth ? 'chevron-up' : 'chevron-down'}
           aria-label={t('changeMonth', {monthName})}
           aria-expanded={isPickingMonth}
@@ -75,9 +81,9 @@ export function Calendar({date, today, onSelect}: CalendarProps): ReactElement {
         />
       ) : (
         <DayGrid
-          key={month}
           month={month}
           selectedDate={date}
+          today={today}
           maxDate={maxDate}
           onSelect={onSelect}
         />

@@ -7,6 +7,7 @@ import {AppText} from '../primitives/AppText';
 import {IconButton} from '../primitives/IconButton';
 import {useAppNavigation} from '../useAppNavigation';
 import {useHardwareBack} from '../useHardwareBack';
+import {useHasLargeText} from './useHasLargeText';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -25,6 +26,7 @@ export function ScreenHeader({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   useHardwareBack(onBack);
   return (
     <View style={[styles.header, {marginTop: insets.top}]}>
@@ -37,7 +39,7 @@ export function ScreenHeader({
         role="heading"
         variant="header"
         align="center"
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? 3 : 1}
         style={styles.title}>
         {title}
       </AppText>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {AppText} from '../primitives/AppText';
+import {useHasLargeText} from './useHasLargeText';
 
 /** The heavy title of a tab, with its icon buttons as children. */
 export function TabHeader({
@@ -10,11 +11,13 @@ export function TabHeader({
   children,
 }: PropsWithChildren<{title: string}>): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.header, {marginTop: insets.top}]}>
       <AppText
         role="heading"
-        variant="title"
+        variant={hasLargeText ? 'heading' : 'title'}
+        adjustsFontSizeToFit
         numberOfLines={1}
         style={styles.title}>
         {title}

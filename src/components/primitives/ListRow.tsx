@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../../theme/colors';
+import {useHasLargeText} from '../layout/useHasLargeText';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
@@ -31,9 +32,11 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  // Large text needs the icon's width, or long words split.
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !hasLargeText ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText
           variant="cardTitle"

@@ -40,6 +40,10 @@ export async function signInThroughForm(page, stack, email) {
   if (await skipButton.isVisible()) await skipButton.click();
 }
 
+export function pressCalendarDay(page, dayOfMonth) {
+  return pressButton(page, new RegExp(`^\\w+day,? ${dayOfMonth} `));
+}
+
 /** Picks a `YYYY-MM-DD` date in the open calendar. */
 export async function pickCalendarDate(page, localDate) {
   const [year, month, day] = localDate.split('-');
@@ -54,7 +58,7 @@ export async function pickCalendarDate(page, localDate) {
     .getByRole('radio')
     .nth(Number(month) - 1)
     .click();
-  await pressButton(sheet, String(Number(day)));
+  await pressCalendarDay(sheet, Number(day));
 }
 
 export async function fillConcertForm(page, {artist, venue, date}) {

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {useHasLargeText} from '../../../components/layout/useHasLargeText';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {Button} from '../../../components/primitives/Button';
 import {useAppNavigation} from '../../../components/useAppNavigation';
@@ -16,6 +17,8 @@ export function ConcertActionBar({
   const {t} = useTranslation('concertDetail');
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowLayout();
+  const hasLargeText = useHasLargeText();
+  const buttonStyle = [styles.button, !hasLargeText && styles.equalWidth];
   const isMusicConfigured = useMusicAvailability() !== 'notConfigured';
   const concertId = concert.id;
   return (
@@ -26,7 +29,8 @@ export function ConcertActionBar({
           icon={isNarrow ? undefined : 'playlist-music'}
           label={t('playlist')}
           onPress={() => navigation.navigate('Playlist', {concertId})}
-          style={styles.button}
+          isCompact={hasLargeText}
+          style={buttonStyle}
         />
       )}
       <Button
@@ -34,7 +38,8 @@ export function ConcertActionBar({
         icon={isNarrow ? undefined : 'export-variant'}
         label={t('share')}
         onPress={() => navigation.navigate('ShareConcert', {concertId})}
-        style={styles.button}
+        isCompact={hasLargeText}
+        style={buttonStyle}
       />
       <PlayConcertButton concert={concert} />
     </View>
@@ -43,5 +48,6 @@ export function ConcertActionBar({
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', gap: 10},
-  button: {flex: 1, paddingHorizontal: 4},
+  button: {flexGrow: 1, paddingHorizontal: 4},
+  equalWidth: {flexBasis: 0},
 });

@@ -1,20 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {AppTextInput} from '../../../components/forms/AppTextInput';
 import {TextField} from '../../../components/forms/TextField';
+import {useHasLargeText} from '../../../components/layout/useHasLargeText';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {useFormField} from '../useFormField';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
 import type {SectionProps} from './OptionalTextFields';
 
-const CURRENCY_INPUT_WIDTH = 72;
-
 export function PriceAndSeatFields({autoFocus}: SectionProps): ReactElement {
   const {t} = useTranslation('concertForm');
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const priceText = useFormField('priceText');
   const currency = useFormField('currency');
   const seat = useFormField('seat');
@@ -24,7 +22,7 @@ export function PriceAndSeatFields({autoFocus}: SectionProps): ReactElement {
     <>
       <TextField
         label={t('price')}
-        icon="tag-outline"
+        icon={hasLargeText ? undefined : 'tag-outline'}
         inputMode="decimal"
         autoFocus={autoFocus}
         error={priceText.error}
@@ -40,7 +38,7 @@ export function PriceAndSeatFields({autoFocus}: SectionProps): ReactElement {
             maxLength={3}
             value={currency.value}
             onChangeText={currency.setValue}
-            style={[styles.currency, {width: CURRENCY_INPUT_WIDTH * fontScale}]}
+            style={[styles.currency, hasLargeText && styles.wideCurrency]}
           />
         }
       />
@@ -59,9 +57,11 @@ export function PriceAndSeatFields({autoFocus}: SectionProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   currency: {
+    width: 72,
     textAlign: 'center',
     color: colors.accentText,
     borderLeftWidth: 1,
     borderColor: colors.outline,
   },
+  wideCurrency: {width: 100},
 }));
