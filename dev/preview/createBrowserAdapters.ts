@@ -8,6 +8,7 @@ import {createBrowserAudioPlayer} from './adapters/createBrowserAudioPlayer';
 import {createBrowserBilling} from './adapters/createBrowserBilling';
 import {createBrowserCrashReporter} from './adapters/createBrowserCrashReporter';
 import {createBrowserDocumentPicker} from './adapters/createBrowserDocumentPicker';
+import {createBrowserEventEditor} from './adapters/createBrowserEventEditor';
 import {createBrowserFileInbox} from './adapters/createBrowserFileInbox';
 import {createBrowserFileStorage} from './adapters/createBrowserFileStorage';
 import {createBrowserFileTransfer} from './adapters/createBrowserFileTransfer';
@@ -31,7 +32,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     deviceInfo: getBrowserDeviceInfo(),
     secureStorage: browserSecureStorage,
     haptics: {playSelection: noop, playSuccess: noop},
-    display: {setScanModeEnabled: noop},
+    display: {setScanModeEnabled: noop, setColorScheme: noop},
     systemContrast: createBrowserSystemContrast(),
     fileInbox: createBrowserFileInbox(),
     fileStorage: createBrowserFileStorage(),
@@ -40,6 +41,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     documentPicker: createBrowserDocumentPicker(),
     imageResizer: createBrowserImageResizer(),
     shareSheet: createBrowserShareSheet(),
+    eventEditor: createBrowserEventEditor(),
     viewCapture: createBrowserViewCapture(),
     zipArchiver: createBrowserZipArchiver(),
     audioPlayer: createBrowserAudioPlayer(),

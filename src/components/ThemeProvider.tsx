@@ -13,7 +13,7 @@ import {buildPaperTheme} from '../theme/buildPaperTheme';
 import {buildTheme, ThemeContext} from '../theme/ThemeContext';
 
 export function ThemeProvider({children}: PropsWithChildren): ReactElement {
-  const {systemContrast} = usePlatform();
+  const {display, systemContrast} = usePlatform();
   const {colorScheme, isHighContrastForced} = useAppSelector(
     state => state.settings,
   );
@@ -23,6 +23,9 @@ export function ThemeProvider({children}: PropsWithChildren): ReactElement {
     () => systemContrast.subscribe(setIsSystemHighContrast),
     [systemContrast],
   );
+  useEffect(() => {
+    display.setColorScheme(colorScheme);
+  }, [display, colorScheme]);
 
   const isDark =
     (colorScheme === 'system' ? systemColorScheme : colorScheme) !== 'light';

@@ -1,5 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
 import {noop} from 'es-toolkit';
+import {Linking} from 'react-native';
 import {DEEP_LINK_PREFIX} from '../features/deepLinks/deepLinkUrls';
 import type {RootStackParamList} from '../routes';
 
@@ -9,6 +10,8 @@ export function createLinkingOptions(
 ): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [DEEP_LINK_PREFIX, apiUrl],
+    // The default gives up after 150 ms, which a cold start can exceed.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       initialRouteName: isSignedIn ? 'Tabs' : 'SignIn',
       screens: {

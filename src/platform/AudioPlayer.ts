@@ -2,7 +2,9 @@ import type {Song} from '@stublight/domain/music/catalogSchemas';
 
 export type PlaybackEvent =
   | {type: 'progress'; positionMs: number; durationMs: number}
-  /** `playing` and `paused` report a change from outside the app, such as the lock screen. */
+  /** Another of the full songs has become the current one. */
+  | {type: 'songChanged'; index: number}
+  /** `playing` and `paused` report a change from outside the app, such as a call. Only a preview has `ended`. */
   | {type: 'playing' | 'paused' | 'ended'};
 
 export type PlaybackListener = (event: PlaybackEvent) => void;
@@ -14,13 +16,13 @@ export interface PlaybackControls {
   stopPlayback(): Promise<unknown>;
 }
 
-/** Plays one song. The caller owns the queue, stops each song before the next, and lets no calls overlap. */
+/** The caller stops each playback before it starts another, and lets no calls overlap. */
 export interface AudioPlayer extends PlaybackControls {
   /** True for an Apple Music subscriber on iOS. It can show a permission prompt. */
   canPlayFullSongs(): Promise<boolean>;
-  /** Resolves once the song is playing. */
-  playFullSong(song: Song): Promise<void>;
-  /** Resolves once the preview is playing. */
+  /** Plays through `songs`, which the lock screen can skip. Resolves once `startIndex` is playing. */
+  playFullSongs(songs: Song[], startIndex: number): Promise<void>;
+  /** Plays one preview, and resolves once it is playing. */
   playPreview(url: string): Promise<void>;
   setListener(listener: PlaybackListener | null): void;
 }

@@ -1,7 +1,7 @@
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface NotificationContent {
-  /** A countdown stays on the lock screen, counts to `startAt` and leaves at `expiresAt`. */
+  /** A countdown stays on the lock screen, counts to `startAt` and leaves by `expiresAt`. */
   kind: 'reminder' | 'countdown' | 'morningAfter';
   concertId: string;
   title: string;
@@ -32,6 +32,9 @@ export interface Notifier {
   /** Shows the system's prompt, and resolves when the user has answered. */
   requestPermission(): Promise<void>;
   openSettings(): Promise<void>;
+  /** False if Android may delay notifications, as it does by default from version 14. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   /** A press that precedes the subscription, such as the one that launched the app, is reported too. */
   subscribeToPresses(listener: (press: NotificationPress) => void): () => void;
 }

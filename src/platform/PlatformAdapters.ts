@@ -6,6 +6,7 @@ import type {DatabaseAdapterFactory} from './DatabaseAdapterFactory';
 import type {DeviceInfo} from './DeviceInfo';
 import type {Display} from './Display';
 import type {DocumentPicker} from './DocumentPicker';
+import type {EventEditor} from './EventEditor';
 import type {FileInbox} from './FileInbox';
 import type {FileStorage} from './FileStorage';
 import type {FileTransfer} from './FileTransfer';
@@ -40,6 +41,7 @@ export interface PlatformAdapters {
   documentPicker: DocumentPicker;
   imageResizer: ImageResizer;
   shareSheet: ShareSheet;
+  eventEditor: EventEditor;
   viewCapture: ViewCapture;
   zipArchiver: ZipArchiver;
   audioPlayer: AudioPlayer;

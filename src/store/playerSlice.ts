@@ -57,6 +57,10 @@ export const playerSlice = createSlice({
       state.status = 'playing';
       state.isPreview = payload.isPreview;
     },
+    songChanged(state, {payload}: PayloadAction<number>): void {
+      state.currentIndex = payload;
+      state.positionMs = 0;
+    },
     playbackFailed(state, {payload}: PayloadAction<PlaybackFailure>): void {
       state.status = 'stopped';
       state.failure = payload;
@@ -98,6 +102,7 @@ export const playerSlice = createSlice({
 export const {
   songSelected,
   songStarted,
+  songChanged,
   playbackFailed,
   statusChanged,
   progressChanged,

@@ -9,7 +9,8 @@ export function createFakeAudioPlayer() {
     emitEvent: event => listener?.(event),
 
     canPlayFullSongs: async () => player.isSubscriber,
-    playFullSong: song => setState({source: song.catalogId, isPlaying: true}),
+    playFullSongs: (songs, startIndex) =>
+      setState({source: songs[startIndex].catalogId, isPlaying: true}),
     playPreview: url => setState({source: url, isPlaying: true}),
     pausePlayback: () => setState({isPlaying: false}),
     resumePlayback: () => setState({isPlaying: true}),

@@ -13,6 +13,8 @@ export function createFakeNotifier(initialPermission = 'granted') {
       permission = 'granted';
     },
     openSettings: async () => {},
+    canScheduleExactAlarms: async () => true,
+    openExactAlarmSettings: async () => {},
     subscribeToPresses: () => () => {},
   };
 }

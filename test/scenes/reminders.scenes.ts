@@ -58,6 +58,15 @@ export const scenes = [
     },
   },
   {
+    name: 'settings-inexact-alarms',
+    async open(fixtures) {
+      await fixtures.page.addInitScript(() =>
+        localStorage.setItem('exactAlarmPermission', 'denied'),
+      );
+      await openReminderSettings(fixtures);
+    },
+  },
+  {
     name: 'next-empty',
     async open({page, openApp}) {
       await openApp('/next');

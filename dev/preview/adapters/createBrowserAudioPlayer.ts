@@ -18,7 +18,7 @@ export function createBrowserAudioPlayer(): AudioPlayer {
 
   return {
     canPlayFullSongs: async () => false,
-    playFullSong: () =>
+    playFullSongs: () =>
       Promise.reject(new Error('Full songs need MusicKit on iOS')),
     async playPreview(url): Promise<void> {
       // A blob is seekable without range requests, which the fake service lacks.

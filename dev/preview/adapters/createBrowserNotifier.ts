@@ -10,6 +10,7 @@ type NotificationsById = Record<string, NotificationContent & {fireAt: number}>;
 
 const NOTIFICATIONS_KEY = 'notifications';
 const PERMISSION_KEY = 'notificationPermission';
+const EXACT_ALARM_PERMISSION_KEY = 'exactAlarmPermission';
 /** A `CustomEvent` on `window` whose `detail` is a `NotificationPress`. */
 const PRESS_EVENT = 'notificationpress';
 
@@ -23,9 +24,9 @@ async function writeNotifications(
   localStorage.setItem(NOTIFICATIONS_KEY, JSON.stringify(notifications));
 }
 
-/** Acts as a user who allows notifications in the system's interface and returns to the app. */
-async function grantPermission(): Promise<void> {
-  localStorage.setItem(PERMISSION_KEY, 'granted');
+/** Acts as a user who grants a permission in the system's interface and returns to the app. */
+async function grantPermission(key: string): Promise<void> {
+  localStorage.setItem(key, 'granted');
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
@@ -39,8 +40,11 @@ export function createBrowserNotifier(): Notifier {
     permission: async () =>
       (localStorage.getItem(PERMISSION_KEY) ??
         'granted') as NotificationPermission,
-    requestPermission: grantPermission,
-    openSettings: grantPermission,
+    requestPermission: () => grantPermission(PERMISSION_KEY),
+    openSettings: () => grantPermission(PERMISSION_KEY),
+    canScheduleExactAlarms: async () =>
+      localStorage.getItem(EXACT_ALARM_PERMISSION_KEY) !== 'denied',
+    openExactAlarmSettings: () => grantPermission(EXACT_ALARM_PERMISSION_KEY),
     subscribeToPresses(listener): () => void {
       const handlePress = (event: Event): void =>
         listener((event as CustomEvent<NotificationPress>).detail);

@@ -41,7 +41,10 @@ export function HeroLayout({
           {toolbarActions}
         </HeroToolbar>
       </DarkThemeScope>
-      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+        scrollEventThrottle={16}>
         {renderHero(scrollY)}
         <View style={styles.content}>{children}</View>
       </Animated.ScrollView>

@@ -67,13 +67,27 @@ test('falls back to the preview when the full song fails', async () => {
     musicLinked: true,
     isSubscriber: true,
   });
-  vi.spyOn(audioPlayer, 'playFullSong').mockRejectedValue(
+  vi.spyOn(audioPlayer, 'playFullSongs').mockRejectedValue(
     new Error('Unplayable'),
   );
 
   await dispatch(playQueue(QUEUE, 0));
 
   expect(getPlayerState()).toMatchObject({status: 'playing', isPreview: true});
+});
+
+test('follows a skip on the lock screen without restarting the queue', async () => {
+  const {audioPlayer, dispatch, getPlayerState} = createPlayer({
+    musicLinked: true,
+    isSubscriber: true,
+  });
+  const playFullSongs = vi.spyOn(audioPlayer, 'playFullSongs');
+  await dispatch(playQueue(QUEUE, 0));
+
+  await dispatch(handlePlaybackEvent({type: 'songChanged', index: 2}));
+
+  expect(getPlayerState()).toMatchObject({status: 'playing', currentIndex: 2});
+  expect(playFullSongs).toHaveBeenCalledOnce();
 });
 
 test('the end of a preview starts the next song that has one', async () => {

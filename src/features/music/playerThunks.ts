@@ -9,6 +9,7 @@ import {
   selectIsSongLoaded,
   selectNextIndex,
   selectPreviousIndex,
+  songChanged,
   songSelected,
   songStarted,
   statusChanged,
@@ -22,33 +23,41 @@ const RESTART_THRESHOLD_MS = 3_000;
 
 type PlayerThunk = AppThunk<Promise<void>>;
 
-/** Plays the full song where the account and the device allow it, and otherwise the preview. */
+/** Plays full songs where the account and the device allow it, and otherwise one preview. */
 async function startSong(
   audioPlayer: AudioPlayer,
-  song: Song,
+  songs: Song[],
+  startIndex: number,
   isMusicLinked: boolean,
 ): Promise<UnknownAction> {
   if (isMusicLinked && (await audioPlayer.canPlayFullSongs())) {
-    const [error] = await attemptAsync(() => audioPlayer.playFullSong(song));
+    const [error] = await attemptAsync(() =>
+      audioPlayer.playFullSongs(songs, startIndex),
+    );
     if (error === null) return songStarted({isPreview: false});
   }
-  if (song.previewUrl === null) return playbackFailed('noPreview');
-  await audioPlayer.playPreview(song.previewUrl);
+  const previewUrl = songs[startIndex]?.previewUrl;
+  if (!previewUrl) return playbackFailed('noPreview');
+  await audioPlayer.playPreview(previewUrl);
   return songStarted({isPreview: true});
 }
 
 export function playQueue(queue: PlayerQueue, startIndex: number): PlayerThunk {
   return async (dispatch, getState) => {
-    const song = queue.songs[startIndex];
     // A queue that was still being fetched can arrive after a sign-out.
     const {account} = getState().session;
-    if (song === undefined || account === null) return;
+    if (startIndex >= queue.songs.length || account === null) return;
     dispatch(songSelected({queue, currentIndex: startIndex}));
     await dispatch(
       runPlayerCommand(async audioPlayer => {
         await audioPlayer.stopPlayback();
         if (!getState().sync.isOnline) return playbackFailed('offline');
-        return startSong(audioPlayer, song, account.musicLinked);
+        return startSong(
+          audioPlayer,
+          queue.songs,
+          startIndex,
+          account.musicLinked,
+        );
       }),
     );
   };
@@ -131,6 +140,7 @@ export function handlePlaybackEvent(event: PlaybackEvent): PlayerThunk {
     // An event that arrives while no song is loaded belongs to the previous song.
     if (!selectIsSongLoaded(getState())) return;
     if (event.type === 'progress') dispatch(progressChanged(event));
+    else if (event.type === 'songChanged') dispatch(songChanged(event.index));
     else if (event.type === 'ended') await dispatch(playNextSong());
     else dispatch(statusChanged(event.type));
   };

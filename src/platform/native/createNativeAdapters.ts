@@ -9,6 +9,7 @@ import {createNativeCrashReporter} from './createNativeCrashReporter';
 import {createNativeDatabaseAdapter} from './createNativeDatabaseAdapter';
 import {createNativeDisplay} from './createNativeDisplay';
 import {createNativeDocumentPicker} from './createNativeDocumentPicker';
+import {createNativeEventEditor} from './createNativeEventEditor';
 import {createNativeFileInbox} from './createNativeFileInbox';
 import {createNativeFileStorage} from './createNativeFileStorage';
 import {createNativeFileTransfer} from './createNativeFileTransfer';
@@ -46,6 +47,7 @@ export function createNativeAdapters({
     documentPicker: createNativeDocumentPicker(),
     imageResizer: createNativeImageResizer(),
     shareSheet: createNativeShareSheet(),
+    eventEditor: createNativeEventEditor(),
     viewCapture: createNativeViewCapture(),
     zipArchiver: createNativeZipArchiver(),
     audioPlayer: createNativeAudioPlayer(),

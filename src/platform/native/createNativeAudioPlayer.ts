@@ -15,8 +15,8 @@ export function createNativeAudioPlayer(): AudioPlayer {
   return {
     canPlayFullSongs: async () =>
       NativeMusicKitPlayer?.canPlayFullSongs() ?? false,
-    async playFullSong(song): Promise<void> {
-      playback = await startMusicKitPlayback(song, emitEvent);
+    async playFullSongs(songs, startIndex): Promise<void> {
+      playback = await startMusicKitPlayback(songs, startIndex, emitEvent);
     },
     async playPreview(url): Promise<void> {
       playback = await startPreviewPlayback(url, emitEvent);

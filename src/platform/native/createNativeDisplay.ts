@@ -1,3 +1,4 @@
+import {Appearance} from 'react-native';
 import type {Display} from '../Display';
 import NativeDisplay from './specs/NativeDisplay';
 
@@ -5,5 +6,9 @@ export function createNativeDisplay(): Display {
   return {
     setScanModeEnabled: isEnabled =>
       NativeDisplay.setScanModeEnabled(isEnabled),
+    setColorScheme: colorScheme =>
+      Appearance.setColorScheme(
+        colorScheme === 'system' ? 'unspecified' : colorScheme,
+      ),
   };
 }

@@ -4,6 +4,7 @@ import {openSettings} from 'react-native-permissions';
 import type {Notifier} from '../Notifier';
 import type {NotificationStyle} from '../SystemPresentation';
 import {
+  canScheduleExactAlarms,
   getNotificationPermission,
   requestNotificationPermission,
 } from './notifications/notificationPermission';
@@ -47,6 +48,8 @@ export function createNativeNotifier(style: NotificationStyle): Notifier {
     permission: getNotificationPermission,
     requestPermission: requestNotificationPermission,
     openSettings: () => openSettings('notifications'),
+    canScheduleExactAlarms,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     subscribeToPresses: trackNotificationPresses(),
   };
 }

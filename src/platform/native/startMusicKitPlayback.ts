@@ -4,23 +4,29 @@ import NativeMusicKitPlayer from './specs/NativeMusicKitPlayer';
 
 const POLL_INTERVAL_MS = 500;
 
+/** MusicKit moves through the queue by itself, and pauses at its end. */
 export async function startMusicKitPlayback(
-  {catalogId, durationMs}: Song,
+  songs: Song[],
+  startIndex: number,
   emitEvent: PlaybackListener,
 ): Promise<PlaybackControls> {
   const player = NativeMusicKitPlayer;
   if (!player) throw new Error('NativeMusicKitPlayer exists only on iOS');
-  await player.playSong(catalogId);
+  const catalogIds = songs.map(song => song.catalogId);
+  await player.playSongs(catalogIds, startIndex);
 
-  let previousState = 'playing';
+  let previous = {catalogId: catalogIds[startIndex], isPlaying: true};
   const timer = setInterval(async () => {
-    const {state, positionMs} = await player.getStatus();
-    if (state === 'playing')
-      emitEvent({type: 'progress', positionMs, durationMs});
-    if (state === 'ended') clearInterval(timer);
-    if (state !== previousState)
-      emitEvent({type: state as 'playing' | 'paused' | 'ended'});
-    previousState = state;
+    const {catalogId, isPlaying, positionMs} = await player.getStatus();
+    const index = catalogIds.indexOf(catalogId);
+    const song = songs[index];
+    if (song && catalogId !== previous.catalogId)
+      emitEvent({type: 'songChanged', index});
+    if (song && isPlaying)
+      emitEvent({type: 'progress', positionMs, durationMs: song.durationMs});
+    if (isPlaying !== previous.isPlaying)
+      emitEvent({type: isPlaying ? 'playing' : 'paused'});
+    previous = {catalogId, isPlaying};
   }, POLL_INTERVAL_MS);
 
   return {

@@ -5,7 +5,7 @@ import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {useErrorReporter} from '../../../errors/ErrorReporterContext';
 import {usePlatform} from '../../../platform/PlatformContext';
-import {buildCalendarFile} from '../buildCalendarFile';
+import {buildCalendarEvent} from '../buildCalendarEvent';
 
 export function AddToCalendarRow({
   concert,
@@ -14,17 +14,13 @@ export function AddToCalendarRow({
 }): ReactElement {
   const {t} = useTranslation('reminders');
   const reportUnexpectedError = useErrorReporter();
-  const {fileStorage, shareSheet} = usePlatform();
+  const {eventEditor} = usePlatform();
   const showToast = useShowToast();
 
-  async function shareCalendarFile(): Promise<void> {
-    const fileName = `concert-${concert.localDate}.ics`;
-    const uri = fileStorage.getCacheUri(fileName);
+  async function openEventEditor(): Promise<void> {
     try {
-      await fileStorage.writeText(uri, buildCalendarFile(concert));
-      await shareSheet.shareContent({
-        file: {uri, fileName, mime: 'text/calendar'},
-      });
+      const isOpen = await eventEditor.openEditor(buildCalendarEvent(concert));
+      if (!isOpen) showToast({message: t('calendar.noApp')});
     } catch (error) {
       reportUnexpectedError(error);
       showToast({message: t('calendar.failed')});
@@ -35,7 +31,7 @@ export function AddToCalendarRow({
     <ListRow
       icon="calendar-plus"
       title={t('calendar.add')}
-      onPress={shareCalendarFile}
+      onPress={openEventEditor}
     />
   );
 }

@@ -2,24 +2,32 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {Notice} from '../../../components/feedback/Notice';
+import {ListCard} from '../../../components/primitives/ListCard';
+import {ListRow} from '../../../components/primitives/ListRow';
 import type {NotificationPermission} from '../../../platform/Notifier';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useAppDispatch} from '../../../store/hooks';
 import {requestReminderPermission} from '../requestReminderPermission';
 
-/** Offers the system's prompt or, after a refusal, the system's settings. */
+/** Offers the system's prompt or, after a refusal, its settings; then Android's exact alarms. */
 export function PermissionNotice(): ReactElement | null {
   const {t} = useTranslation('reminders');
   const dispatch = useAppDispatch();
   const {notifier} = usePlatform();
   const [permission, setPermission] = useState<NotificationPermission>();
+  const [hasExactAlarms, setHasExactAlarms] = useState(true);
 
   // The app state changes on the return from the prompt and from the settings.
   useEffect(() => {
-    const refreshPermission = (): Promise<void> =>
+    function refreshPermissions(): void {
       notifier.permission().then(setPermission);
-    refreshPermission();
-    const subscription = AppState.addEventListener('change', refreshPermission);
+      notifier.canScheduleExactAlarms().then(setHasExactAlarms);
+    }
+    refreshPermissions();
+    const subscription = AppState.addEventListener(
+      'change',
+      refreshPermissions,
+    );
     return () => subscription.remove();
   }, [notifier]);
 
@@ -28,6 +36,19 @@ export function PermissionNotice(): ReactElement | null {
     setPermission(await notifier.permission());
   }
 
+  if (permission === 'granted' && !hasExactAlarms) {
+    return (
+      <ListCard>
+        <ListRow
+          icon="alarm"
+          tone="warning"
+          title={t('exactAlarms.title')}
+          subtitle={t('exactAlarms.message')}
+          onPress={notifier.openExactAlarmSettings}
+        />
+      </ListCard>
+    );
+  }
   if (permission === undefined || permission === 'granted') return null;
   const isDenied = permission === 'denied';
   return (

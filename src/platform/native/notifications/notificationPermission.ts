@@ -1,4 +1,7 @@
-import notifee, {AuthorizationStatus} from '@notifee/react-native';
+import notifee, {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} from '@notifee/react-native';
 import {deviceStorage} from '../../keyValueStorage';
 import type {NotificationPermission} from '../../Notifier';
 
@@ -18,4 +21,9 @@ export async function getNotificationPermission(): Promise<NotificationPermissio
 export async function requestNotificationPermission(): Promise<void> {
   await deviceStorage.setItem(WAS_REQUESTED_KEY, 'true');
   await notifee.requestPermission();
+}
+
+export async function canScheduleExactAlarms(): Promise<boolean> {
+  const {android} = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
 }

@@ -2,17 +2,20 @@ import notifee, {
   AlarmType,
   AndroidCategory,
   AndroidImportance,
-  AndroidNotificationSetting,
   AndroidVisibility,
   TriggerType,
   type AndroidChannel,
   type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
+import {millisecondsInHour} from 'date-fns/constants';
 import {escape} from 'es-toolkit';
 import {Platform} from 'react-native';
 import type {NotificationContent} from '../../Notifier';
 import type {NotificationStyle} from '../../SystemPresentation';
+import {canScheduleExactAlarms} from './notificationPermission';
+
+const MAX_INEXACT_ALARM_DELAY_MS = millisecondsInHour;
 
 // The countdown has no sound, but a lower importance would hide it from the lock screen.
 const CHANNEL_OPTIONS: Record<
@@ -33,8 +36,9 @@ function toNotificationText(text: string): string {
   return Platform.OS === 'android' ? escape(text) : text;
 }
 
+/** Android's chronometer counts on below zero, so the countdown leaves at `startAt`. */
 function buildChronometerOptions(
-  {startAt, expiresAt}: NotificationContent,
+  {startAt}: NotificationContent,
   displayAt: number,
 ): NotificationAndroid {
   return {
@@ -44,7 +48,7 @@ function buildChronometerOptions(
     showChronometer: true,
     chronometerDirection: 'down',
     timestamp: startAt,
-    timeoutAfter: expiresAt - displayAt,
+    timeoutAfter: startAt - displayAt,
   };
 }
 
@@ -72,14 +76,6 @@ function buildNotification(
   };
 }
 
-/** Without the user's consent Android silently drops an exact alarm. */
-async function getAlarmType(): Promise<AlarmType> {
-  const {android} = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-}
-
 export async function scheduleWithNotifee(
   id: string,
   fireAt: number,
@@ -91,20 +87,29 @@ export async function scheduleWithNotifee(
     name: style.getChannelName(content.kind),
     ...CHANNEL_OPTIONS[content.kind],
   });
-  const alarmType = await getAlarmType();
+  // Without the user's consent Android silently drops an exact alarm.
+  const isExact = await canScheduleExactAlarms();
   const nowMs = Date.now();
+  if (content.kind === 'countdown' && content.startAt <= nowMs) return;
   if (fireAt <= nowMs) {
     await notifee.displayNotification(
       buildNotification(id, content, nowMs, style),
     );
     return;
   }
+  const latestDisplayAt = isExact
+    ? fireAt
+    : fireAt + MAX_INEXACT_ALARM_DELAY_MS;
   await notifee.createTriggerNotification(
-    buildNotification(id, content, fireAt, style),
+    buildNotification(id, content, latestDisplayAt, style),
     {
       type: TriggerType.TIMESTAMP,
       timestamp: fireAt,
-      alarmManager: {type: alarmType},
+      alarmManager: {
+        type: isExact
+          ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+          : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+      },
     },
   );
 }

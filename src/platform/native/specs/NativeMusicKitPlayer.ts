@@ -1,16 +1,17 @@
 import {TurboModuleRegistry, type TurboModule} from 'react-native';
 
 type MusicKitStatus = {
-  /** `playing`, `paused`, or `ended` once the song has played to its end. */
-  state: string;
+  /** Empty while the queue has no current song. */
+  catalogId: string;
+  isPlaying: boolean;
   positionMs: number;
 };
 
 export interface Spec extends TurboModule {
   /** Requests MusicKit authorization if it is undetermined. Never rejects. */
   canPlayFullSongs(): Promise<boolean>;
-  /** Replaces the queue with one catalogue song, and resolves once it plays. */
-  playSong(catalogId: string): Promise<void>;
+  /** Replaces the queue with the playable songs, and resolves once the one at `startIndex` plays. */
+  playSongs(catalogIds: string[], startIndex: number): Promise<void>;
   pauseSong(): Promise<void>;
   resumeSong(): Promise<void>;
   seekTo(positionMs: number): Promise<void>;
