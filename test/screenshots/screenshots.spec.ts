@@ -19,6 +19,9 @@ defineSceneTests(async (page, {group, name, isMain}) => {
   await captureVariant('high-contrast');
   await page.emulateMedia({contrast: 'no-preference'});
   await page.evaluate(() => window.setFontScale?.(2));
+  await page.evaluate(() =>
+    document.querySelector('input:focus')?.scrollIntoView({block: 'center'}),
+  );
   await captureVariant('large-text');
   await page.evaluate(() => window.setFontScale?.(1));
   await page.setViewportSize({width: 320, height: 640});

@@ -6,6 +6,9 @@ import {RADII} from '../../theme/metrics';
 import {AppText} from '../primitives/AppText';
 import {Touchable} from '../primitives/Touchable';
 
+/** Two digits must fit a seventh of a small screen. */
+const MAX_FONT_SCALE = 1.6;
+
 interface DayButtonProps {
   /** `YYYY-MM-DD` */
   date: string;
@@ -36,8 +39,7 @@ export function DayButton({
       <AppText
         variant="bodyStrong"
         color={isSelected ? 'onAccentFill' : 'text'}
-        adjustsFontSizeToFit
-        numberOfLines={1}>
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {toUtcDate(date).getUTCDate()}
       </AppText>
     </Touchable>

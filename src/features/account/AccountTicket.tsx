@@ -5,6 +5,7 @@ import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {ArtworkBanner} from '../../components/artwork/ArtworkBanner';
 import {GeneratedArtwork} from '../../components/artwork/GeneratedArtwork';
 import {TicketCard, TicketValues} from '../../components/concerts/TicketCard';
+import {useHasLargeText} from '../../components/layout/useHasLargeText';
 import {AppText} from '../../components/primitives/AppText';
 import {countConcerts} from '../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
@@ -14,6 +15,7 @@ import {useAccount} from '../../store/hooks';
 export function AccountTicket(): ReactElement | null {
   const {t} = useTranslation('account');
   const {formatDate, formatNumber} = useFormatters();
+  const hasLargeText = useHasLargeText();
   const account = useAccount();
   const concertCount = useTimeDependentQuery(countConcerts, {});
   if (account === null) return null;
@@ -30,9 +32,16 @@ export function AccountTicket(): ReactElement | null {
             />
           }
           scrimOpacity={0.7}
-          style={styles.banner}>
+          style={hasLargeText ? styles.tallBanner : styles.banner}>
           <AppText variant="overline">{t('signedInAs')}</AppText>
-          <AppText variant="header">{account.email ?? t('noEmail')}</AppText>
+          <AppText
+            variant="header"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            adjustsFontSizeToFit
+            minimumFontScale={0.6}>
+            {account.email ?? t('noEmail')}
+          </AppText>
         </ArtworkBanner>
       }>
       <TicketValues
@@ -54,4 +63,6 @@ export function AccountTicket(): ReactElement | null {
 
 const styles = StyleSheet.create({
   banner: {minHeight: 116},
+  // Keeps large text below the artwork's bright horizon.
+  tallBanner: {minHeight: 250},
 });
