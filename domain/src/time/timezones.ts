@@ -1,7 +1,11 @@
 // moment-timezone bundles the IANA database, so Hermes, whose Intl has no
 // reliable offset API, computes the same instants as Node.
 import {millisecondsInMinute} from 'date-fns/constants';
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
+import timezoneData from './timezoneData.json';
+
+// The package's own data runs to 2499 and is four times as large. timezoneData.test.ts generates this extract.
+moment.tz.load(timezoneData);
 
 export interface WallClock {
   /** `YYYY-MM-DD` */
