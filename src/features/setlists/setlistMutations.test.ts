@@ -9,6 +9,7 @@ import {
   selectConcert,
 } from '../../database/queries/concertQueries';
 import {selectTopSongs} from '../../database/queries/rankingQueries';
+import {selectSearchFilter} from '../../database/search/searchPages';
 import {selectSetlistItems} from './queries/setlistQueries';
 import {editSetlistItems} from './setlistMutations';
 
@@ -90,6 +91,8 @@ describe.each([
   });
 
   test('match no search', async () => {
-    expect(await countConcerts(database, {text: 'airbag'}, Date.now())).toBe(0);
+    const filter = await selectSearchFilter(database, {}, 'airbag');
+
+    expect(await countConcerts(database, filter, Date.now())).toBe(0);
   });
 });

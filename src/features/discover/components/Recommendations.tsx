@@ -6,6 +6,7 @@ import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Button} from '../../../components/primitives/Button';
 import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
+import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import {RADII, SCREEN_GUTTER} from '../../../theme/metrics';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {useRecommendationFeed} from '../useRecommendationFeed';
@@ -54,11 +55,13 @@ export function Recommendations(): ReactElement {
         />
       ))}
       {recommendations.length === 0 && (
-        <NoConcertsState
-          icon="compass-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
+        <FirstSyncGuard>
+          <NoConcertsState
+            icon="compass-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        </FirstSyncGuard>
       )}
       {dismissedArtistIds.length > 0 && (
         <Button

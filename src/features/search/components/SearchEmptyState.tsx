@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {ListSkeleton} from '../../../components/feedback/Skeleton';
-import {useIsFirstSync} from '../../../store/hooks';
+import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 
 interface SearchEmptyStateProps {
   text: string;
@@ -17,7 +16,6 @@ export function SearchEmptyState({
   onClearFilters,
 }: SearchEmptyStateProps): ReactElement {
   const {t} = useTranslation('search');
-  const isFirstSync = useIsFirstSync();
   if (hasFilters) {
     return (
       <EmptyState
@@ -39,12 +37,13 @@ export function SearchEmptyState({
       />
     );
   }
-  if (isFirstSync) return <ListSkeleton />;
   return (
-    <NoConcertsState
-      icon="ticket-confirmation-outline"
-      title={t('empty.title')}
-      message={t('empty.message')}
-    />
+    <FirstSyncGuard>
+      <NoConcertsState
+        icon="ticket-confirmation-outline"
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
+    </FirstSyncGuard>
   );
 }
