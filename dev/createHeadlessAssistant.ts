@@ -63,10 +63,11 @@ function keepIfConcert(extraction: TicketExtraction): TicketExtraction {
 export function createHeadlessAssistant(
   pool: Pool,
   today: string,
+  {timezone = getDeviceTimezone(), locale = 'en-GB'} = {},
 ): HeadlessAssistant {
   const provider = createBuiltInProvider(pool);
-  const context = {userId: NIL_UUID, today, timezone: getDeviceTimezone()};
-  const formatters = createFormatters({locale: 'en-GB', uses24HourClock: true});
+  const context = {userId: NIL_UUID, today, timezone, locale};
+  const formatters = createFormatters({locale, uses24HourClock: true});
   const nowMs = toEpochMs(
     {localDate: today, localTime: '12:00'},
     getDeviceTimezone(),
@@ -94,6 +95,7 @@ export function createHeadlessAssistant(
       const query = await provider.readQuestion({
         question,
         today,
+        locale,
         diaryNames,
         previousQuestions: [],
       });

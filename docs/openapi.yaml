@@ -99,6 +99,24 @@ paths:
                     type: boolean
                   languageModel:
                     type: boolean
+                  modelDisclosure:
+                    type: object
+                    properties:
+                      providerName:
+                        type: string
+                      tasks:
+                        type: array
+                        items:
+                          type: string
+                          enum:
+                            - descriptions
+                            - scans
+                            - questions
+                            - bios
+                    required:
+                      - providerName
+                      - tasks
+                    additionalProperties: false
                   appleSignIn:
                     type: boolean
                   googleSignIn:
@@ -2533,6 +2551,11 @@ paths:
             schema:
               type: object
               properties:
+                locale:
+                  type: string
+                  maxLength: 100
+                hasModelConsent:
+                  type: boolean
                 question:
                   type: string
                   minLength: 1
@@ -2571,6 +2594,10 @@ paths:
                     type: string
                     minLength: 1
                     maxLength: 300
+                queryVersion:
+                  type: integer
+                  minimum: 1
+                  maximum: 9007199254740991
               required:
                 - question
                 - today
@@ -2598,6 +2625,13 @@ paths:
                               - exists
                               - mostSeen
                               - spending
+                              - averagePrice
+                              - averageRating
+                              - averagePerYear
+                              - averagePerMonth
+                              - hours
+                              - longestGap
+                              - daysAway
                           subject:
                             type: string
                             enum:
@@ -2609,6 +2643,35 @@ paths:
                               - songs
                               - companions
                               - years
+                              - months
+                              - weekdays
+                              - festivals
+                          subjectRole:
+                            anyOf:
+                              - type: string
+                                enum:
+                                  - headliner
+                                  - support
+                              - type: 'null'
+                          minTimes:
+                            anyOf:
+                              - type: integer
+                                minimum: 1
+                                maximum: 100000
+                              - type: 'null'
+                          maxTimes:
+                            anyOf:
+                              - type: integer
+                                minimum: 1
+                                maximum: 100000
+                              - type: 'null'
+                          periodRule:
+                            anyOf:
+                              - type: string
+                                enum:
+                                  - firstSeen
+                                  - notSeen
+                              - type: 'null'
                           selection:
                             anyOf:
                               - type: string
@@ -2627,11 +2690,18 @@ paths:
                                 minimum: 1
                                 maximum: 100
                               - type: 'null'
+                          position:
+                            anyOf:
+                              - type: integer
+                                minimum: 1
+                                maximum: 100000
+                              - type: 'null'
                           status:
                             type: string
                             enum:
                               - attended
                               - upcoming
+                              - attendedOrUpcoming
                               - missed
                               - cancelled
                           names:
@@ -2661,10 +2731,24 @@ paths:
                                       - song
                                 isGuess:
                                   type: boolean
+                                isExcluded:
+                                  type: boolean
+                                isAlternative:
+                                  type: boolean
+                                role:
+                                  anyOf:
+                                    - type: string
+                                      enum:
+                                        - headliner
+                                        - support
+                                    - type: 'null'
                               required:
                                 - spellings
                                 - kinds
                                 - isGuess
+                                - isExcluded
+                                - isAlternative
+                                - role
                               additionalProperties: false
                           fromDate:
                             anyOf:
@@ -2678,6 +2762,24 @@ paths:
                                 format: date
                                 pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
                               - type: 'null'
+                          otherPeriods:
+                            maxItems: 5
+                            type: array
+                            items:
+                              type: object
+                              properties:
+                                fromDate:
+                                  type: string
+                                  format: date
+                                  pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                                toDate:
+                                  type: string
+                                  format: date
+                                  pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                              required:
+                                - fromDate
+                                - toDate
+                              additionalProperties: false
                           month:
                             anyOf:
                               - type: integer
@@ -2704,20 +2806,29 @@ paths:
                               - type: 'null'
                           isFavouriteOnly:
                             type: boolean
+                          isFestivalOnly:
+                            type: boolean
                         required:
                           - intent
                           - subject
+                          - subjectRole
+                          - minTimes
+                          - maxTimes
+                          - periodRule
                           - selection
                           - limit
+                          - position
                           - status
                           - names
                           - fromDate
                           - toDate
+                          - otherPeriods
                           - month
                           - weekday
                           - minRating
                           - maxRating
                           - isFavouriteOnly
+                          - isFestivalOnly
                         additionalProperties: false
                       - type: 'null'
                 required:
@@ -2845,6 +2956,11 @@ paths:
             schema:
               type: object
               properties:
+                locale:
+                  type: string
+                  maxLength: 100
+                hasModelConsent:
+                  type: boolean
                 today:
                   type: string
                   format: date
@@ -2872,6 +2988,16 @@ paths:
                   values:
                     type: object
                     properties:
+                      status:
+                        type: string
+                        enum:
+                          - upcoming
+                          - attended
+                          - missed
+                          - cancelled
+                      notes:
+                        type: string
+                        maxLength: 10000
                       tourName:
                         anyOf:
                           - type: string
@@ -3047,6 +3173,11 @@ paths:
             schema:
               type: object
               properties:
+                locale:
+                  type: string
+                  maxLength: 100
+                hasModelConsent:
+                  type: boolean
                 today:
                   type: string
                   format: date
@@ -3074,6 +3205,16 @@ paths:
                   values:
                     type: object
                     properties:
+                      status:
+                        type: string
+                        enum:
+                          - upcoming
+                          - attended
+                          - missed
+                          - cancelled
+                      notes:
+                        type: string
+                        maxLength: 10000
                       tourName:
                         anyOf:
                           - type: string
@@ -3247,6 +3388,17 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 100
+          in: query
+          name: locale
+          required: false
+        - schema:
+            type: string
+          in: query
+          name: hasModelConsent
+          required: false
+        - schema:
+            type: string
             format: date
             pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
           in: query
@@ -3271,6 +3423,16 @@ paths:
                   values:
                     type: object
                     properties:
+                      status:
+                        type: string
+                        enum:
+                          - upcoming
+                          - attended
+                          - missed
+                          - cancelled
+                      notes:
+                        type: string
+                        maxLength: 10000
                       tourName:
                         anyOf:
                           - type: string

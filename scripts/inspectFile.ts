@@ -32,6 +32,7 @@ async function inspectFile(): Promise<void> {
       today: {type: 'string', default: getDeviceLocalDate(Date.now())},
       diary: {type: 'string'},
       timezone: {type: 'string', default: getDeviceTimezone()},
+      locale: {type: 'string', default: 'en-GB'},
     },
   });
   const [kind = '', filePath] = positionals;
@@ -42,7 +43,7 @@ async function inspectFile(): Promise<void> {
     !z.iso.date().safeParse(values.today).success
   ) {
     throw new Error(
-      `Usage: inspect:file -- <${[...INSPECTORS.keys()].join('|')}> FILE [--today YYYY-MM-DD] [--diary CSV] [--timezone ZONE]`,
+      `Usage: inspect:file -- <${[...INSPECTORS.keys()].join('|')}> FILE [--today YYYY-MM-DD] [--diary CSV] [--timezone ZONE] [--locale TAG]`,
     );
   }
   await runInspector(filePath, values);

@@ -5,4 +5,6 @@ export interface InspectOptions {
   diary?: string;
   /** The IANA timezone of the simulated device. */
   timezone: string;
+  /** The BCP 47 tag of the simulated device. */
+  locale: string;
 }

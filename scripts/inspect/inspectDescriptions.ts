@@ -6,17 +6,25 @@ import {printLineResults} from './printLineResults';
 
 export function inspectDescriptions(
   filePath: string,
-  {today}: InspectOptions,
+  {today, ...device}: InspectOptions,
 ): Promise<void> {
   return printLineResults(
     filePath,
     MAX_DESCRIPTION_LENGTH,
     async (line, pool) => {
-      const {values} = await createHeadlessAssistant(
+      const extraction = await createHeadlessAssistant(
         pool,
         today,
+        device,
       ).extractFromText(line);
-      return describeDraft(values);
+      const {values} = extraction;
+      return describeDraft(extraction, {
+        country: values.venue?.country || null,
+        status: values.status ?? null,
+        tourName: values.tourName ?? null,
+        startTime: values.startTime ?? null,
+        notes: values.notes ?? null,
+      });
     },
   );
 }

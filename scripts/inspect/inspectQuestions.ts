@@ -10,6 +10,9 @@ export async function inspectQuestions(
 ): Promise<void> {
   const database = await importDiary(options);
   await printLineResults(filePath, MAX_QUESTION_LENGTH, (line, pool) =>
-    createHeadlessAssistant(pool, options.today).answerQuestion(database, line),
+    createHeadlessAssistant(pool, options.today, options).answerQuestion(
+      database,
+      line,
+    ),
   );
 }

@@ -32,6 +32,7 @@ const FEATURES = [
   'bulkEdit',
   'chat',
   'extraction',
+  'modelConsent',
   'concertForm',
   'import',
   'cleanup',

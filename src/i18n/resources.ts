@@ -20,6 +20,7 @@ import extraction from './en/extraction.json';
 import festivals from './en/festivals.json';
 import home from './en/home.json';
 import map from './en/map.json';
+import modelConsent from './en/modelConsent.json';
 import music from './en/music.json';
 import photoImport from './en/photoImport.json';
 import places from './en/places.json';
@@ -64,6 +65,7 @@ export const englishResources = {
   festivals,
   home,
   map,
+  modelConsent,
   music,
   photoImport,
   places,

@@ -1,4 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {ModelDisclosure} from '@stublight/domain/assistant/assistantOptions';
+import {cleanupFinished} from './sessionSlice';
 
 /** The settings of this device. Null follows the device's region. */
 export interface SettingsState {
@@ -9,6 +11,8 @@ export interface SettingsState {
   currency: string | null;
   isCrashReportingEnabled: boolean;
   isMorningAfterEnabled: boolean;
+  /** The user's answer to a disclosure, or null before the first. */
+  modelConsent: (ModelDisclosure & {isGranted: boolean}) | null;
 }
 
 const initialState: SettingsState = {
@@ -18,6 +22,7 @@ const initialState: SettingsState = {
   currency: null,
   isCrashReportingEnabled: true,
   isMorningAfterEnabled: true,
+  modelConsent: null,
 };
 
 export const settingsSlice = createSlice({
@@ -29,6 +34,11 @@ export const settingsSlice = createSlice({
       {payload}: PayloadAction<Partial<SettingsState>>,
     ): SettingsState => ({...state, ...payload}),
   },
+  // The next account on this device is asked for its own consent.
+  extraReducers: builder =>
+    builder.addCase(cleanupFinished, state => {
+      state.modelConsent = null;
+    }),
 });
 
 export const {settingsChanged} = settingsSlice.actions;

@@ -1,5 +1,6 @@
 import {getButton, getVisibleText, pressButton} from './support/actions';
 import {
+  allowBios,
   askQuestion,
   exhaustExtractionQuota,
   openChat,
@@ -173,6 +174,7 @@ test.describe('Ask History', () => {
 test('shows a cached bio without the server', async ({page, user, openApp}) => {
   await user.grantPremium();
   await openArtist({page, user, openApp}, 'Wolf Alice');
+  await allowBios(page);
   await page.getByText('Written by AI').waitFor();
 
   await page.route('**/assistant/bios', route => route.abort());

@@ -1,5 +1,6 @@
 import {buildRelativeSchedule} from '../builders/buildConcertInput';
 import {getButton} from './support/actions';
+import {allowBios} from './support/assistantActions';
 import {expect, test} from './support/fixtures';
 import {
   openArtist,
@@ -73,6 +74,7 @@ test('after an offline launch, a missing bio shows the offline notice', async ({
   await user.grantPremium();
   await failRequests(page, '**/assistant/bios', 'model_unavailable');
   await openArtist({user, openApp}, 'Pulp');
+  await allowBios(page);
   await page.getByText("Bios aren't available right now").waitFor();
 
   await relaunchOffline(page);

@@ -1,6 +1,9 @@
+import {ASSISTANT_TASKS} from '@stublight/domain/assistant/assistantOptions';
 import {addChatExchange} from '../../src/features/chat/chatMessages';
+import {openSettingsTab} from '../e2e/support/accountActions';
 import {getButton, pressButton} from '../e2e/support/actions';
 import {
+  allowBios,
   askQuestion,
   exhaustExtractionQuota,
   openChat,
@@ -22,7 +25,9 @@ async function openPremiumChat({page, user, openApp}) {
 }
 
 async function openBio(fixtures, artistName, expectedText) {
+  await fixtures.user.grantPremium();
   await openArtist(fixtures, artistName);
+  await allowBios(fixtures.page);
   await fixtures.page.getByText(expectedText).scrollIntoViewIfNeeded();
 }
 
@@ -140,21 +145,18 @@ export const scenes = [
     name: 'bio',
     isMain: true,
     async open(fixtures) {
-      await fixtures.user.grantPremium();
       await openBio(fixtures, 'Wolf Alice', 'Written by AI');
     },
   },
   {
     name: 'bio-unknown-artist',
     async open(fixtures) {
-      await fixtures.user.grantPremium();
       await openBio(fixtures, 'Unknown Quartet', "doesn't know enough");
     },
   },
   {
     name: 'bio-loading',
     async open(fixtures) {
-      await fixtures.user.grantPremium();
       await fixtures.page.route('**/assistant/bios', () => {});
       await openBio(fixtures, 'Wolf Alice', /^About$/);
     },
@@ -162,13 +164,49 @@ export const scenes = [
   {
     name: 'bio-error',
     async open(fixtures) {
-      await fixtures.user.grantPremium();
       await fixtures.page.route('**/assistant/bios', route => route.abort());
       await openBio(fixtures, 'Wolf Alice', "Couldn't reach Stublight");
     },
   },
   {
     name: 'bio-locked',
-    open: fixtures => openBio(fixtures, 'Wolf Alice', 'private bio'),
+    async open(fixtures) {
+      await openArtist(fixtures, 'Wolf Alice');
+      await fixtures.page.getByText('private bio').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'consent-bio',
+    async open(fixtures) {
+      await fixtures.user.grantPremium();
+      await openArtist(fixtures, 'Wolf Alice');
+      await getButton(fixtures.page, 'Get a bio').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'consent',
+    isMain: true,
+    async open({page, openApp}) {
+      await page.route('**/api/capabilities', async route => {
+        const json = await (await route.fetch()).json();
+        json.modelDisclosure.tasks = ASSISTANT_TASKS;
+        await route.fulfill({json});
+      });
+      await Promise.all([
+        page.waitForResponse('**/api/capabilities'),
+        openApp(),
+      ]);
+      await pressButton(page, /^Describe/);
+      await getButton(page, "Don't allow").waitFor();
+    },
+  },
+  {
+    name: 'consent-settings',
+    async open({page, openApp}) {
+      await openApp();
+      await openSettingsTab(page);
+      await page.getByText('Nothing goes to Sample AI').click();
+      await getButton(page, "Don't allow").waitFor();
+    },
   },
 ];

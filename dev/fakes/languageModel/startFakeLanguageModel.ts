@@ -71,6 +71,7 @@ export async function startFakeLanguageModel(
     environment: {
       LANGUAGE_MODEL_URL: `${url}/v1`,
       LANGUAGE_MODEL_NAME: 'sample',
+      LANGUAGE_MODEL_PROVIDER: 'Sample AI',
       LANGUAGE_MODEL_API_KEY: API_KEY,
       LANGUAGE_MODEL_TASKS: 'bios',
     },

@@ -3,6 +3,7 @@ import {MAX_DESCRIPTION_LENGTH} from '../limits';
 import {recordSchemas} from '../records/recordSchemas';
 import {createTextSchema} from '../text/storableText';
 import {isKnownTimezone} from '../time/timezones';
+import {assistantOptionsSchema} from './assistantOptions';
 
 export const MAX_SCAN_BYTES = 10 * 1024 * 1024;
 /** The longer side of a scanned image, after resizing. */
@@ -11,18 +12,22 @@ export const MAX_SCAN_PIXELS = 2_000;
 export const MAX_PDF_PAGE_COUNT = 20;
 export const MAX_BOOKING_TEXT_LENGTH = 20_000;
 
-export const scanQuerySchema = z.object({
+const extractionOptionsSchema = assistantOptionsSchema.extend({
   /** The user's calendar date, on which relative dates depend. */
   today: z.iso.date(),
   /** The device's IANA timezone. It names the home country, and serves for a UTC time at a venue that is not located. */
   timezone: z.string().refine(isKnownTimezone).default('UTC'),
 });
 
-export const bookingTextRequestSchema = scanQuerySchema.extend({
+export const scanQuerySchema = extractionOptionsSchema.extend({
+  hasModelConsent: z.stringbool().optional(),
+});
+
+export const bookingTextRequestSchema = extractionOptionsSchema.extend({
   text: createTextSchema(MAX_BOOKING_TEXT_LENGTH).trim().min(1),
 });
 
-export const descriptionRequestSchema = scanQuerySchema.extend({
+export const descriptionRequestSchema = extractionOptionsSchema.extend({
   text: createTextSchema(MAX_DESCRIPTION_LENGTH).trim().min(1),
 });
 
@@ -65,6 +70,8 @@ export const extractionSchema = z.object({
   /** Holds only the fields that were read. */
   values: recordSchemas.concerts
     .pick({
+      status: true,
+      notes: true,
       tourName: true,
       festivalName: true,
       seat: true,
@@ -98,6 +105,7 @@ export const extractionQuotaSchema = z.object({
   remainingCount: z.int().nullable(),
 });
 
+export type ExtractionOptions = z.infer<typeof extractionOptionsSchema>;
 export type DescriptionRequest = z.infer<typeof descriptionRequestSchema>;
 export type BookingTextRequest = z.infer<typeof bookingTextRequestSchema>;
 export type TicketExtraction = z.infer<typeof ticketExtractionSchema>;

@@ -32,7 +32,15 @@ export const concertFactsSchema = z.object({
   uncertainFields: z.array(uncertainFieldSchema),
 });
 
+export const descriptionFactsSchema = concertFactsSchema.extend({
+  status: z.enum(['missed', 'cancelled']).nullable(),
+  /** The sentences about the night, in the user's words. */
+  notes: z.string().nullable(),
+});
+
+export type DescriptionFacts = z.infer<typeof descriptionFactsSchema>;
 export type ConcertFacts = z.infer<typeof concertFactsSchema> &
+  Partial<DescriptionFacts> &
   Pick<TicketExtraction, 'printedText'>;
 
 export interface ExtractionContext {
@@ -41,6 +49,8 @@ export interface ExtractionContext {
   today: string;
   /** The device's IANA timezone. */
   timezone?: string;
+  /** The device's BCP 47 tag. */
+  locale?: string;
   /** Aborts when the client disconnects. */
   signal?: AbortSignal;
 }

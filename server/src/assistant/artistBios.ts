@@ -38,6 +38,7 @@ async function tryLockBio(database: Queryable, key: BioKey): Promise<boolean> {
   return rowCount === 1;
 }
 
+/** A refresh that yields no text keeps the stored one. */
 export async function getOrGenerateBio(
   database: Queryable,
   userId: string,
@@ -64,7 +65,7 @@ export async function getOrGenerateBio(
   try {
     return getOnlyRow(
       await database.query<ArtistBio>(
-        `update artist_bios set text = $3, generated_at = now()
+        `update artist_bios set text = coalesce($3, text), generated_at = now()
          where ${KEY_CONDITION} returning ${BIO_COLUMNS}`,
         [...key, await generateText()],
       ),

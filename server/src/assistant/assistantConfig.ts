@@ -1,12 +1,16 @@
 import {z} from 'zod';
+import {
+  ASSISTANT_TASKS,
+  type AssistantTask,
+  type ModelDisclosure,
+} from '@stublight/domain/assistant/assistantOptions';
 import {MAX_MODEL_TIMEOUT_MS} from '@stublight/domain/assistant/assistantTimeouts';
-
-const ASSISTANT_TASKS = ['descriptions', 'scans', 'questions', 'bios'] as const;
 
 export const assistantConfigSchema = z
   .object({
     LANGUAGE_MODEL_URL: z.url({protocol: /^https?$/}).optional(),
     LANGUAGE_MODEL_NAME: z.string().default(''),
+    LANGUAGE_MODEL_PROVIDER: z.string().min(1).optional(),
     LANGUAGE_MODEL_API_KEY: z.string().min(1).optional(),
     LANGUAGE_MODEL_TASKS: z
       .string()
@@ -30,7 +34,6 @@ export const assistantConfigSchema = z
     },
   );
 
-export type AssistantTask = (typeof ASSISTANT_TASKS)[number];
 export type AssistantConfig = z.infer<typeof assistantConfigSchema>;
 
 export function isModelTask(
@@ -41,6 +44,18 @@ export function isModelTask(
     config.LANGUAGE_MODEL_URL !== undefined &&
     config.LANGUAGE_MODEL_TASKS.includes(task)
   );
+}
+
+export function getModelDisclosure(
+  config: AssistantConfig,
+): ModelDisclosure | undefined {
+  if (config.LANGUAGE_MODEL_URL === undefined) return undefined;
+  return {
+    providerName:
+      config.LANGUAGE_MODEL_PROVIDER ??
+      new URL(config.LANGUAGE_MODEL_URL).hostname,
+    tasks: ASSISTANT_TASKS.filter(task => isModelTask(config, task)),
+  };
 }
 
 /** Reports bios, the only task that the built-in provider cannot do. */

@@ -22,9 +22,9 @@ function requestBio(user, overrides = {}) {
   });
 }
 
-async function createUserWithDayOldBio() {
+async function createUserWithDayOldBio(artistName = 'Blur') {
   const user = await createTestUser(api, {isPremium: true});
-  await requestBio(user);
+  await requestBio(user, {artistName});
   await api.server.pool.query(
     `update artist_bios set text = 'Stored text', generated_at = now() - interval '25 hours' where user_id = $1`,
     [user.id],
@@ -65,6 +65,24 @@ describe('questions', () => {
       expect(response.json().query.names[0].spellings).toEqual(
         expectedSpellings,
       );
+    },
+  );
+
+  test.each([
+    [undefined, null],
+    [2, expect.objectContaining({position: 3})],
+  ])(
+    'sends an added field only if queryVersion %s has it',
+    async (queryVersion, expectedQuery) => {
+      const user = await createTestUser(api, {isPremium: true});
+
+      const response = await user.sendRequest('POST', '/assistant/questions', {
+        ...QUESTION,
+        question: 'my 3rd show',
+        queryVersion,
+      });
+
+      expect(response.json().query).toEqual(expectedQuery);
     },
   );
 
@@ -120,6 +138,17 @@ describe('bios', () => {
       200: 1,
       429: 9,
     });
+  });
+
+  test('keeps the bio when the model cannot rewrite it', async () => {
+    const user = await createUserWithDayOldBio('Unknown Quartet');
+
+    const response = await requestBio(user, {
+      artistName: 'Unknown Quartet',
+      isRefresh: true,
+    });
+
+    expect(response.json().text).toBe('Stored text');
   });
 
   test('returns no text for an artist that the model does not know', async () => {

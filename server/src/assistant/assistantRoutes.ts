@@ -16,13 +16,13 @@ import {isModelTask} from './assistantConfig';
 import {createAssistantProvider} from './createAssistantProvider';
 import {extractionRoutes} from './extraction/extractionRoutes';
 import {generateBioText} from './languageModel/generateBioText';
+import {toFirstVersionQuery} from './toFirstVersionQuery';
 
 /** Bounds the model cost and OCR time of premium and failed requests, which no quota counts. */
 const MAX_REQUESTS_PER_HOUR = 300;
 
 export const assistantRoutes: FastifyPluginAsyncZod = async server => {
   const {config, pool} = server;
-  const provider = createAssistantProvider(config, pool);
 
   server.addHook('onRequest', async ({method, session}) => {
     if (method !== 'POST') return;
@@ -33,7 +33,7 @@ export const assistantRoutes: FastifyPluginAsyncZod = async server => {
     });
   });
 
-  server.register(extractionRoutes, {provider});
+  server.register(extractionRoutes);
 
   server.post(
     '/assistant/questions',
@@ -44,9 +44,17 @@ export const assistantRoutes: FastifyPluginAsyncZod = async server => {
         response: {200: questionResponseSchema},
       },
     },
-    async ({session, body}) => {
+    async request => {
+      const {session, body} = request;
       await requirePremium(pool, config, session.userId);
-      return {query: await provider.readQuestion(body)};
+      const query = await createAssistantProvider(
+        request,
+        body.hasModelConsent,
+      ).readQuestion(body);
+      const isFirstVersion = (body.queryVersion ?? 1) === 1;
+      return {
+        query: query && isFirstVersion ? toFirstVersionQuery(query) : query,
+      };
     },
   );
 

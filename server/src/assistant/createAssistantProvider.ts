@@ -1,26 +1,46 @@
-import type {Queryable} from '../database/createPool';
-import {
-  isModelTask,
-  type AssistantConfig,
-  type AssistantTask,
-} from './assistantConfig';
+import type {FastifyRequest} from 'fastify';
+import type {AssistantTask} from '@stublight/domain/assistant/assistantOptions';
+import {isModelTask} from './assistantConfig';
 import type {AssistantProvider} from './AssistantProvider';
 import {createBuiltInProvider} from './builtIn/createBuiltInProvider';
 import {createModelProvider} from './languageModel/createModelProvider';
+import {ModelError} from './languageModel/requestCompletion';
 
-/** Sends the tasks in `LANGUAGE_MODEL_TASKS` to the model, and the others to the built-in provider. */
+/**
+ * With consent, sends the tasks in `LANGUAGE_MODEL_TASKS` to the model. The
+ * built-in provider takes every other task, and each that the model fails.
+ */
 export function createAssistantProvider(
-  config: AssistantConfig,
-  database: Queryable,
+  {server, log}: FastifyRequest,
+  hasModelConsent = false,
 ): AssistantProvider {
-  const modelProvider = createModelProvider(config);
-  const builtInProvider = createBuiltInProvider(database);
-  const getProvider = (task: AssistantTask): AssistantProvider =>
-    isModelTask(config, task) ? modelProvider : builtInProvider;
+  const {config, pool} = server;
+
+  async function runTask<Result>(
+    task: AssistantTask,
+    run: (provider: AssistantProvider) => Promise<Result>,
+  ): Promise<Result> {
+    if (hasModelConsent && isModelTask(config, task)) {
+      try {
+        return await run(createModelProvider(config));
+      } catch (error) {
+        if (!(error instanceof ModelError)) throw error;
+        log.warn({task, code: error.code}, error.message);
+      }
+    }
+    return run(createBuiltInProvider(pool));
+  }
+
   return {
-    readDescription: getProvider('descriptions').readDescription,
-    readImage: getProvider('scans').readImage,
-    readBooking: getProvider('scans').readBooking,
-    readQuestion: getProvider('questions').readQuestion,
+    readDescription: (text, context) =>
+      runTask('descriptions', provider =>
+        provider.readDescription(text, context),
+      ),
+    readImage: (jpeg, context) =>
+      runTask('scans', provider => provider.readImage(jpeg, context)),
+    readBooking: (boxes, context) =>
+      runTask('scans', provider => provider.readBooking(boxes, context)),
+    readQuestion: request =>
+      runTask('questions', provider => provider.readQuestion(request)),
   };
 }

@@ -1,6 +1,9 @@
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {capabilitiesSchema} from '@stublight/domain/capabilities';
-import {isLanguageModelConfigured} from '../assistant/assistantConfig';
+import {
+  getModelDisclosure,
+  isLanguageModelConfigured,
+} from '../assistant/assistantConfig';
 import {
   isAppleSignInConfigured,
   isGoogleSignInConfigured,
@@ -25,6 +28,7 @@ export const capabilitiesRoutes: FastifyPluginAsyncZod = async server => {
       music: isMusicConfigured(config),
       weather: isWeatherConfigured(config),
       languageModel: isLanguageModelConfigured(config),
+      modelDisclosure: getModelDisclosure(config),
       appleSignIn: isAppleSignInConfigured(config),
       googleSignIn: isGoogleSignInConfigured(config),
       purchases: isAppStoreConfigured(config),

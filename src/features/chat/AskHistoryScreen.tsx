@@ -7,6 +7,7 @@ import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useIsOnline, useIsPremium} from '../../store/hooks';
+import {ModelConsentGate} from '../modelConsent/ModelConsentGate';
 import {ChatComposer} from './components/ChatComposer';
 import {
   ChatIntroduction,
@@ -103,7 +104,9 @@ export function AskHistoryScreen(): ReactElement {
   const messages = useDatabaseQuery(selectChatMessages);
   if (messages === undefined) return <Screen title={t('title')} />;
   return isPremium ? (
-    <Chat messages={messages} />
+    <ModelConsentGate task="questions">
+      <Chat messages={messages} />
+    </ModelConsentGate>
   ) : (
     <LockedChat messages={messages} />
   );

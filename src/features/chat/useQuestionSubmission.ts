@@ -1,12 +1,16 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
 import {useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {MAX_PREVIOUS_QUESTION_COUNT} from '@stublight/domain/assistant/historyQuery';
+import {
+  HISTORY_QUERY_VERSION,
+  MAX_PREVIOUS_QUESTION_COUNT,
+} from '@stublight/domain/assistant/historyQuery';
 import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {useFormatters} from '../../i18n/useFormatters';
+import {useAssistantOptions} from '../modelConsent/useAssistantOptions';
 import {answerHistoryQuery} from './answers/answerHistoryQuery';
 import {removeEmphasis} from './answers/emphasis';
 import {useReadQuestionMutation} from './chatApi';
@@ -27,6 +31,7 @@ export function useQuestionSubmission(
   const database = useDatabase();
   const reportUnexpectedError = useErrorReporter();
   const formatters = useFormatters();
+  const options = useAssistantOptions();
   const [readQuestion] = useReadQuestionMutation();
   const [status, setStatus] = useState<
     Omit<QuestionSubmission, 'submitQuestion'>
@@ -35,6 +40,8 @@ export function useQuestionSubmission(
   async function answerQuestion(question: string): Promise<void> {
     const nowMs = Date.now();
     const {query} = await readQuestion({
+      ...options,
+      queryVersion: HISTORY_QUERY_VERSION,
       question,
       today: getDeviceLocalDate(nowMs),
       diaryNames: await selectDiaryNames(database, question),
@@ -60,7 +67,7 @@ export function useQuestionSubmission(
       return true;
     } catch (error) {
       reportUnexpectedError(error);
-      setStatus({errorMessage: getErrorMessage(error, 'chat')});
+      setStatus({errorMessage: getErrorMessage(error)});
       return false;
     }
   }

@@ -8,6 +8,8 @@ const GENERAL_SUGGESTIONS = [
   'count',
   'bestRated',
   'spending',
+  'repeats',
+  'gap',
 ] as const;
 
 export function useSuggestedQuestions(): string[] {

@@ -14,6 +14,7 @@ import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps} from '../../routes';
 import {useAppDispatch} from '../../store/hooks';
 import {attachTickets} from '../attachments/attachTickets';
+import {ModelConsentGate} from '../modelConsent/ModelConsentGate';
 import {AvailabilityNotice} from './components/AvailabilityNotice';
 import {BatchSummary} from './components/BatchSummary';
 import {ConcertPickerSheet} from './components/ConcertPickerSheet';
@@ -27,7 +28,7 @@ import {
 } from './useTicketReview';
 
 /** Reads many tickets, and attaches each to its concert once the user confirms. */
-export function ScanBatchScreen({
+function BatchScan({
   route,
   navigation,
 }: ScreenProps<'ScanBatch'>): ReactElement {
@@ -136,6 +137,14 @@ export function ScanBatchScreen({
       />
       <DiscardGuard hasUnsavedChanges={!isFinished} />
     </Screen>
+  );
+}
+
+export function ScanBatchScreen(props: ScreenProps<'ScanBatch'>): ReactElement {
+  return (
+    <ModelConsentGate task="scans">
+      <BatchScan {...props} />
+    </ModelConsentGate>
   );
 }
 

@@ -12,6 +12,7 @@ import {StepTitle} from '../../components/layout/StepTitle';
 import {getErrorCode} from '../../errors/getErrorCode';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import type {ScreenProps, TicketFile} from '../../routes';
+import {ModelConsentGate} from '../modelConsent/ModelConsentGate';
 import {AvailabilityNotice} from './components/AvailabilityNotice';
 import {
   ImageSourceButtons,
@@ -52,10 +53,7 @@ function getStep(ticket: Ticket | undefined): Step {
 }
 
 /** Reads one image or booking file. */
-export function ScanScreen({
-  route,
-  navigation,
-}: ScreenProps<'Scan'>): ReactElement {
+function SingleScan({route, navigation}: ScreenProps<'Scan'>): ReactElement {
   const {t} = useTranslation('extraction', {keyPrefix: 'scan'});
   const showToast = useShowToast();
   const [file, setFile] = useState(route.params?.file);
@@ -136,5 +134,13 @@ export function ScanScreen({
       {ticket?.match && <ConcertRow concert={ticket.match.concert} />}
       <ScanFrame file={file} isReading={isReading} />
     </ScrollScreen>
+  );
+}
+
+export function ScanScreen(props: ScreenProps<'Scan'>): ReactElement {
+  return (
+    <ModelConsentGate task="scans">
+      <SingleScan {...props} />
+    </ModelConsentGate>
   );
 }

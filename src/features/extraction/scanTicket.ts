@@ -19,6 +19,7 @@ import type {FileStorage} from '../../platform/FileStorage';
 import type {PickedFile} from '../../platform/PickedFile';
 import type {ConcertDraft, TicketFile} from '../../routes';
 import type {AppThunk} from '../../store/storeTypes';
+import {selectHasModelConsent} from '../modelConsent/modelConsent';
 import {selectTicketMatch} from './queries/selectTicketMatch';
 import {isAttachable} from './ticketFiles';
 
@@ -43,7 +44,7 @@ function uploadFile(
     const {status, bodyText} = await retryWhileRateLimited(() =>
       platform.fileTransfer.uploadFile({
         method: 'POST',
-        url: `${apiUrl}/assistant/scans?today=${getDeviceLocalDate(Date.now())}&timezone=${timezone}`,
+        url: `${apiUrl}/assistant/scans?today=${getDeviceLocalDate(Date.now())}&timezone=${timezone}&hasModelConsent=${selectHasModelConsent(getState())}`,
         headers: {
           Authorization: `Bearer ${getState().session.token}`,
           'Content-Type': 'application/octet-stream',

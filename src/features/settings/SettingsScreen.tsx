@@ -7,9 +7,11 @@ import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import {Separator} from '../../components/primitives/Separator';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {useCapabilities} from '../../store/capabilitiesApi';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {AccountActionsCard} from '../account/AccountActionsCard';
 import {AccountTicket} from '../account/AccountTicket';
+import {ModelConsentRow} from '../modelConsent/ModelConsentRow';
 import {SubscriptionRow} from '../premium/SubscriptionRow';
 import {CrashReportsRow} from './components/CrashReportsRow';
 import {DiaryCard} from './components/DiaryCard';
@@ -17,6 +19,7 @@ import {PreferencesCard} from './components/PreferencesCard';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
+  const modelDisclosure = useCapabilities()?.modelDisclosure;
   const navigation = useAppNavigation();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -41,6 +44,7 @@ export function SettingsScreen(): ReactElement {
         <DiaryCard />
         <Separator label={t('common:appName')} />
         <ListCard>
+          {modelDisclosure && <ModelConsentRow disclosure={modelDisclosure} />}
           <CrashReportsRow />
           <ListRow
             icon="information-outline"

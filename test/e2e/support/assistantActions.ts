@@ -60,6 +60,11 @@ export function exhaustExtractionQuota(pool, userId) {
   );
 }
 
+export async function allowBios(page) {
+  await pressButton(page, 'Get a bio');
+  await pressButton(page, /^Allow$/);
+}
+
 /** Opens Ask History once a diary with a past concert has synced. */
 export async function openChat(page) {
   await page.getByRole('heading', {name: 'Recent'}).waitFor();

@@ -1,13 +1,19 @@
 import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 import type {Queryable} from '../../database/createPool';
 import type {AssistantProvider, ExtractionContext} from '../AssistantProvider';
+import {layOutEmail} from '../tickets/layOutEmail';
 import {runReaderTask} from '../tickets/runReaderTask';
 import {loadKnownNames} from './concerts/loadKnownNames';
 import type {ParseContext} from './concerts/mentions';
 import {parseDescription} from './descriptions/parseDescription';
+import {
+  isEmail,
+  removeLinks,
+  restoreLineBreaks,
+} from './descriptions/pastedText';
 import {readPrintedText} from './printedText/readPrintedText';
-import {addPlaceSynonyms} from './questions/addPlaceSynonyms';
 import {parseQuestion} from './questions/parseQuestion';
+import {recognizeName} from './questions/recognizeName';
 import {tokenizeSentence} from './text/sentence';
 
 /** NFKC expands a ligature to as many as 18 characters, and the parser's work grows with them. */
@@ -19,19 +25,28 @@ function limitExpansion(description: string): string {
 export function createBuiltInProvider(database: Queryable): AssistantProvider {
   async function loadParseContext(
     text: string,
-    {userId, today}: ExtractionContext,
+    {userId, today, locale}: ExtractionContext,
   ): Promise<ParseContext> {
     const sentence = tokenizeSentence(text);
     return {
       sentence,
       today,
+      locale,
       knownNames: await loadKnownNames(database, userId, sentence),
     };
   }
 
   return {
     readDescription: async (text, context) =>
-      parseDescription(await loadParseContext(limitExpansion(text), context)),
+      isEmail(text)
+        ? readPrintedText(
+            database,
+            layOutEmail(restoreLineBreaks(text)),
+            context,
+          )
+        : parseDescription(
+            await loadParseContext(limitExpansion(removeLinks(text)), context),
+          ),
 
     readImage: async (jpeg, context) => {
       const boxes = await runReaderTask('recognizeImage', jpeg, context.signal);
@@ -47,7 +62,7 @@ export function createBuiltInProvider(database: Queryable): AssistantProvider {
       const query = parseQuestion(request);
       if (query === null) return null;
       const names = await Promise.all(
-        query.names.map(name => addPlaceSynonyms(database, name)),
+        query.names.map(name => recognizeName(database, name)),
       );
       return {...query, names};
     },

@@ -1,4 +1,4 @@
-import {compact, omitBy, uniq} from 'es-toolkit';
+import {compact, omitBy, union} from 'es-toolkit';
 import {z} from 'zod';
 import {
   extractionSchema,
@@ -19,11 +19,17 @@ import {toMinorUnits} from '@stublight/domain/money/minorUnits';
 import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
 import type {Queryable} from '../../database/createPool';
 import type {CatalogContext} from '../../music/catalogContext';
-import type {ConcertFacts, ExtractionContext} from '../AssistantProvider';
+import type {
+  AssistantProvider,
+  ConcertFacts,
+  ExtractionContext,
+} from '../AssistantProvider';
 import {resolveArtists} from './resolveArtists';
 import {resolveVenue} from './resolveVenue';
 
 export interface DraftContext extends ExtractionContext {
+  provider: AssistantProvider;
+  timezone: string;
   /** `buildExtraction` for this user. */
   resolveFacts(facts: ConcertFacts): Promise<Extraction>;
 }
@@ -104,7 +110,9 @@ export async function buildExtraction(
     ...keepIfValid({rating: facts.rating ?? undefined}),
     doorsTime: toTime(facts.doorsTime),
     lineup: buildLineup(artists),
-    venue,
+    venue: venue?.value,
+    status: facts.status ?? undefined,
+    ...keepIfValid({notes: facts.notes?.trim()}),
     tourName: toName(facts.tourName),
     festivalName: toName(facts.festivalName),
     seat: toName(facts.seat),
@@ -116,9 +124,10 @@ export async function buildExtraction(
   const values = omitBy(allValues, isBlank);
   return {
     values,
-    uncertainFields: uniq(facts.uncertainFields).filter(
-      field => field in values,
-    ),
+    uncertainFields: union(
+      facts.uncertainFields,
+      venue?.isUncertain ? ['venue' as const] : [],
+    ).filter(field => field in values),
   };
 }
 

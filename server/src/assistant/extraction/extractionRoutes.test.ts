@@ -133,6 +133,15 @@ describe('descriptions', () => {
     });
   });
 
+  test("reads a short name as the user's venue before the dataset's", async () => {
+    const venue = {name: 'Roundhouse Arts Barn', city: 'Otley'};
+    const user = await createUserWithConcert({venue});
+
+    const response = await sendDescription(user, 'Saw Blur at the Roundhouse');
+
+    expect(response.json().values.venue).toMatchObject(venue);
+  });
+
   test("takes the artist's id from the catalogue", async () => {
     const response = await sendDescription(
       await createTestUser(api),

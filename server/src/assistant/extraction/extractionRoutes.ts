@@ -10,12 +10,13 @@ import {
   scanQuerySchema,
   ticketExtractionSchema,
   type Extraction,
+  type ExtractionOptions,
 } from '@stublight/domain/assistant/extractionSchemas';
 import {HttpError} from '../../http/HttpError';
 import {getCatalogContext} from '../../music/catalogContext';
 import {isMusicConfigured} from '../../music/musicConfig';
 import {getPremiumStatus} from '../../users/premiumStatus';
-import type {AssistantProvider} from '../AssistantProvider';
+import {createAssistantProvider} from '../createAssistantProvider';
 import {extractTicket} from '../tickets/extractTicket';
 import {layOutEmail} from '../tickets/layOutEmail';
 import {
@@ -45,13 +46,19 @@ function createDisconnectSignal({raw: response}: FastifyReply): AbortSignal {
 
 async function runExtraction<Result extends Extraction>(
   reply: FastifyReply,
-  {today, timezone}: {today: string; timezone: string},
+  {today, timezone, locale, hasModelConsent}: ExtractionOptions,
   extract: (context: DraftContext) => Promise<Result>,
 ): Promise<Result> {
   const {request} = reply;
   const {config, pool} = request.server;
   const signal = createDisconnectSignal(reply);
-  const context = {userId: request.session.userId, today, timezone, signal};
+  const context = {
+    userId: request.session.userId,
+    today,
+    timezone,
+    locale,
+    signal,
+  };
 
   async function extractConcert(): Promise<Result> {
     const catalog = isMusicConfigured(config)
@@ -59,6 +66,7 @@ async function runExtraction<Result extends Extraction>(
       : undefined;
     const extraction = await extract({
       ...context,
+      provider: createAssistantProvider(request, hasModelConsent),
       resolveFacts: facts => buildExtraction(pool, facts, context, catalog),
     });
     if (describesConcert(extraction)) return extraction;
@@ -74,9 +82,7 @@ async function runExtraction<Result extends Extraction>(
     : runWithinQuota(pool, context.userId, extractConcert);
 }
 
-export const extractionRoutes: FastifyPluginAsyncZod<{
-  provider: AssistantProvider;
-}> = async (server, {provider}) => {
+export const extractionRoutes: FastifyPluginAsyncZod = async server => {
   server.addContentTypeParser(
     'application/octet-stream',
     {parseAs: 'buffer'},
@@ -110,7 +116,9 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
     },
     ({body}, reply) =>
       runExtraction(reply, body, context =>
-        provider.readDescription(body.text, context).then(context.resolveFacts),
+        context.provider
+          .readDescription(body.text, context)
+          .then(context.resolveFacts),
       ),
   );
 
@@ -125,7 +133,7 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
     },
     ({body}, reply) =>
       runExtraction(reply, body, context =>
-        provider
+        context.provider
           .readBooking(layOutEmail(body.text), context)
           .then(context.resolveFacts),
       ),
@@ -145,11 +153,7 @@ export const extractionRoutes: FastifyPluginAsyncZod<{
     },
     ({body, query}, reply) =>
       runExtraction(reply, query, context =>
-        extractTicket(Buffer.isBuffer(body) ? body : Buffer.alloc(0), {
-          ...context,
-          provider,
-          timezone: query.timezone,
-        }),
+        extractTicket(Buffer.isBuffer(body) ? body : Buffer.alloc(0), context),
       ),
   );
 };

@@ -3,7 +3,6 @@ import {
   toVenueInput,
   toVenueLocation,
 } from '@stublight/domain/places/placeConversions';
-import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../../database/createPool';
 import {getAreaCodes} from '../../places/areas';
 import {
@@ -17,6 +16,9 @@ import {
   toVenueKey,
   toVenueWords,
 } from '../../places/searchKeys';
+import {isNearVisitedPlace} from '../../places/visitedPlaces';
+import type {Reading} from '../builtIn/concerts/ConcertDetails';
+import {VENUE_NOUNS} from '../builtIn/concerts/placeMentions';
 import {selectDiaryVenues} from '../diaryNames';
 
 /** A part that the input does not state is empty. */
@@ -24,38 +26,6 @@ interface StatedPlace {
   name: string;
   city: string;
   area: string;
-}
-
-async function findDiaryVenue(
-  database: Queryable,
-  userId: string,
-  {name, city}: StatedPlace,
-): Promise<VenueInput | undefined> {
-  const nameKey = toVenueKey(name);
-  const matches = (await selectDiaryVenues(database, userId)).filter(
-    venue =>
-      nameKey !== '' &&
-      toVenueKey(venue.name) === nameKey &&
-      (city === '' || toSearchKey(venue.city ?? '') === toSearchKey(city)),
-  );
-  return matches.length === 1 ? matches[0] : undefined;
-}
-
-async function locatePlace(
-  database: Queryable,
-  userId: string,
-  {name, city, area}: StatedPlace,
-  deviceTimezone?: string,
-): Promise<Place | null> {
-  const region = getAreaCodes(toSearchKey(area)).length > 0 ? area : '';
-  const {place} = await locateVenue(
-    database,
-    {name, city, region, country: ''},
-    buildLocateContext(
-      await selectDiaryEvidence(database, userId, deviceTimezone),
-    ),
-  );
-  return place;
 }
 
 /** True for "the brudenell", but not for a former name, which the user may prefer. */
@@ -66,27 +36,70 @@ function isShortFormOf(name: string, fullName: string): boolean {
   );
 }
 
+/** A short form is certain only as the start of the name: "the Brudenell", but not "the Academy" or "Albert Hall". */
+function findDiaryVenue(
+  diaryVenues: VenueInput[],
+  {name, city}: StatedPlace,
+): Reading<VenueInput> | undefined {
+  const nameKey = toVenueKey(name);
+  if (nameKey === '') return undefined;
+  const venues = diaryVenues.filter(
+    venue => city === '' || toSearchKey(venue.city ?? '') === toSearchKey(city),
+  );
+  const exactMatches = venues.filter(
+    venue => toVenueKey(venue.name) === nameKey,
+  );
+  const [value, rival] =
+    exactMatches.length > 0
+      ? exactMatches
+      : venues.filter(venue => isShortFormOf(name, venue.name));
+  if (value === undefined) return undefined;
+  const isDistinctive =
+    exactMatches.length > 0 ||
+    (toVenueKey(value.name).startsWith(nameKey) && !VENUE_NOUNS.has(nameKey));
+  return {value, isUncertain: rival !== undefined || !isDistinctive};
+}
+
+/** A city that only the dataset supplies is certain if the user lives in its timezone or has been near it. */
+async function findDatasetVenue(
+  database: Queryable,
+  userId: string,
+  {name, city, area}: StatedPlace,
+  deviceTimezone?: string,
+): Promise<Reading<VenueInput>> {
+  const region = getAreaCodes(toSearchKey(area)).length > 0 ? area : '';
+  const context = buildLocateContext(
+    await selectDiaryEvidence(database, userId, deviceTimezone),
+  );
+  const {place} = await locateVenue(
+    database,
+    {name, city, region, country: ''},
+    context,
+  );
+  if (place === null) return {value: {name, city}, isUncertain: false};
+  const usesPlaceName =
+    place.placeId !== null && isShortFormOf(name, place.name);
+  return {
+    value: usesPlaceName
+      ? toVenueInput(place)
+      : {name, ...toVenueLocation(place)},
+    isUncertain:
+      city === '' &&
+      place.timezone !== deviceTimezone &&
+      !isNearVisitedPlace(place, context.visitedPlaces),
+  };
+}
+
 /** Matches the user's own venues, then the places dataset, and otherwise keeps the text. */
 export async function resolveVenue(
   database: Queryable,
   userId: string,
   statedPlace: StatedPlace,
   deviceTimezone?: string,
-): Promise<VenueInput | undefined> {
-  const {name, city} = statedPlace;
-  if (name === '' && city === '') return undefined;
-  const diaryVenue = await findDiaryVenue(database, userId, statedPlace);
-  if (diaryVenue) return diaryVenue;
-  const place = await locatePlace(
-    database,
-    userId,
-    statedPlace,
-    deviceTimezone,
+): Promise<Reading<VenueInput> | undefined> {
+  if (statedPlace.name === '' && statedPlace.city === '') return undefined;
+  return (
+    findDiaryVenue(await selectDiaryVenues(database, userId), statedPlace) ??
+    findDatasetVenue(database, userId, statedPlace, deviceTimezone)
   );
-  if (place === null) return {name, city};
-  const usesPlaceName =
-    place.placeId !== null && isShortFormOf(name, place.name);
-  return usesPlaceName
-    ? toVenueInput(place)
-    : {name, ...toVenueLocation(place)};
 }

@@ -21,6 +21,8 @@ const FACTS = {
   rating: null,
   companions: [],
   uncertainFields: [],
+  status: null,
+  notes: null,
 };
 const LINEUP = [
   {artist: {name: 'Glass Harbour'}, role: 'headliner', wasSeen: true},
@@ -51,13 +53,21 @@ function replyWithJson(json) {
   );
 }
 
-async function sendDescription(text = 'Some text') {
+async function sendDescription(text = 'Glass Harbour', hasModelConsent = true) {
   return (
     await user.sendRequest('POST', '/assistant/descriptions', {
       text,
+      hasModelConsent,
       today: TODAY,
     })
   ).json();
+}
+
+function requestBio() {
+  return user.sendRequest('POST', '/assistant/bios', {
+    artistName: 'Blur',
+    isRefresh: false,
+  });
 }
 
 test('sends the description as user data, with a strict schema', async () => {
@@ -90,9 +100,14 @@ test('sends an image as a JPEG without its metadata', async () => {
     .png()
     .toBuffer();
 
-  await user.sendRequest('POST', `/assistant/scans?today=${TODAY}`, png, {
-    'content-type': 'application/octet-stream',
-  });
+  await user.sendRequest(
+    'POST',
+    `/assistant/scans?today=${TODAY}&hasModelConsent=true`,
+    png,
+    {
+      'content-type': 'application/octet-stream',
+    },
+  );
 
   const {url} =
     handleCompletion.mock.lastCall[0].messages[1].content[0].image_url;
@@ -112,6 +127,7 @@ test('sends the previous questions with a follow-up', async () => {
 
   await user.sendRequest('POST', '/assistant/questions', {
     ...message,
+    hasModelConsent: true,
     today: TODAY,
   });
 
@@ -120,12 +136,55 @@ test('sends the previous questions with a follow-up', async () => {
   ).toEqual(message);
 });
 
+test('sends nothing without consent', async () => {
+  await sendDescription('Saw Blur in 2019', false);
+
+  expect(handleCompletion).not.toHaveBeenCalled();
+});
+
+test('sends a question schema without a pattern', async () => {
+  replyWithJson({query: null});
+
+  await user.sendRequest('POST', '/assistant/questions', {
+    question: 'How many shows?',
+    today: TODAY,
+    diaryNames: [],
+    previousQuestions: [],
+    hasModelConsent: true,
+  });
+
+  expect(
+    JSON.stringify(handleCompletion.mock.lastCall[0].response_format),
+  ).not.toContain('"pattern"');
+});
+
+test.each([429, 500])(
+  'answers with the built-in provider after status %i',
+  async status => {
+    handleCompletion.mockImplementation((_request, reply) =>
+      reply.status(status).send({}),
+    );
+
+    expect((await sendDescription('Saw Blur in 2019')).values.date).toBe(
+      '2019',
+    );
+  },
+);
+
+test('highlights an artist that the description does not hold', async () => {
+  replyWithJson(FACTS);
+
+  expect(
+    (await sendDescription('A band in March 2019')).uncertainFields,
+  ).toEqual(['lineup']);
+});
+
 test('keeps only schema fields of a reply', async () => {
   replyWithJson({
     ...FACTS,
     uncertainFields: ['date'],
     premium: true,
-    notes: 'Injected',
+    favourite: true,
   });
 
   expect(await sendDescription()).toEqual({
@@ -205,18 +264,13 @@ test.each([
         .write('{'),
     'model_timeout',
   ],
-])('reports %s', async (_description, respond, expectedCode) => {
+])('reports %s for a bio', async (_description, respond, expectedCode) => {
   handleCompletion.mockImplementation(respond);
 
-  expect((await sendDescription()).code).toBe(expectedCode);
+  expect((await requestBio()).json().code).toBe(expectedCode);
 });
 
 test('allows another bio request after a failed one', async () => {
-  const requestBio = () =>
-    user.sendRequest('POST', '/assistant/bios', {
-      artistName: 'Blur',
-      isRefresh: false,
-    });
   replyWithJson({});
   await requestBio();
   replyWithJson({bio: 'A band.'});

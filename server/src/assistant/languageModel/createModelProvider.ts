@@ -1,21 +1,54 @@
+import {compact, union} from 'es-toolkit';
 import {questionResponseSchema} from '@stublight/domain/assistant/historyQuery';
+import {isAnswerable} from '@stublight/domain/assistant/isAnswerable';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import type {AssistantConfig} from '../assistantConfig';
-import {concertFactsSchema, type AssistantProvider} from '../AssistantProvider';
-import {buildExtractionPrompt, buildQuestionPrompt} from './prompts';
+import {
+  concertFactsSchema,
+  descriptionFactsSchema,
+  type AssistantProvider,
+  type DescriptionFacts,
+} from '../AssistantProvider';
+import {
+  buildDescriptionPrompt,
+  buildExtractionPrompt,
+  buildQuestionPrompt,
+} from './prompts';
 import {requestCompletion} from './requestCompletion';
 
 const CONCERT_REPLY = {schemaName: 'concert', replySchema: concertFactsSchema};
+
+/** Highlights each name that the model gave and `text` does not hold. */
+function highlightUnstatedNames(
+  facts: DescriptionFacts,
+  text: string,
+): DescriptionFacts {
+  const textKey = toNameKey(text);
+  const isUnstated = (name: string | null): boolean =>
+    name !== null && !textKey.includes(toNameKey(name));
+  const fields = compact([
+    facts.artists.some(isUnstated) && 'lineup',
+    [facts.venue, facts.city].some(isUnstated) && 'venue',
+    isUnstated(facts.tourName) && 'tourName',
+    isUnstated(facts.festivalName) && 'festivalName',
+  ] as const);
+  return {...facts, uncertainFields: union(facts.uncertainFields, fields)};
+}
 
 export function createModelProvider(
   config: AssistantConfig,
 ): AssistantProvider {
   return {
-    readDescription: (text, {today}) =>
-      requestCompletion(config, {
-        ...CONCERT_REPLY,
-        systemPrompt: buildExtractionPrompt(today),
+    readDescription: async (text, {today, locale, signal}) => {
+      const facts = await requestCompletion(config, {
+        schemaName: 'concert',
+        replySchema: descriptionFactsSchema,
+        signal,
+        systemPrompt: buildDescriptionPrompt(today, locale),
         userContent: text,
-      }),
+      });
+      return highlightUnstatedNames(facts, text);
+    },
 
     readBooking: (boxes, {today, signal}) =>
       requestCompletion(config, {
@@ -40,14 +73,20 @@ export function createModelProvider(
         ],
       }),
 
-    readQuestion: async ({today, ...message}) => {
+    readQuestion: async ({
+      today,
+      locale,
+      question,
+      diaryNames,
+      previousQuestions,
+    }) => {
       const {query} = await requestCompletion(config, {
         schemaName: 'history_query',
         replySchema: questionResponseSchema,
-        systemPrompt: buildQuestionPrompt(today),
-        userContent: JSON.stringify(message),
+        systemPrompt: buildQuestionPrompt(today, locale),
+        userContent: JSON.stringify({question, diaryNames, previousQuestions}),
       });
-      return query;
+      return query && isAnswerable(query) ? query : null;
     },
   };
 }

@@ -7,6 +7,9 @@ import type {AssistantConfig} from '../assistantConfig';
 
 const MAX_COMPLETION_TOKEN_COUNT = 4_000;
 
+/** The model gave no usable reply. */
+export class ModelError extends HttpError {}
+
 interface CompletionRequest<Reply> {
   schemaName: string;
   replySchema: z.ZodType<Reply>;
@@ -26,6 +29,18 @@ const completionSchema = z.object({
     }),
   ),
 });
+
+/** llama.cpp refuses a schema whose `pattern` has `\d`, so the reply is checked against patterns only here. */
+function buildResponseFormat(
+  replySchema: z.ZodType,
+  schemaName: string,
+): OpenAI.ResponseFormatJSONSchema {
+  return JSON.parse(
+    JSON.stringify(zodResponseFormat(replySchema, schemaName), (key, value) =>
+      key === 'pattern' ? undefined : value,
+    ),
+  );
+}
 
 async function sendRequest(
   config: AssistantConfig,
@@ -50,7 +65,7 @@ async function sendRequest(
       {
         model: config.LANGUAGE_MODEL_NAME,
         max_completion_tokens: MAX_COMPLETION_TOKEN_COUNT,
-        response_format: zodResponseFormat(replySchema, schemaName),
+        response_format: buildResponseFormat(replySchema, schemaName),
         messages: [
           {role: 'system', content: systemPrompt},
           {role: 'user', content: userContent},
@@ -61,7 +76,7 @@ async function sendRequest(
   } catch (error) {
     signal?.throwIfAborted();
     if (timeoutSignal.aborted) {
-      throw new HttpError(
+      throw new ModelError(
         504,
         'model_timeout',
         `The request exceeded LANGUAGE_MODEL_TIMEOUT_MS ${config.LANGUAGE_MODEL_TIMEOUT_MS}`,
@@ -69,7 +84,7 @@ async function sendRequest(
     }
     // The provider's own message can quote the key or the user's text.
     const status = error instanceof OpenAI.APIError ? error.status : undefined;
-    throw new HttpError(
+    throw new ModelError(
       502,
       'model_unavailable',
       `The language model request failed with status ${status ?? 'none'}`,
@@ -85,7 +100,7 @@ export async function requestCompletion<Reply>(
   const completion = await sendRequest(config, request);
   const choice = completionSchema.safeParse(completion).data?.choices[0];
   if (choice?.message.refusal || choice?.finish_reason === 'content_filter')
-    throw new HttpError(
+    throw new ModelError(
       422,
       'model_refused',
       'The language model refused the request',
@@ -94,7 +109,7 @@ export async function requestCompletion<Reply>(
   const [, json] = attempt(() => JSON.parse(choice?.message.content ?? ''));
   const reply = request.replySchema.safeParse(json);
   if (reply.success) return reply.data;
-  throw new HttpError(
+  throw new ModelError(
     502,
     'model_invalid_reply',
     `The language model's reply is not JSON of schema ${request.schemaName}`,

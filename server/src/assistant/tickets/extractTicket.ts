@@ -2,7 +2,7 @@ import {union} from 'es-toolkit';
 import type {TicketExtraction} from '@stublight/domain/assistant/extractionSchemas';
 import {detectBookingFormat} from '@stublight/domain/assistant/ticketFormats';
 import {HttpError} from '../../http/HttpError';
-import type {AssistantProvider, ConcertFacts} from '../AssistantProvider';
+import type {ConcertFacts} from '../AssistantProvider';
 import type {DraftContext} from '../extraction/buildExtraction';
 import {applyUtcTimes} from './applyUtcTimes';
 import type {Booking} from './bookings/Booking';
@@ -10,18 +10,12 @@ import {decodeScanImage} from './decodeScanImage';
 import {mergeFacts} from './mergeFacts';
 import {runReaderTask} from './runReaderTask';
 
-interface TicketContext extends DraftContext {
-  provider: AssistantProvider;
-  /** The device's IANA timezone. */
-  timezone: string;
-}
-
 const MAX_READ_PAGE_COUNT = 3;
 
 /** Reads an image, or the first page of a PDF as one. */
 async function readPicture(
   bytes: Uint8Array,
-  context: TicketContext,
+  context: DraftContext,
 ): Promise<ConcertFacts> {
   const jpeg =
     detectBookingFormat(bytes) === 'pdf'
@@ -34,7 +28,7 @@ async function readPicture(
 async function readBookingFacts(
   {pages, startAtMs}: Booking,
   picture: Uint8Array | undefined,
-  context: TicketContext,
+  context: DraftContext,
 ): Promise<ConcertFacts[]> {
   const textFacts = await Promise.all(
     pages
@@ -62,7 +56,7 @@ async function readBookingFacts(
 /** Reads an image, a PDF, an email, a Wallet pass or a calendar file. */
 export async function extractTicket(
   bytes: Buffer,
-  context: TicketContext,
+  context: DraftContext,
 ): Promise<TicketExtraction> {
   const {timezone, signal} = context;
   const format = detectBookingFormat(bytes);

@@ -5,24 +5,38 @@ import {BIO_REFRESH_INTERVAL_HOURS} from '@stublight/domain/assistant/bioSchemas
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {Notice, OfflineNotice} from '../../../components/feedback/Notice';
 import {Section} from '../../../components/layout/Section';
+import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useCurrentMinute} from '../../../components/useCurrentMinute';
 import {getErrorMessage} from '../../../i18n/getErrorMessage';
 import {useCapabilities} from '../../../store/capabilitiesApi';
-import {useIsOnline, useIsPremium} from '../../../store/hooks';
+import {useAppSelector, useIsOnline, useIsPremium} from '../../../store/hooks';
+import {selectModelConsent} from '../../modelConsent/modelConsent';
+import {ModelConsentSheet} from '../../modelConsent/ModelConsentSheet';
 import {useArtistBio} from '../useArtistBio';
 import {BioCard, BioSkeleton} from './BioCard';
 
-function BioSection({artistName}: {artistName: string}): ReactElement | null {
+interface BioSectionProps {
+  artistName: string;
+  onAskConsent: () => void;
+}
+
+function BioSection({
+  artistName,
+  onAskConsent,
+}: BioSectionProps): ReactElement | null {
   const {t} = useTranslation(['bios', 'common']);
   const navigation = useAppNavigation();
   const nowMs = useCurrentMinute();
   const isOnline = useIsOnline();
   const isPremium = useIsPremium();
   const isConfigured = useCapabilities()?.languageModel ?? false;
-  const canRequest = isConfigured && isOnline && isPremium;
+  const consent = useAppSelector(selectModelConsent);
+  const isOffered = isConfigured && consent !== 'refused';
+  const canRequest =
+    isConfigured && isOnline && isPremium && consent === 'granted';
   const {bio, isLoading, error, loadBio} = useArtistBio(artistName, canRequest);
-  if (bio === undefined || (bio === null && !isConfigured)) return null;
+  if (bio === undefined || (bio === null && !isOffered)) return null;
 
   const canRefresh =
     canRequest &&
@@ -52,6 +66,13 @@ function BioSection({artistName}: {artistName: string}): ReactElement | null {
           }}
         />
       )}
+      {!bio && isPremium && isOnline && consent === 'unasked' && (
+        <Notice
+          icon="creation"
+          message={t('consent.message')}
+          action={{label: t('consent.action'), onPress: onAskConsent}}
+        />
+      )}
       {!bio && isPremium && !isOnline && (
         <OfflineNotice message={t('offline')} />
       )}
@@ -73,5 +94,15 @@ export function ArtistBioSection({
 }: {
   artist: ArtistSummary;
 }): ReactElement {
-  return <BioSection key={artist.name} artistName={artist.name} />;
+  const [consentSheet, openConsentSheet] = useSheet();
+  return (
+    <>
+      <BioSection
+        key={artist.name}
+        artistName={artist.name}
+        onAskConsent={openConsentSheet}
+      />
+      <ModelConsentSheet {...consentSheet} />
+    </>
+  );
 }

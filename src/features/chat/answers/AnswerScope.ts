@@ -3,7 +3,7 @@ import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import type {Formatters} from '../../../i18n/createFormatters';
-import type {ResolvedName} from '../queries/resolveName';
+import type {NameGroup} from '../queries/resolveNames';
 
 /** `text` marks its key facts with `<b>` and `</b>`. */
 export type Answer = Pick<ChatMessage, 'text' | 'citedConcertIds'>;
@@ -16,10 +16,13 @@ export interface AnswerContext {
   nowMs: number;
 }
 
-/** A query with its names resolved, and the concerts that it matches. */
-export interface AnswerScope extends AnswerContext {
+export interface ResolvedQuery extends AnswerContext {
   query: HistoryQuery;
-  names: ResolvedName[];
+  nameGroups: NameGroup[];
+}
+
+/** A query and the concerts that it matches. */
+export interface AnswerScope extends ResolvedQuery {
   filter: ConcertFilter;
   /** At least 1. */
   concertCount: number;

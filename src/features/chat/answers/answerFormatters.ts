@@ -9,7 +9,8 @@ import {
   getMonthReferenceDate,
   getWeekdayReferenceDate,
 } from '../../../i18n/referenceDates';
-import type {AnswerScope} from './AnswerScope';
+import {isPlainName, type NameGroup} from '../queries/resolveNames';
+import type {AnswerContext, ResolvedQuery} from './AnswerScope';
 
 export const t = i18n.getFixedT(null, 'chat');
 
@@ -30,20 +31,41 @@ export function formatStars(count: number): string {
 
 /** Returns "3 shows" or "1 missed show". */
 export function formatConcertCount(
-  {query}: AnswerScope,
+  {query, formatters}: ResolvedQuery,
   count: number,
 ): string {
-  return `${count} ${t(`concerts.${query.status}`, {count})}`;
+  return `${formatters.formatNumber(count)} ${t(`concerts.${query.status}`, {count})}`;
+}
+
+export function formatDayCount(
+  {formatters}: AnswerContext,
+  count: number,
+): string {
+  return t('answers.days', {count, number: formatters.formatNumber(count)});
+}
+
+export function formatMonth(
+  {formatters}: AnswerContext,
+  month: number,
+): string {
+  return formatters.formatDate(getMonthReferenceDate(month), 'month');
+}
+
+export function formatWeekday(
+  {formatters}: AnswerContext,
+  weekday: number,
+): string {
+  return formatters.formatDate(getWeekdayReferenceDate(weekday), 'weekday');
 }
 
 export function joinSentences(...sentences: (string | false)[]): string {
   return compact(sentences).join(' ');
 }
 
-function formatPeriod({
-  query: {fromDate, toDate},
-  formatters: {formatDate},
-}: AnswerScope): string {
+function formatDateRange(
+  {formatters: {formatDate}}: AnswerContext,
+  {fromDate, toDate}: Pick<HistoryQuery, 'fromDate' | 'toDate'>,
+): string {
   if (fromDate === null)
     return toDate === null
       ? ''
@@ -66,20 +88,10 @@ function formatPeriod({
   });
 }
 
-function formatRecurrence({
-  query: {month, weekday},
-  formatters: {formatDate},
-}: AnswerScope): string {
-  return compact([
-    month !== null &&
-      t('conditions.period', {
-        date: formatDate(getMonthReferenceDate(month), 'month'),
-      }),
-    weekday !== null &&
-      t('conditions.weekday', {
-        weekday: formatDate(getWeekdayReferenceDate(weekday), 'weekday'),
-      }),
-  ]).join('');
+export function formatPeriod(scope: ResolvedQuery): string {
+  return [scope.query, ...scope.query.otherPeriods]
+    .map(period => formatDateRange(scope, period))
+    .join(t('conditions.or'));
 }
 
 function formatRating({minRating, maxRating}: HistoryQuery): string {
@@ -91,27 +103,59 @@ function formatRating({minRating, maxRating}: HistoryQuery): string {
   ]).join('');
 }
 
-/** Restates every condition, as in " by Blur in Leeds in 2019", so that the user sees what was counted. */
-export function formatConditions(
-  scope: AnswerScope,
-  omittedKind?: NameKind,
-): string {
-  const names = scope.names.filter(({kind}) => kind !== omittedKind);
-  return [
-    ...sortBy(names, [({kind}) => NAME_ORDER.indexOf(kind)]).map(
-      ({kind, name}) => t(`conditions.${kind}`, {name}),
-    ),
-    formatRecurrence(scope),
-    formatPeriod(scope),
-    formatRating(scope.query),
-    scope.query.isFavouriteOnly ? t('conditions.favourite') : '',
-  ].join('');
+function formatNameGroup({names, isExcluded}: NameGroup): string {
+  return names
+    .map(({kind, name, role}) =>
+      t(`${isExcluded ? 'exclusions' : 'conditions'}.${role ?? kind}`, {name}),
+    )
+    .join(t(isExcluded ? 'conditions.and' : 'conditions.or'));
 }
 
-/** Returns the artists that the question names, or an empty string. */
-export function formatNamedArtists({names}: AnswerScope): string {
-  return names
-    .filter(({kind}) => kind === 'artist')
-    .map(({name}) => name)
+/** Restates every condition on the concerts, as in " by Blur in Leeds in 2019", so that the user sees what was counted. */
+export function formatConditions(scope: ResolvedQuery): string {
+  const {query, nameGroups} = scope;
+  const {month, weekday} = query;
+  return compact([
+    ...sortBy(nameGroups, [({names}) => NAME_ORDER.indexOf(names[0].kind)]).map(
+      formatNameGroup,
+    ),
+    query.isFestivalOnly &&
+      !listsFestivals(query) &&
+      t('conditions.atFestival'),
+    month !== null && t('conditions.period', {date: formatMonth(scope, month)}),
+    weekday !== null &&
+      t('conditions.weekday', {weekday: formatWeekday(scope, weekday)}),
+    // With `periodRule`, the period is a condition on the items.
+    query.periodRule === null && formatPeriod(scope),
+    formatRating(query),
+    query.isFavouriteOnly && t('conditions.favourite'),
+  ]).join('');
+}
+
+function listsFestivals({intent, subject, selection}: HistoryQuery): boolean {
+  return (
+    subject === 'festivals' &&
+    selection === null &&
+    ['list', 'count', 'mostSeen'].includes(intent)
+  );
+}
+
+function isPlainArtist(group: NameGroup): boolean {
+  return isPlainName(group) && group.names[0].kind === 'artist';
+}
+
+/** Returns the artists that every matching concert has, or an empty string. */
+export function formatNamedArtists({nameGroups}: ResolvedQuery): string {
+  return nameGroups
+    .filter(isPlainArtist)
+    .map(({names}) => names[0].name)
     .join(' + ');
+}
+
+/** Restates the conditions that `formatNamedArtists` does not. */
+export function formatOtherConditions(scope: ResolvedQuery): string {
+  return formatConditions({
+    ...scope,
+    nameGroups: scope.nameGroups.filter(group => !isPlainArtist(group)),
+  });
 }

@@ -99,13 +99,81 @@ test.each([
   ],
   [
     'Did Big Thief ever play "Shark Smile"?',
-    'Yes. You saw Big Thief at Paradiso, Amsterdam on 11 April 2023.',
+    "Yes. You've seen Big Thief 1 time with “Shark Smile” in the setlist. It was at Paradiso, Amsterdam on 11 April 2023.",
   ],
   ['Which song have I heard most?', 'Your top song is Not, with 2 shows.'],
-  ['who opened for big thief', 'Tin Foil played with Big Thief.'],
+  ['who opened for big thief', 'Tin Foil opened for Big Thief.'],
+  ['Who did Tin Foil support?', 'Tin Foil supported Big Thief.'],
+  [
+    'When is the Big Theif gig?',
+    "You're seeing Big Thief at Paradiso, Amsterdam on 5 September 2025.",
+  ],
+  [
+    'Paradiso gigs',
+    'You have 2 past and upcoming shows at Paradiso. 1 is still to come.',
+  ],
+  [
+    'my worst Tin Foil show',
+    'Your lowest-rated show by Tin Foil was at Brudenell Social Club, Leeds on 29 March 2019. You gave it 5 stars.',
+  ],
+  [
+    'What was my 3rd gig?',
+    'Your 3rd show was Big Thief at Brudenell Social Club, Leeds in May 2017.',
+  ],
+  [
+    'Who have I seen more than once?',
+    "You've seen 1 artist at least 2 times: Big Thief.",
+  ],
+  [
+    'Who have I not seen since 2002?',
+    "You've seen 1 artist, but not from 1 January 2003 on: Queens of the Stone Age.",
+  ],
+  [
+    'Who did I first see in 2019?',
+    "You've seen 1 artist for the first time in 2019: Tin Foil.",
+  ],
+  [
+    'longest gap between shows',
+    'Your longest gap between shows is 2,793 days, from 1 November 2002 to 25 June 2010.',
+  ],
+  [
+    'How long until Big Thief?',
+    "Your next show by Big Thief is at Paradiso, Amsterdam on 5 September 2025. That's in 86 days.",
+  ],
+  [
+    'my average rating',
+    'Your average rating is 4.5 stars, over 2 shows. 3 other shows have no rating.',
+  ],
+  [
+    'average ticket price in Leeds',
+    'You paid £18 on average, over 1 show in Leeds. 2 other shows have no price.',
+  ],
+  [
+    'shows per month in 2019',
+    'You average 0.08 a month: 1 show in 2019, over the 12 months from January 2019 to December 2019.',
+  ],
+  [
+    'How many hours in 2019?',
+    "That's 3 hours of live music, over 1 show in 2019. A show without an end time counts as 3 hours.",
+  ],
+  ['How many festivals?', "You've made 1 visit to 1 festival."],
+  ['How many shows outside Leeds?', "You've been to 2 shows outside Leeds."],
+  [
+    'How many shows in London or Amsterdam?',
+    "You've been to 2 shows in London or in Amsterdam.",
+  ],
+  [
+    'How many shows in 2002 or 2019?',
+    "You've been to 2 shows in 2002 or in 2019.",
+  ],
+  ['my best show in London', 'I found 1 show in London, but no ratings.'],
+  [
+    'Did I see anyone in 2024?',
+    'No matching concerts found. You have 1 missed show in 2024.',
+  ],
   [
     'my best show',
-    'Your best-rated show is Big Thief at Brudenell Social Club, Leeds on 29 March 2019. You gave it 5 stars.',
+    'Your best-rated show was Big Thief at Brudenell Social Club, Leeds on 29 March 2019. You gave it 5 stars.',
   ],
   [
     'Which show was the most expensive?',

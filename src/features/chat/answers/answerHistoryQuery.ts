@@ -1,67 +1,140 @@
-import {compact} from 'es-toolkit';
-import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {countConcerts} from '../../../database/queries/concertQueries';
-import {applySelection} from '../queries/applySelection';
-import {combineNameFilters} from '../queries/combineNameFilters';
-import {resolveName} from '../queries/resolveName';
-import {t} from './answerFormatters';
-import type {Answer, AnswerContext, AnswerScope} from './AnswerScope';
+import {sumBy} from 'es-toolkit';
 import {
-  answerConcerts,
-  answerSelection,
+  hasSubjectCondition,
+  type HistoryQuery,
+} from '@stublight/domain/assistant/historyQuery';
+import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {MAX_CHAT_MESSAGE_LENGTH} from '@stublight/domain/limits';
+import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
+import {countConcerts} from '../../../database/queries/concertQueries';
+import {buildQueryFilter} from '../queries/buildQueryFilter';
+import {resolveNames} from '../queries/resolveNames';
+import {joinSentences, t} from './answerFormatters';
+import type {
+  Answer,
+  AnswerContext,
+  AnswerScope,
+  ResolvedQuery,
+} from './AnswerScope';
+import {answerConcerts, formatCount} from './concertAnswers';
+import {formatUnlocatedNote} from './formatUnlocatedNote';
+import {
+  answerAverageRating,
+  answerFrequency,
+  answerHours,
+  answerLongestGap,
   answerSpending,
-} from './concertAnswers';
+} from './measureAnswers';
+import {answerSelection} from './selectionAnswers';
 import {answerSubject} from './subjectAnswers';
 
-/** The subjects that the description of one concert already names. */
-const DESCRIBED_SUBJECTS: HistoryQuery['subject'][] = [
-  'concerts',
-  'artists',
+interface StatusCount {
+  status: ConcertStatus;
+  count: number;
+}
+
+const ALL_STATUSES: ConcertStatus[] = [
+  'attended',
+  'upcoming',
+  'missed',
+  'cancelled',
+];
+
+/** The description of one concert answers "where" and "when". */
+const PLACE_AND_DATE_SUBJECTS: HistoryQuery['subject'][] = [
   'venues',
   'cities',
   'years',
+  'months',
+  'weekdays',
 ];
 
-function toConcertFilter(query: HistoryQuery): ConcertFilter {
-  return {
-    statuses: [query.status],
-    fromDate: query.fromDate ?? undefined,
-    toDate: query.toDate ?? undefined,
-    month: query.month ?? undefined,
-    weekday: query.weekday ?? undefined,
-    minRating: query.minRating ?? undefined,
-    maxRating: query.maxRating ?? undefined,
-    favourite: query.isFavouriteOnly || undefined,
-  };
+function answerIntent(scope: AnswerScope): Promise<Answer> {
+  const {query, concertCount} = scope;
+  const {intent, subject, selection} = query;
+  if (selection !== null) return answerSelection(scope, selection);
+  switch (intent) {
+    case 'spending':
+    case 'averagePrice':
+      return answerSpending(scope, intent);
+    case 'averageRating':
+      return answerAverageRating(scope);
+    case 'averagePerYear':
+      return answerFrequency(scope, 'year');
+    case 'averagePerMonth':
+      return answerFrequency(scope, 'month');
+    case 'hours':
+      return answerHours(scope);
+    case 'longestGap':
+      return answerLongestGap(scope);
+    default: {
+      const describesOneConcert =
+        intent === 'list' &&
+        concertCount === 1 &&
+        PLACE_AND_DATE_SUBJECTS.includes(subject) &&
+        !hasSubjectCondition(query);
+      return subject === 'concerts' ||
+        intent === 'exists' ||
+        describesOneConcert
+        ? answerConcerts(scope)
+        : answerSubject(scope, subject);
+    }
+  }
 }
 
-function answerIntent(scope: AnswerScope): Promise<Answer | null> {
-  const {intent, subject} = scope.query;
-  if (intent === 'spending') return answerSpending(scope);
-  const asksWhereOrWhen =
-    intent === 'list' && ['venues', 'cities', 'years'].includes(subject);
-  if (
-    subject === 'concerts' ||
-    intent === 'exists' ||
-    (asksWhereOrWhen && scope.concertCount === 1)
-  )
-    return answerConcerts(scope);
-  return answerSubject(scope, subject);
+/** Leaves out the statuses without a concert. */
+async function countByStatus(
+  {database, nowMs}: AnswerContext,
+  filter: ConcertFilter,
+  statuses: ConcertStatus[],
+): Promise<StatusCount[]> {
+  const counts = await Promise.all(
+    statuses.map(async status => ({
+      status,
+      count: await countConcerts(
+        database,
+        {...filter, statuses: [status]},
+        nowMs,
+      ),
+    })),
+  );
+  return counts.filter(({count}) => count > 0);
 }
 
-async function answerScope(scope: AnswerScope): Promise<Answer | null> {
-  const {intent, subject, selection} = scope.query;
-  if (selection === null) return answerIntent(scope);
-  const concerts = await applySelection(scope, selection);
-  if (concerts.length === 0) return null;
-  if (
-    (intent === 'list' || intent === 'exists') &&
-    DESCRIBED_SUBJECTS.includes(subject)
-  )
-    return answerSelection(scope, selection, concerts);
-  const ids = concerts.map(({id}) => id);
-  return answerIntent({...scope, filter: {ids}, concertCount: ids.length});
+/** Also counts the concerts that only their status rules out, so that the answer denies none. */
+async function answerNoMatch(
+  resolvedQuery: ResolvedQuery,
+  filter: ConcertFilter,
+): Promise<Answer> {
+  const otherCounts = hasSubjectCondition(resolvedQuery.query)
+    ? []
+    : await countByStatus(resolvedQuery, filter, ALL_STATUSES);
+  const notes = otherCounts.map(({status, count}) =>
+    formatCount({
+      ...resolvedQuery,
+      query: {...resolvedQuery.query, status},
+      filter,
+      concertCount: count,
+    }),
+  );
+  return {text: joinSentences(t('noMatch'), ...notes), citedConcertIds: []};
+}
+
+async function answerResolvedQuery(
+  resolvedQuery: ResolvedQuery,
+  statuses: ConcertStatus[],
+): Promise<Answer> {
+  const {query} = resolvedQuery;
+  const filter = await buildQueryFilter(resolvedQuery);
+  const counts = await countByStatus(resolvedQuery, filter, statuses);
+  const [first, second] = counts;
+  if (first === undefined) return answerNoMatch(resolvedQuery, filter);
+  return answerIntent({
+    ...resolvedQuery,
+    query: second ? query : {...query, status: first.status},
+    filter: {...filter, statuses},
+    concertCount: sumBy(counts, ({count}) => count),
+  });
 }
 
 /** Runs `query` on the diary and words the result. A null `query` is a question that the provider could not read. */
@@ -69,31 +142,23 @@ export async function answerHistoryQuery(
   query: HistoryQuery | null,
   context: AnswerContext,
 ): Promise<Answer> {
-  const unreadableAnswer = {text: t('unreadable'), citedConcertIds: []};
-  const noMatchAnswer = {text: t('noMatch'), citedConcertIds: []};
-  if (query === null) return unreadableAnswer;
+  const nameGroups =
+    query && (await resolveNames(context.database, query.names));
+  if (query === null || nameGroups === null)
+    return {text: t('unreadable'), citedConcertIds: []};
 
-  const {database, nowMs} = context;
-  const resolutions = await Promise.all(
-    query.names.map(name => resolveName(database, name)),
+  const resolvedQuery = {...context, query, nameGroups};
+  const statuses: ConcertStatus[] =
+    query.status === 'attendedOrUpcoming'
+      ? ['attended', 'upcoming']
+      : [query.status];
+  const {text, citedConcertIds} = await answerResolvedQuery(
+    resolvedQuery,
+    statuses,
   );
-  const unknownNames = query.names.filter(
-    (_, index) => resolutions[index] === null,
-  );
-  if (unknownNames.length > 0)
-    return unknownNames.every(({isGuess}) => isGuess)
-      ? unreadableAnswer
-      : noMatchAnswer;
-
-  const names = compact(resolutions);
-  const filter = {
-    ...toConcertFilter(query),
-    ...(await combineNameFilters(names, context)),
+  const note = await formatUnlocatedNote(resolvedQuery, statuses);
+  return {
+    text: joinSentences(text, note).slice(0, MAX_CHAT_MESSAGE_LENGTH),
+    citedConcertIds,
   };
-  const concertCount = await countConcerts(database, filter, nowMs);
-  if (concertCount === 0) return noMatchAnswer;
-  return (
-    (await answerScope({...context, query, names, filter, concertCount})) ??
-    noMatchAnswer
-  );
 }

@@ -17,13 +17,18 @@ const SCORED_SELECTIONS: Partial<Record<Selection, {score: Sql; unit: Sql}>> = {
 
 /** Without a limit, a scored selection keeps every concert that ties. */
 export async function applySelection(
-  {database, filter, nowMs, query: {limit}}: AnswerScope,
+  {database, filter, nowMs, query: {limit, position}}: AnswerScope,
   selection: Selection,
 ): Promise<ResolvedConcert[]> {
   const scoring = SCORED_SELECTIONS[selection];
   if (scoring === undefined) {
     const order = selection === 'last' ? 'newest' : 'oldest';
-    return selectConcerts(database, {filter, order, limit: limit ?? 1}, nowMs);
+    const offset = (position ?? 1) - 1;
+    return selectConcerts(
+      database,
+      {filter, order, offset, limit: limit ?? 1},
+      nowMs,
+    );
   }
   const rows = await selectRows<{id: string; score: number; unit: string}>(
     database,

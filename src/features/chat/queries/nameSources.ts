@@ -1,7 +1,8 @@
 import type {Database} from '@nozbe/watermelondb';
-import sql, {raw, type Sql} from 'sql-template-tag';
+import sql, {join, raw, type Sql} from 'sql-template-tag';
 import type {NameKind} from '@stublight/domain/assistant/historyQuery';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import type {Venue} from '@stublight/domain/records/recordTypes';
 import {
   buildAliasesSql,
   type MergeableTable,
@@ -42,19 +43,30 @@ function buildCanonicalRecordsSql(table: MergeableTable): Sql {
     left join ${buildAliasesSql(table)} alias on alias.id = record.id`;
 }
 
-function createLocationSource(
-  column: 'city' | 'region' | 'country',
-): NameSource {
+/** A venue matches a name in any of `columns`. */
+function createLocationSource(...columns: (keyof Venue)[]): NameSource {
+  const joinColumns = (
+    buildSql: (column: Sql) => Sql,
+    separator: string,
+  ): Sql =>
+    join(
+      columns.map(column => buildSql(raw(column))),
+      separator,
+    );
   return {
     selectCandidates: database =>
       selectRows(
         database,
-        sql`select distinct ${raw(column)} as name, ${raw(column)} as value from venues where ${raw(column)} <> ''`,
+        joinColumns(
+          column =>
+            sql`select distinct ${column} as name, ${column} as value from venues where ${column} <> ''`,
+          ' union ',
+        ),
       ),
     buildFilter: async (names, database) => ({
       venueIds: await selectIds(
         database,
-        sql`select id from venues where ${raw(column)} in ${toSqlList(names)}
+        sql`select id from venues where (${joinColumns(column => sql`${column} in ${toSqlList(names)}`, ' or ')})
             and id not in (select id from ${buildAliasesSql('venues')} where id <> canonicalId)`,
       ),
     }),
@@ -78,7 +90,7 @@ export const NAME_SOURCES: Record<NameKind, NameSource> = {
       ),
     buildFilter: venueIds => ({venueIds}),
   },
-  city: createLocationSource('city'),
+  city: createLocationSource('city', 'canonicalCity'),
   region: createLocationSource('region'),
   country: createLocationSource('country'),
   festival: {
@@ -106,7 +118,7 @@ export const NAME_SOURCES: Record<NameKind, NameSource> = {
       selectRows(
         database,
         sql`select title as name, title as value from setlist_items where ${excludeDeleted('setlist_items')}
-            group by normalizedTitle having ${buildKeyCondition(sql`min(searchText)`)}`,
+            group by normalizedTitle having ${buildKeyCondition(sql`replace(min(searchText), ' ', '')`)}`,
       ),
     buildFilter: ([songTitle]) => ({songTitle}),
   },

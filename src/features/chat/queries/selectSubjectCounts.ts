@@ -1,8 +1,18 @@
+import {groupBy, orderBy} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
+import {
+  buildYearFilter,
+  type ConcertFilter,
+} from '@stublight/domain/concerts/concertFilter';
+import {getSeriesKey} from '@stublight/domain/concerts/festivalEditions';
+import {removeFestivalEdition} from '@stublight/domain/concerts/festivalNames';
 import type {NameCount} from '@stublight/domain/stats/rankings';
 import {buildConcertCondition} from '../../../database/queries/buildConcertCondition';
+import {selectFestivalEditions} from '../../../database/queries/festivalQueries';
+import {selectFirstSeenArtists} from '../../../database/queries/firstSeenQueries';
+import {LINEUP_SQL} from '../../../database/queries/lineupSql';
+import {selectPeriodCounts} from '../../../database/queries/periodQueries';
 import {
   selectTopArtists,
   selectTopCities,
@@ -12,51 +22,119 @@ import {
   selectTopVenues,
 } from '../../../database/queries/rankingQueries';
 import {NO_LIMIT, selectRows} from '../../../database/selectRows';
+import {formatMonth, formatWeekday} from '../answers/answerFormatters';
 import type {AnswerScope} from '../answers/AnswerScope';
 
 export type Subject = Exclude<HistoryQuery['subject'], 'concerts'>;
 
-/** `filter` selects the concerts behind `concertCount`. */
-export type SubjectCount = NameCount & {filter: ConcertFilter};
+/** An artist and a venue have an `id`. */
+type ItemCount = NameCount & {id?: string};
 
-function attachFilters<Item extends NameCount>(
+/** `filter` selects the concerts behind `concertCount`. */
+export type SubjectCount = ItemCount & {filter: ConcertFilter};
+
+function attachFilters<Item extends ItemCount>(
   items: Item[],
   buildFilter: (item: Item) => ConcertFilter,
 ): SubjectCount[] {
   return items.map(item => ({
+    id: item.id,
     name: item.name,
     concertCount: item.concertCount,
     filter: buildFilter(item),
   }));
 }
 
+function selectArtists({
+  database,
+  filter,
+  nowMs,
+  query,
+  nameGroups,
+}: AnswerScope): Promise<(NameCount & {id: string})[]> {
+  if (query.periodRule === 'firstSeen')
+    return selectFirstSeenArtists(database, filter, nowMs);
+  if (query.subjectRole === null)
+    return selectTopArtists(database, filter, nowMs, NO_LIMIT);
+  // An act opened for Blur even if the user arrived too late for it.
+  const includesUnseen =
+    query.intent === 'list' &&
+    (query.selection !== null || nameGroups.some(({names}) => names[0].role));
+  return selectRows(
+    database,
+    sql`select artists.id as id, artists.name as name, count(distinct concerts.id) as concertCount
+        from ${LINEUP_SQL} lineup join concerts on concerts.id = lineup.concertId
+        join artists on artists.id = lineup.artistId
+        where lineup.role = ${query.subjectRole} and (lineup.wasSeen or ${Number(includesUnseen)})
+          and ${buildConcertCondition(filter, nowMs)}
+        group by artists.id order by concertCount desc, min(lineup.position), normalizedName`,
+  );
+}
+
+async function selectSongs({
+  database,
+  filter,
+  nowMs,
+  nameGroups,
+}: AnswerScope): Promise<SubjectCount[]> {
+  const artistIds = nameGroups
+    .flatMap(({names, isExcluded}) => (isExcluded ? [] : names))
+    .flatMap(name => name.filter.seenArtistIds ?? []);
+  return (await selectTopSongs(database, filter, nowMs, NO_LIMIT))
+    .filter(
+      ({artistId}) => artistIds.length === 0 || artistIds.includes(artistId),
+    )
+    .map(({title, concertCount}) => ({
+      name: title,
+      concertCount,
+      filter: {songTitle: title},
+    }));
+}
+
+/** `concertCount` counts editions, so a weekend is one visit. */
+async function selectFestivals({
+  database,
+  filter,
+  nowMs,
+}: AnswerScope): Promise<SubjectCount[]> {
+  const editions = await selectFestivalEditions(database, filter, nowMs);
+  // The prefix keeps a name such as "constructor" clear of Object.prototype.
+  const series = groupBy(editions, edition => `key:${getSeriesKey(edition)}`);
+  const festivals = Object.values(series).map(visits => ({
+    name: removeFestivalEdition(visits[0]?.name ?? ''),
+    concertCount: visits.length,
+    filter: {ids: visits.flatMap(({concertIds}) => concertIds)},
+  }));
+  return orderBy(festivals, ['concertCount'], ['desc']);
+}
+
+async function selectPeriods(
+  {database, filter, nowMs}: AnswerScope,
+  unit: Parameters<typeof selectPeriodCounts>[1],
+  describePeriod: (period: number) => Omit<SubjectCount, 'concertCount'>,
+): Promise<SubjectCount[]> {
+  const counts = await selectPeriodCounts(database, unit, filter, nowMs);
+  return orderBy(counts, ['concertCount', 'period'], ['desc', 'desc']).flatMap(
+    ({period, concertCount}) =>
+      period === null ? [] : {...describePeriod(period), concertCount},
+  );
+}
+
 /** Returns each artist, venue or other `subject` of the scope's concerts, the most frequent first. */
 export async function selectSubjectCounts(
-  {database, filter, nowMs, names}: AnswerScope,
+  scope: AnswerScope,
   subject: Subject,
 ): Promise<SubjectCount[]> {
-  const namedArtistIds = names.flatMap(name => name.filter.seenArtistIds ?? []);
+  const {database, filter, nowMs} = scope;
   switch (subject) {
-    case 'artists': {
-      const artists = await selectTopArtists(database, filter, nowMs, NO_LIMIT);
-      // "Who played with Blur?" asks for the others.
-      const otherArtists = artists.filter(
-        ({id}) => !namedArtistIds.includes(id),
+    case 'artists':
+      return attachFilters(await selectArtists(scope), ({id}) =>
+        scope.query.subjectRole ? {artistIds: [id]} : {seenArtistIds: [id]},
       );
-      return attachFilters(otherArtists, ({id}) => ({seenArtistIds: [id]}));
-    }
-    case 'songs': {
-      const songs = await selectTopSongs(database, filter, nowMs, NO_LIMIT);
-      return attachFilters(
-        songs
-          .filter(
-            ({artistId}) =>
-              namedArtistIds.length === 0 || namedArtistIds.includes(artistId),
-          )
-          .map(({title, concertCount}) => ({name: title, concertCount})),
-        ({name}) => ({songTitle: name}),
-      );
-    }
+    case 'songs':
+      return selectSongs(scope);
+    case 'festivals':
+      return selectFestivals(scope);
     case 'venues':
       return attachFilters(
         await selectTopVenues(database, filter, nowMs),
@@ -65,7 +143,7 @@ export async function selectSubjectCounts(
     case 'cities':
       return attachFilters(
         await selectTopCities(database, filter, nowMs),
-        ({name}) => ({city: name}),
+        ({venueIds}) => ({venueIds}),
       );
     case 'countries':
       return attachFilters(
@@ -77,16 +155,20 @@ export async function selectSubjectCounts(
         await selectTopCompanions(database, filter, nowMs),
         ({name}) => ({companion: name}),
       );
-    case 'years': {
-      const years = await selectRows<NameCount>(
-        database,
-        sql`select substr(localDate, 1, 4) as name, count(*) as concertCount from concerts
-            where ${buildConcertCondition(filter, nowMs)} group by 1 order by 2 desc, 1 desc`,
-      );
-      return attachFilters(years, ({name}) => ({
-        fromDate: `${name}-01-01`,
-        toDate: `${name}-12-31`,
+    case 'years':
+      return selectPeriods(scope, 'year', year => ({
+        name: String(year),
+        filter: buildYearFilter(year),
       }));
-    }
+    case 'months':
+      return selectPeriods(scope, 'month', month => ({
+        name: formatMonth(scope, month),
+        filter: {month},
+      }));
+    case 'weekdays':
+      return selectPeriods(scope, 'weekday', weekday => ({
+        name: formatWeekday(scope, weekday),
+        filter: {weekday},
+      }));
   }
 }

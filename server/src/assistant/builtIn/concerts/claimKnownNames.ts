@@ -26,6 +26,17 @@ function isInArtistPosition(
   );
 }
 
+/** A venue's key ignores "in", so "House of Blues in Boston" matches "House of Blues Boston". */
+function endsWithCityPhrase(
+  tokens: Token[],
+  {knownNames}: ParseContext,
+): boolean {
+  return tokens.some(
+    ({key}, index) =>
+      key === 'in' && knownNames.findCity(tokens.slice(index + 1))?.hasVenues,
+  );
+}
+
 /** Claims the known names, so that no later step reads a date or a grammar word inside one. */
 export function claimKnownNames(
   context: ParseContext,
@@ -40,7 +51,7 @@ export function claimKnownNames(
     const artistName = knownNames.findArtist(tokens);
     const isPlace =
       tokens.slice(1).every(token => token.separator === '') &&
-      (knownNames.isVenue(tokens) ||
+      ((knownNames.isVenue(tokens) && !endsWithCityPhrase(tokens, context)) ||
         knownNames.findFestival(tokens) !== undefined ||
         (tokens.length > 2 && knownNames.findCity(tokens) !== undefined));
     const isName = dropArticle(tokens).every(isOrdinary)

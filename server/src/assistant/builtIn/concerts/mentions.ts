@@ -3,7 +3,7 @@ import type {UncertainField} from '@stublight/domain/assistant/extractionSchemas
 import type {ConcertFacts} from '../../AssistantProvider';
 import {getTokenText, type Sentence, type Token} from '../text/sentence';
 import {createWordSet} from '../text/words';
-import type {ConcertDetails} from './claimDetails';
+import type {ConcertDetails} from './ConcertDetails';
 import type {KnownNames} from './KnownNames';
 
 export type MentionRole =
@@ -21,6 +21,8 @@ export type MentionRole =
 export interface Mention {
   role: MentionRole;
   name: string;
+  /** The diary or a bundled list has this artist. */
+  isKnown?: boolean;
   isUncertain?: boolean;
 }
 
@@ -29,20 +31,37 @@ export interface ParseContext {
   knownNames: KnownNames;
   /** `YYYY-MM-DD` */
   today: string;
+  /** The device's BCP 47 tag. */
+  locale?: string;
 }
 
 /** In lineup order. */
 export const ARTIST_ROLES: MentionRole[] = ['headliner', 'artist', 'support'];
 
-const MINOR_WORDS = createWordSet('a and at de for in of on the to');
+const MINOR_WORDS = createWordSet('a and at by de for in of on the to');
 
 export function markUncertain(mentions: Mention[]): Mention[] {
   return mentions.map(mention => ({...mention, isUncertain: true}));
 }
 
+/** True for the "ICA" of "at ICA", whose capitals are not the style of the text. */
+function isAcronym(
+  {tokens: allTokens}: Sentence,
+  [token, ...others]: Token[],
+): boolean {
+  if (token === undefined || others.length > 0 || token.separator !== '')
+    return false;
+  const previousText = allTokens[token.index - 1]?.text ?? '';
+  return (
+    token.text !== token.text.toLowerCase() &&
+    previousText !== previousText.toUpperCase()
+  );
+}
+
 /** Gives title case to a name that is all lower case or all capitals. */
 export function formatName(sentence: Sentence, tokens: Token[]): string {
   const text = getTokenText(sentence, tokens).replace(/\s+/g, ' ');
+  if (isAcronym(sentence, tokens)) return text;
   if (text !== text.toLowerCase() && text !== text.toUpperCase())
     return text.replace(/^the /, 'The ');
   return text

@@ -1,3 +1,4 @@
+import {parseFestivalName} from '@stublight/domain/concerts/festivalNames';
 import {dropArticle, findPrefixLength, findSuffixIndex} from '../text/phrases';
 import type {Token} from '../text/sentence';
 import {createWordSet} from '../text/words';
@@ -57,6 +58,9 @@ export function isFestival(
   );
   return (
     (hasNoun && dropArticle(tokens).length > 1) ||
+    (tokens.length === 1 &&
+      tokens.some(({text}) => parseFestivalName(text) !== null) &&
+      !hasNoun) ||
     knownNames.findFestival(tokens) !== undefined
   );
 }
@@ -103,6 +107,22 @@ function guessLeadingCity(tokens: Token[], context: ParseContext): Mention[] {
   return markUncertain(readCity(tokens.slice(0, cityLength), context));
 }
 
+function isFollowedByCity(
+  tokens: Token[],
+  {sentence, knownNames}: ParseContext,
+): boolean {
+  const [next, ...rest] = sentence.tokens.slice(
+    (tokens.at(-1)?.index ?? 0) + 1,
+  );
+  return (
+    next?.key === 'in' &&
+    findPrefixLength(
+      rest,
+      prefix => knownNames.findCity(prefix)?.hasVenues ?? false,
+    ) > 0
+  );
+}
+
 /** Reads the words after "at": a venue or a festival, and any city in its name. */
 export function readVenue(tokens: Token[], context: ParseContext): Mention[] {
   const {sentence, knownNames} = context;
@@ -112,7 +132,8 @@ export function readVenue(tokens: Token[], context: ParseContext): Mention[] {
   if (!isKnown && isCityWithVenues(tokens, context))
     return readCity(tokens, context);
 
-  const [nameTokens, cityTokens] = isKnown
+  const isWholeName = isKnown || isFollowedByCity(tokens, context);
+  const [nameTokens, cityTokens] = isWholeName
     ? [tokens, []]
     : splitTrailingCity(tokens, context);
   const bareTokens = dropArticle(nameTokens);
@@ -128,7 +149,7 @@ export function readVenue(tokens: Token[], context: ParseContext): Mention[] {
       isUncertain: !isRecognized,
     },
     ...readCity(cityTokens, context),
-    ...(isKnown ? [] : guessLeadingCity(bareTokens, context)),
+    ...(isWholeName ? [] : guessLeadingCity(bareTokens, context)),
   ];
 }
 
@@ -138,9 +159,14 @@ export function readLocation(
   context: ParseContext,
 ): Mention[] {
   const {sentence, knownNames} = context;
-  if (isLargeCity(tokens, context)) return readCity(tokens, context);
-  if (knownNames.isArea(tokens))
+  // "New York" is a city, but "MA" is a state although a town has it as an alias.
+  const isCity = isLargeCity(tokens, context);
+  const isAreaCode =
+    tokens.every(({key}) => key.length <= 2) &&
+    !isCityWithVenues(tokens, context);
+  if (knownNames.isArea(tokens) && (!isCity || isAreaCode))
     return [{role: 'area', name: formatName(sentence, dropArticle(tokens))}];
+  if (isCity) return readCity(tokens, context);
   if (
     isVenueLike(tokens, context) &&
     (dropArticle(tokens).length > 1 || knownNames.isVenue(tokens))

@@ -29,6 +29,8 @@ export interface DateRange {
   isYearImplied?: boolean;
   /** The phrase may only qualify another date: "on a Friday in June 2019". */
   isQualifier?: boolean;
+  /** The phrase names its first and last day: "17-18 August". */
+  isDayRange?: boolean;
   isUncertain?: boolean;
 }
 

@@ -24,7 +24,7 @@ import {
 const ORDINAL_WORD =
   '(?:(?:twenty|thirty)[ -])?(?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf|[a-z]{3,5}teen|twentie|thirtie)th)';
 const DAY = String.raw`(?:\d{1,2}(?:st|nd|rd|th)?|${ORDINAL_WORD})`;
-const LAST_DAY = String.raw`(?: ?[-–&] ?\d{1,2}(?:st|nd|rd|th)?)`;
+const LAST_DAY = String.raw`(?: ?(?:[-–&]|to|and) ?(\d{1,2})(?:st|nd|rd|th)?(?![:.]?\d| ?[ap]m))`;
 const WEEKDAY_PREFIX = String.raw`(?:(${WEEKDAY})\W{1,3})?`;
 const YEAR_SUFFIX = String.raw`(?:[.,]{0,2}[ /-]?(?:of |in )?(${YEAR}|\d\d(?![:.]\d|\+| ?[ap]m)))?`;
 
@@ -60,6 +60,17 @@ function resolveNamedDay(
     yearConstraints,
     context,
   );
+}
+
+/** Extends the first day of "17-18 August" to the last. Either can be the concert's. */
+function extendToLastDay(
+  period: DateRange | undefined,
+  lastDay: string | undefined,
+): DateRange | undefined {
+  if (period === undefined || lastDay === undefined) return period;
+  const dayCount = Number(lastDay) - Number(period.fromDate.slice(-2));
+  const toDate = addLocalDays(period.fromDate, Math.max(0, dayCount));
+  return {...period, toDate, isDayRange: true, isUncertain: true};
 }
 
 /** 2019-03-14 */
@@ -99,18 +110,22 @@ const numericDateRule: DateRule = {
 
 /** Friday the 14th of March 2019, 14MAR19, 14-16 March */
 const dayMonthRule: DateRule = {
-  pattern: wordPattern`${WEEKDAY_PREFIX}(?:the )?(${DAY})(${LAST_DAY})?\.?[ /-]?(?:of )?(${MONTH})(?! \d\d?,? ${FULL_YEAR})${YEAR_SUFFIX}`,
-  resolve([, weekday, day, lastDay, month, year], context) {
-    const period = resolveNamedDay({weekday, day, month, year}, context);
-    return period && lastDay ? {...period, isUncertain: true} : period;
-  },
+  pattern: wordPattern`${WEEKDAY_PREFIX}(?:the )?(${DAY})${LAST_DAY}?\.?[ /-]?(?:of )?(${MONTH})(?! \d\d?,? ${FULL_YEAR})${YEAR_SUFFIX}`,
+  resolve: ([, weekday, day, lastDay, month, year], context) =>
+    extendToLastDay(
+      resolveNamedDay({weekday, day, month, year}, context),
+      lastDay,
+    ),
 };
 
-/** Friday, March 14th, 2019 */
+/** Friday, March 14th, 2019, March 14-16 */
 const monthDayRule: DateRule = {
-  pattern: wordPattern`${WEEKDAY_PREFIX}(${MONTH})\.? ?(?:the )?(${DAY})(?!\d| time)${YEAR_SUFFIX}`,
-  resolve: ([, weekday, month, day, year], context) =>
-    resolveNamedDay({weekday, day, month, year}, context),
+  pattern: wordPattern`${WEEKDAY_PREFIX}(${MONTH})\.? ?(?:the )?(${DAY})(?!\d| time)(?:${LAST_DAY}(?! ${MONTH}))?${YEAR_SUFFIX}`,
+  resolve: ([, weekday, month, day, lastDay, year], context) =>
+    extendToLastDay(
+      resolveNamedDay({weekday, day, month, year}, context),
+      lastDay,
+    ),
 };
 
 /** Halloween 2019, last New Year's Eve */

@@ -1,5 +1,6 @@
 import {
   formatName,
+  markUncertain,
   type Mention,
   type MentionRole,
   type ParseContext,
@@ -15,7 +16,7 @@ import type {Token} from '../text/sentence';
 import type {Cue} from './phraseCues';
 
 export interface DescriptionContext extends ParseContext {
-  /** The cues of all phrases of the description. */
+  /** The cues of all phrases of the clause. */
   cues: Cue[];
 }
 
@@ -34,31 +35,12 @@ function toArtistMention(
   {sentence, knownNames}: ParseContext,
 ): Mention {
   const knownName = knownNames.findArtist(tokens);
-  if (knownName) return {role, name: knownName};
-  // Only capitals at both ends show where an unknown name starts and stops.
-  const isDelimited = [dropArticle(tokens)[0], tokens.at(-1)].every(token =>
-    /^\P{Ll}/u.test(token?.text ?? ''),
-  );
-  const name = formatName(sentence, tokens);
+  if (knownName) return {role, name: knownName, isKnown: true};
   return {
     role,
-    name: name.replace(POSSESSIVE_PATTERN, ''),
-    isUncertain: !isDelimited || tokens.some(({key}) => key === 'and'),
+    name: formatName(sentence, tokens).replace(POSSESSIVE_PATTERN, ''),
+    isUncertain: tokens.some(({key}) => key === 'and'),
   };
-}
-
-/** An "&" separates two artists only if one side is known. Returns -1 otherwise. */
-function findArtistSeparatorIndex(
-  tokens: Token[],
-  context: ParseContext,
-): number {
-  return tokens.findIndex(
-    ({text}, index) =>
-      text === '&' &&
-      (findArtistLength(tokens.slice(index + 1), context) > 0 ||
-        (findArtistLength(tokens, context) === index &&
-          tokens[index + 1]?.key !== 'the')),
-  );
 }
 
 /** Returns where the venue starts in "radiohead roundhouse", or the length of `tokens`. */
@@ -91,14 +73,13 @@ export function readArtist(
   const {knownNames, cues} = context;
   if (knownNames.findArtist(tokens))
     return [toArtistMention(tokens, role, context)];
-  const separatorIndex = findArtistSeparatorIndex(tokens, context);
-  if (separatorIndex > 0) {
-    return [
-      toArtistMention(tokens.slice(0, separatorIndex), role, context),
-      ...readArtist(tokens.slice(separatorIndex + 1), role, context),
-    ];
-  }
-  if (cues.includes('venue')) return [toArtistMention(tokens, role, context)];
+  // In "Blur Reunion", the words after the known name may be no part of it.
+  const wholeName = [toArtistMention(tokens, role, context)];
+  const unsplit =
+    findArtistLength(tokens, context) > 0
+      ? markUncertain(wholeName)
+      : wholeName;
+  if (cues.includes('venue')) return unsplit;
 
   const [nameTokens, cityTokens] = cues.includes('location')
     ? [tokens, []]
@@ -109,7 +90,7 @@ export function readArtist(
   );
   const artistTokens = tokens.slice(0, venueIndex);
   const artist = toArtistMention(artistTokens, role, context);
-  if (venueIndex === tokens.length) return [artist];
+  if (venueIndex === tokens.length) return unsplit;
   const readPlace = venueIndex < nameTokens.length ? readVenue : readLocation;
   return [
     {...artist, isUncertain: knownNames.findArtist(artistTokens) === undefined},
@@ -127,17 +108,20 @@ export function readTour(
     tokens.findIndex(({text}) => POSSESSIVE_PATTERN.test(text)) + 1;
   const artistLength = hasArtist
     ? 0
-    : possessiveLength || findArtistLength(tokens, context);
+    : findArtistLength(tokens, context) || possessiveLength;
   const tourName = formatName(
     context.sentence,
     dropArticle(tokens.slice(artistLength)),
   );
-  const mentions: Mention[] =
+  const tours: Mention[] =
     tourName === '' ? [] : [{role: 'tour', name: `${tourName} Tour`}];
-  return artistLength === 0
-    ? mentions
-    : [
-        toArtistMention(tokens.slice(0, artistLength), 'artist', context),
-        ...mentions,
-      ];
+  if (artistLength > 0)
+    return [
+      toArtistMention(tokens.slice(0, artistLength), 'artist', context),
+      ...tours,
+    ];
+  // Nothing shows where an unknown artist ends and the tour begins.
+  return hasArtist
+    ? tours
+    : markUncertain([toArtistMention(tokens, 'artist', context), ...tours]);
 }

@@ -1,5 +1,6 @@
 import {
   CONCERT_NOUNS,
+  createWordSet,
   FUNCTION_WORDS,
   SEEING_VERBS,
   splitWords,
@@ -21,6 +22,7 @@ const OTHER_GRAMMAR_WORDS = splitWords(`
   finally once twice here over down off into onto near outside inside after before during around back ago since until
   early late mid earlier later last next first second third other all both every most much more such
   maybe probably sometime somewhere someone something like plus ft feat featuring alongside aka
+  although though afterwards
 `);
 
 const EVENT_WORDS = splitWords(`
@@ -28,17 +30,20 @@ const EVENT_WORDS = splitWords(`
   heading headed drove flew travelled traveled came come coming attended attending made managed wait remember think forgot
   play plays played playing perform performs performed performing sang headline headlines headlined headlining headliner
   support supports supported supporting open opens opened opening opener openers special guest guests
-  called named add log please gave give rated loved enjoyed cried danced rained started starts stood sat met
-  live ticket tickets tix tour doors night evening afternoon day weekend time trip birthday anniversary holiday
-  band bands act acts group singer artist artists lineup bill crowd encore seats each sold reunion half bit end
+  called named add log please gave give rated start started starts stage stood sat met
+  live ticket tickets tix tour doors night evening afternoon day weekend time
+  band bands act acts group singer artist artists lineup bill seats each sold reunion half bit end
   present presents presented promoted venue location date
+  omg lol wow yay tbh btw ok okay yeah um
 `);
 
-const OPINION_WORDS = splitWords(`
+/** Words that tell of the night, and so make a sentence a note. */
+export const NARRATIVE_WORDS = createWordSet(`
   amazing awesome brilliant incredible fantastic great good best worst bad terrible awful unreal insane epic class
   wonderful lovely beautiful perfect superb stunning magical unbelievable unforgettable phenomenal mental sick fun
   loud sweaty packed tiny intimate favourite favorite excited buzzing stoked absolutely totally honestly literally
-  omg lol wow yay tbh btw ok okay yeah um
+  loved enjoyed cried danced rained crowd encore trip birthday anniversary holiday missed skipped cancelled canceled
+  dinner lunch drinks pints stayed parked wearing wore covered
 `);
 
 /** The words of a description that are no part of a name, unless they are capitalised or inside a known name. */
@@ -50,5 +55,5 @@ export const DESCRIPTION_WORDS: ReadonlySet<string> = new Set([
   ...QUANTIFIERS,
   ...OTHER_GRAMMAR_WORDS,
   ...EVENT_WORDS,
-  ...OPINION_WORDS,
+  ...NARRATIVE_WORDS,
 ]);

@@ -1,36 +1,86 @@
 import type {KnownNames} from '../concerts/KnownNames';
 import type {NamePhrase} from '../text/phrases';
-import {readCue} from './phraseCues';
+import {createWordSet} from '../text/words';
+import {hasPerformerSuffix, readCue, type Cue} from './phraseCues';
+import {areAdjacent} from './readCandidates';
 
+const INNER_PREPOSITIONS = createWordSet('by for from to on');
+const NAME_CUES: Cue[] = [
+  'artist',
+  'headliner',
+  'support',
+  'conjunction',
+  'venue',
+  'none',
+];
+const LIST_CUES: Cue[] = ['with', 'companion', 'support', 'location'];
+
+/** "Nina and the Night Owls" is one band and "at the Hare and Hounds" one venue, but "Blur and the Cure" is two bands. */
 function isJoinedByAnd(
   first: NamePhrase,
-  {prefix, suffix, firstToken}: NamePhrase,
+  second: NamePhrase,
+  knownNames: KnownNames,
 ): boolean {
+  const cue = readCue(first);
   // "Saw Blur and the sound was great" starts a new clause.
-  const startsClause = /^(was|were)/.test(suffix) && readCue(first) !== 'none';
+  const startsClause = /^(was|were)/.test(second.suffix) && cue !== 'none';
+  if (startsClause) return false;
+  const hasArticle = second.tokens[0]?.key === 'the';
+  if (cue === 'venue') return !hasArticle && !knownNames.isVenue(first.tokens);
+  const isFirstKnown = knownNames.findArtist(first.tokens) !== undefined;
+  if (second.firstToken.text === '&') {
+    const endsList =
+      LIST_CUES.includes(cue) ||
+      (first.prefix === '' && first.firstToken.separator === ',');
+    return hasArticle || !(isFirstKnown || endsList);
+  }
+  const canLeadBand =
+    knownNames.findPerson(first.tokens.slice(0, 1)) !== undefined ||
+    (first.tokens[0]?.key !== 'the' && !isFirstKnown);
+  return hasArticle && canLeadBand && cue !== 'location';
+}
+
+/** "Trampled by Turtles" is one name, since neither half means anything alone. */
+function isJoinedByPreposition(
+  first: NamePhrase,
+  second: NamePhrase,
+  knownNames: KnownNames,
+): boolean {
+  const cue = readCue(first);
+  const isKnownAlone = [first, second].some(
+    ({tokens}) =>
+      knownNames.findArtist(tokens) ??
+      knownNames.findFestival(tokens) ??
+      knownNames.isVenue(tokens),
+  );
+  const [isFirstLowerCase, isSecondLowerCase] = [first, second].map(
+    ({tokens}) =>
+      tokens.slice(-1).every(({text}) => text === text.toLowerCase()),
+  );
   return (
-    prefix === 'and' &&
-    firstToken.separator === '' &&
-    firstToken.index - 1 === first.tokens.at(-1)?.index &&
-    !startsClause
+    NAME_CUES.includes(cue) &&
+    !isKnownAlone &&
+    isFirstLowerCase === isSecondLowerCase &&
+    (second.prefix === 'by' || (cue !== 'venue' && hasPerformerSuffix(second)))
   );
 }
 
-/** "Nina and the Night Owls" is one band and "at the Hare and Hounds" one venue, but "Blur and the Cure" is two bands. */
 function isOneName(
   first: NamePhrase,
   second: NamePhrase,
   knownNames: KnownNames,
 ): boolean {
-  if (!isJoinedByAnd(first, second) || knownNames.findArtist(second.tokens))
+  if (
+    !areAdjacent(first, second) ||
+    second.firstToken.separator !== '' ||
+    knownNames.findArtist(second.tokens)
+  )
     return false;
-  const cue = readCue(first);
-  const hasArticle = second.tokens[0]?.key === 'the';
-  if (cue === 'venue') return !hasArticle && !knownNames.isVenue(first.tokens);
-  const canLeadBand =
-    knownNames.findPerson(first.tokens.slice(0, 1)) !== undefined ||
-    (first.tokens[0]?.key !== 'the' && !knownNames.findArtist(first.tokens));
-  return hasArticle && canLeadBand && cue !== 'location';
+  if (second.prefix === 'and') return isJoinedByAnd(first, second, knownNames);
+  return (
+    INNER_PREPOSITIONS.has(second.prefix) &&
+    isJoinedByPreposition(first, second, knownNames)
+  );
 }
 
 export function joinCompoundNames(

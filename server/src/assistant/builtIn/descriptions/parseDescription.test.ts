@@ -29,6 +29,11 @@ test.each([
   ],
   ['Saw Glass Harbour with Sam in Leeds', ['Glass Harbour']],
   ['Live Nation presents Glass Harbour in Leeds', ['Glass Harbour']],
+  ['I was at the Blur gig in Leeds', ['Blur']],
+  ['Saw Chased by Herons at the Granary', ['Chased by Herons']],
+  ['Saw Blur in 2019 with Pulp & Tin Foil', ['Blur', 'Pulp', 'Tin Foil']],
+  ['Saw Blur in Leeds. Louder than Oasis.', ['Blur']],
+  ['Tin Foil at the Granary. Best night since I saw Oasis.', ['Tin Foil']],
 ])('reads the artists of "%s"', async (text, expectedArtists) => {
   expect((await readDescription(text)).artists).toEqual(expectedArtists);
 });
@@ -38,6 +43,19 @@ test.each([
   ['saw blur at the old granary norwich', 'Old Granary', 'Norwich'],
   ['blur paradiso amsterdam', 'Paradiso', 'Amsterdam'],
   ['Blur, Old Granary, Norwich', 'Old Granary', 'Norwich'],
+  [
+    'Saw Blur at the Granary in Camden, London, England',
+    'The Granary',
+    'London',
+  ],
+  ['Blur at House of Blues in Boston, MA', 'House of Blues', 'Boston'],
+  [
+    'Drove from Hull to see Blur at the Granary in Leeds',
+    'The Granary',
+    'Leeds',
+  ],
+  ['Had lunch at the Crown then saw Blur at the Granary', 'The Granary', null],
+  ['Blur at ICA [Setlist](https://example.com/2002/leeds)', 'ICA', null],
   ['Saw Blur in Germany', null, null],
   ['Saw Blur in the rain', null, null],
 ])('reads the venue and city of "%s"', async (text, venue, city) => {
@@ -56,6 +74,38 @@ test('reads the details', async () => {
     price: {amount: 42.5, currency: 'GBP'},
     rating: 5,
   });
+});
+
+test.each([
+  [
+    'Blur Long Way Tour at Paradiso',
+    {artists: ['Blur'], tourName: 'Long Way Tour'},
+  ],
+  ['Saw Blur at Paradiso at 8', {venue: 'Paradiso', startTime: '20:00'}],
+  ['June 7-8 2014 - Blur at Paradiso', {date: '2014-06-07'}],
+  [
+    'Saw Blur at Paradiso, so loud! We lost a shoe.',
+    {notes: 'So loud! We lost a shoe.'},
+  ],
+  ['Saw Blur at Paradiso. Went with Sam, £40.', {notes: null}],
+  ["Had tickets for Blur in 2019 but couldn't go", {status: 'missed'}],
+  ['Blur at Paradiso was cancelled', {status: 'cancelled'}],
+  [
+    'Saw Blur in 2019, nearly missed it as the train was cancelled',
+    {status: null},
+  ],
+  ['Missed the support but saw Blur in 2019', {status: null}],
+])('reads "%s"', async (text, expectedFacts) => {
+  expect(await readDescription(text)).toMatchObject(expectedFacts);
+});
+
+test.each([
+  ['Saw Glass Harbour at Paradiso in Amsterdam on 4 May 2024', []],
+  ['Drove from York to see Blur in Leeds', ['venue']],
+  ['Saw Glass Harbour in Leeds', ['lineup']],
+  ['Saw Blur in Leeds. A beer was £7.', ['priceMinorUnits']],
+])('highlights in "%s" the fields %j', async (text, expectedFields) => {
+  expect((await readDescription(text)).uncertainFields).toEqual(expectedFields);
 });
 
 test('reads a numeric date month first in a US city', async () => {

@@ -10,6 +10,7 @@ export type Cue =
   | 'venue'
   | 'location'
   | 'destination'
+  | 'origin'
   | 'tour'
   | 'companion'
   | 'with'
@@ -46,7 +47,7 @@ const CUE_RULES: CueRule[] = [
   },
   {
     cue: 'artist',
-    prefix: wordPattern`(?:${SEEING_VERBS.join('|')}|(?:tickets?|tix)(?: booked)? (?:for|to)|(?:band|singer|act|group) (?:called|named)|(?:${CONCERT_NOUN}|lineup)(?: ever)? (?:was|is)|presents?|^artist|^band)(?: both)?$`,
+    prefix: wordPattern`(?:${SEEING_VERBS.join('|')}|missed|(?:tickets?|tix)(?: booked)? (?:for|to)|(?:band|singer|act|group) (?:called|named)|(?:${CONCERT_NOUN}|lineup)(?: ever)? (?:was|is)|presents?|^artists?|^bands?|^lineup)(?: both)?$`,
   },
   {cue: 'venue', prefix: wordPattern`(?:called|named)$`},
   {
@@ -57,6 +58,7 @@ const CUE_RULES: CueRule[] = [
     cue: 'companion',
     suffix: wordPattern`^(?:and (?:i|me) (?:saw|went|are|were|caught|got)|(?:took|got|bought) (?:me|us))`,
   },
+  {cue: 'origin', prefix: wordPattern`(?<!back )from$`},
   {cue: 'with', prefix: wordPattern`with$`},
   {cue: 'conjunction', prefix: wordPattern`^(?:and|then|and then|and also)$`},
   {
@@ -69,7 +71,7 @@ const CUE_RULES: CueRule[] = [
   },
 ];
 
-const PERFORMER_SUFFIX_PATTERN = wordPattern`^(?:at|live|play\w*|perform\w*|headlin\w+|tickets?|${CONCERT_NOUN}|(?:are|is|were|was) (?:play|com|headlin)ing)`;
+const PERFORMER_SUFFIX_PATTERN = wordPattern`^(?:at|live|play\w*|perform\w*|headlin\w+|support\w+|open\w*|tickets?|${CONCERT_NOUN}|(?:are|is|were|was) (?:play|com|headlin)ing)`;
 
 export function readCue({prefix, suffix}: NamePhrase): Cue {
   const rule = CUE_RULES.find(

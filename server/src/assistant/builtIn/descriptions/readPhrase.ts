@@ -11,12 +11,14 @@ import {
   readLocation,
   readVenue,
 } from '../concerts/placeMentions';
-import {findPrefixLength, type NamePhrase} from '../text/phrases';
+import {dropArticle, findPrefixLength, type NamePhrase} from '../text/phrases';
 import {isSentenceStart} from '../text/sentence';
 import {readArtist, readTour, type DescriptionContext} from './artistMentions';
 import {hasPerformerSuffix, readCue} from './phraseCues';
 
 interface PhraseContext extends DescriptionContext {
+  /** Grammar such as "saw" marks an artist somewhere in the description. */
+  hasCuedArtist: boolean;
   /** The mentions of the phrases before this one. */
   earlierMentions: Mention[];
   /** The role of the phrase that ends where this one, with its prefix, begins. */
@@ -32,6 +34,13 @@ function hasEarlierRole(
   roles: MentionRole[],
 ): boolean {
   return earlierMentions.some(({role}) => roles.includes(role));
+}
+
+function hasCertainArtist({earlierMentions}: PhraseContext): boolean {
+  return earlierMentions.some(
+    ({role, isUncertain}) =>
+      (role === 'artist' || role === 'headliner') && !isUncertain,
+  );
 }
 
 /** Reads a name that only its position suggests is an artist. */
@@ -62,12 +71,16 @@ function readCompanion(
 function readAfterWith(phrase: NamePhrase, context: PhraseContext): Mention[] {
   const {tokens} = phrase;
   const {knownNames, adjacentRole} = context;
-  const isSupport =
-    knownNames.findArtist(tokens) !== undefined ||
-    (isArtistRole(adjacentRole) && !knownNames.findPerson(tokens.slice(0, 1)));
-  return isSupport && !knownNames.findPerson(tokens)
+  if (knownNames.findPerson(tokens)) return readCompanion(phrase, context);
+  if (knownNames.findArtist(tokens))
+    return readArtist(tokens, 'support', context);
+  if (knownNames.findPerson(tokens.slice(0, 1)))
+    return readCompanion(phrase, context);
+  const isBandLike =
+    tokens.length > 1 && dropArticle(tokens).every(token => token.isProperNoun);
+  return isArtistRole(adjacentRole) || isBandLike
     ? guessArtist(phrase, 'support', context)
-    : readCompanion(phrase, context);
+    : markUncertain(readCompanion(phrase, context));
 }
 
 /** "Went to" and "played" introduce a place, or the artist if the name is no place. */
@@ -89,14 +102,17 @@ function readDestination(
     : readUncuedPhrase(phrase, context);
 }
 
+function hasConcertNoun({suffix}: NamePhrase): boolean {
+  return /^(gig|show|concert)/.test(suffix);
+}
+
 function readFirstArtist(
   phrase: NamePhrase,
   context: PhraseContext,
 ): Mention[] {
   // The article of "the Blur gig" belongs to "gig".
   const hasNounArticle =
-    phrase.tokens[0]?.text === 'the' &&
-    /^(gig|show|concert)/.test(phrase.suffix);
+    phrase.tokens[0]?.text === 'the' && hasConcertNoun(phrase);
   const tokens = phrase.tokens.slice(hasNounArticle ? 1 : 0);
   const startsWithArtist =
     findPrefixLength(
@@ -106,6 +122,39 @@ function readFirstArtist(
   return hasPerformerSuffix(phrase) || startsWithArtist
     ? readArtist(tokens, 'artist', context)
     : guessArtist(phrase, 'artist', context);
+}
+
+/** Once the artist is certain, another one counts only in a list or as a performer, and not in "my sister prefers Blur". */
+function readUncuedArtist(
+  phrase: NamePhrase,
+  context: PhraseContext,
+): Mention[] {
+  const {tokens, prefix, suffix} = phrase;
+  const {adjacentRole} = context;
+  if (isArtistRole(adjacentRole) && prefix === '')
+    return readArtist(tokens, adjacentRole, context);
+  const mentions = readArtist(tokens, 'artist', context);
+  if (!hasCertainArtist(context)) return mentions;
+  return prefix + suffix === '' || hasPerformerSuffix(phrase)
+    ? markUncertain(mentions)
+    : [];
+}
+
+/** Reads the next part of an address such as "Camden, London, England". */
+function readEnclosingPlace(
+  {tokens}: NamePhrase,
+  context: PhraseContext,
+): Mention[] {
+  const name = formatName(context.sentence, tokens);
+  if (context.knownNames.isArea(tokens)) return [{role: 'area', name}];
+  if (
+    isLargeCity(tokens, context) &&
+    context.knownNames.findCity(tokens)?.hasVenues
+  )
+    return [{role: 'city', name}];
+  return tokens.every(token => token.isProperNoun)
+    ? [{role: 'area', name}]
+    : [];
 }
 
 /** Reads a phrase by what it is and by its position, as in "Blur, Paradiso, Amsterdam". */
@@ -126,24 +175,28 @@ function readUncuedPhrase(
 
   if (followsVenue && knownNames.findCity(tokens))
     return readLocation(tokens, context);
-  if (knownNames.findArtist(tokens)) {
-    const mentions = readArtist(
-      tokens,
-      isArtistRole(adjacentRole) ? adjacentRole : 'artist',
-      context,
-    );
-    return hasArtist && !isListItem ? markUncertain(mentions) : mentions;
-  }
+  if (
+    isListItem &&
+    (adjacentRole === 'city' || adjacentRole === 'area') &&
+    (hasArtist || knownNames.isArea(tokens)) &&
+    !isKnownVenue
+  )
+    return readEnclosingPlace(phrase, context);
+  if (knownNames.findArtist(tokens)) return readUncuedArtist(phrase, context);
   if (isKnownVenue) return readVenue(tokens, context);
 
-  const needsArtist = !hasArtist && !cues.includes('artist');
+  // "Tin Foil at" opens a rival to an artist that another clause names.
+  const opensBilling =
+    prefix === '' &&
+    isSentenceStart(firstToken) &&
+    hasPerformerSuffix(phrase) &&
+    !cues.includes('artist');
+  const needsArtist = opensBilling
+    ? !hasCertainArtist(context)
+    : !hasArtist && !context.hasCuedArtist;
   const isCityNamedArtist =
     needsArtist && hasPerformerSuffix(phrase) && cues.includes('location');
-  if (
-    isLargeCity(tokens, context) &&
-    adjacentRole !== 'city' &&
-    !isCityNamedArtist
-  )
+  if (isLargeCity(tokens, context) && !isCityNamedArtist)
     return readLocation(tokens, context);
   if (
     needsArtist &&
@@ -155,9 +208,8 @@ function readUncuedPhrase(
   if (isVenueLike(tokens, context) && !cues.includes('venue'))
     return readVenue(tokens, context);
   if (!isListItem) return [];
-  if (adjacentRole === 'city')
-    return [{role: 'area', name: formatName(context.sentence, tokens)}];
-  if (followsVenue) return markUncertain(readLocation(tokens, context));
+  if (followsVenue && firstToken.separator !== '(')
+    return markUncertain(readLocation(tokens, context));
   if (!isArtistRole(adjacentRole)) return [];
   return cues.includes('venue') ||
     phrase.suffix === 'and' ||
@@ -173,19 +225,33 @@ export function readPhrase(
   const {tokens} = phrase;
   const {adjacentRole, knownNames} = context;
   const cue = readCue(phrase);
+  const hasArtist = hasEarlierRole(context, ARTIST_ROLES);
+  // A capitalised "Tour" is part of the phrase.
+  if (
+    tokens.length > 1 &&
+    tokens.at(-1)?.key === 'tour' &&
+    !knownNames.findArtist(tokens) &&
+    !knownNames.findFestival(tokens)
+  )
+    return readTour(tokens.slice(0, -1), hasArtist, context);
   switch (cue) {
     case 'artist':
     case 'headliner':
     case 'support':
       return readArtist(tokens, cue, context);
     case 'venue':
-      return readVenue(tokens, context);
+      // "At the Blur gig" names the artist.
+      return hasConcertNoun(phrase) && knownNames.findArtist(tokens)
+        ? readFirstArtist(phrase, context)
+        : readVenue(tokens, context);
     case 'location':
       return readLocation(tokens, context);
+    case 'origin':
+      return isLargeCity(tokens, context) ? readLocation(tokens, context) : [];
     case 'destination':
       return readDestination(phrase, context);
     case 'tour':
-      return readTour(tokens, hasEarlierRole(context, ARTIST_ROLES), context);
+      return readTour(tokens, hasArtist, context);
     case 'companion':
       return readCompanion(phrase, context);
     case 'with':
@@ -194,7 +260,7 @@ export function readPhrase(
       if (isArtistRole(adjacentRole))
         return guessArtist(phrase, adjacentRole, context);
       return adjacentRole === 'companion'
-        ? readCompanion(phrase, context)
+        ? readAfterWith(phrase, context)
         : readUncuedPhrase(phrase, context);
     case 'commonNoun': {
       const isName =

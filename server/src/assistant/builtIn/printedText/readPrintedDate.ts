@@ -5,7 +5,7 @@ import {
   countDaysBetween,
   getLocalYear,
 } from '@stublight/domain/time/localDates';
-import type {Reading} from '../concerts/claimDetails';
+import type {Reading} from '../concerts/ConcertDetails';
 import {
   buildDayRange,
   FULL_YEAR,

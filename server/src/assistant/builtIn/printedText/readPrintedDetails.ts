@@ -1,7 +1,7 @@
 import {capitalize, compact, maxBy, sortBy, uniqBy} from 'es-toolkit';
 import {isAmbiguousTime, parseTimes} from '@stublight/domain/time/parseTimes';
 import type {ConcertFacts} from '../../AssistantProvider';
-import type {ConcertDetails, Reading} from '../concerts/claimDetails';
+import type {ConcertDetails, Reading} from '../concerts/ConcertDetails';
 import {parseStatedPrice, PRICE_PATTERN} from '../concerts/statedPrices';
 import {getMatchSpan, maskSpan} from '../text/sentence';
 import {wordPattern} from '../text/words';

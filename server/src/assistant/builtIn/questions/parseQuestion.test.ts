@@ -30,6 +30,11 @@ test.each([
   ['gigs on a Friday', {weekday: 5, fromDate: null}],
   ['my favourite shows', {isFavouriteOnly: true}],
   ['which gigs did I miss', {status: 'missed'}],
+  ['Do I have any gigs this week?', {status: 'upcoming'}],
+  ['gigs this year', {status: 'attendedOrUpcoming'}],
+  ['How many gigs this year?', {status: 'attended'}],
+  ['Which venue do I visit most?', {status: 'attended'}],
+  ['my second to last show', {selection: 'last', position: 2}],
 ])('reads "%s"', (question, expectedQuery) => {
   expect(parseQuestionText(question)).toMatchObject({
     names: [],
@@ -48,22 +53,45 @@ test.each([
 ])('reads no keyword inside the diary name "%s"', name => {
   expect(parseQuestionText(`have i seen ${name}`, [name])).toEqual({
     ...parseQuestionText('have i seen anyone'),
-    names: [{spellings: [name], kinds: ['artist'], isGuess: false}],
+    names: [
+      {
+        spellings: [name],
+        kinds: ['artist'],
+        isGuess: false,
+        isExcluded: false,
+        isAlternative: false,
+        role: null,
+      },
+    ],
   });
 });
 
 test.each([
   'and in 2019?',
   'When did I last see them?',
-  'Which shows were not in London?',
-  'shows in 2018 or 2019',
-  'What was my second show?',
+  'What was my second venue?',
+  'Which venue had the most bands?',
+  'average spend per year',
+  'Who is Taylor Swift?',
   'What is the best venue?',
   'How many outdoor gigs have I been to?',
-  'Who did I see for the first time in 2019?',
   'how are you?',
 ])('cannot read "%s"', question => {
   expect(parseQuestionText(question)).toBeNull();
+});
+
+test.each([
+  ['en-GB', '2019-04-03'],
+  ['en-US', '2019-03-04'],
+])('reads 03/04/2019 in the locale %s as %s', (locale, fromDate) => {
+  expect(
+    parseQuestion({
+      question: 'gigs on 03/04/2019',
+      today: '2025-06-11',
+      locale,
+      diaryNames: [],
+    }),
+  ).toMatchObject({fromDate});
 });
 
 describe('properties', () => {

@@ -1,124 +1,193 @@
 import {
+  hasSubjectCondition,
   historyQuerySchema,
   type HistoryQuery,
   type NameCondition,
   type QuestionRequest,
 } from '@stublight/domain/assistant/historyQuery';
+import {isAnswerable} from '@stublight/domain/assistant/isAnswerable';
+import type {DateContext} from '../dates/dateRanges';
+import {isMonthFirstLocale} from '../dates/isMonthFirstLocale';
+import {
+  createPhraseTable,
+  matchPhrases,
+  type PhraseMatch,
+} from '../text/phraseTable';
 import {
   claimMatch,
-  getUnclaimedText,
   tokenizeSentence,
   type Sentence,
+  type Token,
 } from '../text/sentence';
-import {CONCERT_NOUNS, SEEING_VERBS, wordPattern} from '../text/words';
-import {
-  claimDates,
-  claimLimit,
-  claimRating,
-  claimWeekday,
-} from './questionConditions';
+import {COUNT, createWordSet, wordPattern} from '../text/words';
+import {claimConditions} from './questionConditions';
 import {claimDiaryNames, claimNameConditions} from './questionNames';
-import {UNSUPPORTED_WORDS} from './questionWords';
-import {FUTURE_PATTERN, readQuestionForm} from './readQuestionForm';
+import {QUESTION_PHRASES, type Meaning} from './questionPhrases';
+import {FILLER_WORDS, TOPIC_WORDS, YES_NO_OPENERS} from './questionWords';
+import {applyNamePhrases, readLineupRoles} from './readNameRelations';
+import {readQuestionForm} from './readQuestionForm';
+import {readQuestionStatus, readTense} from './readQuestionStatus';
 
-/** Idioms and their plain equivalents, which are inserted in capitals so that they do not make the text sentence case. */
+type Query = Omit<HistoryQuery, 'status'>;
+
+/** Idioms and their plain equivalents, in capitals so that they do not make the text sentence case. */
 const PARAPHRASES: [idiom: RegExp, replacement: string][] = [
   [
-    /how (long|many (days|weeks|months|years))( has it been| is it)? since( (i|my)( last)?\b)?/i,
-    'what was the last time i',
+    wordPattern`every(?= (?:\S+ ){0,4}(?:show|gig|concert|time|band|artist|venue|city|country|festival)\b)`,
+    'ALL',
   ],
+  [wordPattern`in the (?:us|states)`, 'IN THE USA'],
   [
-    /how (long|many (days|weeks|months))( is it)? (until|till?|to|before)( (my|the) next)?/i,
-    'what is my next',
+    wordPattern`(?<=(?:not|n['’]?t) .*)(?:in|for) (?:over |more than |at least )?(?:a|(${COUNT})) (years?|months?)`,
+    'IN THE PAST $1 $2',
   ],
-  [/how (long|many (days|weeks|months|years)) ago/i, 'what was the last time'],
-  [
-    /\bwhen(?= (did|was|were|is|are|am|do|does|have|will)\b)|(?<=^\W*|\b(me|know|remember|and) )when\b|\bwhen(?=\W*$)/gi,
-    'what date',
-  ],
-  [/\b(before|at least once|or not)(?=\W*$)/i, 'ever'],
-  [
-    /\bevery(?= (\S+ ){0,4}(show|gig|concert|time|band|artist|venue|city|country)\b)/i,
-    'all',
-  ],
-  [/\bmost expensive\b/i, 'priciest'],
-  [/\bleast expensive\b/i, 'cheapest'],
-  [/\bin my (whole )?life(time)?\b/i, 'ever'],
-  [/\bin the (us|states)\b/i, 'in the USA'],
-  [/\b1st(?= (ever )?(show|gig|concert|time))/i, 'first'],
 ];
 
-const FOLLOW_UP_PATTERN = wordPattern`^(?:and|what about|how about)|(?<!(?:is|are|was|were) )there(?! been)|(?:that|this) (?:show|gig|concert|one|night|year|band|venue)|(?:was|is|did|rate) (?:it|that)(?! i)`;
-const TOPIC_PATTERN = wordPattern`${[...CONCERT_NOUNS, ...SEEING_VERBS].join('|')}|NAME|DATE|DETAIL|next|coming|upcoming|booked|planned|go|been|miss\w*|cancel\w*|spen\w+|tickets?|fav\w*|(?:artist|band|act|venue|song)s?|cit(?:y|ies)|countr(?:y|ies)|busiest`;
+const CLAIMED_KEYWORDS = createWordSet('NAME DATE DETAIL');
+const NAME_LISTS = createPhraseTable([
+  ['and', 'NAME and NAME, NAME and in|at|with NAME'],
+  ['or', 'NAME NAME or NAME'],
+]);
 
-function getKeywords({tokens}: Sentence): string {
-  return tokens.map(token => token.label?.toUpperCase() ?? token.key).join(' ');
+/** Returns the key of each unclaimed token, and the label of each claimed one. A name gives one NAME, at its first token. */
+function listKeywords({tokens}: Sentence, nameStarts: Token[]): string[] {
+  const keywords = tokens
+    .filter(token => token.label !== 'name' || nameStarts.includes(token))
+    .map(token => token.label?.toUpperCase() ?? token.key);
+  return ['^', ...keywords, '$'];
 }
 
-/** "Blur and Pulp" can mean either or both. Companions always mean both. */
-function hasAmbiguousConjunction(
-  keywords: string,
-  names: NameCondition[],
+function getDateTense(
+  keywords: string[],
+  matches: PhraseMatch<Meaning>[],
+): DateContext['tense'] {
+  const tense = readTense(matches.map(({meaning}) => meaning));
+  if (tense === 'past' || keywords.includes('since')) return 'past';
+  return tense === undefined ? 'none' : 'future';
+}
+
+function isEveryWordRead(
+  keywords: string[],
+  matches: PhraseMatch<Meaning>[],
 ): boolean {
-  const companionCount = names.filter(
-    ({kinds}) => kinds[0] === 'companion',
-  ).length;
+  const isRead = (keyword: string, index: number): boolean =>
+    index === 0 ||
+    index === keywords.length - 1 ||
+    CLAIMED_KEYWORDS.has(keyword) ||
+    FILLER_WORDS.has(keyword) ||
+    matches.some(({start, end}) => start <= index && index < end);
   return (
-    /NAME and (\w+ )?NAME/.test(keywords) &&
-    companionCount < 2 &&
-    !keywords.includes('together')
+    keywords.every(isRead) &&
+    !matches.some(({meaning}) => meaning.isUnsupported)
   );
 }
 
-function isSelfContained(keywords: string): boolean {
+function mentionsConcerts(keywords: string[], meanings: Meaning[]): boolean {
   return (
-    TOPIC_PATTERN.test(keywords) &&
-    !FOLLOW_UP_PATTERN.test(keywords) &&
-    !keywords.split(' ').some(word => UNSUPPORTED_WORDS.has(word))
+    keywords.some(keyword => TOPIC_WORDS.has(keyword)) ||
+    meanings.some(
+      ({intent, subject, selection, status, subjectRole, name, modifier}) =>
+        (subject ?? selection ?? status ?? subjectRole ?? name?.role) ||
+        modifier === 'favourite' ||
+        modifier === 'rating' ||
+        (intent && intent !== 'count'),
+    )
   );
+}
+
+/** "Blur and Pulp" can mean either or both, and "Blur, Leeds or York" has no one grouping. Companions always mean both. */
+function hasAmbiguousList(keywords: string[], names: NameCondition[]): boolean {
+  const meansBoth =
+    keywords.includes('together') ||
+    names.filter(({kinds}) => kinds[0] === 'companion').length > 1;
+  return matchPhrases(NAME_LISTS, keywords).some(
+    ({meaning}) => meaning === 'or' || !meansBoth,
+  );
+}
+
+/** A bare "Yes" would also confirm a ranking or a number of times, which `exists` does not check. */
+function toYesNoQuery(query: Query): Query | null {
+  if (query.intent === 'mostSeen') return null;
+  if (query.intent !== 'list') return query;
+  if (!hasSubjectCondition(query)) return {...query, intent: 'exists'};
+  return query.subject === 'concerts' && query.names.length > 0
+    ? {...query, intent: 'count', minTimes: null, maxTimes: null}
+    : query;
 }
 
 /**
  * Returns null unless every word is accounted for: as a condition, as a name
- * that the device looks up, or as question grammar.
+ * that the device looks up, as one of `QUESTION_PHRASES` or as a filler.
  */
 export function parseQuestion({
   question,
   today,
+  locale,
   diaryNames,
 }: Omit<QuestionRequest, 'previousQuestions'>): HistoryQuery | null {
   const sentence = tokenizeSentence(
     PARAPHRASES.reduce(
-      (text, [idiom, replacement]) =>
-        text.replace(idiom, replacement.toUpperCase()),
+      (text, [idiom, replacement]) => text.replace(idiom, replacement),
       question,
     ),
   );
   const diaryNameMatches = claimDiaryNames(sentence, diaryNames);
   claimMatch(sentence, /"[^"]+"/, 'name');
-  const isFutureTense = FUTURE_PATTERN.test(getUnclaimedText(sentence));
 
-  const weekday = claimWeekday(sentence);
-  const dates = claimDates(sentence, {
+  // A first pass gives the tense of the dates, and the words that are no names.
+  const rawKeywords = listKeywords(
+    sentence,
+    diaryNameMatches.flatMap(({tokens}) => tokens.slice(0, 1)),
+  );
+  const rawMatches = matchPhrases(QUESTION_PHRASES, rawKeywords);
+  const conditions = claimConditions(sentence, {
     today,
-    tense: isFutureTense ? 'future' : 'unknown',
-    isMonthFirst: false,
+    tense: getDateTense(rawKeywords, rawMatches),
+    isMonthFirst: isMonthFirstLocale(locale),
+    isSinceExclusive: rawMatches.some(
+      ({meaning}) => meaning.periodRule === 'notSeen',
+    ),
   });
-  const rating = claimRating(sentence);
-  const limit = claimLimit(sentence);
-  const names = claimNameConditions(sentence, diaryNameMatches);
-  const keywords = getKeywords(sentence);
-  if (dates === null || names === null || !isSelfContained(keywords))
-    return null;
-  if (diaryNameMatches.length > 0 && hasAmbiguousConjunction(keywords, names))
+  const statedNames = claimNameConditions(
+    sentence,
+    diaryNameMatches,
+    rawMatches.flatMap(({start, end}) => rawKeywords.slice(start, end)),
+  );
+  if (conditions === null || statedNames === null) return null;
+
+  const keywords = listKeywords(
+    sentence,
+    statedNames.flatMap(({tokens}) => tokens.slice(0, 1)),
+  );
+  const matches = matchPhrases(QUESTION_PHRASES, keywords);
+  const meanings = matches.map(({meaning}) => meaning);
+  const names = applyNamePhrases(
+    statedNames.map(({condition}) => condition),
+    matches,
+    keywords,
+  );
+  // "Blur 2019" is a question, but "Who is Taylor Swift?" is not about the diary.
+  const hasOnlyConditions =
+    names.length === diaryNameMatches.length &&
+    keywords.some(keyword => CLAIMED_KEYWORDS.has(keyword));
+  if (
+    !isEveryWordRead(keywords, matches) ||
+    !(hasOnlyConditions || mentionsConcerts(keywords, meanings)) ||
+    (diaryNameMatches.length > 0 && hasAmbiguousList(keywords, names))
+  )
     return null;
 
-  const isFuturePeriod =
-    dates.fromDate !== null &&
-    dates.fromDate >= today &&
-    !/\bdid\b/.test(keywords);
-  const form = readQuestionForm(keywords, isFutureTense || isFuturePeriod);
-  if (form === null) return null;
-  const query = {...form, ...dates, ...rating, weekday, limit, names};
-  return historyQuerySchema.safeParse(query).data ?? null;
+  const form = readQuestionForm(meanings, {...conditions, names});
+  const roles = form && readLineupRoles(meanings, {...form, names});
+  if (form === null || roles === null) return null;
+  const [, opener = '', secondWord] = keywords;
+  const statedQuery = {...conditions, ...form, ...roles};
+  const query =
+    YES_NO_OPENERS.has(opener) && secondWord !== 'you'
+      ? toYesNoQuery(statedQuery)
+      : statedQuery;
+  const {data} = historyQuerySchema.safeParse(
+    query && {...query, status: readQuestionStatus(meanings, query, today)},
+  );
+  return data && isAnswerable(data) ? data : null;
 }

@@ -1,26 +1,36 @@
 import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
-import {addLocalDays} from '@stublight/domain/time/localDates';
+import {FULL_WEEKDAY, parseWeekday} from '../dates/dateRanges';
+import {claimMatch, type Sentence} from '../text/sentence';
+import {COUNT, parseCount, splitWords, wordPattern} from '../text/words';
 import {
-  FULL_WEEKDAY,
-  parseWeekday,
-  type DateContext,
-} from '../dates/dateRanges';
-import {findDates, type DateMention} from '../dates/findDates';
-import {
-  claimMatch,
-  claimSpan,
-  getUnclaimedText,
-  type Sentence,
-} from '../text/sentence';
-import {COUNT, parseCount, wordPattern} from '../text/words';
+  claimDates,
+  type DateCondition,
+  type QuestionDateContext,
+} from './questionDates';
 
-type DateCondition = Pick<HistoryQuery, 'fromDate' | 'toDate' | 'month'>;
+type Conditions = DateCondition &
+  Pick<
+    HistoryQuery,
+    | 'weekday'
+    | 'minTimes'
+    | 'maxTimes'
+    | 'minRating'
+    | 'maxRating'
+    | 'position'
+    | 'limit'
+  >;
+type Bounds = [min: number | null, max: number | null];
 
-const NO_DATE_CONDITION: DateCondition = {
-  fromDate: null,
-  toDate: null,
-  month: null,
-};
+const ORDINAL_WORDS = splitWords(
+  'second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth',
+);
+const POSITIONS_BY_WORD = new Map([
+  ...ORDINAL_WORDS.map((word, index) => [word, index + 2] as const),
+  ['twentieth', 20],
+  ['fiftieth', 50],
+  ['hundredth', 100],
+  ['thousandth', 1_000],
+]);
 
 const COMPARISON =
   'at least|at most|(?:more|higher|better|less|fewer|lower|worse) than|over|above|under|below';
@@ -31,102 +41,88 @@ const RATING_PATTERN = wordPattern`(?:(${COMPARISON}) )?(?:a )?(${COUNT})(${OPEN
 
 const ANY_RATING_PATTERN = wordPattern`(?<=(?:shows|gigs|concerts) (?:did |have )?i(?:'ve| have)? )rated?|(?<=many |my )rated`;
 
-const LIMIT_PATTERN = wordPattern`(?<=\b(?:top|first|last|latest|next|best|worst) )${COUNT}|${COUNT}(?= (?:most|best|worst|top|highest|lowest|latest)\b)`;
+const LIMIT_PATTERN = wordPattern`(?<=\b(?:top|first|last|latest|next|best|worst) )${COUNT}(?!${STARS})|${COUNT}(?= (?:most|best|worst|top|highest|lowest|latest)\b)`;
 const WEEKDAY_PATTERN = wordPattern`(?<=\ba )${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:s|(?= (?:night )?(?:shows|gigs|concerts)))`;
-const DATE_PREPOSITION_PATTERN =
-  /\b(before|prior to|after|since|until|till|up to|between|over) (?:the )?$/i;
-const RANGE_SEPARATOR_PATTERN = /^ ?(?:to|through|until|till|[-–]) ?$/i;
+const TIMES_PATTERN = wordPattern`(?:only |exactly )?(?:(${COMPARISON}) )?(?:(?<!at least )(once)|(twice)|(${COUNT})(${OPEN_END})? times?)(${OPEN_END})?`;
+/** Only concerts are numbered, so "my 2nd venue" stays unread. */
+const POSITION_PATTERN = wordPattern`(?:(\d{1,5})(?:st|nd|rd|th)|(${[...POSITIONS_BY_WORD.keys()].join('|')}))(?! (?:band|artist|venue|city|country|festival|song))|(?<=(?:show|gig|concert) )(?:number |no\.? ?|#)(\d{1,5})`;
+
+/** Reads "more than 3", "at least 3", "3 or more" or a bare 3. */
+function toBounds(count: number, comparison = '', openEnd = ''): Bounds {
+  const bound = (comparison || openEnd).toLowerCase();
+  if (bound === '') return [count, count];
+  const step = comparison === '' || bound.startsWith('at ') ? 0 : 1;
+  return /most|less|fewer|lower|worse|below|under/.test(bound)
+    ? [null, count - step]
+    : [count + step, null];
+}
+
+/** only once, more than twice, 3 or more times */
+function claimTimes(sentence: Sentence): Bounds {
+  const match = claimMatch(sentence, TIMES_PATTERN);
+  if (match === null) return [null, null];
+  // As in "bands I've only seen once".
+  claimMatch(sentence, wordPattern`only`);
+  const [, comparison, once, twice, count, innerEnd, outerEnd] = match;
+  return toBounds(
+    twice ? 2 : parseCount(once ?? count),
+    comparison,
+    innerEnd ?? outerEnd,
+  );
+}
 
 /** five stars, rated at least 4, 3 stars or less */
-export function claimRating(
-  sentence: Sentence,
-): Pick<HistoryQuery, 'minRating' | 'maxRating'> {
+function claimRating(sentence: Sentence): Bounds {
   const match = claimMatch(sentence, RATING_PATTERN);
   if (match === null)
-    return {
-      minRating: claimMatch(sentence, ANY_RATING_PATTERN) ? 1 : null,
-      maxRating: null,
-    };
-  const [, comparison = '', count, innerEnd, outerEnd] = match;
-  const rating = parseCount(count);
-  const bound = comparison || (innerEnd ?? outerEnd);
-  if (bound === undefined) return {minRating: rating, maxRating: rating};
-  const step = comparison === '' || /^at /i.test(comparison) ? 0 : 1;
-  return /most|less|fewer|lower|worse|below|under/i.test(bound)
-    ? {minRating: null, maxRating: rating - step}
-    : {minRating: rating + step, maxRating: null};
+    return [claimMatch(sentence, ANY_RATING_PATTERN) ? 1 : null, null];
+  const [, comparison, count, innerEnd, outerEnd] = match;
+  return toBounds(parseCount(count), comparison, innerEnd ?? outerEnd);
+}
+
+/** my 3rd gig, the second time, show number 100 */
+function claimPosition(sentence: Sentence): number | null {
+  const match = claimMatch(sentence, POSITION_PATTERN);
+  if (match === null) return null;
+  const [, ordinal, word = '', cardinal] = match;
+  return (
+    POSITIONS_BY_WORD.get(word.toLowerCase()) ?? Number(ordinal ?? cardinal)
+  );
 }
 
 /** top 3, my five best */
-export function claimLimit(sentence: Sentence): number | null {
+function claimLimit(sentence: Sentence): number | null {
   const match = claimMatch(sentence, LIMIT_PATTERN);
   return match && parseCount(match[0]);
 }
 
 /** on a Friday, on Fridays */
-export function claimWeekday(sentence: Sentence): number | null {
+function claimWeekday(sentence: Sentence): number | null {
   const match = claimMatch(sentence, WEEKDAY_PATTERN);
   return match && parseWeekday(match[0]);
 }
 
-/** Claims `mention` with the preposition before it, and returns that preposition. */
-function claimMention(
+/** Claims the dates and numbers of a question. Returns null if no query expresses its dates. */
+export function claimConditions(
   sentence: Sentence,
-  mention: DateMention,
-): string | undefined {
-  const match = DATE_PREPOSITION_PATTERN.exec(
-    sentence.text.slice(0, mention.start),
+  context: QuestionDateContext,
+): Conditions | null {
+  const weekday = claimWeekday(sentence);
+  const dates = claimDates(sentence, context);
+  const limit = claimLimit(sentence);
+  const [minTimes, maxTimes] = claimTimes(sentence);
+  const [minRating, maxRating] = claimRating(sentence);
+  const position = claimPosition(sentence);
+  return (
+    dates && {
+      ...dates,
+      weekday,
+      limit,
+      minTimes,
+      maxTimes,
+      minRating,
+      maxRating,
+      position,
+    }
   );
-  claimSpan(
-    sentence,
-    {start: match?.index ?? mention.start, end: mention.end},
-    'date',
-  );
-  return match?.[1]?.toLowerCase();
-}
-
-function toDateCondition(
-  {fromDate, toDate, isYearImplied}: DateMention,
-  preposition: string | undefined,
-  {tense}: DateContext,
-): Partial<DateCondition> | null {
-  switch (preposition) {
-    case 'before':
-    case 'prior to':
-      return {toDate: addLocalDays(fromDate, -1)};
-    case 'after':
-      return {fromDate: addLocalDays(toDate, 1)};
-    case 'since':
-      return {fromDate};
-    case 'until':
-    case 'till':
-    case 'up to':
-      return {toDate};
-  }
-  if (!isYearImplied || tense === 'future' || fromDate === toDate)
-    return {fromDate, toDate};
-  // "In March" means every March. No condition expresses every summer.
-  const isOneMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);
-  return isOneMonth ? {month: Number(fromDate.slice(5, 7))} : null;
-}
-
-/** Returns null unless the dates of the question form one period. */
-export function claimDates(
-  sentence: Sentence,
-  context: DateContext,
-): DateCondition | null {
-  const [first, second, third] = findDates(getUnclaimedText(sentence), context);
-  if (first === undefined) return NO_DATE_CONDITION;
-  const preposition = claimMention(sentence, first);
-  if (second === undefined) {
-    const condition = toDateCondition(first, preposition, context);
-    return condition && {...NO_DATE_CONDITION, ...condition};
-  }
-  const separator = sentence.text.slice(first.end, second.start);
-  const isRange =
-    RANGE_SEPARATOR_PATTERN.test(separator) ||
-    (preposition === 'between' && /^ (and|&) $/i.test(separator));
-  if (!isRange || third !== undefined) return null;
-  claimSpan(sentence, {start: first.end, end: second.end}, 'date');
-  return {fromDate: first.fromDate, toDate: second.toDate, month: null};
 }

@@ -1,4 +1,4 @@
-import {intersection, sumBy, union, without} from 'es-toolkit';
+import {intersection, sortBy, sumBy, union, without} from 'es-toolkit';
 import {
   NAME_KINDS,
   type DiaryName,
@@ -22,8 +22,9 @@ import {
   type Sentence,
   type Token,
 } from '../text/sentence';
-import {CONCERT_NOUNS, SEEING_VERBS, wordPattern} from '../text/words';
+import {SEEING_VERBS, wordPattern} from '../text/words';
 import {
+  FILLER_WORDS,
   HEARING_VERBS,
   QUESTION_WORDS,
   UNRECORDED_QUALITIES,
@@ -34,32 +35,43 @@ export interface DiaryNameMatch {
   diaryNames: DiaryName[];
 }
 
+interface StatedName {
+  tokens: Token[];
+  condition: NameCondition;
+}
+
+const PLAIN_NAME = {
+  isGuess: false,
+  isExcluded: false,
+  isAlternative: false,
+  role: null,
+};
 const DEFAULT_KINDS = without(NAME_KINDS, 'song');
 
 /** What a name can be after each word. */
 const KINDS_BY_CUE: [cue: RegExp, kinds: NameKind[]][] = [
   [
-    wordPattern`(?:${SEEING_VERBS.join('|')}|by|supported|supporting)$`,
+    wordPattern`(?:${SEEING_VERBS.join('|')}|by|support|supported|supporting)$`,
     ['artist', 'festival', 'song'],
   ],
   [
     wordPattern`(?:${HEARING_VERBS.join('|')}|song|track)$`,
     ['song', ...DEFAULT_KINDS],
   ],
-  [wordPattern`in$`, ['city', 'country', 'region', 'venue', 'festival']],
+  [
+    wordPattern`(?:in|outside(?: of)?)$`,
+    ['city', 'country', 'region', 'venue', 'festival'],
+  ],
   [
     wordPattern`(?:at|to|visit|visited)$`,
     ['venue', 'festival', 'city', 'country', 'region', 'artist'],
   ],
   [
-    wordPattern`with(?: my)?(?: friend| mate)?$`,
+    wordPattern`with(?:out)?(?: my)?(?: friend| mate)?$`,
     ['companion', 'artist', 'song'],
   ],
   [wordPattern`(?:on|for)$`, DEFAULT_KINDS],
 ];
-
-/** The "Metallica" of "my last Metallica gig" and "did Metallica play". */
-const NAME_SUFFIX_PATTERN = wordPattern`^(?:${[...CONCERT_NOUNS, ...HEARING_VERBS].join('|')}|tickets?)`;
 
 function getCuedKinds(precedingKeys: string): NameKind[] | undefined {
   return KINDS_BY_CUE.find(([cue]) => cue.test(precedingKeys))?.[1];
@@ -116,7 +128,7 @@ function readPhrase(
   sentence: Sentence,
   {tokens, prefix, suffix}: NamePhrase,
   allMatches: DiaryNameMatch[],
-): NameCondition[] | null {
+): StatedName[] | null {
   const cuedKinds = getCuedKinds(prefix);
   const matches = allMatches.filter(match =>
     match.tokens.every(token => tokens.includes(token)),
@@ -131,10 +143,10 @@ function readPhrase(
     return matches.map(match => {
       const kinds = match.diaryNames.map(({kind}) => kind);
       const rankedKinds = union(intersection(cuedKinds ?? [], kinds), kinds);
+      const spellings = [getTokenText(sentence, match.tokens)];
       return {
-        spellings: [getTokenText(sentence, match.tokens)],
-        kinds: rankedKinds,
-        isGuess: false,
+        tokens: match.tokens,
+        condition: {...PLAIN_NAME, spellings, kinds: rankedKinds},
       };
     });
   }
@@ -147,25 +159,51 @@ function readPhrase(
     );
   if (isQuality) return null;
 
-  const hasCue = cuedKinds !== undefined || NAME_SUFFIX_PATTERN.test(suffix);
+  // Without capitals, only the object of "seen" is surely a name: not so in "seen tribute bands" or "in stadiums".
+  const [nextWord = ''] = suffix.split(' ');
+  const isSeenObject =
+    cuedKinds?.[0] === 'artist' &&
+    matches.length === 0 &&
+    (nextWord === '' || FILLER_WORDS.has(nextWord) || nextWord === 'before');
   const isGuess =
-    !unknownTokens.every(token => token.isProperNoun) &&
-    (!hasCue || (matches.length > 0 && cuedKinds?.[0] !== 'venue'));
-  const name = getTokenText(sentence, tokens).replace(/'s$/i, '');
-  return [{spellings: [name], kinds: cuedKinds ?? [...NAME_KINDS], isGuess}];
+    !isSeenObject &&
+    !unknownTokens.every(
+      ({text}) => text !== text.toLowerCase() || FILLER_WORDS.has(text),
+    );
+  const spellings = [getTokenText(sentence, tokens).replace(/'s$/i, '')];
+  const kinds = cuedKinds ?? [...NAME_KINDS];
+  return [{tokens, condition: {...PLAIN_NAME, spellings, kinds, isGuess}}];
 }
 
-/** Claims every word outside the question grammar as a name. Returns null for an unsupported condition. */
+/** The noun of "leeds festival" belongs to the name, unlike that of "my first festival". */
+function markFestivalNouns({tokens}: Sentence): void {
+  for (const token of tokens) {
+    const previous = tokens[token.index - 1];
+    if (token.key === 'festival' && previous && !isOrdinaryWord(previous))
+      token.isProperNoun = true;
+  }
+}
+
+/**
+ * Claims as a name every word outside `QUESTION_WORDS` and `phraseWords`.
+ * Returns the names in question order, or null for an unsupported condition.
+ */
 export function claimNameConditions(
   sentence: Sentence,
   matches: DiaryNameMatch[],
-): NameCondition[] | null {
-  const conditions: NameCondition[] = [];
-  for (const phrase of findNamePhrases(sentence, QUESTION_WORDS)) {
-    const phraseConditions = readPhrase(sentence, phrase, matches);
-    if (phraseConditions === null) return null;
-    conditions.push(...phraseConditions);
+  phraseWords: string[],
+): StatedName[] | null {
+  markFestivalNouns(sentence);
+  const grammarWords = new Set([...QUESTION_WORDS, ...phraseWords]);
+  const names: StatedName[] = [];
+  let prefix = '';
+  for (const phrase of findNamePhrases(sentence, grammarWords)) {
+    // The second name of "in Leeds or York" shares the cue of the first.
+    if (phrase.prefix !== 'or') prefix = phrase.prefix;
+    const phraseNames = readPhrase(sentence, {...phrase, prefix}, matches);
+    if (phraseNames === null) return null;
+    names.push(...phraseNames);
     claimTokens(phrase.tokens, 'name');
   }
-  return conditions;
+  return sortBy(names, [({tokens}) => tokens[0]?.index]);
 }

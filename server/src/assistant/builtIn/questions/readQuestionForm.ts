@@ -1,179 +1,145 @@
-import {minBy} from 'es-toolkit';
+import {uniq, without} from 'es-toolkit';
 import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
-import {CONCERT_NOUNS, wordPattern} from '../text/words';
+import type {Meaning} from './questionPhrases';
 
+type Intent = HistoryQuery['intent'];
 type Subject = HistoryQuery['subject'];
 type QuestionForm = Pick<
   HistoryQuery,
-  'intent' | 'subject' | 'selection' | 'status' | 'isFavouriteOnly'
+  | 'intent'
+  | 'subject'
+  | 'selection'
+  | 'periodRule'
+  | 'isFavouriteOnly'
+  | 'isFestivalOnly'
 >;
-type KeywordRules<Value> = [value: Value, pattern: RegExp][];
+type Conditions = Pick<HistoryQuery, 'names' | 'fromDate' | 'position'>;
 
-const FAVOURITE = '(?:favou?rite|fave?)';
-const SINGLE_FAVOURITE = `(?<=my (?:alltime )?)${FAVOURITE}(?: NAME)* (?:show|gig|concert)(?!s)`;
-
-const FAVOURITE_PATTERN = wordPattern`(?!${SINGLE_FAVOURITE})${FAVOURITE}[sd]?`;
-const UNRECORDED_DETAIL_PATTERN = wordPattern`at night|what time|(?:first|last) (?:song|track)|(?:show|gig|concert)s? i paid`;
-const SUPPORT_PATTERN = wordPattern`support|supported|supporting|opened`;
-
-export const FUTURE_PATTERN = wordPattern`upcoming|coming up|booked|planned|lined up|scheduled|future|will|(?:am i|i am|i'?m|are we)(?! \w+ed)|(?:do i have|have i got|got any)(?: any| a)? tickets?|(?:is|are) .*playing`;
-
-const INTENT_RULES: KeywordRules<HistoryQuery['intent']> = [
-  [
-    'spending',
-    wordPattern`spend|spent|spending|costs?|pay|paid|how much (?:was|were)`,
-  ],
-  ['mostSeen', wordPattern`most(?! recent)|mostseen|busiest`],
-  ['count', wordPattern`how many|how often|number of|count|total`],
-  [
-    'exists',
-    wordPattern`^(?:have|has|did|do|was|were|am|is|are|ever|any|anything)`,
-  ],
-];
-
-const SELECTION_RULES: KeywordRules<HistoryQuery['selection']> = [
-  ['first', wordPattern`first|earliest|oldest`],
-  ['last', wordPattern`last|latest|newest|recent|recently|previous`],
-  ['next', wordPattern`next`],
-  [
-    'bestRated',
-    wordPattern`(?:best|highest|top)(?:rated)?|greatest|${SINGLE_FAVOURITE}`,
-  ],
-  ['mostExpensive', wordPattern`priciest`],
-  ['cheapest', wordPattern`cheapest`],
-  ['worstRated', wordPattern`worst|lowest(?:rated)?`],
-];
-
-/** Only a concert has a rating or a price, so "best venue" has no answer. */
-const SCORED_SELECTIONS: HistoryQuery['selection'][] = [
+const SCORED_SELECTIONS: Meaning['selection'][] = [
   'bestRated',
   'worstRated',
   'mostExpensive',
   'cheapest',
 ];
 
-const STATUS_RULES: KeywordRules<HistoryQuery['status']> = [
-  ['missed', wordPattern`miss|missed|skip|skipped`],
-  ['cancelled', wordPattern`cancell?ed`],
-];
+/** Returns the distinct values that `meanings` give to `key`, in question order. */
+export function listValues<Key extends keyof Meaning>(
+  meanings: Meaning[],
+  key: Key,
+): NonNullable<Meaning[Key]>[] {
+  return uniq(meanings.map(meaning => meaning[key])).filter(
+    value => value !== undefined && value !== null,
+  );
+}
 
-/** A noun directly before a name only describes it: "the band Blur". */
-const SUBJECT_RULES: KeywordRules<Subject> = [
-  [
-    'companions',
-    wordPattern`who\w* .*with(?! (?:my )?NAME)|with whom?|who (?:came|went|joined)|(?:who\w* .*)?(?:friends?|mates?|buddy|companions?)(?! NAME)`,
-  ],
-  [
-    'artists',
-    wordPattern`who[sm]?|(?:artist|band|act|singer|musician|performer)(?:s|(?! NAME))`,
-  ],
-  ['venues', wordPattern`wheres?|(?:venue|place)s?`],
-  ['cities', wordPattern`city|cities|towns?`],
-  ['countries', wordPattern`country|countries`],
-  [
-    'songs',
-    wordPattern`(?:song|track)(?:s|(?! NAME))|setlist|what did(?: NAME)+ play`,
-  ],
-  ['years', wordPattern`years?`],
-  [
+/** The subject is the first one mentioned. Returns null for two, as in "which venue had the most bands". */
+function readSubject(meanings: Meaning[]): Subject | null {
+  const [noun, otherNoun] = without(
+    listValues(meanings, 'subject'),
     'concerts',
-    wordPattern`(?!^show|show me)(?:${CONCERT_NOUNS.join('|')}|times)(?! (?:venue|year|buddy))`,
-  ],
-];
-
-function findValues<Value>(
-  rules: KeywordRules<Value>,
-  keywords: string,
-): Value[] {
-  return rules
-    .filter(([, pattern]) => pattern.test(keywords))
-    .map(([value]) => value);
-}
-
-/** The subject is the first one that the question mentions. */
-function readSubject(keywords: string): Subject {
-  const matchingRules = SUBJECT_RULES.filter(([, pattern]) =>
-    pattern.test(keywords),
   );
+  if (otherNoun !== undefined) return null;
+  const first = meanings.find(
+    ({subject, impliedSubject}) => subject ?? impliedSubject,
+  );
+  if (first?.subject === 'concerts')
+    return noun === undefined || noun === 'festivals' ? 'concerts' : null;
+  const asksWhoWith =
+    first?.impliedSubject === 'artists' &&
+    listValues(meanings, 'modifier').includes('with');
   return (
-    minBy(matchingRules, ([, pattern]) => keywords.search(pattern))?.[0] ??
-    'concerts'
+    noun ?? (asksWhoWith ? 'companions' : first?.impliedSubject) ?? 'concerts'
   );
 }
 
-/** Rejects the combinations whose answer would ignore one of the keywords. */
-function isAnswerable(
-  {intent, subject, selection}: QuestionForm,
-  keywords: string,
-): boolean {
-  if (
-    SUPPORT_PATTERN.test(keywords) &&
-    !(subject === 'artists' && keywords.includes('NAME'))
-  )
-    return false;
-  if (
-    subject !== 'companions' &&
-    /with (my |a )?(friend|mate)s?\b(?! NAME)/.test(keywords)
-  )
-    return false;
-  if (subject !== 'concerts' && keywords.includes('for the first time'))
-    return false;
-  if (UNRECORDED_DETAIL_PATTERN.test(keywords)) return false;
-  switch (intent) {
-    case 'spending':
-      return (
-        subject === 'concerts' &&
-        !/\b(most(?! recent)|much time)\b/.test(keywords)
-      );
-    case 'mostSeen':
-      return subject !== 'concerts' && selection === null;
-    case 'count':
-      return selection === null;
-    default:
-      return !(
-        SCORED_SELECTIONS.includes(selection) &&
-        /\b(venue|cit|countr|year|song|band|artist)/.test(keywords)
-      );
-  }
+/** "Top" and "favourite" rank any subject but concerts: "top 5 venues". */
+function isRanking(meanings: Meaning[], subject: Subject): boolean {
+  const index = meanings.findIndex(
+    ({modifier}) => modifier === 'top' || modifier === 'favourite',
+  );
+  const [noun = subject] = listValues(meanings.slice(index), 'subject');
+  return index !== -1 && noun !== 'concerts';
 }
 
-/**
- * Reads what a question asks for. `keywords` holds the keys of its unclaimed
- * tokens, with NAME, DATE or DETAIL in place of each claimed one.
- */
-export function readQuestionForm(
-  keywords: string,
-  isFuture: boolean,
-): QuestionForm | null {
-  const subject = readSubject(keywords);
-  const isRanking =
-    subject !== 'concerts' &&
-    wordPattern`(?:top|${FAVOURITE})(?! rated)(?!.* (?:${CONCERT_NOUNS.join('|')})$)`.test(
-      keywords,
-    );
-  const [intent = 'list'] = isRanking
-    ? (['mostSeen'] as const)
-    : findValues(INTENT_RULES, keywords);
-  const [selection = null, otherSelection] = findValues(
-    SELECTION_RULES,
-    isRanking ? keywords.replace('top', '') : keywords,
-  );
-  const defaultStatus =
-    isFuture || selection === 'next' ? 'upcoming' : 'attended';
-  const [status = defaultStatus, otherStatus] = findValues(
-    STATUS_RULES,
-    keywords,
-  );
-  const isFavouriteOnly = !isRanking && FAVOURITE_PATTERN.test(keywords);
-
-  const form: QuestionForm = {
-    intent,
-    subject,
-    selection,
-    status,
-    isFavouriteOnly,
-  };
-  return !otherSelection && !otherStatus && isAnswerable(form, keywords)
-    ? form
+/** Returns null if the question asks for two things, or for an average of nothing measurable. */
+function readIntent(meanings: Meaning[]): Intent | null {
+  const intents = listValues(meanings, 'intent');
+  const modifiers = listValues(meanings, 'modifier');
+  // "How many" also opens other intents, and hours are "spent" too.
+  const [intent, otherIntent] = intents.includes('hours')
+    ? without(intents, 'count', 'spending')
+    : without(intents, 'count');
+  if (otherIntent !== undefined) return null;
+  if (!modifiers.includes('average')) return intent ?? intents[0] ?? 'list';
+  if (intent === 'averagePerYear' || intent === 'averagePerMonth')
+    return intent;
+  if (intent === 'spending') return 'averagePrice';
+  return intent === undefined && modifiers.includes('rating')
+    ? 'averageRating'
     : null;
+}
+
+/** "Who did I first see in 2019?" asks for new artists, but "Where did I first see Blur?" for one concert. */
+function asksForNewItems(
+  subject: Subject,
+  {names, fromDate}: Conditions,
+): boolean {
+  if (subject === 'concerts' || names.some(({kinds}) => kinds[0] === 'artist'))
+    return false;
+  return fromDate !== null || (subject === 'artists' && names.length > 0);
+}
+
+/** Settles the phrases that have two readings. */
+function disambiguateMeanings(
+  meanings: Meaning[],
+  subject: Subject,
+  conditions: Conditions,
+): Meaning[] {
+  const ranks = isRanking(meanings, subject);
+  return meanings.map((meaning): Meaning => {
+    const {modifier, selection, periodRule} = meaning;
+    if (ranks && (modifier === 'top' || modifier === 'favourite'))
+      return {intent: 'mostSeen'};
+    if (modifier === 'top') return {selection: 'bestRated'};
+    if (selection && periodRule)
+      return asksForNewItems(subject, conditions) ? {periodRule} : {selection};
+    return meaning;
+  });
+}
+
+function getDefaultSelection(
+  intent: Intent,
+  meanings: Meaning[],
+  {position}: Conditions,
+): HistoryQuery['selection'] {
+  if (position !== null) return 'first';
+  if (intent !== 'daysAway') return null;
+  return listValues(meanings, 'tense').includes('future') ? 'next' : 'last';
+}
+
+/** Reads what a question asks for. Returns null if its phrases contradict each other. */
+export function readQuestionForm(
+  phraseMeanings: Meaning[],
+  conditions: Conditions,
+): QuestionForm | null {
+  const subject = readSubject(phraseMeanings);
+  if (subject === null) return null;
+  const meanings = disambiguateMeanings(phraseMeanings, subject, conditions);
+  const intent = readIntent(meanings);
+  const [selection, otherSelection] = listValues(meanings, 'selection');
+  const [periodRule = null, otherRule] = listValues(meanings, 'periodRule');
+  if (intent === null || otherSelection || otherRule) return null;
+  // The answer to "Where was my best gig?" describes the concert.
+  const asksForConcert =
+    SCORED_SELECTIONS.includes(selection) &&
+    subject !== 'companions' &&
+    !listValues(meanings, 'subject').includes(subject);
+  return {
+    intent,
+    subject: asksForConcert ? 'concerts' : subject,
+    selection: selection ?? getDefaultSelection(intent, meanings, conditions),
+    periodRule,
+    isFavouriteOnly: listValues(meanings, 'modifier').includes('favourite'),
+    isFestivalOnly: meanings.some(meaning => meaning.isFestivalOnly),
+  };
 }

@@ -5,7 +5,7 @@ import {joinKeys, type Sentence, type Token} from './sentence';
 const MAX_PHRASE_WORD_COUNT = 14;
 
 /** Grammar words that continue a name when another of its words follows: "Kings of Leon". */
-const CONNECTORS = new Set(['of', 'of the', 'the', '&', '& the']);
+const CONNECTORS = new Set(['of', 'of the', 'the']);
 
 /** Consecutive words that are not grammar, and so may be one or more names. */
 export interface NamePhrase {

@@ -47,7 +47,7 @@ export function isSentenceStart(token: Token): boolean {
 }
 
 function hasInnerCapital(token: Token): boolean {
-  return /^\p{Lu}\p{Ll}/u.test(token.text) && !isSentenceStart(token);
+  return /^(\p{Lu}\p{Ll}|A$)/u.test(token.text) && !isSentenceStart(token);
 }
 
 /** False for "Saw Blur At The Roundhouse", whose capitals mark no names. */

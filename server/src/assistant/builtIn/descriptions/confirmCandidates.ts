@@ -1,0 +1,97 @@
+import {ARTIST_ROLES, type ParseContext} from '../concerts/mentions';
+import {isVenueLike} from '../concerts/placeMentions';
+import {dropArticle, type NamePhrase} from '../text/phrases';
+import {isSentenceStart, type Token} from '../text/sentence';
+import {createWordSet} from '../text/words';
+import {hasPerformerSuffix} from './phraseCues';
+import {areAdjacent, type Candidate} from './readCandidates';
+
+interface ConfirmationContext extends ParseContext {
+  /** The phrases that no rule could read. */
+  unreadPhrases: NamePhrase[];
+  /** True if the text at `offset` tells of something else than the concert. */
+  isAside(offset: number): boolean;
+}
+
+const INNER_WORDS = createWordSet('of the de la');
+
+function isCapitalized(tokens: Token[]): boolean {
+  return dropArticle(tokens).every(
+    ({text, key}) => /^\P{Ll}/u.test(text) || INNER_WORDS.has(key),
+  );
+}
+
+/** False for "Death in Vegas" and "Hurray for the Riff Raff", where the name may go on. */
+function hasClearEnd(phrase: NamePhrase, {sentence}: ParseContext): boolean {
+  const [next, afterNext] = sentence.tokens.slice(
+    (phrase.tokens.at(-1)?.index ?? 0) + 1,
+  );
+  return (
+    next === undefined ||
+    next.separator !== '' ||
+    [next, afterNext].some(token => token?.label === 'date') ||
+    hasPerformerSuffix(phrase)
+  );
+}
+
+/** An unread name beside a phrase can be the rest of it, or one more artist. */
+function touchesUnreadName(
+  phrase: NamePhrase,
+  {unreadPhrases}: ConfirmationContext,
+): boolean {
+  return unreadPhrases.some(
+    other =>
+      (areAdjacent(phrase, other) || areAdjacent(other, phrase)) &&
+      (other.tokens.some(token => token.isProperNoun) ||
+        (areAdjacent(phrase, other) &&
+          !isSentenceStart(other.firstToken) &&
+          other.prefix === 'and')),
+  );
+}
+
+/** Tells whether a dictionary, or capitals and grammar together, support the reading. */
+function hasEvidence(
+  {role, cue, phrase, isKnown}: Candidate,
+  context: ConfirmationContext,
+): boolean {
+  const hasClearStart =
+    phrase.prefix === '' || (cue !== 'none' && cue !== 'commonNoun');
+  const isDelimited =
+    isCapitalized(phrase.tokens) &&
+    hasClearStart &&
+    hasClearEnd(phrase, context);
+  if (ARTIST_ROLES.includes(role))
+    return (isKnown || isDelimited) && !touchesUnreadName(phrase, context);
+  if (context.isAside(phrase.firstToken.start)) return false;
+  switch (role) {
+    case 'venue':
+      return (
+        !touchesUnreadName(phrase, context) &&
+        (isVenueLike(phrase.tokens, context) ||
+          (cue === 'venue' && isCapitalized(phrase.tokens)))
+      );
+    case 'tour':
+      return isCapitalized(phrase.tokens);
+    default:
+      // The rules give the other roles only to names that a dictionary has.
+      return true;
+  }
+}
+
+/** Marks every candidate as uncertain unless something confirms it. */
+export function confirmCandidates(
+  candidates: Candidate[],
+  context: ConfirmationContext,
+): Candidate[] {
+  // An unknown name after "with" can be a support act too.
+  const hasDoubtfulCompanion = candidates.some(
+    ({role, isUncertain}) => role === 'companion' && isUncertain,
+  );
+  return candidates.map(candidate => ({
+    ...candidate,
+    isUncertain:
+      candidate.isUncertain ||
+      !hasEvidence(candidate, context) ||
+      (hasDoubtfulCompanion && ARTIST_ROLES.includes(candidate.role)),
+  }));
+}

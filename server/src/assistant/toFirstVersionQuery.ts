@@ -1,0 +1,31 @@
+import {
+  hasSubjectCondition,
+  type HistoryQuery,
+} from '@stublight/domain/assistant/historyQuery';
+
+const FIRST_VERSION_INTENTS = [
+  'list',
+  'count',
+  'exists',
+  'mostSeen',
+  'spending',
+];
+const ADDED_SUBJECTS = ['festivals', 'months', 'weekdays'];
+
+/** Returns null for a query that version 1 cannot express, since its reader would ignore a condition and answer wrongly. */
+export function toFirstVersionQuery(query: HistoryQuery): HistoryQuery | null {
+  const usesAddedField =
+    !FIRST_VERSION_INTENTS.includes(query.intent) ||
+    ADDED_SUBJECTS.includes(query.subject) ||
+    hasSubjectCondition(query) ||
+    query.position !== null ||
+    query.otherPeriods.length > 0 ||
+    query.isFestivalOnly ||
+    query.names.some(
+      name => name.isExcluded || name.isAlternative || name.role,
+    );
+  if (usesAddedField) return null;
+  return query.status === 'attendedOrUpcoming'
+    ? {...query, status: 'attended'}
+    : query;
+}
