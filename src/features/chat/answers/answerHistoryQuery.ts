@@ -25,7 +25,7 @@ import {
   answerLongestGap,
   answerSpending,
 } from './measureAnswers';
-import {answerSelection} from './selectionAnswers';
+import {answerSelection, DESCRIBED_SUBJECTS} from './selectionAnswers';
 import {answerSubject} from './subjectAnswers';
 
 interface StatusCount {
@@ -38,15 +38,6 @@ const ALL_STATUSES: ConcertStatus[] = [
   'upcoming',
   'missed',
   'cancelled',
-];
-
-/** The description of one concert answers "where" and "when". */
-const PLACE_AND_DATE_SUBJECTS: HistoryQuery['subject'][] = [
-  'venues',
-  'cities',
-  'years',
-  'months',
-  'weekdays',
 ];
 
 function answerIntent(scope: AnswerScope): Promise<Answer> {
@@ -71,7 +62,7 @@ function answerIntent(scope: AnswerScope): Promise<Answer> {
       const describesOneConcert =
         intent === 'list' &&
         concertCount === 1 &&
-        PLACE_AND_DATE_SUBJECTS.includes(subject) &&
+        DESCRIBED_SUBJECTS.includes(subject) &&
         !hasSubjectCondition(query);
       return subject === 'concerts' ||
         intent === 'exists' ||

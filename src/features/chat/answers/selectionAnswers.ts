@@ -30,7 +30,7 @@ import {
 } from './subjectAnswers';
 
 /** The subjects that the description of one concert already names. */
-const DESCRIBED_SUBJECTS: HistoryQuery['subject'][] = [
+export const DESCRIBED_SUBJECTS: HistoryQuery['subject'][] = [
   'venues',
   'cities',
   'years',
