@@ -1,5 +1,13 @@
+const {devDependencies} = require('./package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without the runtime's version, Babel copies its newer helpers into every module.
+      {enableBabelRuntime: devDependencies['@babel/runtime']},
+    ],
+  ],
   plugins: [
     // zod uses `export * as`.
     '@babel/plugin-transform-export-namespace-from',
