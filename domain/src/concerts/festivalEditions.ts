@@ -3,6 +3,7 @@ import {toNameKey} from '../text/nameKey';
 import {normalizeText} from '../text/normalizeText';
 import {countDaysBetween, getLocalYear} from '../time/localDates';
 import {hasKnownDay, toPartialDate, type ConcertDate} from './concertSchedule';
+import {PLACEHOLDER_ARTIST_KEY} from './placeholderArtist';
 import type {
   ArtistSummary,
   LineupEntry,
@@ -95,13 +96,17 @@ export function formatEditionTitle({
   return name.includes(String(year)) ? name : `${name} ${year}`;
 }
 
-/** Leaves out the festival itself, which an import stores as the artist of a day without a lineup. */
+/** Returns no entry for a day whose only artist is the placeholder, or the festival itself. */
 export function getFestivalLineup({
   festivalName,
   lineup,
 }: ResolvedConcert): LineupEntry[] {
+  const placeholderKeys = [
+    PLACEHOLDER_ARTIST_KEY,
+    toNameKey(festivalName ?? ''),
+  ];
   const isPlaceholder = ({artist}: LineupEntry): boolean =>
-    toNameKey(artist.name) === toNameKey(festivalName ?? '');
+    placeholderKeys.includes(toNameKey(artist.name));
   return lineup.every(isPlaceholder) ? [] : lineup;
 }
 

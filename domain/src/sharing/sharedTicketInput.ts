@@ -1,10 +1,11 @@
-import {pick} from 'es-toolkit';
+import {pick, without} from 'es-toolkit';
 import {buildLineup, type ConcertInput} from '../concerts/concertInput';
 import {
   buildConcertSchedule,
   hasKnownDay,
   toPartialDate,
 } from '../concerts/concertSchedule';
+import {PLACEHOLDER_ARTIST_KEY} from '../concerts/placeholderArtist';
 import {
   getConcertTitle,
   type ResolvedConcert,
@@ -50,7 +51,10 @@ export function isSameConcert(
   concert: ResolvedConcert,
 ): boolean {
   const date = toPartialDate(concert);
-  const ticketKeys = [ticket.title, ...ticket.artistNames].map(toNameKey);
+  const ticketKeys = without(
+    [ticket.title, ...ticket.artistNames].map(toNameKey),
+    PLACEHOLDER_ARTIST_KEY,
+  );
   const concertNames = [
     getConcertTitle(concert),
     ...concert.lineup.map(entry => entry.artist.name),

@@ -1,7 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {type Sql} from 'sql-template-tag';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {PLACEHOLDER_ARTIST_NAME} from '@stublight/domain/concerts/placeholderArtist';
+import {PLACEHOLDER_ARTIST_KEY} from '@stublight/domain/concerts/placeholderArtist';
 import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {
   rankCities,
@@ -12,7 +12,6 @@ import {
   type NameCount,
   type VenueCount,
 } from '@stublight/domain/stats/rankings';
-import {toNameKey} from '@stublight/domain/text/nameKey';
 import {selectRows} from '../selectRows';
 import {ARTIST_RANK_COLUMNS, ARTIST_RANK_ORDER} from './artistRankSql';
 import {buildConcertCondition} from './buildConcertCondition';
@@ -33,11 +32,14 @@ export type SongCount = Counted<{
 }>;
 export type Spending = Counted<{currency: string; totalMinorUnits: number}>;
 
+/** Matches the `lineup` entries that count as an artist seen. */
+export const SEEN_ARTIST_CONDITION = sql`lineup.wasSeen
+  and lineup.artistId not in (select id from artists where nameKey = ${PLACEHOLDER_ARTIST_KEY})`;
+
 /** Returns the `from` and `where` clauses of the lineup entries seen at the matching concerts. */
 export function buildSeenLineupSql(filter: ConcertFilter, nowMs: number): Sql {
   return sql`from ${LINEUP_SQL} lineup join concerts on concerts.id = lineup.concertId
-    where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}
-      and lineup.artistId not in (select id from artists where nameKey = ${toNameKey(PLACEHOLDER_ARTIST_NAME)})`;
+    where ${SEEN_ARTIST_CONDITION} and ${buildConcertCondition(filter, nowMs)}`;
 }
 
 /** Returns the top artists, and as `totalCount` the number of artists seen. */

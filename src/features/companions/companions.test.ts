@@ -38,6 +38,15 @@ test('ranks the artists seen together, with the last date', async () => {
   ]);
 });
 
+test('does not rank the placeholder artist', async () => {
+  await addConcerts(database, {
+    companions: ['Priya'],
+    artists: ['Various Artists'],
+  });
+
+  expect((await selectPriya()).topArtists).toEqual([]);
+});
+
 test('renaming to the name of another companion lists that name once', async () => {
   const [concertId] = await addConcerts(database, {
     companions: ['Pri', 'Tom', 'Priya'],

@@ -21,6 +21,7 @@ import {
   selectPeriodCounts,
   type PeriodCount,
 } from '../../../database/queries/periodQueries';
+import {SEEN_ARTIST_CONDITION} from '../../../database/queries/rankingQueries';
 import {ARTIST_SUMMARY_COLUMNS} from '../../../database/queries/summaryColumns';
 import {selectRows} from '../../../database/selectRows';
 
@@ -54,7 +55,7 @@ function selectSharedArtists(
           select lineup.artistId as artistId, count(distinct concerts.rowid) as concertCount,
             max(localDate) as localDate, datePrecision
           from concerts cross join ${LINEUP_SQL} lineup on lineup.concertId = concerts.id
-          where lineup.wasSeen and ${buildConcertCondition(filter, nowMs)}
+          where ${SEEN_ARTIST_CONDITION} and ${buildConcertCondition(filter, nowMs)}
           group by lineup.artistId order by 2 desc, 3 desc limit ${TOP_ARTIST_COUNT}
         ) join artists on artists.id = artistId
         order by concertCount desc, localDate desc`,

@@ -51,6 +51,12 @@ test('does not count the festival as its own artist', async () => {
   expect(summarizeFestival(days).seenArtists).toEqual([]);
 });
 
+test('does not count the placeholder artist', async () => {
+  const {days} = await selectDetails({artists: ['Various Artists']});
+
+  expect(summarizeFestival(days).seenArtists).toEqual([]);
+});
+
 test('returns null for a concert that is no festival day', async () => {
   expect(await selectDetails({festivalName: null})).toBeNull();
 });

@@ -28,3 +28,15 @@ test.each([
     isMatch ? concertId : null,
   );
 });
+
+test('two festivals do not match by the placeholder artist', async () => {
+  const database = await createMemoryDatabase();
+  const artistNames = ['Various Artists'];
+  await addConcerts(database, {
+    artists: artistNames,
+    festivalName: 'Quay Fest',
+  });
+  const ticket = {...TICKET, title: 'Moor Fest', artistNames};
+
+  expect(await selectOwnConcertId(database, ticket, Date.now())).toBeNull();
+});
