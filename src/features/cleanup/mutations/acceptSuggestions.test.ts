@@ -3,6 +3,7 @@ import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import {createMemoryDatabase} from '../../../../dev/database/createMemoryDatabase';
 import {addConcerts} from '../../../../test/builders/addConcerts';
 import {addSetlist} from '../../../../test/builders/addSetlist';
+import {restoreConcert} from '../../../database/mutations/updateConcert';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {selectChildRecords} from '../queries/duplicateQueries';
 import {selectSuggestions} from '../queries/selectSuggestions';
@@ -132,6 +133,18 @@ describe('a merge of duplicates', () => {
       'Silk',
       'Silk',
     ]);
+  });
+
+  test('keeps a song that is added to the restored duplicate', async () => {
+    await addConcerts(database, {}, {});
+    const [{kept, duplicates}] = await selectSuggestions(database);
+    await addSetlist(database, duplicates[0].id, 'Blush');
+    await acceptAll();
+
+    await restoreConcert(database, duplicates[0].id, Date.now());
+    await addSetlist(database, duplicates[0].id, 'Blush');
+
+    expect(await selectSongs(kept)).toMatchObject([{title: 'Blush'}]);
   });
 });
 

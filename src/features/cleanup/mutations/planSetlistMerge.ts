@@ -1,12 +1,16 @@
-import {pull, uniq} from 'es-toolkit';
+import {pick, pull, uniq} from 'es-toolkit';
 import {MAX_SHORT_NOTE_LENGTH} from '@stublight/domain/limits';
-import type {SetlistItem} from '@stublight/domain/records/recordTypes';
+import type {
+  RecordFields,
+  SetlistItem,
+} from '@stublight/domain/records/recordTypes';
 import {joinNotes} from '@stublight/domain/setlists/songNotes';
 import {toNameKey} from '@stublight/domain/text/nameKey';
 import {
   planUserEdit,
   type RecordChange,
 } from '../../../database/mutations/recordChanges';
+import {planSetlistItemCreations} from '../../../database/mutations/setlistChanges';
 
 function isSameSong(first: SetlistItem, second: SetlistItem): boolean {
   return (
@@ -16,8 +20,8 @@ function isSameSong(first: SetlistItem, second: SetlistItem): boolean {
 }
 
 /**
- * Moves the songs that the first setlist lacks to its end. A song in several
- * setlists stays once, with all its notes, and a reprise stays a reprise.
+ * Copies the songs that the first setlist lacks to its end, since a song's id derives from its
+ * concert. A song in several setlists stays once, with all its notes, and a reprise stays a reprise.
  */
 export function planSetlistMerge(
   concertId: string,
@@ -38,13 +42,18 @@ export function planSetlistMerge(
       }
     }
   }
-  return songs.map(({id, artistId, position, isEncore, note}) =>
-    planUserEdit('setlist_items', id, {
-      concertId,
-      artistId,
-      position,
-      isEncore,
-      note: note?.slice(0, MAX_SHORT_NOTE_LENGTH) ?? null,
-    }),
-  );
+  const toFields = (song: SetlistItem): RecordFields<'setlist_items'> => ({
+    ...pick(song, ['artistId', 'title', 'position', 'isEncore']),
+    concertId,
+    note: song.note?.slice(0, MAX_SHORT_NOTE_LENGTH) ?? null,
+  });
+  return [
+    ...songs
+      .slice(0, keptSongs.length)
+      .map(song => planUserEdit('setlist_items', song.id, toFields(song))),
+    ...planSetlistItemCreations(
+      songs.slice(keptSongs.length).map(toFields),
+      keptSongs.map(song => song.id),
+    ),
+  ];
 }
