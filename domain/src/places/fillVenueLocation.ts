@@ -1,14 +1,14 @@
 import {pick} from 'es-toolkit';
 import {normalizeText} from '../text/normalizeText';
-import type {VenueLocation} from './placeConversions';
+import type {LocatedFields} from './locateTasks';
 
 const PRECISION_RANKS = {none: 0, city: 1, exact: 2};
 
 /** Returns the location fields that `kept` lacks and its duplicate `other` has. */
 export function fillVenueLocation(
-  kept: VenueLocation,
-  other: VenueLocation,
-): Partial<VenueLocation> {
+  kept: Required<LocatedFields>,
+  other: Required<LocatedFields>,
+): LocatedFields {
   const isLocatedElsewhere =
     kept.locationPrecision !== 'none' &&
     kept.city !== '' &&
@@ -22,10 +22,9 @@ export function fillVenueLocation(
   const hasBetterPin =
     PRECISION_RANKS[other.locationPrecision] >
     PRECISION_RANKS[kept.locationPrecision];
-  return pick(
-    other,
-    hasBetterPin
-      ? [...lackedFields, 'lat', 'lng', 'locationPrecision']
-      : lackedFields,
-  );
+  if (!hasBetterPin) return pick(other, lackedFields);
+  return {
+    ...pick(other, [...lackedFields, 'lat', 'lng', 'locationPrecision']),
+    canonicalCity: other.canonicalCity ?? kept.canonicalCity,
+  };
 }

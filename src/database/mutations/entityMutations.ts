@@ -2,7 +2,7 @@ import type {Database} from '@nozbe/watermelondb';
 import {pickBy, uniqBy} from 'es-toolkit';
 import {MAX_FORMER_NAME_COUNT} from '@stublight/domain/limits';
 import {fillVenueLocation} from '@stublight/domain/places/fillVenueLocation';
-import type {VenueLocation} from '@stublight/domain/places/placeConversions';
+import type {LocatedFields} from '@stublight/domain/places/locateTasks';
 import {getFieldGroups} from '@stublight/domain/records/fieldGroups';
 import type {Venue} from '@stublight/domain/records/recordTypes';
 import {toNameKey} from '@stublight/domain/text/nameKey';
@@ -11,8 +11,9 @@ import {selectRecordsByIds} from '../selectRows';
 import {planUserEdit, type RecordChange} from './recordChanges';
 import {writeChanges} from './writeChanges';
 
-const EMPTY_LOCATION: VenueLocation = {
+const EMPTY_LOCATION: Required<LocatedFields> = {
   city: '',
+  canonicalCity: null,
   region: '',
   country: '',
   lat: null,
