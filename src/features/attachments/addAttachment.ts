@@ -9,7 +9,6 @@ import {CodedError} from '@stublight/domain/CodedError';
 import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENTS_PER_CONCERT,
-  MAX_NAME_LENGTH,
 } from '@stublight/domain/limits';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
@@ -24,6 +23,7 @@ import {
   getAttachmentPath,
   type AttachmentFileKey,
 } from '../../sync/attachmentPaths';
+import {buildFileName} from './buildFileName';
 import {deleteOrphanedFiles} from './deleteAttachmentFiles';
 
 export async function validateFile(
@@ -45,13 +45,6 @@ export async function validateFile(
       'file has no image or PDF signature',
     );
   return format;
-}
-
-/** A picker can keep the extension of an image that it has converted. */
-function buildFileName(pickedName: string, {extension}: FileFormat): string {
-  const suffix = `.${extension}`;
-  const baseName = pickedName.replace(/\.[a-z]{3,4}$/i, '');
-  return baseName.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
 
 async function storeFiles(
@@ -104,7 +97,7 @@ export function addAttachment(
             ...source,
             concertId,
             kind,
-            fileName: buildFileName(file.fileName, format),
+            fileName: buildFileName(file.fileName, format.extension),
             bytes: file.byteCount,
             uploadState: 'pending',
           }),

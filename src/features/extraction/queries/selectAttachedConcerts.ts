@@ -5,6 +5,12 @@ import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {excludeDeleted, selectRows} from '../../../database/selectRows';
 import type {PickedFile} from '../../../platform/PickedFile';
+import {buildFileName} from '../../attachments/buildFileName';
+
+function isStoredName(storedName: string, file: PickedFile): boolean {
+  const extension = storedName.slice(storedName.lastIndexOf('.') + 1);
+  return storedName === buildFileName(file.fileName, extension);
+}
 
 /** Returns, by URI, the concert that already has a ticket of each file's name and size. */
 export async function selectAttachedConcerts(
@@ -29,7 +35,7 @@ export async function selectAttachedConcerts(
         ({concertId, fileName, bytes}) =>
           concertId === id &&
           bytes === file.byteCount &&
-          file.fileName.startsWith(fileName.replace(/\.\w+$/, '')),
+          isStoredName(fileName, file),
       ),
     );
   return Object.fromEntries(files.map(file => [file.uri, findConcert(file)]));
