@@ -4,6 +4,7 @@ import {addConcerts} from '../../../test/builders/addConcerts';
 import {LEEDS_VENUE} from '../../../test/builders/buildConcertInput';
 import {
   buildCapturedPhoto,
+  buildPhotoFile,
   buildTextFile,
 } from '../../../test/builders/buildFiles';
 import {readPhoto} from '../attachments/readPhoto';
@@ -164,6 +165,14 @@ describe('adding', () => {
       {captureTime: '2024-11-23T21:00:00'},
       {captureTime: '2024-11-23T22:00:00'},
     ]);
+  });
+
+  test("adds a photo that has the file name of another concert's attachment", async () => {
+    await addConcerts(device.database, {date: '2024-11-22'});
+    const photo = await buildCapturedPhoto('2024-11-22 21:00');
+    await device.addFile(concertId, await buildPhotoFile(photo.name));
+
+    expect((await planImport(photo)).duplicateCount).toBe(0);
   });
 
   test('skips a photo that was added under another file name', async () => {

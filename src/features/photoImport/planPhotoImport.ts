@@ -12,6 +12,7 @@ import {
   getCaptureNight,
   getConcertHours,
   suggestVenuePin,
+  type ConcertHours,
 } from '@stublight/domain/attachments/photoMatching';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {MAX_ATTACHMENTS_PER_CONCERT} from '@stublight/domain/limits';
@@ -70,22 +71,27 @@ export function listCaptureNights(photos: PickedPhoto[]): string[] {
   );
 }
 
-/** The size tells the photos of a burst apart. An attachment without a source is known only by its name. */
+/** The size tells the photos of a burst apart. An attachment without a source is known by its name and concert, since cameras reuse names. */
 function removeDuplicates(
   photos: DatedPhoto[],
   attachments: PhotoTargets['attachments'],
+  concertHours: ConcertHours[],
 ): DatedPhoto[] {
   const getSourceKey = ({captureTime, byteCount}: DatedPhoto): string =>
     `${captureTime} ${byteCount}`;
   const storedKeys = new Set(
-    attachments.map(({captureTime, sourceBytes, fileName}) =>
-      sourceBytes === null ? fileName : `${captureTime} ${sourceBytes}`,
+    attachments.map(({captureTime, sourceBytes, concertId, fileName}) =>
+      sourceBytes === null
+        ? `${concertId} ${fileName}`
+        : `${captureTime} ${sourceBytes}`,
     ),
   );
-  return uniqBy(photos, getSourceKey).filter(
-    photo =>
-      !storedKeys.has(getSourceKey(photo)) && !storedKeys.has(photo.fileName),
-  );
+  const isStored = (photo: DatedPhoto): boolean =>
+    storedKeys.has(getSourceKey(photo)) ||
+    findPhotoConcerts(photo.captureTime, concertHours).some(({id}) =>
+      storedKeys.has(`${id} ${photo.fileName}`),
+    );
+  return uniqBy(photos, getSourceKey).filter(photo => !isStored(photo));
 }
 
 export function planPhotoImport(
@@ -94,8 +100,8 @@ export function planPhotoImport(
   choices: PhotoChoices,
 ): PhotoImportPlan {
   const datedPhotos = sortBy(pickedPhotos.filter(isDated), ['captureTime']);
-  const newPhotos = removeDuplicates(datedPhotos, attachments);
   const concertHours = concerts.map(getConcertHours);
+  const newPhotos = removeDuplicates(datedPhotos, attachments, concertHours);
   const excludedUris = new Set(choices.excludedUris);
   const isIncluded = ({uri}: DatedPhoto): boolean => !excludedUris.has(uri);
   const attachmentCounts = countBy(
