@@ -19,15 +19,18 @@ function createQueryCache(database: Database): QueryCache {
   return {results, unsubscribe};
 }
 
-/** Returns the previous result of `runQuery` unless a record has changed since. */
+/** Returns the previous result of `runQuery` unless it failed or a record has changed since. */
 export function runCachedQuery<Result>(
   database: Database,
   runQuery: Query<Result>,
 ): Promise<Result> {
   const cache = caches.get(database) ?? createQueryCache(database);
   caches.set(database, cache);
-  if (!cache.results.has(runQuery))
-    cache.results.set(runQuery, runQuery(database));
+  if (!cache.results.has(runQuery)) {
+    const result = runQuery(database);
+    cache.results.set(runQuery, result);
+    result.catch(() => cache.results.delete(runQuery));
+  }
   return cache.results.get(runQuery) as Promise<Result>;
 }
 
