@@ -6,6 +6,7 @@ import {useShowToast} from '../../components/feedback/ToastProvider';
 import {AppText} from '../../components/primitives/AppText';
 import {Button} from '../../components/primitives/Button';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {usePlatform} from '../../platform/PlatformContext';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {RADII} from '../../theme/metrics';
@@ -29,6 +30,7 @@ export function BookingCard({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
+  const reportUnexpectedError = useErrorReporter();
   const {documentPicker, fileStorage} = usePlatform();
 
   async function pickFile(): Promise<void> {
@@ -38,7 +40,8 @@ export function BookingCard({
         navigation.navigate('Scan', {
           file: await identifyTicketFile(fileStorage, file),
         });
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(error);
       showToast({message: t('pickerFailed')});
     }
   }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/primitives/Button';
+import {useErrorReporter} from '../../../errors/ErrorReporterContext';
 import type {PickedFile} from '../../../platform/PickedFile';
 import {usePlatform} from '../../../platform/PlatformContext';
 import type {TicketFile} from '../../../routes';
@@ -22,10 +23,15 @@ export function ImageSourceButtons({
 }: ImageSourceButtonsProps): ReactElement {
   const {t} = useTranslation('extraction', {keyPrefix: 'scan'});
   const {imagePicker} = usePlatform();
+  const reportUnexpectedError = useErrorReporter();
   const hasCamera = error !== 'denied' && error !== 'unavailable';
-  const reportFailure = (): void => onError('pickerFailed');
   const reportImages = (files: PickedFile[]): void =>
     onPick(files.map(file => ({...file, format: 'image'})));
+
+  function reportFailure(pickerError: unknown): void {
+    reportUnexpectedError(pickerError);
+    onError('pickerFailed');
+  }
 
   async function takePhoto(): Promise<void> {
     const result = await imagePicker.takePhoto();

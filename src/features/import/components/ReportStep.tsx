@@ -9,6 +9,7 @@ import {ListRow} from '../../../components/primitives/ListRow';
 import {Separator} from '../../../components/primitives/Separator';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useErrorReporter} from '../../../errors/ErrorReporterContext';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useIsPremium} from '../../../store/hooks';
 import {CleanupOffer} from '../../cleanup/CleanupOffer';
@@ -42,6 +43,7 @@ export function ReportStep({
   const platform = usePlatform();
   const isPremium = useIsPremium();
   const showToast = useShowToast();
+  const reportUnexpectedError = useErrorReporter();
   const [undoSheet, openUndoSheet] = useSheet();
   const {importJobId, plan} = report;
   const skippedResults = useMemo(
@@ -62,8 +64,11 @@ export function ReportStep({
       reasonHeader: t('report.reasonHeader'),
       formatReason: reason => t(`reasons.${reason}`),
     });
-    shareCsv(platform, t('report.skippedFileName'), csv).catch(() =>
-      showToast({message: t('report.saveFailed')}),
+    shareCsv(platform, t('report.skippedFileName'), csv).catch(
+      (error: unknown) => {
+        reportUnexpectedError(error);
+        showToast({message: t('report.saveFailed')});
+      },
     );
   }
 
