@@ -3,6 +3,7 @@ import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type GestureResponderEvent} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
+import {formatShortYear} from '../../../i18n/formatShortYear';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {MIN_TOUCH_SIZE, RADII} from '../../../theme/metrics';
@@ -16,10 +17,6 @@ interface YearScrubberProps {
   years: number[];
   currentYear: number | undefined;
   onSelect: (year: number) => void;
-}
-
-function formatShortYear(year: number): string {
-  return `’${String(year).slice(2)}`;
 }
 
 /** One drag target down the right edge. A touch selects the year beside it. */

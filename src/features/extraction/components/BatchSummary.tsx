@@ -2,11 +2,9 @@ import {countBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {BreakdownBar} from '../../../components/feedback/BreakdownBar';
 import {StepTitle} from '../../../components/layout/StepTitle';
-import {AppText} from '../../../components/primitives/AppText';
 import type {ColorName} from '../../../theme/colors';
-import {RADII} from '../../../theme/metrics';
-import {useTheme} from '../../../theme/ThemeContext';
 import type {ReviewedTicket, ReviewGroup} from '../useTicketReview';
 
 const SEGMENTS: [ReviewGroup, ColorName][] = [
@@ -23,7 +21,6 @@ export function BatchSummary({
   tickets: ReviewedTicket[];
 }): ReactElement {
   const {t} = useTranslation('extraction', {keyPrefix: 'batch'});
-  const {colors} = useTheme();
   const counts = countBy(tickets, ({group}) => group);
   const segments = SEGMENTS.filter(([group]) => group in counts);
   const count = tickets.length;
@@ -36,35 +33,17 @@ export function BatchSummary({
             : t('heading', {count})
         }
       />
-      <View aria-hidden style={styles.bar}>
-        {segments.map(([group, color]) => (
-          <View
-            key={group}
-            style={[
-              styles.dot,
-              {flexGrow: counts[group], backgroundColor: colors[color]},
-            ]}
-          />
-        ))}
-      </View>
-      <View style={styles.legend}>
-        {segments.map(([group, color]) => (
-          <View key={group} style={styles.legendItem}>
-            <View style={[styles.dot, {backgroundColor: colors[color]}]} />
-            <AppText variant="caption" color="textSubtle">
-              {t(`groups.${group}`, {count: counts[group]})}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <BreakdownBar
+        segments={segments.map(([group, color]) => ({
+          label: t(`groups.${group}`, {count: counts[group]}),
+          color,
+          count: counts[group],
+        }))}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {gap: 10},
-  bar: {flexDirection: 'row', gap: 3},
-  dot: {width: 9, height: 9, borderRadius: RADII.round},
-  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 18, rowGap: 4},
-  legendItem: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

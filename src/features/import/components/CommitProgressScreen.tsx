@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../../components/feedback/EmptyState';
-import {ProgressBar} from '../../../components/feedback/ProgressBar';
+import {ProgressState} from '../../../components/feedback/ProgressState';
 import {Button} from '../../../components/primitives/Button';
 import type {CommitProgress} from '../useImportCommit';
 import {StepScreen} from './StepScreen';
@@ -26,25 +24,16 @@ export function CommitProgressScreen({
           onPress={onCancel}
         />
       }>
-      <EmptyState
+      <ProgressState
         icon="tray-arrow-down"
         title={t('progress.title')}
         message={
           isSaving
             ? t('progress.saving')
             : t('progress.preparing', {preparedCount, concertCount})
-        }>
-        <View style={styles.progress}>
-          <ProgressBar
-            label={t('progress.title')}
-            fraction={preparedCount / concertCount}
-          />
-        </View>
-      </EmptyState>
+        }
+        fraction={preparedCount / concertCount}
+      />
     </StepScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: {width: 220, marginTop: 12},
-});

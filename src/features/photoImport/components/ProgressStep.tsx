@@ -1,9 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../../components/feedback/EmptyState';
-import {ProgressBar} from '../../../components/feedback/ProgressBar';
+import {ProgressState} from '../../../components/feedback/ProgressState';
 import {ScrollScreen} from '../../../components/layout/Screen';
 import {Button} from '../../../components/primitives/Button';
 import type {PhotoProgress} from '../usePhotoImport';
@@ -18,7 +16,6 @@ export function ProgressStep({
   onCancel,
 }: ProgressStepProps): ReactElement {
   const {t} = useTranslation('photoImport');
-  const title = t(`progress.${task}`);
   const hasStarted = totalCount > 0;
   // Going back stops the task, and the next step says how far it came.
   usePreventRemove(hasStarted, onCancel);
@@ -35,25 +32,16 @@ export function ProgressStep({
           />
         )
       }>
-      <EmptyState
+      <ProgressState
         icon="image-multiple-outline"
-        title={title}
+        title={t(`progress.${task}`)}
         message={
           hasStarted
             ? t('progress.position', {doneCount, totalCount})
             : t('progress.waiting')
-        }>
-        <View style={styles.bar}>
-          <ProgressBar
-            label={title}
-            fraction={hasStarted ? doneCount / totalCount : 0}
-          />
-        </View>
-      </EmptyState>
+        }
+        fraction={hasStarted ? doneCount / totalCount : 0}
+      />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {width: 240, marginTop: 12},
-});
