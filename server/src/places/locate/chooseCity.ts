@@ -35,30 +35,33 @@ function dropSmallHomonyms(places: CityCandidate[]): CityCandidate[] {
 }
 
 /** Returns the candidates that a row can plausibly mean. Homonyms in one metro area count as the largest. */
-export function listSurvivors(
+export function listPlausibleCities(
   candidates: CityCandidate[],
   {homeCountries}: LocateContext,
 ): CityCandidate[] {
   const places = dropForeignPlaces(candidates);
   // Without a home, no town is foreign. GeoNames gives a population of 0 to the least known places.
   const isHomeNeeded = places.length === 0 && homeCountries.length === 0;
-  const survivors = dropSmallHomonyms(
+  const plausibleCities = dropSmallHomonyms(
     isHomeNeeded ? candidates.filter(place => place.population > 0) : places,
   );
-  return uniqWith(orderBy(survivors, ['population'], ['desc']), isInSameMetro);
+  return uniqWith(
+    orderBy(plausibleCities, ['population'], ['desc']),
+    isInSameMetro,
+  );
 }
 
-/** Returns the sole survivor, or else the only one at home where the diary already has concerts. */
+/** Returns the only plausible city, or else the only one at home where the diary already has concerts. */
 export function chooseCity(
-  survivors: CityCandidate[],
+  plausibleCities: CityCandidate[],
   context: LocateContext,
 ): CityCandidate | undefined {
-  if (survivors.length === 1) return survivors[0];
+  if (plausibleCities.length === 1) return plausibleCities[0];
   const isTownBesideDiaryCity = (place: CityCandidate): boolean =>
     place.nameWeight === OWN_NAME_WEIGHT &&
     place.population >= MIN_TOWN_POPULATION &&
     context.diaryCities.some(diaryCity => isInSameMetro(diaryCity, place));
-  const [city, otherCity] = survivors.filter(
+  const [city, otherCity] = plausibleCities.filter(
     place => isInDiary(place, context) || isTownBesideDiaryCity(place),
   );
   return city?.isHome && otherCity === undefined ? city : undefined;

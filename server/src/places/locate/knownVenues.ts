@@ -77,7 +77,7 @@ export async function matchVenuesInCities(
   database: Queryable,
   name: string,
   cities: CityCandidate[],
-  survivors: CityCandidate[],
+  plausibleCities: CityCandidate[],
 ): Promise<Place[]> {
   if (cities.length === 0) return [];
   const isCommon = isCommonName(name);
@@ -87,7 +87,8 @@ export async function matchVenuesInCities(
     if (isCommon)
       return (
         isListedInCity(venue, city) &&
-        (city.isHome || (survivors.length === 1 && survivors[0] === city))
+        (city.isHome ||
+          (plausibleCities.length === 1 && plausibleCities[0] === city))
       );
     const isWhole = venue.nameMatch === 'whole';
     // Users give an out-of-town stadium the nearest big city: "Gillette Stadium, Boston".
@@ -100,7 +101,7 @@ export async function matchVenuesInCities(
       (isListedInCity(venue, city) ||
         isWithinCity(venue, city) ||
         isOutOfTown) &&
-      (isWhole || city.isHome || survivors.includes(city))
+      (isWhole || city.isHome || plausibleCities.includes(city))
     );
   };
 

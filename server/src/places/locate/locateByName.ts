@@ -6,7 +6,7 @@ import {isAreaKey} from '../areas';
 import {OTHER_NAME_WEIGHT} from '../cityQueries';
 import {splitLocation} from '../matchCities';
 import {isNearVisitedPlace} from '../visitedPlaces';
-import {chooseCity, listSurvivors} from './chooseCity';
+import {chooseCity, listPlausibleCities} from './chooseCity';
 import {
   listCityCandidates,
   MIN_CITY_POPULATION,
@@ -33,7 +33,7 @@ import {
 
 interface ReadingMatches extends NameReading {
   candidates: CityCandidate[];
-  survivors: CityCandidate[];
+  plausibleCities: CityCandidate[];
   venues: Place[];
 }
 
@@ -62,14 +62,14 @@ async function matchReadings(
     const candidates = places.filter(
       place => isSeparated || place.nameWeight > OTHER_NAME_WEIGHT,
     );
-    const survivors = listSurvivors(candidates, context);
+    const plausibleCities = listPlausibleCities(candidates, context);
     const venues = await matchVenuesInCities(
       database,
       reading.name,
       candidates.filter(city => isSeparated || city.isHome || city.hasVenues),
-      survivors,
+      plausibleCities,
     );
-    matches.push({...reading, candidates, survivors, venues});
+    matches.push({...reading, candidates, plausibleCities, venues});
   }
   return matches;
 }
@@ -106,7 +106,7 @@ function listEvidentCities(
       readings
         .filter(reading => positions.includes(reading.position))
         .flatMap(reading =>
-          reading.survivors.filter(city =>
+          reading.plausibleCities.filter(city =>
             isEvidenceOfCity(reading, city, context),
           ),
         ),
@@ -156,7 +156,7 @@ export async function locateByName(
   if (city && (!leadingVenue || city.hasVenues)) return applyPlace(city);
 
   const nearbyCities = readings
-    .flatMap(reading => reading.survivors)
+    .flatMap(reading => reading.plausibleCities)
     .filter(place => isNearVisitedPlace(place, context.visitedPlaces));
   return suggestPlaces([
     ...venues,

@@ -3,7 +3,7 @@ import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../../database/createPool';
 import {isAreaKey} from '../areas';
 import {hasUnknownArea, matchCitiesWithTypos} from '../matchCities';
-import {chooseCity, listSurvivors} from './chooseCity';
+import {chooseCity, listPlausibleCities} from './chooseCity';
 import {
   MIN_CITY_POPULATION,
   MIN_TOWN_POPULATION,
@@ -44,7 +44,7 @@ async function locateInMisspeltCity(
   }));
   const [venue] = await matchVenuesInCities(database, name, cities, []);
   if (venue) return applyPlace(venue);
-  const city = chooseCity(listSurvivors(cities, context), context);
+  const city = chooseCity(listPlausibleCities(cities, context), context);
   if (city?.isHome && city.population >= MIN_CITY_POPULATION)
     return applyPlace(city);
   return suggestPlaces([
@@ -53,7 +53,7 @@ async function locateInMisspeltCity(
   ]);
 }
 
-async function locateWithoutSurvivor(
+async function locateWithoutPlausibleCity(
   database: Queryable,
   row: CityRow,
   context: LocateContext,
@@ -103,24 +103,24 @@ export async function locateInCity(
   context: LocateContext,
 ): Promise<LocateOutcome> {
   const {name, parts, candidates} = row;
-  const survivors = listSurvivors(candidates, context);
-  const city = chooseCity(survivors, context);
+  const plausibleCities = listPlausibleCities(candidates, context);
+  const city = chooseCity(plausibleCities, context);
   const venues = await matchVenuesInCities(
     database,
     name,
     candidates,
-    survivors,
+    plausibleCities,
   );
   const [venue, otherVenue] =
     venues.length > 1
       ? venues.filter(({region}) => region === city?.region)
       : venues;
   if (venue && !otherVenue) return applyPlace(venue);
-  if (venues.length === 0 && survivors.length === 0)
-    return locateWithoutSurvivor(database, row, context);
+  if (venues.length === 0 && plausibleCities.length === 0)
+    return locateWithoutPlausibleCity(database, row, context);
 
   const cities = [
-    ...sortCities(survivors, context),
+    ...sortCities(plausibleCities, context),
     ...sortCities(candidates, context),
   ];
   // An unknown area, as in "Melbourne, Derbys", may be what rules out the city abroad.

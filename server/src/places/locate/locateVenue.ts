@@ -8,7 +8,7 @@ import type {Queryable} from '../../database/createPool';
 import {findCountryName, isAreaKey} from '../areas';
 import {selectNearestCity} from '../cityQueries';
 import {splitLocation} from '../matchCities';
-import {listSurvivors} from './chooseCity';
+import {listPlausibleCities} from './chooseCity';
 import {listCityCandidates} from './cityCandidates';
 import {locateByName} from './locateByName';
 import type {LocateContext} from './locateContext';
@@ -58,7 +58,8 @@ export async function locateVenue(
   // The city field can hold only an area, such as "UK".
   if (
     !cityKey ||
-    (isAreaKey(cityKey) && listSurvivors(candidates, context).length === 0)
+    (isAreaKey(cityKey) &&
+      listPlausibleCities(candidates, context).length === 0)
   )
     return locateByName(database, venue.name, parts.filter(isAreaKey), context);
 
