@@ -24,7 +24,7 @@ const LOG_LINES = [
 
 const LIST_LINES = [
   '## 2014',
-  '- 14 March - Low at Union Chapel, London',
+  '- 14 March - Low at Bush Hall, London',
   '- 27 June - Glastonbury',
   '  - Arcade Fire',
   '  - Jungle',

@@ -9,7 +9,7 @@ const LINKING_WORD_PATTERN = / (?:[&+]|and|the|his|her)(?= )/gi;
 const SURNAME_PATTERN = /^\S{6,}[^s\s]$/;
 const MIN_SURNAME_RATIO = 5;
 
-/** "Huey Lewis & the News" and "Huey Lewis The News" share this key. */
+/** "Echo & the Bunnymen" and "Echo The Bunnymen" share this key. */
 function getKeyWithoutLinks({name, nameKey}: DiaryArtist): string {
   const shortName = name.replace(LINKING_WORD_PATTERN, '');
   return shortName === name ? nameKey : toNameKey(shortName);

@@ -45,7 +45,7 @@ function canBeOneVenue(pair: VenuePair): boolean {
   );
 }
 
-/** "Paramount - Peekskill", "Peekskill Paramount" and "Paramount" in Peekskill share this key. */
+/** "Corn Exchange - Cambridge", "Cambridge Corn Exchange" and "Corn Exchange" in Cambridge share this key. */
 function getWordSetKey({words, city}: WordedVenue): string {
   const cityWords = city === '' ? [] : toVenueWords(city);
   return [...new Set([...words, ...cityWords])].sort().join(' ');

@@ -21,7 +21,7 @@ function splitAtConjunction(
 ): string[] {
   const parts = splitAt(text, CONJUNCTION_PATTERN);
   if (parts.length === 1 || parts.every(isArtist)) return parts;
-  // "Tom Petty & the Heartbreakers & Jackson Browne"
+  // "Nick Cave & the Bad Seeds & Patti Smith"
   const halves = [...text.matchAll(new RegExp(CONJUNCTION_PATTERN, 'g'))]
     .map(match => [
       text.slice(0, match.index),

@@ -51,7 +51,7 @@ function isTitleLast(
 ): boolean {
   if (isFestival(right)) return true;
   if (sign === '@' || sign === 'at') return false;
-  // "Operation: Mindcrime" is a name, and "Tyler Childers: On the Road" is not.
+  // "Operation: Mindcrime" is a name, and "Kate Bush: Before the Dawn" is not.
   return (
     TOUR_WORD_PATTERN.test(right) ||
     (sign === ':' &&

@@ -22,7 +22,7 @@ const PLACE_NAME_PATTERN =
 
 const NAMES_WITH_AT = WELL_KNOWN_NAMES.filter(name => name.includes(' at '));
 
-/** Splits "Low at Koko" or "Low @ Koko", but not "Men at Work". */
+/** Splits "Slint at Koko" or "Slint @ Koko", but not "Men at Work". */
 function splitAtVenue(text: string): [artist: string, place: string] | null {
   const maskedText = NAMES_WITH_AT.reduce(
     (result, name) => result.replace(name, '_'.repeat(name.length)),
@@ -69,7 +69,7 @@ function cleanParts(parts: string[]): string[] {
   return compact(parts.map(part => part.replace(PART_EDGE_PATTERN, '')));
 }
 
-/** Splits "Low (Koko, London)", "Low, Koko, London" or "Low / Koko". */
+/** Splits "Slint (Koko, London)", "Slint, Koko, London" or "Slint / Koko". */
 function splitSinglePart(text: string): string[] {
   const [, title = '', details] = /^([^,(:]+)(?::| \()(.+)/.exec(text) ?? [];
   if (parseFestivalName(title) && text.includes(':')) return [text];
@@ -77,7 +77,7 @@ function splitSinglePart(text: string): string[] {
   return /^(.+?)(?:[,;]| \/) (.+)$/.exec(text)?.slice(1) ?? [text];
 }
 
-/** Reads "Low at Union Chapel, London - sold out" or "Low - Union Chapel - London". A lone "Duluth, MN" stands in for the venue. */
+/** Reads "Slint at Bush Hall, London - sold out" or "Slint - Bush Hall - London". A lone "Duluth, MN" stands in for the venue. */
 export function parseListEntry(text: string): ListEntry {
   const parts = cleanParts(text.split(PART_SEPARATOR_PATTERN));
   // In a later part, "at" belongs to a remark.
