@@ -244,7 +244,9 @@ export const scenes = [
     name: 'paywall-android',
     async open(fixtures) {
       await emulateAndroid(fixtures.page);
-      await openPaywall(fixtures);
+      await fixtures.openApp();
+      await pressButton(fixtures.page, 'Ask your history');
+      await pressButton(fixtures.page, 'See Premium');
       await getVisibleText(
         fixtures.page,
         "aren't available on Android",

@@ -62,9 +62,8 @@ export function PremiumTicket({
               paletteName="yolk"
             />
           }
-          scrimOpacity={0.7}
+          badge={t('overline')}
           style={styles.banner}>
-          <AppText variant="overline">{t('overline')}</AppText>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
