@@ -9,7 +9,7 @@ import {getDerivedColumns} from './derivedColumns';
 
 export type DatabaseRow = Record<string, string | number | boolean | null>;
 
-interface ColumnEncoder {
+export interface ColumnEncoder {
   name: string;
   encode: (record: SyncedRecord) => DatabaseRow[string];
 }

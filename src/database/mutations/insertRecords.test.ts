@@ -1,6 +1,7 @@
 import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
+import {runCachedQuery} from '../queryCache';
 import {selectRows} from '../selectRows';
 import {planCreation, planUserEdit} from './recordChanges';
 import {writeChanges} from './writeChanges';
@@ -58,4 +59,13 @@ test('a record from a bulk insert can be edited', async () => {
   expect(await selectFirstArtist(database)).toMatchObject([
     {name: 'Low', _status: 'created'},
   ]);
+});
+
+test('a bulk insert invalidates cached queries', async () => {
+  const database = await createMemoryDatabase();
+  await runCachedQuery(database, selectFirstArtist);
+
+  await createArtists(database, BULK_COUNT);
+
+  expect(await runCachedQuery(database, selectFirstArtist)).toHaveLength(1);
 });

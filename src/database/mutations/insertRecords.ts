@@ -6,7 +6,8 @@ import type {
   SyncedRecord,
   TableName,
 } from '@stublight/domain/records/recordTypes';
-import {getColumnEncoders} from '../rowMapping';
+import {deleteQueryCache} from '../queryCache';
+import {getColumnEncoders, type ColumnEncoder} from '../rowMapping';
 import {quoteSqlText} from '../selectRows';
 
 /** Old SQLite versions bind no more in one statement. */
@@ -33,8 +34,9 @@ function getDefaultLiterals(
 function buildInsertQueries(
   database: Database,
   {table, records}: TableRecords,
+  syncEncoders: ColumnEncoder[],
 ): SQLiteQuery[] {
-  const encoders = getColumnEncoders(table);
+  const encoders = [...getColumnEncoders(table), ...syncEncoders];
   const encodedNames = encoders.map(({name}) => name);
   const literals = omit(getDefaultLiterals(database, table), encodedNames);
   const columnNames = [...encodedNames, ...Object.keys(literals)]
@@ -54,16 +56,21 @@ function buildInsertQueries(
 }
 
 /**
- * Inserts new records in one transaction and queues them for sync. For thousands,
- * it takes half the time of `database.batch`, which builds and caches a model for each.
+ * Inserts new records in one transaction, queued for sync unless `syncEncoders` sets
+ * `_status`. For thousands, it takes half the time of `database.batch`, which builds
+ * and caches a model for each.
  */
 export async function insertRecords(
   database: Database,
   tableRecords: TableRecords[],
+  syncEncoders: ColumnEncoder[] = [],
 ): Promise<void> {
   await database.adapter.unsafeExecute({
-    sqls: tableRecords.flatMap(entry => buildInsertQueries(database, entry)),
+    sqls: tableRecords.flatMap(entry =>
+      buildInsertQueries(database, entry, syncEncoders),
+    ),
   });
+  deleteQueryCache(database);
   // The app's observers ignore the change set and run their query again.
   for (const {table} of tableRecords) database.get(table).changes.next([]);
 }

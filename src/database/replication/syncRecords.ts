@@ -22,13 +22,15 @@ import {
 import {storePurgedConcertIds} from '../purgedConcertIds';
 import {toDatabaseRow, toRecord} from '../rowMapping';
 import {selectRows, toSqlList} from '../selectRows';
-import {markPullCompleted} from './completedPull';
+import {hasCompletedPull, markPullCompleted} from './completedPull';
+import {createPageReader} from './createPageReader';
 import {
   finishFullSyncRequest,
   isFullSyncRequested,
   requestFullSync,
 } from './fullSync';
 import {getFutureTimestamp, lowerFutureTimestamps} from './futureTimestamps';
+import {insertNewRecords} from './insertNewRecords';
 import {
   pushQueuedRecords,
   type ChangeSet,
@@ -118,18 +120,21 @@ async function pullAllPages(
     hasFile = async ({uploadState}) => uploadState !== 'uploaded',
   }: SyncOptions,
 ): Promise<number | undefined> {
-  let nextPage: Promise<PullResponse> | undefined;
+  const resetCount = database._resetCount;
+  const isFirstPull = !(await hasCompletedPull(database));
+  const pageReader = createPageReader(transport);
   let serverTime: number | undefined;
   let hasPulledChanges = false;
 
   async function pullChanges(pullArgs: SyncPullArgs): Promise<SyncPullResult> {
     const since = await getPullCursor(database, pullArgs);
-    let page = await (nextPage ?? transport.pullRecords(since));
+    let page = await pageReader.readPage(since);
     // The server's cursor goes back only when it is restored from a backup.
     if (page.latestCursor < since) {
       await requestFullSync(database);
-      page = await transport.pullRecords(0);
+      page = await pageReader.readPage(0);
     }
+    if (isFirstPull) page = await pageReader.extendPage(page);
     serverTime = page.serverTime;
     hasPulledChanges ||= page.cursor !== since;
     await storePurgedConcertIds(database, page);
@@ -139,11 +144,15 @@ async function pullAllPages(
       hasFile,
       Date.now(),
     );
-    const hasMorePages = page.cursor < page.latestCursor;
-    // The next page downloads while this one is stored. Awaiting it reports its failure.
-    nextPage = hasMorePages ? transport.pullRecords(page.cursor) : undefined;
-    nextPage?.catch(noop);
-    if (hasMorePages) onProgress?.(page.cursor / page.latestCursor);
+    if (pageReader.hasNextPage()) onProgress?.(page.cursor / page.latestCursor);
+    if (isFirstPull) {
+      page.records = await database.write(async () => {
+        // `synchronize` checks this only for the changes that it applies.
+        if (database._resetCount !== resetCount)
+          throw new Error('The database was reset during the pull');
+        return insertNewRecords(database, page);
+      });
+    }
     return {changes: await toChangeSet(database, page), timestamp: page.cursor};
   }
 
@@ -157,7 +166,7 @@ async function pullAllPages(
       pullChanges,
       onDidPullChanges: () => finishFullSyncRequest(database),
     });
-  } while (nextPage !== undefined);
+  } while (pageReader.hasNextPage());
   await markPullCompleted(database);
   if (hasPulledChanges) await restoreChangedImports(database, Date.now());
   return serverTime;
