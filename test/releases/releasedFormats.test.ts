@@ -126,7 +126,7 @@ test('the released PostgreSQL diary migrates with every record', async () => {
   await runMigrations(pool, api.server.log);
 
   const {rows} = await pool.query('select id from users');
-  const page = await pullRecords(pool, rows[0].id, 0);
+  const page = JSON.parse(await pullRecords(pool, rows[0].id, 0));
   const expected = readReleasedJson('pullResponse.json');
   expect(sortRecords(page.records)).toMatchObject(
     sortRecords(expected.records),

@@ -9,7 +9,7 @@ import {
   CONCERT_CHILD_TABLES,
   TABLE_NAMES,
 } from '@stublight/domain/records/tables';
-import {selectRecords} from './recordSql';
+import {selectRecordsByIds} from './recordSql';
 
 function collectIds(
   records: RecordsByTable,
@@ -41,14 +41,10 @@ export async function addReferencedRecords(
     ids: unknown[],
   ): Promise<SyncedRecord[]> {
     if (ids.length === 0) return [];
-    // The subtraction keeps the planner from scanning all later versions.
-    const laterRecords = await selectRecords(
-      client,
-      userId,
-      table,
-      `${column} = any($2) and version - $3 > 0`,
-      [ids, until],
-    );
+    const laterRecords = await selectRecordsByIds(client, userId, table, ids, {
+      column,
+      since: until,
+    });
     (records[table] ??= []).push(...laterRecords);
     return laterRecords;
   }

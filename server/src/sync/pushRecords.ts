@@ -25,7 +25,11 @@ import {parsePushedRecords} from './parsePushedRecords';
 import {purgeConcerts} from './purgedConcerts';
 import {getPushChecks, type PushContext, type RecordWrite} from './pushChecks';
 import {findIdsOverRecordLimit} from './recordLimit';
-import {selectExistingIds, selectRecords, upsertRecords} from './recordSql';
+import {
+  selectExistingIds,
+  selectRecordsByIds,
+  upsertRecords,
+} from './recordSql';
 import {requestLostFile} from './requestLostFile';
 
 const PURGEABLE_TABLES: TableName[] = ['concerts', ...CONCERT_CHILD_TABLES];
@@ -61,12 +65,11 @@ async function planWrites(
   table: TableName,
   records: SyncedRecord[],
 ): Promise<RecordWrite[]> {
-  const storedRecords = await selectRecords(
+  const storedRecords = await selectRecordsByIds(
     context.client,
     context.userId,
     table,
-    'id = any($2)',
-    [records.map(record => record.id)],
+    records.map(record => record.id),
   );
   const storedById = new Map(storedRecords.map(record => [record.id, record]));
   const mergedById = new Map(storedById);

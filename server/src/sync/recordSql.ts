@@ -12,6 +12,12 @@ const getColumns = memoize((table: TableName) =>
   getFieldNames(table).map(field => ({field, column: snakeCase(field)})),
 );
 
+function buildSelectList(table: TableName): string {
+  return getColumns(table)
+    .map(({field, column}) => `${column} as "${field}"`)
+    .join();
+}
+
 /** `condition` is SQL whose placeholders start at $2. */
 export async function selectRecords(
   database: Queryable,
@@ -20,12 +26,30 @@ export async function selectRecords(
   condition: string,
   parameters: unknown[],
 ): Promise<SyncedRecord[]> {
-  const selectList = getColumns(table).map(
-    ({field, column}) => `${column} as "${field}"`,
-  );
   const {rows} = await database.query<SyncedRecord>(
-    `select ${selectList.join()} from ${table} where user_id = $1 and ${condition}`,
+    `select ${buildSelectList(table)} from ${table} where user_id = $1 and ${condition}`,
     [userId, ...parameters],
+  );
+  return rows;
+}
+
+/**
+ * Looks each id up in the index of `column`. With `= any`, the planner takes a
+ * large diary for a small one and scans all of it. The subquery on $1 hides the
+ * user's statistics, and `offset 0` keeps the lookups from becoming a join.
+ */
+export async function selectRecordsByIds(
+  database: Queryable,
+  userId: string,
+  table: TableName,
+  ids: unknown[],
+  {column = 'id', since = 0} = {},
+): Promise<SyncedRecord[]> {
+  const {rows} = await database.query<SyncedRecord>(
+    `select ${buildSelectList(table)} from unnest($2::uuid[]) as lookup_id,
+       lateral (select * from ${table} where user_id = (select $1::uuid) and ${column} = lookup_id offset 0) as records
+     where version > $3`,
+    [userId, ids, since],
   );
   return rows;
 }

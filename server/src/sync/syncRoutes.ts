@@ -1,4 +1,4 @@
-import compress from '@fastify/compress';
+import compress, {type FastifyCompressOptions} from '@fastify/compress';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
   MAX_PUSH_BYTES,
@@ -15,12 +15,14 @@ import {pushRecords} from './pushRecords';
 const PUSH_LIMIT = {maxRunningCount: 1, maxOpenCount: 2};
 const PULL_LIMIT = {maxRunningCount: 1, maxOpenCount: 128};
 
+export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  requestEncodings: ['gzip'],
+  zlibOptions: {level: 3},
+};
+
 export const syncRoutes: FastifyPluginAsyncZod = async server => {
-  await server.register(compress, {
-    encodings: ['gzip'],
-    requestEncodings: ['gzip'],
-    zlibOptions: {level: 3},
-  });
+  await server.register(compress, COMPRESSION_OPTIONS);
   limitLargePushes(server);
 
   server.post(
@@ -54,19 +56,20 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
         querystring: pullQuerySchema,
       },
     },
-    async (request): Promise<PullResponse> => {
+    async (request, reply): Promise<PullResponse | string> => {
       const {userId, syncVersion} = request.session;
       const {since, maxBytes} = request.query;
-      const page =
-        since === syncVersion
-          ? {
-              records: {},
-              purgedConcertIds: [],
-              cursor: since,
-              latestCursor: since,
-            }
-          : await pullRecords(server.pool, userId, since, maxBytes);
-      return {...page, serverTime: Date.now()};
+      if (since === syncVersion)
+        return {
+          records: {},
+          purgedConcertIds: [],
+          cursor: since,
+          latestCursor: since,
+          serverTime: Date.now(),
+        };
+      const pageJson = await pullRecords(server.pool, userId, since, maxBytes);
+      reply.type('application/json');
+      return pageJson;
     },
   );
 };
