@@ -58,3 +58,27 @@ test('highlights an uncertain field of a draft', async () => {
     screen.getByText('Check this date: it was hard to read.'),
   ).toBeOnTheScreen();
 });
+
+test.each(['Add artist', 'Venue', 'Notes'])(
+  'a keystroke in "%s" re-renders no row of the lineup',
+  async label => {
+    await renderDraft({values: buildConcertInput({notes: 'Loud'})});
+    const getRowProps = () =>
+      screen.getByRole('button', {name: 'Remove Wolf Alice'}).props;
+    const initialProps = getRowProps();
+
+    await userEvent.type(screen.getByLabelText(label), 'Pulp');
+
+    expect(getRowProps() === initialProps).toBe(true);
+  },
+);
+
+test('typing the first artist hides the error of an empty lineup', async () => {
+  await renderDraft({values: {...buildConcertInput(), lineup: []}});
+  await pressSave();
+  const error = await screen.findByText('Add at least one artist.');
+
+  await userEvent.type(screen.getByLabelText('Add artist'), 'P');
+
+  expect(error).not.toBeOnTheScreen();
+});

@@ -119,7 +119,9 @@ export function getFormStatus(
     startTime,
     venue,
     status,
-  }: Pick<ConcertFormValues, 'date' | 'startTime' | 'venue' | 'status'>,
+  }: Pick<ConcertFormValues, 'date' | 'startTime' | 'status'> & {
+    venue: Pick<ConcertFormValues['venue'], 'timezone'>;
+  },
   nowMs: number,
 ): ConcertStatus {
   if (date === '') return status;

@@ -6,12 +6,19 @@ import {getFormStatus, type ConcertFormValues} from './concertFormValues';
 /** Returns the status that the form's values would show, or that they would with `assumedStatus` chosen. */
 export function useFormStatus(assumedStatus?: ConcertStatus): ConcertStatus {
   const {control} = useFormContext<ConcertFormValues>();
-  const [date, startTime, venue, status] = useWatch({
+  // With `compute`, only a changed result re-renders, and the venue's name does not.
+  const values = useWatch({
     control,
     name: ['date', 'startTime', 'venue', 'status'],
+    compute: ([date, startTime, {timezone}, status]) => ({
+      date,
+      startTime,
+      venue: {timezone},
+      status,
+    }),
   });
   return getFormStatus(
-    {date, startTime, venue, status: assumedStatus ?? status},
+    {...values, status: assumedStatus ?? values.status},
     useCurrentMinute(),
   );
 }

@@ -11,7 +11,6 @@ import type {TextInput} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import type {ConcertInput} from '@stublight/domain/concerts/concertInput';
 import {Notice} from '../../../components/feedback/Notice';
-import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {Button} from '../../../components/primitives/Button';
 import {useDefaultCurrency} from '../../../store/hooks';
@@ -21,6 +20,7 @@ import {UncertainFieldsContext} from '../useUncertaintyWarning';
 import {validateConcertForm} from '../validateConcertForm';
 import {DeleteConcertButton} from './DeleteConcertButton';
 import {DuplicateSheet} from './DuplicateSheet';
+import {FormDiscardGuard} from './FormDiscardGuard';
 import {LineupField} from './LineupField';
 import {OptionalSections, type SectionName} from './OptionalSections';
 import {OutcomeFields} from './OutcomeFields';
@@ -83,7 +83,7 @@ export function ConcertForm({
     resolver: resolveFormValues,
     context: initialInput,
   });
-  const {isDirty, isSubmitting} = form.formState;
+  const {isSubmitting} = form.formState;
 
   function scrollToErrors({
     lineup,
@@ -151,7 +151,7 @@ export function ConcertForm({
           onSaveAnyway={form.handleSubmit(saveValues)}
         />
       )}
-      <DiscardGuard hasUnsavedChanges={isDirty || hasUnsavedDraft} />
+      <FormDiscardGuard hasUnsavedDraft={hasUnsavedDraft} />
     </FormProvider>
   );
 }

@@ -1,23 +1,19 @@
 import type {ReactElement} from 'react';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
 import type {
   ArtistInput,
   LineupEntryInput,
 } from '@stublight/domain/concerts/concertInput';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
-import {AppTextInput} from '../../../components/forms/AppTextInput';
 import {Field, getFieldTone} from '../../../components/forms/Field';
-import {Icon} from '../../../components/primitives/Icon';
-import {IconButton} from '../../../components/primitives/IconButton';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {useSheet} from '../../../components/sheets/useSheet';
-import {useTheme} from '../../../theme/ThemeContext';
-import {ArtistSuggestions} from '../../music/ArtistSuggestions';
+import type {ConcertFormValues} from '../concertFormValues';
 import {appendArtists, setOnlyHeadliner} from '../lineupEdits';
 import {useFormField} from '../useFormField';
 import {useFormStatus} from '../useFormStatus';
 import {useUncertaintyWarning} from '../useUncertaintyWarning';
+import {AddArtistRow} from './AddArtistRow';
 import {LineupEntryRow} from './LineupEntryRow';
 import {PasteLineupSheet} from './PasteLineupSheet';
 
@@ -29,22 +25,23 @@ export function LineupField({
   onFirstArtistAdded: () => void;
 }): ReactElement {
   const {t} = useTranslation('concertForm');
-  const {colors} = useTheme();
   const lineup = useFormField('lineup');
-  const artistText = useFormField('artistText');
+  const {control} = useFormContext<ConcertFormValues>();
+  const isTypingFirstArtist = useWatch({
+    control,
+    name: ['lineup', 'artistText'],
+    compute: ([entries, text]) => entries.length === 0 && text.trim() !== '',
+  });
   const [pasteSheet, openPasteSheet] = useSheet();
   const canMissArtists =
     useFormStatus() === 'attended' && lineup.value.length > 1;
-  const typedName = artistText.value.trim();
   const messages = {
-    error:
-      typedName === '' || lineup.value.length > 0 ? lineup.error : undefined,
+    error: isTypingFirstArtist ? undefined : lineup.error,
     warning: useUncertaintyWarning('lineup', lineup),
   };
 
   function addArtist(artist: ArtistInput): void {
     lineup.setValue(appendArtists(lineup.value, [artist]));
-    artistText.setValue('');
     if (lineup.value.length === 0) onFirstArtistAdded();
   }
 
@@ -77,39 +74,11 @@ export function LineupField({
             onRemove={() => replaceEntry(index, null)}
           />
         ))}
-        <View style={styles.inputRow}>
-          <View style={styles.inputIcon}>
-            <Icon name="plus" size={22} color="accentText" />
-          </View>
-          <AppTextInput
-            aria-label={t('addArtist')}
-            placeholder={t('addArtist')}
-            placeholderTextColor={colors.accentText}
-            autoFocus={lineup.value.length === 0}
-            autoCapitalize="words"
-            autoCorrect={false}
-            submitBehavior="submit"
-            maxLength={MAX_NAME_LENGTH}
-            value={artistText.value}
-            onChangeText={artistText.setValue}
-            onSubmitEditing={() =>
-              typedName === ''
-                ? Keyboard.dismiss()
-                : addArtist({name: typedName})
-            }
-          />
-          <IconButton
-            variant="plain"
-            color="textSubtle"
-            icon="clipboard-list-outline"
-            label={t('pasteLineup')}
-            onPress={openPasteSheet}
-            style={styles.pasteButton}
-          />
-        </View>
-        {typedName !== '' && (
-          <ArtistSuggestions text={typedName} onSelect={addArtist} />
-        )}
+        <AddArtistRow
+          autoFocus={lineup.value.length === 0}
+          onAdd={addArtist}
+          onPasteLineup={openPasteSheet}
+        />
       </ListCard>
       <PasteLineupSheet
         {...pasteSheet}
@@ -125,9 +94,3 @@ export function LineupField({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  inputRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  inputIcon: {width: 36, alignItems: 'center'},
-  pasteButton: {marginRight: -8},
-});
