@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import type {Pool} from 'pg';
@@ -21,6 +20,7 @@ import {healthRoutes} from './health/healthRoutes';
 import {handleError, handleUnknownRoute} from './http/handleError';
 import {limitConcurrentRequests} from './http/limitConcurrentRequests';
 import {limitRequestsPerIp} from './http/limitRequestsPerIp';
+import {setSecurityHeaders} from './http/setSecurityHeaders';
 import {legalRoutes} from './legal/legalRoutes';
 import {createLoggingOptions} from './logging/createLoggingOptions';
 import {musicRoutes} from './music/musicRoutes';
@@ -91,11 +91,7 @@ export async function createServer(
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
-  await server.register(helmet);
-  // A phone's HTTP cache would keep diary content after sign-out. A route can override this.
-  server.addHook('onRequest', async (_, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
+  setSecurityHeaders(server);
   await limitRequestsPerIp(server);
   requireSessions(server);
   limitConcurrentRequests(server);
