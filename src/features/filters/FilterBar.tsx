@@ -1,5 +1,5 @@
-import {omit} from 'es-toolkit';
-import {useState, type ReactElement} from 'react';
+import {isEqual, omit} from 'es-toolkit';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
@@ -34,7 +34,7 @@ interface FilterBarProps {
 }
 
 /** A removable chip for each active condition, then the chips that set one. */
-export function FilterBar({
+export const FilterBar = memo(function FilterBar({
   filter,
   preset,
   onChange,
@@ -107,4 +107,4 @@ export function FilterBar({
       <RatingFilterSheet {...getSheetProps('rating')} />
     </>
   );
-}
+}, isEqual);

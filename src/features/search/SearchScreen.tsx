@@ -1,6 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
 import {useDatabase} from '@nozbe/watermelondb/react';
-import {isEqual} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -19,11 +18,8 @@ import type {ScreenProps} from '../../routes';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {useConcertSelection} from '../bulkEdit/useConcertSelection';
 import {FilterBar} from '../filters/FilterBar';
-import {getActiveKeys} from '../filters/filterChips';
-import {ConcertResults} from './components/ConcertResults';
-import {EntityResults} from './components/EntityResults';
 import {SearchEditBar} from './components/SearchEditBar';
-import {SearchEmptyState} from './components/SearchEmptyState';
+import {SearchResults} from './components/SearchResults';
 
 const SEGMENTS: SearchSegment[] = ['concerts', 'artists', 'venues'];
 
@@ -55,13 +51,6 @@ export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
   );
   const spelling = useDatabaseQuery(selectSpelling, segment, typedText.trim());
   const text = spelling?.searchedText ?? typedText;
-  const emptyState = (
-    <SearchEmptyState
-      text={text}
-      hasFilters={getActiveKeys(filter).length > 0}
-      onClearFilters={() => setFilter({})}
-    />
-  );
 
   return (
     <Screen
@@ -103,23 +92,13 @@ export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
           </View>
         )}
       </View>
-      {segment === 'concerts' ? (
-        <ConcertResults
-          filter={filter}
-          text={text}
-          selection={selection}
-          initialOrder={
-            isEqual(filter.statuses, ['upcoming']) ? 'oldest' : 'newest'
-          }
-          emptyState={emptyState}
-        />
-      ) : (
-        <EntityResults
-          key={segment}
-          query={{table: segment, filter, text}}
-          emptyState={emptyState}
-        />
-      )}
+      <SearchResults
+        segment={segment}
+        filter={filter}
+        text={text}
+        selection={selection}
+        onFilterChange={setFilter}
+      />
     </Screen>
   );
 }
