@@ -40,7 +40,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.config.js'],
+    files: ['*.config.js', 'bench/rendering/*.js'],
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
   {
