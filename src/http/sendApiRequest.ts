@@ -92,14 +92,8 @@ async function fetchResponse(
   }
 }
 
-/** Sends one JSON request, and rejects with the API's error code, `network_error`, `timeout` or `invalid_response`. */
-export async function sendApiRequest<Result>(
-  connection: ApiConnection,
-  request: ApiRequest,
-): Promise<Result> {
-  const {status, body} = await retryWhileRateLimited(() =>
-    fetchResponse(connection, request),
-  );
+/** Returns a successful response's JSON `body`, and throws any other as a `CodedError`. */
+export function unwrapResponse<Result>(status: number, body: unknown): Result {
   if (status === 204) return null as Result;
   if (status < 300 && body !== undefined) return body as Result;
 
@@ -113,4 +107,15 @@ export async function sendApiRequest<Result>(
     'invalid_response',
     `status ${status} came with an unexpected body`,
   );
+}
+
+/** Sends one JSON request, and rejects with the API's error code, `network_error`, `timeout` or `invalid_response`. */
+export async function sendApiRequest<Result>(
+  connection: ApiConnection,
+  request: ApiRequest,
+): Promise<Result> {
+  const {status, body} = await retryWhileRateLimited(() =>
+    fetchResponse(connection, request),
+  );
+  return unwrapResponse(status, body);
 }

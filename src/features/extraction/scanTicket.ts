@@ -1,4 +1,4 @@
-import {apiErrorBodySchema} from '@stublight/domain/apiErrors';
+import {attempt} from 'es-toolkit';
 import {
   MAX_SCAN_BYTES,
   MAX_SCAN_PIXELS,
@@ -15,6 +15,7 @@ import {
   getDeviceTimezone,
 } from '@stublight/domain/time/timezones';
 import {retryWhileRateLimited} from '../../http/retryWhileRateLimited';
+import {unwrapResponse} from '../../http/sendApiRequest';
 import type {FileStorage} from '../../platform/FileStorage';
 import type {PickedFile} from '../../platform/PickedFile';
 import type {ConcertDraft, TicketFile} from '../../routes';
@@ -54,10 +55,8 @@ function uploadFile(
       }),
     ).catch(rethrowAs('network_error'));
 
-    const body = JSON.parse(bodyText);
-    if (status === 200) return body;
-    const {code, message} = apiErrorBodySchema.parse(body);
-    throw new CodedError(code, message);
+    const [, body] = attempt((): unknown => JSON.parse(bodyText));
+    return unwrapResponse(status, body ?? undefined);
   };
 }
 
@@ -100,7 +99,7 @@ async function storeTemporaryFile(
 ): Promise<PickedFile> {
   const uri = fileStorage.getCacheUri(createRandomId());
   await fileStorage.writeBase64(uri, base64);
-  const byteCount = Math.floor((base64.replace(/=+$/, '').length * 3) / 4);
+  const byteCount = await fileStorage.getByteCount(uri);
   return {uri, fileName, byteCount};
 }
 

@@ -40,6 +40,12 @@ test('stores the image of an exact match and keeps the typed name', async () => 
   expect((await device.getArtist('sigur ros')).imageUrl).toMatch(/900x900/);
 });
 
+test('does not look up the placeholder of an unknown lineup', async () => {
+  const device = await createDevice(['Various Artists']);
+
+  expect(await selectUnmatchedArtists(device.database)).toEqual([]);
+});
+
 test('stamps a match below any user edit', async () => {
   const device = await createDevice(['Pulp']);
 

@@ -1,5 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import sql, {empty} from 'sql-template-tag';
+import {PLACEHOLDER_ARTIST_KEY} from '@stublight/domain/concerts/placeholderArtist';
 import type {Artist} from '@stublight/domain/records/recordTypes';
 import {selectRows, toSqlList} from '../../../database/selectRows';
 
@@ -17,6 +18,7 @@ export function selectUnmatchedArtists(
     database,
     sql`select id, name from artists
         where catalogId is null and fieldTimestamps not like '%"catalogId"%'
+          and nameKey <> ${PLACEHOLDER_ARTIST_KEY}
           ${artistIds ? sql`and id in ${toSqlList(artistIds)}` : empty}
         order by (
           select max(startAt) from concert_artists join concerts on concerts.id = concertId
