@@ -1,11 +1,11 @@
 import type {Database} from '@nozbe/watermelondb';
 import {partition} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
+import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
 import type {
   PullResponse,
   RecordsByTable,
 } from '@stublight/domain/records/syncSchemas';
-import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {insertRecords} from '../mutations/insertRecords';
 import {selectRows, toSqlList} from '../selectRows';
