@@ -41,7 +41,7 @@ export async function signInThroughForm(page, stack, email) {
 }
 
 export function pressCalendarDay(page, dayOfMonth) {
-  return pressButton(page, new RegExp(`^\\w+day,? ${dayOfMonth} `));
+  return pressButton(page, new RegExp(`^\\w+day,? (\\w+ )?${dayOfMonth},? `));
 }
 
 /** Picks a `YYYY-MM-DD` date in the open calendar. */
