@@ -20,8 +20,12 @@ export function createNameEvidence(
     const getKeys = once(() => new Set(names.map(name => getKey(name))));
     return text => getKeys().has(getKey(text));
   }
+  const hasWholeNameKey = createNameTest([...WELL_KNOWN_NAMES, ...wholeNames]);
+  const exactWholeNames = new Set(wholeNames);
   return {
     isArtist: createNameTest(artistNames),
-    isWholeName: createNameTest([...WELL_KNOWN_NAMES, ...wholeNames]),
+    // A key drops ";", so "Wolf; Alice" would match "Wolf Alice".
+    isWholeName: text =>
+      text.includes(';') ? exactWholeNames.has(text) : hasWholeNameKey(text),
   };
 }
