@@ -11,6 +11,7 @@ import {
   getWeekday,
   MODIFIER,
   MONTH,
+  parseMonth,
   parseWeekday,
   resolveAnnualPeriod,
   toDayRange,
@@ -28,8 +29,6 @@ const LAST_DAY = String.raw`(?: ?(?:[-–&]|to|and) ?(\d{1,2})(?:st|nd|rd|th)?(?
 const WEEKDAY_PREFIX = String.raw`(?:(${WEEKDAY})\W{1,3})?`;
 const YEAR_SUFFIX = String.raw`(?:[.,]{0,2}[ /-]?(?:of |in )?(${YEAR}|\d\d(?![:.]\d|\+| ?[ap]m)))?`;
 
-/** A leap year, in which every day and month exists. */
-const LEAP_YEAR = 2024;
 const MAX_DAYS_IN_TWO_MONTHS = 62;
 
 const HOLIDAYS: [pattern: string, month: number, day: number][] = [
@@ -44,19 +43,24 @@ const HOLIDAYS: [pattern: string, month: number, day: number][] = [
   ['boxing day', 12, 26],
 ];
 
+/** Reads "14", "14th" or "fourteenth". Returns NaN for another word. */
+function parseDay(text: string): number {
+  if (/^\d/.test(text)) return parseInt(text, 10);
+  const [result] = chrono.GB.parse(`${text} January`);
+  return result?.start.isCertain('day') ? result.date().getDate() : NaN;
+}
+
 function resolveNamedDay(
   {
-    day,
-    month,
+    day = '',
+    month = '',
     ...yearConstraints
   }: Partial<Record<'day' | 'month' | 'year' | 'weekday', string>>,
   context: DateContext,
 ): DateRange | undefined {
-  const [result] = chrono.GB.parse(`${day} ${month} ${LEAP_YEAR}`);
-  if (!result?.start.isCertain('day')) return undefined;
-  const date = result.date();
+  const dayNumber = parseDay(day);
   return resolveAnnualPeriod(
-    year => buildDayRange(year, date.getMonth() + 1, date.getDate()),
+    year => buildDayRange(year, parseMonth(month), dayNumber),
     yearConstraints,
     context,
   );
