@@ -18,7 +18,11 @@ export default defineConfig({
     actionTimeout: 20_000,
     contextOptions: {reducedMotion: 'reduce'},
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // The headless shell opens a browser context with less work.
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        which.sync('chromium-headless-shell', {nothrow: true}) ??
+        which.sync('chromium'),
     },
   },
   projects: [
