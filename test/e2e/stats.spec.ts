@@ -44,7 +44,7 @@ test('a bar opens the concerts that it counts', async ({
 
   await pressButton(page, 'May: 1 show');
 
-  await expect(getButton(page, /^(Pulp|Mogwai) Brudenell/)).toHaveText([
+  await expect(getButton(page, /^(Pulp|Mogwai), Brudenell/)).toHaveText([
     /Pulp/,
   ]);
 });
