@@ -56,13 +56,21 @@ test('resets a missed concert when its date moves into the future', async () => 
 
   const {startAt} = await submitForm(concert, buildRelativeSchedule(48));
 
-  expect((await selectConcert(database, concert.id, startAt)).status).toBe('attended');
+  expect((await selectConcert(database, concert.id, startAt)).status).toBe(
+    'attended',
+  );
 });
 
 test('keeps a concert cancelled when its time changes', async () => {
-  const concert = await openConcert({...buildRelativeSchedule(96), startTime: '19:00', status: 'cancelled'});
+  const concert = await openConcert({
+    ...buildRelativeSchedule(96),
+    startTime: '19:00',
+    status: 'cancelled',
+  });
 
-  expect((await submitForm(concert, {startTime: '21:00'})).status).toBe('cancelled');
+  expect((await submitForm(concert, {startTime: '21:00'})).status).toBe(
+    'cancelled',
+  );
 });
 
 test('keeps the rating through a mistyped year', async () => {
@@ -73,14 +81,21 @@ test('keeps the rating through a mistyped year', async () => {
 });
 
 test('gives the form the hidden rating of a missed concert', async () => {
-  const missed = await submitForm(await openConcert({rating: 4}), {status: 'missed'});
+  const missed = await submitForm(await openConcert({rating: 4}), {
+    status: 'missed',
+  });
 
   expect([missed.rating, toConcertInput(missed).rating]).toEqual([0, 4]);
 });
 
 test('keeps as a conflict the notes that it replaces unseen', async () => {
   const concert = await openConcert({notes: 'Loud'});
-  await editConcertFields(database, concert.id, {notes: 'Loud\nMet Sam'}, Date.now());
+  await editConcertFields(
+    database,
+    concert.id,
+    {notes: 'Loud\nMet Sam'},
+    Date.now(),
+  );
 
   const updated = await submitForm(concert, {notes: 'Loud\nLost a shoe'});
 
@@ -89,9 +104,16 @@ test('keeps as a conflict the notes that it replaces unseen', async () => {
 
 test('keeps a companion who arrived while the form was open', async () => {
   const concert = await openConcert({companions: ['Ana']});
-  await editConcertFields(database, concert.id, {companions: ['Ana', 'Sam']}, Date.now());
+  await editConcertFields(
+    database,
+    concert.id,
+    {companions: ['Ana', 'Sam']},
+    Date.now(),
+  );
 
-  expect((await submitForm(concert, {companions: ['Zoë']})).companions).toEqual(['Zoë', 'Sam']);
+  expect((await submitForm(concert, {companions: ['Zoë']})).companions).toEqual(
+    ['Zoë', 'Sam'],
+  );
 });
 
 test('moves the songs to the corrected artist', async () => {
@@ -99,15 +121,25 @@ test('moves the songs to the corrected artist', async () => {
   await addSetlist(database, concert.id, 'Airbag\nLucky');
   const [entry] = buildLineup([{name: 'Radiohead'}]);
 
-  const updated = await submitForm(concert, {lineup: [{...entry, replacedArtist: concert.headliner}]});
+  const updated = await submitForm(concert, {
+    lineup: [{...entry, replacedArtist: concert.headliner}],
+  });
 
-  expect(await countConcerts(database, {artistIds: [updated.headliner.id], songTitle: 'Lucky'}, Date.now())).toBe(1);
+  expect(
+    await countConcerts(
+      database,
+      {artistIds: [updated.headliner.id], songTitle: 'Lucky'},
+      Date.now(),
+    ),
+  ).toBe(1);
 });
 
 test("saves an artist's corrected accent and capital", async () => {
   const concert = await openConcert({artists: ['bjork']});
 
-  const updated = await submitForm(concert, {lineup: buildLineup([{name: 'Björk'}])});
+  const updated = await submitForm(concert, {
+    lineup: buildLineup([{name: 'Björk'}]),
+  });
 
   expect(updated.headliner.name).toBe('Björk');
 });
@@ -116,7 +148,9 @@ test('keeps the spelling of an artist who is added in lower case', async () => {
   await openConcert({artists: ['Björk']});
   const concert = await openConcert({artists: ['Pulp']});
 
-  const updated = await submitForm(concert, {lineup: buildLineup([{name: 'bjork'}])});
+  const updated = await submitForm(concert, {
+    lineup: buildLineup([{name: 'bjork'}]),
+  });
 
   expect(updated.headliner.name).toBe('Björk');
 });
@@ -124,7 +158,9 @@ test('keeps the spelling of an artist who is added in lower case', async () => {
 test("saves a venue's corrected capitals", async () => {
   const concert = await openConcert({venue: {name: 'koko'}});
 
-  expect((await submitForm(concert, {venue: {name: 'KOKO'}})).venue.name).toBe('KOKO');
+  expect((await submitForm(concert, {venue: {name: 'KOKO'}})).venue.name).toBe(
+    'KOKO',
+  );
 });
 
 test('keeps the wall-clock time at a venue in another timezone', async () => {

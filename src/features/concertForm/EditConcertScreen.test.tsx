@@ -16,12 +16,16 @@ beforeEach(async () => {
 
 async function renderForm(overrides) {
   const [concertId] = await addConcerts(services.database, overrides);
-  ({navigationActions} = await renderScreen(EditConcertScreen, services, {concertId, section: 'notes'}));
+  ({navigationActions} = await renderScreen(EditConcertScreen, services, {
+    concertId,
+    section: 'notes',
+  }));
   await screen.findByRole('button', {name: 'Save'});
   return concertId;
 }
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
+const pressButton = async name =>
+  userEvent.press(await screen.findByRole('button', {name}));
 
 async function saveForm(buttonName = 'Save') {
   await pressButton(buttonName);
@@ -31,7 +35,12 @@ async function saveForm(buttonName = 'Save') {
 
 const pullPurge = (purgedConcertIds, cursor) =>
   syncRecords(services.database, {
-    pullRecords: async () => ({records: {}, purgedConcertIds, cursor, latestCursor: cursor}),
+    pullRecords: async () => ({
+      records: {},
+      purgedConcertIds,
+      cursor,
+      latestCursor: cursor,
+    }),
     pushRecords: async () => ({rejections: []}),
     getMaxPushBytes: () => Infinity,
   });
@@ -42,7 +51,9 @@ test('restores a concert that was deleted meanwhile, with the typed notes', asyn
 
   await act(() => deleteConcert(services.database, concertId, Date.now()));
 
-  expect(await saveForm('Restore and save')).toMatchObject([{id: concertId, notes: 'Loud'}]);
+  expect(await saveForm('Restore and save')).toMatchObject([
+    {id: concertId, notes: 'Loud'},
+  ]);
 });
 
 test('saves a concert that was purged meanwhile as a new one', async () => {

@@ -54,7 +54,8 @@ async function sendBookingText(text) {
 }
 
 async function getRemainingCount(user) {
-  return (await user.sendRequest('GET', '/assistant/quota')).json().remainingCount;
+  return (await user.sendRequest('GET', '/assistant/quota')).json()
+    .remainingCount;
 }
 
 function buildBlankPng(width, height = width) {
@@ -88,7 +89,10 @@ test('stops a scan and returns its extraction when the client disconnects', asyn
   const controller = new AbortController();
   const request = fetch(`${api.url}/assistant/scans?today=${TODAY}`, {
     method: 'POST',
-    headers: {authorization: `Bearer ${user.token}`, 'content-type': 'application/octet-stream'},
+    headers: {
+      authorization: `Bearer ${user.token}`,
+      'content-type': 'application/octet-stream',
+    },
     body: await buildTicketImage(),
     signal: controller.signal,
   });
