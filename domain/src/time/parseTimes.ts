@@ -67,13 +67,13 @@ function chooseHalfOfDay(
 function resolveTimes([start, ...laterTimes]: WrittenTime[]): string[] {
   if (!start) return [];
   const [end] = laterTimes;
-  const usualTime = EVENING_TIME_PATTERN.test(start.text)
+  const defaultTime = EVENING_TIME_PATTERN.test(start.text)
     ? addTwelveHours(start.time)
     : start.time;
   const startTime =
     end && !isAmbiguousTime(end.text)
       ? chooseHalfOfDay(start, time => countMinutesUntil(time, end.time))
-      : usualTime;
+      : defaultTime;
   return [
     startTime,
     ...laterTimes.map(later =>

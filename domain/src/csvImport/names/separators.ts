@@ -28,7 +28,7 @@ const SEPARATORS = Object.keys(SEPARATOR_PATTERNS) as Separator[];
 const LIST_FIELDS: ImportField[] = [...ARTIST_FIELDS, 'companions'];
 
 /** A sign that names also have separates them if this share of a column's values has it. */
-const MIN_USUAL_SHARE = 0.2;
+const MIN_FREQUENCY = 0.2;
 
 /** The pattern captures the separator, so `split` keeps it between the parts. */
 export function buildSeparatorPattern(separators: Separator[]): RegExp | null {
@@ -80,13 +80,13 @@ export function suggestSeparators(
 ): Separator[] {
   const countUses = (separator: Separator): number =>
     values.filter(value => SEPARATOR_PATTERNS[separator].test(value)).length;
-  const isUsual = (separator: Separator): boolean =>
-    countUses(separator) >= values.length * MIN_USUAL_SHARE;
+  const isFrequent = (separator: Separator): boolean =>
+    countUses(separator) >= values.length * MIN_FREQUENCY;
   const isMainColumn = field === 'artist' || field === 'headliner';
   const separators = findSeparators(values, field);
   const hasCommaLists =
     separators.includes('comma') &&
-    (!isMainColumn || (isUsual('comma') && areCommaLists(values)));
+    (!isMainColumn || (isFrequent('comma') && areCommaLists(values)));
 
   return separators.filter(separator => {
     switch (separator) {
@@ -97,7 +97,7 @@ export function suggestSeparators(
       case 'comma':
         return hasCommaLists;
       case 'plus':
-        return isUsual('plus') && countUses('plus') > 1;
+        return isFrequent('plus') && countUses('plus') > 1;
       // Where another separator is the rule, a rare " / " is part of a name.
       case 'slash':
         return (

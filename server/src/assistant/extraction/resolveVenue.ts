@@ -49,7 +49,7 @@ function findDiaryVenue(
   const exactMatches = venues.filter(
     venue => toVenueKey(venue.name) === nameKey,
   );
-  const [value, rival] =
+  const [value, alternative] =
     exactMatches.length > 0
       ? exactMatches
       : venues.filter(venue => isShortFormOf(name, venue.name));
@@ -57,7 +57,7 @@ function findDiaryVenue(
   const isDistinctive =
     exactMatches.length > 0 ||
     (toVenueKey(value.name).startsWith(nameKey) && !VENUE_NOUNS.has(nameKey));
-  return {value, isUncertain: rival !== undefined || !isDistinctive};
+  return {value, isUncertain: alternative !== undefined || !isDistinctive};
 }
 
 /** A city that only the dataset supplies is certain if the user lives in its timezone or has been near it. */

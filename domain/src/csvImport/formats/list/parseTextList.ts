@@ -102,11 +102,11 @@ function resolvePositionalParts(rows: ListRow[]): ListRow[] {
     positionalRows.filter(row => hasVenueWord(row[part])).length;
   const isVenueFirst =
     countVenueWords('artist') > 2 * countVenueWords('venue') + 1;
-  const isAtUsual = sentenceRows.length > positionalRows.length;
+  const doMostRowsUseAt = sentenceRows.length > positionalRows.length;
   return rows.map(row => {
     if (!row.isPositional) return row;
     if (isVenueFirst) return {...row, artist: row.venue, venue: row.artist};
-    if (!isAtUsual || !/(^| )[a-z]{4}/.test(row.venue)) return row;
+    if (!doMostRowsUseAt || !/(^| )[a-z]{4}/.test(row.venue)) return row;
     const notes = compact([row.venue, row.location.trim(), row.notes]).join(
       ', ',
     );

@@ -25,22 +25,24 @@ function isDistrict(city: Candidate, candidates: Candidate[]): boolean {
 
 /** Prefers the clause of the first of `anchors`, then that of the next. A choice between two names is uncertain. */
 function chooseOne(
-  rivals: Candidate[],
+  fieldCandidates: Candidate[],
   anchors: (Candidate | undefined)[],
 ): Candidate | undefined {
   const artistIndex = anchors[0]?.phrase.firstToken.index ?? 0;
   const [best] = sortBy(
-    rivals.filter(({cue}) => cue !== 'origin'),
+    fieldCandidates.filter(({cue}) => cue !== 'origin'),
     [
       ...anchors.map(
-        anchor => (rival: Candidate) => Number(!sharesClause(rival, anchor)),
+        anchor => (alternative: Candidate) =>
+          Number(!sharesClause(alternative, anchor)),
       ),
       ({role, isUncertain}) => Number(role === 'city' && isUncertain === true),
       ({phrase}) => Number(phrase.firstToken.index < artistIndex),
     ],
   );
-  const hasRival = uniqBy(rivals, ({name}) => toNameKey(name)).length > 1;
-  return best && {...best, isUncertain: best.isUncertain || hasRival};
+  const hasAlternative =
+    uniqBy(fieldCandidates, ({name}) => toNameKey(name)).length > 1;
+  return best && {...best, isUncertain: best.isUncertain || hasAlternative};
 }
 
 /** Keeps the lineup, the companions, and one candidate for each other field. */

@@ -37,14 +37,14 @@ function chooseDate(
     countDays,
   ]);
   if (period === undefined) return undefined;
-  const hasRival = dates.some(
+  const hasAlternative = dates.some(
     ({fromDate, toDate, isQualifier}) =>
       (toDate < period.fromDate || fromDate > period.toDate) &&
       (!isQualifier || period.isQualifier),
   );
   return toPartialDate({
     ...period,
-    isUncertain: period.isUncertain || hasRival || isAside(period.start),
+    isUncertain: period.isUncertain || hasAlternative || isAside(period.start),
   });
 }
 
@@ -55,10 +55,12 @@ function chooseValue<Value>(
 ): Reading<Value> | undefined {
   const best = candidates.find(({start}) => !isAside(start)) ?? candidates[0];
   if (best === undefined) return undefined;
-  const hasRival = candidates.some(({value}) => !isEqual(value, best.value));
+  const hasAlternative = candidates.some(
+    ({value}) => !isEqual(value, best.value),
+  );
   return {
     value: best.value,
-    isUncertain: best.isUncertain || hasRival || isAside(best.start),
+    isUncertain: best.isUncertain || hasAlternative || isAside(best.start),
   };
 }
 

@@ -47,7 +47,7 @@ function isOrdinaryOpening({cue, phrase, isKnown}: Candidate): boolean {
   );
 }
 
-/** Leaves out the artists that other clauses mention in passing. Any such rival makes the lineup uncertain. */
+/** Leaves out the artists that other clauses mention in passing. Any such alternative makes the lineup uncertain. */
 export function chooseLineup(
   candidates: Candidate[],
   mainArtist: Candidate | undefined,
@@ -74,11 +74,11 @@ export function chooseLineup(
       lineup.push(artist);
   }
   const lineupKeys = lineup.map(({name}) => toNameKey(name));
-  const hasRival =
+  const hasAlternative =
     artists.some(({name}) => !lineupKeys.includes(toNameKey(name))) ||
     lineup.filter(({cue, role}) => cue === 'artist' && role === 'artist')
       .length > 1;
-  return hasRival
+  return hasAlternative
     ? lineup.map(artist => ({...artist, isUncertain: true}))
     : lineup;
 }

@@ -185,7 +185,7 @@ function readUncuedPhrase(
   if (knownNames.findArtist(tokens)) return readUncuedArtist(phrase, context);
   if (isKnownVenue) return readVenue(tokens, context);
 
-  // "Tin Foil at" opens a rival to an artist that another clause names.
+  // "Tin Foil at" opens an alternative to an artist that another clause names.
   const opensBilling =
     prefix === '' &&
     isSentenceStart(firstToken) &&

@@ -185,7 +185,7 @@ function toChoice(
   if (chosen === undefined) return undefined;
   const isUndatedText = !dateLine && !isRecognized(chosen.name.line);
   const minScore = isUndatedText ? STATED_SCORE : MIN_EVIDENT_SCORE;
-  const hasRival = candidates.some(
+  const hasAlternative = candidates.some(
     ({name, score}) =>
       ![chosen, otherRole].some(
         taken => taken && joinKeys(taken.name.tokens) === joinKeys(name.tokens),
@@ -195,7 +195,7 @@ function toChoice(
   );
   return {
     name: chosen.name,
-    isEvident: chosen.score >= minScore && !hasRival,
+    isEvident: chosen.score >= minScore && !hasAlternative,
   };
 }
 

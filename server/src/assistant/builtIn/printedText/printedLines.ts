@@ -73,7 +73,7 @@ function findFieldValue(
 }
 
 /** Dirt between and after capitals is recognised as punctuation or a small letter. */
-function removeSpecks(text: string): string {
+function removeNoiseWords(text: string): string {
   return text.replace(/_|(?<= )[:.~](?=[A-Z ])|(?<=[A-Z]{3}) [b-z]$/g, ' ');
 }
 
@@ -92,7 +92,9 @@ export function toPrintedLines(boxes: TextBox[]): PrintedLine[] {
   const lines = assignRows(
     boxes.slice(0, MAX_LINE_COUNT).map(box => ({
       ...box,
-      text: cleanText(isRecognized(box) ? removeSpecks(box.text) : box.text),
+      text: cleanText(
+        isRecognized(box) ? removeNoiseWords(box.text) : box.text,
+      ),
     })),
   );
   const labelsByValue = new Map<PrintedLine, PrintedLine>();

@@ -135,7 +135,7 @@ function rateDate(
 ): DateCandidate {
   const {year = '', weekday, order, day, month, start, end} = date;
   const fitsWeekday = getWeekday(localDate) === weekday;
-  const usualOrder = country === 'United States' ? 'monthFirst' : 'dayFirst';
+  const defaultOrder = country === 'United States' ? 'monthFirst' : 'dayFirst';
   const isOrderAmbiguous = order !== undefined && day <= 12 && day !== month;
   // A box office prints the day of the sale as a code: "23AUG".
   const isCode = /^\w+$/.test(text.slice(start, end));
@@ -156,7 +156,7 @@ function rateDate(
       0.3 * Number(text.includes(line.text)) -
       1.5 * Number(isCode) -
       Number(order !== undefined && year === '') -
-      Number(order !== undefined && order !== usualOrder),
+      Number(order !== undefined && order !== defaultOrder),
     isCertain: year !== '' && (fitsWeekday || isPlainlyStated),
   };
 }
@@ -209,13 +209,13 @@ export function readPrintedDate(
   const best = maxBy(candidates, ({score}) => score);
   if (best === undefined || best.score < MIN_SCORE)
     return readPrintedMonth(lines, today);
-  const hasRival = candidates.some(
+  const hasAlternative = candidates.some(
     ({localDate, score}) =>
       localDate !== best.localDate && best.score - score < MIN_SCORE_LEAD,
   );
   return {
     value: best.localDate,
     line: best.line,
-    isUncertain: !best.isCertain || hasRival,
+    isUncertain: !best.isCertain || hasAlternative,
   };
 }

@@ -113,15 +113,15 @@ function readPrice(
     return {value, rank, isUncertain: isRecognized(line) || isLineTotal};
   });
   const bestRank = Math.max(...candidates.map(({rank}) => rank));
-  const finalists = candidates.filter(({rank}) => rank === bestRank);
-  const best = maxBy(finalists, ({value}) => value.amount);
+  const topCandidates = candidates.filter(({rank}) => rank === bestRank);
+  const best = maxBy(topCandidates, ({value}) => value.amount);
   return (
     best && {
       value: best.value,
       isUncertain:
         best.isUncertain ||
         bestRank === 0 ||
-        finalists.some(({value}) => value.amount !== best.value.amount),
+        topCandidates.some(({value}) => value.amount !== best.value.amount),
     }
   );
 }
