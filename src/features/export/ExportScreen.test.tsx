@@ -3,7 +3,7 @@ import {createTestServices, renderScreen} from '../../../test/app/renderScreen';
 import {ExportScreen} from './ExportScreen';
 
 test('refuses a restore before the first sync', async () => {
-  const services = await createTestServices();
+  const services = await createTestServices({hasCompletedPull: false});
   const {documentPicker, fileStorage} = services.platform;
   jest
     .spyOn(documentPicker, 'pickDocument')
