@@ -29,6 +29,8 @@ interface WrittenTime {
 /** "7:30" has neither "pm" nor the leading zero of a 24-hour clock. */
 const EVENING_TIME_PATTERN = /^[1-9]:\d\d$/;
 const TWELVE_HOUR_TIME_PATTERN = /^([1-9]|1[0-2]):\d\d$/;
+/** A two-digit hour without "am" or "pm". */
+const TWENTY_FOUR_HOUR_TIME_PATTERN = /^t?\d\d[^ap]*$/i;
 
 function addTwelveHours(time: string): string {
   return padTwoDigits((Number(time.slice(0, 2)) + 12) % 24) + time.slice(2);
@@ -64,8 +66,13 @@ function chooseHalfOfDay(
 }
 
 /** A time such as "7:30" takes the half of the day that makes the range shortest. With nothing to go by, it is in the evening. */
-function resolveTimes([start, ...laterTimes]: WrittenTime[]): string[] {
-  if (!start) return [];
+function resolveTimes(writtenTimes: WrittenTime[]): string[] {
+  const [start, ...laterTimes] = writtenTimes;
+  const isTwentyFourHourClock = writtenTimes.every(({text}) =>
+    TWENTY_FOUR_HOUR_TIME_PATTERN.test(text),
+  );
+  if (!start || isTwentyFourHourClock)
+    return writtenTimes.map(({time}) => time);
   const [end] = laterTimes;
   const defaultTime = EVENING_TIME_PATTERN.test(start.text)
     ? addTwelveHours(start.time)
