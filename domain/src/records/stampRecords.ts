@@ -27,14 +27,14 @@ export function createStampedRecord(
   fields: FieldValues,
   nowMs: number,
 ): SyncedRecord {
-  return {
-    ...fields,
+  // Without a JIT, adding properties to a spread copy is many times slower.
+  return Object.assign({}, fields, {
     id,
     createdAt: nowMs,
     updatedAt: nowMs,
     deletedAt: null,
     fieldTimestamps: {deletedAt: nowMs},
-  };
+  });
 }
 
 function applyChanges(

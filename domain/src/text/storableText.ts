@@ -4,6 +4,10 @@ import {z} from 'zod';
 // flag, the surrogate range matches only unpaired code units.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
 
+export function isStorableText(text: string): boolean {
+  return text.search(UNSTORABLE_CHARACTER_PATTERN) === -1;
+}
+
 export function removeUnstorableCharacters(text: string): string {
   return text.replace(UNSTORABLE_CHARACTER_PATTERN, '');
 }
@@ -13,8 +17,5 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .max(maxLength)
-    .refine(
-      text => text.search(UNSTORABLE_CHARACTER_PATTERN) === -1,
-      'Must not contain NUL or an unpaired surrogate',
-    );
+    .refine(isStorableText, 'Must not contain NUL or an unpaired surrogate');
 }

@@ -37,6 +37,19 @@ test('a bulk insert stores the row that a single insert does', async () => {
   );
 });
 
+test('a bulk insert of several statements gives the last row its own values', async () => {
+  const database = await createMemoryDatabase();
+
+  await createArtists(database, BULK_COUNT);
+
+  expect(
+    await selectRows(
+      database,
+      sql`select name, nameKey, createdAt from artists where id = 'id-299'`,
+    ),
+  ).toEqual([{name: 'The Béaks 299', nameKey: 'beaks299', createdAt: 1000}]);
+});
+
 test('a bulk insert notifies observers', async () => {
   const database = await createMemoryDatabase();
   const observer = vi.fn();

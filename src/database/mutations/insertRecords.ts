@@ -1,14 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
-import type {SQLiteQuery} from '@nozbe/watermelondb/adapters/sqlite';
+import type {SQLiteArg, SQLiteQuery} from '@nozbe/watermelondb/adapters/sqlite';
 import {sanitizedRaw} from '@nozbe/watermelondb/RawRecord';
-import {chunk, mapValues, omit} from 'es-toolkit';
+import {chunk, partition, range} from 'es-toolkit';
 import type {
   SyncedRecord,
   TableName,
 } from '@stublight/domain/records/recordTypes';
 import {deleteQueryCache} from '../queryCache';
 import {getColumnEncoders, type ColumnEncoder} from '../rowMapping';
-import {quoteSqlText} from '../selectRows';
 
 /** Old SQLite versions bind no more in one statement. */
 const MAX_PARAMETER_COUNT = 999;
@@ -18,46 +17,69 @@ interface TableRecords {
   records: SyncedRecord[];
 }
 
-/** Returns the SQL literal that WatermelonDB gives each column of a new row, `_status` included. */
-function getDefaultLiterals(
-  database: Database,
-  table: TableName,
-): Record<string, string> {
-  const row = sanitizedRaw({}, database.get(table).schema);
-  return mapValues(row, (value: unknown) =>
-    typeof value === 'string'
-      ? quoteSqlText(value)
-      : String(value === false ? 0 : value),
-  );
+interface Column {
+  name: string;
+  values: SQLiteArg[];
 }
 
-function buildInsertQueries(
+/** A column without an encoder has one value: WatermelonDB's default for a new row. */
+function encodeColumns(
   database: Database,
   {table, records}: TableRecords,
   syncEncoders: ColumnEncoder[],
-): SQLiteQuery[] {
+): Column[] {
   const encoders = [...getColumnEncoders(table), ...syncEncoders];
-  const encodedNames = encoders.map(({name}) => name);
-  const literals = omit(getDefaultLiterals(database, table), encodedNames);
-  const columnNames = [...encodedNames, ...Object.keys(literals)]
-    .map(name => `"${name}"`)
+  const defaultRow = sanitizedRaw({id: ''}, database.get(table).schema);
+  return Object.entries(defaultRow).map(([name, defaultValue]) => {
+    const encoder = encoders.find(candidate => candidate.name === name);
+    return {
+      name,
+      values: encoder ? records.map(encoder.encode) : [defaultValue],
+    };
+  });
+}
+
+function isConstantColumn({name, values}: Column): boolean {
+  return name !== 'id' && values.every(value => value === values[0]);
+}
+
+function joinPlaceholders(columns: Column[]): string {
+  return columns.map(() => '?').join();
+}
+
+/** Most columns have one value in all rows, which a statement binds once. */
+function buildInsertQueries(
+  {table, records}: TableRecords,
+  columns: Column[],
+): SQLiteQuery[] {
+  const [constantColumns, variableColumns] = partition(
+    columns,
+    isConstantColumn,
+  );
+  const columnNames = [...constantColumns, ...variableColumns]
+    .map(({name}) => `"${name}"`)
     .join();
-  const rowSql = `(${[...encoders.map(() => '?'), ...Object.values(literals)].join()})`;
-  const maxRowCount = Math.floor(MAX_PARAMETER_COUNT / encoders.length);
-  return chunk(records, maxRowCount).map(chunkRecords => {
-    const values: SQLiteQuery[1] = [];
-    for (const record of chunkRecords)
-      encoders.forEach(({encode}) => values.push(encode(record)));
+  const rowSql = `(${joinPlaceholders(variableColumns)})`;
+  const maxRowCount = Math.floor(
+    (MAX_PARAMETER_COUNT - constantColumns.length) / variableColumns.length,
+  );
+  return chunk(range(records.length), maxRowCount).map(rowIndexes => {
+    const parameters = constantColumns.map(({values}) => values[0] ?? null);
+    for (const rowIndex of rowIndexes)
+      variableColumns.forEach(({values}) =>
+        parameters.push(values[rowIndex] ?? null),
+      );
     return [
-      `insert into "${table}" (${columnNames}) values ${chunkRecords.map(() => rowSql).join()}`,
-      values,
+      `insert into "${table}" (${columnNames})
+       select ${joinPlaceholders(constantColumns)}, * from (values ${rowIndexes.map(() => rowSql).join()})`,
+      parameters,
     ];
   });
 }
 
 /**
  * Inserts new records in one transaction, queued for sync unless `syncEncoders` sets
- * `_status`. For thousands, it takes half the time of `database.batch`, which builds
+ * `_status`. For thousands, it is much faster than `database.batch`, which builds
  * and caches a model for each.
  */
 export async function insertRecords(
@@ -67,7 +89,7 @@ export async function insertRecords(
 ): Promise<void> {
   await database.adapter.unsafeExecute({
     sqls: tableRecords.flatMap(entry =>
-      buildInsertQueries(database, entry, syncEncoders),
+      buildInsertQueries(entry, encodeColumns(database, entry, syncEncoders)),
     ),
   });
   deleteQueryCache(database);

@@ -16,18 +16,23 @@ function prepareRowUpdate(
   });
 }
 
-/** Stores whole, already stamped records in one batch and queues them for sync. Call it inside `database.write`. */
+/**
+ * Stores whole, already stamped records in one batch and queues them for sync. Call it
+ * inside `database.write`. It looks up only the ids for which `canExist` is true.
+ */
 export async function storeRecords(
   database: Database,
   recordsByTable: RecordsByTable,
+  canExist: (id: string) => boolean = () => true,
 ): Promise<void> {
   const tableWrites = [];
   for (const table of TABLE_NAMES) {
     const records = recordsByTable[table] ?? [];
     if (records.length === 0) continue;
+    const ids = records.map(record => record.id).filter(canExist);
     const models = await database
       .get(table)
-      .query(Q.where('id', Q.oneOf(records.map(record => record.id))))
+      .query(Q.where('id', Q.oneOf(ids)))
       .fetch();
     tableWrites.push({
       table,

@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
-import {mapValues, uniq} from 'es-toolkit';
-import {resetAbsentFields} from '@stublight/domain/records/fieldDefaults';
+import {difference, groupBy} from 'es-toolkit';
+import {getFieldDefaults} from '@stublight/domain/records/fieldDefaults';
 import type {
   SyncedRecord,
   TableName,
@@ -11,14 +11,20 @@ import {
   createStampedRecord,
 } from '@stublight/domain/records/stampRecords';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
-import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
+import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {selectRecordsByIds} from '../selectRows';
 import type {RecordChange} from './recordChanges';
+import {sanitizeFields} from './sanitizeFields';
 import {storeRecords} from './storeRecords';
 
-function sanitizeValue(value: unknown): unknown {
-  if (Array.isArray(value)) return value.map(sanitizeValue);
-  return typeof value === 'string' ? removeUnstorableCharacters(value) : value;
+function createRecord(
+  {table, id, fields}: RecordChange,
+  nowMs: number,
+): SyncedRecord {
+  const record = createStampedRecord(id, sanitizeFields(fields), nowMs);
+  const defaults = getFieldDefaults(table);
+  for (const field in defaults) record[field] ??= defaults[field];
+  return record;
 }
 
 function applyChange(
@@ -27,12 +33,11 @@ function applyChange(
   nowMs: number,
 ): SyncedRecord {
   const {kind, table, id} = change;
-  const fields = mapValues(change.fields, sanitizeValue);
   if (record === undefined) {
-    if (kind === 'creation')
-      return resetAbsentFields(table, createStampedRecord(id, fields, nowMs));
+    if (kind === 'creation') return createRecord(change, nowMs);
     throw new Error(`Cannot edit id ${id}: it is not in table ${table}`);
   }
+  const fields = sanitizeFields(change.fields);
   if (kind === 'automaticEdit')
     return applyAutomaticEdit(table, record, fields);
   return applyUserEdit(
@@ -44,18 +49,12 @@ function applyChange(
   );
 }
 
-/** Returns the records of `table` that `changes` leave different from what is stored. */
-async function computeChangedRecords(
-  database: Database,
-  table: TableName,
+/** Returns the records that `changes` create or leave different from `storedRecords`. */
+function computeChangedRecords(
+  storedRecords: SyncedRecord[],
   changes: RecordChange[],
   nowMs: number,
-): Promise<SyncedRecord[]> {
-  const storedRecords: SyncedRecord[] = await selectRecordsByIds(
-    database,
-    table,
-    changes.map(change => change.id),
-  );
+): SyncedRecord[] {
   const recordsById = new Map(storedRecords.map(record => [record.id, record]));
   for (const change of changes) {
     recordsById.set(
@@ -63,10 +62,7 @@ async function computeChangedRecords(
       applyChange(recordsById.get(change.id), change, nowMs),
     );
   }
-  const unchangedRecords = new Set(storedRecords);
-  return [...recordsById.values()].filter(
-    record => !unchangedRecords.has(record),
-  );
+  return difference([...recordsById.values()], storedRecords);
 }
 
 /**
@@ -79,16 +75,19 @@ export function writeChanges(
   planChanges: () => RecordChange[] | Promise<RecordChange[]>,
 ): Promise<void> {
   return database.write(async () => {
-    const changes = await planChanges();
+    const changesByTable = groupBy(await planChanges(), ({table}) => table);
     const records: RecordsByTable = {};
-    for (const table of uniq(changes.map(change => change.table))) {
-      records[table] = await computeChangedRecords(
+    const storedIds = new Set<string>();
+    for (const table of TABLE_NAMES.filter(name => name in changesByTable)) {
+      const changes = changesByTable[table];
+      const storedRecords: SyncedRecord[] = await selectRecordsByIds(
         database,
         table,
-        changes.filter(change => change.table === table),
-        nowMs,
+        changes.map(change => change.id),
       );
+      for (const {id} of storedRecords) storedIds.add(id);
+      records[table] = computeChangedRecords(storedRecords, changes, nowMs);
     }
-    await storeRecords(database, records);
+    await storeRecords(database, records, id => storedIds.has(id));
   });
 }
