@@ -3,6 +3,7 @@ import {
   buildCompletion,
   startFakeLanguageModel,
 } from '../../../../dev/fakes/languageModel/startFakeLanguageModel';
+import {buildTicketImage} from '../../../../test/builders/buildTicketImage';
 import {createTestUser, startTestApi} from '../../../../test/server/testApi';
 
 const TODAY = '2025-06-11';
@@ -63,6 +64,15 @@ async function sendDescription(text = 'Glass Harbour', hasModelConsent = true) {
   ).json();
 }
 
+function sendScan(image, sender = user) {
+  return sender.sendRequest(
+    'POST',
+    `/assistant/scans?today=${TODAY}&hasModelConsent=true`,
+    image,
+    {'content-type': 'application/octet-stream'},
+  );
+}
+
 function requestBio() {
   return user.sendRequest('POST', '/assistant/bios', {
     artistName: 'Blur',
@@ -100,14 +110,7 @@ test('sends an image as a JPEG without its metadata', async () => {
     .png()
     .toBuffer();
 
-  await user.sendRequest(
-    'POST',
-    `/assistant/scans?today=${TODAY}&hasModelConsent=true`,
-    png,
-    {
-      'content-type': 'application/octet-stream',
-    },
-  );
+  await sendScan(png);
 
   const {url} =
     handleCompletion.mock.lastCall[0].messages[1].content[0].image_url;
@@ -115,6 +118,28 @@ test('sends an image as a JPEG without its metadata', async () => {
     Buffer.from(url.split(',')[1], 'base64'),
   ).metadata();
   expect({format, exif}).toEqual({format: 'jpeg', exif: undefined});
+});
+
+test("an account's second scan waits for its first, while another account's runs", async () => {
+  const image = await buildTicketImage();
+  const otherUser = await createTestUser(api);
+  const finishedScans = [];
+  const runScan = (name, sender) =>
+    sendScan(image, sender).then(() => finishedScans.push(name));
+  let sendFirstReply;
+  replyWithJson(FACTS);
+  handleCompletion.mockImplementationOnce(
+    () => new Promise(resolve => (sendFirstReply = resolve)),
+  );
+
+  const firstScan = runScan('first', user);
+  await vi.waitUntil(() => sendFirstReply, {timeout: 10_000});
+  const secondScan = runScan('second', user);
+  await runScan('other account', otherUser);
+  sendFirstReply(buildCompletion({content: JSON.stringify(FACTS)}));
+  await Promise.all([firstScan, secondScan]);
+
+  expect(finishedScans).toEqual(['other account', 'first', 'second']);
 });
 
 test('sends the previous questions with a follow-up', async () => {
