@@ -1,5 +1,5 @@
+import {isExists, lightFormat} from 'date-fns';
 import {minBy, range} from 'es-toolkit';
-import {z} from 'zod';
 import {
   addLocalDays,
   countDaysBetween,
@@ -7,8 +7,6 @@ import {
   toUtcDate,
 } from '@stublight/domain/time/localDates';
 import {splitWords, wordPattern} from '../text/words';
-
-const isoDateSchema = z.iso.date();
 
 export interface DateContext {
   /** `YYYY-MM-DD` */
@@ -111,11 +109,8 @@ export function buildDayRange(
   month: number,
   day: number,
 ): DateRange | undefined {
-  const localDate = [year, month, day]
-    .map(part => String(part).padStart(2, '0'))
-    .join('-');
-  return isoDateSchema.safeParse(localDate).success
-    ? toDayRange(localDate)
+  return isExists(year, month - 1, day)
+    ? toDayRange(lightFormat(new Date(year, month - 1, day), 'yyyy-MM-dd'))
     : undefined;
 }
 

@@ -28,6 +28,9 @@ const SEAT_PATTERN = wordPattern`(${SEAT_LABEL}) ?[:.]? ?((?:[a-z]{1,3}-?)?\d{1,
 const STANDING_PATTERN = wordPattern`general admission|(?:stalls )?standing|stehplatz|placement libre`;
 const AMOUNT_PATTERN = /\d+[.,] ?\d\d(?!\d)/;
 const SURCHARGE_PATTERN = wordPattern`\w*fees?|\w*charges?|tax|delivery|postage|levy|insurance|donat\w+|gastos|\w*gebuhr\w*|versand\w*|frais`;
+/** In "£28.50 + £3 fee" and "£28.50 plus fees", the fee is another amount. */
+const BEFORE_SURCHARGE_PATTERN =
+  /^\D*\d.*?(?=[+(]|\b(?:plus|inc|inkl|zzgl|subject))/i;
 const TOTAL_PATTERN = wordPattern`(?:sub)?total|gesamt\w*|summe|paid|charged`;
 const UNIT_PRICE_PATTERN = wordPattern`${PRICE_LABEL}|each|per ticket|adv|\d ?[x×]|[x×] ?\d`;
 
@@ -98,10 +101,8 @@ function readPrice(
     const row = isRecognized(line)
       ? [line]
       : lines.filter(({rowIndex}) => rowIndex === line.rowIndex);
-    // In "£28.50 + £3 fee" and "£28.50 plus fees", the fee is another amount.
-    const [caption = ''] = removeAccents(
-      row.map(cell => cell.text).join(' '),
-    ).split(/(?<=\d.*)(?:[+(]|\b(?:plus|inc|inkl|zzgl|subject))/i);
+    const rowText = removeAccents(row.map(cell => cell.text).join(' '));
+    const caption = BEFORE_SURCHARGE_PATTERN.exec(rowText)?.[0] ?? rowText;
     if (SURCHARGE_PATTERN.test(caption)) return [];
     const rank = TOTAL_PATTERN.test(caption)
       ? 0

@@ -232,6 +232,15 @@ describe('emails', () => {
     });
   });
 
+  test('reads the concert above a list of 8,000 names', async () => {
+    const facts = await readEmailLines(
+      'Event: Glass Harbour',
+      ...Array(100).fill('Q,X,'.repeat(40)),
+    );
+
+    expect(facts.artists).toEqual(['Glass Harbour']);
+  });
+
   test('ignores the artists that an email advertises', async () => {
     const facts = await readEmailLines(
       'Glass Harbour',

@@ -18,10 +18,13 @@ import {readPrintedMentions} from './readPrintedMentions';
 import {isProse, splitPhrases, type PhraseText} from './splitPhrases';
 
 const GRAMMAR_WORDS = new Set(FUNCTION_WORDS);
-/** Bounds the look-ups of a long booking, which names its concert near the top. */
+const LETTERS_PER_MISREADING = 6;
+
+// These bound the look-ups and the pairwise scoring of a long booking, which names its concert near the top.
 const MAX_PHRASE_COUNT = 120;
 const MAX_PHRASE_LENGTH = 160;
-const LETTERS_PER_MISREADING = 6;
+const MAX_TEXT_LENGTH = 3_000;
+const MAX_NAME_COUNT = 100;
 
 async function loadNamesByKey(
   database: Queryable,
@@ -73,7 +76,12 @@ export async function readPrintedText(
     isKnownName,
   ).map(phrase => correctSpelling(phrase, namesByKey));
 
-  const sentence = tokenizeSentence(phrases.map(({text}) => text).join('\n'));
+  const sentence = tokenizeSentence(
+    phrases
+      .map(({text}) => text)
+      .join('\n')
+      .slice(0, MAX_TEXT_LENGTH),
+  );
   const knownNames = await loadKnownNames(database, userId, sentence);
   const context = {sentence, knownNames, today};
   claimKnownNames(context, GRAMMAR_WORDS);
@@ -82,7 +90,7 @@ export async function readPrintedText(
   const country =
     knownNames.likelyCountry ?? (hasDollars ? 'United States' : undefined);
   const date = readPrintedDate(lines, {today, country});
-  const names = findPrintedNames(phrases, context);
+  const names = findPrintedNames(phrases, context).slice(0, MAX_NAME_COUNT);
   return buildConcertFacts(
     readPrintedMentions({...context, lines, names, dateLine: date?.line}),
     readPrintedDetails(lines, date, country),
