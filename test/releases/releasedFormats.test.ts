@@ -126,7 +126,8 @@ test('the released PostgreSQL diary migrates with every record', async () => {
   await runMigrations(pool, api.server.log);
 
   const {rows} = await pool.query('select id from users');
-  const page = JSON.parse(await pullRecords(pool, rows[0].id, 0));
+  const {json} = await pullRecords(pool, rows[0].id, 0, Infinity);
+  const page = JSON.parse(json);
   const expected = readReleasedJson('pullResponse.json');
   expect(sortRecords(page.records)).toMatchObject(
     sortRecords(expected.records),

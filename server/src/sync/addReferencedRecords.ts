@@ -1,5 +1,4 @@
-import {compact, difference, uniq} from 'es-toolkit';
-import type {PoolClient} from 'pg';
+import {difference} from 'es-toolkit';
 import type {
   SyncedRecord,
   TableName,
@@ -10,19 +9,18 @@ import {
   TABLE_NAMES,
 } from '@stublight/domain/records/tables';
 import {selectRecordsByIds} from './recordSql';
+import type {AccountSnapshot} from './selectChanges';
 
 function collectIds(
   records: RecordsByTable,
   tables: TableName[],
   field: string,
 ): unknown[] {
-  return uniq(
-    compact(
-      tables
-        .flatMap(table => records[table] ?? [])
-        .map(record => record[field]),
-    ),
-  );
+  const ids = new Set<unknown>();
+  for (const table of tables) {
+    for (const {[field]: id} of records[table] ?? []) if (id) ids.add(id);
+  }
+  return [...ids];
 }
 
 /**
@@ -30,8 +28,7 @@ function collectIds(
  * never holds a concert without its venue and artists.
  */
 export async function addReferencedRecords(
-  client: PoolClient,
-  userId: string,
+  {client, userId, latestVersions}: AccountSnapshot,
   until: number,
   records: RecordsByTable,
 ): Promise<void> {
@@ -40,7 +37,7 @@ export async function addReferencedRecords(
     column: string,
     ids: unknown[],
   ): Promise<SyncedRecord[]> {
-    if (ids.length === 0) return [];
+    if (ids.length === 0 || latestVersions[table] <= until) return [];
     const laterRecords = await selectRecordsByIds(client, userId, table, ids, {
       column,
       since: until,

@@ -1,14 +1,15 @@
 import compress, {type FastifyCompressOptions} from '@fastify/compress';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {
+  DEFAULT_PAGE_BYTES,
   MAX_PUSH_BYTES,
   pullQuerySchema,
   pushRequestSchema,
   pushResponseSchema,
   type PullResponse,
 } from '@stublight/domain/records/syncSchemas';
+import {createPageSource} from './createPageSource';
 import {limitLargePushes} from './limitLargePushes';
-import {pullRecords} from './pullRecords';
 import {pushRecords} from './pushRecords';
 
 /** An account's pushes take one lock, so a second running push would only occupy a connection. */
@@ -18,12 +19,14 @@ const PULL_LIMIT = {maxRunningCount: 1, maxOpenCount: 128};
 export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   encodings: ['gzip'],
   requestEncodings: ['gzip'],
-  zlibOptions: {level: 3},
+  // Each chunk waits for the event loop, which is reading the next page.
+  zlibOptions: {level: 3, chunkSize: 128 * 1024},
 };
 
 export const syncRoutes: FastifyPluginAsyncZod = async server => {
   await server.register(compress, COMPRESSION_OPTIONS);
   limitLargePushes(server);
+  const getPage = createPageSource(server.pool);
 
   server.post(
     '/sync/push',
@@ -56,10 +59,9 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
         querystring: pullQuerySchema,
       },
     },
-    async (request, reply): Promise<PullResponse | string> => {
-      const {userId, syncVersion} = request.session;
-      const {since, maxBytes} = request.query;
-      if (since === syncVersion)
+    async (request, reply): Promise<PullResponse | Buffer> => {
+      const {since, maxBytes = DEFAULT_PAGE_BYTES} = request.query;
+      if (since === request.session.syncVersion)
         return {
           records: {},
           purgedConcertIds: [],
@@ -67,9 +69,9 @@ export const syncRoutes: FastifyPluginAsyncZod = async server => {
           latestCursor: since,
           serverTime: Date.now(),
         };
-      const pageJson = await pullRecords(server.pool, userId, since, maxBytes);
+      const page = await getPage(request.session, since, maxBytes);
       reply.type('application/json');
-      return pageJson;
+      return page.json;
     },
   );
 };
