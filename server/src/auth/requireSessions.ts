@@ -1,7 +1,12 @@
 import type {FastifyInstance} from 'fastify';
 import type {Queryable} from '../database/createPool';
 import {HttpError} from '../http/HttpError';
-import {findRevocation, resumeSession, type RequestSession} from './sessions';
+import {
+  createSessionResolver,
+  findRevocation,
+  type RequestSession,
+  type SessionResolver,
+} from './sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -16,10 +21,11 @@ declare module 'fastify' {
 
 async function authenticateToken(
   database: Queryable,
+  resolveSession: SessionResolver,
   token: string | undefined,
 ): Promise<RequestSession> {
   if (token !== undefined) {
-    const session = await resumeSession(database, token);
+    const session = await resolveSession(token);
     if (session) return session;
     const revocation = await findRevocation(database, token);
     if (revocation) {
@@ -40,10 +46,15 @@ async function authenticateToken(
 
 /** Makes every route need a bearer token unless its config sets `isPublic`. */
 export function requireSessions(server: FastifyInstance): void {
+  const resolveSession = createSessionResolver(server.pool);
   server.decorateRequest('session');
   server.addHook('onRequest', async request => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/)?.[1];
-    request.session = await authenticateToken(server.pool, token);
+    request.session = await authenticateToken(
+      server.pool,
+      resolveSession,
+      token,
+    );
   });
 }

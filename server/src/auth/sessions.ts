@@ -1,4 +1,5 @@
 import type {Device} from '@stublight/domain/account/accountSchemas';
+import {batchLookups} from '../database/batchLookups';
 import type {Queryable} from '../database/createPool';
 import {createRandomToken, hashToken} from '../secrets';
 
@@ -10,6 +11,15 @@ export interface RequestSession {
   /** Read with the session, so that a pull without changes costs one query. */
   syncVersion: number;
 }
+
+interface SessionRow extends RequestSession {
+  tokenHash: string;
+  isRenewalDue: boolean;
+}
+
+export type SessionResolver = (
+  token: string,
+) => Promise<RequestSession | undefined>;
 
 /** Returns the new session's bearer token, of which only the hash is stored. */
 export async function createSession(
@@ -26,29 +36,38 @@ export async function createSession(
   return token;
 }
 
-/** Returns the unexpired session of `token`, and extends it at most once an hour. */
-export async function resumeSession(
+async function selectUnexpiredSessions(
   database: Queryable,
-  token: string,
-): Promise<RequestSession | undefined> {
-  const {rows} = await database.query<RequestSession & {isRenewalDue: boolean}>(
-    {
-      name: 'select_session',
-      text: `select sessions.id, user_id as "userId", sync_version as "syncVersion",
+  tokenHashes: string[],
+): Promise<Map<string, SessionRow>> {
+  // The subquery hides the array's length, for which PostgreSQL would plan each call again.
+  const {rows} = await database.query<SessionRow>({
+    name: 'select_sessions',
+    text: `select token_hash as "tokenHash", sessions.id, user_id as "userId", sync_version as "syncVersion",
              last_used_at < now() - interval '1 hour' as "isRenewalDue"
            from sessions join users on users.id = user_id
-           where token_hash = $1 and last_used_at > now() - make_interval(days => $2)`,
-      values: [hashToken(token), SESSION_IDLE_TIMEOUT_DAYS],
-    },
+           where token_hash = any(array(select unnest($1::text[])))
+             and last_used_at > now() - make_interval(days => $2)`,
+    values: [tokenHashes, SESSION_IDLE_TIMEOUT_DAYS],
+  });
+  return new Map(rows.map(row => [row.tokenHash, row]));
+}
+
+/** The resolver returns the unexpired session of a token, and extends it at most once an hour. */
+export function createSessionResolver(database: Queryable): SessionResolver {
+  const findSession = batchLookups((tokenHashes: string[]) =>
+    selectUnexpiredSessions(database, tokenHashes),
   );
-  const [session] = rows;
-  if (session?.isRenewalDue) {
-    await database.query(
-      'update sessions set last_used_at = now() where id = $1',
-      [session.id],
-    );
-  }
-  return session;
+  return async token => {
+    const session = await findSession(hashToken(token));
+    if (session?.isRenewalDue) {
+      await database.query(
+        'update sessions set last_used_at = now() where id = $1',
+        [session.id],
+      );
+    }
+    return session;
+  };
 }
 
 export async function findRevocation(

@@ -5,7 +5,7 @@ import {
   combineRecords,
 } from '../../../test/builders/buildRecords';
 import {createTestUser, setUpTestApi} from '../../../test/server/testApi';
-import {resumeSession} from '../auth/sessions';
+import {createSessionResolver} from '../auth/sessions';
 import {createPool} from '../database/createPool';
 import {createPageSource} from './createPageSource';
 
@@ -21,8 +21,9 @@ let firstPage;
 beforeEach(async () => {
   pool = createPool(api.server.config.DATABASE_URL, api.server.log);
   const getPage = createPageSource(pool);
+  const resolveSession = createSessionResolver(api.server.pool);
   pullPage = async ({token}, since, maxBytes = 8_000) => {
-    const session = await resumeSession(api.server.pool, token);
+    const session = await resolveSession(token);
     return JSON.parse((await getPage(session, since, maxBytes)).json);
   };
   user = await createTestUser(api);
