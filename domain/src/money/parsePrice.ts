@@ -2,6 +2,11 @@ import {MAX_PRICE_MINOR_UNITS} from '../limits';
 import {isCurrencyCode} from './currencies';
 import {parseMinorUnits} from './minorUnits';
 
+export interface Price {
+  priceMinorUnits: number;
+  currency: string;
+}
+
 export const COMMON_CURRENCIES =
   'ARS AUD BRL CAD CHF CLP CNY COP CZK DKK EUR GBP HKD HUF IDR ILS INR ISK JPY KRW MXN MYR NOK NZD PHP PLN RON SEK SGD THB TRY TWD UAH USD ZAR'.split(
     ' ',
@@ -65,7 +70,7 @@ export function parseCurrency(
 export function parsePrice(
   text: string,
   defaultCurrency: string,
-): {priceMinorUnits: number; currency: string} | null {
+): Price | null {
   if (FREE_PATTERN.test(text))
     return {priceMinorUnits: 0, currency: defaultCurrency};
   const [, prefix, amount, suffix] = PRICE_PATTERN.exec(text) ?? [];

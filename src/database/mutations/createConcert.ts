@@ -29,6 +29,10 @@ type ConcertPlanner = (
   importJobId?: string,
 ) => ConcertPlan;
 
+function isNonEmpty(ids: string[]): ids is [string, ...string[]] {
+  return ids.length > 0;
+}
+
 /** Loads what `inputs` refer to, and returns a synchronous planner for each of them. Call it inside `writeChanges`. */
 export async function loadConcertPlanner(
   database: Database,
@@ -52,11 +56,8 @@ export async function loadConcertPlanner(
       input.lineup,
       resolveArtist,
     );
-    const [firstArtistId, ...otherArtistIds] = entries.map(
-      entry => entry.artistId,
-    );
-    if (firstArtistId === undefined)
-      throw new RangeError('input.lineup is empty');
+    const artistIds = entries.map(entry => entry.artistId);
+    if (!isNonEmpty(artistIds)) throw new RangeError('input.lineup is empty');
 
     const {venue, changes: venueChanges} = resolveVenue(input.venue);
     const schedule = buildConcertSchedule(
@@ -81,13 +82,12 @@ export async function loadConcertPlanner(
     });
     return {
       concertId,
-      artistIds: [firstArtistId, ...otherArtistIds],
-      changes: [
-        ...artistChanges,
-        ...venueChanges,
+      artistIds,
+      changes: artistChanges.concat(
+        venueChanges,
         concertCreation,
-        ...entries.map(planLineupEntryCreation),
-      ],
+        entries.map(planLineupEntryCreation),
+      ),
     };
   };
 }

@@ -16,18 +16,23 @@ export interface DateContext {
 }
 
 /** A month or day of 0 is unknown. */
-type DateParts = [year: number | undefined, month: number, day: number];
+interface DateParts {
+  year: number | undefined;
+  month: number;
+  day: number;
+}
 
 function orderDayAndMonth(
+  year: number | undefined,
   first: DateToken,
   second: DateToken,
   order: DateOrder,
-): [month: number, day: number] {
+): DateParts {
   const isMonthFirst =
     first.kind === 'month' || (second.kind !== 'month' && order !== 'dayFirst');
   return isMonthFirst
-    ? [first.value, second.value]
-    : [second.value, first.value];
+    ? {year, month: first.value, day: second.value}
+    : {year, month: second.value, day: first.value};
 }
 
 function orderTokens(
@@ -37,23 +42,25 @@ function orderTokens(
   const [first, second, third] = tokens;
   if (!first || tokens.length > 3) return null;
   if (!second) {
-    if (first.kind === 'year') return [first.value, 0, 0];
-    return first.kind === 'month' ? [year, first.value, 0] : null;
+    if (first.kind === 'year') return {year: first.value, month: 0, day: 0};
+    return first.kind === 'month' ? {year, month: first.value, day: 0} : null;
   }
   if (!third) {
-    if (first.kind === 'year') return [first.value, second.value, 0];
-    if (second.kind === 'year') return [second.value, first.value, 0];
-    return [year, ...orderDayAndMonth(first, second, order)];
+    if (first.kind === 'year')
+      return {year: first.value, month: second.value, day: 0};
+    if (second.kind === 'year')
+      return {year: second.value, month: first.value, day: 0};
+    return orderDayAndMonth(year, first, second, order);
   }
   if (third.kind === 'month') return null;
-  if (first.kind === 'year') return [first.value, second.value, third.value];
-  if (
-    order === 'yearFirst' &&
-    first.kind === 'number' &&
-    second.kind === 'number'
-  )
-    return [first.value, second.value, third.value];
-  return [third.value, ...orderDayAndMonth(first, second, order)];
+  const isYearFirst =
+    first.kind === 'year' ||
+    (order === 'yearFirst' &&
+      first.kind === 'number' &&
+      second.kind === 'number');
+  return isYearFirst
+    ? {year: first.value, month: second.value, day: third.value}
+    : orderDayAndMonth(third.value, first, second, order);
 }
 
 function expandYear(year: number, maxYear: number): number {
@@ -65,9 +72,9 @@ function formatDateParts(
   parts: DateParts | null,
   maxYear: number,
 ): string | null {
-  if (parts?.[0] === undefined) return null;
-  const year = expandYear(parts[0], maxYear);
-  const [, month, day] = parts;
+  if (parts?.year === undefined) return null;
+  const year = expandYear(parts.year, maxYear);
+  const {month, day} = parts;
   if (year < 1000 || year > 9999 || month > 12) return null;
   if (month === 0) return day === 0 ? String(year) : null;
   if (day === 0) return `${year}-${padTwoDigits(month)}`;
@@ -95,9 +102,9 @@ function orderRangeStart(
   if (!yearToken) return orderTokens(tokens, context);
   const start = orderTokens([...tokens, yearToken], context);
   const end = endTokens.length === 3 ? orderTokens(endTokens, context) : null;
-  const spansNewYear = start?.[1] === 12 && end?.[1] === 1;
+  const spansNewYear = start?.month === 12 && end?.month === 1;
   return spansNewYear
-    ? [expandYear(yearToken.value, context.maxYear) - 1, start[1], start[2]]
+    ? {...start, year: expandYear(yearToken.value, context.maxYear) - 1}
     : start;
 }
 

@@ -59,6 +59,8 @@ const RANGE_SEPARATORS = [
   '-',
   '/',
 ];
+const MIN_RANGE_TOKEN_COUNT = 3;
+
 const PLAIN_DATE_PATTERN = /^(\d{1,4})([-/.])(\d{1,2})\2(\d{1,4})$/;
 
 function toNumberToken(digits: string): DateToken {
@@ -88,7 +90,7 @@ function tokenizeRange(text: string): Omit<TokenizedDate, 'times'> | null {
     if (
       tokens?.length &&
       endTokens?.length &&
-      tokens.length + endTokens.length > 2
+      tokens.length + endTokens.length >= MIN_RANGE_TOKEN_COUNT
     )
       return {tokens, endTokens};
   }
@@ -108,8 +110,9 @@ export function tokenizeDate(text: string): TokenizedDate | null {
   const dateText = remainder
     .trim()
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  const range = tokenizeRange(dateText);
-  if (range) return {...range, times};
   const tokens = toTokens(dateText);
+  const canBeRange = tokens === null || tokens.length >= MIN_RANGE_TOKEN_COUNT;
+  const range = canBeRange && tokenizeRange(dateText);
+  if (range) return {...range, times};
   return tokens && {tokens, endTokens: [], times};
 }

@@ -57,18 +57,31 @@ export function joinBillings(first: Billing, second: Billing): Billing {
   };
 }
 
+interface NameParts {
+  baseName: string;
+  /** The text in parentheses after `baseName`. */
+  detail: string | undefined;
+  /** Set if `baseName` names a festival. */
+  festivalName: string | null;
+}
+
+function splitName(name: string, evidence: NameEvidence): NameParts {
+  const match = PARENTHESIS_PATTERN.exec(name);
+  const [, baseName = name, detail] =
+    match && !evidence.isWholeName(name) ? match : [];
+  return {baseName, detail, festivalName: parseFestivalName(baseName)};
+}
+
 /** Returns a memoized parser that splits at `separators`, and elsewhere only where `evidence` shows a lineup. */
 export function createBillingParser(
   separators: Separator[],
   evidence: NameEvidence,
 ): (text: string) => Billing {
   const splitNames = createNameSplitter(separators, evidence.isWholeName);
+  const getNameParts = memoize((name: string) => splitName(name, evidence));
 
   function addArtist(billing: Billing, {name, role}: BilledArtist): void {
-    const [, baseName = name, detail] = evidence.isWholeName(name)
-      ? []
-      : (PARENTHESIS_PATTERN.exec(name) ?? []);
-    const festivalName = parseFestivalName(baseName);
+    const {baseName, detail, festivalName} = getNameParts(name);
     if (festivalName) {
       billing.festivalName ||= festivalName;
       if (detail) billing.remarks.push(name);

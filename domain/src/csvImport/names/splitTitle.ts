@@ -7,6 +7,8 @@ interface TitledLineup {
   title: string;
 }
 
+/** Text without any of these has no title and no formula. */
+const TITLE_SYNTAX_PATTERN = /[:(]| ([-–—@]|at|with|in|live|tour)/i;
 const FORMULA_PATTERN =
   /^(an?|one) (\w+ )?(evening|night|afternoon|audience) with | (live )?in concert$/i;
 const TOUR_WORD_PATTERN = /\b(tour|tournee|anniversary|farewell|residency)\b/i;
@@ -62,7 +64,8 @@ function isTitleLast(
 
 /** Separates the artists in `text` from a title, a venue after "@", and a formula such as "An Evening With". */
 export function splitTitle(text: string, evidence: NameEvidence): TitledLineup {
-  if (evidence.isWholeName(text)) return {lineupText: text, title: ''};
+  if (!TITLE_SYNTAX_PATTERN.test(text) || evidence.isWholeName(text))
+    return {lineupText: text, title: ''};
   const lineupText = text
     .replace(FORMULA_PATTERN, '')
     .replace(/^(.+) live!?$/i, (match, name: string) =>

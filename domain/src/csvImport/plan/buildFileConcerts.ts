@@ -58,12 +58,12 @@ export function buildFileConcerts(
         repeatedRowNumber: null,
       }));
   const concerts = groups.map((group): FileConcert => ({
+    duplicateSource: group.repeatedRowNumber,
     ...finalizeConcert(
       mergeRows(group, mapping.headlinerRow),
       getNameKey,
       !isDiaryExport,
     ),
-    duplicateSource: group.repeatedRowNumber,
   }));
 
   if (mapping.isGuessed) concerts[0]?.warnings.push({code: 'guessed_mapping'});

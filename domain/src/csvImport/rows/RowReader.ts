@@ -7,7 +7,7 @@ import type {RowWarning} from './parsedRow';
 export interface FieldColumn {
   index: number;
   header: string;
-  blankValues: Set<string>;
+  blankValues: string[];
   splitNames: (cell: string) => string[];
   parseBilling: (cell: string) => Billing;
 }
@@ -55,10 +55,10 @@ export class RowReader {
 
   getNames(field: ImportField): string[] {
     let names: string[] = [];
-    for (const column of this.columnsByField[field] ?? []) {
+    this.columnsByField[field]?.forEach(column => {
       const cell = this.getCell(column);
       if (cell !== '') names = names.concat(column.splitNames(cell));
-    }
+    });
     return names;
   }
 
@@ -102,6 +102,6 @@ export class RowReader {
 
   private getCell({index, blankValues}: FieldColumn): string {
     const cell = this.cells[index] ?? '';
-    return blankValues.has(cell) ? '' : cell;
+    return blankValues.includes(cell) ? '' : cell;
   }
 }

@@ -41,10 +41,11 @@ function findNameErrors({lineup, venueName, titles}: RowNames): RowError[] {
 
 function readConcertInput(
   reader: RowReader,
-  {mapping, today, parseLocation}: RowContext,
+  context: RowContext,
   parsedDate: ParsedDate,
   {lineup, venueName, titles}: RowNames,
 ): ConcertInput {
+  const {mapping, today, parseLocation} = context;
   const venue = readVenue(reader, venueName, parseLocation);
   const {date, doorsTime, startTime, endTime} = readSchedule(
     reader,
@@ -52,7 +53,7 @@ function readConcertInput(
     venue,
   );
   const status = readStatus(reader, mapping, date > today);
-  const price = readPrice(reader, mapping);
+  const price = readPrice(reader, context);
   for (const {artist} of lineup)
     artist.name = reader.limitName('support', artist.name);
   return {
@@ -63,7 +64,7 @@ function readConcertInput(
     lineup,
     venue,
     status,
-    rating: readRating(reader, mapping, status),
+    rating: readRating(reader, context, status),
     favourite: reader.parseOptional('favourite', parseFlag) ?? false,
     tourName: reader.limitName('tour', titles.tourName) || null,
     festivalName: reader.limitName('festival', titles.festivalName) || null,
@@ -148,7 +149,7 @@ export function parseRow(
     rowNumber,
     input: readConcertInput(reader, context, dateResult, names),
     artistNames: rowLineup.artistNames,
-    role: readRole(reader) ?? note.role,
+    role: readRole(reader, context) ?? note.role,
     isUnnamedFestival:
       (hasFestivalFlag || note.isFestival) && titles.festivalName === '',
     warnings: reader.warnings,

@@ -1,11 +1,14 @@
-import {parseCurrency, parsePrice} from '../../money/parsePrice';
+import {parseCurrency, type Price} from '../../money/parsePrice';
 import type {ConcertStatus, LineupRole} from '../../records/recordTypes';
 import type {ImportMapping} from '../mapping/importMapping';
-import {parseFlag, parseRole} from '../values/parseFlag';
-import {parseRating} from '../values/parseRating';
+import {parseFlag} from '../values/parseFlag';
+import type {RowContext} from './rowContext';
 import type {RowReader} from './RowReader';
 
-export function readRole(reader: RowReader): LineupRole | null {
+export function readRole(
+  reader: RowReader,
+  {parseRole}: RowContext,
+): LineupRole | null {
   if (!reader.hasColumn('supportFlag'))
     return reader.parseOptional('role', parseRole);
   return reader.parseOptional('supportFlag', parseFlag) ? 'support' : null;
@@ -26,11 +29,10 @@ export function readStatus(
 
 export function readRating(
   reader: RowReader,
-  {ratingScale}: ImportMapping,
+  {parseRating}: RowContext,
   status: ConcertStatus,
 ): number {
-  const rating =
-    reader.parseOptional('rating', text => parseRating(text, ratingScale)) ?? 0;
+  const rating = reader.parseOptional('rating', parseRating) ?? 0;
   if (rating === 0 || status === 'attended') return rating;
   reader.warnings.push({code: 'unattended_rating'});
   return 0;
@@ -38,13 +40,14 @@ export function readRating(
 
 export function readPrice(
   reader: RowReader,
-  mapping: ImportMapping,
-): ReturnType<typeof parsePrice> {
+  {mapping, getPriceParser}: RowContext,
+): Price | null {
   const currency = reader.parseOptional('currency', text =>
     parseCurrency(text.toUpperCase(), mapping.currency),
   );
-  return reader.parseOptional('price', text =>
-    parsePrice(text, currency ?? mapping.currency),
+  return reader.parseOptional(
+    'price',
+    getPriceParser(currency ?? mapping.currency),
   );
 }
 

@@ -1,4 +1,4 @@
-import {partition, without} from 'es-toolkit';
+import {without} from 'es-toolkit';
 import type {LineupEntryInput} from '../../concerts/concertInput';
 import {removeFestivalEdition} from '../../concerts/festivalNames';
 import {parseNameList} from '../../csvExport/nameList';
@@ -81,16 +81,19 @@ function markUnseen(
   }));
 }
 
+function sortHeadlinersFirst(entries: LineupEntryInput[]): LineupEntryInput[] {
+  return entries
+    .filter(entry => entry.role === 'headliner')
+    .concat(entries.filter(entry => entry.role === 'support'));
+}
+
 function toRowLineup(
   {festivalName, tourName, remarks}: Billing,
   entries: LineupEntryInput[],
   ownEntries = entries,
 ): RowLineup {
   return {
-    lineup:
-      entries.length > 1
-        ? partition(entries, entry => entry.role === 'headliner').flat()
-        : entries,
+    lineup: entries.length > 1 ? sortHeadlinersFirst(entries) : entries,
     artistNames: ownEntries.map(entry => entry.artist.name),
     festivalName,
     tourName,

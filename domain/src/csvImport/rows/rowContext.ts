@@ -1,14 +1,17 @@
 import {memoize} from 'es-toolkit';
 import {findFestivalName} from '../../concerts/festivalNames';
 import {parseNameList} from '../../csvExport/nameList';
+import {parsePrice, type Price} from '../../money/parsePrice';
 import {getFixedValues, type ImportMapping} from '../mapping/importMapping';
 import {collectFileNames} from '../names/collectFileNames';
 import {createNameEvidence} from '../names/nameEvidence';
 import {createBillingParser, toPlainBilling} from '../names/parseBilling';
 import {createNameSplitter} from '../names/splitNames';
 import type {CsvTable} from '../table/readCsvTable';
+import {parseRole} from '../values/parseFlag';
 import {parseLocation, type Location} from '../values/parseLocation';
 import {parseNote, toPlainNote, type ParsedNote} from '../values/parseNote';
+import {parseRating} from '../values/parseRating';
 import type {RowFix} from './parsedRow';
 import {createConcertDateParser, type ConcertDateParser} from './readDate';
 import type {ColumnsByField} from './RowReader';
@@ -37,6 +40,9 @@ export interface RowContext extends Pick<
   parseLocation: (text: string) => Location;
   parseNote: (text: string) => ParsedNote;
   findFestivalName: (text: string) => string | null;
+  parseRole: typeof parseRole;
+  parseRating: (text: string) => number | null;
+  getPriceParser: (currency: string) => (text: string) => Price | null;
 }
 
 const LITERAL_PARSERS = {
@@ -67,7 +73,7 @@ function groupColumnsByField(
     (columnsByField[field] ??= []).push({
       index,
       header: table.headers[index] ?? '',
-      blankValues: new Set(blankValues),
+      blankValues,
       ...parsers,
     });
   });
@@ -95,5 +101,10 @@ export function buildRowContext(
       : memoize(parseLocation),
     parseNote: isDiaryExport ? toPlainNote : memoize(parseNote),
     findFestivalName: isDiaryExport ? () => null : memoize(findFestivalName),
+    parseRole: memoize(parseRole),
+    parseRating: memoize(text => parseRating(text, mapping.ratingScale)),
+    getPriceParser: memoize(currency =>
+      memoize(text => parsePrice(text, currency)),
+    ),
   };
 }
