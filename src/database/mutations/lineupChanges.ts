@@ -110,18 +110,18 @@ async function planSongMoves(
   return changes;
 }
 
-/** Plans only what differs between `initialLineup` and `lineup`, so another device's concurrent edits stay. */
-export async function planLineupUpdate(
+export interface LineupUpdate {
+  concertId: string;
+  initialLineup: LineupEntryInput[];
+  lineup: LineupEntryInput[];
+}
+
+async function planLineupUpdate(
   database: Database,
-  concertId: string,
-  initialLineup: LineupEntryInput[],
-  lineup: LineupEntryInput[],
+  {concertId, initialLineup, lineup}: LineupUpdate,
+  resolveArtist: ArtistResolver,
   nowMs: number,
 ): Promise<RecordChange[]> {
-  const resolveArtist = await loadArtistResolver(
-    database,
-    [...initialLineup, ...lineup].map(entry => entry.artist),
-  );
   const initialEntries = resolveLineup(
     concertId,
     initialLineup,
@@ -158,4 +158,24 @@ export async function planLineupUpdate(
   });
   const songMoves = await planSongMoves(database, concertId, replacementIds);
   return [...artistChanges, ...additions, ...updates, ...songMoves];
+}
+
+/** Plans only what differs between each `initialLineup` and `lineup`, so another device's concurrent edits stay. */
+export async function planLineupUpdates(
+  database: Database,
+  updates: LineupUpdate[],
+  nowMs: number,
+): Promise<RecordChange[]> {
+  const resolveArtist = await loadArtistResolver(
+    database,
+    updates
+      .flatMap(({initialLineup, lineup}) => [...initialLineup, ...lineup])
+      .map(entry => entry.artist),
+  );
+  const changes: RecordChange[] = [];
+  for (const update of updates)
+    changes.push(
+      ...(await planLineupUpdate(database, update, resolveArtist, nowMs)),
+    );
+  return changes;
 }

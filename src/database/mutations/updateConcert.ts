@@ -14,7 +14,7 @@ import type {
   VenueSummary,
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {RecordFields} from '@stublight/domain/records/recordTypes';
-import {planLineupUpdate} from './lineupChanges';
+import {planLineupUpdates} from './lineupChanges';
 import {pickChangedFields} from './pickChangedFields';
 import {planRespelling} from './planRespelling';
 import {planDeletion, planUserEdit, type RecordChange} from './recordChanges';
@@ -94,11 +94,15 @@ export function updateConcert(
         : [];
     const lineupChanges = isEqual(concert.lineup, input.lineup)
       ? []
-      : await planLineupUpdate(
+      : await planLineupUpdates(
           database,
-          concert.id,
-          concert.lineup,
-          input.lineup,
+          [
+            {
+              concertId: concert.id,
+              initialLineup: concert.lineup,
+              lineup: input.lineup,
+            },
+          ],
           nowMs,
         );
     return [

@@ -1,5 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
-import {delay} from 'es-toolkit';
+import {groupBy} from 'es-toolkit';
 import {combineNotes} from '@stublight/domain/concerts/combineNotes';
 import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
 import {PLACEHOLDER_ARTIST_NAME} from '@stublight/domain/concerts/placeholderArtist';
@@ -9,7 +9,10 @@ import type {
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {Billing} from '@stublight/domain/csvImport/names/parseBilling';
 import {MAX_NOTES_LENGTH} from '@stublight/domain/limits';
-import {planLineupUpdate} from '../../../database/mutations/lineupChanges';
+import {
+  planLineupUpdates,
+  type LineupUpdate,
+} from '../../../database/mutations/lineupChanges';
 import {
   planUserEdit,
   type RecordChange,
@@ -69,7 +72,9 @@ export async function planArtistReplacements(
     concerts.map(concert => concert.id),
   );
 
+  const songsByConcertId = groupBy(songs, song => song.concertId);
   const changes: RecordChange[] = [];
+  const lineupUpdates: LineupUpdate[] = [];
   for (const {id, lineup, festivalName, tourName, notes} of concerts) {
     const billings = lineup.flatMap(
       ({artist}) => billingsByArtistId.get(artist.id) ?? [],
@@ -77,8 +82,8 @@ export async function planArtistReplacements(
     const newLineup = lineup.flatMap(entry => {
       const billing = billingsByArtistId.get(entry.artist.id);
       if (billing === undefined) return entry;
-      const hasSongs = songs.some(
-        song => song.concertId === id && song.artistId === entry.artist.id,
+      const hasSongs = (songsByConcertId[id] ?? []).some(
+        song => song.artistId === entry.artist.id,
       );
       return replaceEntry(
         entry,
@@ -92,15 +97,15 @@ export async function planArtistReplacements(
         id,
         billings.reduce(addTitles, {festivalName, tourName, notes}),
       ),
-      ...(await planLineupUpdate(
-        database,
-        id,
-        lineup,
-        ensureHeadliner(newLineup),
-        nowMs,
-      )),
     );
-    await delay(0);
+    lineupUpdates.push({
+      concertId: id,
+      initialLineup: lineup,
+      lineup: ensureHeadliner(newLineup),
+    });
   }
-  return changes;
+  return [
+    ...changes,
+    ...(await planLineupUpdates(database, lineupUpdates, nowMs)),
+  ];
 }

@@ -2,9 +2,10 @@ import type {Database} from '@nozbe/watermelondb';
 import {differenceBy, groupBy, sortBy, uniqBy} from 'es-toolkit';
 import type {DuplicateSuggestion} from '@stublight/domain/cleanup/findDuplicateSuggestions';
 import {fillConcertFields} from '@stublight/domain/concerts/fillConcertFields';
+import type {LineupEntry} from '@stublight/domain/concerts/resolvedConcert';
 import type {Concert, SetlistItem} from '@stublight/domain/records/recordTypes';
 import {findByName, toNameKey} from '@stublight/domain/text/nameKey';
-import {planLineupUpdate} from '../../../database/mutations/lineupChanges';
+import {planLineupUpdates} from '../../../database/mutations/lineupChanges';
 import {
   planDeletion,
   planUserEdit,
@@ -25,6 +26,13 @@ function planFieldMerge(kept: Concert, duplicates: Concert[]): RecordChange[] {
     merged = {...merged, ...edit};
     return planUserEdit('concerts', kept.id, edit);
   });
+}
+
+function mergeLineups({kept, duplicates}: DuplicateSuggestion): LineupEntry[] {
+  return uniqBy(
+    [kept, ...duplicates].flatMap(concert => concert.lineup),
+    entry => toNameKey(entry.artist.name),
+  );
 }
 
 /** Returns a function that lists the records of some concerts. */
@@ -64,19 +72,13 @@ export async function planConcertMerges(
   );
   const artistNames = await selectSongArtistNames(database, ids);
 
-  async function planMerge({
-    kept,
-    duplicates,
-  }: DuplicateSuggestion): Promise<RecordChange[]> {
+  function planMerge(suggestion: DuplicateSuggestion): RecordChange[] {
+    const {kept, duplicates} = suggestion;
     const [keptRecord] = listRecords([kept]);
     if (keptRecord === undefined) return [];
     const concertId = kept.id;
     const others = listRecords(duplicates);
-    const lineup = uniqBy(
-      [kept, ...duplicates].flatMap(concert => concert.lineup),
-      entry => toNameKey(entry.artist.name),
-    );
-    const artists = lineup.map(entry => entry.artist);
+    const artists = mergeLineups(suggestion).map(entry => entry.artist);
     const assignLineupArtist = (song: SetlistItem): SetlistItem => ({
       ...song,
       artistId:
@@ -88,15 +90,6 @@ export async function planConcertMerges(
     );
     return [
       ...planFieldMerge(keptRecord, others),
-      ...(lineup.length > kept.lineup.length
-        ? await planLineupUpdate(
-            database,
-            concertId,
-            kept.lineup,
-            lineup,
-            nowMs,
-          )
-        : []),
       ...planSetlistMerge(
         concertId,
         [kept, ...others].map(concert =>
@@ -120,8 +113,16 @@ export async function planConcertMerges(
     ];
   }
 
-  const changes: RecordChange[] = [];
-  for (const suggestion of suggestions)
-    changes.push(...(await planMerge(suggestion)));
-  return changes;
+  const lineupUpdates = suggestions
+    .filter(({kept}) => listRecords([kept]).length > 0)
+    .map(suggestion => ({
+      concertId: suggestion.kept.id,
+      initialLineup: suggestion.kept.lineup,
+      lineup: mergeLineups(suggestion),
+    }))
+    .filter(({initialLineup, lineup}) => lineup.length > initialLineup.length);
+  return [
+    ...suggestions.flatMap(planMerge),
+    ...(await planLineupUpdates(database, lineupUpdates, nowMs)),
+  ];
 }

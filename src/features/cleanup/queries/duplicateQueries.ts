@@ -22,14 +22,15 @@ const GROUP_BATCH_SIZE = 80;
 
 /** Leaves out a group with more files than one concert holds, since its merge would lose some. */
 async function selectCandidateBatches(database: Database): Promise<string[][]> {
+  // `+` keeps SQLite off the index, which is slower than a scan for most of a table.
   const groups = await selectRows<{ids: string}>(
     database,
     sql`select group_concat(concerts.id) as ids from concerts
         left join ${buildAliasesSql('venues')} alias on alias.id = concerts.venueId
         join venues on venues.id = coalesce(alias.canonicalId, concerts.venueId)
         where ${excludeDeleted('concerts')}
-          and localDate in (select localDate from concerts group by localDate having count(*) > 1)
-        group by localDate, venues.nameKey
+          and +localDate in (select localDate from concerts group by localDate having count(*) > 1)
+        group by +localDate, venues.nameKey
         having count(*) > 1 and sum((
           select count(*) from attachments where concertId = concerts.id and ${excludeDeleted('attachments')}
         )) <= ${MAX_ATTACHMENTS_PER_CONCERT}
