@@ -1,17 +1,10 @@
 import type {Database} from '@nozbe/watermelondb';
-import {isUndefined} from 'es-toolkit';
 import sql, {raw, type Sql} from 'sql-template-tag';
-import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {toNameKey} from '@stublight/domain/text/nameKey';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
-import {excludeDeleted, NO_LIMIT, selectRows} from '../selectRows';
-import {buildConcertCondition} from './buildConcertCondition';
-import {LINEUP_SQL} from './lineupSql';
-import {
-  buildAliasesSql,
-  buildMergedIdsSql,
-  type MergeableTable,
-} from './mergeSql';
+import {selectRows} from '../selectRows';
+import {buildEntityCountsSql, type EntitySelection} from './entityCountsSql';
+import {buildAliasesSql, type MergeableTable} from './mergeSql';
 import {selectPage, type Page, type PageRange} from './pageQueries';
 
 /** A canonical artist or venue, in the code that treats the two alike. */
@@ -31,12 +24,7 @@ export interface CountedEntity extends Entity {
 
 export type EntityOrder = 'attendedCount' | 'name';
 
-export interface EntityQuery {
-  table: MergeableTable;
-  /** Selects the concerts whose artists or venues are listed and counted. */
-  filter?: ConcertFilter;
-  /** Lists only these. */
-  ids?: string[];
+export interface EntityQuery extends EntitySelection {
   order?: EntityOrder;
   /** Listed before the others, in this order. */
   firstIds?: string[];
@@ -53,64 +41,6 @@ const ORDER_SQL: Record<EntityOrder, Sql> = {
   name: sql`normalizedName, id`,
 };
 
-/** Selects `id`, `concertCount` and `attendedCount` for the entities of the concerts that meet `condition`. */
-function buildCountsSql(
-  table: MergeableTable,
-  condition: Sql,
-  isAttended: Sql,
-): Sql {
-  if (table === 'venues')
-    return sql`select coalesce(alias.canonicalId, venueId) as id, count(*) as concertCount, sum(${isAttended}) as attendedCount
-      from concerts left join ${buildAliasesSql('venues')} alias on alias.id = venueId
-      where ${condition} group by 1`;
-  return sql`select lineup.artistId as id, count(*) as concertCount,
-      count(distinct case when ${isAttended} and lineup.wasSeen then concerts.rowid end) as attendedCount
-    from concerts join ${LINEUP_SQL} lineup on lineup.concertId = concerts.id
-    where ${condition} group by 1`;
-}
-
-/**
- * `buildCountsSql` for every artist, in a third of the time. It counts all lineup
- * entries from their index, and recounts only the concerts where that is wrong.
- */
-function buildAllArtistCountsSql(isAttended: Sql): Sql {
-  const isException = sql`concerts.id in exceptions and ${excludeDeleted('concerts')}`;
-  return sql`with exceptions as (
-      select id from concerts where not (${isAttended})
-      union select concertId from concert_artists where not (wasSeen and ${excludeDeleted('concert_artists')})
-      union select concertId from concert_artists where artistId in (select id from ${buildAliasesSql('artists')})
-    )
-    select id, entryCount + coalesce(attendedCount, 0) as attendedCount
-    from (
-      select id, (select count(*) from concert_artists where artistId = artists.id) as entryCount
-      from artists limit ${NO_LIMIT}
-    ) left join (
-      select id, sum(concertCount) as concertCount, sum(attendedCount) as attendedCount from (
-        ${buildCountsSql('artists', isException, isAttended)}
-        union all select artistId, -1, -1 from concert_artists where concertId in exceptions
-      ) group by id
-    ) using (id)
-    where entryCount + coalesce(concertCount, 0) > 0`;
-}
-
-function buildQueryCountsSql(
-  {table, filter = {}, ids}: EntityQuery,
-  nowMs: number,
-): Sql {
-  const isAttended = buildConcertCondition({statuses: ['attended']}, nowMs);
-  if (table === 'artists' && !ids && Object.values(filter).every(isUndefined))
-    return buildAllArtistCountsSql(isAttended);
-  const storedId = table === 'artists' ? sql`storedArtistId` : sql`venueId`;
-  const hasId = ids
-    ? sql`${storedId} in ${buildMergedIdsSql(table, ids)}`
-    : sql`1`;
-  return buildCountsSql(
-    table,
-    sql`${hasId} and ${buildConcertCondition(filter, nowMs)}`,
-    isAttended,
-  );
-}
-
 export function selectEntityPage(
   database: Database,
   query: EntityQuery,
@@ -126,7 +56,7 @@ export function selectEntityPage(
   return selectPage(
     database,
     sql`select ${ENTITY_COLUMNS[table]}, entity.normalizedName as normalizedName, attendedCount
-        from (${buildQueryCountsSql(query, nowMs)}) counts
+        from (${buildEntityCountsSql(query, nowMs)}) counts
         join ${raw(table)} entity on entity.id = counts.id where entity.id <> ${excludedId}`,
     sql`instr(${[...firstIds].reverse().join()}, id) desc, ${ORDER_SQL[order]}`,
     range,

@@ -16,14 +16,11 @@ import {selectRows} from '../selectRows';
 import {ARTIST_RANK_COLUMNS, ARTIST_RANK_ORDER} from './artistRankSql';
 import {buildConcertCondition} from './buildConcertCondition';
 import {LINEUP_SQL} from './lineupSql';
-import {buildAliasesSql} from './mergeSql';
-import {selectPage, type Page} from './pageQueries';
+import {buildAliasesSql, buildMergedIdsSql} from './mergeSql';
 import {buildHeardSongCondition} from './setlistSql';
 import {ARTIST_SUMMARY_COLUMNS, VENUE_SUMMARY_COLUMNS} from './summaryColumns';
 
 // Each query counts the concerts that match `filter`, most frequent first.
-
-const TOP_COUNT = 10;
 
 export type SongCount = Counted<{
   title: string;
@@ -32,9 +29,11 @@ export type SongCount = Counted<{
 }>;
 export type Spending = Counted<{currency: string; totalMinorUnits: number}>;
 
+export const PLACEHOLDER_ARTIST_IDS_SQL = sql`(select id from artists where nameKey = ${PLACEHOLDER_ARTIST_KEY})`;
+
 /** Matches the `lineup` entries that count as an artist seen. */
 export const SEEN_ARTIST_CONDITION = sql`lineup.wasSeen
-  and lineup.artistId not in (select id from artists where nameKey = ${PLACEHOLDER_ARTIST_KEY})`;
+  and lineup.artistId not in ${PLACEHOLDER_ARTIST_IDS_SQL}`;
 
 /** Returns the `from` and `where` clauses of the lineup entries seen at the matching concerts. */
 export function buildSeenLineupSql(filter: ConcertFilter, nowMs: number): Sql {
@@ -42,30 +41,27 @@ export function buildSeenLineupSql(filter: ConcertFilter, nowMs: number): Sql {
     where ${SEEN_ARTIST_CONDITION} and ${buildConcertCondition(filter, nowMs)}`;
 }
 
-/** Returns the top artists, and as `totalCount` the number of artists seen. */
-export function selectTopArtistPage(
+/** With `candidateIds`, it ranks only those artists. */
+export function selectTopArtists(
   database: Database,
   filter: ConcertFilter,
   nowMs: number,
-  limit = TOP_COUNT,
-): Promise<Page<Counted<ArtistSummary>>> {
-  return selectPage(
+  limit: number,
+  candidateIds?: string[],
+): Promise<Counted<ArtistSummary>[]> {
+  const isCandidate = candidateIds
+    ? sql`storedArtistId in ${buildMergedIdsSql('artists', candidateIds)}`
+    : sql`1`;
+  return selectRows(
     database,
-    sql`select ${ARTIST_SUMMARY_COLUMNS}, normalizedName, concertCount, headlinerCount, totalRating, minPosition
+    sql`select ${ARTIST_SUMMARY_COLUMNS}, concertCount
         from (
           select ${ARTIST_RANK_COLUMNS}
-          ${buildSeenLineupSql(filter, nowMs)}
+          ${buildSeenLineupSql(filter, nowMs)} and ${isCandidate}
           group by lineup.artistId
-        ) join artists on artists.id = artistId`,
-    ARTIST_RANK_ORDER,
-    {offset: 0, limit},
+        ) join artists on artists.id = artistId
+        order by ${ARTIST_RANK_ORDER} limit ${limit}`,
   );
-}
-
-export async function selectTopArtists(
-  ...parameters: Parameters<typeof selectTopArtistPage>
-): Promise<Counted<ArtistSummary>[]> {
-  return (await selectTopArtistPage(...parameters)).items;
 }
 
 /** Returns every venue of the matching concerts. A tie goes to the better ratings. */
@@ -107,7 +103,7 @@ export function selectTopSongs(
   database: Database,
   filter: ConcertFilter,
   nowMs: number,
-  limit = TOP_COUNT,
+  limit: number,
 ): Promise<SongCount[]> {
   return selectRows(
     database,

@@ -1,7 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
 import {sumBy} from 'es-toolkit';
 import type {
-  ArtistSummary,
   ResolvedConcert,
   VenueSummary,
 } from '@stublight/domain/concerts/resolvedConcert';
@@ -28,25 +27,21 @@ import {
   type MonthCount,
   type PeriodCount,
 } from '../../../database/queries/periodQueries';
-import {
-  selectTopArtistPage,
-  selectTopVenues,
-} from '../../../database/queries/rankingQueries';
+import {selectTopVenues} from '../../../database/queries/rankingQueries';
 import {sumMonthCounts} from '../periodCounts';
 import {ATTENDED_FILTER, buildStatsFilter} from '../statsFilters';
+import {selectArtistStats, type ArtistStats} from './selectArtistStats';
 
 /** What the first screenful of Stats shows. */
-export interface StatsOverview {
+export interface StatsOverview extends ArtistStats {
   /** Null for all years. */
   year: number | null;
   concertCount: number;
-  artistCount: number;
   totalHours: number;
   /** Covers the whole diary, whatever `year` is. */
   yearCounts: PeriodCount[];
   monthCounts: MonthCount[];
   firstConcert: ResolvedConcert | undefined;
-  topArtists: Counted<ArtistSummary>[];
   /** The most visited first. */
   venues: Counted<VenueSummary>[];
   cities: CityCount[];
@@ -61,27 +56,32 @@ export async function selectStatsOverview(
   nowMs: number,
 ): Promise<StatsOverview> {
   const filter = buildStatsFilter(year);
-  const [allMonthCounts, artists, venues, dates, totalHours, [firstConcert]] =
-    await Promise.all([
-      selectMonthCounts(database, ATTENDED_FILTER, nowMs),
-      selectTopArtistPage(database, filter, nowMs),
-      selectTopVenues(database, filter, nowMs),
-      selectConcertDates(database, filter, nowMs),
-      selectTotalHours(database, filter, nowMs),
-      selectConcerts(database, {filter, order: 'oldest', limit: 1}, nowMs),
-    ]);
+  const [
+    allMonthCounts,
+    artistStats,
+    venues,
+    dates,
+    totalHours,
+    [firstConcert],
+  ] = await Promise.all([
+    selectMonthCounts(database, ATTENDED_FILTER, nowMs),
+    selectArtistStats(database, year, nowMs),
+    selectTopVenues(database, filter, nowMs),
+    selectConcertDates(database, filter, nowMs),
+    selectTotalHours(database, filter, nowMs),
+    selectConcerts(database, {filter, order: 'oldest', limit: 1}, nowMs),
+  ]);
   const monthCounts = allMonthCounts.filter(
     count => year === null || count.year === year,
   );
   return {
     year,
     concertCount: sumBy(monthCounts, count => count.concertCount),
-    artistCount: artists.totalCount,
     totalHours,
     yearCounts: sumMonthCounts(allMonthCounts, 'year'),
     monthCounts,
     firstConcert,
-    topArtists: artists.items,
+    ...artistStats,
     venues,
     cities: rankCities(venues),
     longestGap: findLongestGap(dates),
