@@ -6,6 +6,7 @@ import {
   MAX_LINEUP_SIZE,
   MAX_NOTES_LENGTH,
 } from '../../limits';
+import {normalizeText} from '../../text/normalizeText';
 import type {RowWarning} from '../rows/parsedRow';
 import type {NameKeyGetter} from '../rows/rowContext';
 import {truncateText} from '../values/truncateText';
@@ -35,7 +36,7 @@ export function finalizeConcert(
     input.lineup.length === 0
       ? PLACEHOLDER_LINEUP
       : uniqBy(input.lineup, entry => getNameKey(entry.artist.name));
-  const companions = uniqBy(input.companions, name => name.toLowerCase());
+  const companions = uniqBy(input.companions, normalizeText);
   const hasLongNotes = input.notes.length > MAX_NOTES_LENGTH;
 
   const lacksHeadliner = needsHeadliner && lineup[0]?.role !== 'headliner';

@@ -104,6 +104,12 @@ test('unites the companions of a group', () => {
   ).toEqual(['Sam', 'Jo']);
 });
 
+test('lists a companion once if the rows differ in an accent', () => {
+  expect(
+    planSameDate('Artist,With', ['Low,Zoë', 'Beak,Zoe']).concerts[0].companions,
+  ).toEqual(['Zoë']);
+});
+
 test.each([
   ["the headliner's", ['Low,20', 'Beak,15'], 2000],
   ['the only one given', ['Low,', 'Beak,15', 'Slint,15'], 1500],
