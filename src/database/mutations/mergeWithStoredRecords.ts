@@ -24,6 +24,7 @@ export async function mergeWithStoredRecords(
   return uniqBy(records, record => record.id).flatMap(record => {
     const storedRecord = storedRecordsById.get(record.id);
     if (storedRecord === undefined) return record;
+    if (isEqual(record, storedRecord)) return [];
     const merged = mergeRecords(table, storedRecord, record);
     return isEqual(merged, storedRecord) ? [] : merged;
   });
