@@ -221,12 +221,32 @@ test('the Next button shows the next photo', async ({viewerPage: page}) => {
   await expect(getImage(page, 'second.jpg')).toBeInViewport({ratio: 0.9});
 });
 
-test('a double tap zooms in', async ({viewerPage: page}) => {
-  await page.mouse.dblclick(195, 400);
+test.describe('zoom', () => {
+  function expectImageBox(page, expectedBox) {
+    return expect
+      .poll(() => getImage(page, 'first.jpg').boundingBox())
+      .toMatchObject(expectedBox);
+  }
 
-  await expect
-    .poll(async () => (await getImage(page, 'first.jpg').boundingBox()).width)
-    .toBe(975);
+  test('a double tap zooms in', async ({viewerPage: page}) => {
+    await page.mouse.dblclick(195, 400);
+
+    await expectImageBox(page, {width: 975});
+  });
+
+  test('a drag moves a zoomed photo up to its edge', async ({
+    viewerPage: page,
+  }) => {
+    await page.mouse.dblclick(195, 400);
+    await expectImageBox(page, {width: 975});
+
+    await page.mouse.move(10, 400);
+    await page.mouse.down();
+    await page.mouse.move(385, 400, {steps: 20});
+    await page.mouse.up();
+
+    await expectImageBox(page, {x: expect.closeTo(0, -1)});
+  });
 });
 
 test('Share hands over the original file', async ({viewerPage: page}) => {
