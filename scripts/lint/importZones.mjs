@@ -6,8 +6,8 @@ import {xor} from 'es-toolkit';
 const APP_LAYERS = [
   'src/navigation/**',
   'src/features/**',
-  'src/sync/**',
-  'src/{components,store,database,i18n,theme}/**',
+  'src/{components,sync}/**',
+  'src/{store,database,i18n,theme}/**',
   'src/{errors,http,scheduler}/**',
   'src/platform/**',
   'domain/**',

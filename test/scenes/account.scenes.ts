@@ -19,6 +19,17 @@ import {
   requestSignInCode,
 } from '../e2e/support/actions';
 
+function buildFailedFirstSyncScene(screenName, path) {
+  return {
+    name: `first-sync-failed-${screenName}`,
+    async open({page, openApp}) {
+      await page.route('**/sync/pull*', route => route.abort());
+      await openApp(path);
+      await page.getByRole('heading', {name: "hasn't loaded yet"}).waitFor();
+    },
+  };
+}
+
 function buildPurchaseScene(outcome, expectedText) {
   return {
     name: `paywall-${outcome}`,
@@ -89,14 +100,11 @@ export const scenes = [
     name: `legal-${name}`,
     open: ({page}) => page.goto(`/api/legal/${name}`),
   })),
-  {
-    name: 'first-sync-failed',
-    async open({page, openApp}) {
-      await page.route('**/sync/pull*', route => route.abort());
-      await openApp();
-      await getVisibleText(page, "hasn't loaded yet").waitFor();
-    },
-  },
+  buildFailedFirstSyncScene('home', '/'),
+  buildFailedFirstSyncScene('discover', '/discover'),
+  buildFailedFirstSyncScene('wishlist', '/discover?segment=wishlist'),
+  buildFailedFirstSyncScene('cleanup', '/tidy-up'),
+  buildFailedFirstSyncScene('artist', '/artist/unknown'),
   {
     name: 'sync-missing-file',
     async open(fixtures) {

@@ -1,17 +1,24 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MergeableTable} from '../../database/queries/mergeSql';
-import {useIsFirstSync} from '../../store/hooks';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {RADII} from '../../theme/metrics';
 import {EmptyState} from '../feedback/EmptyState';
-import {SkeletonBlock} from '../feedback/Skeleton';
-import {Screen, ScrollScreen} from '../layout/Screen';
-import {CardListSkeleton} from '../lists/CardList';
+import {ListSkeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {ScrollScreen} from '../layout/Screen';
 
 interface EntityFallbackProps {
   /** The i18n namespace that words the screen. */
   namespace: MergeableTable | 'festivals' | 'companions' | 'tours' | 'songs';
   isLoading: boolean;
+}
+
+function EntitySkeleton(): ReactElement {
+  return (
+    <ListSkeleton>
+      <SkeletonBlock height={220} borderRadius={RADII.ticket} />
+    </ListSkeleton>
+  );
 }
 
 /** The screen of an artist, a venue or another subject that is loading or unknown. */
@@ -20,24 +27,20 @@ export function EntityFallback({
   isLoading,
 }: EntityFallbackProps): ReactElement {
   const {t} = useTranslation(namespace);
-  const isFirstSync = useIsFirstSync();
-  if (isLoading || isFirstSync) {
-    return (
-      <Screen title={t('title')}>
-        <CardListSkeleton>
-          <SkeletonBlock height={220} borderRadius={RADII.ticket} />
-        </CardListSkeleton>
-      </Screen>
-    );
-  }
   return (
     <ScrollScreen title={t('title')}>
-      <EmptyState
-        icon="help-circle-outline"
-        tone="neutral"
-        title={t('missing.title')}
-        message={t('missing.message')}
-      />
+      {isLoading ? (
+        <EntitySkeleton />
+      ) : (
+        <FirstSyncGuard skeleton={<EntitySkeleton />}>
+          <EmptyState
+            icon="help-circle-outline"
+            tone="neutral"
+            title={t('missing.title')}
+            message={t('missing.message')}
+          />
+        </FirstSyncGuard>
+      )}
     </ScrollScreen>
   );
 }

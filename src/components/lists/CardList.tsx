@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type {PropsWithChildren, ReactElement, Ref} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SCREEN_GUTTER} from '../../theme/metrics';
 import {ListSkeleton} from '../feedback/Skeleton';
@@ -32,10 +32,10 @@ export function CardList<Item>(
   );
 }
 
-export function CardListSkeleton({children}: PropsWithChildren): ReactElement {
+export function CardListSkeleton(): ReactElement {
   return (
     <View style={[styles.content, styles.skeleton]}>
-      <ListSkeleton>{children}</ListSkeleton>
+      <ListSkeleton />
     </View>
   );
 }

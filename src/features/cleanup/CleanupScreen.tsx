@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {ListSkeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Button} from '../../components/primitives/Button';
 import {IconButton} from '../../components/primitives/IconButton';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {useIsFirstSync} from '../../store/hooks';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {RADII} from '../../theme/metrics';
 import {HistorySheet} from './components/HistorySheet';
 import {SuggestionQueue} from './components/SuggestionQueue';
@@ -15,13 +15,22 @@ import {useCleanupSession} from './useCleanupSession';
 
 const SKELETON_HEIGHTS = [52, 132, 132, 132];
 
+function CleanupSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {SKELETON_HEIGHTS.map((height, index) => (
+        <SkeletonBlock key={index} height={height} borderRadius={RADII.card} />
+      ))}
+    </Skeleton>
+  );
+}
+
 export function CleanupScreen(): ReactElement {
   const {t} = useTranslation(['cleanup', 'common']);
   const navigation = useAppNavigation();
-  const isFirstSync = useIsFirstSync();
   const session = useCleanupSession();
   const [historySheet, openHistorySheet] = useSheet();
-  const suggestions = isFirstSync ? undefined : session.suggestions;
+  const {suggestions} = session;
   const confidentSuggestions =
     suggestions?.filter(({isConfident}) => isConfident) ?? [];
   const emptyStateName = session.steps.length > 0 ? 'finished' : 'empty';
@@ -46,29 +55,21 @@ export function CleanupScreen(): ReactElement {
           />
         )
       }>
-      {suggestions === undefined && (
-        <ListSkeleton rowCount={0}>
-          {SKELETON_HEIGHTS.map((height, index) => (
-            <SkeletonBlock
-              key={index}
-              height={height}
-              borderRadius={RADII.card}
-            />
-          ))}
-        </ListSkeleton>
-      )}
-      {suggestions?.length === 0 && (
-        <EmptyState
-          icon="check-all"
-          tone="success"
-          title={t(`${emptyStateName}.title`)}
-          message={t(`${emptyStateName}.message`)}
-          action={{label: t('common:done'), onPress: navigation.goBack}}
-        />
-      )}
-      {suggestions && suggestions.length > 0 && (
-        <SuggestionQueue suggestions={suggestions} session={session} />
-      )}
+      <FirstSyncGuard skeleton={<CleanupSkeleton />}>
+        {suggestions === undefined && <CleanupSkeleton />}
+        {suggestions?.length === 0 && (
+          <EmptyState
+            icon="check-all"
+            tone="success"
+            title={t(`${emptyStateName}.title`)}
+            message={t(`${emptyStateName}.message`)}
+            action={{label: t('common:done'), onPress: navigation.goBack}}
+          />
+        )}
+        {suggestions && suggestions.length > 0 && (
+          <SuggestionQueue suggestions={suggestions} session={session} />
+        )}
+      </FirstSyncGuard>
       <HistorySheet {...historySheet} session={session} />
     </ScrollScreen>
   );

@@ -6,6 +6,7 @@ import {CardList, CardListSkeleton} from '../../components/lists/CardList';
 import {AppText} from '../../components/primitives/AppText';
 import type {ScreenProps} from '../../routes';
 import {useIsPremium} from '../../store/hooks';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {LockedRecommendations} from './components/LockedRecommendations';
 import {RecommendationRow} from './components/RecommendationRow';
 import {useRecommendationFeed} from './useRecommendationFeed';
@@ -37,12 +38,14 @@ export function ShelfScreen({route}: ScreenProps<'Shelf'>): ReactElement {
             ) : null
           }
           ListEmptyComponent={
-            <EmptyState
-              icon="check"
-              tone="success"
-              title={t('shelfDone.title')}
-              message={t('shelfDone.message')}
-            />
+            <FirstSyncGuard>
+              <EmptyState
+                icon="check"
+                tone="success"
+                title={t('shelfDone.title')}
+                message={t('shelfDone.message')}
+              />
+            </FirstSyncGuard>
           }
         />
       )}

@@ -5,7 +5,6 @@ import {NoConcertsState} from '../../components/concerts/NoConcertsState';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {countConcerts} from '../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
-import {useIsFirstSync} from '../../store/hooks';
 import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {MapFilterChips} from './components/MapFilterChips';
 import {MapSkeleton} from './components/MapSkeleton';
@@ -16,7 +15,6 @@ import {selectMapData, type MapFilter} from './queries/selectMapData';
 
 export function MapScreen(): ReactElement {
   const {t} = useTranslation('map');
-  const isFirstSync = useIsFirstSync();
   const [isListShown, setIsListShown] = useState(false);
   const [chosenFilter, setChosenFilter] = useState<MapFilter>('all');
   const attendedCount = useTimeDependentQuery(countConcerts, {
@@ -33,11 +31,11 @@ export function MapScreen(): ReactElement {
     return (
       <>
         <TabHeader title={t('title')} />
-        {data === undefined || isFirstSync ? (
+        {data === undefined ? (
           <MapSkeleton />
         ) : (
           <ScrollView contentContainerStyle={styles.emptyContent}>
-            <FirstSyncGuard>
+            <FirstSyncGuard skeleton={<MapSkeleton />}>
               <NoConcertsState
                 icon="map-marker-multiple-outline"
                 title={t('empty.title')}

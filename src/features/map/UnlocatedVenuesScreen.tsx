@@ -5,6 +5,7 @@ import {Screen} from '../../components/layout/Screen';
 import {CardList, CardListSkeleton} from '../../components/lists/CardList';
 import {Button} from '../../components/primitives/Button';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {LocationSuggestionRow} from './components/LocationSuggestionRow';
 import {MapVenueRow} from './components/MapVenueRow';
 import {UnlocatedNotice} from './components/UnlocatedNotice';
@@ -24,13 +25,18 @@ function UnlocatedVenueList({
   if (items === undefined) return <CardListSkeleton />;
   if (items.length === 0) {
     return (
-      <EmptyState
-        icon="map-marker-check-outline"
-        tone="success"
-        title={t('unlocated.doneTitle')}
-        message={t('unlocated.doneMessage')}
-        action={{label: t('unlocated.doneAction'), onPress: navigation.goBack}}
-      />
+      <FirstSyncGuard skeleton={<CardListSkeleton />}>
+        <EmptyState
+          icon="map-marker-check-outline"
+          tone="success"
+          title={t('unlocated.doneTitle')}
+          message={t('unlocated.doneMessage')}
+          action={{
+            label: t('unlocated.doneAction'),
+            onPress: navigation.goBack,
+          }}
+        />
+      </FirstSyncGuard>
     );
   }
   return (

@@ -5,6 +5,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {PagedList} from '../../components/lists/PagedList';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {DeletedConcertCard} from './components/DeletedConcertCard';
 import {selectDeletedConcertPage} from './queries/selectDeletedConcertPage';
 
@@ -22,12 +23,14 @@ export function RecentlyDeletedScreen(): ReactElement {
         )}
         renderItem={item => <DeletedConcertCard {...item} />}
         emptyState={
-          <EmptyState
-            icon="trash-can-outline"
-            tone="neutral"
-            title={t('empty.title')}
-            message={t('empty.message', RETENTION)}
-          />
+          <FirstSyncGuard>
+            <EmptyState
+              icon="trash-can-outline"
+              tone="neutral"
+              title={t('empty.title')}
+              message={t('empty.message', RETENTION)}
+            />
+          </FirstSyncGuard>
         }
       />
     </Screen>

@@ -8,6 +8,7 @@ import {ListCard} from '../../components/primitives/ListCard';
 import {Separator} from '../../components/primitives/Separator';
 import {selectSongPage} from '../../database/queries/songQueries';
 import type {ScreenProps} from '../../routes';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 
 export function SongsScreen({route}: ScreenProps<'Songs'>): ReactElement {
   const {t} = useTranslation('songs');
@@ -18,11 +19,13 @@ export function SongsScreen({route}: ScreenProps<'Songs'>): ReactElement {
         query={route.params}
         renderHeader={count => <Separator label={t('list.count', {count})} />}
         emptyState={
-          <EmptyState
-            icon="music-note-outline"
-            title={t('list.emptyTitle')}
-            message={t('list.emptyMessage')}
-          />
+          <FirstSyncGuard>
+            <EmptyState
+              icon="music-note-outline"
+              title={t('list.emptyTitle')}
+              message={t('list.emptyMessage')}
+            />
+          </FirstSyncGuard>
         }
         renderItem={song => (
           <ListCard>

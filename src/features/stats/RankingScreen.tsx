@@ -8,6 +8,7 @@ import {Card} from '../../components/primitives/Card';
 import {Separator} from '../../components/primitives/Separator';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import type {ScreenProps} from '../../routes';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {RankingRow} from './components/RankingRow';
 import {selectRanking} from './queries/selectRanking';
 
@@ -37,12 +38,14 @@ export function RankingScreen({route}: ScreenProps<'Ranking'>): ReactElement {
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="trophy-outline"
-            tone="neutral"
-            title={t('rankings.emptyTitle')}
-            message={t(`rankings.${kind}.empty`)}
-          />
+          <FirstSyncGuard>
+            <EmptyState
+              icon="trophy-outline"
+              tone="neutral"
+              title={t('rankings.emptyTitle')}
+              message={t(`rankings.${kind}.empty`)}
+            />
+          </FirstSyncGuard>
         }
         renderItem={({item, index}) => (
           <Card style={styles.card}>

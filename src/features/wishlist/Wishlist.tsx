@@ -8,7 +8,7 @@ import {IconButton} from '../../components/primitives/IconButton';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import type {WishlistEntry} from '../../database/queries/wishlistQueries';
-import {useIsFirstSync} from '../../store/hooks';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {WishlistEntryMenu} from './components/WishlistEntryMenu';
 import {useWishlistActions} from './useWishlistActions';
 
@@ -21,7 +21,6 @@ interface WishlistProps {
 export function Wishlist({entries, onAdd}: WishlistProps): ReactElement {
   const {t} = useTranslation('wishlist');
   const navigation = useAppNavigation();
-  const isFirstSync = useIsFirstSync();
   const {openConcertForm} = useWishlistActions();
   const [menuSheet, openMenuSheet] = useSheet();
   const [menuEntry, setMenuEntry] = useState<WishlistEntry>();
@@ -56,8 +55,7 @@ export function Wishlist({entries, onAdd}: WishlistProps): ReactElement {
     );
   }
 
-  if (entries === undefined || (isFirstSync && entries.length === 0))
-    return <CardListSkeleton />;
+  if (entries === undefined) return <CardListSkeleton />;
   return (
     <>
       <CardList
@@ -65,12 +63,14 @@ export function Wishlist({entries, onAdd}: WishlistProps): ReactElement {
         keyExtractor={entry => entry.artist.id}
         renderItem={({item}) => renderEntry(item)}
         ListEmptyComponent={
-          <EmptyState
-            icon="bookmark-outline"
-            title={t('empty.title')}
-            message={t('empty.message')}
-            action={{icon: 'plus', label: t('empty.action'), onPress: onAdd}}
-          />
+          <FirstSyncGuard>
+            <EmptyState
+              icon="bookmark-outline"
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{icon: 'plus', label: t('empty.action'), onPress: onAdd}}
+            />
+          </FirstSyncGuard>
         }
       />
       {menuEntry && <WishlistEntryMenu {...menuSheet} entry={menuEntry} />}

@@ -5,9 +5,10 @@ import {SHELF_NAMES} from '@stublight/domain/recommendations/shelves';
 import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Button} from '../../../components/primitives/Button';
-import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
+import {useIsPremium} from '../../../store/hooks';
 import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import {RADII, SCREEN_GUTTER} from '../../../theme/metrics';
+import type {RecommendationFeed} from '../queries/selectRecommendations';
 import {useRecommendationActions} from '../useRecommendationActions';
 import {useRecommendationFeed} from '../useRecommendationFeed';
 import {LockedRecommendations} from './LockedRecommendations';
@@ -15,31 +16,28 @@ import {Shelf} from './Shelf';
 
 const SKELETON_CARD_HEIGHTS = [190, 150, 110];
 
-export function Recommendations(): ReactElement {
+function ShelvesSkeleton(): ReactElement {
+  return (
+    <View style={styles.content}>
+      <Skeleton>
+        {SKELETON_CARD_HEIGHTS.map(height => (
+          <Fragment key={height}>
+            <SkeletonBlock width="50%" height={22} />
+            <SkeletonBlock height={height} borderRadius={RADII.card} />
+          </Fragment>
+        ))}
+      </Skeleton>
+    </View>
+  );
+}
+
+function Shelves({
+  recommendations,
+  dismissedArtistIds,
+}: RecommendationFeed): ReactElement {
   const {t} = useTranslation('discover');
   const isPremium = useIsPremium();
-  const isFirstSync = useIsFirstSync();
-  const feed = useRecommendationFeed();
   const {restoreArtists} = useRecommendationActions();
-
-  if (
-    feed === undefined ||
-    (isFirstSync && feed.recommendations.length === 0)
-  ) {
-    return (
-      <View style={styles.content}>
-        <Skeleton>
-          {SKELETON_CARD_HEIGHTS.map(height => (
-            <Fragment key={height}>
-              <SkeletonBlock width="50%" height={22} />
-              <SkeletonBlock height={height} borderRadius={RADII.card} />
-            </Fragment>
-          ))}
-        </Skeleton>
-      </View>
-    );
-  }
-  const {recommendations, dismissedArtistIds} = feed;
   if (!isPremium)
     return <LockedRecommendations recommendations={recommendations} />;
 
@@ -55,13 +53,11 @@ export function Recommendations(): ReactElement {
         />
       ))}
       {recommendations.length === 0 && (
-        <FirstSyncGuard>
-          <NoConcertsState
-            icon="compass-outline"
-            title={t('empty.title')}
-            message={t('empty.message')}
-          />
-        </FirstSyncGuard>
+        <NoConcertsState
+          icon="compass-outline"
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
       )}
       {dismissedArtistIds.length > 0 && (
         <Button
@@ -71,6 +67,17 @@ export function Recommendations(): ReactElement {
         />
       )}
     </ScrollView>
+  );
+}
+
+export function Recommendations(): ReactElement {
+  const feed = useRecommendationFeed();
+  if (feed === undefined) return <ShelvesSkeleton />;
+  if (feed.recommendations.length > 0) return <Shelves {...feed} />;
+  return (
+    <FirstSyncGuard skeleton={<ShelvesSkeleton />}>
+      <Shelves {...feed} />
+    </FirstSyncGuard>
   );
 }
 

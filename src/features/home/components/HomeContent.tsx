@@ -10,7 +10,6 @@ import {ListRow} from '../../../components/primitives/ListRow';
 import {Separator} from '../../../components/primitives/Separator';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
-import {useIsFirstSync} from '../../../store/hooks';
 import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import {RADII} from '../../../theme/metrics';
 import {DuplicatesNotice} from '../../cleanup/DuplicatesNotice';
@@ -23,23 +22,23 @@ import {HomeEmptyState} from './HomeEmptyState';
 import {NextConcertTicket} from './NextConcertTicket';
 import {OnThisDayStrip} from './OnThisDayStrip';
 
+function HomeSkeleton(): ReactElement {
+  return (
+    <ListSkeleton rowCount={3}>
+      <SkeletonBlock height={244} borderRadius={RADII.ticket} />
+    </ListSkeleton>
+  );
+}
+
 export function HomeContent(): ReactElement {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
   const feed = useTimeDependentQuery(selectHomeFeed);
-  const isFirstSync = useIsFirstSync();
-  const isEmpty = !feed?.featured && !feed?.recent.length;
 
-  if (feed === undefined || (isEmpty && isFirstSync)) {
+  if (feed === undefined) return <HomeSkeleton />;
+  if (!feed.featured && feed.recent.length === 0)
     return (
-      <ListSkeleton rowCount={3}>
-        <SkeletonBlock height={244} borderRadius={RADII.ticket} />
-      </ListSkeleton>
-    );
-  }
-  if (isEmpty)
-    return (
-      <FirstSyncGuard>
+      <FirstSyncGuard skeleton={<HomeSkeleton />}>
         <HomeEmptyState />
       </FirstSyncGuard>
     );

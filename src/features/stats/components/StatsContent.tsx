@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {useIsFirstSync, useIsPremium} from '../../../store/hooks';
-import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
+import {useIsPremium} from '../../../store/hooks';
 import type {StatsOverview} from '../queries/selectStatsOverview';
 import {useOpenConcerts} from '../useOpenConcerts';
 import {DetailCards} from './DetailCards';
@@ -20,18 +19,11 @@ export function StatsContent({
   overview: StatsOverview | undefined;
 }): ReactElement {
   const isPremium = useIsPremium();
-  const isFirstSync = useIsFirstSync();
   const openConcerts = useOpenConcerts(overview?.year ?? null);
 
-  if (overview === undefined || (overview.concertCount === 0 && isFirstSync))
-    return <StatsSkeleton />;
+  if (overview === undefined) return <StatsSkeleton />;
   const {year, concertCount, yearCounts} = overview;
-  if (concertCount === 0)
-    return (
-      <FirstSyncGuard>
-        <StatsEmptyState />
-      </FirstSyncGuard>
-    );
+  if (concertCount === 0) return <StatsEmptyState />;
   if (year !== null && !isPremium)
     return <LockedYear year={year} concertCount={concertCount} />;
 
