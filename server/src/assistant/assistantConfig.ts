@@ -57,8 +57,3 @@ export function getModelDisclosure(
     tasks: ASSISTANT_TASKS.filter(task => isModelTask(config, task)),
   };
 }
-
-/** Reports bios, the only task that the built-in provider cannot do. */
-export function isLanguageModelConfigured(config: AssistantConfig): boolean {
-  return isModelTask(config, 'bios');
-}

@@ -1,9 +1,6 @@
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {capabilitiesSchema} from '@stublight/domain/capabilities';
-import {
-  getModelDisclosure,
-  isLanguageModelConfigured,
-} from '../assistant/assistantConfig';
+import {getModelDisclosure, isModelTask} from '../assistant/assistantConfig';
 import {
   isAppleSignInConfigured,
   isGoogleSignInConfigured,
@@ -27,7 +24,7 @@ export const capabilitiesRoutes: FastifyPluginAsyncZod = async server => {
     () => ({
       music: isMusicConfigured(config),
       weather: isWeatherConfigured(config),
-      languageModel: isLanguageModelConfigured(config),
+      languageModel: isModelTask(config, 'bios'),
       modelDisclosure: getModelDisclosure(config),
       appleSignIn: isAppleSignInConfigured(config),
       googleSignIn: isGoogleSignInConfigured(config),

@@ -1,10 +1,10 @@
 import {MAX_DESCRIPTION_LENGTH} from '@stublight/domain/limits';
 import type {Queryable} from '../../database/createPool';
-import type {AssistantProvider, ExtractionContext} from '../AssistantProvider';
+import type {AssistantProvider} from '../AssistantProvider';
 import {layOutEmail} from '../tickets/layOutEmail';
 import {runReaderTask} from '../tickets/runReaderTask';
 import {loadKnownNames} from './concerts/loadKnownNames';
-import type {ParseContext} from './concerts/mentions';
+import {loadNameLists} from './concerts/loadNameLists';
 import {parseDescription} from './descriptions/parseDescription';
 import {
   isEmail,
@@ -23,30 +23,18 @@ function limitExpansion(description: string): string {
 
 /** Reads English text by rules and dictionaries, without a language model. */
 export function createBuiltInProvider(database: Queryable): AssistantProvider {
-  async function loadParseContext(
-    text: string,
-    {userId, today, locale}: ExtractionContext,
-  ): Promise<ParseContext> {
-    const sentence = tokenizeSentence(text);
-    return {
-      sentence,
-      today,
-      locale,
-      knownNames: await loadKnownNames(database, userId, sentence),
-    };
-  }
-
   return {
-    readDescription: async (text, context) =>
-      isEmail(text)
-        ? readPrintedText(
-            database,
-            layOutEmail(restoreLineBreaks(text)),
-            context,
-          )
-        : parseDescription(
-            await loadParseContext(limitExpansion(removeLinks(text)), context),
-          ),
+    readDescription: async (text, context) => {
+      const {userId, today, locale} = context;
+      if (isEmail(text)) {
+        const boxes = layOutEmail(restoreLineBreaks(text));
+        return readPrintedText(database, boxes, context);
+      }
+      const sentence = tokenizeSentence(limitExpansion(removeLinks(text)));
+      const nameLists = await loadNameLists(database, userId);
+      const knownNames = await loadKnownNames(database, nameLists, sentence);
+      return parseDescription({sentence, knownNames, today, locale});
+    },
 
     readImage: async (jpeg, context) => {
       const boxes = await runReaderTask('recognizeImage', jpeg, context.signal);

@@ -17,9 +17,8 @@ import {
   toVenueWords,
 } from '../../places/searchKeys';
 import {isNearVisitedPlace} from '../../places/visitedPlaces';
-import type {Reading} from '../builtIn/concerts/ConcertDetails';
+import type {Reading} from '../builtIn/concerts/buildConcertFacts';
 import {VENUE_NOUNS} from '../builtIn/concerts/placeMentions';
-import {selectDiaryVenues} from '../diaryNames';
 
 /** A part that the input does not state is empty. */
 interface StatedPlace {
@@ -98,8 +97,14 @@ export async function resolveVenue(
   deviceTimezone?: string,
 ): Promise<Reading<VenueInput> | undefined> {
   if (statedPlace.name === '' && statedPlace.city === '') return undefined;
+  const {rows: diaryVenues} = await database.query<VenueInput>(
+    `select name, city, region, country, lat, lng, timezone,
+       location_precision as "locationPrecision", place_id as "placeId"
+     from venues where user_id = $1 and merged_into_id is null`,
+    [userId],
+  );
   return (
-    findDiaryVenue(await selectDiaryVenues(database, userId), statedPlace) ??
+    findDiaryVenue(diaryVenues, statedPlace) ??
     findDatasetVenue(database, userId, statedPlace, deviceTimezone)
   );
 }

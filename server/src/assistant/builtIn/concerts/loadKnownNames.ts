@@ -1,39 +1,33 @@
-import {readFile} from 'node:fs/promises';
-import path from 'node:path';
 import {memoize, uniq} from 'es-toolkit';
-import {toNameKey} from '@stublight/domain/text/nameKey';
 import type {Queryable} from '../../../database/createPool';
-import {DATA_DIRECTORY} from '../../../paths';
 import {getAreaCodes, getCountryCode} from '../../../places/areas';
 import {selectCitiesByNames, type CityMatch} from '../../../places/cityQueries';
 import {toSearchKey, toVenueKey} from '../../../places/searchKeys';
 import {selectVenuesByNames} from '../../../places/venueQueries';
-import {
-  selectDiaryArtistNames,
-  selectDiaryCompanionNames,
-  selectDiaryVenues,
-} from '../../diaryNames';
 import {dropArticle, getPhraseKey, listNgrams} from '../text/phrases';
 import {getTokenText, type Sentence, type Token} from '../text/sentence';
-import type {KnownNames} from './KnownNames';
+import type {NameLists} from './loadNameLists';
+
+/** Looks up runs of one sentence's tokens in `NameLists` and the places dataset. */
+export interface KnownNames {
+  findArtist(tokens: Token[]): string | undefined;
+  findFestival(tokens: Token[]): string | undefined;
+  findPerson(tokens: Token[]): string | undefined;
+  findCity(tokens: Token[]): CityMatch | undefined;
+  isArtist(tokens: Token[]): boolean;
+  isVenue(tokens: Token[]): boolean;
+  isVenueOrFestival(tokens: Token[]): boolean;
+  /** True for a country, a state or a province. */
+  isArea(tokens: Token[]): boolean;
+  /** The country of the best-known place in the sentence. */
+  likelyCountry: string | undefined;
+}
 
 const MAX_PLACE_WORD_COUNT = 7;
 const MIN_CITY_NAME_WEIGHT = 0.5;
 /** A rare alias counts only for a city this large, as "Cologne" does for Köln. */
 const MIN_ALIAS_POPULATION = 300_000;
 const MIN_ALIAS_LENGTH = 5;
-
-function indexByNameKey(names: string[]): Map<string, string> {
-  return new Map(names.map(name => [toNameKey(name), name]));
-}
-
-export const loadBundledNames = memoize(async (fileName: string) => {
-  const text = await readFile(
-    path.join(DATA_DIRECTORY, 'assistant', fileName),
-    'utf8',
-  );
-  return indexByNameKey(text.trim().split(/\r?\n/));
-});
 
 function isCommonCityName({
   nameWeight,
@@ -60,7 +54,7 @@ function hasStopWordEnd(tokens: Token[]): boolean {
 
 export async function loadKnownNames(
   database: Queryable,
-  userId: string,
+  {artists, venues, people, festivals}: NameLists,
   sentence: Sentence,
 ): Promise<KnownNames> {
   const getText = (tokens: Token[]): string => getTokenText(sentence, tokens);
@@ -80,37 +74,27 @@ export async function loadKnownNames(
     database,
     uniq(phrases.map(getVenueKey)),
   );
-  const diaryVenues = await selectDiaryVenues(database, userId);
   const venueKeys = new Set([
     ...datasetVenues.flatMap(venue => venue.nameKeys),
-    ...diaryVenues.map(venue => toVenueKey(venue.name)),
+    ...Array.from(venues.values(), toVenueKey),
   ]);
-
-  const createLookup =
-    (...indexes: Map<string, string>[]) =>
-    (tokens: Token[]): string | undefined => {
-      const key = getPhraseKey(tokens);
-      return indexes.find(index => index.has(key))?.get(key);
-    };
+  const isVenue = (tokens: Token[]): boolean =>
+    fitsPlaceName(tokens) &&
+    venueKeys.has(getVenueKey(getText(tokens))) &&
+    !hasStopWordEnd(tokens);
 
   return {
-    findArtist: createLookup(
-      indexByNameKey(await selectDiaryArtistNames(database, userId)),
-      await loadBundledNames('artists.txt'),
-    ),
-    findPerson: createLookup(
-      indexByNameKey(await selectDiaryCompanionNames(database, userId)),
-      await loadBundledNames('givenNames.txt'),
-    ),
-    findFestival: createLookup(await loadBundledNames('festivals.txt')),
+    findArtist: tokens => artists.get(getPhraseKey(tokens)),
+    findFestival: tokens => festivals.get(getPhraseKey(tokens)),
+    findPerson: tokens => people.get(getPhraseKey(tokens)),
     findCity: tokens =>
       fitsPlaceName(tokens)
         ? citiesByKey.get(getCityKey(getText(tokens)))
         : undefined,
-    isVenue: tokens =>
-      fitsPlaceName(tokens) &&
-      venueKeys.has(getVenueKey(getText(tokens))) &&
-      !hasStopWordEnd(tokens),
+    isArtist: tokens => artists.has(getPhraseKey(tokens)),
+    isVenue,
+    isVenueOrFestival: tokens =>
+      isVenue(tokens) || festivals.has(getPhraseKey(tokens)),
     isArea: tokens =>
       getAreaCodes(toSearchKey(getText(dropArticle(tokens)))).some(
         code =>

@@ -1,10 +1,7 @@
-import {uniq, upperFirst} from 'es-toolkit';
-import type {UncertainField} from '@stublight/domain/assistant/extractionSchemas';
-import type {ConcertFacts} from '../../AssistantProvider';
+import {upperFirst} from 'es-toolkit';
 import {getTokenText, type Sentence, type Token} from '../text/sentence';
 import {createWordSet} from '../text/words';
-import type {ConcertDetails} from './ConcertDetails';
-import type {KnownNames} from './KnownNames';
+import type {KnownNames} from './loadKnownNames';
 
 export type MentionRole =
   | 'headliner'
@@ -40,8 +37,11 @@ export const ARTIST_ROLES: MentionRole[] = ['headliner', 'artist', 'support'];
 
 const MINOR_WORDS = createWordSet('a and at by de for in of on the to');
 
-export function markUncertain(mentions: Mention[]): Mention[] {
-  return mentions.map(mention => ({...mention, isUncertain: true}));
+export function markUncertain(
+  mentions: Mention[],
+  isUncertain = true,
+): Mention[] {
+  return mentions.map(mention => ({...mention, isUncertain}));
 }
 
 /** True for the "ICA" of "at ICA", whose capitals are not the style of the text. */
@@ -78,40 +78,11 @@ export function formatName(sentence: Sentence, tokens: Token[]): string {
     .join(' ');
 }
 
-/** Takes the first mention of each single-valued role. A festival serves as the venue if no other is named. */
-export function buildConcertFacts(
-  mentions: Mention[],
-  details: ConcertDetails,
-): ConcertFacts {
-  const filterByRole = (role: MentionRole): Mention[] =>
-    mentions.filter(mention => mention.role === role);
-  const lineup = ARTIST_ROLES.flatMap(filterByRole);
-  const [festival] = filterByRole('festival');
-  const [venue = festival] = filterByRole('venue');
-  const cities = filterByRole('city');
-  const city = cities.find(({isUncertain}) => !isUncertain) ?? cities[0];
-  const [tour] = filterByRole('tour');
-
-  const mentionsByField: [UncertainField, (Mention | undefined)[]][] = [
-    ['lineup', lineup],
-    ['venue', [venue, city]],
-    ['tourName', [tour]],
-    ['festivalName', [festival]],
-  ];
-  return {
-    ...details,
-    artists: lineup.map(({name}) => name),
-    venue: venue?.name ?? null,
-    city: city?.name ?? null,
-    area: filterByRole('area')[0]?.name ?? null,
-    tourName: tour?.name ?? null,
-    festivalName: festival?.name ?? null,
-    companions: uniq(filterByRole('companion').map(({name}) => name)),
-    uncertainFields: [
-      ...details.uncertainFields,
-      ...mentionsByField.flatMap(([field, sources]) =>
-        sources.some(source => source?.isUncertain) ? field : [],
-      ),
-    ],
-  };
+/** Returns no mention if `tokens` is empty. */
+export function readName(
+  role: MentionRole,
+  tokens: Token[],
+  {sentence}: ParseContext,
+): Mention[] {
+  return tokens.length > 0 ? [{role, name: formatName(sentence, tokens)}] : [];
 }

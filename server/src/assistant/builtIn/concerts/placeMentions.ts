@@ -1,10 +1,15 @@
 import {parseFestivalName} from '@stublight/domain/concerts/festivalNames';
-import {dropArticle, findPrefixLength, findSuffixIndex} from '../text/phrases';
-import type {Token} from '../text/sentence';
+import {dropArticle, findPrefix, findSuffixIndex} from '../text/phrases';
+import {
+  getTokenText,
+  isProperName,
+  listTokensAfter,
+  type Token,
+} from '../text/sentence';
 import {createWordSet} from '../text/words';
 import {
-  formatName,
   markUncertain,
+  readName,
   type Mention,
   type ParseContext,
 } from './mentions';
@@ -23,7 +28,6 @@ const LEADING_VENUE_NOUNS = createWordSet(
   `arena auditorio bar cafe cinema club estadio house pabellon palacio palais palau plaza polideportivo
   sala salle stade teatro theatre velodromo zenith`,
 );
-const FESTIVAL_NOUNS = createWordSet('festival fest weekender');
 const LINKING_WORDS = createWordSet('of de di the and');
 
 export function isLargeCity(
@@ -48,21 +52,12 @@ function endsWithVenueNoun(tokens: Token[]): boolean {
 
 export function isFestival(
   tokens: Token[],
-  {knownNames}: ParseContext,
+  {sentence, knownNames}: ParseContext,
 ): boolean {
-  // "Royal Festival Hall" is a venue.
-  const hasNoun = tokens.some(
-    ({key}, index) =>
-      FESTIVAL_NOUNS.has(key) &&
-      !endsWithVenueNoun(tokens.slice(index, index + 2)),
-  );
-  return (
-    (hasNoun && dropArticle(tokens).length > 1) ||
-    (tokens.length === 1 &&
-      tokens.some(({text}) => parseFestivalName(text) !== null) &&
-      !hasNoun) ||
-    knownNames.findFestival(tokens) !== undefined
-  );
+  const name =
+    knownNames.findFestival(tokens) ??
+    parseFestivalName(getTokenText(sentence, tokens));
+  return name !== null;
 }
 
 /** Splits "Paradiso Amsterdam" into the tokens before the city and those of the city. */
@@ -93,44 +88,23 @@ export function isVenueLike(tokens: Token[], context: ParseContext): boolean {
   );
 }
 
-function readCity(tokens: Token[], {sentence}: ParseContext): Mention[] {
-  return tokens.length === 0
-    ? []
-    : [{role: 'city', name: formatName(sentence, tokens)}];
+function findLeadingCity(tokens: Token[], context: ParseContext): Token[] {
+  return findPrefix(tokens, prefix => isCityWithVenues(prefix, context));
 }
 
-/** "Victoria Hall" need not be in Victoria, so a city at the start of a name is uncertain. */
-function guessLeadingCity(tokens: Token[], context: ParseContext): Mention[] {
-  const cityLength = findPrefixLength(tokens.slice(0, -1), prefix =>
-    isCityWithVenues(prefix, context),
-  );
-  return markUncertain(readCity(tokens.slice(0, cityLength), context));
-}
-
-function isFollowedByCity(
-  tokens: Token[],
-  {sentence, knownNames}: ParseContext,
-): boolean {
-  const [next, ...rest] = sentence.tokens.slice(
-    (tokens.at(-1)?.index ?? 0) + 1,
-  );
-  return (
-    next?.key === 'in' &&
-    findPrefixLength(
-      rest,
-      prefix => knownNames.findCity(prefix)?.hasVenues ?? false,
-    ) > 0
-  );
+function isFollowedByCity(tokens: Token[], context: ParseContext): boolean {
+  const [next, ...rest] = listTokensAfter(context.sentence, tokens);
+  return next?.key === 'in' && findLeadingCity(rest, context).length > 0;
 }
 
 /** Reads the words after "at": a venue or a festival, and any city in its name. */
 export function readVenue(tokens: Token[], context: ParseContext): Mention[] {
-  const {sentence, knownNames} = context;
+  const {knownNames} = context;
   const festivalName = knownNames.findFestival(tokens);
   if (festivalName) return [{role: 'festival', name: festivalName}];
   const isKnown = knownNames.isVenue(tokens);
   if (!isKnown && isCityWithVenues(tokens, context))
-    return readCity(tokens, context);
+    return readName('city', tokens, context);
 
   const isWholeName = isKnown || isFollowedByCity(tokens, context);
   const [nameTokens, cityTokens] = isWholeName
@@ -139,17 +113,15 @@ export function readVenue(tokens: Token[], context: ParseContext): Mention[] {
   const bareTokens = dropArticle(nameTokens);
   // The article is part of "the Leadmill", but not of "the Royal Albert Hall".
   const keepsArticle = bareTokens.length === 1 || tokens[0]?.text !== 'the';
-  const isRecognized =
-    isVenueLike(tokens, context) ||
-    bareTokens.every(token => token.isProperNoun);
+  const role = isFestival(nameTokens, context) ? 'festival' : 'venue';
+  const leadingCity = isWholeName
+    ? []
+    : findLeadingCity(bareTokens.slice(0, -1), context);
   return [
-    {
-      role: isFestival(nameTokens, context) ? 'festival' : 'venue',
-      name: formatName(sentence, keepsArticle ? nameTokens : bareTokens),
-      isUncertain: !isRecognized,
-    },
-    ...readCity(cityTokens, context),
-    ...(isWholeName ? [] : guessLeadingCity(bareTokens, context)),
+    ...readName(role, keepsArticle ? nameTokens : bareTokens, context),
+    ...readName('city', cityTokens, context),
+    // "Victoria Hall" need not be in Victoria.
+    ...markUncertain(readName('city', leadingCity, context)),
   ];
 }
 
@@ -158,15 +130,15 @@ export function readLocation(
   tokens: Token[],
   context: ParseContext,
 ): Mention[] {
-  const {sentence, knownNames} = context;
+  const {knownNames} = context;
   // "New York" is a city, but "MA" is a state although a town has it as an alias.
   const isCity = isLargeCity(tokens, context);
   const isAreaCode =
     tokens.every(({key}) => key.length <= 2) &&
     !isCityWithVenues(tokens, context);
   if (knownNames.isArea(tokens) && (!isCity || isAreaCode))
-    return [{role: 'area', name: formatName(sentence, dropArticle(tokens))}];
-  if (isCity) return readCity(tokens, context);
+    return readName('area', dropArticle(tokens), context);
+  if (isCity) return readName('city', tokens, context);
   if (
     isVenueLike(tokens, context) &&
     (dropArticle(tokens).length > 1 || knownNames.isVenue(tokens))
@@ -174,20 +146,15 @@ export function readLocation(
     return readVenue(tokens, context);
   if (tokens[0]?.text === 'the') return [];
 
-  const cityLength = findPrefixLength(
-    tokens,
-    prefix => knownNames.findCity(prefix) !== undefined,
+  const city = findPrefix(tokens, prefix =>
+    Boolean(knownNames.findCity(prefix)),
   );
-  if (cityLength === 0) {
-    const isName = tokens.every(token => token.isProperNoun);
-    return isName
-      ? [{role: 'city', name: formatName(sentence, tokens), isUncertain: true}]
+  if (city.length === 0)
+    return isProperName(tokens)
+      ? markUncertain(readName('city', tokens, context))
       : [];
-  }
-  const areaTokens = tokens.slice(cityLength);
-  const area: Mention[] =
-    areaTokens.length === 0
-      ? []
-      : [{role: 'area', name: formatName(sentence, areaTokens)}];
-  return [...readCity(tokens.slice(0, cityLength), context), ...area];
+  return [
+    ...readName('city', city, context),
+    ...readName('area', tokens.slice(city.length), context),
+  ];
 }

@@ -14,7 +14,7 @@ export interface DateContext {
   /** With `none`, as on a poster, a date without a year is the nearest one. */
   tense: 'past' | 'future' | 'unknown' | 'none';
   /** Reads 03/04 as March 4. */
-  isMonthFirst: boolean;
+  isMonthFirst?: boolean;
   /** A year elsewhere in the text, as in "Glastonbury 2019, on 28 June". */
   statedYear?: number;
 }
@@ -135,7 +135,8 @@ export function buildYearRange(year: number, yearCount = 1): DateRange {
 interface YearConstraints {
   year?: string;
   modifier?: string;
-  weekday?: string;
+  /** 0 for Sunday. */
+  weekday?: number;
 }
 
 function chooseOccurrence(
@@ -163,7 +164,7 @@ export function resolveAnnualPeriod(
 ): DateRange | undefined {
   const {today, tense, statedYear} = context;
   const matchesWeekday = ({fromDate}: DateRange): boolean =>
-    weekday === undefined || getWeekday(fromDate) === parseWeekday(weekday);
+    weekday === undefined || getWeekday(fromDate) === weekday;
 
   if (year !== undefined) {
     const period = buildRange(parseYear(year, today));
@@ -180,7 +181,9 @@ export function resolveAnnualPeriod(
     currentYear + 2,
   ).flatMap(candidateYear => buildRange(candidateYear) ?? []);
   const weekdayContext: DateContext =
-    weekday && tense === 'unknown' ? {...context, tense: 'none'} : context;
+    weekday !== undefined && tense === 'unknown'
+      ? {...context, tense: 'none'}
+      : context;
   const period =
     chooseOccurrence(
       occurrences.filter(matchesWeekday),
@@ -188,7 +191,9 @@ export function resolveAnnualPeriod(
       weekdayContext,
     ) ?? chooseOccurrence(occurrences, modifier, context);
   const hasYearConstraint =
-    Boolean(modifier ?? weekday) || tense === 'past' || tense === 'future';
+    (modifier ?? weekday) !== undefined ||
+    tense === 'past' ||
+    tense === 'future';
   return (
     period && {
       ...period,

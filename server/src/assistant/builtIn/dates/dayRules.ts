@@ -22,6 +22,10 @@ import {
   type DateRule,
 } from './dateRanges';
 
+type DayParts = Partial<
+  Record<'weekday' | 'day' | 'lastDay' | 'month' | 'year', string>
+>;
+
 const ORDINAL_WORD =
   '(?:(?:twenty|thirty)[ -])?(?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf|[a-z]{3,5}teen|twentie|thirtie)th)';
 const DAY = String.raw`(?:\d{1,2}(?:st|nd|rd|th)?|${ORDINAL_WORD})`;
@@ -50,30 +54,21 @@ function parseDay(text: string): number {
   return result?.start.isCertain('day') ? result.date().getDate() : NaN;
 }
 
-function resolveNamedDay(
-  {
-    day = '',
-    month = '',
-    ...yearConstraints
-  }: Partial<Record<'day' | 'month' | 'year' | 'weekday', string>>,
+/** Either day of "17-18 August" can be the concert's, so a range is uncertain. */
+function resolveDay(
+  {day = '', lastDay, month = '', year, weekday}: DayParts,
   context: DateContext,
 ): DateRange | undefined {
+  const monthNumber = Number(month) || parseMonth(month);
   const dayNumber = parseDay(day);
-  return resolveAnnualPeriod(
-    year => buildDayRange(year, parseMonth(month), dayNumber),
-    yearConstraints,
+  const period = resolveAnnualPeriod(
+    fullYear => buildDayRange(fullYear, monthNumber, dayNumber),
+    {year, weekday: weekday ? parseWeekday(weekday) : undefined},
     context,
   );
-}
-
-/** Extends the first day of "17-18 August" to the last. Either can be the concert's. */
-function extendToLastDay(
-  period: DateRange | undefined,
-  lastDay: string | undefined,
-): DateRange | undefined {
   if (period === undefined || lastDay === undefined) return period;
-  const dayCount = Number(lastDay) - Number(period.fromDate.slice(-2));
-  const toDate = addLocalDays(period.fromDate, Math.max(0, dayCount));
+  const dayCount = Math.max(0, Number(lastDay) - dayNumber);
+  const toDate = addLocalDays(period.fromDate, dayCount);
   return {...period, toDate, isDayRange: true, isUncertain: true};
 }
 
@@ -92,16 +87,9 @@ const numericDateRule: DateRule = {
       [second, first],
       [first, second],
     ];
-    const readings = (
-      context.isMonthFirst ? orders.toReversed() : orders
-    ).flatMap(
-      ([month, day]) =>
-        resolveAnnualPeriod(
-          candidateYear =>
-            buildDayRange(candidateYear, Number(month), Number(day)),
-          {year, weekday},
-          context,
-        ) ?? [],
+    if (context.isMonthFirst) orders.reverse();
+    const readings = orders.flatMap(
+      ([month, day]) => resolveDay({weekday, day, month, year}, context) ?? [],
     );
     const [reading = readings[0], alternative] = readings.filter(
       ({isUncertain}) => !isUncertain,
@@ -116,20 +104,14 @@ const numericDateRule: DateRule = {
 const dayMonthRule: DateRule = {
   pattern: wordPattern`${WEEKDAY_PREFIX}(?:the )?(${DAY})${LAST_DAY}?\.?[ /-]?(?:of )?(${MONTH})(?! \d\d?,? ${FULL_YEAR})${YEAR_SUFFIX}`,
   resolve: ([, weekday, day, lastDay, month, year], context) =>
-    extendToLastDay(
-      resolveNamedDay({weekday, day, month, year}, context),
-      lastDay,
-    ),
+    resolveDay({weekday, day, lastDay, month, year}, context),
 };
 
 /** Friday, March 14th, 2019, March 14-16 */
 const monthDayRule: DateRule = {
   pattern: wordPattern`${WEEKDAY_PREFIX}(${MONTH})\.? ?(?:the )?(${DAY})(?!\d| time)(?:${LAST_DAY}(?! ${MONTH}))?${YEAR_SUFFIX}`,
   resolve: ([, weekday, month, day, lastDay, year], context) =>
-    extendToLastDay(
-      resolveNamedDay({weekday, day, month, year}, context),
-      lastDay,
-    ),
+    resolveDay({weekday, day, lastDay, month, year}, context),
 };
 
 /** Halloween 2019, last New Year's Eve */
@@ -200,15 +182,11 @@ const dayOfMonthRule: DateRule = {
   },
 };
 
-/** The rules for a date as tickets print it. */
-export const CALENDAR_DAY_RULES = [
+export const DAY_RULES = [
   isoDateRule,
   numericDateRule,
   dayMonthRule,
   monthDayRule,
-];
-
-export const SPOKEN_DAY_RULES = [
   ...holidayRules,
   relativeDayRule,
   weekdayRule,

@@ -1,5 +1,10 @@
 import {sortBy} from 'es-toolkit';
-import {getMatchSpan, maskSpan, type TextSpan} from '../text/sentence';
+import {
+  findMatches,
+  getMatchSpan,
+  maskSpan,
+  type TextSpan,
+} from '../text/sentence';
 import {wordPattern} from '../text/words';
 import {
   parseYear,
@@ -8,13 +13,13 @@ import {
   type DateRange,
   type DateRule,
 } from './dateRanges';
-import {CALENDAR_DAY_RULES, SPOKEN_DAY_RULES} from './dayRules';
+import {DAY_RULES} from './dayRules';
 import {PERIOD_RULES} from './periodRules';
 
 export type DateMention = DateRange & TextSpan;
 
 /** The most specific rule comes first, since each match hides its text from later rules. */
-const ALL_RULES = [...CALENDAR_DAY_RULES, ...SPOKEN_DAY_RULES, ...PERIOD_RULES];
+const ALL_RULES = [...DAY_RULES, ...PERIOD_RULES];
 
 const STATED_YEAR_PATTERN = wordPattern`(?<!\bthe )${YEAR}`;
 
@@ -29,7 +34,7 @@ export function findDates(
   const mentions: DateMention[] = [];
   let remainingText = text;
   for (const {pattern, resolve} of rules) {
-    for (const match of remainingText.matchAll(new RegExp(pattern, 'gi'))) {
+    for (const match of findMatches(pattern, remainingText)) {
       const groups = Array.from(match, group => group?.toLowerCase());
       const period = resolve(groups, {...context, statedYear});
       if (period === undefined) continue;

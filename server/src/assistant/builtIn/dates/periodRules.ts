@@ -59,7 +59,7 @@ function buildUnitRange(
 }
 
 /** March 2019, summer of '09, June last year */
-const periodWithYearRule: DateRule = {
+export const periodWithYearRule: DateRule = {
   pattern: wordPattern`(${MONTH}|${SEASON})[.,]? ?(?:of |in )?(${YEAR}|[05-9]\d)`,
   resolve: ([, name = '', year], context) =>
     resolveAnnualPeriod(resolveMonthOrSeason(name), {year}, context),
@@ -131,9 +131,6 @@ const yearRule: DateRule = {
   pattern: wordPattern`(?<!\bthe )${FULL_YEAR}|'\d\d|(?<=\bin )[05-9]\d`,
   resolve: ([year = ''], {today}) => buildYearRange(parseYear(year, today)),
 };
-
-/** The rules for a period as posters print it. */
-export const CALENDAR_PERIOD_RULES = [periodWithYearRule, yearRule];
 
 export const PERIOD_RULES = [
   periodWithYearRule,

@@ -11,7 +11,7 @@ import {
   readVenue,
   splitTrailingCity,
 } from '../concerts/placeMentions';
-import {dropArticle, findPrefixLength, findSuffixIndex} from '../text/phrases';
+import {dropArticle, findPrefix, findSuffixIndex} from '../text/phrases';
 import type {Token} from '../text/sentence';
 import type {Cue} from './phraseCues';
 
@@ -21,13 +21,6 @@ export interface DescriptionContext extends ParseContext {
 }
 
 const POSSESSIVE_PATTERN = /'s$/i;
-
-function findArtistLength(tokens: Token[], {knownNames}: ParseContext): number {
-  return findPrefixLength(
-    tokens,
-    prefix => knownNames.findArtist(prefix) !== undefined,
-  );
-}
 
 function toArtistMention(
   tokens: Token[],
@@ -50,18 +43,13 @@ function findVenueIndex(
   context: ParseContext,
 ): number {
   const {knownNames} = context;
-  const artistLength = findArtistLength(tokens, context);
+  const artistLength = findPrefix(tokens, knownNames.isArtist).length;
   if (
     artistLength > 0 &&
     (hasCity || isVenueLike(tokens.slice(artistLength), context))
   )
     return artistLength;
-  return findSuffixIndex(
-    tokens,
-    suffix =>
-      knownNames.isVenue(suffix) ||
-      knownNames.findFestival(suffix) !== undefined,
-  );
+  return findSuffixIndex(tokens, knownNames.isVenueOrFestival);
 }
 
 /** Reads an artist, and a venue and a city that follow it without "at" or "in". */
@@ -71,14 +59,11 @@ export function readArtist(
   context: DescriptionContext,
 ): Mention[] {
   const {knownNames, cues} = context;
-  if (knownNames.findArtist(tokens))
-    return [toArtistMention(tokens, role, context)];
-  // In "Blur Reunion", the words after the known name may be no part of it.
   const wholeName = [toArtistMention(tokens, role, context)];
-  const unsplit =
-    findArtistLength(tokens, context) > 0
-      ? markUncertain(wholeName)
-      : wholeName;
+  if (knownNames.isArtist(tokens)) return wholeName;
+  // In "Blur Reunion", the words after the known name may be no part of it.
+  const startsWithArtist = findPrefix(tokens, knownNames.isArtist).length > 0;
+  const unsplit = startsWithArtist ? markUncertain(wholeName) : wholeName;
   if (cues.includes('venue')) return unsplit;
 
   const [nameTokens, cityTokens] = cues.includes('location')
@@ -88,12 +73,11 @@ export function readArtist(
     findVenueIndex(tokens, false, context),
     findVenueIndex(nameTokens, cityTokens.length > 0, context),
   );
-  const artistTokens = tokens.slice(0, venueIndex);
-  const artist = toArtistMention(artistTokens, role, context);
   if (venueIndex === tokens.length) return unsplit;
+  const artist = toArtistMention(tokens.slice(0, venueIndex), role, context);
   const readPlace = venueIndex < nameTokens.length ? readVenue : readLocation;
   return [
-    {...artist, isUncertain: knownNames.findArtist(artistTokens) === undefined},
+    {...artist, isUncertain: !artist.isKnown},
     ...readPlace(tokens.slice(venueIndex), context),
   ];
 }
@@ -108,7 +92,8 @@ export function readTour(
     tokens.findIndex(({text}) => POSSESSIVE_PATTERN.test(text)) + 1;
   const artistLength = hasArtist
     ? 0
-    : findArtistLength(tokens, context) || possessiveLength;
+    : findPrefix(tokens, context.knownNames.isArtist).length ||
+      possessiveLength;
   const tourName = formatName(
     context.sentence,
     dropArticle(tokens.slice(artistLength)),

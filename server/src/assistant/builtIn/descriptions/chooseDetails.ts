@@ -1,6 +1,6 @@
-import {compact, isEqual, sortBy} from 'es-toolkit';
+import {isEqual, sortBy} from 'es-toolkit';
 import {countDaysBetween} from '@stublight/domain/time/localDates';
-import type {ConcertDetails, Reading} from '../concerts/ConcertDetails';
+import type {ConcertDetails, Reading} from '../concerts/buildConcertFacts';
 import type {DateContext, DateRange} from '../dates/dateRanges';
 import type {DateMention} from '../dates/findDates';
 import type {DetailCandidate, DetailCandidates} from './claimDetails';
@@ -68,20 +68,12 @@ export function chooseDetails(
   {dates, startTimes, doorsTimes, prices, seat, rating}: DetailCandidates,
   context: DetailContext,
 ): ConcertDetails {
-  const date = chooseDate(dates, context);
-  const startTime = chooseValue(startTimes, context);
-  const price = chooseValue(prices, context);
   return {
-    date: date?.value ?? null,
-    startTime: startTime?.value ?? null,
-    doorsTime: doorsTimes[0]?.value ?? null,
-    price: price?.value ?? null,
-    seat,
-    rating,
-    uncertainFields: compact([
-      date?.isUncertain && 'date',
-      startTime?.isUncertain && 'startTime',
-      price?.isUncertain && 'priceMinorUnits',
-    ] as const),
+    date: chooseDate(dates, context),
+    startTime: chooseValue(startTimes, context),
+    doorsTime: doorsTimes[0]?.value,
+    price: chooseValue(prices, context),
+    seat: seat === null ? undefined : {value: seat, isUncertain: false},
+    rating: rating ?? undefined,
   };
 }

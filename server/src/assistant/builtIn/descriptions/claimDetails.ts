@@ -1,7 +1,7 @@
 import {capitalize, partition, uniq} from 'es-toolkit';
 import {isAmbiguousTime, parseTimes} from '@stublight/domain/time/parseTimes';
 import type {ConcertFacts} from '../../AssistantProvider';
-import type {Reading} from '../concerts/ConcertDetails';
+import type {Reading} from '../concerts/buildConcertFacts';
 import {parseStatedPrice, PRICE_PATTERN} from '../concerts/statedPrices';
 import type {DateContext} from '../dates/dateRanges';
 import {findDates, type DateMention} from '../dates/findDates';

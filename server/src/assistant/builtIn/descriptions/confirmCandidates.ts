@@ -1,7 +1,7 @@
 import {ARTIST_ROLES, type ParseContext} from '../concerts/mentions';
 import {isVenueLike} from '../concerts/placeMentions';
 import {dropArticle, type NamePhrase} from '../text/phrases';
-import {isSentenceStart, type Token} from '../text/sentence';
+import {isSentenceStart, listTokensAfter, type Token} from '../text/sentence';
 import {createWordSet} from '../text/words';
 import {hasPerformerSuffix} from './phraseCues';
 import {areAdjacent, type Candidate} from './readCandidates';
@@ -23,9 +23,7 @@ function isCapitalized(tokens: Token[]): boolean {
 
 /** False for "Death in Vegas" and "Hurray for the Riff Raff", where the name may go on. */
 function hasClearEnd(phrase: NamePhrase, {sentence}: ParseContext): boolean {
-  const [next, afterNext] = sentence.tokens.slice(
-    (phrase.tokens.at(-1)?.index ?? 0) + 1,
-  );
+  const [next, afterNext] = listTokensAfter(sentence, phrase.tokens);
   return (
     next === undefined ||
     next.separator !== '' ||

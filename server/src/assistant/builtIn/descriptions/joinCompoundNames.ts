@@ -1,4 +1,4 @@
-import type {KnownNames} from '../concerts/KnownNames';
+import type {KnownNames} from '../concerts/loadKnownNames';
 import type {NamePhrase} from '../text/phrases';
 import {createWordSet} from '../text/words';
 import {hasPerformerSuffix, readCue, type Cue} from './phraseCues';
@@ -27,7 +27,7 @@ function isJoinedByAnd(
   if (startsClause) return false;
   const hasArticle = second.tokens[0]?.key === 'the';
   if (cue === 'venue') return !hasArticle && !knownNames.isVenue(first.tokens);
-  const isFirstKnown = knownNames.findArtist(first.tokens) !== undefined;
+  const isFirstKnown = knownNames.isArtist(first.tokens);
   if (second.firstToken.text === '&') {
     const endsList =
       LIST_CUES.includes(cue) ||
@@ -49,9 +49,7 @@ function isJoinedByPreposition(
   const cue = readCue(first);
   const isKnownAlone = [first, second].some(
     ({tokens}) =>
-      knownNames.findArtist(tokens) ??
-      knownNames.findFestival(tokens) ??
-      knownNames.isVenue(tokens),
+      knownNames.isArtist(tokens) || knownNames.isVenueOrFestival(tokens),
   );
   const [isFirstLowerCase, isSecondLowerCase] = [first, second].map(
     ({tokens}) =>
@@ -73,7 +71,7 @@ function isOneName(
   if (
     !areAdjacent(first, second) ||
     second.firstToken.separator !== '' ||
-    knownNames.findArtist(second.tokens)
+    knownNames.isArtist(second.tokens)
   )
     return false;
   if (second.prefix === 'and') return isJoinedByAnd(first, second, knownNames);

@@ -1,10 +1,7 @@
 import type {DescriptionFacts} from '../../AssistantProvider';
+import {buildConcertFacts} from '../concerts/buildConcertFacts';
 import {claimKnownNames} from '../concerts/claimKnownNames';
-import {
-  ARTIST_ROLES,
-  buildConcertFacts,
-  type ParseContext,
-} from '../concerts/mentions';
+import {ARTIST_ROLES, type ParseContext} from '../concerts/mentions';
 import type {DateContext} from '../dates/dateRanges';
 import {isMonthFirstLocale} from '../dates/isMonthFirstLocale';
 import {findNamePhrases, type NamePhrase} from '../text/phrases';

@@ -6,7 +6,7 @@ import {
   upperFirst,
 } from 'es-toolkit';
 import {ARTIST_ROLES} from '../concerts/mentions';
-import type {Sentence, Token} from '../text/sentence';
+import {listTokensAfter, type Sentence, type Token} from '../text/sentence';
 import type {Candidate} from './readCandidates';
 import {isNarrative, type Segment} from './segments';
 
@@ -30,14 +30,10 @@ function listMargins(
 }
 
 /** Includes the punctuation that closes the passage. */
-function formatPassage(
-  {text, tokens: allTokens}: Sentence,
-  tokens: Token[],
-): string {
-  const end = allTokens[(tokens.at(-1)?.index ?? 0) + 1]?.start;
-  return upperFirst(
-    text.slice(tokens[0]?.start, end).replace(/[\s,:;(£$€¥–—-]+$/, ''),
-  );
+function formatPassage(sentence: Sentence, tokens: Token[]): string {
+  const [next] = listTokensAfter(sentence, tokens);
+  const text = sentence.text.slice(tokens[0]?.start, next?.start);
+  return upperFirst(text.replace(/[\s,:;(£$€¥–—-]+$/, ''));
 }
 
 /** Returns the sentences about the night, and what the artist's sentence adds at either end. */

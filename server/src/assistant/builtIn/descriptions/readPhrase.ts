@@ -1,9 +1,10 @@
 import {
   ARTIST_ROLES,
-  formatName,
   markUncertain,
+  readName,
   type Mention,
   type MentionRole,
+  type ParseContext,
 } from '../concerts/mentions';
 import {
   isLargeCity,
@@ -11,8 +12,8 @@ import {
   readLocation,
   readVenue,
 } from '../concerts/placeMentions';
-import {dropArticle, findPrefixLength, type NamePhrase} from '../text/phrases';
-import {isSentenceStart} from '../text/sentence';
+import {dropArticle, findPrefix, type NamePhrase} from '../text/phrases';
+import {isProperName, isSentenceStart, type Token} from '../text/sentence';
 import {readArtist, readTour, type DescriptionContext} from './artistMentions';
 import {hasPerformerSuffix, readCue} from './phraseCues';
 
@@ -50,21 +51,15 @@ function guessArtist(
   context: PhraseContext,
 ): Mention[] {
   const mentions = readArtist(tokens, role, context);
-  return context.knownNames.findArtist(tokens)
+  return context.knownNames.isArtist(tokens)
     ? mentions
     : markUncertain(mentions);
 }
 
-function readCompanion(
-  {tokens}: NamePhrase,
-  {sentence, knownNames}: PhraseContext,
-): Mention[] {
-  const name = knownNames.findPerson(tokens);
+function readCompanion({tokens}: NamePhrase, context: ParseContext): Mention[] {
+  const name = context.knownNames.findPerson(tokens);
   if (name) return [{role: 'companion', name}];
-  const isName = tokens.every(token => token.isProperNoun);
-  return isName
-    ? [{role: 'companion', name: formatName(sentence, tokens)}]
-    : [];
+  return isProperName(tokens) ? readName('companion', tokens, context) : [];
 }
 
 /** "With" introduces either a support artist or a companion. */
@@ -72,12 +67,11 @@ function readAfterWith(phrase: NamePhrase, context: PhraseContext): Mention[] {
   const {tokens} = phrase;
   const {knownNames, adjacentRole} = context;
   if (knownNames.findPerson(tokens)) return readCompanion(phrase, context);
-  if (knownNames.findArtist(tokens))
+  if (knownNames.isArtist(tokens))
     return readArtist(tokens, 'support', context);
   if (knownNames.findPerson(tokens.slice(0, 1)))
     return readCompanion(phrase, context);
-  const isBandLike =
-    tokens.length > 1 && dropArticle(tokens).every(token => token.isProperNoun);
+  const isBandLike = tokens.length > 1 && isProperName(dropArticle(tokens));
   return isArtistRole(adjacentRole) || isBandLike
     ? guessArtist(phrase, 'support', context)
     : markUncertain(readCompanion(phrase, context));
@@ -91,7 +85,7 @@ function readDestination(
   const {tokens, prefix} = phrase;
   const {knownNames, adjacentRole, cues} = context;
   const isPlace = isVenueLike(tokens, context) || isLargeCity(tokens, context);
-  if (isPlace && !knownNames.findArtist(tokens))
+  if (isPlace && !knownNames.isArtist(tokens))
     return readVenue(tokens, context);
   const isStage =
     isArtistRole(adjacentRole) &&
@@ -115,10 +109,7 @@ function readFirstArtist(
     phrase.tokens[0]?.text === 'the' && hasConcertNoun(phrase);
   const tokens = phrase.tokens.slice(hasNounArticle ? 1 : 0);
   const startsWithArtist =
-    findPrefixLength(
-      tokens,
-      prefix => context.knownNames.findArtist(prefix) !== undefined,
-    ) > 0;
+    findPrefix(tokens, context.knownNames.isArtist).length > 0;
   return hasPerformerSuffix(phrase) || startsWithArtist
     ? readArtist(tokens, 'artist', context)
     : guessArtist(phrase, 'artist', context);
@@ -141,20 +132,12 @@ function readUncuedArtist(
 }
 
 /** Reads the next part of an address such as "Camden, London, England". */
-function readEnclosingPlace(
-  {tokens}: NamePhrase,
-  context: PhraseContext,
-): Mention[] {
-  const name = formatName(context.sentence, tokens);
-  if (context.knownNames.isArea(tokens)) return [{role: 'area', name}];
-  if (
-    isLargeCity(tokens, context) &&
-    context.knownNames.findCity(tokens)?.hasVenues
-  )
-    return [{role: 'city', name}];
-  return tokens.every(token => token.isProperNoun)
-    ? [{role: 'area', name}]
-    : [];
+function readEnclosingPlace(tokens: Token[], context: ParseContext): Mention[] {
+  const {knownNames} = context;
+  if (knownNames.isArea(tokens)) return readName('area', tokens, context);
+  if (isLargeCity(tokens, context) && knownNames.findCity(tokens)?.hasVenues)
+    return readName('city', tokens, context);
+  return isProperName(tokens) ? readName('area', tokens, context) : [];
 }
 
 /** Reads a phrase by what it is and by its position, as in "Blur, Paradiso, Amsterdam". */
@@ -170,8 +153,7 @@ function readUncuedPhrase(
     (firstToken.separator === '\n' || !isSentenceStart(firstToken));
   const followsVenue =
     isListItem && (adjacentRole === 'venue' || adjacentRole === 'festival');
-  const isKnownVenue =
-    knownNames.isVenue(tokens) || knownNames.findFestival(tokens) !== undefined;
+  const isKnownVenue = knownNames.isVenueOrFestival(tokens);
 
   if (followsVenue && knownNames.findCity(tokens))
     return readLocation(tokens, context);
@@ -181,8 +163,8 @@ function readUncuedPhrase(
     (hasArtist || knownNames.isArea(tokens)) &&
     !isKnownVenue
   )
-    return readEnclosingPlace(phrase, context);
-  if (knownNames.findArtist(tokens)) return readUncuedArtist(phrase, context);
+    return readEnclosingPlace(tokens, context);
+  if (knownNames.isArtist(tokens)) return readUncuedArtist(phrase, context);
   if (isKnownVenue) return readVenue(tokens, context);
 
   // "Tin Foil at" opens an alternative to an artist that another clause names.
@@ -230,7 +212,7 @@ export function readPhrase(
   if (
     tokens.length > 1 &&
     tokens.at(-1)?.key === 'tour' &&
-    !knownNames.findArtist(tokens) &&
+    !knownNames.isArtist(tokens) &&
     !knownNames.findFestival(tokens)
   )
     return readTour(tokens.slice(0, -1), hasArtist, context);
@@ -241,7 +223,7 @@ export function readPhrase(
       return readArtist(tokens, cue, context);
     case 'venue':
       // "At the Blur gig" names the artist.
-      return hasConcertNoun(phrase) && knownNames.findArtist(tokens)
+      return hasConcertNoun(phrase) && knownNames.isArtist(tokens)
         ? readFirstArtist(phrase, context)
         : readVenue(tokens, context);
     case 'location':
@@ -263,9 +245,7 @@ export function readPhrase(
         ? readAfterWith(phrase, context)
         : readUncuedPhrase(phrase, context);
     case 'commonNoun': {
-      const isName =
-        knownNames.findArtist(tokens) !== undefined ||
-        tokens.every(token => token.isProperNoun);
+      const isName = knownNames.isArtist(tokens) || isProperName(tokens);
       return isName && hasPerformerSuffix(phrase)
         ? readUncuedPhrase(phrase, context)
         : [];

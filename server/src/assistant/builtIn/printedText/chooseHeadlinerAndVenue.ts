@@ -108,7 +108,7 @@ function scoreHeadliner(name: PrintedName, page: Page): number {
     return STATED_SCORE;
   const isBilled =
     isFirstPart && ['artistLabel', 'presents', 'billing'].includes(cue ?? '');
-  const isKnown = page.knownNames.findArtist(tokens) !== undefined;
+  const isKnown = page.knownNames.isArtist(tokens);
   const repeatCount = page.names.filter(
     other => joinKeys(other.tokens) === joinKeys(tokens),
   ).length;
@@ -162,7 +162,7 @@ function scoreVenue(name: PrintedName, page: Page): number {
     ) +
     0.5 * Number(isPresenter || /'s$/i.test(name.text)) -
     Number(isRecognized(line) && getSizeRatio(name, page) < 0.6) -
-    3 * Number(!isKnown && page.knownNames.findArtist(tokens) !== undefined) -
+    3 * Number(!isKnown && page.knownNames.isArtist(tokens)) -
     3 * Number(cue === 'support' || cue === 'artistLabel') -
     Number(!isKnown && / (road|street|avenue|lane)$/i.test(name.text)) -
     3 * Number(!isKnown && isPartyName(name, page)) -

@@ -6,7 +6,7 @@ import {
   isVenueLike,
   VENUE_NOUNS,
 } from '../concerts/placeMentions';
-import {findPrefixLength} from '../text/phrases';
+import {findPrefix} from '../text/phrases';
 import {getTokenText, joinKeys, type Token} from '../text/sentence';
 import {wordPattern} from '../text/words';
 import {isRecognized} from './printedLines';
@@ -94,14 +94,12 @@ export function findCityTokens(
   const placeTokens = /^\d{4,5}$/.test(tokens[0]?.key ?? '')
     ? tokens.slice(1)
     : tokens;
-  const cityLength = findPrefixLength(placeTokens, prefix =>
-    isLargeCity(prefix, context),
-  );
-  const rest = placeTokens.slice(cityLength);
+  const city = findPrefix(placeTokens, prefix => isLargeCity(prefix, context));
+  const rest = placeTokens.slice(city.length);
   const isCity =
     context.knownNames.isArea(rest) ||
     rest.every(({key}) => key.length <= 2 || /\d/.test(key));
-  return isCity ? placeTokens.slice(0, cityLength) : [];
+  return isCity ? city : [];
 }
 
 function classifyName(
@@ -114,7 +112,7 @@ function classifyName(
   if (isFestival(tokens, context) || /-fest\b/i.test(text)) return 'festival';
   if (knownNames.isVenue(tokens)) return 'unknown';
   if (findCityTokens(tokens, context).length > 0) return 'city';
-  if (knownNames.findArtist(tokens)) return 'unknown';
+  if (knownNames.isArtist(tokens)) return 'unknown';
   if (ADDRESS_PATTERN.test(removeAccents(text)))
     return isVenueLike(tokens, context) ? 'unknown' : 'address';
   if (TOUR_PATTERN.test(keys)) return 'tour';
@@ -141,8 +139,7 @@ export function findPrintedNames(
         !isRecognized(phrase.line);
       const isKnown =
         tokens.length > 1 &&
-        (knownNames.findArtist(tokens) !== undefined ||
-          knownNames.isVenue(tokens));
+        (knownNames.isArtist(tokens) || knownNames.isVenue(tokens));
       if (!isStated && !isKnown && isSmallPrint(text, phrase.line)) return [];
       return {
         ...phrase,

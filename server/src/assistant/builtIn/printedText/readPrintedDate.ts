@@ -1,19 +1,15 @@
-import {groupBy, maxBy, minBy, range, uniq} from 'es-toolkit';
+import {groupBy, maxBy, uniq} from 'es-toolkit';
 import {isConcertDateInRange} from '@stublight/domain/concerts/concertSchedule';
-import {
-  addLocalDays,
-  countDaysBetween,
-  getLocalYear,
-} from '@stublight/domain/time/localDates';
-import type {Reading} from '../concerts/ConcertDetails';
+import {addLocalDays} from '@stublight/domain/time/localDates';
+import type {Reading} from '../concerts/buildConcertFacts';
 import {
   buildDayRange,
   FULL_YEAR,
   getWeekday,
-  parseYear,
+  resolveAnnualPeriod,
 } from '../dates/dateRanges';
 import {findDates} from '../dates/findDates';
-import {CALENDAR_PERIOD_RULES} from '../dates/periodRules';
+import {periodWithYearRule} from '../dates/periodRules';
 import {wordPattern} from '../text/words';
 import {
   findPrintedDates,
@@ -27,13 +23,6 @@ import {
   type PrintedLine,
 } from './printedLines';
 import {DATE_LABEL, endsWithTransaction} from './ticketVocabulary';
-
-interface DateContext {
-  /** `YYYY-MM-DD` */
-  today: string;
-  /** Decides the order of a numeric date. */
-  country: string | undefined;
-}
 
 export interface DateReading extends Reading<string> {
   line: PrintedLine;
@@ -52,8 +41,6 @@ interface DateCandidate {
   isCertain: boolean;
 }
 
-/** A day and month fall on the same weekday again within this many years. */
-const WEEKDAY_CYCLE_YEARS = 11;
 /** Leaves out a code without a year. */
 const MIN_SCORE = -1;
 /** Another date that scores within this of the best makes it a guess. */
@@ -106,28 +93,17 @@ function resolveLocalDate(
   statedYear: number | undefined,
   today: string,
 ): string | undefined {
-  const buildDate = (fullYear: number): string[] => {
-    const localDate = buildDayRange(fullYear, month, day)?.fromDate;
-    return localDate && isConcertDateInRange(localDate, today)
-      ? [localDate]
-      : [];
-  };
-  if (year !== undefined) return buildDate(parseYear(year, today))[0];
-  const fitsWeekday = (localDate: string): boolean =>
-    weekday === undefined || getWeekday(localDate) === weekday;
-  const currentYear = getLocalYear(today);
-  return (
-    buildDate(statedYear ?? 0).find(fitsWeekday) ??
-    minBy(
-      range(currentYear - WEEKDAY_CYCLE_YEARS, currentYear + 2)
-        .flatMap(buildDate)
-        .filter(fitsWeekday),
-      localDate => Math.abs(countDaysBetween(today, localDate)),
-    )
-  );
+  const localDate = resolveAnnualPeriod(
+    fullYear => buildDayRange(fullYear, month, day),
+    {year, weekday},
+    {today, tense: 'none', statedYear},
+  )?.fromDate;
+  return localDate && isConcertDateInRange(localDate, today)
+    ? localDate
+    : undefined;
 }
 
-function rateDate(
+function scoreDate(
   date: PrintedDate,
   localDate: string,
   {text, line}: Passage,
@@ -166,21 +142,21 @@ function readPrintedMonth(
   lines: PrintedLine[],
   today: string,
 ): DateReading | undefined {
-  const context = {today, tense: 'none', isMonthFirst: false} as const;
+  const context = {today, tense: 'none'} as const;
   return lines.filter(isRecognized).flatMap(line =>
-    findDates(line.text, context, CALENDAR_PERIOD_RULES).flatMap(
-      ({fromDate, toDate}) => {
-        const value = fromDate.slice(0, 'YYYY-MM'.length);
-        return toDate.startsWith(value) ? {value, line, isUncertain: true} : [];
-      },
-    ),
+    findDates(line.text, context, [periodWithYearRule]).flatMap(period => {
+      const value = period.fromDate.slice(0, 'YYYY-MM'.length);
+      const isOneMonth = period.toDate.startsWith(value);
+      return isOneMonth ? {value, line, isUncertain: true} : [];
+    }),
   )[0];
 }
 
-/** Returns the concert's date and its line, among the dates of the sale, the order and the email. */
+/** Returns the concert's date and its line, among the dates of the sale, the order and the email. `country` orders a numeric date. */
 export function readPrintedDate(
   lines: PrintedLine[],
-  {today, country}: DateContext,
+  today: string,
+  country: string | undefined,
 ): DateReading | undefined {
   const mentions = listPassages(lines).flatMap(passage =>
     findPrintedDates(passage.text).map(date => ({
@@ -204,7 +180,7 @@ export function readPrintedDate(
     if (isTransaction || transactionLines.includes(passage.line)) return [];
     const anchorDate = date.year === undefined ? (issueDate ?? today) : today;
     const localDate = resolveLocalDate(date, statedYear, anchorDate);
-    return localDate ? rateDate(date, localDate, passage, country) : [];
+    return localDate ? scoreDate(date, localDate, passage, country) : [];
   });
   const best = maxBy(candidates, ({score}) => score);
   if (best === undefined || best.score < MIN_SCORE)

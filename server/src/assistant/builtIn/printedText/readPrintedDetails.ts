@@ -1,9 +1,9 @@
-import {capitalize, compact, maxBy, sortBy, uniqBy} from 'es-toolkit';
+import {capitalize, maxBy, sortBy, uniqBy} from 'es-toolkit';
 import {isAmbiguousTime, parseTimes} from '@stublight/domain/time/parseTimes';
 import type {ConcertFacts} from '../../AssistantProvider';
-import type {ConcertDetails, Reading} from '../concerts/ConcertDetails';
+import type {ConcertDetails, Reading} from '../concerts/buildConcertFacts';
 import {parseStatedPrice, PRICE_PATTERN} from '../concerts/statedPrices';
-import {getMatchSpan, maskSpan} from '../text/sentence';
+import {findMatches, getMatchSpan, maskSpan} from '../text/sentence';
 import {wordPattern} from '../text/words';
 import {findPrintedDates} from './findPrintedDates';
 import {isLegible, isRecognized, type PrintedLine} from './printedLines';
@@ -34,10 +34,6 @@ const BEFORE_SURCHARGE_PATTERN =
 const TOTAL_PATTERN = wordPattern`(?:sub)?total|gesamt\w*|summe|paid|charged`;
 const UNIT_PRICE_PATTERN = wordPattern`${PRICE_LABEL}|each|per ticket|adv|\d ?[x×]|[x×] ?\d`;
 
-function findAll(pattern: RegExp, text: string): RegExpExecArray[] {
-  return [...text.matchAll(new RegExp(pattern, 'gi'))];
-}
-
 function maskDates(text: string): string {
   return findPrintedDates(text).reduce(maskSpan, text);
 }
@@ -52,7 +48,7 @@ export function maskDetails(text: string): string {
     SEAT_PATTERN,
     STANDING_PATTERN,
   ]
-    .flatMap(pattern => findAll(pattern, removeAccents(undatedText)))
+    .flatMap(pattern => findMatches(pattern, removeAccents(undatedText)))
     .map(getMatchSpan)
     .reduce(maskSpan, undatedText);
 }
@@ -61,7 +57,7 @@ function listTimes(
   line: PrintedLine,
 ): (Reading<string> & {isDoors: boolean; isLegible: boolean})[] {
   const text = removeAccents(maskDates(line.text));
-  const matches = findAll(TIME_PATTERN, text);
+  const matches = findMatches(TIME_PATTERN, text);
   // In "7pm doors, 8pm show", each label follows its time.
   const hasTrailingLabels =
     /^(?:\W*|.*[/|] )\d[\d:.]* ?([ap]m)? doors?\b/i.test(text);
@@ -129,7 +125,7 @@ function readPrice(
 
 function readSeat(lines: PrintedLine[]): Reading<string> | undefined {
   const parts = lines.flatMap(line =>
-    findAll(SEAT_PATTERN, removeAccents(line.text)).map(
+    findMatches(SEAT_PATTERN, removeAccents(line.text)).map(
       ([, label = '', value = '']) => ({
         label: capitalize(label),
         value: value.toUpperCase(),
@@ -165,25 +161,13 @@ export function readPrintedDetails(
     ({rowIndex}) => Math.abs(rowIndex - (date?.line.rowIndex ?? 0)),
   ]).flatMap(listTimes);
   const doors = times.find(({isDoors}) => isDoors);
-  const start =
-    times.find(({value}) => value > (doors?.value ?? '')) ??
-    (doors && {...doors, isUncertain: true});
-  const price = readPrice(lines, country);
-  const seat = readSeat(lines);
   return {
-    date: date?.value ?? null,
-    startTime: start?.value ?? null,
-    // The form cannot highlight a doors time, so a misread one is left out.
-    doorsTime: doors?.isLegible ? doors.value : null,
-    price: price?.value ?? null,
-    seat: seat?.value ?? null,
-    // The stars on a poster are a critic's.
-    rating: null,
-    uncertainFields: compact([
-      date?.isUncertain && 'date',
-      start?.isUncertain && 'startTime',
-      price?.isUncertain && 'priceMinorUnits',
-      seat?.isUncertain && 'seat',
-    ] as const),
+    date,
+    startTime:
+      times.find(({value}) => value > (doors?.value ?? '')) ??
+      (doors && {...doors, isUncertain: true}),
+    doorsTime: doors?.isLegible ? doors.value : undefined,
+    price: readPrice(lines, country),
+    seat: readSeat(lines),
   };
 }

@@ -69,9 +69,7 @@ export function readPrintedLineup(
     if (billedNames.includes(name)) return true;
     if (isRecognized(line))
       return (
-        cue === 'support' ||
-        isFestival ||
-        page.knownNames.findArtist(tokens) !== undefined
+        cue === 'support' || isFestival || page.knownNames.isArtist(tokens)
       );
     // A booking also advertises other artists, and says "pay with Visa".
     return (
@@ -90,7 +88,7 @@ export function readPrintedLineup(
   // One comma between unknown names is more often inside one name: "Crosby, Stills & Nash".
   const isOneName =
     headlineParts.length === 2 &&
-    headlineParts.every(({tokens}) => !page.knownNames.findArtist(tokens));
+    headlineParts.every(({tokens}) => !page.knownNames.isArtist(tokens));
   const wholeName = {
     ...headliner.name,
     tokens: headlineParts.flatMap(({tokens}) => tokens),
@@ -107,7 +105,7 @@ export function readPrintedLineup(
         const isEvident =
           name.cue === 'support' ||
           name.separator === '+' ||
-          page.knownNames.findArtist(name.tokens) !== undefined;
+          page.knownNames.isArtist(name.tokens);
         return toArtistMention({name, isEvident}, 'support', page);
       }),
   ];

@@ -1,5 +1,5 @@
 import {minBy} from 'es-toolkit';
-import {formatName, type Mention} from '../concerts/mentions';
+import {markUncertain, readName, type Mention} from '../concerts/mentions';
 import {readVenue} from '../concerts/placeMentions';
 import {
   chooseHeadlinerAndVenue,
@@ -10,8 +10,8 @@ import {isRecognized} from './printedLines';
 import {findCityTokens, type PrintedName} from './printedNames';
 import {readPrintedLineup} from './readPrintedLineup';
 
-/** In a booking, a city further from the venue is the buyer's or the seller's. */
-const MAX_ADDRESS_ROW_COUNT = 3;
+/** In a booking, a city or a title further from the event is the buyer's, the seller's or an advert's. */
+const MAX_ROW_DISTANCE = 3;
 
 /** Reads the city nearest to the venue, and the state or country after it. */
 function readCity(
@@ -19,7 +19,7 @@ function readCity(
   headliner: PrintedName | undefined,
   page: Page,
 ): Mention[] {
-  const {sentence, knownNames} = page;
+  const {knownNames} = page;
   const anchorRow = (venue?.line ?? page.dateLine)?.rowIndex ?? 0;
   const getDistance = ({line}: PrintedName): number =>
     Math.abs(line.rowIndex - anchorRow - 0.25);
@@ -34,7 +34,7 @@ function readCity(
     otherNames.filter(
       name =>
         name.kind === 'city' &&
-        (getDistance(name) <= MAX_ADDRESS_ROW_COUNT ||
+        (getDistance(name) <= MAX_ROW_DISTANCE ||
           (isRecognized(name.line) && !name.isGuess)) &&
         // A short code on a stub can spell some city.
         (name.text.length > 4 ||
@@ -64,16 +64,10 @@ function readCity(
     nextName?.tokens ?? [],
     nextName?.line === city.line ? nextName.tokens.slice(0, 1) : [],
   ].find(tokens => tokens.length > 0 && knownNames.isArea(tokens));
-  const mentions: Mention[] = [
-    {
-      role: 'city',
-      name: formatName(sentence, cityTokens),
-      isUncertain: city.isGuess,
-    },
+  return [
+    ...markUncertain(readName('city', cityTokens, page), city.isGuess),
+    ...readName('area', areaTokens ?? [], page),
   ];
-  if (areaTokens)
-    mentions.push({role: 'area', name: formatName(sentence, areaTokens)});
-  return mentions;
 }
 
 /** Gives each name on the page its role, or none. */
@@ -89,26 +83,17 @@ export function readPrintedMentions(page: Page): Mention[] {
   const eventRows = [headliner?.name.line, page.dateLine].map(
     line => line?.rowIndex ?? 0,
   );
-  const titleMentions = page.names.flatMap(
-    ({kind, tokens, isGuess, line, cue}): Mention[] => {
-      const isTitle =
-        kind === 'festival' || (kind === 'tour' && tokens.length > 1);
-      const isOfEvent =
-        isRecognized(line) ||
-        eventRows.some(
-          row => Math.abs(line.rowIndex - row) <= MAX_ADDRESS_ROW_COUNT,
-        );
-      return isTitle && isOfEvent && cue !== 'party'
-        ? [
-            {
-              role: kind,
-              name: formatName(page.sentence, tokens),
-              isUncertain: isGuess,
-            },
-          ]
-        : [];
-    },
-  );
+  const titleMentions = page.names.flatMap(name => {
+    const {kind, tokens, line, cue} = name;
+    const isTitle =
+      kind === 'festival' || (kind === 'tour' && tokens.length > 1);
+    const isOfEvent =
+      isRecognized(line) ||
+      eventRows.some(row => Math.abs(line.rowIndex - row) <= MAX_ROW_DISTANCE);
+    return isTitle && isOfEvent && cue !== 'party'
+      ? markUncertain(readName(kind, tokens, page), name.isGuess)
+      : [];
+  });
   return [
     ...(headliner ? readPrintedLineup(headliner, venue, page) : []),
     ...readCity(venue?.name, headliner?.name, page),

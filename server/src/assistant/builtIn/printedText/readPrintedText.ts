@@ -2,11 +2,11 @@ import {closest, distance} from 'fastest-levenshtein';
 import {toNameKey} from '@stublight/domain/text/nameKey';
 import type {Queryable} from '../../../database/createPool';
 import type {ConcertFacts, ExtractionContext} from '../../AssistantProvider';
-import {selectDiaryArtistNames, selectDiaryVenues} from '../../diaryNames';
 import type {TextBox} from '../../tickets/TextBox';
+import {buildConcertFacts} from '../concerts/buildConcertFacts';
 import {claimKnownNames} from '../concerts/claimKnownNames';
-import {loadBundledNames, loadKnownNames} from '../concerts/loadKnownNames';
-import {buildConcertFacts} from '../concerts/mentions';
+import {loadKnownNames} from '../concerts/loadKnownNames';
+import {loadNameLists} from '../concerts/loadNameLists';
 import {tokenizeSentence} from '../text/sentence';
 import {FUNCTION_WORDS} from '../text/words';
 import {joinWrappedPhrases} from './joinWrappedPhrases';
@@ -25,20 +25,6 @@ const MAX_PHRASE_COUNT = 120;
 const MAX_PHRASE_LENGTH = 160;
 const MAX_TEXT_LENGTH = 3_000;
 const MAX_NAME_COUNT = 100;
-
-async function loadNamesByKey(
-  database: Queryable,
-  userId: string,
-): Promise<Map<string, string>> {
-  const diaryNames = [
-    ...(await selectDiaryArtistNames(database, userId)),
-    ...(await selectDiaryVenues(database, userId)).map(({name}) => name),
-  ];
-  return new Map([
-    ...(await loadBundledNames('artists.txt')),
-    ...diaryNames.map(name => [toNameKey(name), name] as const),
-  ]);
-}
 
 /** Replaces recognised text with the known name that it nearly spells. */
 function correctSpelling(
@@ -64,7 +50,8 @@ export async function readPrintedText(
   boxes: TextBox[],
   {userId, today}: ExtractionContext,
 ): Promise<ConcertFacts> {
-  const namesByKey = await loadNamesByKey(database, userId);
+  const nameLists = await loadNameLists(database, userId);
+  const namesByKey = new Map([...nameLists.artists, ...nameLists.venues]);
   const isKnownName = (text: string): boolean =>
     /\p{L}/u.test(text) && namesByKey.has(toNameKey(text));
   const lines = toPrintedLines(boxes);
@@ -82,14 +69,14 @@ export async function readPrintedText(
       .join('\n')
       .slice(0, MAX_TEXT_LENGTH),
   );
-  const knownNames = await loadKnownNames(database, userId, sentence);
+  const knownNames = await loadKnownNames(database, nameLists, sentence);
   const context = {sentence, knownNames, today};
   claimKnownNames(context, GRAMMAR_WORDS);
 
   const hasDollars = lines.some(({text}) => /\$ ?\d/.test(text));
   const country =
     knownNames.likelyCountry ?? (hasDollars ? 'United States' : undefined);
-  const date = readPrintedDate(lines, {today, country});
+  const date = readPrintedDate(lines, today, country);
   const names = findPrintedNames(phrases, context).slice(0, MAX_NAME_COUNT);
   return buildConcertFacts(
     readPrintedMentions({...context, lines, names, dateLine: date?.line}),

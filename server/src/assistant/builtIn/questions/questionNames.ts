@@ -16,7 +16,6 @@ import {
   type NamePhrase,
 } from '../text/phrases';
 import {
-  claimTokens,
   getTokenText,
   joinKeys,
   type Sentence,
@@ -203,7 +202,7 @@ export function claimNameConditions(
     const phraseNames = readPhrase(sentence, {...phrase, prefix}, matches);
     if (phraseNames === null) return null;
     names.push(...phraseNames);
-    claimTokens(phrase.tokens, 'name');
+    claimName(phrase.tokens);
   }
   return sortBy(names, [({tokens}) => tokens[0]?.index]);
 }

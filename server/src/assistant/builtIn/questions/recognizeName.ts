@@ -13,7 +13,7 @@ import {
 } from '../../../places/areas';
 import {selectCitiesByNames} from '../../../places/cityQueries';
 import {toSearchKey} from '../../../places/searchKeys';
-import {loadBundledNames} from '../concerts/loadKnownNames';
+import {loadBundledNames} from '../concerts/loadNameLists';
 
 /** "Scotland" has none, since "United Kingdom" would widen the question. */
 function listCountrySynonyms(key: string): string[] {

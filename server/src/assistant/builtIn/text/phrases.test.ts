@@ -1,8 +1,8 @@
-import {findPrefixLength, findSuffixIndex} from './phrases';
+import {findPrefix, findSuffixIndex} from './phrases';
 import {tokenizeSentence} from './sentence';
 
 test.each([
-  ['findPrefixLength', findPrefixLength],
+  ['findPrefix', findPrefix],
   ['findSuffixIndex', findSuffixIndex],
 ])('%s tries only 14 candidates in 500 words', (_name, findMatch) => {
   const isMatch = vi.fn(() => false);

@@ -35,23 +35,17 @@ export function dropArticle(tokens: Token[]): Token[] {
 
 /** Equals `toNameKey` of the tokens' text. */
 export function getPhraseKey(tokens: Token[]): string {
-  const keys = joinKeys(tokens);
-  return (keys === 'the the' ? keys : joinKeys(dropArticle(tokens))).replaceAll(
-    ' ',
-    '',
-  );
+  const words = joinKeys(tokens) === 'the the' ? tokens : dropArticle(tokens);
+  return joinKeys(words).replaceAll(' ', '');
 }
 
-/** Returns the length of the longest prefix that matches, or 0. */
-export function findPrefixLength(
+/** Returns the longest prefix that matches, or no tokens. */
+export function findPrefix(
   tokens: Token[],
   isMatch: (prefix: Token[]) => boolean,
-): number {
-  return (
-    range(Math.min(tokens.length, MAX_PHRASE_WORD_COUNT), 0, -1).find(length =>
-      isMatch(tokens.slice(0, length)),
-    ) ?? 0
-  );
+): Token[] {
+  const lengths = range(Math.min(tokens.length, MAX_PHRASE_WORD_COUNT), 0, -1);
+  return lengths.map(length => tokens.slice(0, length)).find(isMatch) ?? [];
 }
 
 /** Returns where the longest matching proper suffix starts, or the length of `tokens`. */
@@ -60,11 +54,8 @@ export function findSuffixIndex(
   isMatch: (suffix: Token[]) => boolean,
 ): number {
   const firstIndex = Math.max(1, tokens.length - MAX_PHRASE_WORD_COUNT);
-  return (
-    range(firstIndex, tokens.length).find(index =>
-      isMatch(tokens.slice(index)),
-    ) ?? tokens.length
-  );
+  const indexes = range(firstIndex, tokens.length);
+  return indexes.find(index => isMatch(tokens.slice(index))) ?? tokens.length;
 }
 
 function continuesName(tokens: Token[], previous: Token, next: Token): boolean {

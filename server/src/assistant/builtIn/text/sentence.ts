@@ -96,6 +96,19 @@ export function joinKeys(tokens: Token[]): string {
   return tokens.map(token => token.key).join(' ');
 }
 
+/** Returns the rest of the sentence after `tokens`. */
+export function listTokensAfter(sentence: Sentence, tokens: Token[]): Token[] {
+  return sentence.tokens.slice((tokens.at(-1)?.index ?? 0) + 1);
+}
+
+export function isProperName(tokens: Token[]): boolean {
+  return tokens.every(token => token.isProperNoun);
+}
+
+export function findMatches(pattern: RegExp, text: string): RegExpExecArray[] {
+  return [...text.matchAll(new RegExp(pattern, 'gi'))];
+}
+
 export function maskSpan(text: string, {start, end}: TextSpan): string {
   return (
     text.slice(0, start) + MASK_CHARACTER.repeat(end - start) + text.slice(end)
@@ -107,19 +120,13 @@ export function getUnclaimedText({text, tokens}: Sentence): string {
   return tokens.filter(token => token.label !== null).reduce(maskSpan, text);
 }
 
-export function claimTokens(tokens: Token[], label: Token['label']): void {
-  for (const token of tokens) token.label = label;
-}
-
 export function claimSpan(
   sentence: Sentence,
   {start, end}: TextSpan,
   label: Token['label'],
 ): void {
-  claimTokens(
-    sentence.tokens.filter(token => token.start < end && token.end > start),
-    label,
-  );
+  for (const token of sentence.tokens)
+    if (token.start < end && token.end > start) token.label = label;
 }
 
 export function getMatchSpan(match: RegExpExecArray): TextSpan {
@@ -141,9 +148,7 @@ export function claimAllMatches(
   sentence: Sentence,
   pattern: RegExp,
 ): RegExpExecArray[] {
-  const matches = [
-    ...getUnclaimedText(sentence).matchAll(new RegExp(pattern, 'gi')),
-  ];
+  const matches = findMatches(pattern, getUnclaimedText(sentence));
   for (const match of matches)
     claimSpan(sentence, getMatchSpan(match), 'detail');
   return matches;
