@@ -1,6 +1,6 @@
 import {memoize, uniq} from 'es-toolkit';
 import type {Queryable} from '../../../database/createPool';
-import {getAreaCodes, getCountryCode} from '../../../places/areas';
+import {getAreaCodes, isCountryOrState} from '../../../places/areas';
 import {selectCitiesByNames, type CityMatch} from '../../../places/cityQueries';
 import {toSearchKey, toVenueKey} from '../../../places/searchKeys';
 import {selectVenuesByNames} from '../../../places/venueQueries';
@@ -38,6 +38,14 @@ function isCommonCityName({
     nameWeight >= MIN_CITY_NAME_WEIGHT ||
     (population >= MIN_ALIAS_POPULATION &&
       matchedKey.length >= MIN_ALIAS_LENGTH)
+  );
+}
+
+/** Other regions and counties are too often named after a city. */
+function isAreaName(key: string): boolean {
+  return (
+    isCountryOrState(key) ||
+    getAreaCodes(key).some(code => /^(..$|US|CA|AU)/.test(code))
   );
 }
 
@@ -95,12 +103,7 @@ export async function loadKnownNames(
     isVenue,
     isVenueOrFestival: tokens =>
       isVenue(tokens) || festivals.has(getPhraseKey(tokens)),
-    isArea: tokens =>
-      getAreaCodes(toSearchKey(getText(dropArticle(tokens)))).some(
-        code =>
-          code === getCountryCode(code) ||
-          ['US', 'CA', 'AU'].includes(getCountryCode(code)),
-      ),
+    isArea: tokens => isAreaName(toSearchKey(getText(dropArticle(tokens)))),
     likelyCountry: (cities.find(city => city.hasVenues) ?? datasetVenues[0])
       ?.country,
   };

@@ -44,17 +44,12 @@ export function markUncertain(
   return mentions.map(mention => ({...mention, isUncertain}));
 }
 
-/** True for the "ICA" of "at ICA", whose capitals are not the style of the text. */
-function isAcronym(
-  {tokens: allTokens}: Sentence,
-  [token, ...others]: Token[],
-): boolean {
-  if (token === undefined || others.length > 0 || token.separator !== '')
-    return false;
-  const previousText = allTokens[token.index - 1]?.text ?? '';
+/** True for the "ICA" of "at ICA" and the "UFO" of "UFO at", whose capitals are not the style of the text. */
+function isAcronym({text}: Sentence, [token, ...others]: Token[]): boolean {
+  if (!token || others.length > 0 || !/\p{Lu}/u.test(token.text)) return false;
   return (
-    token.text !== token.text.toLowerCase() &&
-    previousText !== previousText.toUpperCase()
+    /\p{Ll} $/u.test(text.slice(0, token.start)) ||
+    /^ \p{Ll}/u.test(text.slice(token.end))
   );
 }
 

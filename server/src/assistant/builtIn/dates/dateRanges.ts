@@ -1,4 +1,4 @@
-import {isExists, lightFormat} from 'date-fns';
+import {add, isExists, lightFormat} from 'date-fns';
 import {minBy, range} from 'es-toolkit';
 import {
   addLocalDays,
@@ -29,6 +29,8 @@ export interface DateRange {
   isQualifier?: boolean;
   /** The phrase names its first and last day: "17-18 August". */
   isDayRange?: boolean;
+  /** The phrase means about that day: "two weeks ago". */
+  isApproximate?: boolean;
   isUncertain?: boolean;
 }
 
@@ -97,6 +99,16 @@ export function parseYear(text: string, today: string): number {
 
 export function getWeekday(localDate: string): number {
   return toUtcDate(localDate).getUTCDay();
+}
+
+/** `unit` is "day", "week", "month" or "year". */
+export function addUnits(
+  localDate: string,
+  count: number,
+  unit: string,
+): string {
+  const date = add(`${localDate}T12:00`, {[`${unit}s`]: count});
+  return lightFormat(date, 'yyyy-MM-dd');
 }
 
 export function toDayRange(localDate: string): DateRange {

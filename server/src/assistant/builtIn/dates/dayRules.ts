@@ -128,7 +128,10 @@ const holidayRules = HOLIDAYS.map(([name, month, day]): DateRule => ({
 /** last night, tomorrow, three days ago, in two weeks */
 const relativeDayRule: DateRule = {
   pattern: wordPattern`(?:the )?day (?:before yesterday|after tomorrow)|yesterday|today|tonight|tomorrow|tmrw?|last (?:night|nite)|(?:${COUNT}|a|a couple of|a few) (?:day|week)s? ago|in (?:${COUNT}|a) (?:day|week)s?`,
-  resolve([phrase = ''], {today}) {
+  resolve([phrase = ''], {today, tense}) {
+    // In "saw ten bands in two days", it is a duration.
+    if (phrase.startsWith('in ') && (tense === 'past' || tense === 'none'))
+      return undefined;
     const standardPhrase = phrase
       .replace('nite', 'night')
       .replace(/^(the )?day/, '1 day');
@@ -139,7 +142,7 @@ const relativeDayRule: DateRule = {
     if (date === null) return undefined;
     return {
       ...toDayRange(format(date, 'yyyy-MM-dd')),
-      isUncertain: /week|few|couple/.test(phrase),
+      isApproximate: /week|few|couple/.test(phrase),
     };
   },
 };
@@ -149,13 +152,16 @@ const WEEKDAY_CUE = String.raw`(?<=\bon )|(?=${FULL_WEEKDAY} (?:night|evening))|
 
 /** last Friday, on Saturday */
 const weekdayRule: DateRule = {
-  pattern: wordPattern`(?:(${MODIFIER}) |${WEEKDAY_CUE})(${WEEKDAY})`,
+  pattern: wordPattern`(?:(${MODIFIER}) |${WEEKDAY_CUE})(?<!\b(?:a|the last) )(${WEEKDAY})`,
   resolve([, modifier, weekday = ''], {today, tense}) {
     const offset = getModifierOffset(modifier);
     const daysAhead = (parseWeekday(weekday) - getWeekday(today) + 7) % 7;
     const isQualifier = modifier === undefined;
-    if (daysAhead === 0)
-      return {...toDayRange(addLocalDays(today, 7 * offset)), isQualifier};
+    // On a Friday, "on Friday" seldom means today.
+    if (daysAhead === 0) {
+      const period = toDayRange(addLocalDays(today, 7 * offset));
+      return {...period, isQualifier, isUncertain: isQualifier};
+    }
     const isFutureTense =
       tense === 'future' || (modifier === 'this' && tense !== 'past');
     const isFuture = offset === 0 ? isFutureTense : offset > 0;

@@ -22,6 +22,11 @@ test.each([
   ['on Saturday', 'future', '2025-06-14'],
   ['last Wednesday', 'past', '2025-06-04'],
   ["New Year's Eve 2019", 'past', '2019-12-31'],
+  ['the night before Halloween 2019', 'past', '2019-10-30'],
+  ['ten years ago today', 'past', '2015-06-11'],
+  ['a week on Saturday', 'future', '2025-06-21'],
+  ['two weeks tomorrow', 'future', '2025-06-26'],
+  ['for the night on 4 May 2019', 'past', '2019-05-04'],
 ])('reads "%s" with tense %s as the day %s', (text, tense, expectedDate) => {
   expect(findPeriods(text, tense)).toMatchObject([
     {fromDate: expectedDate, toDate: expectedDate},
@@ -35,6 +40,7 @@ test.each([
   ["summer of '09", '2009-06-01', '2009-08-31'],
   ['two years ago', '2023-01-01', '2023-12-31'],
   ['the past 6 months', '2024-12-11', '2025-06-11'],
+  ['Christmas 2019', '2019-12-01', '2019-12-31'],
   ['the 90s', '1990-01-01', '1999-12-31'],
 ])('reads "%s" as the period from %s to %s', (text, fromDate, toDate) => {
   expect(findPeriods(text)).toMatchObject([{fromDate, toDate}]);
@@ -46,6 +52,8 @@ test.each([
   'Imelda May',
   'Sun Ra',
   'blink-182',
+  'on a Friday night',
+  'ten bands in two days',
 ])('finds no date in "%s"', text => {
   expect(findPeriods(text)).toEqual([]);
 });

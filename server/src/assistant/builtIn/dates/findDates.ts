@@ -5,9 +5,11 @@ import {
   maskSpan,
   type TextSpan,
 } from '../text/sentence';
-import {wordPattern} from '../text/words';
+import {COUNT, parseCount, wordPattern} from '../text/words';
 import {
+  addUnits,
   parseYear,
+  toDayRange,
   YEAR,
   type DateContext,
   type DateRange,
@@ -22,6 +24,25 @@ export type DateMention = DateRange & TextSpan;
 const ALL_RULES = [...DAY_RULES, ...PERIOD_RULES];
 
 const STATED_YEAR_PATTERN = wordPattern`(?<!\bthe )${YEAR}`;
+const OFFSET_PATTERN = wordPattern`(${COUNT}|a|the(?= day| night)) (day|night|week|year)s?(?: (before|ago|after|from)|(?<=weeks?)(?: on)?)$`;
+
+function listGroups(match: RegExpExecArray): (string | undefined)[] {
+  return Array.from(match, group => group?.toLowerCase());
+}
+
+/** Moves a day by the words before it: "the night before Halloween", "a week on Friday". */
+function applyOffset(mention: DateMention, text: string): DateMention {
+  const match = OFFSET_PATTERN.exec(text.slice(0, mention.start).trimEnd());
+  if (match === null || mention.fromDate !== mention.toDate) return mention;
+  const [, count, unit = '', direction] = listGroups(match);
+  const sign = direction === 'before' || direction === 'ago' ? -1 : 1;
+  const localDate = addUnits(
+    mention.fromDate,
+    sign * parseCount(count),
+    unit.replace('night', 'day'),
+  );
+  return {...mention, ...toDayRange(localDate), start: match.index};
+}
 
 /** Returns the dates and periods that `text` mentions, in its order. */
 export function findDates(
@@ -35,12 +56,14 @@ export function findDates(
   let remainingText = text;
   for (const {pattern, resolve} of rules) {
     for (const match of findMatches(pattern, remainingText)) {
-      const groups = Array.from(match, group => group?.toLowerCase());
-      const period = resolve(groups, {...context, statedYear});
+      const period = resolve(listGroups(match), {...context, statedYear});
       if (period === undefined) continue;
-      const span = getMatchSpan(match);
-      mentions.push({...period, ...span});
-      remainingText = maskSpan(remainingText, span);
+      const mention = applyOffset(
+        {...period, ...getMatchSpan(match)},
+        remainingText,
+      );
+      mentions.push(mention);
+      remainingText = maskSpan(remainingText, mention);
     }
   }
   return sortBy(mentions, ['start']);

@@ -1,7 +1,7 @@
-import {add, format} from 'date-fns';
 import {addLocalDays, getLocalYear} from '@stublight/domain/time/localDates';
 import {COUNT, parseCount, wordPattern} from '../text/words';
 import {
+  addUnits,
   buildMonthRange,
   buildYearRange,
   FULL_YEAR,
@@ -18,24 +18,23 @@ import {
 } from './dateRanges';
 
 /** In the northern hemisphere. Winter starts in the December before its year. */
-const SEASON_FIRST_MONTHS: Record<string, number> = {
-  winter: 0,
-  spring: 3,
-  summer: 6,
-  autumn: 9,
-  fall: 9,
+const SEASONS: Record<string, [firstMonth: number, monthCount: number]> = {
+  winter: [0, 3],
+  spring: [3, 3],
+  easter: [3, 2],
+  summer: [6, 3],
+  autumn: [9, 3],
+  fall: [9, 3],
+  christmas: [12, 1],
 };
-const SEASON = `(?:${Object.keys(SEASON_FIRST_MONTHS).join('|')})`;
+const SEASON = `(?:${Object.keys(SEASONS).join('|')})`;
 
 /** Without a year, a month or season needs one of these before it: "Imelda May" is no date. */
 const PERIOD_CUE = String.raw`(?<=(?:\b(?:in|during|since|before|after|until|from|to|between|and|for|of|early|late|mid|around)|,)[ -](?:the )?)`;
 
 function resolveMonthOrSeason(name: string): (year: number) => DateRange {
-  const firstMonth = SEASON_FIRST_MONTHS[name];
-  return year =>
-    firstMonth === undefined
-      ? buildMonthRange(year, parseMonth(name))
-      : buildMonthRange(year, firstMonth, 3);
+  const [firstMonth, monthCount] = SEASONS[name] ?? [parseMonth(name), 1];
+  return year => buildMonthRange(year, firstMonth, monthCount);
 }
 
 /** Returns the calendar `unit` that is `offset` units from the one that holds `today`. */
@@ -82,12 +81,9 @@ const numericMonthRule: DateRule = {
 /** the past year, the next 3 months */
 const rollingPeriodRule: DateRule = {
   pattern: wordPattern`(?:the |(?=past|\w+ ${COUNT} ))(last|past|next) (?:(${COUNT}) )?(day|week|month|year)s?`,
-  resolve([, direction, count, unit], {today}) {
+  resolve([, direction, count, unit = ''], {today}) {
     const sign = direction === 'next' ? 1 : -1;
-    const boundary = format(
-      add(`${today}T12:00`, {[`${unit}s`]: sign * parseCount(count)}),
-      'yyyy-MM-dd',
-    );
+    const boundary = addUnits(today, sign * parseCount(count), unit);
     return sign > 0
       ? {fromDate: today, toDate: boundary}
       : {fromDate: boundary, toDate: today};

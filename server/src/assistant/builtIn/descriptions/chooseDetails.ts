@@ -1,13 +1,16 @@
-import {isEqual, sortBy} from 'es-toolkit';
+import {isEqual, minBy, sortBy} from 'es-toolkit';
 import {countDaysBetween} from '@stublight/domain/time/localDates';
 import type {ConcertDetails, Reading} from '../concerts/buildConcertFacts';
 import type {DateContext, DateRange} from '../dates/dateRanges';
 import type {DateMention} from '../dates/findDates';
-import type {DetailCandidate, DetailCandidates} from './claimDetails';
+import type {TextSpan} from '../text/sentence';
+import type {Detail, DetailCandidates} from './claimDetails';
+import {isAside, isQualified, type Outline} from './outline';
 
-interface DetailContext extends Pick<DateContext, 'today' | 'tense'> {
-  /** True if the text at `offset` tells of something else than the concert: "a pint was £7". */
-  isAside(offset: number): boolean;
+type DetailContext = Pick<DateContext, 'today' | 'tense'> & {outline: Outline};
+
+function isDoubtful(span: TextSpan, outline: Outline): boolean {
+  return isAside(span, outline) || isQualified(span, outline);
 }
 
 function countDays({fromDate, toDate}: DateRange): number {
@@ -25,13 +28,13 @@ function toPartialDate(period: DateRange): Reading<string> {
   return {value, isUncertain: isUncertain || !fromDate.startsWith(value)};
 }
 
-/** Returns the most precise date outside the asides. */
+/** Prefers the most precise date that is not doubtful. */
 function chooseDate(
   dates: DateMention[],
-  {today, tense, isAside}: DetailContext,
+  {today, tense, outline}: DetailContext,
 ): Reading<string> | undefined {
   const [period] = sortBy(dates, [
-    ({start}) => Number(isAside(start)),
+    date => Number(isDoubtful(date, outline)),
     ({fromDate}) => Number(tense === 'future' && fromDate <= today),
     ({isQualifier}) => Number(isQualifier ?? false),
     countDays,
@@ -44,36 +47,38 @@ function chooseDate(
   );
   return toPartialDate({
     ...period,
-    isUncertain: period.isUncertain || hasAlternative || isAside(period.start),
+    isUncertain:
+      period.isUncertain ||
+      period.isApproximate ||
+      hasAlternative ||
+      isDoubtful(period, outline),
   });
 }
 
-/** Returns the first value outside the asides. */
+/** Prefers the first value that is not doubtful. */
 function chooseValue<Value>(
-  candidates: DetailCandidate<Value>[],
-  {isAside}: DetailContext,
+  details: Detail<Value>[],
+  outline: Outline,
 ): Reading<Value> | undefined {
-  const best = candidates.find(({start}) => !isAside(start)) ?? candidates[0];
+  const best = minBy(details, detail => Number(isDoubtful(detail, outline)));
   if (best === undefined) return undefined;
-  const hasAlternative = candidates.some(
-    ({value}) => !isEqual(value, best.value),
-  );
-  return {
-    value: best.value,
-    isUncertain: best.isUncertain || hasAlternative || isAside(best.start),
-  };
+  const hasAlternative = details.some(({value}) => !isEqual(value, best.value));
+  return hasAlternative || isDoubtful(best, outline)
+    ? {...best, isUncertain: true}
+    : best;
 }
 
 export function chooseDetails(
-  {dates, startTimes, doorsTimes, prices, seat, rating}: DetailCandidates,
+  {dates, startTimes, doorsTimes, prices, seats, ratings}: DetailCandidates,
   context: DetailContext,
 ): ConcertDetails {
+  const {outline} = context;
   return {
     date: chooseDate(dates, context),
-    startTime: chooseValue(startTimes, context),
+    startTime: chooseValue(startTimes, outline),
     doorsTime: doorsTimes[0]?.value,
-    price: chooseValue(prices, context),
-    seat: seat === null ? undefined : {value: seat, isUncertain: false},
-    rating: rating ?? undefined,
+    price: chooseValue(prices, outline),
+    seat: chooseValue(seats, outline),
+    rating: ratings.length === 1 ? ratings[0] : undefined,
   };
 }

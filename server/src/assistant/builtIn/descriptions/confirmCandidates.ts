@@ -3,14 +3,14 @@ import {isVenueLike} from '../concerts/placeMentions';
 import {dropArticle, type NamePhrase} from '../text/phrases';
 import {isSentenceStart, listTokensAfter, type Token} from '../text/sentence';
 import {createWordSet} from '../text/words';
+import {isAside, type Outline} from './outline';
 import {hasPerformerSuffix} from './phraseCues';
 import {areAdjacent, type Candidate} from './readCandidates';
 
 interface ConfirmationContext extends ParseContext {
   /** The phrases that no rule could read. */
   unreadPhrases: NamePhrase[];
-  /** True if the text at `offset` tells of something else than the concert. */
-  isAside(offset: number): boolean;
+  outline: Outline;
 }
 
 const INNER_WORDS = createWordSet('of the de la');
@@ -60,7 +60,7 @@ function hasEvidence(
     hasClearEnd(phrase, context);
   if (ARTIST_ROLES.includes(role))
     return (isKnown || isDelimited) && !touchesUnreadName(phrase, context);
-  if (context.isAside(phrase.firstToken.start)) return false;
+  if (isAside(phrase.firstToken, context.outline)) return false;
   switch (role) {
     case 'venue':
       return (
@@ -69,7 +69,11 @@ function hasEvidence(
           (cue === 'venue' && isCapitalized(phrase.tokens)))
       );
     case 'tour':
-      return isCapitalized(phrase.tokens);
+      // The year of "1989 World Tour" is read as a date.
+      return (
+        isCapitalized(phrase.tokens) &&
+        !/\d $/.test(context.sentence.text.slice(0, phrase.tokens[0]?.start))
+      );
     default:
       // The rules give the other roles only to names that a dictionary has.
       return true;

@@ -1,7 +1,7 @@
 import type {DescriptionFacts} from '../../AssistantProvider';
 import {buildConcertFacts} from '../concerts/buildConcertFacts';
 import {claimKnownNames} from '../concerts/claimKnownNames';
-import {ARTIST_ROLES, type ParseContext} from '../concerts/mentions';
+import type {ParseContext} from '../concerts/mentions';
 import type {DateContext} from '../dates/dateRanges';
 import {isMonthFirstLocale} from '../dates/isMonthFirstLocale';
 import {findNamePhrases, type NamePhrase} from '../text/phrases';
@@ -13,10 +13,11 @@ import {claimDetails} from './claimDetails';
 import {confirmCandidates} from './confirmCandidates';
 import {DESCRIPTION_WORDS} from './descriptionWords';
 import {joinCompoundNames} from './joinCompoundNames';
-import {readCandidates, type Candidate} from './readCandidates';
+import {buildOutline} from './outline';
+import {readCandidates} from './readCandidates';
 import {readNotes} from './readNotes';
 import {readStatus} from './readStatus';
-import {isNarrative, splitSegments, type Segment} from './segments';
+import {splitSegments} from './segments';
 
 const ATTENDED_PATTERN = wordPattern`saw|went|caught|watched|attended|missed|had (?:a )?tickets?`;
 const FUTURE_PATTERN = wordPattern`going to|gonna|will|\w+'ll|(?:got|have|bought|booked)(?: \w+){0,2} (?:tickets?|tix)|tickets? (?:for|to)|booked|can'?t wait|off to|heading|upcoming|(?:is|are|am|i'?m|we'?re) \w+ing(?<!amazing)`;
@@ -35,27 +36,6 @@ function isBareNumber({tokens}: NamePhrase): boolean {
   return tokens.every(
     ({text, label}) => label === null && /^\d\d?(st|nd|rd|th|ish)?$/.test(text),
   );
-}
-
-/** An aside is a segment that names no artist and says more than a field holds: "had dinner at Nando's". */
-function createAsideTest(
-  segments: Segment[],
-  candidates: Candidate[],
-): (offset: number) => boolean {
-  const fieldTokens = new Set(candidates.flatMap(({phrase}) => phrase.tokens));
-  const mainSegments = candidates
-    .filter(({role}, index) => index === 0 || ARTIST_ROLES.includes(role))
-    .map(({segment}) => segment);
-  return offset => {
-    const segment = segments.find(({tokens}) =>
-      tokens.some(({end}) => offset < end),
-    );
-    return (
-      segment !== undefined &&
-      !mainSegments.includes(segment) &&
-      isNarrative(segment.tokens, fieldTokens)
-    );
-  };
 }
 
 export function parseDescription(context: ParseContext): DescriptionFacts {
@@ -78,16 +58,16 @@ export function parseDescription(context: ParseContext): DescriptionFacts {
   const allCandidates = readCandidates(phrases, segments, context);
   const candidates = chooseCandidates(allCandidates);
 
-  const isAside = createAsideTest(segments, candidates);
+  const outline = buildOutline(segments, candidates);
   const unreadPhrases = phrases.filter(
     phrase => !allCandidates.some(candidate => candidate.phrase === phrase),
   );
   return {
     ...buildConcertFacts(
-      confirmCandidates(candidates, {...context, isAside, unreadPhrases}),
-      chooseDetails(details, {...dateContext, isAside}),
+      confirmCandidates(candidates, {...context, outline, unreadPhrases}),
+      chooseDetails(details, {...dateContext, outline}),
     ),
-    status: readStatus(segments, candidates),
-    notes: readNotes(sentence, segments, candidates),
+    status: readStatus(outline, candidates, knownNames),
+    notes: readNotes(sentence, outline),
   };
 }

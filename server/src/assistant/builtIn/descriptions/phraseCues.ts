@@ -31,7 +31,10 @@ const CUE_RULES: CueRule[] = [
   {cue: 'tour', suffix: wordPattern`^tour`},
   {cue: 'venue', prefix: wordPattern`(?:at|venue(?: was| is)?)$`},
   {cue: 'commonNoun', suffix: wordPattern`^presents?`},
-  {cue: 'commonNoun', prefix: wordPattern`(?:presented|promoted) by$`},
+  {
+    cue: 'commonNoun',
+    prefix: wordPattern`(?:(?:presented|promoted) by|(?:not|opened|started|closed|finished|ended|stayed) with|without)$`,
+  },
   {cue: 'location', prefix: wordPattern`(?:in|near|outside|location)$`},
   {
     cue: 'support',

@@ -5,26 +5,19 @@ import {
   takeWhile,
   upperFirst,
 } from 'es-toolkit';
-import {ARTIST_ROLES} from '../concerts/mentions';
 import {listTokensAfter, type Sentence, type Token} from '../text/sentence';
-import type {Candidate} from './readCandidates';
-import {isNarrative, type Segment} from './segments';
+import {fillsField, isNarrative, type Outline} from './outline';
+import type {Segment} from './segments';
 
 /** Returns the parts of a sentence before and after the words that fill fields. */
-function listMargins(
-  segments: Segment[],
-  fieldTokens: ReadonlySet<Token>,
-): Token[][] {
-  const isFree = (token: Token): boolean =>
-    !fieldTokens.has(token) &&
-    token.label !== 'date' &&
-    token.label !== 'detail';
-  const head = takeWhile(segments, ({tokens}) => tokens.every(isFree)).flatMap(
-    ({tokens}) => tokens,
-  );
+function listOuterPassages(segments: Segment[], outline: Outline): Token[][] {
+  const isUnused = (token: Token): boolean => !fillsField(token, outline);
+  const head = takeWhile(segments, ({tokens}) =>
+    tokens.every(isUnused),
+  ).flatMap(({tokens}) => tokens);
   const tail = takeRightWhile(
     segments.flatMap(({tokens}) => tokens),
-    isFree,
+    isUnused,
   );
   return [head, dropWhile(tail, ({key}) => key === 'and' || key === 'but')];
 }
@@ -37,23 +30,17 @@ function formatPassage(sentence: Sentence, tokens: Token[]): string {
 }
 
 /** Returns the sentences about the night, and what the artist's sentence adds at either end. */
-export function readNotes(
-  sentence: Sentence,
-  segments: Segment[],
-  candidates: Candidate[],
-): string | null {
-  const fieldTokens = new Set(candidates.flatMap(({phrase}) => phrase.tokens));
-  const main =
-    candidates.find(({role}) => ARTIST_ROLES.includes(role)) ?? candidates[0];
+export function readNotes(sentence: Sentence, outline: Outline): string | null {
+  const {segments, mainSegments} = outline;
   const passages = Object.values(
     groupBy(segments, segment => segment.sentenceIndex),
   ).flatMap(sentenceSegments =>
-    sentenceSegments.some(segment => segment === main?.segment)
-      ? listMargins(sentenceSegments, fieldTokens)
+    sentenceSegments.some(segment => segment === mainSegments[0])
+      ? listOuterPassages(sentenceSegments, outline)
       : [sentenceSegments.flatMap(({tokens}) => tokens)],
   );
   const notes = passages
-    .filter(tokens => isNarrative(tokens, fieldTokens))
+    .filter(tokens => isNarrative(tokens, outline))
     .map(tokens => formatPassage(sentence, tokens));
   return (
     notes.join(

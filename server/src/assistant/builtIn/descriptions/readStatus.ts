@@ -1,61 +1,72 @@
 import type {DescriptionFacts} from '../../AssistantProvider';
+import type {KnownNames} from '../concerts/loadKnownNames';
 import {createPhraseTable, matchPhrases} from '../text/phraseTable';
 import type {Token} from '../text/sentence';
 import {CONCERT_NOUNS, createWordSet} from '../text/words';
+import {RELATION_NOUNS} from './descriptionWords';
+import {fillsField, type Outline} from './outline';
 import type {Candidate} from './readCandidates';
-import type {Segment} from './segments';
 
 const EVENT = `${CONCERT_NOUNS.join('|')}|tour|festival|date|thing`;
-const CANCELLED = 'cancelled|canceled';
-const NOT = 'couldnt|didnt|never|not|unable';
+const NOT = 'cant|couldnt|didnt|never|not|unable|wasnt';
 
 /**
- * `.` is the boundary of a segment, ARTIST a headliner, and FIELD any other word that fills a field.
+ * `.` starts a clause, ARTIST is a headliner, PERSON somebody else, and FIELD any other word that fills a field.
  * Each phrase names its object, since a train or a support act is missed or cancelled too.
  */
-const STATUS_PHRASES = createPhraseTable<DescriptionFacts['status']>([
+const STATUS_PHRASES = createPhraseTable<'attended' | 'missed' | 'cancelled'>([
+  ['attended', 'saw|caught|watched ARTIST|PERSON'],
   [
     'missed',
-    `missed|miss|skipped|skip it|them|ARTIST|out ., missed|miss|skipped|skip ARTIST|${EVENT},
-     missed|miss it|them|out as|due|with|thanks, . missed|skipped ., ${NOT} go|went|attend .|as|due,
-     ${NOT} make|made it .|as|due|there, ${NOT} make|made it to ARTIST, ${NOT} go to ARTIST, ${NOT} make ARTIST,
-     ${NOT} go in end, sold ticket|tickets, gave ticket|tickets away`,
+    `missed|skipped|skip it|them|out .|as|due|with|thanks, missed|miss|skipped|skip ARTIST|${EVENT}, miss it .|as|due,
+     . missed|skipped ., ${NOT} go|going|went|attend .|as|due|ARTIST, ${NOT} go in ., ${NOT} make ARTIST,
+     didnt|never|not see|saw ARTIST .|at|in|on|as|FIELD,
+     ${NOT} make|made it .|as|due|there|ARTIST, supposed|meant see ARTIST, sold ticket|tickets, gave ticket|tickets away`,
   ],
   [
     'cancelled',
-    `.|it|they|he|she|which|ARTIST|FIELD|${EVENT} ${CANCELLED} .|due|on|at|for|by|in|last|as|and|ARTIST|FIELD|it|${EVENT},
+    `.|it|they|he|she|which|ARTIST|FIELD|${EVENT} cancelled|canceled .|due|on|at|for|by|in|last|as|ARTIST|FIELD|it|${EVENT},
      .|it|which|ARTIST|FIELD|${EVENT} called|rained off, called it off`,
   ],
 ]);
 
-/** Reverses the phrase after it: "nearly missed it". */
-const NEGATIONS = createWordSet(
-  'nearly almost never not didnt wouldnt couldnt',
+/** Voids the phrase after it: "nearly missed it", "Sam couldn't go", "I'm meant to see". */
+const VOIDING_WORDS = createWordSet(
+  `nearly almost never not didnt wouldnt couldnt cant wont want im am are PERSON ${RELATION_NOUNS.join(' ')}`,
 );
 
-const SKIPPED_WORDS = createWordSet(
-  'the my our whole i we was were is got has had have been able but then and sadly unfortunately later',
-);
+const SKIPPED_WORDS = createWordSet(`
+  the my our their his her whole was were is got get has had have been able to end ended up
+  but then and again sadly unfortunately later
+`);
 
+/** A concert that the text says was seen has no other status. */
 export function readStatus(
-  segments: Segment[],
+  outline: Outline,
   candidates: Candidate[],
+  knownNames: KnownNames,
 ): DescriptionFacts['status'] {
   function toKeyword(token: Token): string {
-    const role = candidates.find(({phrase}) =>
-      phrase.tokens.includes(token),
-    )?.role;
-    if (role === 'support' || role === 'companion') return token.key;
-    if (token.label === 'date' || token.label === 'detail') return 'FIELD';
-    if (candidates[0]?.phrase.tokens.includes(token) || role === 'headliner')
+    const source = candidates.find(({phrase}) => phrase.tokens.includes(token));
+    if (source?.role === 'support' || source?.role === 'companion')
+      return 'PERSON';
+    if (source && (source === candidates[0] || source.role === 'headliner'))
       return 'ARTIST';
-    return role === undefined || role === 'artist' ? token.key : 'FIELD';
+    if (fillsField(token, outline) && source?.role !== 'artist') return 'FIELD';
+    if (token.key === 'i' || token.key === 'we') return '.';
+    const isPerson = token.label === 'name' || knownNames.findPerson([token]);
+    return isPerson ? 'PERSON' : token.key;
   }
-  const keywords = segments
+  const keywords = outline.segments
     .flatMap(({tokens}) => ['.', ...tokens.map(toKeyword)])
     .filter(keyword => !SKIPPED_WORDS.has(keyword));
-  const match = matchPhrases(STATUS_PHRASES, [...keywords, '.']).findLast(
-    ({start}) => !NEGATIONS.has(keywords[start - 1] ?? ''),
-  );
-  return match?.meaning ?? null;
+  const statuses = matchPhrases(STATUS_PHRASES, [...keywords, '.'])
+    .filter(
+      ({start}) =>
+        keywords[start] === '.' ||
+        !VOIDING_WORDS.has(keywords[start - 1] ?? ''),
+    )
+    .map(({meaning}) => meaning);
+  const status = statuses.findLast(meaning => meaning !== 'attended');
+  return status && !statuses.includes('attended') ? status : null;
 }

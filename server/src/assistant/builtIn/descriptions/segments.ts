@@ -1,7 +1,6 @@
 import type {NamePhrase} from '../text/phrases';
 import {createPhraseTable, matchPhrases} from '../text/phraseTable';
 import {isSentenceStart, type Sentence, type Token} from '../text/sentence';
-import {DESCRIPTION_WORDS, NARRATIVE_WORDS} from './descriptionWords';
 
 /** The words between two punctuation marks or clause boundaries. */
 export interface Segment {
@@ -17,7 +16,7 @@ type Boundary = 'comparison' | 'clause';
 const CLAUSE_OPENERS = createPhraseTable<Boundary | null>([
   [
     'clause',
-    'then|but|because|although|though|while|after|afterwards|before|when|until',
+    'then|but|because|although|though|while|after|afterwards|before|when|who|until',
   ],
   [
     'comparison',
@@ -74,17 +73,4 @@ export function splitSegments(
       });
   }
   return segments;
-}
-
-/** True if `tokens` tell of something that no field holds. `fieldTokens` are those of the names that were read. */
-export function isNarrative(
-  tokens: Token[],
-  fieldTokens: ReadonlySet<Token>,
-): boolean {
-  return tokens.some(
-    token =>
-      (token.label === null || token.label === 'name') &&
-      !fieldTokens.has(token) &&
-      (NARRATIVE_WORDS.has(token.key) || !DESCRIPTION_WORDS.has(token.key)),
-  );
 }

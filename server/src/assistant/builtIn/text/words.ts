@@ -21,8 +21,8 @@ const NUMBER_WORDS = splitWords(
   'zero one two three four five six seven eight nine ten eleven twelve',
 );
 
-/** The pattern fragment that `parseCount` reads. */
-export const COUNT = String.raw`(?:\d{1,2}|${NUMBER_WORDS.join('|')})`;
+/** The pattern fragment that `parseCount` reads. It leaves out the end of "twenty five". */
+export const COUNT = String.raw`(?:\d{1,2}|(?<!(?:twen|thir|for|fif)ty[ -])(?:${NUMBER_WORDS.join('|')}))`;
 
 /** Reads digits or a number word. Anything else, such as the "a" of "a year ago", is 1. */
 export function parseCount(text = ''): number {
