@@ -7,12 +7,17 @@ import {
 
 const api = setUpTestApi();
 
-const QUESTION = {
-  question: 'What was my first show?',
-  today: '2025-06-11',
-  diaryNames: [],
-  previousQuestions: [],
-};
+async function sendQuestion(question, {queryVersion, isPremium = true} = {}) {
+  const user = await createTestUser(api, {isPremium});
+  const response = await user.sendRequest('POST', '/assistant/questions', {
+    question,
+    queryVersion,
+    today: '2025-06-11',
+    diaryNames: [],
+    previousQuestions: [],
+  });
+  return response.json();
+}
 
 function requestBio(user, overrides = {}) {
   return user.sendRequest('POST', '/assistant/bios', {
@@ -34,39 +39,29 @@ async function createUserWithDayOldBio(artistName = 'Blur') {
 
 describe('questions', () => {
   test('translates a question into a query', async () => {
-    const user = await createTestUser(api, {isPremium: true});
+    const {query} = await sendQuestion('What was my first show?');
 
-    const response = await user.sendRequest(
-      'POST',
-      '/assistant/questions',
-      QUESTION,
-    );
-
-    expect(response.json().query).toMatchObject({
-      selection: 'first',
-      names: [],
-    });
+    expect(query).toMatchObject({selection: 'first', names: []});
   });
 
   test.each([
     ['shows in the UK', expect.arrayContaining(['United Kingdom'])],
     ['shows in NYC', ['NYC', 'New York City', 'New York']],
     ['shows in Scotland', ['Scotland']],
-  ])(
-    'adds only exact synonyms to the place in "%s"',
-    async (question, expectedSpellings) => {
-      const user = await createTestUser(api, {isPremium: true});
+  ])('adds only exact synonyms to "%s"', async (question, spellings) => {
+    expect((await sendQuestion(question)).query.names).toMatchObject([
+      {spellings},
+    ]);
+  });
 
-      const response = await user.sendRequest('POST', '/assistant/questions', {
-        ...QUESTION,
-        question,
-      });
-
-      expect(response.json().query.names[0].spellings).toEqual(
-        expectedSpellings,
-      );
-    },
-  );
+  test.each([
+    ['shows in the Home Counties', true],
+    ['shows in Otley', false],
+  ])('marks the place in "%s" with isGuess %s', async (question, isGuess) => {
+    expect((await sendQuestion(question)).query.names).toMatchObject([
+      {isGuess},
+    ]);
+  });
 
   test.each([
     [undefined, null],
@@ -74,28 +69,16 @@ describe('questions', () => {
   ])(
     'sends an added field only if queryVersion %s has it',
     async (queryVersion, expectedQuery) => {
-      const user = await createTestUser(api, {isPremium: true});
+      const {query} = await sendQuestion('my 3rd show', {queryVersion});
 
-      const response = await user.sendRequest('POST', '/assistant/questions', {
-        ...QUESTION,
-        question: 'my 3rd show',
-        queryVersion,
-      });
-
-      expect(response.json().query).toEqual(expectedQuery);
+      expect(query).toEqual(expectedQuery);
     },
   );
 
   test('refuses a free account', async () => {
-    const user = await createTestUser(api);
+    const {code} = await sendQuestion('my shows', {isPremium: false});
 
-    const response = await user.sendRequest(
-      'POST',
-      '/assistant/questions',
-      QUESTION,
-    );
-
-    expect(response.json().code).toBe('premium_required');
+    expect(code).toBe('premium_required');
   });
 });
 

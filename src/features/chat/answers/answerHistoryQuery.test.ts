@@ -185,6 +185,10 @@ test.each([
     'Who did I see in 2019?',
     "You've seen 2 artists in 2019: Big Thief, Tin Foil.",
   ],
+  [
+    'Have I seen Thief in 2023?',
+    "You've seen Big Thief 1 time in 2023. It was at Paradiso, Amsterdam on 11 April 2023.",
+  ],
   ['how many shows with sam', "You've been to 1 show with Sam Jones."],
   ['how many shows at glastonbury', "You've been to 1 show at Glastonbury."],
   [
@@ -216,6 +220,7 @@ test('cites the counted concerts, the latest first', async () => {
 test.each([
   'Have I seen Metallica?',
   'Have I seen Queen?',
+  'Have I seen The Machines?',
   'Did I see Big Thief in London?',
   'How many shows in Paris?',
   'How many shows in 1999?',
@@ -226,10 +231,12 @@ test.each([
   });
 });
 
-test('does not answer a broader question when it cannot read a condition', async () => {
-  expect(
-    await askQuestion('how many times have i seen big thief sober'),
-  ).toEqual({
+test.each([
+  'how many times have i seen big thief sober',
+  'Delete my Big Thief gig',
+  'HOW MANY GIGS DID I HATE',
+])('declines "%s", whose unknown word is no name', async question => {
+  expect(await askQuestion(question)).toEqual({
     text: expect.stringContaining("I couldn't understand"),
     citedConcertIds: [],
   });

@@ -103,9 +103,13 @@ async function formatConcerts(scope: AnswerScope): Promise<string> {
 }
 
 export async function answerConcerts(scope: AnswerScope): Promise<Answer> {
+  // Seeing The Bootleg Beatles is no "Yes" to "Have I seen the Beatles?".
+  const isExact = scope.nameGroups.every(({names}) =>
+    names.every(name => !name.isInexactArtist),
+  );
   return {
     text: joinSentences(
-      scope.query.intent === 'exists' && t('answers.yes'),
+      scope.query.intent === 'exists' && isExact && t('answers.yes'),
       await formatConcerts(scope),
     ),
     citedConcertIds: await selectCitedIds(scope),

@@ -40,7 +40,10 @@ function findPlaceMatches(
   });
 }
 
-/** Finds the one artist or companion whose name starts or ends with `text`: "Springsteen", "Sam". */
+/**
+ * Finds the one artist or companion whose name starts or ends with `text`: "Springsteen", "Sam".
+ * It allows no typo, which would find Arctic Monkeys for The Monkees.
+ */
 function findPersonMatches(
   text: string,
   candidates: NameCandidate[],
@@ -50,9 +53,7 @@ function findPersonMatches(
     candidates.filter(({name}) => {
       const words = toNameWords(name);
       return [words, words.slice(-typedWords.length)].some(part =>
-        typedWords.every((typedWord, index) =>
-          isSameKey(typedWord, part[index]),
-        ),
+        typedWords.every((typedWord, index) => typedWord === part[index]),
       );
     }),
   );

@@ -16,6 +16,8 @@ export interface ResolvedName {
   kind: NameKind;
   /** As the diary spells it, or as typed if the diary lacks it. */
   name: string;
+  /** The question shortens or misspells an artist's name, so it can mean another artist. */
+  isInexactArtist: boolean;
   /** Set only for an artist. */
   role: LineupRole | null;
   filter: ConcertFilter;
@@ -87,6 +89,7 @@ async function resolveName(
   return {
     kind,
     name: otherName === undefined ? name : text,
+    isInexactArtist: kind === 'artist' && toNameKey(text) !== toNameKey(name),
     role: kind === 'artist' ? condition.role : null,
     filter: found
       ? await NAME_SOURCES[kind].buildFilter(values, database)

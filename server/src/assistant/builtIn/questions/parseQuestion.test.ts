@@ -34,6 +34,12 @@ test.each([
   ['gigs this year', {status: 'attendedOrUpcoming'}],
   ['How many gigs this year?', {status: 'attended'}],
   ['Which venue do I visit most?', {status: 'attended'}],
+  ['gigs from 2019 to now', {fromDate: '2019-01-01', toDate: null}],
+  ['gigs by 2019', {fromDate: null, toDate: '2019-12-31'}],
+  ['gigs over the past year', {fromDate: '2024-06-11'}],
+  ['gigs two weeks ago', {fromDate: '2025-05-25', toDate: '2025-05-31'}],
+  ['Have I been to a gig recently?', {selection: 'last'}],
+  ['total spent', {intent: 'spending'}],
   ['my second to last show', {selection: 'last', position: 2}],
 ])('reads "%s"', (question, expectedQuery) => {
   expect(parseQuestionText(question)).toMatchObject({
@@ -76,6 +82,17 @@ test.each([
   'What is the best venue?',
   'How many outdoor gigs have I been to?',
   'how are you?',
+  'Were all my gigs in Leeds?',
+  'Was Blur my first gig?',
+  'Have I ever been to a gig on Halloween?',
+  'How many gigs over 5 years ago?',
+  'How many gigs in 2016-19?',
+  'What did I see this time last year?',
+  'What was my next gig after 2019?',
+  "What is the most I've spent in a year?",
+  'Who have I spent the most on?',
+  'How many nights did I spend at Paradiso?',
+  'Mark Blur as missed',
 ])('cannot read "%s"', question => {
   expect(parseQuestionText(question)).toBeNull();
 });

@@ -37,8 +37,9 @@ const PARAPHRASES: [idiom: RegExp, replacement: string][] = [
     'ALL',
   ],
   [wordPattern`in the (?:us|states)`, 'IN THE USA'],
+  [wordPattern`over(?= (?:the|last|this|next|\d{4})\b)`, 'IN'],
   [
-    wordPattern`(?<=(?:not|n['’]?t) .*)(?:in|for) (?:over |more than |at least )?(?:a|(${COUNT})) (years?|months?)`,
+    wordPattern`(?<=\b(?:not|(?:have|has|did)n['’]?t) .*)(?:in|for) (?:over |more than |at least )?(?:a|(${COUNT})) (years?|months?)`,
     'IN THE PAST $1 $2',
   ],
 ];
@@ -105,9 +106,12 @@ function hasAmbiguousList(keywords: string[], names: NameCondition[]): boolean {
   );
 }
 
-/** A bare "Yes" would also confirm a ranking or a number of times, which `exists` does not check. */
-function toYesNoQuery(query: Query): Query | null {
-  if (query.intent === 'mostSeen') return null;
+/** `exists` checks no rank ("Was Blur my first gig?"), no "all" and no number of times. */
+function toYesNoQuery(query: Query, keywords: string[]): Query | null {
+  const asksForRank =
+    query.intent === 'mostSeen' ||
+    (query.selection !== null && !keywords.includes('recently'));
+  if (asksForRank || /(?<! at) all /.test(keywords.join(' '))) return null;
   if (query.intent !== 'list') return query;
   if (!hasSubjectCondition(query)) return {...query, intent: 'exists'};
   return query.subject === 'concerts' && query.names.length > 0
@@ -147,6 +151,7 @@ export function parseQuestion({
     isSinceExclusive: rawMatches.some(
       ({meaning}) => meaning.periodRule === 'notSeen',
     ),
+    coversAllYears: rawKeywords.some(key => key === 'ever' || key === 'many'),
   });
   const statedNames = claimNameConditions(
     sentence,
@@ -184,7 +189,7 @@ export function parseQuestion({
   const statedQuery = {...conditions, ...form, ...roles};
   const query =
     YES_NO_OPENERS.has(opener) && secondWord !== 'you'
-      ? toYesNoQuery(statedQuery)
+      ? toYesNoQuery(statedQuery, keywords)
       : statedQuery;
   const {data} = historyQuerySchema.safeParse(
     query && {...query, status: readQuestionStatus(meanings, query, today)},

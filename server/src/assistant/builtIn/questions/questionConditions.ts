@@ -8,18 +8,12 @@ import {
   type QuestionDateContext,
 } from './questionDates';
 
-type Conditions = DateCondition &
-  Pick<
-    HistoryQuery,
-    | 'weekday'
-    | 'minTimes'
-    | 'maxTimes'
-    | 'minRating'
-    | 'maxRating'
-    | 'position'
-    | 'limit'
-  >;
+type Conditions = Required<DateCondition> &
+  Pick<HistoryQuery, 'weekday' | 'position' | 'limit'> &
+  Pick<HistoryQuery, 'minTimes' | 'maxTimes' | 'minRating' | 'maxRating'>;
 type Bounds = [min: number | null, max: number | null];
+
+const ANY_DATE = {fromDate: null, toDate: null, month: null, otherPeriods: []};
 
 const ORDINAL_WORDS = splitWords(
   'second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth',
@@ -113,16 +107,6 @@ export function claimConditions(
   const [minTimes, maxTimes] = claimTimes(sentence);
   const [minRating, maxRating] = claimRating(sentence);
   const position = claimPosition(sentence);
-  return (
-    dates && {
-      ...dates,
-      weekday,
-      limit,
-      minTimes,
-      maxTimes,
-      minRating,
-      maxRating,
-      position,
-    }
-  );
+  const bounds = {minTimes, maxTimes, minRating, maxRating};
+  return dates && {...ANY_DATE, ...dates, ...bounds, weekday, limit, position};
 }

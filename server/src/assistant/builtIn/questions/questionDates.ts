@@ -1,70 +1,101 @@
+import {pick} from 'es-toolkit';
 import type {HistoryQuery} from '@stublight/domain/assistant/historyQuery';
 import {addLocalDays} from '@stublight/domain/time/localDates';
 import type {DateContext} from '../dates/dateRanges';
 import {findDates, type DateMention} from '../dates/findDates';
-import {claimSpan, getUnclaimedText, type Sentence} from '../text/sentence';
+import {
+  claimSpan,
+  getUnclaimedText,
+  type Sentence,
+  type TextSpan,
+} from '../text/sentence';
+import {wordPattern} from '../text/words';
 
-export type DateCondition = Pick<
-  HistoryQuery,
-  'fromDate' | 'toDate' | 'month' | 'otherPeriods'
+export type DateCondition = Partial<
+  Pick<HistoryQuery, 'fromDate' | 'toDate' | 'month' | 'otherPeriods'>
 >;
 
 export interface QuestionDateContext extends DateContext {
   /** "Not seen since 2019" allows 2019, whereas "shows since 2019" counts it. */
   isSinceExclusive: boolean;
+  /** With "ever" or "how many", "on Halloween" means every Halloween. */
+  coversAllYears: boolean;
 }
 
-const NO_DATE_CONDITION: DateCondition = {
-  fromDate: null,
-  toDate: null,
-  month: null,
-  otherPeriods: [],
-};
+type Relation =
+  'in' | 'between' | 'before' | 'after' | 'since' | 'until' | 'unsupported';
 
-const DATE_PREPOSITION_PATTERN =
-  /\b(before|prior to|after|since|until|till|up to|between|over) (?:the )?$/i;
+/** The text before and after a period. The first row that matches applies. */
+const RELATIONS: [relation: Relation, before: RegExp, after?: RegExp][] = [
+  ['unsupported', wordPattern`(?:around|this time)$`],
+  // "2016-19" and "winter 2016/17" end in a part that no date rule reads.
+  ['unsupported', /$/, /^[-/]\d/],
+  [
+    'since',
+    wordPattern`from$`,
+    /^ (?:onwards?|on(?!.*\w)|(?:up )?(?:to|until|till) now)/i,
+  ],
+  ['since', wordPattern`since(?: the)?$`],
+  ['before', wordPattern`(?:before|prior to)(?: the)?$`],
+  ['after', wordPattern`after(?: the)?$`],
+  ['until', wordPattern`(?:until|till|up to|by)(?: the)?$`],
+  ['between', wordPattern`between(?: the)?$`],
+];
 const RANGE_SEPARATORS = ['to', 'through', 'until', 'till', '-', '–'];
 const ALTERNATIVE_SEPARATORS = ['or', 'or in', 'or on', ',', ', or'];
+/** "Two weeks ago" covers this many days on each side. */
+const APPROXIMATE_DAY_COUNT = 3;
 
-/** Claims `mention` with the preposition before it, and returns that preposition. */
-function claimMention(
-  sentence: Sentence,
-  mention: DateMention,
-): string | undefined {
-  const match = DATE_PREPOSITION_PATTERN.exec(
-    sentence.text.slice(0, mention.start),
-  );
-  claimSpan(
-    sentence,
-    {start: match?.index ?? mention.start, end: mention.end},
-    'date',
-  );
-  return match?.[1]?.toLowerCase();
+/** Claims `span` with the words that relate the question to it. */
+function claimRelation(sentence: Sentence, {start, end}: TextSpan): Relation {
+  for (const [relation, before, after = /^/] of RELATIONS) {
+    const prefix = before.exec(sentence.text.slice(0, start).trimEnd());
+    const suffix = after.exec(sentence.text.slice(end));
+    if (prefix === null || suffix === null) continue;
+    claimSpan(
+      sentence,
+      {start: prefix.index, end: end + suffix[0].length},
+      'date',
+    );
+    return relation;
+  }
+  claimSpan(sentence, {start, end}, 'date');
+  return 'in';
 }
 
-function toDateCondition(
-  {fromDate, toDate, isYearImplied, isDayRange}: DateMention,
-  preposition: string | undefined,
-  {tense, isSinceExclusive}: QuestionDateContext,
-): Partial<DateCondition> | null {
-  switch (preposition) {
-    case 'before':
-    case 'prior to':
-      return {toDate: addLocalDays(fromDate, -1)};
-    case 'after':
-      return {fromDate: addLocalDays(toDate, 1)};
-    case 'since':
-      return {fromDate: isSinceExclusive ? addLocalDays(toDate, 1) : fromDate};
-    case 'until':
-    case 'till':
-    case 'up to':
-      return {toDate};
+function readPeriod(
+  {fromDate, toDate, ...period}: DateMention,
+  {tense, coversAllYears}: QuestionDateContext,
+): DateCondition | null {
+  if (period.isApproximate) {
+    return {
+      fromDate: addLocalDays(fromDate, -APPROXIMATE_DAY_COUNT),
+      toDate: addLocalDays(toDate, APPROXIMATE_DAY_COUNT),
+    };
   }
-  if (!isYearImplied || tense === 'future' || fromDate === toDate || isDayRange)
-    return {fromDate, toDate};
-  // "In March" means every March. No condition expresses every summer.
+  const isRecurring = period.isYearImplied || period.isQualifier;
+  if (!isRecurring || tense === 'future') return {fromDate, toDate};
+  // "In March" means every March. No condition expresses every summer or every 4 May.
+  if (fromDate === toDate || period.isDayRange)
+    return coversAllYears ? null : {fromDate, toDate};
   const isOneMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);
   return isOneMonth ? {month: Number(fromDate.slice(5, 7))} : null;
+}
+
+function readRelation(
+  relation: Relation,
+  period: DateMention,
+  context: QuestionDateContext,
+): DateCondition | null {
+  const {fromDate, toDate} = period;
+  if (relation === 'before') return {toDate: addLocalDays(fromDate, -1)};
+  if (
+    relation === 'after' ||
+    (relation === 'since' && context.isSinceExclusive)
+  )
+    return {fromDate: addLocalDays(toDate, 1)};
+  if (relation === 'since') return {fromDate};
+  return relation === 'until' ? {toDate} : readPeriod(period, context);
 }
 
 /** Returns null unless the dates of the question form one period, or alternative ones. */
@@ -74,36 +105,28 @@ export function claimDates(
 ): DateCondition | null {
   const mentions = findDates(getUnclaimedText(sentence), context);
   const [first, ...others] = mentions;
-  if (first === undefined) return NO_DATE_CONDITION;
-  const preposition = claimMention(sentence, first);
-  const last = others.at(-1);
-  if (last === undefined) {
-    const condition = toDateCondition(first, preposition, context);
-    return condition && {...NO_DATE_CONDITION, ...condition};
-  }
+  if (first === undefined) return {};
+  const last = others.at(-1) ?? first;
+  const relation = claimRelation(sentence, {start: first.start, end: last.end});
+  if (relation === 'unsupported') return null;
+  if (first === last) return readRelation(relation, first, context);
 
-  claimSpan(sentence, {start: first.end, end: last.end}, 'date');
   const separators = others.map(({start}, index) =>
     sentence.text.slice(mentions[index]?.end, start).trim().toLowerCase(),
   );
-  const rangeSeparators =
-    preposition === 'between'
-      ? ['and', '&', ...RANGE_SEPARATORS]
-      : RANGE_SEPARATORS;
-  if (rangeSeparators.includes(separators.join()))
-    return first.fromDate <= last.toDate
-      ? {...NO_DATE_CONDITION, fromDate: first.fromDate, toDate: last.toDate}
-      : null;
+  const isRange =
+    RANGE_SEPARATORS.includes(separators.join()) ||
+    (relation === 'between' && ['and', '&'].includes(separators.join()));
+  if (isRange && first.fromDate <= last.toDate)
+    return {fromDate: first.fromDate, toDate: last.toDate};
 
   const areAlternatives =
-    preposition === undefined &&
+    relation === 'in' &&
     separators.every(separator => ALTERNATIVE_SEPARATORS.includes(separator)) &&
     (context.tense === 'future' ||
       !mentions.some(({isYearImplied}) => isYearImplied));
-  if (!areAlternatives) return null;
-  const [period, ...otherPeriods] = mentions.map(({fromDate, toDate}) => ({
-    fromDate,
-    toDate,
-  }));
-  return {...NO_DATE_CONDITION, ...period, otherPeriods};
+  const [period, ...otherPeriods] = mentions.map(mention =>
+    pick(mention, ['fromDate', 'toDate']),
+  );
+  return areAlternatives ? {...period, otherPeriods} : null;
 }

@@ -17,7 +17,9 @@ import {
 } from '../text/phrases';
 import {
   getTokenText,
+  isSentenceStart,
   joinKeys,
+  usesSentenceCase,
   type Sentence,
   type Token,
 } from '../text/sentence';
@@ -164,10 +166,14 @@ function readPhrase(
     cuedKinds?.[0] === 'artist' &&
     matches.length === 0 &&
     (nextWord === '' || FILLER_WORDS.has(nextWord) || nextWord === 'before');
+  const hasNameCapital = (token: Token): boolean =>
+    /\p{Lu}/u.test(token.text) &&
+    !isSentenceStart(token) &&
+    usesSentenceCase(sentence.tokens);
   const isGuess =
     !isSeenObject &&
     !unknownTokens.every(
-      ({text}) => text !== text.toLowerCase() || FILLER_WORDS.has(text),
+      token => hasNameCapital(token) || FILLER_WORDS.has(token.text),
     );
   const spellings = [getTokenText(sentence, tokens).replace(/'s$/i, '')];
   const kinds = cuedKinds ?? [...NAME_KINDS];

@@ -24,7 +24,7 @@ export interface Meaning extends Partial<
   /** The subject of "who" or "where", unless a noun gives another. */
   impliedSubject?: HistoryQuery['subject'];
   /** A word whose effect depends on the rest of the question. */
-  modifier?: 'average' | 'rating' | 'top' | 'favourite' | 'with';
+  modifier?: 'average' | 'rating' | 'top' | 'favourite' | 'with' | 'total';
   /** Applies to the last NAME of the phrase. */
   name?: Partial<NameCondition>;
   isUnsupported?: true;
@@ -50,7 +50,7 @@ const EXCEPT = 'outside|without|except|excluding|besides|not';
  * of the question. A longer phrase overrides the phrases inside it.
  */
 export const QUESTION_PHRASES = createPhraseTable<Meaning>([
-  [{intent: 'count'}, 'how many, number of, count, total'],
+  [{intent: 'count'}, 'how many, number of, count'],
   [{intent: 'count', tense: 'past'}, 'how often'],
   [{intent: 'mostSeen'}, 'most|mostseen|mostvisited|busiest'],
   [{intent: 'mostSeen', subject: 'years'}, `most ${CONCERT} in a|one year`],
@@ -193,17 +193,20 @@ export const QUESTION_PHRASES = createPhraseTable<Meaning>([
     'rate|rated|rating|ratings|score|scored',
   ],
   [{modifier: 'top'}, 'top'],
+  [{modifier: 'total'}, 'total'],
   [
     {modifier: 'favourite'},
     `${FAVOURITE}|favourites|favorites|faves|favourited|favorited`,
   ],
   [{modifier: 'with'}, 'with'],
 
-  // Follow-ups, and details that no query selects.
+  // Follow-ups, commands, facts outside the diary, and details that no query selects.
   [
     {isUnsupported: true},
     `^ and, ^ what|how about, that|this show|gig|concert|one|night|year|band|venue, was|is|did|rate it|that,
-     at night, what time, first|last|opening song|track, ${CONCERT} i paid, open|opened with`,
+     at night, what time, first|last|opening song|track, ${CONCERT} i paid, open|opened with,
+     ^ mark|rate, remind me about|to, ^ how do|can|to, can|could i get, ^ who is NAME $, who is in NAME, NAME from $,
+     with|in|at just NAME, just with|in|at NAME, who|where have|did|do i spend|spent`,
   ],
   // These only override the phrases inside them, or allow a reserved word.
   [

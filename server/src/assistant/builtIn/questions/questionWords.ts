@@ -29,9 +29,9 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...TOPIC_WORDS,
   ...splitWords(`
     what whats which how many much often frequently frequent number
-    list tell give gave given find name remind know remember please pls hey hi ok okay thanks just again
+    list display tell give gave given find name remind know remember please pls hey hi hello ok okay thanks just again
     all any anything anyone anybody everything everyone altogether overall now yet already
-    amount sum roughly approximately currently happening very really actually exactly different distinct unique separate live person alltime as
+    amount sum roughly approx approximately currently happening very really actually exactly different distinct unique separate live person alltime as
     time date dates night nights one ones history diary music money
     goes attend attending visit get got done come comes came during around back take took joined together marked mark
   `),

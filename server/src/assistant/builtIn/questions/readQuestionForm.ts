@@ -65,12 +65,14 @@ function isRanking(meanings: Meaning[], subject: Subject): boolean {
 function readIntent(meanings: Meaning[]): Intent | null {
   const intents = listValues(meanings, 'intent');
   const modifiers = listValues(meanings, 'modifier');
-  // "How many" also opens other intents, and hours are "spent" too.
+  // "How many" also opens any intent but spending, and hours are "spent" too.
   const [intent, otherIntent] = intents.includes('hours')
     ? without(intents, 'count', 'spending')
-    : without(intents, 'count');
+    : intents.filter(item => item !== 'count' || intents.includes('spending'));
   if (otherIntent !== undefined) return null;
-  if (!modifiers.includes('average')) return intent ?? intents[0] ?? 'list';
+  const isCount = intents.includes('count') || modifiers.includes('total');
+  if (!modifiers.includes('average'))
+    return intent ?? (isCount ? 'count' : 'list');
   if (intent === 'averagePerYear' || intent === 'averagePerMonth')
     return intent;
   if (intent === 'spending') return 'averagePrice';

@@ -34,7 +34,7 @@ function isAboutHistory(query: Query): boolean {
   );
 }
 
-/** Returns null if the question names two statuses. */
+/** Returns null if the question has no single status. */
 export function readQuestionStatus(
   meanings: Meaning[],
   query: Query,
@@ -45,6 +45,9 @@ export function readQuestionStatus(
 
   const {intent, selection, fromDate, toDate} = query;
   const tense = readTense(meanings);
+  // "What was my next gig after 2019?" is not about the future.
+  if (selection === 'next' && toDate === null && (fromDate ?? today) < today)
+    return null;
   // Tonight's concert may have started.
   if (fromDate === today && toDate === today) return 'attendedOrUpcoming';
   if (tense === 'future') return 'upcoming';

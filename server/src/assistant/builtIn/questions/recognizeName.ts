@@ -10,6 +10,7 @@ import {
   getAreaCodes,
   getCountryCode,
   getCountryName,
+  isAreaKey,
 } from '../../../places/areas';
 import {selectCitiesByNames} from '../../../places/cityQueries';
 import {toSearchKey} from '../../../places/searchKeys';
@@ -45,15 +46,17 @@ export async function recognizeName(
     ? listCountrySynonyms(key)
     : [];
   const isArea =
-    kinds.includes('region') &&
-    cityNames.length === 0 &&
-    getAreaCodes(key).length > 0;
+    kinds.includes('region') && cityNames.length === 0 && isAreaKey(key);
   const areaKind: NameKind = countryNames.length > 0 ? 'country' : 'region';
   const isArtist = (await loadBundledNames('artists.txt')).has(toNameKey(name));
+  // The diary does not record "the Midlands" or "East London", so their absence proves nothing.
+  const isUnknownPlace = kinds[0] === 'city' && !city && !isArea;
   return {
     ...condition,
     spellings: uniq([...spellings, ...cityNames, ...countryNames]),
     kinds: isArea && kinds[0] === 'city' ? union([areaKind], kinds) : kinds,
-    isGuess: isGuess && !(isArtist || isArea || cityNames.length > 0),
+    isGuess:
+      (isGuess || isUnknownPlace) &&
+      !(isArtist || isArea || cityNames.length > 0),
   };
 }

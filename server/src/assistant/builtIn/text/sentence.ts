@@ -51,7 +51,7 @@ function hasInnerCapital(token: Token): boolean {
 }
 
 /** False for "Saw Blur At The Roundhouse", whose capitals mark no names. */
-function usesSentenceCase(tokens: Token[]): boolean {
+export function usesSentenceCase(tokens: Token[]): boolean {
   const lowerCaseTokens = tokens.filter(({text}) => /^\p{Ll}/u.test(text));
   const capitalizedGrammar = tokens.filter(
     token => hasInnerCapital(token) && FUNCTION_WORDS.includes(token.key),
