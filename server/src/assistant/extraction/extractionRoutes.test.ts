@@ -7,9 +7,14 @@ import {runWithinQuota} from './extractionQuota';
 const TODAY = '2025-06-11';
 const api = setUpTestApi();
 
-function sendDescription(user, text = 'Saw Blur in Leeds last March') {
+function sendDescription(
+  user,
+  text = 'Saw Blur in Leeds last March',
+  timezone,
+) {
   return user.sendRequest('POST', '/assistant/descriptions', {
     text,
+    timezone,
     today: TODAY,
   });
 }
@@ -140,6 +145,28 @@ describe('descriptions', () => {
     const response = await sendDescription(user, 'Saw Blur at the Roundhouse');
 
     expect(response.json().values.venue).toMatchObject(venue);
+  });
+
+  test.each([
+    ['Europe/London', 'United Kingdom'],
+    ['America/New_York', 'United States'],
+  ])('puts Stamford, for a device in %s, in the %s', async (zone, country) => {
+    const user = await createTestUser(api);
+
+    const response = await sendDescription(user, 'Saw Low in Stamford', zone);
+
+    expect(response.json().values.venue).toMatchObject({country});
+  });
+
+  test.each([
+    ['Saw Blur at the Leadmill', []],
+    ['Saw Blur at the Albert Hall', ['venue']],
+  ])('highlights in "%s" the fields %j', async (text, expectedFields) => {
+    const user = await createTestUser(api);
+
+    const response = await sendDescription(user, text, 'Europe/London');
+
+    expect(response.json().uncertainFields).toEqual(expectedFields);
   });
 
   test("takes the artist's id from the catalogue", async () => {

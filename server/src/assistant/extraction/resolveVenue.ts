@@ -3,6 +3,7 @@ import {
   toVenueInput,
   toVenueLocation,
 } from '@stublight/domain/places/placeConversions';
+import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../../database/createPool';
 import {getAreaCodes} from '../../places/areas';
 import {
@@ -16,6 +17,7 @@ import {
   toVenueKey,
   toVenueWords,
 } from '../../places/searchKeys';
+import {selectVenueCandidates, toSearchTerms} from '../../places/venueQueries';
 import {isNearVisitedPlace} from '../../places/visitedPlaces';
 import type {Reading} from '../builtIn/concerts/buildConcertFacts';
 import {VENUE_NOUNS} from '../builtIn/concerts/placeMentions';
@@ -59,7 +61,24 @@ function findDiaryVenue(
   return {value, isUncertain: alternative !== undefined || !isDistinctive};
 }
 
-/** A city that only the dataset supplies is certain if the user lives in its timezone or has been near it. */
+/** True for "Albert Hall", which the dataset puts in Manchester and which also shortens Royal Albert Hall. */
+async function matchesOtherCity(
+  database: Queryable,
+  name: string,
+  place: Place,
+): Promise<boolean> {
+  const venues = await selectVenueCandidates(database, {
+    terms: toSearchTerms(toVenueWords(name)),
+    visitedPlaces: [],
+  });
+  return venues
+    .filter(
+      ({country, city}) => country === place.country && city !== place.city,
+    )
+    .some(venue => isShortFormOf(name, venue.name));
+}
+
+/** A city that only the dataset supplies is certain if the user has been near it, or lives in its timezone and no other city fits. */
 async function findDatasetVenue(
   database: Queryable,
   userId: string,
@@ -84,8 +103,9 @@ async function findDatasetVenue(
       : {name, ...toVenueLocation(place)},
     isUncertain:
       city === '' &&
-      place.timezone !== deviceTimezone &&
-      !isNearVisitedPlace(place, context.visitedPlaces),
+      !isNearVisitedPlace(place, context.visitedPlaces) &&
+      (place.timezone !== deviceTimezone ||
+        (await matchesOtherCity(database, name, place))),
   };
 }
 

@@ -54,12 +54,13 @@ function hasEvidence(
 ): boolean {
   const hasClearStart =
     phrase.prefix === '' || (cue !== 'none' && cue !== 'commonNoun');
-  const isDelimited =
+  const looksLikeArtist =
     isCapitalized(phrase.tokens) &&
+    !context.knownNames.findPerson(phrase.tokens) &&
     hasClearStart &&
     hasClearEnd(phrase, context);
   if (ARTIST_ROLES.includes(role))
-    return (isKnown || isDelimited) && !touchesUnreadName(phrase, context);
+    return (isKnown || looksLikeArtist) && !touchesUnreadName(phrase, context);
   if (isAside(phrase.firstToken, context.outline)) return false;
   switch (role) {
     case 'venue':

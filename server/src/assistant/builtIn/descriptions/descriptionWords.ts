@@ -22,7 +22,7 @@ const OTHER_GRAMMAR_WORDS = splitWords(`
   finally once twice here over down off into onto near outside inside after before during around back ago since until
   early late mid earlier later last next first second third other all both every most much more such
   maybe probably sometime somewhere someone something like plus ft feat featuring alongside aka
-  although though afterwards instead without either supposed meant
+  although though afterwards instead without either
 `);
 
 const EVENT_WORDS = splitWords(`
@@ -43,7 +43,7 @@ export const NARRATIVE_WORDS = createWordSet(`
   wonderful lovely beautiful perfect superb stunning magical unbelievable unforgettable phenomenal mental sick fun
   loud sweaty packed tiny intimate favourite favorite excited buzzing stoked absolutely totally honestly literally
   loved enjoyed cried danced rained crowd encore trip birthday anniversary holiday missed skipped cancelled canceled
-  dinner lunch drinks pints stayed parked wearing wore covered closed finished ended
+  dinner lunch drinks pints stayed parked wearing wore covered closed finished ended supposed meant
 `);
 
 /** The words of a description that are no part of a name, unless they are capitalised or inside a known name. */

@@ -107,7 +107,8 @@ test.each([
   ['Blur cancelled their gig at Paradiso', 'cancelled'],
   ['Blur in 2019, nearly missed it as the train was cancelled', null],
   ['Missed the support but saw Blur in 2019', null],
-  ["Blur at Paradiso. Sam couldn't make it.", null],
+  ["Blur at Paradiso. Dad was keen but couldn't go.", null],
+  ["Blur at Paradiso. Sam and I couldn't go.", 'missed'],
   ['Saw Blur in 2019 after the 2018 show was cancelled', null],
 ])('reads the status of "%s" as %s', async (text, expectedStatus) => {
   expect((await readDescription(text)).status).toBe(expectedStatus);
@@ -123,6 +124,7 @@ test.each([
   ['Paid £90 for two tickets to see Blur', ['priceMinorUnits']],
   ['Paid £45 each for two tickets to see Blur', []],
   ['Saw Blur and got home at 2am', ['startTime']],
+  ['Sold a ticket to Sam, Blur at Paradiso', ['lineup']],
   ['Saw Blur in 2005 I think', ['date']],
   ['Saw Blur on 4 or 5 May 2019', ['date']],
   ['Saw Blur on 31 June 2019', ['date']],

@@ -30,10 +30,13 @@ const STATUS_PHRASES = createPhraseTable<'attended' | 'missed' | 'cancelled'>([
   ],
 ]);
 
-/** Voids the phrase after it: "nearly missed it", "Sam couldn't go", "I'm meant to see". */
-const VOIDING_WORDS = createWordSet(
-  `nearly almost never not didnt wouldnt couldnt cant wont want im am are PERSON ${RELATION_NOUNS.join(' ')}`,
+/** Reverses the phrase after it: "nearly missed it", "I'm meant to see". */
+const NEGATIONS = createWordSet(
+  'nearly almost never not didnt wouldnt couldnt cant wont want im am are',
 );
+
+/** Somebody else stays the subject until the writer or the artist is named: "Dad was ill and couldn't go". */
+const OTHER_SUBJECT_PATTERN = /\. PERSON(?: (?!WRITER|ARTIST)\S+)*/g;
 
 const SKIPPED_WORDS = createWordSet(`
   the my our their his her whole was were is got get has had have been able to end ended up
@@ -53,19 +56,22 @@ export function readStatus(
     if (source && (source === candidates[0] || source.role === 'headliner'))
       return 'ARTIST';
     if (fillsField(token, outline) && source?.role !== 'artist') return 'FIELD';
-    if (token.key === 'i' || token.key === 'we') return '.';
-    const isPerson = token.label === 'name' || knownNames.findPerson([token]);
+    if (token.key === 'i' || token.key === 'we') return 'WRITER';
+    const isPerson =
+      token.label === 'name' ||
+      RELATION_NOUNS.includes(token.key) ||
+      knownNames.findPerson([token]);
     return isPerson ? 'PERSON' : token.key;
   }
   const keywords = outline.segments
     .flatMap(({tokens}) => ['.', ...tokens.map(toKeyword)])
-    .filter(keyword => !SKIPPED_WORDS.has(keyword));
+    .filter(keyword => !SKIPPED_WORDS.has(keyword))
+    .join(' ')
+    .replace(OTHER_SUBJECT_PATTERN, '.')
+    .replaceAll('WRITER', '.')
+    .split(' ');
   const statuses = matchPhrases(STATUS_PHRASES, [...keywords, '.'])
-    .filter(
-      ({start}) =>
-        keywords[start] === '.' ||
-        !VOIDING_WORDS.has(keywords[start - 1] ?? ''),
-    )
+    .filter(({start}) => !NEGATIONS.has(keywords[start - 1] ?? ''))
     .map(({meaning}) => meaning);
   const status = statuses.findLast(meaning => meaning !== 'attended');
   return status && !statuses.includes('attended') ? status : null;

@@ -170,10 +170,10 @@ describe('date', () => {
     expect((await readLines('14', 'JUNIO', '2019')).date).toBe('2019-06-14');
   });
 
-  test('ignores the date of the order', async () => {
-    expect(
-      (await readLines('Order date: Tue 2 Jan 2024', '14 June 2024')).date,
-    ).toBe('2024-06-14');
+  test.each(['Order date', 'Original date'])('ignores "%s"', async label => {
+    const facts = await readLines(`${label}: Tue 2 Jan 2024`, '14 June 2024');
+
+    expect(facts.date).toBe('2024-06-14');
   });
 });
 

@@ -20,7 +20,7 @@ export const PRICE_LABEL =
 export const PARTY_LABEL =
   '(?:(?:customer|attendee|guest|first|last|full) name|name|(?:ticket|card) ?holder|attendee|customer|purchaser|buyer|(?:ordered|purchased|booked|sold|issued) (?:by|to)|(?:bill|billed|ship|shipped) to|(?:billing|delivery) address|seller|organi[sz]er|promoter|nombre|titular|comprador|cliente|organiza|promotor|kunde|kaufer|veranstalter|nom|acheteur|client|organisateur)';
 const TRANSACTION_LABEL =
-  "(?:(?:order|purchase|booking|transaction|payment|invoice|issue|delivery) date|date (?:of (?:order|purchase|booking|issue)|ordered|purchased|booked|d'achat|de (?:la )?commande)|fecha del? (?:compra|pedido)|(?:bestell|kauf|rechnungs)datum)";
+  "(?:(?:order|purchase|booking|transaction|payment|invoice|issue|delivery|original|old|previous) date|date (?:of (?:order|purchase|booking|issue)|ordered|purchased|booked|d'achat|de (?:la )?commande)|fecha del? (?:compra|pedido)|(?:bestell|kauf|rechnungs)datum)";
 
 /** Matches a cell that holds a label and no value. */
 export const FIELD_LABEL_PATTERN = new RegExp(

@@ -39,6 +39,7 @@ test.each([
   ['gigs over the past year', {fromDate: '2024-06-11'}],
   ['gigs two weeks ago', {fromDate: '2025-05-25', toDate: '2025-05-31'}],
   ['Have I been to a gig recently?', {selection: 'last'}],
+  ['Did I rate any gigs?', {minRating: 1}],
   ['total spent', {intent: 'spending'}],
   ['my second to last show', {selection: 'last', position: 2}],
 ])('reads "%s"', (question, expectedQuery) => {
@@ -87,6 +88,7 @@ test.each([
   'Have I ever been to a gig on Halloween?',
   'How many gigs over 5 years ago?',
   'How many gigs in 2016-19?',
+  'How many gigs after 2016 until 2019?',
   'What did I see this time last year?',
   'What was my next gig after 2019?',
   "What is the most I've spent in a year?",

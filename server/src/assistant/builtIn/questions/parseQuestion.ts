@@ -44,6 +44,7 @@ const PARAPHRASES: [idiom: RegExp, replacement: string][] = [
   ],
 ];
 
+const ALL_YEARS_PATTERN = wordPattern`ever|many (?:times|shows|gigs|concerts)`;
 const CLAIMED_KEYWORDS = createWordSet('NAME DATE DETAIL');
 const NAME_LISTS = createPhraseTable([
   ['and', 'NAME and NAME, NAME and in|at|with NAME'],
@@ -151,7 +152,7 @@ export function parseQuestion({
     isSinceExclusive: rawMatches.some(
       ({meaning}) => meaning.periodRule === 'notSeen',
     ),
-    coversAllYears: rawKeywords.some(key => key === 'ever' || key === 'many'),
+    coversAllYears: ALL_YEARS_PATTERN.test(question),
   });
   const statedNames = claimNameConditions(
     sentence,

@@ -33,7 +33,7 @@ const STARS = String.raw`[ -]?(?:stars?|\*|★)|/5| out of (?:5|five)`;
 const RATING_VERB = String.raw`\b(?:rated?|rating|gave|given?|scored?)\b`;
 const RATING_PATTERN = wordPattern`(?:(${COMPARISON}) )?(?:a )?(${COUNT})(${OPEN_END})?(?:${STARS}|(?<=${RATING_VERB}(?! me).{1,25})(?! \w+s\b(?<!less|plus)))(${OPEN_END})?`;
 
-const ANY_RATING_PATTERN = wordPattern`(?<=(?:shows|gigs|concerts) (?:did |have )?i(?:'ve| have)? )rated?|(?<=many |my )rated`;
+const ANY_RATING_PATTERN = wordPattern`(?<=(?:shows|gigs|concerts) (?:did |have )?i(?:'ve| have)? )rated?|(?<=many |my )rated|(?<=^(?:did|have) i )rated?`;
 
 const LIMIT_PATTERN = wordPattern`(?<=\b(?:top|first|last|latest|next|best|worst) )${COUNT}(?!${STARS})|${COUNT}(?= (?:most|best|worst|top|highest|lowest|latest)\b)`;
 const WEEKDAY_PATTERN = wordPattern`(?<=\ba )${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:s|(?= (?:night )?(?:shows|gigs|concerts)))`;

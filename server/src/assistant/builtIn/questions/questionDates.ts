@@ -18,7 +18,7 @@ export type DateCondition = Partial<
 export interface QuestionDateContext extends DateContext {
   /** "Not seen since 2019" allows 2019, whereas "shows since 2019" counts it. */
   isSinceExclusive: boolean;
-  /** With "ever" or "how many", "on Halloween" means every Halloween. */
+  /** With "ever" or "how many gigs", "on Halloween" means every Halloween. */
   coversAllYears: boolean;
 }
 
@@ -33,7 +33,7 @@ const RELATIONS: [relation: Relation, before: RegExp, after?: RegExp][] = [
   [
     'since',
     wordPattern`from$`,
-    /^ (?:onwards?|on(?!.*\w)|(?:up )?(?:to|until|till) now)/i,
+    /^ (?:onwards?|on\b(?! (?!in |at |with )\w)|(?:up )?(?:to|until|till) now)/i,
   ],
   ['since', wordPattern`since(?: the)?$`],
   ['before', wordPattern`(?:before|prior to)(?: the)?$`],
@@ -114,6 +114,7 @@ export function claimDates(
   const separators = others.map(({start}, index) =>
     sentence.text.slice(mentions[index]?.end, start).trim().toLowerCase(),
   );
+  if (['before', 'after', 'until'].includes(relation)) return null;
   const isRange =
     RANGE_SEPARATORS.includes(separators.join()) ||
     (relation === 'between' && ['and', '&'].includes(separators.join()));

@@ -49,7 +49,7 @@ export async function recognizeName(
     kinds.includes('region') && cityNames.length === 0 && isAreaKey(key);
   const areaKind: NameKind = countryNames.length > 0 ? 'country' : 'region';
   const isArtist = (await loadBundledNames('artists.txt')).has(toNameKey(name));
-  // The diary does not record "the Midlands" or "East London", so their absence proves nothing.
+  // The diary does not record "the Midlands", so its absence proves nothing.
   const isUnknownPlace = kinds[0] === 'city' && !city && !isArea;
   return {
     ...condition,
