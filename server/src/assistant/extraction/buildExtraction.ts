@@ -44,6 +44,10 @@ function toName(text: string | null): string {
   return name.length <= MAX_NAME_LENGTH ? name : '';
 }
 
+function toNames(texts: string[], maxCount: number): string[] {
+  return compact(texts.map(toName)).slice(0, maxCount);
+}
+
 function keepIfValid(values: Values): Values {
   return valuesSchema.safeParse(values).data ?? {};
 }
@@ -85,27 +89,20 @@ function isBlank(value: unknown): boolean {
 export async function buildExtraction(
   database: Queryable,
   facts: ConcertFacts,
-  {userId, today, timezone}: ExtractionContext,
+  context: ExtractionContext,
   catalog?: CatalogContext,
 ): Promise<Extraction> {
+  const statedPlace = {
+    name: toName(facts.venue),
+    city: toName(facts.city),
+    area: toName(facts.area),
+  };
   const [artists, venue] = await Promise.all([
-    resolveArtists(
-      compact(facts.artists.map(toName)).slice(0, MAX_LINEUP_SIZE),
-      catalog,
-    ),
-    resolveVenue(
-      database,
-      userId,
-      {
-        name: toName(facts.venue),
-        city: toName(facts.city),
-        area: toName(facts.area),
-      },
-      timezone,
-    ),
+    resolveArtists(toNames(facts.artists, MAX_LINEUP_SIZE), catalog),
+    resolveVenue(database, statedPlace, context),
   ]);
   const allValues: Values = {
-    ...toSchedule(facts, today),
+    ...toSchedule(facts, context.today),
     ...toPrice(facts),
     ...keepIfValid({rating: facts.rating ?? undefined}),
     doorsTime: toTime(facts.doorsTime),
@@ -116,10 +113,7 @@ export async function buildExtraction(
     tourName: toName(facts.tourName),
     festivalName: toName(facts.festivalName),
     seat: toName(facts.seat),
-    companions: compact(facts.companions.map(toName)).slice(
-      0,
-      MAX_COMPANION_COUNT,
-    ),
+    companions: toNames(facts.companions, MAX_COMPANION_COUNT),
   };
   const values = omitBy(allValues, isBlank);
   return {

@@ -27,10 +27,8 @@ import {
 import {countRemainingExtractions, runWithinQuota} from './extractionQuota';
 
 async function isPremium({server, session}: FastifyRequest): Promise<boolean> {
-  return (
-    (await getPremiumStatus(server.pool, server.config, session.userId)) ===
-    'active'
-  );
+  const {pool, config} = server;
+  return (await getPremiumStatus(pool, config, session.userId)) === 'active';
 }
 
 /** `request.signal` would also abort when the body has been read. */
@@ -52,13 +50,8 @@ async function runExtraction<Result extends Extraction>(
   const {request} = reply;
   const {config, pool} = request.server;
   const signal = createDisconnectSignal(reply);
-  const context = {
-    userId: request.session.userId,
-    today,
-    timezone,
-    locale,
-    signal,
-  };
+  const {userId} = request.session;
+  const context = {userId, today, timezone, locale, signal};
 
   async function extractConcert(): Promise<Result> {
     const catalog = isMusicConfigured(config)
@@ -79,7 +72,7 @@ async function runExtraction<Result extends Extraction>(
 
   return (await isPremium(request))
     ? extractConcert()
-    : runWithinQuota(pool, context.userId, extractConcert);
+    : runWithinQuota(pool, userId, extractConcert);
 }
 
 export const extractionRoutes: FastifyPluginAsyncZod = async server => {

@@ -19,6 +19,7 @@ import {
 } from '../../places/searchKeys';
 import {selectVenueCandidates, toSearchTerms} from '../../places/venueQueries';
 import {isNearVisitedPlace} from '../../places/visitedPlaces';
+import type {ExtractionContext} from '../AssistantProvider';
 import type {Reading} from '../builtIn/concerts/buildConcertFacts';
 import {VENUE_NOUNS} from '../builtIn/concerts/placeMentions';
 
@@ -81,9 +82,8 @@ async function matchesOtherCity(
 /** A city that only the dataset supplies is certain if the user has been near it, or lives in its timezone and no other city fits. */
 async function findDatasetVenue(
   database: Queryable,
-  userId: string,
   {name, city, area}: StatedPlace,
-  deviceTimezone?: string,
+  {userId, timezone: deviceTimezone}: ExtractionContext,
 ): Promise<Reading<VenueInput>> {
   const region = getAreaCodes(toSearchKey(area)).length > 0 ? area : '';
   const context = buildLocateContext(
@@ -112,19 +112,18 @@ async function findDatasetVenue(
 /** Matches the user's own venues, then the places dataset, and otherwise keeps the text. */
 export async function resolveVenue(
   database: Queryable,
-  userId: string,
   statedPlace: StatedPlace,
-  deviceTimezone?: string,
+  context: ExtractionContext,
 ): Promise<Reading<VenueInput> | undefined> {
   if (statedPlace.name === '' && statedPlace.city === '') return undefined;
   const {rows: diaryVenues} = await database.query<VenueInput>(
     `select name, city, region, country, lat, lng, timezone,
        location_precision as "locationPrecision", place_id as "placeId"
      from venues where user_id = $1 and merged_into_id is null`,
-    [userId],
+    [context.userId],
   );
   return (
     findDiaryVenue(diaryVenues, statedPlace) ??
-    findDatasetVenue(database, userId, statedPlace, deviceTimezone)
+    findDatasetVenue(database, statedPlace, context)
   );
 }

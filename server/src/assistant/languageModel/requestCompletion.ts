@@ -44,14 +44,9 @@ function buildResponseFormat(
 
 async function sendRequest(
   config: AssistantConfig,
-  {
-    schemaName,
-    replySchema,
-    systemPrompt,
-    userContent,
-    signal,
-  }: CompletionRequest<unknown>,
+  request: CompletionRequest<unknown>,
 ): Promise<unknown> {
+  const {schemaName, replySchema, systemPrompt, userContent, signal} = request;
   const client = new OpenAI({
     baseURL: config.LANGUAGE_MODEL_URL,
     // The client requires a key, which a self-hosted server may ignore.

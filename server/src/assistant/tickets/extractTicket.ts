@@ -13,7 +13,7 @@ import {runReaderTask} from './runReaderTask';
 const MAX_READ_PAGE_COUNT = 3;
 
 /** Reads an image, or the first page of a PDF as one. */
-async function readPicture(
+async function readImageFacts(
   bytes: Uint8Array,
   context: DraftContext,
 ): Promise<ConcertFacts> {
@@ -24,10 +24,10 @@ async function readPicture(
   return context.provider.readImage(jpeg, context);
 }
 
-/** Reads the text of `booking`, and then `picture` if the text lacks the artist or the date. */
+/** Reads the text of `booking`, and then `image` if the text lacks the artist or the date. */
 async function readBookingFacts(
   {pages, startAtMs}: Booking,
-  picture: Uint8Array | undefined,
+  image: Uint8Array | undefined,
   context: DraftContext,
 ): Promise<ConcertFacts[]> {
   const textFacts = await Promise.all(
@@ -41,14 +41,14 @@ async function readBookingFacts(
     ({date}) => date !== null || startAtMs !== undefined,
   );
   if (datedFacts.some(({artists}) => artists.length > 0)) return datedFacts;
-  if (picture === undefined) return textFacts;
+  if (image === undefined) return textFacts;
   try {
-    return [await readPicture(picture, context), ...datedFacts];
+    return [await readImageFacts(image, context), ...datedFacts];
   } catch (error) {
     // An email's attachment can be locked or damaged.
-    const isBadPicture =
+    const isUnreadable =
       error instanceof HttpError && [415, 422].includes(error.statusCode);
-    if (isBadPicture && textFacts.length > 0) return textFacts;
+    if (isUnreadable && textFacts.length > 0) return textFacts;
     throw error;
   }
 }
@@ -63,7 +63,7 @@ export async function extractTicket(
   const booking: Booking = format
     ? await runReaderTask('readBookingFile', {format, bytes, timezone}, signal)
     : {pages: [], attachments: []};
-  const picturesByFormat = {
+  const imagesByFormat = {
     image: bytes,
     pdf: bytes,
     email: booking.attachments[0]?.bytes,
@@ -72,7 +72,7 @@ export async function extractTicket(
   };
   const allFacts = await readBookingFacts(
     booking,
-    picturesByFormat[format ?? 'image'],
+    imagesByFormat[format ?? 'image'],
     context,
   );
   if (allFacts.length === 0) return {values: {}, uncertainFields: []};

@@ -127,18 +127,13 @@ const holidayRules = HOLIDAYS.map(([name, month, day]): DateRule => ({
 
 /** last night, tomorrow, three days ago, in two weeks */
 const relativeDayRule: DateRule = {
-  pattern: wordPattern`(?:the )?day (?:before yesterday|after tomorrow)|yesterday|today|tonight|tomorrow|tmrw?|last (?:night|nite)|(?:${COUNT}|a|a couple of|a few) (?:day|week)s? ago|in (?:${COUNT}|a) (?:day|week)s?`,
+  pattern: wordPattern`yesterday|today|tonight|tomorrow|tmrw?|last (?:night|nite)|(?:${COUNT}|a|a couple of|a few) (?:day|week)s? ago|in (?:${COUNT}|a) (?:day|week)s?`,
   resolve([phrase = ''], {today, tense}) {
     // In "saw ten bands in two days", it is a duration.
     if (phrase.startsWith('in ') && (tense === 'past' || tense === 'none'))
       return undefined;
-    const standardPhrase = phrase
-      .replace('nite', 'night')
-      .replace(/^(the )?day/, '1 day');
-    const date = chrono.casual.parseDate(
-      standardPhrase,
-      new Date(`${today}T12:00`),
-    );
+    const now = new Date(`${today}T12:00`);
+    const date = chrono.casual.parseDate(phrase.replace('nite', 'night'), now);
     if (date === null) return undefined;
     return {
       ...toDayRange(format(date, 'yyyy-MM-dd')),

@@ -24,7 +24,7 @@ export type DateMention = DateRange & TextSpan;
 const ALL_RULES = [...DAY_RULES, ...PERIOD_RULES];
 
 const STATED_YEAR_PATTERN = wordPattern`(?<!\bthe )${YEAR}`;
-const OFFSET_PATTERN = wordPattern`(${COUNT}|a|the(?= day| night)) (day|night|week|year)s?(?: (before|ago|after|from)|(?<=weeks?)(?: on)?)$`;
+const OFFSET_PATTERN = wordPattern`(?:(${COUNT}|a|the(?= day| night)) |(?=day before|day after))(day|night|week|year)s?(?: (before|ago|after|from)|(?<=weeks?)(?: on)?)$`;
 
 function listGroups(match: RegExpExecArray): (string | undefined)[] {
   return Array.from(match, group => group?.toLowerCase());

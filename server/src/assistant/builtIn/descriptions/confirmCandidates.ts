@@ -86,7 +86,7 @@ export function confirmCandidates(
   candidates: Candidate[],
   context: ConfirmationContext,
 ): Candidate[] {
-  // An unknown name after "with" can be a support act too.
+  // An unknown name after "with" can be a support artist too.
   const hasDoubtfulCompanion = candidates.some(
     ({role, isUncertain}) => role === 'companion' && isUncertain,
   );

@@ -12,7 +12,7 @@ const NOT = 'cant|couldnt|didnt|never|not|unable|wasnt';
 
 /**
  * `.` starts a clause, ARTIST is a headliner, PERSON somebody else, and FIELD any other word that fills a field.
- * Each phrase names its object, since a train or a support act is missed or cancelled too.
+ * Each phrase names its object, since a train or a support artist is missed or cancelled too.
  */
 const STATUS_PHRASES = createPhraseTable<'attended' | 'missed' | 'cancelled'>([
   ['attended', 'saw|caught|watched ARTIST|PERSON'],

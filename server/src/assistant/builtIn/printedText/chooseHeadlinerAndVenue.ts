@@ -82,8 +82,8 @@ function isPartyName(name: PrintedName, {names}: Page): boolean {
   );
 }
 
-/** True below another name in type as large, since a bill starts with its headliner. */
-function continuesBill(name: PrintedName, page: Page): boolean {
+/** True below another name in type as large, since a lineup starts with its headliner. */
+function continuesLineup(name: PrintedName, page: Page): boolean {
   return page.names.some(
     other =>
       other.kind === 'unknown' &&
@@ -122,7 +122,7 @@ function scoreHeadliner(name: PrintedName, page: Page): number {
     1.5 * Number(listFollowingNames(name, page)[0]?.kind === 'tour') +
     Number(repeatCount > 1 && !isRecognized(line)) -
     Number(!isFirstPart) -
-    1.2 * Number(continuesBill(name, page)) -
+    1.2 * Number(continuesLineup(name, page)) -
     1.5 * Number(line.rowIndex > (page.dateLine?.rowIndex ?? Infinity)) -
     4 * Number(cue === 'support' || cue === 'at') -
     7 * Number(isPresenter) -

@@ -1,6 +1,7 @@
 import {VENUE_NOUNS} from '../concerts/placeMentions';
 import {findLineBelow, isRecognized, type PrintedLine} from './printedLines';
-import {isSmallPrint, type PhraseText} from './splitPhrases';
+import {isSmallPrint} from './smallPrint';
+import type {PhraseText} from './splitPhrases';
 
 /** Lines whose heights are within this ratio have the same type size. */
 const SAME_SIZE_RATIO = 0.75;

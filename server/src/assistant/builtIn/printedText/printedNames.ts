@@ -10,7 +10,8 @@ import {findPrefix} from '../text/phrases';
 import {getTokenText, joinKeys, type Token} from '../text/sentence';
 import {wordPattern} from '../text/words';
 import {isRecognized} from './printedLines';
-import {isSmallPrint, type PhraseText} from './splitPhrases';
+import {isSmallPrint} from './smallPrint';
+import type {PhraseText} from './splitPhrases';
 import {COMPANY_PATTERN, removeAccents} from './ticketVocabulary';
 
 /** A name is `unknown` until its position says whether it is an artist or a venue. */
@@ -150,7 +151,7 @@ export function findPrintedNames(
       };
     }),
   );
-  // "Plus special guests" can end the bill, and then the venue and its city follow.
+  // "Plus special guests" can end the lineup, and then the venue and its city follow.
   const placeLines = names
     .filter(({kind, separator}) => kind === 'city' && separator)
     .map(({line}) => line);

@@ -25,8 +25,8 @@ function toArtistMention(
   };
 }
 
-/** Returns the names that run on from `name` without a gap, as the acts on a bill do. */
-function listBilledNames(
+/** Returns the names that run on from `name` without a gap, as the artists of a lineup do. */
+function listConsecutiveNames(
   name: PrintedName,
   candidates: PrintedName[],
   page: Page,
@@ -39,7 +39,7 @@ function listBilledNames(
       ? /[+,/·•]/.test(next.separator ?? '')
       : isRecognized(next.line);
   return isListed && !isVenueLike(next.tokens, page)
-    ? [next, ...listBilledNames(next, candidates, page)]
+    ? [next, ...listConsecutiveNames(next, candidates, page)]
     : [];
 }
 
@@ -59,14 +59,18 @@ export function readPrintedLineup(
       line.confidence >= MIN_SUPPORT_CONFIDENCE &&
       !takenKeys.includes(joinKeys(tokens)),
   );
-  const billedNames = listBilledNames(headliner.name, candidates, page);
+  const consecutiveNames = listConsecutiveNames(
+    headliner.name,
+    candidates,
+    page,
+  );
   const isFestival = page.names.some(({kind}) => kind === 'festival');
   const headlinerRows = page.names
     .filter(({tokens}) => joinKeys(tokens) === takenKeys[0])
     .map(({line}) => line.rowIndex);
   const isSupport = (name: PrintedName): boolean => {
     const {line, cue, tokens, text} = name;
-    if (billedNames.includes(name)) return true;
+    if (consecutiveNames.includes(name)) return true;
     if (isRecognized(line))
       return (
         cue === 'support' || isFestival || page.knownNames.isArtist(tokens)
@@ -81,7 +85,7 @@ export function readPrintedLineup(
   };
   const headlineParts = [
     headliner.name,
-    ...billedNames.filter(
+    ...consecutiveNames.filter(
       ({line, separator}) => line === headliner.name.line && separator === ',',
     ),
   ];

@@ -15,7 +15,8 @@ import {findPrintedNames} from './printedNames';
 import {readPrintedDate} from './readPrintedDate';
 import {readPrintedDetails} from './readPrintedDetails';
 import {readPrintedMentions} from './readPrintedMentions';
-import {isProse, splitPhrases, type PhraseText} from './splitPhrases';
+import {isProse} from './smallPrint';
+import {splitPhrases, type PhraseText} from './splitPhrases';
 
 const GRAMMAR_WORDS = new Set(FUNCTION_WORDS);
 const LETTERS_PER_MISREADING = 6;

@@ -1,17 +1,11 @@
 import {findKey} from 'es-toolkit';
-import {distance} from 'fastest-levenshtein';
-import {parseWeekdayName} from './findPrintedDates';
 import {findLineBelow, isLegible, type PrintedLine} from './printedLines';
 import {maskDetails} from './readPrintedDetails';
 import {
   ADDRESS_LABEL,
   ARTIST_LABEL,
-  FILLER_WORDS,
   PARTY_LABEL,
   removeAccents,
-  SMALL_PRINT_PATTERN,
-  SMALL_PRINT_STEM_PATTERN,
-  TRANSACTION_PATTERN,
   VENUE_LABEL,
 } from './ticketVocabulary';
 
@@ -66,39 +60,6 @@ const BREAK_PATTERN =
   /(?: (?:scheduled |is )?(?:on|for) )?¦+|\s*[*#]+\s*|(?<=\p{Ll}{4})[.!?] (?=\p{Lu}\p{Ll}* \p{Ll})/u;
 const MAIL_PREFIX_PATTERN =
   /^(?:(?:subject|asunto|betreff|objet|fwd?|re|wg|tr) ?: ?)+/i;
-
-function isFillerWord(word: string, line: PrintedLine): boolean {
-  if (FILLER_WORDS.has(word) || parseWeekdayName(word) !== undefined)
-    return true;
-  if (/^\d+$/.test(word)) return true;
-  if (isLegible(line)) return /\d.*\d.*\d/.test(word);
-  return (
-    word.length < 3 ||
-    /\d/.test(word) ||
-    [...FILLER_WORDS].some(
-      filler => filler.length > 3 && distance(word, filler) === 1,
-    )
-  );
-}
-
-export function isProse(text: string): boolean {
-  const words = text.split(' ');
-  const lowerCaseCount = words.filter(word => /^\p{Ll}/u.test(word)).length;
-  return lowerCaseCount > 3 && lowerCaseCount > words.length / 2;
-}
-
-/** True for terms and codes, which name no artist or venue. */
-export function isSmallPrint(text: string, line: PrintedLine): boolean {
-  const plainText = removeAccents(text);
-  const words = plainText.match(/[\p{L}\d']+/gu) ?? [];
-  return (
-    SMALL_PRINT_PATTERN.test(plainText) ||
-    TRANSACTION_PATTERN.exec(plainText)?.[0] === plainText ||
-    SMALL_PRINT_STEM_PATTERN.test(plainText.replace(/(?<!\d) /g, '')) ||
-    (!/^(\p{L}\. ?){2,}\p{L}?$/u.test(text) &&
-      words.every(word => isFillerWord(word.toLowerCase(), line)))
-  );
-}
 
 /** Splits a line at its cues. A cue at the end of the line gives a piece without text. */
 function splitAtCues(

@@ -24,7 +24,7 @@ export function applyNamePhrases(
   );
 }
 
-/** A support act implies a headliner: "Who opened for Blur?", "Who did Blur support?". Returns null for both roles at once. */
+/** A support artist implies a headliner: "Who opened for Blur?", "Who did Blur support?". Returns null for both roles at once. */
 export function readLineupRoles(
   meanings: Meaning[],
   {names, subject}: Pick<HistoryQuery, 'names' | 'subject'>,

@@ -11,13 +11,13 @@ type Query = Omit<HistoryQuery, 'status'>;
 const TENSES_BY_PRIORITY: Tense[] = ['future', 'past', 'present'];
 
 /** In other intents and selections the present tense is habitual: "which venue do I visit most". */
-const TIMELY_INTENTS: Query['intent'][] = [
+const TENSED_INTENTS: Query['intent'][] = [
   'list',
   'exists',
   'count',
   'spending',
 ];
-const TIMELY_SELECTIONS: Query['selection'][] = [null, 'first', 'last'];
+const TENSED_SELECTIONS: Query['selection'][] = [null, 'first', 'last'];
 
 export function readTense(meanings: Meaning[]): Tense | undefined {
   const tenses = listValues(meanings, 'tense');
@@ -26,8 +26,8 @@ export function readTense(meanings: Meaning[]): Tense | undefined {
 
 function isAboutHistory(query: Query): boolean {
   return (
-    !TIMELY_INTENTS.includes(query.intent) ||
-    !TIMELY_SELECTIONS.includes(query.selection) ||
+    !TENSED_INTENTS.includes(query.intent) ||
+    !TENSED_SELECTIONS.includes(query.selection) ||
     hasSubjectCondition({...query, subjectRole: null}) ||
     query.isFavouriteOnly ||
     (query.minRating ?? query.maxRating) !== null

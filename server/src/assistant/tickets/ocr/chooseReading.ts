@@ -2,7 +2,7 @@ import {orderBy, uniq} from 'es-toolkit';
 import {MIN_LEGIBLE_CONFIDENCE, type TextBox} from '../TextBox';
 import type {Reading} from './spellReading';
 
-/** A reading whose every character is this probable needs no second opinion. */
+/** A reading whose every character is this probable is confirmed without a second reading. */
 const MIN_CLEAR_PROBABILITY = 0.96;
 const MIN_AGREED_PROBABILITY = 0.85;
 const MIN_AGREED_WORD_PROBABILITY = 0.5;

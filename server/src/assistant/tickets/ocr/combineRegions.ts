@@ -71,7 +71,7 @@ export function joinWords(regions: TextRegion[]): TextRegion[] {
   return phrases;
 }
 
-export function overlaps(first: Bounds, second: Bounds): boolean {
+export function areOverlapping(first: Bounds, second: Bounds): boolean {
   const overlapsAlong = (axis: 'x' | 'y', side: 'width' | 'height'): boolean =>
     (first[side] + second[side]) / 2 - Math.abs(first[axis] - second[axis]) >
     MIN_OVERLAP_RATIO * Math.min(first[side], second[side]);
@@ -87,6 +87,8 @@ export function isHeadline({width, height}: TextRegion): boolean {
 export function combineRegions(...regionLists: TextRegion[][]): TextRegion[] {
   return regionLists.reduce((kept, regions) => [
     ...kept,
-    ...regions.filter(region => !kept.some(other => overlaps(region, other))),
+    ...regions.filter(
+      region => !kept.some(other => areOverlapping(region, other)),
+    ),
   ]);
 }

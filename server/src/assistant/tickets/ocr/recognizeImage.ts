@@ -5,7 +5,7 @@ import {
   combineRegions,
   isHeadline,
   joinWords,
-  overlaps,
+  areOverlapping,
 } from './combineRegions';
 import {detectTextRegions, type TextRegion} from './detectTextRegions';
 import {loadUprightPage} from './loadUprightPage';
@@ -45,7 +45,7 @@ async function addWholeReading(
   region: TextRegion,
   boxes: TextBox[],
 ): Promise<void> {
-  const parts = boxes.filter(box => overlaps(box, region));
+  const parts = boxes.filter(box => areOverlapping(box, region));
   const numericPart = parts.find(({text}) => /\d/.test(text));
   if (!numericPart || sumBy(parts, ({width}) => width) > 0.85 * region.width)
     return;
