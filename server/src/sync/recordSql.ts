@@ -88,7 +88,7 @@ export async function upsertRecords(
   );
   await client.query(
     `insert into ${table} (user_id, ${columnNames.join()})
-     select $1, ${columnNames.join()} from jsonb_populate_recordset(null::${table}, $2)
+     select $1, ${columnNames.join()} from json_populate_recordset(null::${table}, $2)
      on conflict (user_id, id) do update set ${assignments.join()}, received_at = now()`,
     [userId, JSON.stringify(rows)],
   );
