@@ -114,6 +114,16 @@ test('the artist removed last shows when each device removes one of two', async 
   expect((await getConcert(phone, concertId)).lineup).toEqual([wetLeg]);
 });
 
+test('a device does not push the records that it pulls back', async () => {
+  await addConcerts(phone.database, {});
+  await phone.syncRecords();
+  const onPush = vi.fn();
+
+  await phone.syncWithInterruption(onPush);
+
+  expect(onPush).not.toHaveBeenCalled();
+});
+
 test('a rejected concert blocks no other record', async () => {
   await addConcerts(
     phone.database,

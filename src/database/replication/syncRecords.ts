@@ -5,6 +5,7 @@ import {
   type SyncConflictResolver,
   type SyncPullArgs,
   type SyncPullResult,
+  type SyncTableChangeSet,
 } from '@nozbe/watermelondb/sync';
 import {noop} from 'es-toolkit';
 import sql, {raw} from 'sql-template-tag';
@@ -31,18 +32,14 @@ import {
 } from './fullSync';
 import {getFutureTimestamp, lowerFutureTimestamps} from './futureTimestamps';
 import {insertNewRecords} from './insertNewRecords';
-import {
-  pushQueuedRecords,
-  type ChangeSet,
-  type PushOutcome,
-} from './pushQueuedRecords';
+import {pushQueuedRecords} from './pushQueuedRecords';
 import {rescuePurgedConcerts, type FileCheck} from './rescuePurgedConcerts';
 import {restoreChangedImports} from './restoreChangedImports';
 import type {SyncTransport} from './SyncTransport';
 
 const FIRST_SCHEMA_VERSION = 1;
-/** Precedes every record, like 0, which WatermelonDB refuses to store. */
-const EMPTY_DIARY_CURSOR = 1;
+
+type ChangeSet = Partial<Record<TableName, SyncTableChangeSet>>;
 
 interface SyncOptions {
   /** Receives a fraction from 0 to 1 while a pull has more pages. */
@@ -183,25 +180,7 @@ async function pushQueue(
     pulledServerTime ?? (await transport.pushRecords({})).serverTime;
   if (serverTime !== undefined)
     await lowerFutureTimestamps(database, serverTime);
-  let pushOutcome: PushOutcome | undefined;
-  await synchronize({
-    database,
-    migrationsEnabledAtVersion: FIRST_SCHEMA_VERSION,
-    // `synchronize` pushes only after a pull. This empty one keeps the cursor.
-    pullChanges: async pullArgs => ({
-      changes: {},
-      timestamp: Math.max(
-        EMPTY_DIARY_CURSOR,
-        await getPullCursor(database, pullArgs),
-      ),
-    }),
-    pushChanges: async ({changes}) => {
-      pushOutcome = await pushQueuedRecords(transport, changes);
-      return {experimentalRejectedIds: pushOutcome.queuedIds};
-    },
-  });
-  if (pushOutcome?.error !== undefined) throw pushOutcome.error;
-  return pushOutcome?.rejections ?? [];
+  return pushQueuedRecords(database, transport);
 }
 
 /**
