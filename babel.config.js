@@ -1,12 +1,20 @@
 const {devDependencies} = require('./package.json');
 
+const PRESET = 'module:@react-native/babel-preset';
+// Without the runtime's version, Babel copies its newer helpers into every module.
+const PRESET_OPTIONS = {enableBabelRuntime: devDependencies['@babel/runtime']};
+
 module.exports = {
-  presets: [
-    [
-      'module:@react-native/babel-preset',
-      // Without the runtime's version, Babel copies its newer helpers into every module.
-      {enableBabelRuntime: devDependencies['@babel/runtime']},
-    ],
+  presets: [[PRESET, PRESET_OPTIONS]],
+  overrides: [
+    {
+      // Metro's inline requires skip default imports, through which these
+      // would load every native library and every SVG element at launch.
+      include: ['src/platform/native', 'node_modules/react-native-svg'],
+      presets: [
+        [PRESET, {...PRESET_OPTIONS, lazyImportExportTransform: () => true}],
+      ],
+    },
   ],
   plugins: [
     // zod uses `export * as`.

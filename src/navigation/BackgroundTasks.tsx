@@ -1,3 +1,4 @@
+import {useEffect, useState, type ReactNode} from 'react';
 import {useAccountRefresh} from '../features/account/useAccountRefresh';
 import {useDeviceCleanup} from '../features/account/useDeviceCleanup';
 import {useTokenRevocation} from '../features/account/useTokenRevocation';
@@ -13,10 +14,14 @@ import {
 import {useNotificationNavigation} from '../features/reminders/useNotificationNavigation';
 import {useNotificationReconciler} from '../features/reminders/useNotificationReconciler';
 import {useSnapshotPublisher} from '../features/widgets/useSnapshotPublisher';
+import {usePlatform} from '../platform/PlatformContext';
+import {useCapabilities} from '../store/capabilitiesApi';
 
-/** The work that belongs to no screen. It stays mounted while signed out, so that it can clean up. */
-export function BackgroundTasks(): null {
-  useDeviceCleanup();
+/** Lets the first screen's queries and render go first. */
+const MAINTENANCE_DELAY_MS = 500;
+
+/** Each task derives its work from stored state, so a late start loses nothing. */
+function MaintenanceTasks(): null {
   useTokenRevocation();
   useAccountRefresh();
   useEntitlementSync();
@@ -24,10 +29,28 @@ export function BackgroundTasks(): null {
   useAttachmentTransfers();
   useVenueLocator();
   useArtistImageMatcher();
-  usePlaybackController();
   useNotificationReconciler();
-  useNotificationNavigation();
-  useIncomingFiles();
   useSnapshotPublisher();
   return null;
+}
+
+/** The work that belongs to no screen. It stays mounted while signed out, so that it can clean up. */
+export function BackgroundTasks(): ReactNode {
+  const {snapshotPublisher} = usePlatform();
+  const [isMaintenanceDue, setIsMaintenanceDue] = useState(false);
+  useDeviceCleanup();
+  usePlaybackController();
+  useNotificationNavigation();
+  useIncomingFiles();
+  // Sections of a linked screen depend on the reply, and would shift it if they came late.
+  useCapabilities();
+  useEffect(() => snapshotPublisher.enableDeepLinks(), [snapshotPublisher]);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsMaintenanceDue(true),
+      MAINTENANCE_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  return isMaintenanceDue && <MaintenanceTasks />;
 }

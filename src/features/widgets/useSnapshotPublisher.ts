@@ -1,5 +1,4 @@
 import {useDatabase} from '@nozbe/watermelondb/react';
-import {useEffect} from 'react';
 import type {TableName} from '@stublight/domain/records/recordTypes';
 import {EMPTY_SNAPSHOT} from '@stublight/domain/widgets/diarySnapshot';
 import {useFormatters} from '../../i18n/useFormatters';
@@ -30,5 +29,4 @@ export function useSnapshotPublisher(): void {
   }
 
   useSessionTask(publishCurrentSnapshot, {tables: SOURCE_TABLES});
-  useEffect(() => snapshotPublisher.enableDeepLinks(), [snapshotPublisher]);
 }
