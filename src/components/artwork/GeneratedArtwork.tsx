@@ -10,26 +10,8 @@ import {
   type ArtworkSeed,
 } from '@stublight/domain/artwork/generateArtwork';
 
-function Shape({
-  path,
-  color,
-  bottomColor,
-  strokeWidth,
-}: ArtworkShape): ReactElement {
+function GradientPath({path, color, bottomColor}: ArtworkShape): ReactElement {
   const gradientId = useId();
-  if (strokeWidth !== undefined) {
-    return (
-      <Path
-        d={path}
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    );
-  }
-  if (bottomColor === undefined) return <Path d={path} fill={color} />;
   return (
     <>
       <Defs>
@@ -40,6 +22,24 @@ function Shape({
       </Defs>
       <Path d={path} fill={`url(#${gradientId})`} />
     </>
+  );
+}
+
+function renderShape(shape: ArtworkShape, index: number): ReactElement {
+  const {path, color, bottomColor, strokeWidth} = shape;
+  if (bottomColor !== undefined) return <GradientPath key={index} {...shape} />;
+  if (strokeWidth === undefined)
+    return <Path key={index} d={path} fill={color} />;
+  return (
+    <Path
+      key={index}
+      d={path}
+      fill="none"
+      stroke={color}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
   );
 }
 
@@ -54,9 +54,7 @@ export const GeneratedArtwork = memo(function GeneratedArtwork(
         height="100%"
         viewBox={ARTWORK_VIEW_BOX}
         preserveAspectRatio="xMidYMid slice">
-        {generateArtwork(seed).map((shape, index) => (
-          <Shape key={index} {...shape} />
-        ))}
+        {generateArtwork(seed).map(renderShape)}
       </Svg>
     </View>
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {BlankStub} from './BlankStub';
@@ -11,7 +11,7 @@ const STUBS = [
 ] as const;
 
 /** The illustration of three overlapping ticket stubs. */
-export function TicketFan({
+export const TicketFan = memo(function TicketFan({
   stubWidth = 126,
 }: {
   stubWidth?: number;
@@ -38,7 +38,7 @@ export function TicketFan({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   container: {alignItems: 'center', justifyContent: 'center'},

@@ -14,7 +14,7 @@ import {RadioIcon} from '../primitives/RadioIcon';
 import {Touchable} from '../primitives/Touchable';
 import {useAppNavigation} from '../useAppNavigation';
 import {DateBlock} from './DateBlock';
-import {RatingStars} from './RatingStars';
+import {StarRow} from './RatingStars';
 
 export interface RowSelectionProps {
   /** Undefined while the list has no selection. */
@@ -106,7 +106,7 @@ export function DatedRow({
             {caption}
           </AppText>
           {favourite && <Icon name="heart" size={12} color="warning" />}
-          {hasStars && <RatingStars rating={rating} size={12} />}
+          {hasStars && <StarRow filledCount={rating} size={12} />}
           {statusText ? (
             <AppText
               variant="caption"

@@ -1,8 +1,8 @@
 import {range} from 'es-toolkit';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Svg, {G, Path} from 'react-native-svg';
+import {Path, Svg} from 'react-native-svg';
 import {buildStarPath} from '@stublight/domain/artwork/pathData';
 import {MAX_RATING} from '@stublight/domain/limits';
 import {usePlatform} from '../../platform/PlatformContext';
@@ -17,14 +17,15 @@ const STAR_PATHS = STAR_VALUES.map(value =>
 );
 
 interface StarRowProps {
-  starCount: number;
+  starCount?: number;
   filledCount: number;
   size: number;
   inkColor?: string;
 }
 
-function StarRow({
-  starCount,
+/** Decorative: its parent carries the label. */
+export const StarRow = memo(function StarRow({
+  starCount = MAX_RATING,
   filledCount,
   size,
   inkColor,
@@ -35,22 +36,26 @@ function StarRow({
       aria-hidden
       width={starCount * size}
       height={size}
-      viewBox={`0 0 ${starCount * STAR_BOX_SIZE} ${STAR_BOX_SIZE}`}>
-      <G strokeWidth={1.5} strokeLinejoin="round">
+      viewBox={`0 0 ${starCount * STAR_BOX_SIZE} ${STAR_BOX_SIZE}`}
+      strokeWidth={1.5}
+      strokeLinejoin="round">
+      {filledCount > 0 && (
         <Path
           d={STAR_PATHS.slice(0, filledCount).join('')}
           fill={inkColor ?? colors.emphasisFill}
           stroke={inkColor ?? colors.emphasisOutline}
         />
+      )}
+      {filledCount < starCount && (
         <Path
           d={STAR_PATHS.slice(filledCount, starCount).join('')}
           fill="none"
           stroke={inkColor ?? colors.textSubtle}
         />
-      </G>
+      )}
     </Svg>
   );
-}
+});
 
 interface RatingStarsProps {
   rating: number;
@@ -67,12 +72,7 @@ export function RatingStars({
   const {t} = useTranslation();
   return (
     <View role="img" aria-label={t('stars', {count: rating})}>
-      <StarRow
-        starCount={MAX_RATING}
-        filledCount={rating}
-        size={size}
-        inkColor={inkColor}
-      />
+      <StarRow filledCount={rating} size={size} inkColor={inkColor} />
     </View>
   );
 }

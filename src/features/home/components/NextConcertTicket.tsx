@@ -19,6 +19,29 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {ConcertCover} from '../../attachments/ConcertCover';
 import {Countdown} from './Countdown';
 
+function TicketButton({concertId}: {concertId: string}): ReactElement {
+  const {t} = useTranslation('home');
+  const navigation = useAppNavigation();
+  const attachments = useDatabaseQuery(selectAttachments, concertId);
+  const attachmentId = attachments?.find(({kind}) => kind === 'ticket')?.id;
+
+  function openTicket(): void {
+    if (attachmentId)
+      navigation.navigate('AttachmentViewer', {concertId, attachmentId});
+    else navigation.navigate('Attachments', {concertId});
+  }
+
+  return (
+    <Button
+      isCompact
+      variant="tinted"
+      icon="ticket-confirmation-outline"
+      label={t('ticket')}
+      onPress={openTicket}
+    />
+  );
+}
+
 export function NextConcertTicket({
   concert,
   today,
@@ -30,15 +53,7 @@ export function NextConcertTicket({
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const concertId = concert.id;
-  const attachments = useDatabaseQuery(selectAttachments, concertId);
-  const attachmentId = attachments?.find(({kind}) => kind === 'ticket')?.id;
   const isThisYear = getLocalYear(concert.localDate) === getLocalYear(today);
-
-  function openTicket(): void {
-    if (attachmentId)
-      navigation.navigate('AttachmentViewer', {concertId, attachmentId});
-    else navigation.navigate('Attachments', {concertId});
-  }
 
   return (
     <TicketCard
@@ -59,13 +74,7 @@ export function NextConcertTicket({
       }>
       <View style={styles.stub}>
         <Countdown concert={concert} />
-        <Button
-          isCompact
-          variant="tinted"
-          icon="ticket-confirmation-outline"
-          label={t('ticket')}
-          onPress={openTicket}
-        />
+        <TicketButton concertId={concertId} />
       </View>
     </TicketCard>
   );
