@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -17,7 +17,7 @@ export interface ScreenHeaderProps {
   headerAction?: ReactNode;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   backButton = 'back',
   onBack,
@@ -46,7 +46,7 @@ export function ScreenHeader({
       <View style={styles.action}>{headerAction}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

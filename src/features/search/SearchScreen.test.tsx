@@ -48,3 +48,14 @@ test('says what it searched for after a typo', async () => {
     await screen.findByText('Nothing for “Wolf Alcie”. Showing “wolf alice”.'),
   ).toBeOnTheScreen();
 });
+
+test('"Select all" counts the results of the corrected text', async () => {
+  const services = await createTestServices();
+  await addConcerts(services.database, {}, {date: '2010'}, {artists: ['Low']});
+  await renderScreen(SearchScreen, services, {text: 'Wolf Alcie'});
+  const [row] = await screen.findAllByRole('button', {name: /^Wolf Alice/});
+
+  await userEvent.longPress(row);
+
+  expect(await screen.findByText('Select all 2')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {
   ConcertFilter,
@@ -10,6 +10,7 @@ import {
   selectConcertMatchPage,
   type ConcertMatch,
 } from '../../../database/search/searchPages';
+import {i18n} from '../../../i18n/i18n';
 import {
   getSelectionProps,
   type ConcertSelection,
@@ -27,6 +28,16 @@ interface ConcertResultsProps {
   emptyState: ReactElement;
 }
 
+function getGroupLabel(
+  {concert: {localDate, rating}}: ConcertMatch,
+  order: ConcertOrder,
+): string {
+  if (order !== 'rating') return String(getLocalYear(localDate));
+  return rating > 0
+    ? i18n.t('stars', {count: rating})
+    : i18n.t('unrated', {ns: 'search'});
+}
+
 /** Concerts under a separator for each year, or for each rating when sorted by rating. */
 export function ConcertResults({
   filter,
@@ -35,29 +46,35 @@ export function ConcertResults({
   selection,
   emptyState,
 }: ConcertResultsProps): ReactElement {
-  const {t} = useTranslation(['search', 'common']);
+  const {t} = useTranslation('search');
   const [order, setOrder] = useState(initialOrder);
 
-  function getGroupLabel({concert: {localDate, rating}}: ConcertMatch): string {
-    if (order !== 'rating') return String(getLocalYear(localDate));
-    return rating > 0 ? t('common:stars', {count: rating}) : t('unrated');
-  }
-
-  function renderMatch(
-    match: ConcertMatch,
-    previousMatch: ConcertMatch | undefined,
-  ): ReactElement {
-    const label = getGroupLabel(match);
-    const isFirstOfGroup =
-      !previousMatch || getGroupLabel(previousMatch) !== label;
-    return (
-      <ConcertMatchRow
-        {...match}
-        {...getSelectionProps(selection, match.concert)}
-        groupLabel={isFirstOfGroup ? label : undefined}
+  const renderHeader = useCallback(
+    (count: number) => (
+      <ResultsHeader
+        countText={t('count.concerts', {count})}
+        orders={ORDERS}
+        order={order}
+        onOrderChange={setOrder}
       />
-    );
-  }
+    ),
+    [t, order],
+  );
+  const renderMatch = useCallback(
+    (match: ConcertMatch, previousMatch: ConcertMatch | undefined) => {
+      const label = getGroupLabel(match, order);
+      const isFirstOfGroup =
+        !previousMatch || getGroupLabel(previousMatch, order) !== label;
+      return (
+        <ConcertMatchRow
+          {...match}
+          {...getSelectionProps(selection, match.concert)}
+          groupLabel={isFirstOfGroup ? label : undefined}
+        />
+      );
+    },
+    [order, selection],
+  );
 
   return (
     <PagedList
@@ -65,14 +82,7 @@ export function ConcertResults({
       selectPage={selectConcertMatchPage}
       query={{filter, text, order}}
       emptyState={emptyState}
-      renderHeader={count => (
-        <ResultsHeader
-          countText={t('count.concerts', {count})}
-          orders={ORDERS}
-          order={order}
-          onOrderChange={setOrder}
-        />
-      )}
+      renderHeader={renderHeader}
       renderItem={renderMatch}
     />
   );

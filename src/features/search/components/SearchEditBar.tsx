@@ -1,6 +1,10 @@
+import type {Database} from '@nozbe/watermelondb';
 import type {ReactElement} from 'react';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {selectSearchFilter} from '../../../database/search/searchPages';
+import {
+  selectSearchedText,
+  selectSearchFilter,
+} from '../../../database/search/searchPages';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {BulkEditBar} from '../../bulkEdit/BulkEditBar';
 import type {ConcertSelection} from '../../bulkEdit/useConcertSelection';
@@ -8,16 +12,29 @@ import type {ConcertSelection} from '../../bulkEdit/useConcertSelection';
 interface SearchEditBarProps {
   selection: ConcertSelection;
   filter: ConcertFilter;
-  text: string;
+  typedText: string;
 }
 
-/** A `BulkEditBar` whose "Select all" takes only the concerts that match `text`. */
+async function selectResultFilter(
+  database: Database,
+  filter: ConcertFilter,
+  typedText: string,
+): Promise<ConcertFilter> {
+  const text = await selectSearchedText(database, 'concerts', typedText);
+  return selectSearchFilter(database, filter, text);
+}
+
+/** A `BulkEditBar` whose "Select all" takes only the results for `typedText`. */
 export function SearchEditBar({
   selection,
   filter,
-  text,
+  typedText,
 }: SearchEditBarProps): ReactElement {
-  const searchFilter = useDatabaseQuery(selectSearchFilter, filter, text);
+  const searchFilter = useDatabaseQuery(
+    selectResultFilter,
+    filter,
+    typedText.trim(),
+  );
   return (
     <BulkEditBar selection={selection} filter={searchFilter ?? {ids: []}} />
   );

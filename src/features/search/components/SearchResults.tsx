@@ -8,7 +8,7 @@ import {ConcertResults} from './ConcertResults';
 import {EntityResults} from './EntityResults';
 import {SearchEmptyState} from './SearchEmptyState';
 
-interface SearchResultsProps {
+export interface SearchResultsProps {
   segment: SearchSegment;
   filter: ConcertFilter;
   text: string;
