@@ -21,19 +21,19 @@ export function RowBlock({
       </View>
     ));
   }
-  return entries.map(({concerts}) => {
+  return entries.map(({concerts}, index) => {
     const [concert] = concerts;
     if (concert.festivalName === null)
       return (
         <DiaryRow
-          key={concert.id}
+          key={index}
           concert={concert}
           {...getSelectionProps(selection, concert)}
         />
       );
     return (
       <EntryButton
-        key={concert.id}
+        key={index}
         concerts={concerts}
         selection={selection}
         style={styles.festival}>

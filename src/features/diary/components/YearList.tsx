@@ -1,4 +1,8 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ViewToken,
+} from '@shopify/flash-list';
 import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectNewArtistCounts} from '../../../database/queries/firstSeenQueries';
@@ -16,6 +20,10 @@ import {YearScrubber} from './YearScrubber';
 /** A block loads its entries while it is still this far outside the screen. */
 const DRAW_DISTANCE = 600;
 const VIEWABILITY_CONFIG = {minimumViewTime: 0, itemVisiblePercentThreshold: 5};
+
+const getItemKey = (item: DiaryItem): string => item.key;
+const getItemType = (item: DiaryItem): string =>
+  item.block ? 'block' : 'header';
 
 export interface YearListProps {
   view: DiaryView;
@@ -48,17 +56,12 @@ export function YearList({
   const hasScrubber = years.length > 1;
 
   const renderItem = useCallback(
-    ({item: {key, diaryYear, block}}: {item: DiaryItem}) => {
+    ({item: {diaryYear, block}}: {item: DiaryItem}) => {
       if (block) {
         return (
           <View
             style={[styles.block, hasScrubber && styles.blockBesideScrubber]}>
-            <EntryBlock
-              key={key}
-              view={view}
-              block={block}
-              selection={selection}
-            />
+            <EntryBlock view={view} block={block} selection={selection} />
           </View>
         );
       }
@@ -85,32 +88,35 @@ export function YearList({
   }
 
   // The oldest years can be too short to reach the top, so a scrubbed year counts while it is visible.
-  function trackVisibleYears(visibleYears: number[]): void {
-    onTopYearChange(
-      visibleYears.find(year => year === scrubbedYearRef.current) ??
-        visibleYears[0],
-    );
-  }
+  const trackTopYear = useCallback(
+    ({viewableItems}: {viewableItems: ViewToken<DiaryItem>[]}) => {
+      const visibleYears = viewableItems.map(({item}) => item.diaryYear.year);
+      onTopYearChange(
+        visibleYears.find(year => year === scrubbedYearRef.current) ??
+          visibleYears[0],
+      );
+    },
+    [onTopYearChange],
+  );
+  const clearScrubbedYear = useCallback(() => {
+    scrubbedYearRef.current = undefined;
+  }, []);
 
   return (
     <View style={styles.container}>
       <FlashList
         ref={listRef}
         data={items}
-        keyExtractor={item => item.key}
-        getItemType={item => (item.block ? 'block' : 'header')}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
         renderItem={renderItem}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         stickyHeaderIndices={headerIndexes}
         drawDistance={DRAW_DISTANCE}
         showsVerticalScrollIndicator={!hasScrubber}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({viewableItems}) =>
-          trackVisibleYears(viewableItems.map(({item}) => item.diaryYear.year))
-        }
-        onScrollBeginDrag={() => {
-          scrubbedYearRef.current = undefined;
-        }}
+        onViewableItemsChanged={trackTopYear}
+        onScrollBeginDrag={clearScrubbedYear}
         ListHeaderComponent={view === 'list' ? CollectionLinks : null}
         ListHeaderComponentStyle={styles.links}
         contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
 import {clamp} from 'es-toolkit';
-import {useRef, useState, type ReactElement} from 'react';
+import {memo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type GestureResponderEvent} from 'react-native';
 import {AppText} from '../../../components/primitives/AppText';
@@ -11,6 +11,28 @@ import {MIN_TOUCH_SIZE, RADII} from '../../../theme/metrics';
 const TRACK_WIDTH = 30;
 const MAX_YEAR_HEIGHT = 40;
 const MIN_LABEL_HEIGHT = 22;
+
+const YearLabel = memo(function YearLabel({
+  year,
+  top,
+  isCurrent,
+}: {
+  year: number;
+  top: number;
+  isCurrent: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.label, isCurrent && styles.thumb, {top}]}>
+      <AppText
+        variant="stubCaption"
+        color={isCurrent ? 'artworkShadow' : 'textSubtle'}
+        allowFontScaling={false}>
+        {formatShortYear(year)}
+      </AppText>
+    </View>
+  );
+});
 
 interface YearScrubberProps {
   /** Newest first. */
@@ -69,20 +91,12 @@ export function YearScrubber({
       Math.abs(index - currentIndex) >= labelInterval;
     if (!isCurrent && !isClear) return null;
     return (
-      <View
+      <YearLabel
         key={year}
-        style={[
-          styles.label,
-          isCurrent && styles.thumb,
-          {top: index * yearHeight},
-        ]}>
-        <AppText
-          variant="stubCaption"
-          color={isCurrent ? 'artworkShadow' : 'textSubtle'}
-          allowFontScaling={false}>
-          {formatShortYear(year)}
-        </AppText>
-      </View>
+        year={year}
+        top={index * yearHeight}
+        isCurrent={isCurrent}
+      />
     );
   }
 
