@@ -82,3 +82,30 @@ test('typing the first artist hides the error of an empty lineup', async () => {
 
   expect(error).not.toBeOnTheScreen();
 });
+
+// A component that re-renders gives its elements new props objects.
+test('a keystroke re-renders no row of the lineup', async () => {
+  await renderDraft();
+  await userEvent.type(screen.getByLabelText('Add artist'), 'L');
+  const initialProps = screen.getByText('Wolf Alice').props;
+
+  await userEvent.type(screen.getByLabelText('Add artist'), 'ow');
+
+  expect(screen.getByText('Wolf Alice').props === initialProps).toBe(true);
+});
+
+test('a keystroke re-renders no suggestion that stays', async () => {
+  await addConcerts(
+    services.database,
+    {artists: ['Sigur Rós']},
+    {artists: ['Sia']},
+  );
+  await renderScreen(AddConcertScreen, services);
+  await userEvent.type(screen.getByLabelText('Add artist'), 'Si');
+  const initialProps = (await screen.findByText('Sigur Rós')).props;
+
+  await userEvent.type(screen.getByLabelText('Add artist'), 'gur');
+  await waitFor(() => expect(screen.queryByText('Sia')).toBeNull());
+
+  expect(screen.getByText('Sigur Rós').props === initialProps).toBe(true);
+});

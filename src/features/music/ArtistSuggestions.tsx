@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {isEqual} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
@@ -19,6 +20,26 @@ interface ArtistSuggestionsProps {
   onSelect: (artist: ArtistInput) => void;
 }
 
+/** Each query returns new objects, so the row compares its props by value. */
+const ArtistSuggestionRow = memo(function ArtistSuggestionRow({
+  artist,
+  onSelect,
+}: {
+  artist: ArtistInput;
+  onSelect: (artist: ArtistInput) => void;
+}): ReactElement {
+  const {t} = useTranslation('concertForm');
+  return (
+    <ListRow
+      title={artist.name}
+      subtitle={artist.id ? t('inDiary') : t('inCatalog')}
+      leading={<ArtistImage artist={artist} size={36} isRound />}
+      trailing={null}
+      onPress={() => onSelect(artist)}
+    />
+  );
+}, isEqual);
+
 /** The user's own artists, the typed text itself, then the catalogue's matches. */
 export function ArtistSuggestions({
   text,
@@ -38,13 +59,10 @@ export function ArtistSuggestions({
 
   function renderArtist(artist: ArtistInput): ReactElement {
     return (
-      <ListRow
+      <ArtistSuggestionRow
         key={artist.id ?? artist.catalogId}
-        title={artist.name}
-        subtitle={artist.id ? t('inDiary') : t('inCatalog')}
-        leading={<ArtistImage artist={artist} size={36} isRound />}
-        trailing={null}
-        onPress={() => onSelect(artist)}
+        artist={artist}
+        onSelect={onSelect}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
@@ -25,13 +25,15 @@ export function AddArtistRow({
 }: AddArtistRowProps): ReactElement {
   const {t} = useTranslation('concertForm');
   const {colors} = useTheme();
-  const artistText = useFormField('artistText');
-  const typedName = artistText.value.trim();
-
-  function addArtist(artist: ArtistInput): void {
-    onAdd(artist);
-    artistText.setValue('');
-  }
+  const {value: text, setValue: setText} = useFormField('artistText');
+  const typedName = text.trim();
+  const addArtist = useCallback(
+    (artist: ArtistInput) => {
+      onAdd(artist);
+      setText('');
+    },
+    [onAdd, setText],
+  );
 
   return (
     <>
@@ -48,8 +50,8 @@ export function AddArtistRow({
           autoCorrect={false}
           submitBehavior="submit"
           maxLength={MAX_NAME_LENGTH}
-          value={artistText.value}
-          onChangeText={artistText.setValue}
+          value={text}
+          onChangeText={setText}
           onSubmitEditing={() =>
             typedName === '' ? Keyboard.dismiss() : addArtist({name: typedName})
           }
