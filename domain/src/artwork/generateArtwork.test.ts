@@ -1,6 +1,7 @@
 import {range, uniq} from 'es-toolkit';
-import {ARTWORK_FAMILIES} from './families';
+import {ARTWORK_FAMILIES, ARTWORK_VARIANTS} from './families';
 import {generateArtwork, getArtworkPalette} from './generateArtwork';
+import {ARTWORK_PALETTES} from './palettes';
 
 const getPaths = seed => generateArtwork(seed).map(shape => shape.path);
 
@@ -17,6 +18,29 @@ test('spreads similar names over all twelve palettes', () => {
 
   expect(uniq(palettes)).toHaveLength(12);
 });
+
+test('spreads names over the 72 colourings of a record', () => {
+  const colorings = range(1000).map(index =>
+    generateArtwork({name: `Band ${index}`, family: 'record'})
+      .map(shape => shape.color)
+      .join(),
+  );
+
+  expect(uniq(colorings)).toHaveLength(72);
+});
+
+test.each(Object.entries(ARTWORK_FAMILIES))(
+  'draws three different variants of %s',
+  (_family, drawShapes) => {
+    const posters = ARTWORK_VARIANTS.map(variant =>
+      JSON.stringify(
+        drawShapes({palette: ARTWORK_PALETTES.ice, x: 150, variant}),
+      ),
+    );
+
+    expect(uniq(posters)).toHaveLength(3);
+  },
+);
 
 test('gives twelve consecutive years of a festival twelve palettes', () => {
   const palettes = range(2010, 2022).map(year =>
