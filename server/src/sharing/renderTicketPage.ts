@@ -10,6 +10,10 @@ import {
   hasKnownDay,
   parsePartialDate,
 } from '@stublight/domain/concerts/concertSchedule';
+import {
+  formatVenueAndCity,
+  formatVenueLabel,
+} from '@stublight/domain/concerts/venueLabels';
 import type {DatePrecision} from '@stublight/domain/records/recordTypes';
 import {getFestivalName} from '@stublight/domain/sharing/sharedTicketInput';
 import type {SharedTicket} from '@stublight/domain/sharing/sharingSchemas';
@@ -52,7 +56,7 @@ function formatOtherArtists(names: string[]): string {
   if (names.length === 0) return '';
   const text = `with ${names.slice(0, MAX_NAMED_ARTIST_COUNT).join(', ')}`;
   const unnamedCount = names.length - MAX_NAMED_ARTIST_COUNT;
-  return unnamedCount > 0 ? `${text} and ${unnamedCount} more` : text;
+  return unnamedCount > 0 ? `${text} and\u00a0${unnamedCount}\u00a0more` : text;
 }
 
 /** Leaves out the parts that are unknown. */
@@ -82,7 +86,8 @@ export function renderTicketPage(
   const otherArtistNames = ticket.artistNames.filter(
     name => name !== ticket.title,
   );
-  const venueText = compact([ticket.venue.name, ticket.venue.city]).join(', ');
+  const concert = {festivalName: ticket.title, venue: ticket.venue};
+  const venueText = formatVenueAndCity(concert);
   const dateValues = buildDateValues(ticket);
   return renderTemplate('sharing/ticket', {
     ...context,
@@ -112,7 +117,7 @@ export function renderTicketPage(
       artworkSvg: renderThumbnailSvg(track.artistName),
     })),
     linkPreview: {
-      title: `${ticket.isCancelled ? 'Cancelled: ' : ''}${ticket.title} at ${ticket.venue.name}`,
+      title: `${ticket.isCancelled ? 'Cancelled: ' : ''}${ticket.title} at ${formatVenueLabel(concert)}`,
       description: `${dateValues.map(({value}) => value).join(' ')} · ${venueText}`,
       imageUrl: ticket.imageUrl ?? `${context.pageUrl}/artwork.jpg`,
     },

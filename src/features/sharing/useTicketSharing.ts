@@ -8,6 +8,7 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import {hasUnsyncedTicket} from '../../database/queries/unsyncedQueries';
 import {useErrorReporter} from '../../errors/ErrorReporterContext';
 import {useFormatters} from '../../i18n/useFormatters';
@@ -53,7 +54,7 @@ export function useTicketSharing(
     return t('message', {
       title,
       url,
-      venueName: concert.venue.name,
+      venueName: formatVenueLabel(concert),
       date: formatConcertDate(concert),
     });
   }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {omitRepeatedFestivalName} from '@stublight/domain/concerts/venueLabels';
 import {DiaryRow} from '../../../components/concerts/DiaryRow';
 import {PerformanceRow} from '../../../components/concerts/PerformanceRow';
 import {Section} from '../../../components/layout/Section';
@@ -60,6 +61,7 @@ export function ConcertsSection({
             <DiaryRow
               key={concert.id}
               {...rowProps}
+              concert={omitRepeatedFestivalName(concert)}
               caption={formatConcertDate(concert, 'full')}
             />
           );

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import {Scrim} from '../../../components/artwork/Scrim';
 import {ConcertImage} from '../../../components/concerts/ConcertImage';
 import {formatGroupDates} from '../../../components/concerts/formatFestival';
@@ -46,7 +47,7 @@ export function PhotoTile({
           {getConcertTitle(concert)}
         </StubText>
         {isLarge && (
-          <StubText variant="caption">{`${formatGroupDates(concerts, formatters)} · ${concert.venue.name}`}</StubText>
+          <StubText variant="caption">{`${formatGroupDates(concerts, formatters)} · ${formatVenueLabel(concert)}`}</StubText>
         )}
       </View>
     </DarkThemeScope>

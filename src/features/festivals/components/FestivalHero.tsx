@@ -11,12 +11,15 @@ import {
   type FestivalSummary,
 } from '@stublight/domain/concerts/festivalEditions';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {
+  formatVenueAndCity,
+  isVenueNamedAfterFestival,
+} from '@stublight/domain/concerts/venueLabels';
 import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
 import {
   formatFestivalDates,
   formatFestivalSize,
 } from '../../../components/concerts/formatFestival';
-import {formatEntityName} from '../../../components/entities/formatEntityName';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
 import {DisplayText} from '../../../components/primitives/DisplayText';
@@ -49,9 +52,8 @@ export function FestivalHero({
   const {width} = useWindowDimensions();
   const palette = getArtworkPalette(edition);
   const title = formatEditionTitle(edition);
-  // An import can store the festival's name as its venue.
-  const locations = days.map(({venue}) =>
-    venue.name === edition.name ? venue.city : formatEntityName(venue),
+  const locations = days.map(day =>
+    isVenueNamedAfterFestival(day) ? day.venue.city : formatVenueAndCity(day),
   );
   const dates = formatFestivalDates(
     edition.firstDate,

@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {omitRepeatedFestivalName} from '@stublight/domain/concerts/venueLabels';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 import {ConcertRow} from '../../../components/concerts/ConcertRow';
 import {PagedList} from '../../../components/lists/PagedList';
@@ -70,7 +71,7 @@ export function VenueConcertsPanel({
         query={query}
         renderItem={concert => (
           <ConcertRow
-            concert={concert}
+            concert={omitRepeatedFestivalName(concert)}
             locationText={venue.city || undefined}
           />
         )}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {toConcertInput} from '@stublight/domain/concerts/concertInput';
 import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
 import {useShowToast} from '../../../components/feedback/ToastProvider';
 import {AppText} from '../../../components/primitives/AppText';
@@ -63,7 +64,7 @@ export function DeletedConcertCard({
       <ListCard>
         <ListRow
           title={title}
-          subtitle={`${concert.venue.name} · ${formatConcertDate(concert)}`}
+          subtitle={`${formatVenueLabel(concert)} · ${formatConcertDate(concert)}`}
           leading={
             <ArtistImage
               artist={{...concert.headliner, name: title}}

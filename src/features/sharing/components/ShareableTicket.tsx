@@ -9,6 +9,7 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueAndCity} from '@stublight/domain/concerts/venueLabels';
 import {PaletteSurface} from '../../../components/artwork/PaletteSurface';
 import {Perforation} from '../../../components/artwork/Perforation';
 import {ConcertArtwork} from '../../../components/concerts/ConcertImage';
@@ -65,9 +66,7 @@ export function ShareableTicket({
           {subtitle !== '' && (
             <AppText variant="bodyStrong">{subtitle}</AppText>
           )}
-          <AppText variant="bodyStrong">
-            {compact([concert.venue.name, concert.venue.city]).join(', ')}
-          </AppText>
+          <AppText variant="bodyStrong">{formatVenueAndCity(concert)}</AppText>
         </PaletteSurface>
         <Perforation lineColor={palette.primary} />
         <PaletteSurface palette={palette} fill="light" style={styles.part}>

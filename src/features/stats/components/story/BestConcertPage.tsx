@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getConcertTitle} from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {ConcertArtwork} from '../../../../components/concerts/ConcertImage';
 import {RatingStars} from '../../../../components/concerts/RatingStars';
@@ -52,7 +53,7 @@ export function BestConcertPage({
       caption={
         note
           ? t('note', {note})
-          : t('caption', {title, venueName: concert.venue.name})
+          : t('caption', {title, venueName: formatVenueLabel(concert)})
       }
       footnote={names && t('companions', {names})}>
       <FramedPicture palette={palette}>
@@ -63,7 +64,7 @@ export function BestConcertPage({
           variant="label"
           numberOfLines={1}
           style={[styles.venue, {backgroundColor: palette.primary}]}>
-          {concert.venue.name}
+          {formatVenueLabel(concert)}
         </AppText>
         <View style={styles.details}>
           <DisplayText
