@@ -27,17 +27,21 @@ export function ArtworkBanner({
     <DarkThemeScope>
       <View style={[styles.banner, style]}>
         {artwork}
-        <Scrim maxOpacity={scrimOpacity} />
         <View style={styles.badge}>
           {badge ? <Badge tone="overlay" label={badge} /> : null}
         </View>
-        <View
-          style={[
-            styles.content,
-            isHighContrast && {backgroundColor: colors.overlay},
-            contentStyle,
-          ]}>
-          {children}
+        <View>
+          <View pointerEvents="none" style={styles.scrim}>
+            <Scrim maxOpacity={scrimOpacity} />
+          </View>
+          <View
+            style={[
+              styles.content,
+              isHighContrast && {backgroundColor: colors.overlay},
+              contentStyle,
+            ]}>
+            {children}
+          </View>
         </View>
       </View>
     </DarkThemeScope>
@@ -46,6 +50,7 @@ export function ArtworkBanner({
 
 const styles = StyleSheet.create({
   banner: {justifyContent: 'space-between', overflow: 'hidden'},
-  badge: {paddingHorizontal: 18, paddingVertical: 16},
+  scrim: {position: 'absolute', top: -64, bottom: 0, left: 0, right: 0},
+  badge: {zIndex: 1, paddingHorizontal: 18, paddingVertical: 16},
   content: {gap: 2, paddingHorizontal: 18, paddingTop: 10, paddingBottom: 16},
 });

@@ -4,6 +4,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../theme/ThemeContext';
 
+/** Eased, since a linear fade shows its edge on flat colour. */
+const FADE_STOPS = [
+  {progress: 0, opacity: 0},
+  {progress: 0.1, opacity: 0.04},
+  {progress: 0.2, opacity: 0.17},
+  {progress: 0.45, opacity: 0.7},
+  {progress: 0.55, opacity: 0.83},
+  {progress: 0.7, opacity: 0.93},
+  {progress: 1, opacity: 1},
+];
+
 interface VerticalFadeProps {
   color: string;
   stops: [offset: number, opacity: number][];
@@ -43,19 +54,15 @@ interface ScrimProps {
 }
 
 /** Fades the lower part of its parent into the theme's background. */
-export function Scrim({
-  start = 0.25,
-  maxOpacity = 1,
-}: ScrimProps): ReactElement {
+export function Scrim({start = 0, maxOpacity = 1}: ScrimProps): ReactElement {
   const {colors} = useTheme();
   return (
     <VerticalFade
       color={colors.background}
-      stops={[
-        [start, 0],
-        [start + (1 - start) * 0.55, maxOpacity * 0.78],
-        [1, maxOpacity],
-      ]}
+      stops={FADE_STOPS.map(({progress, opacity}) => [
+        start + (1 - start) * progress,
+        maxOpacity * opacity,
+      ])}
     />
   );
 }
@@ -69,8 +76,10 @@ export function StatusBarScrim(): ReactElement {
       <VerticalFade
         color={colors.artworkShadow}
         stops={[
-          [0, 0.7],
-          [0.4, 0.45],
+          [0, 0.62],
+          [0.35, 0.48],
+          [0.7, 0.13],
+          [0.85, 0.03],
           [1, 0],
         ]}
       />

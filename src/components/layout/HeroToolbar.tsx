@@ -29,7 +29,7 @@ export function HeroToolbar({
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const backgroundStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollY.get(), [40, 110], [0, 1], 'clamp'),
+    opacity: interpolate(scrollY.get(), [56, 76], [0, 1], 'clamp'),
   }));
   const titleStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollY.get(), [150, 190], [0, 1], 'clamp'),

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ARTWORK_PALETTES} from '@stublight/domain/artwork/palettes';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
-import {ArtworkBanner} from '../../components/artwork/ArtworkBanner';
 import {GeneratedArtwork} from '../../components/artwork/GeneratedArtwork';
+import {PosterBanner} from '../../components/artwork/PosterBanner';
 import {TicketCard, TicketValues} from '../../components/concerts/TicketCard';
-import {useHasLargeText} from '../../components/layout/useHasLargeText';
 import {AppText} from '../../components/primitives/AppText';
 import {countConcerts} from '../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
@@ -15,7 +14,6 @@ import {useAccount} from '../../store/hooks';
 export function AccountTicket(): ReactElement | null {
   const {t} = useTranslation('account');
   const {formatDate, formatNumber} = useFormatters();
-  const hasLargeText = useHasLargeText();
   const account = useAccount();
   const concertCount = useTimeDependentQuery(countConcerts, {});
   if (account === null) return null;
@@ -23,16 +21,16 @@ export function AccountTicket(): ReactElement | null {
   return (
     <TicketCard
       top={
-        <ArtworkBanner
+        <PosterBanner
           artwork={
             <GeneratedArtwork
               name="Stublight"
-              family="sunset"
+              family="waves"
               paletteName="cobalt"
             />
           }
-          scrimOpacity={0.7}
-          style={hasLargeText ? styles.tallBanner : styles.banner}>
+          artworkHeight={100}
+          palette={ARTWORK_PALETTES.cobalt}>
           <AppText variant="overline">{t('signedInAs')}</AppText>
           <AppText
             variant="header"
@@ -42,14 +40,14 @@ export function AccountTicket(): ReactElement | null {
             minimumFontScale={0.6}>
             {account.email ?? t('noEmail')}
           </AppText>
-        </ArtworkBanner>
+        </PosterBanner>
       }>
       <TicketValues
         values={[
           {label: t('plan'), value: t(account.premium ? 'premium' : 'free')},
           {label: t('shows'), value: formatNumber(concertCount ?? 0)},
           {
-            label: t('since'),
+            label: t('joined'),
             value: formatDate(
               getDeviceLocalDate(account.createdAt),
               'shortMonthYear',
@@ -60,9 +58,3 @@ export function AccountTicket(): ReactElement | null {
     </TicketCard>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {minHeight: 116},
-  // Keeps large text below the artwork's bright horizon.
-  tallBanner: {minHeight: 250},
-});

@@ -8,8 +8,9 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
-import {PaletteSurface} from '../../components/artwork/PaletteSurface';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import {Perforation} from '../../components/artwork/Perforation';
+import {PosterBanner} from '../../components/artwork/PosterBanner';
 import {useIsNarrowLayout} from '../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../components/primitives/AppText';
 import {ListRow} from '../../components/primitives/ListRow';
@@ -58,15 +59,11 @@ export function TonightCard({
           onPress={() =>
             navigation.navigate('ConcertDetail', {concertId: concert.id})
           }>
-          <View style={styles.artwork}>
-            <ConcertCover concert={concert} />
-            <PaletteSurface palette={palette} fill="dark" style={styles.badge}>
-              <AppText variant="overline">
-                {t(`badge.${getPhase(concert)}`)}
-              </AppText>
-            </PaletteSurface>
-          </View>
-          <PaletteSurface palette={palette} fill="dark" style={styles.headline}>
+          <PosterBanner
+            artwork={<ConcertCover concert={concert} />}
+            artworkHeight={112}
+            palette={palette}
+            badge={t(`badge.${getPhase(concert)}`)}>
             <AppText
               variant={
                 getConcertTitle(concert).length > MAX_LARGE_TITLE_LENGTH
@@ -78,11 +75,11 @@ export function TonightCard({
             </AppText>
             <View style={styles.subtitle}>
               <AppText variant="caption" style={styles.venue}>
-                {venue.name}
+                {formatVenueLabel(concert)}
               </AppText>
               <TimeUntilStart concert={concert} />
             </View>
-          </PaletteSurface>
+          </PosterBanner>
         </Touchable>
         <Perforation lineColor={palette.dark} />
         <TicketStub concert={concert} />
@@ -117,9 +114,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.ticket,
     backgroundColor: colors.card,
   },
-  artwork: {height: 112, alignItems: 'flex-start', padding: 16},
-  badge: {paddingHorizontal: 12, paddingVertical: 6, borderRadius: RADII.round},
-  headline: {paddingHorizontal: 16, paddingTop: 10, paddingBottom: 14},
   subtitle: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -127,7 +121,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: 12,
   },
   venue: {flexShrink: 1},
-  details: {paddingHorizontal: 16, paddingVertical: 2},
+  details: {paddingHorizontal: 18, paddingVertical: 2},
   columns: {flexDirection: 'row', alignItems: 'center', gap: 4},
   column: {flexGrow: 1, flexShrink: 1},
 }));

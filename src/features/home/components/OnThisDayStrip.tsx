@@ -1,17 +1,20 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
 import {
+  getArtworkSeed,
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import {getLocalYear} from '@stublight/domain/time/localDates';
-import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
+import {PosterBanner} from '../../../components/artwork/PosterBanner';
 import {AppText} from '../../../components/primitives/AppText';
+import {Card} from '../../../components/primitives/Card';
 import {Separator} from '../../../components/primitives/Separator';
-import {Touchable} from '../../../components/primitives/Touchable';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {RADII, SCREEN_GUTTER} from '../../../theme/metrics';
+import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {ConcertCover} from '../../attachments/ConcertCover';
 
 export function OnThisDayStrip({
@@ -32,27 +35,27 @@ export function OnThisDayStrip({
         style={styles.scrollView}
         contentContainerStyle={styles.strip}>
         {concerts.map(concert => (
-          <Touchable
+          <Card
             key={concert.id}
             onPress={() =>
               navigation.navigate('ConcertDetail', {concertId: concert.id})
             }
             style={styles.card}>
-            <ArtworkBanner
+            <PosterBanner
               artwork={<ConcertCover concert={concert} />}
               badge={t('yearsAgo', {
                 count: getLocalYear(today) - getLocalYear(concert.localDate),
               })}
-              scrimOpacity={0.75}
-              style={styles.banner}>
-              <AppText variant="subheading" numberOfLines={1}>
+              artworkHeight={112}
+              palette={getArtworkPalette(getArtworkSeed(concert))}>
+              <AppText variant="header" numberOfLines={1}>
                 {getConcertTitle(concert)}
               </AppText>
               <AppText variant="caption" numberOfLines={1}>
-                {concert.venue.name}
+                {formatVenueLabel(concert)}
               </AppText>
-            </ArtworkBanner>
-          </Touchable>
+            </PosterBanner>
+          </Card>
         ))}
       </ScrollView>
     </>
@@ -62,6 +65,5 @@ export function OnThisDayStrip({
 const styles = StyleSheet.create({
   scrollView: {marginHorizontal: -SCREEN_GUTTER},
   strip: {flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_GUTTER},
-  card: {flexGrow: 1, width: 220},
-  banner: {borderRadius: RADII.card},
+  card: {flexGrow: 1, width: 220, padding: 0, overflow: 'hidden'},
 });

@@ -157,10 +157,10 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   scrim: {
     position: 'absolute',
-    top: 0,
+    top: -1,
     left: 0,
     right: 0,
-    height: '180%',
+    height: '165%',
     transform: [{scaleY: -1}],
   },
   uncoveredMap: {

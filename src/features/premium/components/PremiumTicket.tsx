@@ -2,13 +2,14 @@ import {sortBy} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ARTWORK_PALETTES} from '@stublight/domain/artwork/palettes';
 import {
   FREE_EXTRACTIONS_PER_MONTH,
   FREE_IMPORT_ROW_COUNT,
   MAX_IMPORT_ROW_COUNT,
 } from '@stublight/domain/limits';
-import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {GeneratedArtwork} from '../../../components/artwork/GeneratedArtwork';
+import {PosterBanner} from '../../../components/artwork/PosterBanner';
 import {TicketCard} from '../../../components/concerts/TicketCard';
 import {AppText} from '../../../components/primitives/AppText';
 import {Icon, type IconName} from '../../../components/primitives/Icon';
@@ -54,20 +55,23 @@ export function PremiumTicket({
   return (
     <TicketCard
       top={
-        <ArtworkBanner
+        <PosterBanner
           artwork={
             <GeneratedArtwork
               name="Premium"
-              family="record"
+              family="levels"
               paletteName="yolk"
             />
           }
-          badge={t('overline')}
-          style={styles.banner}>
+          artworkHeight={54}
+          palette={ARTWORK_PALETTES.yolk}>
+          <AppText variant="overline" color="emphasis">
+            {t('overline')}
+          </AppText>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
-        </ArtworkBanner>
+        </PosterBanner>
       }>
       {children ? <View style={styles.rows}>{children}</View> : null}
       {/* Focusable, so that a keyboard can scroll the list. */}
@@ -89,7 +93,6 @@ export function PremiumTicket({
 }
 
 const styles = StyleSheet.create({
-  banner: {minHeight: 124},
   rows: {gap: 12, paddingVertical: 4},
   feature: {flexDirection: 'row', alignItems: 'center', gap: 14},
   text: {flex: 1},
