@@ -2,9 +2,8 @@ import {partition} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {EmptySection} from '../../components/layout/EmptySection';
 import {Section} from '../../components/layout/Section';
-import {AppText} from '../../components/primitives/AppText';
-import {Card} from '../../components/primitives/Card';
 import {useSheet} from '../../components/sheets/useSheet';
 import {selectAttachments} from '../../database/queries/attachmentQueries';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
@@ -33,36 +32,46 @@ export function AttachmentsSection({
   );
   const hasMosaic = photos.length >= MIN_MOSAIC_PHOTO_COUNT;
   const gridAttachments = hasMosaic ? otherFiles : attachments;
+  const isEmpty =
+    attachments.length === 0 &&
+    !additionStatus.progress &&
+    additionStatus.refusals.length === 0;
   return (
-    <Section
-      icon="image-multiple-outline"
-      title={t('title')}
-      action={{
-        label: t('common:add'),
-        accessibilityLabel: t('addLabel'),
-        onPress: openAddSheet,
-      }}>
-      <AdditionNotices {...additionStatus} />
-      {attachments.length === 0 && (
-        <Card onPress={openAddSheet}>
-          <AppText color="textSubtle">{t('empty.prompt')}</AppText>
-        </Card>
-      )}
-      {hasMosaic && (
-        <PhotoMosaic
-          photos={photos}
-          coverAttachmentId={concert.coverAttachmentId}
+    <>
+      {isEmpty ? (
+        <EmptySection
+          icon="image-multiple-outline"
+          title={t('addLabel')}
+          subtitle={t('empty.prompt')}
+          onPress={openAddSheet}
         />
+      ) : (
+        <Section
+          icon="image-multiple-outline"
+          title={t('title')}
+          action={{
+            label: t('common:add'),
+            accessibilityLabel: t('addLabel'),
+            onPress: openAddSheet,
+          }}>
+          <AdditionNotices {...additionStatus} />
+          {hasMosaic && (
+            <PhotoMosaic
+              photos={photos}
+              coverAttachmentId={concert.coverAttachmentId}
+            />
+          )}
+          {gridAttachments.length > 0 && (
+            <AttachmentGrid
+              concert={concert}
+              attachments={gridAttachments}
+              maxTileCount={MAX_TILE_COUNT}
+            />
+          )}
+          <UploadNotice attachments={attachments} />
+        </Section>
       )}
-      {gridAttachments.length > 0 && (
-        <AttachmentGrid
-          concert={concert}
-          attachments={gridAttachments}
-          maxTileCount={MAX_TILE_COUNT}
-        />
-      )}
-      <UploadNotice attachments={attachments} />
       <AddAttachmentSheet {...addSheet} onPick={addFiles} />
-    </Section>
+    </>
   );
 }

@@ -122,7 +122,7 @@ export function MorningAfterScreen({
 }
 
 const styles = StyleSheet.create({
-  sections: {gap: 6, marginTop: -10},
+  sections: {gap: 12},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   secondaryButton: {flexGrow: 1},
   primaryButton: {flexGrow: 4},

@@ -24,8 +24,40 @@ import {ConcertToolbarActions} from './components/ConcertToolbarActions';
 import {LineupSection} from './components/LineupSection';
 import {NotesSection} from './components/NotesSection';
 
-function leadsWithPhotos({status, cover}: ResolvedConcert): boolean {
-  return status === 'attended' && cover !== null;
+/** Puts what the concert has above the prompts for what it lacks. */
+function ConcertSections({concert}: {concert: ResolvedConcert}): ReactElement {
+  const isAttended = concert.status === 'attended';
+  const leadsWithPhotos = isAttended && concert.cover !== null;
+  const leadsWithLineup =
+    concert.festivalName !== null || (isAttended && !leadsWithPhotos);
+  const lineupAndCompanions = (
+    <>
+      <LineupSection concert={concert} />
+      <CompanionsSection companions={concert.companions} />
+    </>
+  );
+  const details = (
+    <>
+      <ConcertTicket concert={concert} />
+      <SharedNotice concert={concert} />
+      {leadsWithLineup && lineupAndCompanions}
+      <WeatherSection concert={concert} />
+      <RemindersSection concert={concert} />
+      <SetlistSection concert={concert} />
+    </>
+  );
+  // `details` moves, so that `AttachmentsSection` stays mounted while it adds the first photos.
+  return (
+    <>
+      <DoorTicket concert={concert} />
+      {!leadsWithPhotos && details}
+      <AttachmentsSection concert={concert} />
+      {leadsWithPhotos && details}
+      <NotesSection concert={concert} />
+      {!leadsWithLineup && lineupAndCompanions}
+      <VenueMapSection venue={concert.venue} />
+    </>
+  );
 }
 
 export function ConcertDetailScreen({
@@ -46,24 +78,7 @@ export function ConcertDetailScreen({
             />
           }
           footer={<ConcertActionBar concert={concert} />}>
-          <DoorTicket concert={concert} />
-          {!leadsWithPhotos(concert) && <ConcertTicket concert={concert} />}
-          {concert.status === 'attended' && (
-            <AttachmentsSection concert={concert} />
-          )}
-          {leadsWithPhotos(concert) && <ConcertTicket concert={concert} />}
-          <SharedNotice concert={concert} />
-          {concert.festivalName !== null && <LineupSection concert={concert} />}
-          <WeatherSection concert={concert} />
-          <RemindersSection concert={concert} />
-          <SetlistSection concert={concert} />
-          {concert.status !== 'attended' && (
-            <AttachmentsSection concert={concert} />
-          )}
-          <NotesSection concert={concert} />
-          {concert.festivalName === null && <LineupSection concert={concert} />}
-          <CompanionsSection companions={concert.companions} />
-          <VenueMapSection venue={concert.venue} />
+          <ConcertSections concert={concert} />
           <ConcertMenu {...menuSheet} concert={concert} />
         </HeroScreen>
       )}

@@ -4,9 +4,8 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {EmptySection} from '../../components/layout/EmptySection';
 import {Section} from '../../components/layout/Section';
-import {AppText} from '../../components/primitives/AppText';
-import {Card} from '../../components/primitives/Card';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {SetlistCard} from './components/SetlistCard';
@@ -29,20 +28,24 @@ export function SetlistSection({
       concertId: concert.id,
       artistId: setlists[0]?.artist.id,
     });
+  if (isEmpty)
+    return (
+      <EmptySection
+        icon="format-list-numbered"
+        title={t('addSetlist')}
+        subtitle={t('prompt')}
+        onPress={openEditor}
+      />
+    );
   return (
     <Section
       icon="format-list-numbered"
       title={t('title')}
       action={{
-        label: isEmpty ? t('common:add') : t('common:edit'),
-        accessibilityLabel: isEmpty ? t('addSetlist') : t('editSetlist'),
+        label: t('common:edit'),
+        accessibilityLabel: t('editSetlist'),
         onPress: openEditor,
       }}>
-      {isEmpty && (
-        <Card onPress={openEditor}>
-          <AppText color="textSubtle">{t('prompt')}</AppText>
-        </Card>
-      )}
       {setlists.map(setlist => (
         <SetlistCard
           key={setlist.artist.id}

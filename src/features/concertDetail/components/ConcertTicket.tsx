@@ -3,7 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import {toScheduleInput} from '@stublight/domain/concerts/concertSchedule';
+import {
+  hasKnownDay,
+  toScheduleInput,
+} from '@stublight/domain/concerts/concertSchedule';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {formatVenueLocation} from '../../../components/concerts/formatVenueLocation';
 import {getForeignTimezoneLabel} from '../../../components/concerts/getForeignTimezoneLabel';
@@ -26,7 +29,8 @@ export function ConcertTicket({
 }): ReactElement {
   const {t} = useTranslation('concertDetail');
   const navigation = useAppNavigation();
-  const {formatConcertDate, formatTime, formatMoney} = useFormatters();
+  const {formatConcertDate, formatDate, formatTime, formatMoney} =
+    useFormatters();
   const {venue, doorsTime, seat, priceMinorUnits, currency} = concert;
   const {startTime, endTime} = toScheduleInput(concert);
   const visitFilter: ConcertFilter = {
@@ -35,8 +39,14 @@ export function ConcertTicket({
   };
   const visitCount = useTimeDependentQuery(countConcerts, visitFilter);
 
+  const hasRoomForWeekday = !doorsTime && !startTime && !seat;
   const values = compact([
     {label: t('date'), value: formatConcertDate(concert)},
+    hasRoomForWeekday &&
+      hasKnownDay(concert) && {
+        label: t('day'),
+        value: formatDate(concert.localDate, 'weekday'),
+      },
     doorsTime && {label: t('doors'), value: formatTime(doorsTime)},
     startTime && {
       label: getForeignTimezoneLabel(concert) ?? t('time'),

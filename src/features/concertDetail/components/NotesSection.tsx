@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
+import {EmptySection} from '../../../components/layout/EmptySection';
 import {Section} from '../../../components/layout/Section';
 import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
@@ -21,24 +22,29 @@ export function NotesSection({
       section: 'notes',
     });
   return (
-    <Section
-      icon="note-text-outline"
-      title={t('notes')}
-      action={{
-        label: hasNotes ? t('common:edit') : t('common:add'),
-        accessibilityLabel: hasNotes ? t('editNotes') : t('addNotes'),
-        onPress: editNotes,
-      }}>
+    <>
       {hasNotes ? (
-        <Card>
-          <AppText selectable>{concert.notes}</AppText>
-        </Card>
+        <Section
+          icon="note-text-outline"
+          title={t('notes')}
+          action={{
+            label: t('common:edit'),
+            accessibilityLabel: t('editNotes'),
+            onPress: editNotes,
+          }}>
+          <Card>
+            <AppText selectable>{concert.notes}</AppText>
+          </Card>
+        </Section>
       ) : (
-        <Card onPress={editNotes}>
-          <AppText color="textSubtle">{t('noNotes')}</AppText>
-        </Card>
+        <EmptySection
+          icon="note-text-outline"
+          title={t('addNotes')}
+          subtitle={t('noNotes')}
+          onPress={editNotes}
+        />
       )}
       <NotesConflicts concert={concert} />
-    </Section>
+    </>
   );
 }
