@@ -22,6 +22,10 @@ export function RankingCard({
   const maxCount = items[0]?.concertCount;
   if (maxCount === undefined || (kind === 'countries' && items.length === 1))
     return null;
+  const hasRedundantDetails =
+    (kind === 'festivals' && year !== null) ||
+    (kind === 'cities' &&
+      items.every(({detail}) => detail === items[0]?.detail));
   return (
     <TitledCard
       title={t(`rankings.${kind}.title`)}
@@ -29,7 +33,7 @@ export function RankingCard({
       {items.map((item, index) => (
         <RankingRow
           key={index}
-          item={item}
+          item={hasRedundantDetails ? {...item, detail: undefined} : item}
           rank={index + 1}
           maxCount={maxCount}
           year={year}

@@ -46,21 +46,27 @@ export function RankingRow({
       </AppText>
       {image && <ArtistImage artist={image} size={40} />}
       <View style={styles.body}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {name}
-          {detail ? (
-            <AppText
-              variant="caption"
-              color="textSubtle">{`  ${detail}`}</AppText>
-          ) : null}
-        </AppText>
-        <View
-          style={[styles.bar, {width: `${(concertCount / maxCount) * 100}%`}]}
-        />
+        <View style={styles.labels}>
+          <View style={styles.names}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {name}
+            </AppText>
+            {detail ? (
+              <AppText variant="caption" color="textSubtle" numberOfLines={1}>
+                {detail}
+              </AppText>
+            ) : null}
+          </View>
+          <AppText variant="label">
+            {t(unit ?? 'times', {count: concertCount})}
+          </AppText>
+        </View>
+        <View style={styles.track}>
+          <View
+            style={[styles.bar, {width: `${(concertCount / maxCount) * 100}%`}]}
+          />
+        </View>
       </View>
-      <AppText variant="label" align="right" style={styles.count}>
-        {t(unit ?? 'times', {count: concertCount})}
-      </AppText>
     </Touchable>
   );
 }
@@ -71,14 +77,16 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingVertical: 4,
+    paddingVertical: 6,
   },
-  body: {flex: 1, gap: 3},
+  body: {flex: 1, gap: 5},
+  labels: {flexDirection: 'row', alignItems: 'baseline', gap: 12},
+  names: {flex: 1},
+  track: {borderRadius: 3, backgroundColor: colors.cardElevated},
   bar: {
     minWidth: 5,
     height: 5,
     borderRadius: 3,
     backgroundColor: colors.accent,
   },
-  count: {minWidth: 32},
 }));
