@@ -21,7 +21,7 @@ const TEXT_PAIRS = [
     ),
   ),
   ['onAccentFill', 'accentFill'],
-  ['onEmphasis', 'emphasis'],
+  ['onEmphasisFill', 'emphasisFill'],
 ];
 
 function getContrast(colors, [foreground, ...fills]) {

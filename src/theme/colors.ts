@@ -13,9 +13,9 @@ const darkColors = {
   accentTint: 'rgba(79, 126, 232, 0.15)',
   accentOutline: 'rgba(79, 126, 232, 0.28)',
   emphasis: '#D4AF37',
-  onEmphasis: '#0B0E14',
   /** Stars and other small gold shapes. `emphasis` is for text. */
   emphasisFill: '#D4AF37',
+  onEmphasisFill: '#0B0E14',
   emphasisOutline: '#D4AF37',
   warning: '#F08A66',
   warningTint: 'rgba(240, 138, 102, 0.1)',
@@ -53,7 +53,6 @@ const lightColors: Colors = {
   accentTint: 'rgba(47, 95, 204, 0.08)',
   accentOutline: 'rgba(47, 95, 204, 0.18)',
   emphasis: '#85620A',
-  onEmphasis: '#FFFFFF',
   emphasisFill: '#FFBE1A',
   emphasisOutline: '#B57C00',
   warning: '#A84020',

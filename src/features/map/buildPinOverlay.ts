@@ -2,6 +2,8 @@ import type {
   CircleLayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-react-native';
+import {memoize} from 'es-toolkit';
+import {i18n} from '../../i18n/i18n';
 import {
   MAX_MAP_ZOOM,
   PIN_SOURCE_ID,
@@ -36,10 +38,15 @@ function getPinLabel({venues: [venue, ...otherVenues]}: MapPin): string {
   );
 }
 
+function getCityName({venues: [venue]}: MapPin): string {
+  return venue.canonicalCity ?? venue.city;
+}
+
 function buildSource(
   pins: MapPin[],
   highlightedPins: MapPin[],
 ): PinOverlay['source'] {
+  const cityIds = new Map(pins.map((pin, index) => [getCityName(pin), index]));
   return {
     data: {
       type: 'FeatureCollection',
@@ -49,6 +56,8 @@ function buildSource(
         properties: {
           pinIndex,
           label: getPinLabel(pin),
+          minCityId: cityIds.get(getCityName(pin)),
+          maxCityId: cityIds.get(getCityName(pin)),
           concertCount: pin.concertCount,
           highlightCount: Number(highlightedPins.includes(pin)),
         },
@@ -61,6 +70,8 @@ function buildSource(
     clusterProperties: Object.fromEntries(
       Object.entries({
         pinIndex: 'min',
+        minCityId: 'min',
+        maxCityId: 'max',
         concertCount: '+',
         highlightCount: '+',
       }).map(([property, operator]) => [
@@ -74,15 +85,27 @@ function buildSource(
   };
 }
 
-/** Names the city from afar, and closer in the venue. A cluster takes the name of its first pin: "Roundhouse +3". */
+/**
+ * Names the city from afar, and closer in the venue. A cluster takes the name
+ * of its first pin: "London area" if it spans cities, or "Roundhouse +3".
+ */
 function buildLabelField(pins: MapPin[]): SymbolLayout['text-field'] {
-  const cityNames = pins.map(({venues: [venue]}) =>
-    toDrawableLabel(venue.canonicalCity ?? venue.city),
+  const cityNames = pins.map(pin => toDrawableLabel(getCityName(pin)));
+  const formatArea = memoize(
+    (city: string) => city && i18n.t('map:cityArea', {city}),
   );
   return [
     'step',
     ['zoom'],
-    ['to-string', ['at', ['get', 'pinIndex'], ['literal', cityNames]]],
+    [
+      'case',
+      ['==', ['get', 'minCityId'], ['get', 'maxCityId']],
+      ['to-string', ['at', ['get', 'pinIndex'], ['literal', cityNames]]],
+      [
+        'to-string',
+        ['at', ['get', 'pinIndex'], ['literal', cityNames.map(formatArea)]],
+      ],
+    ],
     MIN_VENUE_LABEL_ZOOM,
     [
       'case',
@@ -136,7 +159,7 @@ export function buildPinOverlay(
   theme: Theme,
 ): PinOverlay {
   const {colors} = theme;
-  const fillColor = buildPinColor(colors.accentFill, colors.emphasis);
+  const fillColor = buildPinColor(colors.accentFill, colors.emphasisFill);
   return {
     source: buildSource(pins, highlightedPins),
     layers: [
@@ -144,7 +167,14 @@ export function buildPinOverlay(
         'circle-color': fillColor,
         'circle-opacity': 0.24,
       }),
-      buildCircleLayer('pin', 0, {'circle-color': fillColor}),
+      buildCircleLayer('pin', 0, {
+        'circle-color': fillColor,
+        'circle-stroke-color': buildPinColor(
+          colors.accentFill,
+          colors.emphasisOutline,
+        ),
+        'circle-stroke-width': 1,
+      }),
       {
         id: 'pin_label',
         type: 'symbol',
@@ -176,7 +206,10 @@ export function buildPinOverlay(
           'text-padding': 12,
         },
         paint: {
-          'text-color': buildPinColor(colors.onAccentFill, colors.onEmphasis),
+          'text-color': buildPinColor(
+            colors.onAccentFill,
+            colors.onEmphasisFill,
+          ),
         },
       },
     ],

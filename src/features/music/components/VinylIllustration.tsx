@@ -39,7 +39,7 @@ export function VinylIllustration(): ReactElement {
             <Circle key={radius} r={radius} />
           ))}
         </G>
-        <Circle r={16} fill={colors.emphasis} />
+        <Circle r={16} fill={colors.emphasisFill} />
         <Circle r={2} fill={colors.artworkShadow} />
       </Svg>
     </View>
