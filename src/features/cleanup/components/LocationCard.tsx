@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {formatEntityName} from '../../../components/entities/formatEntityName';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {IconTile} from '../../../components/primitives/IconTile';
 import {useAppNavigation} from '../../../components/useAppNavigation';
@@ -30,7 +31,7 @@ export function LocationCard(
       acceptLabel={isMove ? t('location.move') : t('location.accept')}>
       <View style={styles.row}>
         <NewName
-          name={venue.name}
+          name={hasPin ? venue.name : formatEntityName(venue)}
           caption={formatFullLocation(place ?? venue)}
           image={
             <IconTile

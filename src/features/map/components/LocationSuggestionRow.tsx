@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Place} from '@stublight/domain/places/placeSchemas';
 import {toNameKey} from '@stublight/domain/text/nameKey';
+import {formatEntityName} from '../../../components/entities/formatEntityName';
 import {RowCard} from '../../../components/lists/RowCard';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {formatFullLocation} from '../formatFullLocation';
@@ -35,7 +36,7 @@ export function LocationSuggestionRow({
   };
   return (
     <RowCard
-      title={venue.name}
+      title={formatEntityName(venue)}
       subtitle={t('unlocated.suggestion', labelValues)}
       onPress={onPress}>
       <IconButton
