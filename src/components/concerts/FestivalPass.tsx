@@ -44,7 +44,7 @@ export function FestivalPass({
           <StubText
             variant="stubTitle"
             align="center"
-            numberOfLines={2}
+            numberOfLines={3}
             style={[
               styles.name,
               name.length > MAX_LARGE_NAME_LENGTH && styles.longName,

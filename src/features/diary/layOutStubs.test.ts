@@ -9,7 +9,7 @@ test('puts each stub in the shortest column', () => {
   expect(frames.map(({columnIndex, top}) => [columnIndex, top])).toEqual([
     [0, 0],
     [1, 0],
-    [1, 110],
+    [1, 118],
     [0, 210],
   ]);
 });

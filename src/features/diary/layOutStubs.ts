@@ -3,11 +3,14 @@ import {minBy, range, sumBy} from 'es-toolkit';
 export const STUB_GAP = 14;
 export const STUB_HEIGHTS = {
   poster: 176,
-  boxOffice: 116,
-  roll: 96,
+  boxOffice: 124,
+  roll: 104,
   pass: 196,
   scan: 132,
 };
+
+/** A longer title fits only a poster, in smaller type. */
+export const MAX_TICKET_TITLE_LENGTH = 20;
 
 export type StubKind = keyof typeof STUB_HEIGHTS;
 

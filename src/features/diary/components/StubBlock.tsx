@@ -4,7 +4,12 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MAX_STUB_FONT_SCALE} from '../../../components/concerts/StubText';
 import {SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {BLOCK_ENTRY_COUNTS} from '../diaryItems';
-import {layOutStubs, STUB_GAP, type StubKind} from '../layOutStubs';
+import {
+  layOutStubs,
+  MAX_TICKET_TITLE_LENGTH,
+  STUB_GAP,
+  type StubKind,
+} from '../layOutStubs';
 import type {DiaryEntry} from '../queries/selectDiaryEntries';
 import type {BlockProps} from './BlockProps';
 import {Stub} from './stubs/Stub';
@@ -12,8 +17,11 @@ import {Stub} from './stubs/Stub';
 const MIN_TWO_COLUMN_WIDTH = 340;
 
 function getFixedKind(entry: DiaryEntry | undefined): StubKind | undefined {
-  if (entry?.ticketImage) return 'scan';
-  return entry?.concerts[0].festivalName ? 'pass' : undefined;
+  if (entry === undefined) return undefined;
+  if (entry.ticketImage) return 'scan';
+  const {festivalName, headliner} = entry.concerts[0];
+  if (festivalName) return 'pass';
+  return headliner.name.length > MAX_TICKET_TITLE_LENGTH ? 'poster' : undefined;
 }
 
 export function StubBlock({

@@ -24,7 +24,9 @@ export function BoxOfficeStub({concerts}: DiaryEntry): ReactElement {
     <>
       <PaletteSurface palette={palette} fill="light" style={styles.paper}>
         <View style={[styles.band, {backgroundColor: palette.primary}]}>
-          <StubText variant="stubCaption">{venue.name}</StubText>
+          <StubText variant="stubCaption" numberOfLines={2}>
+            {venue.name}
+          </StubText>
         </View>
         <View style={styles.body}>
           <View style={styles.print}>

@@ -8,6 +8,7 @@ import {StubOutcome} from '../../../../components/concerts/StubOutcome';
 import {StubText} from '../../../../components/concerts/StubText';
 import {formatEntityName} from '../../../../components/entities/formatEntityName';
 import {useFormatters} from '../../../../i18n/useFormatters';
+import {MAX_TICKET_TITLE_LENGTH} from '../../layOutStubs';
 import type {DiaryEntry} from '../../queries/selectDiaryEntries';
 
 export function PosterStub({concerts}: DiaryEntry): ReactElement {
@@ -21,10 +22,13 @@ export function PosterStub({concerts}: DiaryEntry): ReactElement {
         <GeneratedArtwork name={name} />
       </View>
       <PaletteSurface palette={palette} fill="light" style={styles.heading}>
-        <StubText variant="stubTitle" numberOfLines={2}>
+        <StubText
+          variant="stubTitle"
+          numberOfLines={3}
+          style={name.length > MAX_TICKET_TITLE_LENGTH && styles.longName}>
           {name}
         </StubText>
-        <StubText variant="stubCaption">
+        <StubText variant="stubCaption" numberOfLines={2}>
           {formatEntityName(concert.venue)}
         </StubText>
       </PaletteSurface>
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 7,
   },
+  longName: {fontSize: 14, lineHeight: 16},
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,7 +48,9 @@ export function RollStub({concerts}: DiaryEntry): ReactElement {
             {headliner.name}
           </StubText>
           {status === 'attended' ? (
-            <StubText variant="stubCaption">{venue.name}</StubText>
+            <StubText variant="stubCaption" align="center" numberOfLines={2}>
+              {venue.name}
+            </StubText>
           ) : (
             <StubOutcome concerts={concerts} />
           )}
