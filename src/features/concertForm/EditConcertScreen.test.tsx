@@ -1,4 +1,5 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
 import {createTestServices, renderScreen} from '../../../test/app/renderScreen';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {addSetlist} from '../../../test/builders/addSetlist';
@@ -84,4 +85,34 @@ test('asks before removing an artist who has songs', async () => {
   await pressButton('Remove Pulp');
 
   expect(await screen.findByText(/Pulp has 2 songs/)).toBeOnTheScreen();
+});
+
+describe('a long lineup', () => {
+  beforeEach(() =>
+    renderForm({artists: range(1, 11).map(number => `Band ${number}`)}),
+  );
+
+  test('shows six artists until it is expanded', async () => {
+    expect(screen.getAllByText(/^Band/)).toHaveLength(6);
+
+    await pressButton('Show all 10 acts');
+
+    expect(screen.getAllByText(/^Band/)).toHaveLength(10);
+  });
+
+  test('expands to show an added artist', async () => {
+    await userEvent.type(screen.getByLabelText('Add artist'), 'Low', {
+      submitEditing: true,
+    });
+
+    expect(await screen.findByText('Band 10')).toBeOnTheScreen();
+  });
+
+  test('saves its hidden artists', async () => {
+    await pressButton('Remove Band 2');
+
+    const [concert] = await saveForm();
+
+    expect(concert.lineup).toHaveLength(9);
+  });
 });

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {
@@ -6,6 +6,7 @@ import type {
   LineupEntryInput,
 } from '@stublight/domain/concerts/concertInput';
 import {Field, getFieldTone} from '../../../components/forms/Field';
+import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {useSheet} from '../../../components/sheets/useSheet';
 import type {ConcertFormValues} from '../concertFormValues';
@@ -17,6 +18,8 @@ import {AddArtistRow} from './AddArtistRow';
 import {LineupEntryRow} from './LineupEntryRow';
 import {PasteLineupSheet} from './PasteLineupSheet';
 
+const COLLAPSED_ENTRY_COUNT = 6;
+
 export function LineupField({
   concertId,
   onFirstArtistAdded,
@@ -24,7 +27,7 @@ export function LineupField({
   concertId: string | undefined;
   onFirstArtistAdded: () => void;
 }): ReactElement {
-  const {t} = useTranslation('concertForm');
+  const {t} = useTranslation(['concertForm', 'concertDetail']);
   const lineup = useFormField('lineup');
   const {control} = useFormContext<ConcertFormValues>();
   const isTypingFirstArtist = useWatch({
@@ -33,6 +36,11 @@ export function LineupField({
     compute: ([entries, text]) => entries.length === 0 && text.trim() !== '',
   });
   const [pasteSheet, openPasteSheet] = useSheet();
+  // A saved festival's lineup would push the other fields off the screen.
+  const [isExpanded, setIsExpanded] = useState(concertId === undefined);
+  const visibleEntries = isExpanded
+    ? lineup.value
+    : lineup.value.slice(0, COLLAPSED_ENTRY_COUNT);
   const canMissArtists =
     useFormStatus() === 'attended' && lineup.value.length > 1;
   const messages = {
@@ -40,8 +48,13 @@ export function LineupField({
     warning: useUncertaintyWarning('lineup', lineup),
   };
 
+  function addArtists(artists: ArtistInput[]): void {
+    lineup.setValue(appendArtists(lineup.value, artists));
+    setIsExpanded(true);
+  }
+
   function addArtist(artist: ArtistInput): void {
-    lineup.setValue(appendArtists(lineup.value, [artist]));
+    addArtists([artist]);
     if (lineup.value.length === 0) onFirstArtistAdded();
   }
 
@@ -60,7 +73,7 @@ export function LineupField({
   return (
     <Field label={t('artists')} {...messages}>
       <ListCard tone={getFieldTone(messages)}>
-        {lineup.value.map((entry, index) => (
+        {visibleEntries.map((entry, index) => (
           <LineupEntryRow
             key={index}
             concertId={concertId}
@@ -74,6 +87,15 @@ export function LineupField({
             onRemove={() => replaceEntry(index, null)}
           />
         ))}
+        {visibleEntries.length < lineup.value.length && (
+          <Button
+            variant="text"
+            label={t('concertDetail:showAllArtists', {
+              count: lineup.value.length,
+            })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
         <AddArtistRow
           autoFocus={lineup.value.length === 0}
           onAdd={addArtist}
@@ -82,14 +104,7 @@ export function LineupField({
       </ListCard>
       <PasteLineupSheet
         {...pasteSheet}
-        onAdd={names =>
-          lineup.setValue(
-            appendArtists(
-              lineup.value,
-              names.map(name => ({name})),
-            ),
-          )
-        }
+        onAdd={names => addArtists(names.map(name => ({name})))}
       />
     </Field>
   );
