@@ -1,27 +1,20 @@
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {selectConcerts} from '../../database/queries/concertQueries';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
+import {selectSuggestionFacts} from './queries/selectSuggestionFacts';
 
-const GENERAL_SUGGESTIONS = [
-  'mostSeen',
-  'first',
-  'count',
-  'bestRated',
-  'spending',
-  'repeats',
-  'gap',
-] as const;
-
+/** Leaves out the questions about ratings and prices if the diary has none. */
 export function useSuggestedQuestions(): string[] {
-  const {t} = useTranslation('chat');
-  const latestConcerts = useTimeDependentQuery(selectConcerts, {
-    filter: {statuses: ['attended']},
-    limit: 1,
-  });
-  return [
-    ...(latestConcerts ?? []).map(({headliner}) =>
-      t('suggestions.lastSeen', {artist: headliner.name}),
-    ),
-    ...GENERAL_SUGGESTIONS.map(key => t(`suggestions.${key}`)),
-  ];
+  const {t} = useTranslation('chat', {keyPrefix: 'suggestions'});
+  const facts = useTimeDependentQuery(selectSuggestionFacts);
+  return compact([
+    facts?.latestArtistName && t('lastSeen', {artist: facts.latestArtistName}),
+    t('mostSeen'),
+    t('first'),
+    t('count'),
+    facts?.hasFiveStarConcert && t('bestRated'),
+    facts?.hasPrices && t('spending'),
+    t('repeats'),
+    t('gap'),
+  ]);
 }
