@@ -12,22 +12,20 @@ interface AttendanceCardProps {
   attendance: Attendance;
 }
 
+/** Omitted for a single concert, whose own row has the date and the rating. */
 export function AttendanceCard({
   namespace,
   attendance: {attendedCount, firstDate, lastDate, averageRating},
 }: AttendanceCardProps): ReactElement | null {
   const {t} = useTranslation([namespace, 'common']);
   const {formatConcertDate, formatNumber} = useFormatters();
-  if (firstDate === null || lastDate === null) return null;
+  if (attendedCount < 2 || firstDate === null || lastDate === null) return null;
   return (
     <Card>
       <TicketValues
         values={compact([
           {label: t('firstDate'), value: formatConcertDate(firstDate)},
-          attendedCount > 1 && {
-            label: t('lastDate'),
-            value: formatConcertDate(lastDate),
-          },
+          {label: t('lastDate'), value: formatConcertDate(lastDate)},
           averageRating !== null && {
             label: t('common:rating'),
             value: t('averageRating', {rating: formatNumber(averageRating, 1)}),

@@ -80,7 +80,7 @@ export function VenueScreen({
           ))}
         </Section>
       )}
-      <VenueMapSection venue={venue} />
+      <VenueMapSection venue={venue} hasDirections={false} />
     </EntityScreen>
   );
 }

@@ -15,7 +15,16 @@ import {openDirections} from './openDirections';
 
 const ZOOM = 7;
 
-export function VenueMapSection({venue}: {venue: VenueSummary}): ReactElement {
+interface VenueMapSectionProps {
+  venue: VenueSummary;
+  /** False on a screen whose footer offers directions. */
+  hasDirections?: boolean;
+}
+
+export function VenueMapSection({
+  venue,
+  hasDirections = true,
+}: VenueMapSectionProps): ReactElement {
   const {t} = useTranslation('map');
   const navigation = useAppNavigation();
   const center = getCoordinates(venue);
@@ -25,7 +34,7 @@ export function VenueMapSection({venue}: {venue: VenueSummary}): ReactElement {
       : venue.locationPrecision;
   const editLocation = (): void =>
     navigation.navigate('VenueLocation', {venueId: venue.id});
-  const directionsRow = (
+  const directionsRow = hasDirections && (
     <ListRow
       icon="directions"
       title={t('section.directions')}
@@ -63,8 +72,12 @@ export function VenueMapSection({venue}: {venue: VenueSummary}): ReactElement {
             <CenterMarker isExact={venue.locationPrecision === 'exact'} />
           </ThemedMap>
         </View>
-        <Divider />
-        <View style={styles.row}>{directionsRow}</View>
+        {hasDirections && (
+          <>
+            <Divider />
+            <View style={styles.row}>{directionsRow}</View>
+          </>
+        )}
       </Card>
     </Section>
   );
