@@ -39,9 +39,14 @@ export function MemoryCard({label, concert}: MemoryCardProps): ReactElement {
           </AppText>
           {rating > 0 && <RatingStars rating={rating} />}
         </View>
-        <AppText variant="caption" color="textSubtle" numberOfLines={2}>
-          {`${formatConcertDate(concert)} · ${venue.city || venue.name}`}
-        </AppText>
+        <View>
+          <AppText variant="caption" color="textSubtle">
+            {formatConcertDate(concert)}
+          </AppText>
+          <AppText variant="caption" color="textSubtle" numberOfLines={1}>
+            {venue.city || venue.name}
+          </AppText>
+        </View>
       </View>
     </Card>
   );

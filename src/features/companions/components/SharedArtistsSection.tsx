@@ -19,10 +19,19 @@ const STUB_SPACING = 11;
 const STUB_PATH =
   'M3 0H15Q18 0 18 3V16A2 2 0 0 0 18 20V25Q18 28 15 28H3Q0 28 0 25V20A2 2 0 0 0 0 16V3Q0 0 3 0Z';
 
-/** One overlapping stub for each concert. */
-function StubTally({concertCount}: {concertCount: number}): ReactElement {
+/** One overlapping stub for each concert, scaled down if `maxCount` stubs would not fit. */
+function StubTally({
+  concertCount,
+  maxCount,
+}: {
+  concertCount: number;
+  maxCount: number;
+}): ReactElement {
   const {colors, isDark} = useTheme();
-  const stubCount = Math.min(concertCount, MAX_STUB_COUNT);
+  const stubCount = Math.min(
+    concertCount,
+    Math.ceil((concertCount * MAX_STUB_COUNT) / maxCount),
+  );
   return (
     <Svg aria-hidden width={stubCount * STUB_SPACING + 14} height={34}>
       {range(stubCount).map(index => (
@@ -51,7 +60,8 @@ export function SharedArtistsSection({
   const navigation = useAppNavigation();
   const {formatConcertDate} = useFormatters();
   const isNarrow = useIsNarrowLayout();
-  if (artists.length === 0) return null;
+  const maxCount = artists[0]?.concertCount;
+  if (maxCount === undefined) return null;
   return (
     <Section
       icon="microphone-variant"
@@ -73,8 +83,13 @@ export function SharedArtistsSection({
             leading={<ArtistImage artist={artist} size={44} />}
             trailing={
               <View style={styles.count}>
-                {!isNarrow && <StubTally concertCount={artist.concertCount} />}
-                <AppText variant="label">
+                {!isNarrow && (
+                  <StubTally
+                    concertCount={artist.concertCount}
+                    maxCount={maxCount}
+                  />
+                )}
+                <AppText variant="label" align="right" style={styles.countText}>
                   {t('multiplier', {concertCount: artist.concertCount})}
                 </AppText>
               </View>
@@ -89,4 +104,5 @@ export function SharedArtistsSection({
 
 const styles = StyleSheet.create({
   count: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  countText: {minWidth: 28},
 });
