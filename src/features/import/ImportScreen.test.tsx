@@ -26,7 +26,9 @@ test('previews a pasted list', async () => {
   await pressButton('Read my list');
   await pressButton('Preview shows');
 
-  expect(await screen.findByLabelText(/^Row 1, Low, Koko/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Row 1, Low, .+ · Koko/),
+  ).toBeOnTheScreen();
 });
 
 test('previews the sheet that the user chooses', async () => {
@@ -41,7 +43,9 @@ test('previews the sheet that the user chooses', async () => {
   await userEvent.press(await screen.findByRole('radio', {name: 'Abroad'}));
   await pressButton('Preview shows');
 
-  expect(await screen.findByLabelText(/^Row 2, Beak, Vega/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Row 2, Beak, .+ · Vega/),
+  ).toBeOnTheScreen();
 });
 
 test('gives every row the artist that the user types', async () => {
@@ -53,7 +57,9 @@ test('gives every row the artist that the user types', async () => {
   );
   await pressButton('Preview shows');
 
-  expect(await screen.findByLabelText(/^Row 2, Low, Koko/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Row 2, Low, .+ · Koko/),
+  ).toBeOnTheScreen();
 });
 
 test("shows a free account the whole file's totals", async () => {

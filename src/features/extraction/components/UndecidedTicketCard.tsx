@@ -33,13 +33,13 @@ function useTicketText({
     return [t('unreadable'), getErrorMessage(error, 'extraction')];
   if (status === 'blocked') return [t('unread'), t('unreadHint')];
   const {lineup, venue, date} = draft.values;
+  const details = compact([
+    venue?.name,
+    date && formatConcertDate(parsePartialDate(date)),
+  ]).join(' · ');
   return [
     lineup?.[0]?.artist.name ?? t('unknownArtist'),
-    compact([
-      venue?.name,
-      date && formatConcertDate(parsePartialDate(date)),
-      t('notInDiary'),
-    ]).join(' · '),
+    compact([details, t('notInDiary')]).join('\n'),
   ];
 }
 

@@ -48,7 +48,7 @@ export function ImportJobCard({job}: {job: ImportJob}): ReactElement {
           title={job.fileName}
           subtitle={t('history.summary', {
             date: formatDate(getDeviceLocalDate(job.createdAt), 'medium'),
-            importedCount: job.rowsImported,
+            count: job.rowsImported,
             skippedCount: job.rowsSkipped,
           })}
         />

@@ -73,7 +73,7 @@ export function RowResultCard({
   const {rowNumber} = result.row;
   const texts = getRowTexts(result.row, useFormatters());
   const title = texts.artist || t('reasons.missing_artist');
-  const subtitle = compact([texts.venue, texts.date]).join(' · ');
+  const subtitle = compact([texts.date, texts.venue]).join(' · ');
   const {problems, outcome} = formatRowMessages(result);
   const isInvalid = result.concert === null;
 
@@ -102,7 +102,10 @@ export function RowResultCard({
           ...problems,
         ]).join(', ')}
         style={styles.summary}>
-        <AppText variant="monoSmall" color="textSubtle">
+        <AppText
+          variant="monoSmall"
+          color="textSubtle"
+          style={styles.rowNumber}>
           {rowNumber}
         </AppText>
         <View style={styles.text}>
@@ -148,6 +151,7 @@ const styles = StyleSheet.create({
   },
   checkbox: {marginLeft: -12, marginRight: -8},
   summary: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12},
+  rowNumber: {minWidth: 16},
   text: {flex: 1, gap: 2},
   action: {
     minWidth: MIN_TOUCH_SIZE,
