@@ -1,4 +1,4 @@
-import type {FastifyRequest} from 'fastify';
+import type {FastifyBaseLogger, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import {getMusicClient, type MusicClient} from './musicClient';
 import {findMusicLink} from './musicLinks';
@@ -8,17 +8,19 @@ export interface CatalogContext {
   storefront: string;
   /** `/v1/catalog/{storefront}` */
   basePath: string;
+  log: FastifyBaseLogger;
 }
 
 /** Selects the storefront of the user's linked account, or the configured one. */
 export async function getCatalogContext({
   server,
   session,
+  log,
 }: FastifyRequest): Promise<CatalogContext> {
   const client = getMusicClient(server.config);
   const link = await findMusicLink(server.pool, session.userId);
   const storefront = link?.storefront ?? server.config.MUSIC_STOREFRONT;
-  return {client, storefront, basePath: `/v1/catalog/${storefront}`};
+  return {client, storefront, basePath: `/v1/catalog/${storefront}`, log};
 }
 
 const storefrontResponseSchema = z.object({

@@ -1,6 +1,7 @@
-import {pick, uniqBy, withTimeout} from 'es-toolkit';
+import {pick, TimeoutError, uniqBy, withTimeout} from 'es-toolkit';
 import type {ArtistInput} from '@stublight/domain/concerts/concertInput';
 import {toNameKey} from '@stublight/domain/text/nameKey';
+import {HttpError} from '../../http/HttpError';
 import {searchCatalogArtists} from '../../music/catalogArtists';
 import type {CatalogContext} from '../../music/catalogContext';
 
@@ -16,7 +17,12 @@ async function findArtist(
   const artists = await withTimeout(
     () => searchCatalogArtists(catalog, name),
     CATALOG_TIMEOUT_MS,
-  ).catch(() => []);
+  ).catch((error: unknown) => {
+    if (!(error instanceof HttpError || error instanceof TimeoutError))
+      throw error;
+    catalog.log.warn(`Catalogue search failed: ${error.message}`);
+    return [];
+  });
   const artist = artists.find(
     candidate => toNameKey(candidate.name) === toNameKey(name),
   );
