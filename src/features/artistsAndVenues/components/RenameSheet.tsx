@@ -1,15 +1,13 @@
-import {useDatabase} from '@nozbe/watermelondb/react';
+import type {Database} from '@nozbe/watermelondb';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
-import {removeUnstorableCharacters} from '@stublight/domain/text/storableText';
 import {formatEntityName} from '../../../components/entities/formatEntityName';
-import {TextField} from '../../../components/forms/TextField';
-import {Button} from '../../../components/primitives/Button';
-import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
-import {useDeferredSheetAction} from '../../../components/sheets/useDeferredSheetAction';
+import {
+  NameSheet,
+  type NameConflict,
+} from '../../../components/sheets/NameSheet';
+import type {SheetState} from '../../../components/sheets/Sheet';
 import {useSheet} from '../../../components/sheets/useSheet';
-import {useDatabaseMutation} from '../../../components/useDatabaseMutation';
 import {renameEntity} from '../../../database/mutations/entityMutations';
 import {
   selectNameConflict,
@@ -29,93 +27,40 @@ export function RenameSheet({
   entity,
   ...sheetState
 }: RenameSheetProps): ReactElement {
-  const {t} = useTranslation([table, 'common']);
-  const database = useDatabase();
-  const runMutation = useDatabaseMutation();
+  const {t} = useTranslation(table);
   const [mergeSheet, openMergeSheet] = useSheet();
-  const {closeThenRun, onHidden} = useDeferredSheetAction(sheetState.onClose);
-  const [unsavedText, setUnsavedText] = useState<string>();
-  const [nameConflict, setNameConflict] = useState<Entity | null>(null);
-  const text = unsavedText ?? entity.name;
-  const name = removeUnstorableCharacters(text).trim();
+  const [mergeTarget, setMergeTarget] = useState<Entity | null>(null);
 
-  function changeText(nextText: string | undefined): void {
-    setUnsavedText(nextText);
-    setNameConflict(null);
-  }
-
-  async function saveName(): Promise<void> {
-    sheetState.onClose();
-    const isSaved = await runMutation((_, nowMs) =>
-      renameEntity(database, table, entity.id, name, nowMs),
-    );
-    if (isSaved) changeText(undefined);
-  }
-
-  async function submitName(): Promise<void> {
-    if (name === '') return;
-    const existingEntity = await selectNameConflict(
-      database,
-      table,
-      entity,
-      name,
-    );
-    if (existingEntity) setNameConflict(existingEntity);
-    else await saveName();
+  async function findConflict(
+    database: Database,
+    name: string,
+  ): Promise<NameConflict | undefined> {
+    const target = await selectNameConflict(database, table, entity, name);
+    setMergeTarget(target);
+    if (target === null) return undefined;
+    return {
+      message: t('rename.taken', {name: formatEntityName(target)}),
+      onMerge: openMergeSheet,
+    };
   }
 
   return (
     <>
-      <Sheet
+      <NameSheet
         {...sheetState}
-        title={t('rename.title')}
-        subtitle={t('rename.hint')}
-        onHidden={onHidden}
-        footer={
-          nameConflict ? (
-            <>
-              <Button
-                icon="call-merge"
-                label={t('rename.merge')}
-                onPress={() => closeThenRun(openMergeSheet)}
-              />
-              <Button
-                variant="secondary"
-                label={t('rename.keepBoth')}
-                onPress={saveName}
-              />
-            </>
-          ) : (
-            <Button
-              label={t('common:save')}
-              disabled={name === ''}
-              onPress={submitName}
-            />
-          )
-        }>
-        <TextField
-          autoFocus
-          autoCapitalize="words"
-          autoCorrect={false}
-          label={t('rename.name')}
-          maxLength={MAX_NAME_LENGTH}
-          error={name === '' ? t('rename.missingName') : undefined}
-          warning={
-            nameConflict
-              ? t('rename.taken', {name: formatEntityName(nameConflict)})
-              : undefined
-          }
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={submitName}
-        />
-      </Sheet>
-      {nameConflict && (
+        namespace={table}
+        currentName={entity.name}
+        findConflict={findConflict}
+        writeName={(database, name, nowMs) =>
+          renameEntity(database, table, entity.id, name, nowMs)
+        }
+      />
+      {mergeTarget && (
         <MergeSheet
           {...mergeSheet}
           table={table}
           source={entity}
-          target={nameConflict}
+          target={mergeTarget}
         />
       )}
     </>
