@@ -1,33 +1,24 @@
 import type {Database} from '@nozbe/watermelondb';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
-import type {
-  ArtistSummary,
-  ResolvedConcert,
-} from '@stublight/domain/concerts/resolvedConcert';
+import type {ArtistSummary} from '@stublight/domain/concerts/resolvedConcert';
 import {selectArtist} from '../../../database/queries/artistQueries';
-import {
-  selectConcertPage,
-  type Page,
-} from '../../../database/queries/pageQueries';
-import {
-  selectAttendance,
-  type Attendance,
-} from '../../../database/queries/selectAttendance';
+import type {Page} from '../../../database/queries/pageQueries';
 import {
   selectSongPage,
   type HeardSong,
   type SongQuery,
 } from '../../../database/queries/songQueries';
+import {
+  selectPerformances,
+  type Performances,
+} from '../../songs/queries/selectPerformances';
 
-const CONCERT_RANGE = {offset: 0, limit: 20};
 const SONG_RANGE = {offset: 0, limit: 10};
 
-export interface TourDetails {
+export interface TourDetails extends Performances {
   artist: ArtistSummary;
   filter: ConcertFilter;
   songQuery: SongQuery;
-  attendance: Attendance;
-  concerts: Page<ResolvedConcert>;
   songs: Page<HeardSong>;
 }
 
@@ -45,11 +36,10 @@ export async function selectTourDetails(
     artistId: artist.id,
     filter: {...filter, statuses: ['attended']},
   };
-  const [attendance, concerts, songs] = await Promise.all([
-    selectAttendance(database, filter, nowMs),
-    selectConcertPage(database, {filter}, CONCERT_RANGE, nowMs),
+  const [performances, songs] = await Promise.all([
+    selectPerformances(database, filter, nowMs),
     selectSongPage(database, songQuery, SONG_RANGE, nowMs),
   ]);
-  if (concerts.totalCount === 0) return null;
-  return {artist, filter, songQuery, attendance, concerts, songs};
+  if (performances.concerts.totalCount === 0) return null;
+  return {...performances, artist, filter, songQuery, songs};
 }
