@@ -7,3 +7,10 @@ export class CodedError<Code extends string = string> extends Error {
     super(message);
   }
 }
+
+/** Returns a `catch` handler that gives any error `code`. */
+export function rethrowAs(code: string): (error: unknown) => never {
+  return error => {
+    throw new CodedError(code, String(error));
+  };
+}

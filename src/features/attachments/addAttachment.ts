@@ -5,7 +5,7 @@ import {
   type FileFormat,
 } from '@stublight/domain/attachments/fileFormats';
 import {THUMBNAIL_PIXELS} from '@stublight/domain/attachments/fileSchemas';
-import {CodedError} from '@stublight/domain/CodedError';
+import {CodedError, rethrowAs} from '@stublight/domain/CodedError';
 import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENTS_PER_CONCERT,
@@ -26,16 +26,20 @@ import {
 import {buildFileName} from './buildFileName';
 import {deleteOrphanedFiles} from './deleteAttachmentFiles';
 
+export function assertAttachmentSize(byteCount: number): void {
+  if (byteCount > MAX_ATTACHMENT_BYTES) {
+    throw new CodedError(
+      'file_too_large',
+      `byteCount ${byteCount} exceeds MAX_ATTACHMENT_BYTES ${MAX_ATTACHMENT_BYTES}`,
+    );
+  }
+}
+
 export async function validateFile(
   fileStorage: FileStorage,
   file: PickedFile,
 ): Promise<FileFormat> {
-  if (file.byteCount > MAX_ATTACHMENT_BYTES) {
-    throw new CodedError(
-      'file_too_large',
-      `byteCount ${file.byteCount} exceeds MAX_ATTACHMENT_BYTES ${MAX_ATTACHMENT_BYTES}`,
-    );
-  }
+  assertAttachmentSize(file.byteCount);
   const format = detectFileFormat(
     await fileStorage.readBytes(file.uri, FILE_HEADER_BYTE_COUNT),
   );
@@ -58,9 +62,7 @@ async function storeFiles(
 
   const resizedUri = await imageResizer
     .resizeToJpeg(originalUri, THUMBNAIL_PIXELS)
-    .catch((error: unknown) => {
-      throw new CodedError('unreadable_image', String(error));
-    });
+    .catch(rethrowAs('unreadable_image'));
   await fileStorage.copyFile(
     resizedUri,
     fileStorage.getDocumentUri(getAttachmentPath(fileKey, 'thumbnail')),

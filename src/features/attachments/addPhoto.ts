@@ -1,4 +1,4 @@
-import {CodedError} from '@stublight/domain/CodedError';
+import {rethrowAs} from '@stublight/domain/CodedError';
 import type {AppThunk} from '../../store/storeTypes';
 import {addAttachment, validateFile} from './addAttachment';
 import type {PickedPhoto} from './readPhoto';
@@ -26,9 +26,7 @@ export function addPhoto(
 
     const uri = await imageResizer
       .resizeToJpeg(photo.uri, MAX_PHOTO_PIXELS)
-      .catch((error: unknown) => {
-        throw new CodedError('unreadable_image', String(error));
-      });
+      .catch(rethrowAs('unreadable_image'));
     try {
       const copy = {
         uri,

@@ -7,8 +7,7 @@ import {
 import type {TicketMatch} from '@stublight/domain/assistant/matchTicket';
 import {needsJpegCopy} from '@stublight/domain/assistant/ticketFormats';
 import {FILE_HEADER_BYTE_COUNT} from '@stublight/domain/attachments/fileFormats';
-import {CodedError} from '@stublight/domain/CodedError';
-import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
+import {CodedError, rethrowAs} from '@stublight/domain/CodedError';
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {
   getDeviceLocalDate,
@@ -20,6 +19,7 @@ import type {FileStorage} from '../../platform/FileStorage';
 import type {PickedFile} from '../../platform/PickedFile';
 import type {ConcertDraft, TicketFile} from '../../routes';
 import type {AppThunk} from '../../store/storeTypes';
+import {assertAttachmentSize} from '../attachments/addAttachment';
 import {selectHasModelConsent} from '../modelConsent/modelConsent';
 import {selectTicketMatch} from './queries/selectTicketMatch';
 import {isAttachable} from './ticketFiles';
@@ -28,12 +28,6 @@ export interface TicketScan {
   draft: ConcertDraft;
   /** The diary's concert that the ticket is for. */
   match?: TicketMatch;
-}
-
-function rethrowAs(code: string): (error: unknown) => never {
-  return error => {
-    throw new CodedError(code, String(error));
-  };
 }
 
 function uploadFile(
@@ -70,11 +64,7 @@ function requestExtraction(
     _getState,
     {platform: {fileStorage, imageResizer}},
   ) => {
-    if (byteCount > MAX_ATTACHMENT_BYTES)
-      throw new CodedError(
-        'file_too_large',
-        `byteCount ${byteCount} exceeds MAX_ATTACHMENT_BYTES ${MAX_ATTACHMENT_BYTES}`,
-      );
+    assertAttachmentSize(byteCount);
     const header = await fileStorage.readBytes(uri, FILE_HEADER_BYTE_COUNT);
     if (needsJpegCopy(header, byteCount)) {
       const jpegUri = await imageResizer
