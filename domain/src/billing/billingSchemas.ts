@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const PREMIUM_PLANS = ['yearly', 'monthly'] as const;
+const PREMIUM_PLANS = ['yearly', 'monthly'] as const;
 export type PremiumPlan = (typeof PREMIUM_PLANS)[number];
 
 /** The auto-renewable subscriptions to create in App Store Connect, in one group. */

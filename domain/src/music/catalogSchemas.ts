@@ -29,7 +29,7 @@ export const songSchema = z.object({
   songUrl: z.string().nullable(),
 });
 
-export const albumSummarySchema = z.object({
+const albumSummarySchema = z.object({
   catalogId: z.string(),
   title: z.string(),
   artistName: z.string(),

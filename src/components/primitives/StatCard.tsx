@@ -5,36 +5,25 @@ import {AppText} from './AppText';
 import {Card} from './Card';
 
 interface StatCardProps {
-  label?: string;
   value: string;
-  valueColor?: ColorName;
-  caption?: string;
-  onPress?: () => void;
+  valueColor: ColorName;
+  caption: string;
 }
 
 /** Grows to share a row with its siblings. */
 export function StatCard({
-  label,
   value,
   valueColor,
   caption,
-  onPress,
 }: StatCardProps): ReactElement {
   return (
-    <Card accessible onPress={onPress} style={styles.card}>
-      {label ? (
-        <AppText variant="overline" color="textSubtle">
-          {label}
-        </AppText>
-      ) : null}
+    <Card accessible style={styles.card}>
       <AppText variant="heading" color={valueColor}>
         {value}
       </AppText>
-      {caption ? (
-        <AppText variant="caption" color="textSubtle">
-          {caption}
-        </AppText>
-      ) : null}
+      <AppText variant="caption" color="textSubtle">
+        {caption}
+      </AppText>
     </Card>
   );
 }
