@@ -117,5 +117,5 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: 8,
   },
   seat: {flexShrink: 1, textTransform: 'uppercase'},
-  button: {minHeight: 48},
+  button: {paddingHorizontal: 8, minHeight: 48},
 }));
