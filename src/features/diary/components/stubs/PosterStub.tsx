@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getArtworkPalette} from '@stublight/domain/artwork/generateArtwork';
+import {formatVenueAndCity} from '@stublight/domain/concerts/venueLabels';
 import {GeneratedArtwork} from '../../../../components/artwork/GeneratedArtwork';
 import {PaletteSurface} from '../../../../components/artwork/PaletteSurface';
 import {Perforation} from '../../../../components/artwork/Perforation';
 import {StubOutcome} from '../../../../components/concerts/StubOutcome';
 import {StubText} from '../../../../components/concerts/StubText';
-import {formatEntityName} from '../../../../components/entities/formatEntityName';
 import {useFormatters} from '../../../../i18n/useFormatters';
 import {MAX_TICKET_TITLE_LENGTH} from '../../layOutStubs';
 import type {DiaryEntry} from '../../queries/selectDiaryEntries';
@@ -29,7 +29,7 @@ export function PosterStub({concerts}: DiaryEntry): ReactElement {
           {name}
         </StubText>
         <StubText variant="stubCaption" numberOfLines={2}>
-          {formatEntityName(concert.venue)}
+          {formatVenueAndCity(concert)}
         </StubText>
       </PaletteSurface>
       <Perforation lineColor={palette.dark} notchSize={10} />
