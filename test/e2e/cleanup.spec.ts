@@ -140,6 +140,9 @@ test("a merge is undone from the artist's page", async ({
   await mergeByName(user.database, 'artists', 'Wolf Alise', 'Wolf Alice');
   await user.syncRecords();
   await openApp(await getEntityPath(user, 'artists', 'Wolf Alice'));
+  // These sections load above the button, and would move it during the press.
+  await page.getByRole('heading', {name: 'Albums'}).waitFor();
+  await page.getByRole('heading', {name: 'Similar artists'}).waitFor();
 
   await pressButton(page, 'Undo merge of Wolf Alise');
 
