@@ -1,7 +1,12 @@
 import {createReader} from 'exifreader/core';
 import {avif, heic, jpeg, png, webp} from 'exifreader/formats';
-import {gps} from 'exifreader/groups';
-import {DateTimeOriginal} from 'exifreader/tags/exif';
+import {
+  DateTimeOriginal,
+  GPSLatitude,
+  GPSLatitudeRef,
+  GPSLongitude,
+  GPSLongitudeRef,
+} from 'exifreader/tags/exif';
 import {detectFileFormat} from '@stublight/domain/attachments/fileFormats';
 import type {PhotoMetadata} from '@stublight/domain/attachments/photoMatching';
 import {MAX_ATTACHMENT_BYTES} from '@stublight/domain/limits';
@@ -13,26 +18,41 @@ import type {PickedFile} from '../../platform/PickedFile';
 /** A JPEG's EXIF segment comes first and has at most 64 KB. */
 const EXIF_BYTE_COUNT = 66 * 1024;
 
+// The `gps` of exifreader/groups would make Metro bundle every other group too.
 const exifReader = createReader({
   formats: [jpeg, heic, avif, png, webp],
-  groups: [gps],
-  tags: [DateTimeOriginal],
+  tags: [
+    DateTimeOriginal,
+    GPSLatitude,
+    GPSLatitudeRef,
+    GPSLongitude,
+    GPSLongitudeRef,
+  ],
 });
 
 export type PickedPhoto = PickedFile & PhotoMetadata;
 
+function toSignedDegrees(
+  angle: {description: unknown} | undefined,
+  hemisphere: {value: string[]} | undefined,
+): number | undefined {
+  if (angle === undefined || hemisphere === undefined) return undefined;
+  const sign = ['S', 'W'].includes(hemisphere.value.join('')) ? -1 : 1;
+  return sign * Number(angle.description);
+}
+
 async function parseMetadata(bytes: Uint8Array): Promise<PhotoMetadata> {
   // The reader rejects a file without metadata, which is then an undated photo.
   const tags = await exifReader.load(bytes).catch(() => undefined);
-  const captureTime = tags?.exif?.DateTimeOriginal?.description.replace(
+  const exif = tags?.exif;
+  const captureTime = exif?.DateTimeOriginal?.description.replace(
     /^(\d+):(\d+):(\d+) /,
     '$1-$2-$3T',
   );
+  const lat = toSignedDegrees(exif?.GPSLatitude, exif?.GPSLatitudeRef);
+  const lng = toSignedDegrees(exif?.GPSLongitude, exif?.GPSLongitudeRef);
   // Android redacts a position by writing zeros.
-  const position = tags?.gps?.Latitude && {
-    lat: tags.gps.Latitude,
-    lng: tags.gps.Longitude,
-  };
+  const position = lat && {lat, lng};
   return {
     captureTime:
       recordSchemas.attachments.shape.captureTime.safeParse(captureTime).data ??
