@@ -12,7 +12,8 @@ import {
 } from '@stublight/domain/concerts/resolvedConcert';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {RADII} from '../../theme/metrics';
-import {ArtistImage} from '../artwork/ArtistImage';
+import {GeneratedArtwork} from '../artwork/GeneratedArtwork';
+import {ImageWithFallback} from '../artwork/ImageWithFallback';
 
 /** Supplies the component that draws an attachment's thumbnail. It downloads files, which shared components cannot. */
 export const ThumbnailContext = createContext<{
@@ -33,7 +34,11 @@ export function ConcertArtwork({
 }): ReactElement {
   const imageUrl =
     concert.festivalName === null ? concert.headliner.imageUrl : null;
-  return <ArtistImage artist={{...getArtworkSeed(concert), imageUrl}} />;
+  return (
+    <ImageWithFallback uri={imageUrl}>
+      <GeneratedArtwork {...getArtworkSeed(concert)} />
+    </ImageWithFallback>
+  );
 }
 
 /** The thumbnail of the cover photo, or else the `ConcertArtwork`. */
