@@ -1,20 +1,23 @@
 const {devDependencies} = require('./package.json');
 
-const PRESET = 'module:@react-native/babel-preset';
-// Without the runtime's version, Babel copies its newer helpers into every module.
-const PRESET_OPTIONS = {enableBabelRuntime: devDependencies['@babel/runtime']};
+/**
+ * Metro's inline requires skip default imports, so a launch would evaluate
+ * these libraries, and every element of react-native-svg.
+ */
+const LAZY_IMPORT_PATTERN =
+  /^react-native-(blob-util|pdf|share)$|^\.\/elements\//;
 
 module.exports = {
-  presets: [[PRESET, PRESET_OPTIONS]],
-  overrides: [
-    {
-      // Metro's inline requires skip default imports, through which these
-      // would load every native library and every SVG element at launch.
-      include: ['src/platform/native', 'node_modules/react-native-svg'],
-      presets: [
-        [PRESET, {...PRESET_OPTIONS, lazyImportExportTransform: () => true}],
-      ],
-    },
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      {
+        // Without the runtime's version, Babel copies its newer helpers into every module.
+        enableBabelRuntime: devDependencies['@babel/runtime'],
+        lazyImportExportTransform: specifier =>
+          LAZY_IMPORT_PATTERN.test(specifier),
+      },
+    ],
   ],
   plugins: [
     // zod uses `export * as`.

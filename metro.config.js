@@ -1,5 +1,5 @@
+const {readFileSync} = require('node:fs');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
-const babelConfig = require('./babel.config');
 
 /** Metro has no tree shaking, and these packages have no subpath that leaves out what the app does not use. */
 const UNUSED_MODULE_PATTERNS = [
@@ -7,17 +7,23 @@ const UNUSED_MODULE_PATTERNS = [
   /\/react-native-chart-kit\/.*\/((Area|Line|Pie|Progress)Chart|ContributionGraph)\.js$/,
 ];
 
+const EXPORT_CONDITIONS = new Map([
+  // It exports no `react-native` build, and its default one imports node:zlib.
+  ['jschardet', ['browser']],
+  // RTK Query's import would otherwise add the CommonJS build as a second copy.
+  ['@reduxjs/toolkit', ['module']],
+]);
+
 function isUnusedModule({filePath = ''}) {
   const posixPath = filePath.replaceAll('\\', '/');
   return UNUSED_MODULE_PATTERNS.some(pattern => pattern.test(posixPath));
 }
 
 function resolveRequest(context, moduleName, platform) {
-  // jschardet exports no `react-native` build, and its default one imports node:zlib.
   const conditions =
-    moduleName === 'jschardet' ? {unstable_conditionNames: ['browser']} : {};
+    EXPORT_CONDITIONS.get(moduleName) ?? context.unstable_conditionNames;
   const resolution = context.resolveRequest(
-    {...context, ...conditions},
+    {...context, unstable_conditionNames: conditions},
     moduleName,
     platform,
   );
@@ -26,6 +32,6 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Metro's cache key leaves out the Babel configuration.
-  cacheVersion: JSON.stringify(babelConfig),
+  cacheVersion: readFileSync(require.resolve('./babel.config'), 'utf8'),
   resolver: {resolveRequest},
 });
