@@ -3,10 +3,12 @@ import {Text} from 'react-native';
 import {createTestServices, renderScreen} from '../../test/app/renderScreen';
 import {ArtistScreen} from '../features/artistsAndVenues/ArtistScreen';
 import {CleanupScreen} from '../features/cleanup/CleanupScreen';
+import {ConcertDetailScreen} from '../features/concertDetail/ConcertDetailScreen';
 import {ConcertLookupScreen} from '../features/deepLinks/ConcertLookupScreen';
 import {DiaryScreen} from '../features/diary/DiaryScreen';
 import {DiscoverScreen} from '../features/discover/DiscoverScreen';
 import {ShelfScreen} from '../features/discover/ShelfScreen';
+import {ImportHistoryScreen} from '../features/import/ImportHistoryScreen';
 import {MapScreen} from '../features/map/MapScreen';
 import {UnlocatedVenuesScreen} from '../features/map/UnlocatedVenuesScreen';
 import {RecentlyDeletedScreen} from '../features/recentlyDeleted/RecentlyDeletedScreen';
@@ -50,9 +52,11 @@ test.each([
   ['Artist', ArtistScreen, {artistId: 'unknown'}],
   ['Calendar', CalendarScreen, {}],
   ['Cleanup', CleanupScreen, {}],
+  ['ConcertDetail', ConcertDetailScreen, {concertId: 'unknown'}],
   ['ConcertLookup', ConcertLookupScreen, {name: 'Pulp'}],
   ['Diary', DiaryScreen, {}],
   ['Discover', DiscoverScreen, {}],
+  ['ImportHistory', ImportHistoryScreen, {}],
   ['Map', MapScreen, {}],
   ['Ranking', RankingScreen, {kind: 'artists', year: null}],
   ['RecentlyDeleted', RecentlyDeletedScreen, {}],

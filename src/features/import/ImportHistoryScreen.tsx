@@ -5,6 +5,7 @@ import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {ImportJobCard} from './components/ImportJobCard';
 import {selectImportJobs} from './queries/selectImportJobs';
 
@@ -16,16 +17,18 @@ export function ImportHistoryScreen(): ReactElement {
     <ScrollScreen title={t('history.title')}>
       {jobs === undefined && <ListSkeleton rowCount={2} />}
       {jobs?.length === 0 && (
-        <EmptyState
-          icon="history"
-          title={t('history.emptyTitle')}
-          message={t('history.emptyMessage')}
-          action={{
-            label: t('title'),
-            icon: 'file-table-outline',
-            onPress: () => navigation.navigate('Import'),
-          }}
-        />
+        <FirstSyncGuard>
+          <EmptyState
+            icon="history"
+            title={t('history.emptyTitle')}
+            message={t('history.emptyMessage')}
+            action={{
+              label: t('title'),
+              icon: 'file-table-outline',
+              onPress: () => navigation.navigate('Import'),
+            }}
+          />
+        </FirstSyncGuard>
       )}
       {jobs?.map(job => (
         <ImportJobCard key={job.id} job={job} />

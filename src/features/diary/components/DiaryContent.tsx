@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import {CardListSkeleton} from '../../../components/lists/CardList';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
-import {useIsFirstSync} from '../../../store/hooks';
 import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import {selectDiaryYears} from '../queries/selectDiaryYears';
 import {YearList, type YearListProps} from './YearList';
@@ -17,10 +16,13 @@ export function DiaryContent({
   emptyState,
   ...listProps
 }: DiaryContentProps): ReactElement {
-  const isFirstSync = useIsFirstSync();
   const years = useTimeDependentQuery(selectDiaryYears, filter);
-  if (years === undefined || (years.length === 0 && isFirstSync))
-    return <CardListSkeleton />;
-  if (years.length === 0) return <FirstSyncGuard>{emptyState}</FirstSyncGuard>;
+  if (years === undefined) return <CardListSkeleton />;
+  if (years.length === 0)
+    return (
+      <FirstSyncGuard skeleton={<CardListSkeleton />}>
+        {emptyState}
+      </FirstSyncGuard>
+    );
   return <YearList key={listProps.view} years={years} {...listProps} />;
 }
