@@ -9,7 +9,7 @@ const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 const WORKLET_LIBRARY_PATTERN =
-  /node_modules\/react-native-(reanimated|sortables|keyboard-controller|zoom-reanimated)\/.*\.js$/;
+  /node_modules\/react-native-(reanimated|sortables|keyboard-controller)\/.*\.js$/;
 const PROJECT_SOURCE_PATTERN = /^(?!.*node_modules).*\.tsx?$/;
 
 function createWorkletsPlugin(pathPatterns: RegExp[]): Plugin {

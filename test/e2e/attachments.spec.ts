@@ -234,6 +234,21 @@ test.describe('zoom', () => {
     await expectImageBox(page, {width: 975});
   });
 
+  test('a pinch zooms in', async ({viewerPage: page}) => {
+    const session = await page.context().newCDPSession(page);
+    const sendTouches = (type, offset) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [195 - offset, 195 + offset].map(x => ({x, y: 400})),
+      });
+
+    await sendTouches('touchStart', 10);
+    for (let offset = 15; offset <= 190; offset += 5)
+      await sendTouches('touchMove', offset);
+
+    await expectImageBox(page, {width: 1950});
+  });
+
   test('a drag moves a zoomed photo up to its edge', async ({
     viewerPage: page,
   }) => {

@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
@@ -15,16 +16,15 @@ import {useIsOnline} from '../../../store/hooks';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/ThemeContext';
 import {useAttachmentFile} from '../useAttachmentFile';
-import {ZoomableImage} from './ZoomableImage';
+import {ZoomableImage, type ZoomProps} from './ZoomableImage';
 
-interface AttachmentPageProps {
-  attachment: Attachment;
-}
+type AttachmentPageProps = ZoomProps & {attachment: Attachment};
 
 /** Shows an image's thumbnail while its original loads or is out of reach. */
 function PendingImage({
   attachment,
   isOffline,
+  ...zoomProps
 }: AttachmentPageProps & {isOffline: boolean}): ReactElement {
   const {t} = useTranslation('attachments');
   const {uri} = useAttachmentFile(attachment, 'thumbnail');
@@ -35,6 +35,8 @@ function PendingImage({
         uri={uri}
         label={attachment.fileName}
         isOnWhite={attachment.kind === 'ticket'}
+        onError={noop}
+        {...zoomProps}
       />
       {isOffline ? (
         <View style={styles.notice}>
@@ -63,6 +65,7 @@ function PendingFile({isOffline}: {isOffline: boolean}): ReactElement {
 
 export function AttachmentPage({
   attachment,
+  ...zoomProps
 }: AttachmentPageProps): ReactElement {
   const {t} = useTranslation('attachments');
   const {PdfView} = usePlatform();
@@ -90,7 +93,11 @@ export function AttachmentPage({
   if (uri === undefined) {
     const isOffline = error !== undefined;
     return isImage(attachment) ? (
-      <PendingImage attachment={attachment} isOffline={isOffline} />
+      <PendingImage
+        attachment={attachment}
+        isOffline={isOffline}
+        {...zoomProps}
+      />
     ) : (
       <PendingFile isOffline={isOffline} />
     );
@@ -102,7 +109,11 @@ export function AttachmentPage({
     onError: () => setIsUnreadable(true),
   };
   return isImage(attachment) ? (
-    <ZoomableImage {...fileProps} isOnWhite={attachment.kind === 'ticket'} />
+    <ZoomableImage
+      {...fileProps}
+      {...zoomProps}
+      isOnWhite={attachment.kind === 'ticket'}
+    />
   ) : (
     <PdfView {...fileProps} />
   );

@@ -2,14 +2,10 @@ import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {Attachment} from '@stublight/domain/records/recordTypes';
 import {AttachmentPage} from './AttachmentPage';
+import type {Size} from './ZoomableImage';
 
 /** Only the current page and its neighbours mount, and so download their originals. */
 const MOUNTED_PAGE_COUNT = 3;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 interface AttachmentPagerProps {
   attachments: Attachment[];
@@ -25,11 +21,13 @@ function PageList({
   onSwipe,
 }: AttachmentPagerProps & {frame: Size}): ReactElement {
   const [initialIndex] = useState(currentIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
   return (
     <FlatList
       horizontal
       pagingEnabled
       tabIndex={0}
+      scrollEnabled={!isZoomed}
       showsHorizontalScrollIndicator={false}
       data={attachments}
       initialScrollIndex={initialIndex}
@@ -46,7 +44,12 @@ function PageList({
       }}
       renderItem={({item, index}) => (
         <View aria-hidden={index !== currentIndex} style={frame}>
-          <AttachmentPage attachment={item} />
+          <AttachmentPage
+            attachment={item}
+            frame={frame}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
+          />
         </View>
       )}
     />
