@@ -25,6 +25,16 @@ test('shows a concert that is saved while the screen is open', async () => {
   expect(await screen.findByText('Mogwai')).toBeOnTheScreen();
 });
 
+test('shows the cards below the first screenful', async () => {
+  const upcomingSchedules = [100, 200, 300, 400, 500, 600].map(hourCount =>
+    buildRelativeSchedule(hourCount),
+  );
+
+  await renderHome(...upcomingSchedules, {artists: ['Mogwai']});
+
+  expect(await screen.findByText('Mogwai')).toBeOnTheScreen();
+});
+
 test('counts down days, hours and minutes to the next concert', async () => {
   await renderHome(buildRelativeSchedule(53.5));
 

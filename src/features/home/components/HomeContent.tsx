@@ -4,10 +4,8 @@ import {
   ListSkeleton,
   SkeletonBlock,
 } from '../../../components/feedback/Skeleton';
-import {Button} from '../../../components/primitives/Button';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
-import {Separator} from '../../../components/primitives/Separator';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
 import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
@@ -15,12 +13,11 @@ import {RADII} from '../../../theme/metrics';
 import {DuplicatesNotice} from '../../cleanup/DuplicatesNotice';
 import {RatingPrompt} from '../../concertDay/RatingPrompt';
 import {TonightCard} from '../../concertDay/TonightCard';
-import {ConcertCards} from '../../festivals/ConcertCards';
 import {selectHomeFeed} from '../queries/selectHomeFeed';
 import {DiaryLink} from './DiaryLink';
+import {FeedSections} from './FeedSections';
 import {HomeEmptyState} from './HomeEmptyState';
 import {NextConcertTicket} from './NextConcertTicket';
-import {OnThisDayStrip} from './OnThisDayStrip';
 
 function HomeSkeleton(): ReactElement {
   return (
@@ -64,31 +61,7 @@ export function HomeContent(): ReactElement {
       )}
       <DiaryLink />
       <DuplicatesNotice />
-      {feed.upcoming.length > 0 && <Separator label={t('comingUp')} />}
-      <ConcertCards concerts={feed.upcoming} />
-      {feed.hasMoreUpcoming && (
-        <Button
-          variant="secondary"
-          label={t('seeAllUpcoming')}
-          onPress={() =>
-            navigation.navigate('Search', {filter: {statuses: ['upcoming']}})
-          }
-        />
-      )}
-      {feed.onThisDay.length > 0 && (
-        <OnThisDayStrip concerts={feed.onThisDay} today={feed.today} />
-      )}
-      {feed.recent.length > 0 && (
-        <>
-          <Separator label={t('recent')} />
-          <ConcertCards concerts={feed.recent} />
-          <Button
-            variant="secondary"
-            label={t('seeAll')}
-            onPress={() => navigation.navigate('Diary')}
-          />
-        </>
-      )}
+      <FeedSections feed={feed} />
     </>
   );
 }
