@@ -402,7 +402,7 @@ test('a refund ends premium and keeps the diary', async ({
   await updateStoreCustomer({page, user}, {isPremium: false});
   await page.reload();
 
-  await expect(getVisibleText(page, /^PlanFreeShows1Since/)).toBeVisible();
+  await expect(getVisibleText(page, /^PlanFreeShows1Joined/)).toBeVisible();
 });
 
 test.describe('Settings', () => {
