@@ -46,4 +46,6 @@ export function buildTableSchema(table: TableName): TableSchema {
 export const schema = appSchema({
   version: SCHEMA_CHANGES.at(-1)?.toVersion ?? 1,
   tables: TABLE_NAMES.map(buildTableSchema),
+  // By default a batch of 1,000 records drops and rebuilds the indexes of the whole diary.
+  unsafeSql: (statements, kind) => (kind === 'setup' ? statements : ''),
 });

@@ -15,7 +15,7 @@ import {
   type TableChanges,
 } from './selectChanges';
 
-/** WatermelonDB rebuilds every index for a batch of 1,000 records or more. */
+/** App 1.0.0 rebuilds every index for a batch of 1,000 records or more. */
 const MAX_PAGE_RECORD_COUNT = 999;
 /** Leaves room in a page for the records that it refers to. */
 const PAGE_FILL_RATIO = 0.95;
