@@ -7,11 +7,11 @@ import {COMMA_PATTERN} from './separators';
 const MIN_CERTAIN_PART_COUNT = 4;
 const SLASH_OR_WITH_PATTERN = /\/|\swith\s(?=the\b)/;
 const CONJUNCTION_PATTERN = /\s(?:&|\+|and|x)\s/;
-const SIGN_PATTERNS = [
-  COMMA_PATTERN,
-  SLASH_OR_WITH_PATTERN,
-  CONJUNCTION_PATTERN,
-];
+const SIGN_PATTERN = new RegExp(
+  [COMMA_PATTERN, SLASH_OR_WITH_PATTERN, CONJUNCTION_PATTERN]
+    .map(({source}) => source)
+    .join('|'),
+);
 const BACKING_BAND_PATTERN =
   /^(the|his|her|their|friends|sons)\b|\b(band|orchestra|trio|quartet)$/i;
 
@@ -52,8 +52,7 @@ export function splitByEvidence(
   evidence: NameEvidence,
   isListEnd = false,
 ): string[] {
-  if (!SIGN_PATTERNS.some(pattern => pattern.test(text)))
-    return compact([text.trim()]);
+  if (!SIGN_PATTERN.test(text)) return compact([text.trim()]);
   if (text.includes('(') || evidence.isWholeName(text)) return [text];
   const isKnown = (part: string): boolean =>
     evidence.isArtist(part) || parseFestivalName(part) !== null;

@@ -23,7 +23,11 @@ function findNameEnd(
       .findIndex((piece, offset) => offset > 0 && piece.includes(')'));
     if (closingOffset !== -1) return startIndex + closingOffset + 1;
   }
-  for (let partCount = MAX_NAME_PART_COUNT; partCount > 1; partCount--) {
+  const maxPartCount = Math.min(
+    MAX_NAME_PART_COUNT,
+    Math.ceil((pieces.length - startIndex) / 2),
+  );
+  for (let partCount = maxPartCount; partCount > 1; partCount--) {
     const endIndex = startIndex + 2 * partCount - 1;
     if (
       pieces[endIndex - 1]?.trim() &&

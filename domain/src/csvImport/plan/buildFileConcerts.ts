@@ -12,7 +12,7 @@ import {
   type DuplicateSource,
 } from './diaryIndex';
 import {finalizeConcert, type FinalConcert} from './finalizeConcert';
-import {groupRows, type RowGroup} from './groupRows';
+import {groupRows, toSingleRowGroup} from './groupRows';
 import {inferFestivals} from './inferFestivals';
 import {mergeRows} from './mergeRows';
 
@@ -53,10 +53,7 @@ export function buildFileConcerts(
   const validRows = isDiaryExport ? parsedRows : inferFestivals(parsedRows);
   const groups = mapping.shouldGroupRows
     ? groupRows(validRows, getNameKey)
-    : validRows.map((row): RowGroup => ({
-        rows: [row],
-        repeatedRowNumber: null,
-      }));
+    : validRows.map(toSingleRowGroup);
   const concerts = groups.map((group): FileConcert => ({
     duplicateSource: group.repeatedRowNumber,
     ...finalizeConcert(

@@ -13,6 +13,10 @@ export interface RowGroup {
   repeatedRowNumber: number | null;
 }
 
+export function toSingleRowGroup(row: ValidRow): RowGroup {
+  return {rows: [row], repeatedRowNumber: null};
+}
+
 /** No lineup has a longer gap between two sets. */
 const MAX_SET_GAP_MINUTES = 300;
 
@@ -92,6 +96,7 @@ function splitRepeatedLineups(
   rows: ValidRow[],
   getNameKey: NameKeyGetter,
 ): RowGroup[] {
+  if (rows.length === 1 && rows[0]) return [toSingleRowGroup(rows[0])];
   const groups: RowGroup[] = [];
   const groupCountsByArtist = new Map<string, number>();
   const getGroupCount = (key: string): number =>
