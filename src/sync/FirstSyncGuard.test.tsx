@@ -61,6 +61,7 @@ test.each([
   ['Ranking', RankingScreen, {kind: 'artists', year: null}],
   ['RecentlyDeleted', RecentlyDeletedScreen, {}],
   ['Search', SearchScreen, {}],
+  ['Search with a text', SearchScreen, {text: 'Pulp'}],
   ['Shelf', ShelfScreen, {shelfName: 'unseen'}],
   ['Songs', SongsScreen, {filter: {}, artistId: 'unknown'}],
   ['Stats', StatsScreen, {}],

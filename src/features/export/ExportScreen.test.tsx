@@ -18,3 +18,13 @@ test('refuses a restore before the first sync', async () => {
     await screen.findByText(/hasn't finished downloading/),
   ).toBeOnTheScreen();
 });
+
+test('warns that an export before the first sync is incomplete', async () => {
+  const services = await createTestServices({hasCompletedPull: false});
+
+  await renderScreen(ExportScreen, services);
+
+  expect(
+    await screen.findByText(/only what's on this phone/),
+  ).toBeOnTheScreen();
+});

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NoConcertsState} from '../../../components/concerts/NoConcertsState';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 
 interface SearchEmptyStateProps {
   text: string;
@@ -38,12 +37,10 @@ export function SearchEmptyState({
     );
   }
   return (
-    <FirstSyncGuard>
-      <NoConcertsState
-        icon="ticket-confirmation-outline"
-        title={t('empty.title')}
-        message={t('empty.message')}
-      />
-    </FirstSyncGuard>
+    <NoConcertsState
+      icon="ticket-confirmation-outline"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
   );
 }

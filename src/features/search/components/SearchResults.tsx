@@ -2,6 +2,7 @@ import {isEqual} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import type {ConcertFilter} from '@stublight/domain/concerts/concertFilter';
 import type {SearchSegment} from '../../../database/search/loadSearchIndexes';
+import {FirstSyncGuard} from '../../../sync/FirstSyncGuard';
 import type {ConcertSelection} from '../../bulkEdit/useConcertSelection';
 import {getActiveKeys} from '../../filters/filterChips';
 import {ConcertResults} from './ConcertResults';
@@ -24,11 +25,13 @@ export const SearchResults = memo(function SearchResults({
   onFilterChange,
 }: SearchResultsProps): ReactElement {
   const emptyState = (
-    <SearchEmptyState
-      text={text}
-      hasFilters={getActiveKeys(filter).length > 0}
-      onClearFilters={() => onFilterChange({})}
-    />
+    <FirstSyncGuard>
+      <SearchEmptyState
+        text={text}
+        hasFilters={getActiveKeys(filter).length > 0}
+        onClearFilters={() => onFilterChange({})}
+      />
+    </FirstSyncGuard>
   );
   return segment === 'concerts' ? (
     <ConcertResults
