@@ -77,3 +77,12 @@ test('reads a failed ticket again on Retry', async () => {
 
   expect(await screen.findByText('Attach 1 ticket')).toBeOnTheScreen();
 });
+
+test('marks the uncertain date of an unmatched ticket', async () => {
+  await renderBatch([
+    LOGGED_REPLY,
+    {...UNLOGGED_REPLY, uncertainFields: ['date']},
+  ]);
+
+  expect(screen.getByText(/maybe 2 Mar 2021/)).toBeOnTheScreen();
+});

@@ -33,9 +33,11 @@ function useTicketText({
     return [t('unreadable'), getErrorMessage(error, 'extraction')];
   if (status === 'blocked') return [t('unread'), t('unreadHint')];
   const {lineup, venue, date} = draft.values;
+  const dateText = date && formatConcertDate(parsePartialDate(date));
+  const isDateUncertain = dateText && draft.uncertainFields?.includes('date');
   const details = compact([
     venue?.name,
-    date && formatConcertDate(parsePartialDate(date)),
+    isDateUncertain ? t('uncertainDate', {date: dateText}) : dateText,
   ]).join(' · ');
   return [
     lineup?.[0]?.artist.name ?? t('unknownArtist'),
