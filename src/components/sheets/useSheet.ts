@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {SheetState} from './Sheet';
 
@@ -6,10 +6,10 @@ import type {SheetState} from './Sheet';
 export function useSheet(): [SheetState, () => void] {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
+  const openSheet = useCallback(() => {
     Keyboard.dismiss();
     setIsOpen(true);
-  }
+  }, []);
 
   return [{isOpen, onClose: () => setIsOpen(false)}, openSheet];
 }

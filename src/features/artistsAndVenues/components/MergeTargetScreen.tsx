@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EntityFallback} from '../../../components/entities/EntityFallback';
@@ -11,7 +11,10 @@ import {PagedList} from '../../../components/lists/PagedList';
 import {AppText} from '../../../components/primitives/AppText';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import type {Entity} from '../../../database/queries/entityQueries';
+import type {
+  CountedEntity,
+  Entity,
+} from '../../../database/queries/entityQueries';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
 import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {selectMergeTargetPage} from '../../cleanup/queries/mergeQueries';
@@ -33,10 +36,29 @@ export function MergeTargetScreen({
   const [target, setTarget] = useState<Entity>();
   const [mergeSheet, openMergeSheet] = useSheet();
 
-  function selectTarget(entity: Entity): void {
-    setTarget(entity);
-    openMergeSheet();
-  }
+  const sourceName = source ? formatEntityName(source) : '';
+
+  const renderHeader = useCallback(
+    () => (
+      <AppText color="textSubtle">
+        {t('merge.instruction', {source: sourceName})}
+      </AppText>
+    ),
+    [t, sourceName],
+  );
+  const renderItem = useCallback(
+    ({entity}: {entity: CountedEntity}) => (
+      <EntityRow
+        table={table}
+        entity={entity}
+        onPress={() => {
+          setTarget(entity);
+          openMergeSheet();
+        }}
+      />
+    ),
+    [table, openMergeSheet],
+  );
 
   if (!source)
     return (
@@ -54,18 +76,8 @@ export function MergeTargetScreen({
       <PagedList
         selectPage={selectMergeTargetPage}
         query={{table, text, source}}
-        renderHeader={() => (
-          <AppText color="textSubtle">
-            {t('merge.instruction', {source: formatEntityName(source)})}
-          </AppText>
-        )}
-        renderItem={({entity}) => (
-          <EntityRow
-            table={table}
-            entity={entity}
-            onPress={() => selectTarget(entity)}
-          />
-        )}
+        renderHeader={renderHeader}
+        renderItem={renderItem}
         emptyState={
           <EmptyState
             icon="call-merge"
