@@ -22,6 +22,7 @@ test.each([
   [null, 'Scala', 'London', 'Scala, London'],
   [null, 'Scala', '', 'Scala'],
   [null, 'York Barbican', 'York', 'York Barbican'],
+  [null, 'Yorkshire Arms', 'York', 'Yorkshire Arms, York'],
   ['Green Man', 'Green Man', 'Crickhowell', 'Crickhowell'],
 ])(
   'names the city once for festival %j at %j in %j',

@@ -1,4 +1,5 @@
 import type {Venue} from '../records/recordTypes';
+import {toSearchText} from '../search/searchText';
 import {toNameKey} from '../text/nameKey';
 import type {ResolvedConcert} from './resolvedConcert';
 
@@ -27,7 +28,9 @@ export function formatVenueLabel(concert: ConcertAtVenue): string {
 export function formatVenueAndCity(concert: ConcertAtVenue): string {
   const label = formatVenueLabel(concert);
   const {city} = concert.venue;
-  return label.includes(city) ? label : `${label}, ${city}`;
+  const hasCity =
+    city === '' || toSearchText(label).includes(toSearchText(city));
+  return hasCity ? label : `${label}, ${city}`;
 }
 
 /** For a list under the venue's name, where a festival day's headliner tells the rows apart. */

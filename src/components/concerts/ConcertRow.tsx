@@ -5,6 +5,7 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {AppText} from '../primitives/AppText';
@@ -21,35 +22,33 @@ const MIN_DAY_COUNT_WITH_YEAR = 300;
 
 function UpcomingDate({concert}: {concert: ResolvedConcert}): ReactElement {
   const {formatConcertDate} = useFormatters();
-  const dayCount = useDaysUntil(concert);
+  const needsYear = useDaysUntil(concert) >= MIN_DAY_COUNT_WITH_YEAR;
   return (
-    <>
-      <AppText variant="label">
-        {formatConcertDate(
-          concert,
-          dayCount < MIN_DAY_COUNT_WITH_YEAR ? 'upcoming' : 'medium',
-        )}
-      </AppText>
-      <AppText variant="caption" color="textSubtle">
-        {formatDaysUntil(dayCount)}
-      </AppText>
-    </>
+    <AppText variant="label">
+      {formatConcertDate(concert, needsYear ? 'medium' : 'upcoming')}
+    </AppText>
   );
 }
 
-function DateAndOutcome({concert}: {concert: ResolvedConcert}): ReactElement {
-  const {t} = useTranslation();
-  const {formatConcertDate} = useFormatters();
+function DaysUntil({concert}: {concert: ResolvedConcert}): ReactElement {
+  const dayCount = useDaysUntil(concert);
   return (
-    <>
-      <AppText variant="label">{formatConcertDate(concert)}</AppText>
-      {concert.rating > 0 && <RatingStars rating={concert.rating} />}
-      {concert.status !== 'attended' && (
-        <AppText variant="caption" color="warning">
-          {t(`status.${concert.status}`)}
-        </AppText>
-      )}
-    </>
+    <AppText variant="caption" color="textSubtle">
+      {formatDaysUntil(dayCount)}
+    </AppText>
+  );
+}
+
+function Outcome({concert}: {concert: ResolvedConcert}): ReactElement | null {
+  const {t} = useTranslation();
+  const {status, rating} = concert;
+  if (status === 'upcoming') return <DaysUntil concert={concert} />;
+  if (status === 'attended')
+    return rating > 0 ? <RatingStars rating={rating} /> : null;
+  return (
+    <AppText variant="caption" color="warning">
+      {t(`status.${status}`)}
+    </AppText>
   );
 }
 
@@ -69,7 +68,14 @@ export const ConcertRow = memo(function ConcertRow({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowLayout();
+  const {formatConcertDate} = useFormatters();
   const title = getConcertTitle(concert);
+  const date =
+    concert.status === 'upcoming' ? (
+      <UpcomingDate concert={concert} />
+    ) : (
+      <AppText variant="label">{formatConcertDate(concert)}</AppText>
+    );
   const openConcert = (): void =>
     navigation.push('ConcertDetail', {concertId: concert.id});
 
@@ -78,8 +84,8 @@ export const ConcertRow = memo(function ConcertRow({
       onPress={onPress ? () => onPress(concert) : openConcert}
       style={styles.card}>
       <ConcertImage concert={concert} size={56} />
-      <View style={[styles.body, !isNarrow && styles.wideBody]}>
-        <View style={[styles.column, !isNarrow && styles.wideNames]}>
+      <View style={styles.body}>
+        <View style={styles.row}>
           <View style={styles.line}>
             <AppText variant="cardTitle" numberOfLines={2} style={styles.text}>
               {title}
@@ -90,6 +96,9 @@ export const ConcertRow = memo(function ConcertRow({
               </View>
             )}
           </View>
+          {!isNarrow && date}
+        </View>
+        <View style={styles.row}>
           <View style={styles.line}>
             <Icon name="map-marker" size={14} color="textSubtle" />
             <AppText
@@ -97,20 +106,17 @@ export const ConcertRow = memo(function ConcertRow({
               color="textSubtle"
               numberOfLines={1}
               style={styles.text}>
-              {locationText || concert.venue.name}
+              {locationText || formatVenueLabel(concert)}
             </AppText>
           </View>
+          {!isNarrow && <Outcome concert={concert} />}
         </View>
-        <View
-          style={
-            isNarrow ? styles.narrowDate : [styles.column, styles.wideDate]
-          }>
-          {concert.status === 'upcoming' ? (
-            <UpcomingDate concert={concert} />
-          ) : (
-            <DateAndOutcome concert={concert} />
-          )}
-        </View>
+        {isNarrow && (
+          <View style={styles.narrowDate}>
+            {date}
+            <Outcome concert={concert} />
+          </View>
+        )}
       </View>
     </Card>
   );
@@ -119,16 +125,13 @@ export const ConcertRow = memo(function ConcertRow({
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: 14, padding: 12},
   body: {flex: 1, gap: 4},
-  wideBody: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  column: {gap: 4},
-  wideNames: {flex: 1},
-  wideDate: {minHeight: 42, alignItems: 'flex-end'},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10},
   narrowDate: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
   },
-  line: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  line: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4},
   text: {flexShrink: 1},
 });

@@ -5,7 +5,7 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
-import {formatEntityName} from '../entities/formatEntityName';
+import {formatVenueAndCity} from '@stublight/domain/concerts/venueLabels';
 import {DatedRow, type RowSelectionProps} from './DatedRow';
 import {formatOtherArtists} from './formatConcertSubtitle';
 
@@ -22,16 +22,13 @@ export const DiaryRow = memo(function DiaryRow({
   concert,
   ...rowProps
 }: DiaryRowProps): ReactElement {
-  const {venue} = concert;
   return (
     <DatedRow
       concert={concert}
       palette={getArtworkPalette(getArtworkSeed(concert))}
       title={getConcertTitle(concert)}
       titleSuffix={formatOtherArtists(concert)}
-      caption={
-        venue.name.includes(venue.city) ? venue.name : formatEntityName(venue)
-      }
+      caption={formatVenueAndCity(concert)}
       {...rowProps}
     />
   );

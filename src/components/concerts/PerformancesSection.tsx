@@ -34,6 +34,7 @@ export function PerformancesSection({
             key={concert.id}
             concert={concert}
             artistId={artistId}
+            showsTour={filter.tourName === undefined}
           />
         ))}
       </View>

@@ -2,7 +2,6 @@ import {range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {SCREEN_GUTTER} from '../../../theme/metrics';
 import {BLOCK_ENTRY_COUNTS} from '../diaryItems';
 import type {BlockProps} from './BlockProps';
 import {EntryButton} from './EntryButton';
@@ -55,8 +54,6 @@ export function PhotoBlock({
 const useStyles = createThemedStyles(colors => ({
   mosaic: {
     gap: TILE_GAP,
-    marginLeft: -SCREEN_GUTTER,
-    marginRight: -4,
     paddingBottom: TILE_GAP,
   },
   topRow: {aspectRatio: 3 / 2, flexDirection: 'row', gap: TILE_GAP},

@@ -60,7 +60,10 @@ export function YearList({
       if (block) {
         return (
           <View
-            style={[styles.block, hasScrubber && styles.blockBesideScrubber]}>
+            style={[
+              view !== 'photos' && styles.block,
+              hasScrubber && styles.blockBesideScrubber,
+            ]}>
             <EntryBlock view={view} block={block} selection={selection} />
           </View>
         );

@@ -29,7 +29,7 @@ export function ArtistTile({
         </AppText>
       ) : null}
       {reason && (
-        <AppText variant="caption" color="textSubtle" numberOfLines={2}>
+        <AppText variant="caption" color="textSubtle" numberOfLines={3}>
           {formatReason(reason)}
         </AppText>
       )}

@@ -5,6 +5,7 @@ import {
   getConcertTitle,
   type ResolvedConcert,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {formatVenueLabel} from '@stublight/domain/concerts/venueLabels';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 import {ArtworkBanner} from '../../../components/artwork/ArtworkBanner';
 import {formatConcertStart} from '../../../components/concerts/formatConcertStart';
@@ -68,7 +69,7 @@ export function NextConcertTicket({
             <AppText variant="heading" numberOfLines={2}>
               {getConcertTitle(concert)}
             </AppText>
-            <AppText variant="caption">{`${concert.venue.name} · ${formatConcertStart(concert, formatters, isThisYear ? 'upcoming' : 'full')}`}</AppText>
+            <AppText variant="caption">{`${formatVenueLabel(concert)} · ${formatConcertStart(concert, formatters, isThisYear ? 'upcoming' : 'full')}`}</AppText>
           </ArtworkBanner>
         </Touchable>
       }>
