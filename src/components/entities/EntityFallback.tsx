@@ -9,7 +9,13 @@ import {ScrollScreen} from '../layout/Screen';
 
 interface EntityFallbackProps {
   /** The i18n namespace that words the screen. */
-  namespace: MergeableTable | 'festivals' | 'companions' | 'tours' | 'songs';
+  namespace:
+    | MergeableTable
+    | 'concertDetail'
+    | 'festivals'
+    | 'companions'
+    | 'tours'
+    | 'songs';
   isLoading: boolean;
 }
 
@@ -21,7 +27,7 @@ function EntitySkeleton(): ReactElement {
   );
 }
 
-/** The screen of an artist, a venue or another subject that is loading or unknown. */
+/** The screen of a concert, an artist or another subject that is loading or unknown. */
 export function EntityFallback({
   namespace,
   isLoading,

@@ -1,10 +1,7 @@
 import type {Database} from '@nozbe/watermelondb';
 import {difference, groupBy} from 'es-toolkit';
 import {getFieldDefaults} from '@stublight/domain/records/fieldDefaults';
-import type {
-  SyncedRecord,
-  TableName,
-} from '@stublight/domain/records/recordTypes';
+import type {SyncedRecord} from '@stublight/domain/records/recordTypes';
 import {
   applyAutomaticEdit,
   applyUserEdit,
