@@ -87,7 +87,7 @@ describe.each([
   );
 
   test('are in no ranking', async () => {
-    expect(await selectTopSongs(database, {}, Date.now())).toEqual([]);
+    expect(await selectTopSongs(database, {}, Date.now(), 10)).toEqual([]);
   });
 
   test('match no search', async () => {
