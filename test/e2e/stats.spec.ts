@@ -104,7 +104,7 @@ test("deleting the selected year's last concert returns to all years", async ({
   await openApp('/stats');
   await page.getByRole('radio', {name: '2023'}).click();
   await page.getByText('Where it all began').waitFor();
-  await pressButton(page, /^Pulp Brudenell/);
+  await pressButton(page, /^Pulp 5 May 2023/);
 
   await deleteOpenConcert(page);
 

@@ -125,7 +125,11 @@ export const scenes = [
       const [concertId] = await user.addConcerts({});
       await openApp(`/concert/${concertId}`);
       await pressRows(page, 'Share');
-      await expireSessions(fixtures);
+      // Any earlier, a background request could detect the expiry and disable the button.
+      await page.route('**/api/share/*', async route => {
+        await expireSessions(fixtures);
+        await route.continue();
+      });
       await pressButton(page, /^Share.* link/);
       await getVisibleText(page, 'Sign in again to share').waitFor();
     },
