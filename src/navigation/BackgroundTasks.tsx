@@ -23,8 +23,6 @@ const MAINTENANCE_DELAY_MS = 500;
 /** Each task derives its work from stored state, so a late start loses nothing. */
 function MaintenanceTasks(): null {
   useTokenRevocation();
-  useAccountRefresh();
-  useEntitlementSync();
   usePurchaseConfirmation();
   useAttachmentTransfers();
   useVenueLocator();
@@ -39,6 +37,8 @@ export function BackgroundTasks(): ReactNode {
   const {snapshotPublisher} = usePlatform();
   const [isMaintenanceDue, setIsMaintenanceDue] = useState(false);
   useDeviceCleanup();
+  useAccountRefresh();
+  useEntitlementSync();
   usePlaybackController();
   useNotificationNavigation();
   useIncomingFiles();
