@@ -5,7 +5,7 @@ import type {ParsedDate} from '../dates/parseDate';
 import type {CsvRow} from '../formats/logSheet';
 import {parseFlag} from '../values/parseFlag';
 import type {ParsedRow, RowError, RowFix} from './parsedRow';
-import {readDateText, readYear} from './readDate';
+import {readDateText} from './readDate';
 import {
   readPrice,
   readRating,
@@ -114,7 +114,7 @@ export function parseRow(
       reader.getText('festival') === '',
   });
   const dateText = fix.date ?? readDateText(reader);
-  const dateResult = context.parseConcertDate(dateText, readYear(reader));
+  const dateResult = context.parseConcertDate(dateText, reader.getText('year'));
   const note = context.parseNote(reader.joinTexts('notes', '\n'));
   const titles = readTitles(reader, context, {
     rowLineup,

@@ -12,8 +12,13 @@ import type {RowReader} from './RowReader';
 
 export type ConcertDateParser = (
   text: string,
-  year?: number,
+  yearText?: string,
 ) => ParsedDate | RowErrorReason;
+
+function parseYear(text: string): number | undefined {
+  const digits = /^'?(\d{4}|\d{2})(\.0)?$/.exec(text)?.[1];
+  return digits === undefined ? undefined : Number(digits);
+}
 
 /** Returns a memoized parser that accepts only the dates that a concert can have. */
 export function createConcertDateParser(
@@ -21,7 +26,10 @@ export function createConcertDateParser(
   today: string,
 ): ConcertDateParser {
   const maxYear = getLocalYear(getMaxConcertDate(today));
-  const parseConcertDate: ConcertDateParser = (text, year) => {
+  function parseConcertDate(
+    text: string,
+    year?: number,
+  ): ParsedDate | RowErrorReason {
     if (text === '') return 'missing_date';
     const parsedDate = parseDate(text, {order, maxYear, year});
     if (parsedDate === null) return 'invalid_date';
@@ -31,11 +39,12 @@ export function createConcertDateParser(
     return datePrecision !== 'day' && localDate > today
       ? 'invalid_date'
       : parsedDate;
-  };
-  const getYearParser = memoize((year: number | undefined) =>
-    memoize((text: string) => parseConcertDate(text, year)),
-  );
-  return (text, year) => getYearParser(year)(text);
+  }
+  const getYearParser = memoize((yearText: string) => {
+    const year = parseYear(yearText);
+    return memoize((text: string) => parseConcertDate(text, year));
+  });
+  return (text, yearText = '') => getYearParser(yearText)(text);
 }
 
 /** Returns the date cell, or else what the year, month and day columns hold. */
@@ -47,9 +56,4 @@ export function readDateText(reader: RowReader): string {
   if (year === '' || month === '') return year;
   // The apostrophe marks two digits as the year.
   return `${year.replace(/^\d\d$/, "'$&")} ${month} ${reader.getText('day')}`.trim();
-}
-
-export function readYear(reader: RowReader): number | undefined {
-  const digits = /^'?(\d{4}|\d{2})(\.0)?$/.exec(reader.getText('year'))?.[1];
-  return digits === undefined ? undefined : Number(digits);
 }

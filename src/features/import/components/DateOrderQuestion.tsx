@@ -37,7 +37,7 @@ export function DateOrderQuestion({
       getLocalYear(today);
     const result = createConcertDateParser(mapping.dateOrder, today)(
       value,
-      year,
+      String(year),
     );
     if (typeof result === 'string') return t('unreadable', {value});
     return t('reading', {
