@@ -1,11 +1,18 @@
 import {createRandomId} from '@stublight/domain/records/recordIds';
-import {createStampedRecord} from '@stublight/domain/records/stampRecords';
+import {
+  buildCreationStamp,
+  createStampedRecord,
+} from '@stublight/domain/records/stampRecords';
 
 const CREATED_AT = Date.parse('2025-01-01T12:00Z');
 
 function buildRecord(defaults, overrides) {
   return {
-    ...createStampedRecord(createRandomId(), defaults, CREATED_AT),
+    ...createStampedRecord(
+      createRandomId(),
+      defaults,
+      buildCreationStamp(CREATED_AT),
+    ),
     ...overrides,
   };
 }

@@ -1,6 +1,9 @@
 import {readdir} from 'node:fs/promises';
 import {createRandomId} from '@stublight/domain/records/recordIds';
-import {createStampedRecord} from '@stublight/domain/records/stampRecords';
+import {
+  buildCreationStamp,
+  createStampedRecord,
+} from '@stublight/domain/records/stampRecords';
 import {requestFakeCredential} from '../../dev/fakes/identity/requestFakeCredential';
 import {FAKE_SONGS} from '../../dev/fakes/music/fakeCatalog';
 import {buildStoreTransaction} from '../../dev/fakes/store/buildStoreTransaction';
@@ -29,7 +32,11 @@ function buildRecordsOfEveryTable() {
   const records = buildConcertRecords({notes: PRIVATE_TEXT});
   const [{concertId, artistId}] = records.concert_artists;
   const buildRecords = fields => [
-    createStampedRecord(createRandomId(), fields, Date.now()),
+    createStampedRecord(
+      createRandomId(),
+      fields,
+      buildCreationStamp(Date.now()),
+    ),
   ];
   return {
     ...records,

@@ -2,9 +2,11 @@ import {millisecondsInDay} from 'date-fns/constants';
 import {isEqual, mapValues, pick} from 'es-toolkit';
 import {logConcertEdit, mergeEditLogs, type SeenFields} from './editLogs';
 import {getFieldGroups} from './fieldGroups';
+import type {SyncMetadata} from './recordSchemas';
 import type {Concert, SyncedRecord, TableName} from './recordTypes';
 
 type FieldValues = Record<string, unknown>;
+export type CreationStamp = Omit<SyncMetadata, 'id'>;
 
 /** Leaves room for automatic writes, which add 1, between two user edits. */
 export const MIN_EDIT_INTERVAL_MS = 1000;
@@ -22,19 +24,23 @@ export interface UserEditOptions {
  * Stamps only `deletedAt`, so that creating an id that another device has
  * already edited reverts none of those edits.
  */
-export function createStampedRecord(
-  id: string,
-  fields: FieldValues,
-  nowMs: number,
-): SyncedRecord {
-  // Without a JIT, adding properties to a spread copy is many times slower.
-  return Object.assign({}, fields, {
-    id,
+export function buildCreationStamp(nowMs: number): CreationStamp {
+  return {
     createdAt: nowMs,
     updatedAt: nowMs,
     deletedAt: null,
     fieldTimestamps: {deletedAt: nowMs},
-  });
+  };
+}
+
+/** Records can share a `stamp`, since no edit changes a record in place. */
+export function createStampedRecord(
+  id: string,
+  fields: FieldValues,
+  stamp: CreationStamp,
+): SyncedRecord {
+  // Without a JIT, adding properties to a spread copy is many times slower.
+  return Object.assign({}, fields, stamp, {id});
 }
 
 function applyChanges(

@@ -1,6 +1,7 @@
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {
   applyUserEdit,
+  buildCreationStamp,
   createStampedRecord,
 } from '@stublight/domain/records/stampRecords';
 import {
@@ -59,7 +60,11 @@ function buildTrack(overrides) {
     songUrl: 'https://music.example.com/song/1',
   };
   return {
-    ...createStampedRecord(createRandomId(), fields, Date.now()),
+    ...createStampedRecord(
+      createRandomId(),
+      fields,
+      buildCreationStamp(Date.now()),
+    ),
     ...overrides,
   };
 }

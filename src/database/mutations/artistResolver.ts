@@ -45,33 +45,33 @@ export async function loadArtistResolver(
   }
 
   return input => {
-    const catalogFields = {
-      catalogId: input.catalogId ?? null,
-      imageUrl: input.imageUrl ?? null,
-    };
+    const {catalogId = null, imageUrl = null} = input;
     const artist = findArtist(input);
     if (artist) {
-      if (artist.catalogId !== null || !input.catalogId || input.id)
+      if (artist.catalogId !== null || !catalogId || input.id)
         return {artistId: artist.id, changes: []};
-      Object.assign(artist, catalogFields);
+      Object.assign(artist, {catalogId, imageUrl});
       return {
         artistId: artist.id,
-        changes: [planAutomaticEdit('artists', artist.id, catalogFields)],
+        changes: [
+          planAutomaticEdit('artists', artist.id, {catalogId, imageUrl}),
+        ],
       };
     }
 
     const name = input.name.trim();
     const hasNameCollision = index.getRecordsByName(name).length > 0;
     const artistId = index.deriveUnusedId(
-      deriveArtistId(name, hasNameCollision ? (input.catalogId ?? '') : ''),
+      deriveArtistId(name, hasNameCollision ? (catalogId ?? '') : ''),
     );
-    index.addRecord({id: artistId, name, ...catalogFields});
+    index.addRecord({id: artistId, name, catalogId, imageUrl});
     return {
       artistId,
       changes: [
         planCreation('artists', artistId, {
           name,
-          ...catalogFields,
+          catalogId,
+          imageUrl,
           isDismissed: false,
           mergedIntoId: null,
         }),

@@ -65,6 +65,12 @@ test('removes characters that the server cannot store', async () => {
   expect((await saveConcert({notes: 'a\0b🎸\ud83c'})).notes).toBe('ab🎸');
 });
 
+test('removes those characters from a list of names', async () => {
+  expect((await saveConcert({companions: ['An\0a']})).companions).toEqual([
+    'Ana',
+  ]);
+});
+
 test('keeps venues of one name and city in two regions apart', async () => {
   await saveConcert({
     venue: {name: 'State Theatre', city: 'Portland', region: 'ME'},

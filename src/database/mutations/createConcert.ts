@@ -12,8 +12,8 @@ import {
 import {createRandomId} from '@stublight/domain/records/recordIds';
 import {getDeviceTimezone} from '@stublight/domain/time/timezones';
 import {loadArtistResolver} from './artistResolver';
-import {planLineupEntryCreation, resolveLineup} from './lineupChanges';
-import {planCreation, type RecordChange} from './recordChanges';
+import {resolveLineup} from './lineupChanges';
+import {planInsertion, type RecordChange} from './recordChanges';
 import {loadVenueResolver} from './venueResolver';
 import {writeChanges} from './writeChanges';
 
@@ -68,17 +68,17 @@ export async function loadConcertPlanner(
       {status: input.status, startAt: schedule.startAt},
       nowMs,
     );
-    const concertCreation = planCreation('concerts', concertId, {
-      ...pick(input, CONCERT_DETAIL_FIELDS),
-      ...schedule,
-      status,
-      rating: status === 'attended' ? input.rating : 0,
+    const concertCreation = planInsertion('concerts', concertId, {
       venueId: venue.id,
       durationMinutes: DEFAULT_DURATION_MINUTES,
       coverAttachmentId: null,
       playlistId: null,
       importJobId: importJobId ?? null,
       shareToken: null,
+      ...pick(input, CONCERT_DETAIL_FIELDS),
+      ...schedule,
+      status,
+      rating: status === 'attended' ? input.rating : 0,
     });
     return {
       concertId,
@@ -86,7 +86,9 @@ export async function loadConcertPlanner(
       changes: artistChanges.concat(
         venueChanges,
         concertCreation,
-        entries.map(planLineupEntryCreation),
+        entries.map(entry =>
+          planInsertion('concert_artists', createRandomId(), entry),
+        ),
       ),
     };
   };

@@ -22,6 +22,17 @@ interface Column {
   values: SQLiteArg[];
 }
 
+/** Encodes a field only once if all records share its value. */
+function encodeValues(
+  records: SyncedRecord[],
+  {name, encode}: ColumnEncoder,
+): SQLiteArg[] {
+  const value = records[0]?.[name];
+  const isShared =
+    value !== undefined && records.every(record => record[name] === value);
+  return (isShared ? records.slice(0, 1) : records).map(encode);
+}
+
 /** A column without an encoder has one value: WatermelonDB's default for a new row. */
 function encodeColumns(
   database: Database,
@@ -34,7 +45,7 @@ function encodeColumns(
     const encoder = encoders.find(candidate => candidate.name === name);
     return {
       name,
-      values: encoder ? records.map(encoder.encode) : [defaultValue],
+      values: encoder ? encodeValues(records, encoder) : [defaultValue],
     };
   });
 }

@@ -1,4 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
+import {differenceBy} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type {LineupEntryInput} from '@stublight/domain/concerts/concertInput';
 import {deriveId} from '@stublight/domain/records/recordIds';
@@ -62,12 +63,23 @@ export function resolveLineup(
   return {entries, artistChanges, replacementIds};
 }
 
-export function planLineupEntryCreation(entry: LineupFields): RecordChange {
-  return planCreation(
-    'concert_artists',
-    deriveId(entry.concertId, entry.artistId),
-    entry,
+/**
+ * Restores an artist's earlier entry or else derives its id, so two devices that add
+ * one artist write one record. Only the entries of a new concert have random ids.
+ */
+async function planLineupAddition(
+  database: Database,
+  entry: LineupFields,
+): Promise<RecordChange> {
+  const {concertId, artistId} = entry;
+  const storedRows = await selectRows<{id: string; artistId: string}>(
+    database,
+    sql`select id, artistId from concert_artists where concertId = ${concertId}
+        order by deletedAt is not null, id`,
   );
+  const storedRow = storedRows.find(row => row.artistId === artistId);
+  const id = storedRow?.id ?? deriveId(concertId, artistId);
+  return planCreation('concert_artists', id, entry);
 }
 
 /** An artist who was removed and then typed again counts as corrected. */
@@ -137,12 +149,14 @@ async function planLineupUpdate(
     sql`select id, artistId from ${LINEUP_SQL} where concertId = ${concertId}`,
   );
 
-  const additions = entries
-    .filter(
-      ({artistId}) =>
-        !initialEntries.some(entry => entry.artistId === artistId),
-    )
-    .map(planLineupEntryCreation);
+  const addedEntries = differenceBy(
+    entries,
+    initialEntries,
+    entry => entry.artistId,
+  );
+  const additions = await Promise.all(
+    addedEntries.map(entry => planLineupAddition(database, entry)),
+  );
   const updates = storedRows.flatMap(({id, artistId}) => {
     const initialEntry = initialEntries.find(
       candidate => candidate.artistId === artistId,

@@ -12,6 +12,8 @@ export interface RecordChange {
   id: string;
   fields: Record<string, unknown>;
   options?: UserEditOptions;
+  /** True if no stored record can have `id`, so that it needs no lookup. */
+  hasNewId?: boolean;
 }
 
 type EditedFields<Table extends TableName> =
@@ -24,6 +26,15 @@ export function planCreation<Table extends TableName>(
   fields: CreationFields<Table>,
 ): RecordChange {
   return {kind: 'creation', table, id, fields};
+}
+
+/** Creates a record under an `id` that was just generated at random. */
+export function planInsertion<Table extends TableName>(
+  table: Table,
+  id: string,
+  fields: CreationFields<Table>,
+): RecordChange {
+  return {kind: 'creation', table, id, fields, hasNewId: true};
 }
 
 export function planUserEdit<Table extends TableName>(

@@ -1,8 +1,22 @@
-import {mapValues} from 'es-toolkit';
+import {mapValues, memoize, pickBy} from 'es-toolkit';
+import {z} from 'zod';
+import {recordSchemas} from '@stublight/domain/records/recordSchemas';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import {
   isStorableText,
   removeUnstorableCharacters,
 } from '@stublight/domain/text/storableText';
+
+/** Ids, dates and enums have schema classes of their own. */
+function canHoldFreeText(schema: z.core.SomeType): boolean {
+  if (schema instanceof z.ZodNullable || schema instanceof z.ZodDefault)
+    return canHoldFreeText(schema.unwrap());
+  return schema instanceof z.ZodString || schema instanceof z.ZodArray;
+}
+
+const getTextFields = memoize((table: TableName): string[] =>
+  Object.keys(pickBy(recordSchemas[table].shape, canHoldFreeText)),
+);
 
 function isStorableValue(value: unknown): boolean {
   if (typeof value === 'string') return isStorableText(value);
@@ -16,9 +30,10 @@ function sanitizeValue(value: unknown): unknown {
 
 /** Removes the characters that the server would reject. */
 export function sanitizeFields(
+  table: TableName,
   fields: Record<string, unknown>,
 ): Record<string, unknown> {
-  return Object.values(fields).every(isStorableValue)
+  return getTextFields(table).every(field => isStorableValue(fields[field]))
     ? fields
     : mapValues(fields, sanitizeValue);
 }

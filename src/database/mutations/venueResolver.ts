@@ -143,6 +143,7 @@ export async function loadVenueResolver(
     const nameMatches = index
       .getRecordsByName(fields.name)
       .filter(venue => !areDifferentCountries(venue.country, fields.country));
+    if (nameMatches.length === 0) return undefined;
     const sameCityVenue = findSameCityVenue(nameMatches, fields);
     if (sameCityVenue || !isInOneCity(fields.name)) return sameCityVenue?.id;
     return findBlankCityMatch(nameMatches, fields)?.id;
@@ -170,14 +171,14 @@ export async function loadVenueResolver(
       fields,
     );
     const newVenue = {
-      ...fields,
       id: index.deriveUnusedId(deriveVenueId(fields, discriminator)),
+      ...fields,
     };
     index.addRecord(newVenue);
     return {
       venue: newVenue,
       changes: [
-        planCreation('venues', newVenue.id, {...fields, mergedIntoId: null}),
+        planCreation('venues', newVenue.id, {mergedIntoId: null, ...fields}),
       ],
     };
   };

@@ -1,10 +1,14 @@
 import type {Database} from '@nozbe/watermelondb';
 import {difference, groupBy} from 'es-toolkit';
 import {getFieldDefaults} from '@stublight/domain/records/fieldDefaults';
-import type {SyncedRecord} from '@stublight/domain/records/recordTypes';
+import type {
+  SyncedRecord,
+  TableName,
+} from '@stublight/domain/records/recordTypes';
 import {
   applyAutomaticEdit,
   applyUserEdit,
+  buildCreationStamp,
   createStampedRecord,
 } from '@stublight/domain/records/stampRecords';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
@@ -14,49 +18,51 @@ import type {RecordChange} from './recordChanges';
 import {sanitizeFields} from './sanitizeFields';
 import {storeRecords} from './storeRecords';
 
-function createRecord(
-  {table, id, fields}: RecordChange,
-  nowMs: number,
-): SyncedRecord {
-  const record = createStampedRecord(id, sanitizeFields(fields), nowMs);
-  const defaults = getFieldDefaults(table);
-  for (const field in defaults) record[field] ??= defaults[field];
-  return record;
-}
-
 function applyChange(
-  record: SyncedRecord | undefined,
-  change: RecordChange,
+  record: SyncedRecord,
+  {kind, table, fields, options}: RecordChange,
   nowMs: number,
 ): SyncedRecord {
-  const {kind, table, id} = change;
-  if (record === undefined) {
-    if (kind === 'creation') return createRecord(change, nowMs);
-    throw new Error(`Cannot edit id ${id}: it is not in table ${table}`);
-  }
-  const fields = sanitizeFields(change.fields);
+  const storableFields = sanitizeFields(table, fields);
   if (kind === 'automaticEdit')
-    return applyAutomaticEdit(table, record, fields);
+    return applyAutomaticEdit(table, record, storableFields);
   return applyUserEdit(
     table,
     record,
-    kind === 'creation' ? {...fields, deletedAt: null} : fields,
+    kind === 'creation' ? {...storableFields, deletedAt: null} : storableFields,
     nowMs,
-    change.options,
+    options,
   );
 }
 
 /** Returns the records that `changes` create or leave different from `storedRecords`. */
 function computeChangedRecords(
+  table: TableName,
   storedRecords: SyncedRecord[],
   changes: RecordChange[],
   nowMs: number,
 ): SyncedRecord[] {
+  const stamp = buildCreationStamp(nowMs);
+  const defaults = getFieldDefaults(table);
+
+  function createRecord({kind, id, fields}: RecordChange): SyncedRecord {
+    if (kind !== 'creation')
+      throw new Error(`Cannot edit id ${id}: it is not in table ${table}`);
+    const record = createStampedRecord(
+      id,
+      sanitizeFields(table, fields),
+      stamp,
+    );
+    for (const field in defaults) record[field] ??= defaults[field];
+    return record;
+  }
+
   const recordsById = new Map(storedRecords.map(record => [record.id, record]));
   for (const change of changes) {
+    const record = recordsById.get(change.id);
     recordsById.set(
       change.id,
-      applyChange(recordsById.get(change.id), change, nowMs),
+      record ? applyChange(record, change, nowMs) : createRecord(change),
     );
   }
   return difference([...recordsById.values()], storedRecords);
@@ -80,10 +86,15 @@ export function writeChanges(
       const storedRecords: SyncedRecord[] = await selectRecordsByIds(
         database,
         table,
-        changes.map(change => change.id),
+        changes.filter(change => !change.hasNewId).map(change => change.id),
       );
       for (const {id} of storedRecords) storedIds.add(id);
-      records[table] = computeChangedRecords(storedRecords, changes, nowMs);
+      records[table] = computeChangedRecords(
+        table,
+        storedRecords,
+        changes,
+        nowMs,
+      );
     }
     await storeRecords(database, records, id => storedIds.has(id));
   });

@@ -36,13 +36,15 @@ function buildCountsSql(
 
 /**
  * `buildCountsSql` for every artist, in a third of the time. It counts all lineup
- * entries from their index, and recounts only the concerts where that is wrong.
+ * entries from their index, and recounts only the concerts where that can be wrong.
+ * An edited entry can have a duplicate, which app 1.0.0 added while it was deleted.
  */
 function buildAllArtistCountsSql(isAttended: Sql): Sql {
   const isException = sql`concerts.id in exceptions and ${excludeDeleted('concerts')}`;
   return sql`with exceptions as (
       select id from concerts where not (${isAttended})
-      union select concertId from concert_artists where not (wasSeen and ${excludeDeleted('concert_artists')})
+      union select concertId from concert_artists
+        where not (wasSeen and ${excludeDeleted('concert_artists')} and updatedAt = createdAt)
       union select concertId from concert_artists where artistId in (select id from ${buildAliasesSql('artists')})
     )
     select id, entryCount + coalesce(attendedCount, 0) as attendedCount

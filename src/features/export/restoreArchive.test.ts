@@ -10,6 +10,10 @@ import {runInTransaction} from '../../../server/src/database/runInTransaction';
 import {purgeConcerts} from '../../../server/src/sync/purgedConcerts';
 import {addConcerts} from '../../../test/builders/addConcerts';
 import {addSetlist} from '../../../test/builders/addSetlist';
+import {
+  addReleasedSupportAct,
+  setLineup,
+} from '../../../test/builders/lineupEdits';
 import {buildCsvLines} from '../../../test/builders/planCsv';
 import {createFakeFileStorage} from '../../../test/fakes/createFakeFileStorage';
 import {createFakeZipArchiver} from '../../../test/fakes/createFakeZipArchiver';
@@ -207,6 +211,20 @@ test('brings back a deleted concert with its cover', async () => {
     content: 'photo',
     uploadState: 'pending',
   });
+});
+
+test('brings back an artist whom the released app removed and added again', async () => {
+  const {database} = device;
+  const [concertId] = await addConcerts(database, {artists: ['Pulp', 'Low']});
+  await setLineup(database, concertId, ['Pulp']);
+  await addReleasedSupportAct(database, concertId, 'Low');
+  const zipBytes = await exportZip();
+  await deleteConcert(database, concertId, Date.now());
+
+  await restoreZip(device, zipBytes);
+
+  const [{lineup}] = await getConcerts(device);
+  expect(lineup.map(({artist}) => artist.name)).toEqual(['Pulp', 'Low']);
 });
 
 describe('a photo that was deleted from an existing concert', () => {
