@@ -1176,6 +1176,8 @@ paths:
                               - timezone
                               - locationPrecision
                             additionalProperties: false
+                        isConfident:
+                          type: boolean
                         country:
                           type:
                             - string
@@ -1183,6 +1185,7 @@ paths:
                       required:
                         - place
                         - suggestions
+                        - isConfident
                         - country
                       additionalProperties: false
                 required:

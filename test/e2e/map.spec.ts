@@ -14,6 +14,11 @@ import {
   waitForIdleMap,
 } from './support/mapActions';
 
+const LIKELY_CONCERTS = [
+  {venue: {name: 'Brudenell'}},
+  {venue: {name: 'The Shed', city: 'Tromsø'}},
+];
+
 /** Polls the concert as another device sees it. */
 function expectSyncedConcert(user, concertId) {
   return expect.poll(async () => {
@@ -137,23 +142,37 @@ test('a chip moves the camera to a country that the map did not open on', async 
   await expect(getVisibleText(page, 'Liquidroom').first()).toBeVisible();
 });
 
-test('suggestions are confirmed at once, and undone at once', async ({
+test('likely matches are confirmed at once, and undone at once', async ({
   page,
   user,
   openApp,
 }) => {
-  await user.addConcerts(
-    {venue: {name: 'Melkweg'}},
-    {venue: {name: 'The Shed', city: 'Perth'}},
-  );
+  await user.addConcerts(...LIKELY_CONCERTS);
   await openApp('/map');
   await pressButton(page, '2 venues need a location');
 
-  await pressButton(page, 'Confirm all 2');
+  await pressButton(page, 'Confirm 2 likely matches');
   await expect(page.getByText('All on the map')).toBeVisible();
   await pressButton(page, 'Undo');
 
-  await expect(getButton(page, 'Confirm all 2')).toBeVisible();
+  await expect(getButton(page, 'Confirm 2 likely matches')).toBeVisible();
+});
+
+test('confirming the likely matches leaves a guess unconfirmed', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await user.addConcerts(...LIKELY_CONCERTS, {
+    venue: {name: 'The Shed', city: 'Hunton'},
+  });
+  await openApp('/map');
+  await pressButton(page, '3 venues need a location');
+
+  await pressButton(page, 'Confirm 2 likely matches');
+
+  await expect(page.getByText('2 venues added to the map')).toBeVisible();
+  await expect(getButton(page, /^Put The Shed at Huyton/)).toBeVisible();
 });
 
 test('pasted coordinates move the venue and keep the wall-clock time', async ({

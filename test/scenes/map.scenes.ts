@@ -5,7 +5,8 @@ import {pressCenterPin, waitForIdleMap} from '../e2e/support/mapActions';
 const AMBIGUOUS_VENUE = {name: 'The Shed', city: 'Springfield'};
 const UNLOCATED_CONCERTS = [
   {venue: AMBIGUOUS_VENUE},
-  {venue: {name: 'Melkweg'}},
+  {venue: {name: 'Brudenell'}},
+  {venue: {name: 'The Shed', city: 'Tromsø'}},
   {venue: {name: 'Brixton Acadmy'}},
   {venue: {name: '下北沢シェルター'}},
   {
@@ -144,7 +145,7 @@ export const scenes = [
     isMain: true,
     async open(fixtures) {
       await openUnlocatedVenues(fixtures);
-      await fixtures.page.getByText('Confirm all 3').waitFor();
+      await fixtures.page.getByText('Confirm 2 likely matches').waitFor();
     },
   },
   {

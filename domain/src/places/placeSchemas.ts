@@ -58,6 +58,8 @@ const locateResultSchema = z.object({
   place: placeSchema.nullable(),
   /** Places for the user to confirm, the best first. Empty when `place` is set. */
   suggestions: z.array(placeSchema),
+  /** True if there is one suggestion, and it may be confirmed in bulk. */
+  isConfident: z.boolean(),
   /** The English name of the typed country, which can be known without `place`. */
   country: z.string().nullable(),
 });

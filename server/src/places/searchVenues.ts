@@ -19,6 +19,8 @@ import {
 
 export interface VenueMatch extends PlaceVenue {
   nameMatch: NameMatch;
+  /** True if the query held the correction of a typo. */
+  isCorrected: boolean;
 }
 
 const NAME_MATCH_SCORES: Record<NameMatch, number> = {
@@ -30,6 +32,10 @@ const NAME_PREFIX_SCORE = 1;
 const BUNDLED_SCORE = 3;
 const NEARBY_SCORE = 4;
 const VISITED_CITY_SCORE = 2;
+
+function hasCorrection(terms: SearchTerm[]): boolean {
+  return terms.some(term => term.length > 1);
+}
 
 function getScore(
   venue: VenueMatch,
@@ -55,6 +61,7 @@ export async function matchVenues(
   const matches = candidates.map(venue => ({
     ...venue,
     nameMatch: matchVenueName(query.terms, venue),
+    isCorrected: hasCorrection(query.terms),
   }));
   return orderBy(matches, [venue => getScore(venue, query)], ['desc']);
 }
@@ -69,7 +76,7 @@ export async function matchWithTypoFallback(
   const matches = await findMatches(toSearchTerms(words));
   if (matches.length > 0) return matches;
   const terms = await selectCorrectedTerms(database, words);
-  return terms.some(term => term.length > 1) ? findMatches(terms) : [];
+  return hasCorrection(terms) ? findMatches(terms) : [];
 }
 
 /** Reads the last terms as a location: "palladium cologne", "state theatre portland me". */

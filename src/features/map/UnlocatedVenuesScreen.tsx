@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
+import {Section} from '../../components/layout/Section';
 import {CardList, CardListSkeleton} from '../../components/lists/CardList';
 import {Button} from '../../components/primitives/Button';
 import {useAppNavigation} from '../../components/useAppNavigation';
@@ -9,7 +10,17 @@ import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {LocationSuggestionRow} from './components/LocationSuggestionRow';
 import {MapVenueRow} from './components/MapVenueRow';
 import {UnlocatedNotice} from './components/UnlocatedNotice';
-import {useUnlocatedVenues, type UnlocatedVenues} from './useUnlocatedVenues';
+import {
+  useUnlocatedVenues,
+  type UnlocatedVenue,
+  type UnlocatedVenues,
+} from './useUnlocatedVenues';
+
+const SECTION_ICONS = {
+  likely: 'map-marker-check-outline',
+  guesses: 'map-marker-question-outline',
+  unknown: 'map-marker-off-outline',
+} as const;
 
 function UnlocatedVenueList({
   items,
@@ -21,6 +32,18 @@ function UnlocatedVenueList({
   const navigation = useAppNavigation();
   const editLocation = (venueId: string): void =>
     navigation.navigate('VenueLocation', {venueId});
+  const renderRow = ({venue, place}: UnlocatedVenue): ReactElement =>
+    place ? (
+      <LocationSuggestionRow
+        venue={venue}
+        place={place}
+        onPress={() => editLocation(venue.id)}
+        onConfirm={() => confirmPlaces([{venue, place}])}
+        onDismiss={() => dismissPlace(venue.id)}
+      />
+    ) : (
+      <MapVenueRow venue={venue} onPress={() => editLocation(venue.id)} />
+    );
 
   if (items === undefined) return <CardListSkeleton />;
   if (items.length === 0) {
@@ -39,6 +62,7 @@ function UnlocatedVenueList({
       </FirstSyncGuard>
     );
   }
+  const hasSuggestions = items.some(({place}) => place);
   return (
     <CardList
       data={items}
@@ -46,20 +70,18 @@ function UnlocatedVenueList({
       ListHeaderComponent={
         <UnlocatedNotice
           locateRun={locateRun}
-          hasSuggestions={items.some(({place}) => place)}
+          hasSuggestions={hasSuggestions}
         />
       }
-      renderItem={({item: {venue, place}}) =>
-        place ? (
-          <LocationSuggestionRow
-            venue={venue}
-            place={place}
-            onPress={() => editLocation(venue.id)}
-            onConfirm={() => confirmPlaces([{venue, place}])}
-            onDismiss={() => dismissPlace(venue.id)}
-          />
+      renderItem={({item, index}) =>
+        hasSuggestions && item.section !== items[index - 1]?.section ? (
+          <Section
+            icon={SECTION_ICONS[item.section]}
+            title={t(`unlocated.sections.${item.section}`)}>
+            {renderRow(item)}
+          </Section>
         ) : (
-          <MapVenueRow venue={venue} onPress={() => editLocation(venue.id)} />
+          renderRow(item)
         )
       }
     />
@@ -69,18 +91,19 @@ function UnlocatedVenueList({
 export function UnlocatedVenuesScreen(): ReactElement {
   const {t} = useTranslation('places');
   const unlocatedVenues = useUnlocatedVenues();
-  const suggestedVenues = (unlocatedVenues.items ?? []).flatMap(
-    ({venue, place}) => (place ? {venue, place} : []),
+  const likelyVenues = (unlocatedVenues.items ?? []).flatMap(
+    ({venue, section, place}) =>
+      section === 'likely' && place ? {venue, place} : [],
   );
   return (
     <Screen
       title={t('unlocated.title')}
       footer={
-        suggestedVenues.length > 1 ? (
+        likelyVenues.length > 1 ? (
           <Button
             icon="check-all"
-            label={t('unlocated.confirmAll', {count: suggestedVenues.length})}
-            onPress={() => unlocatedVenues.confirmPlaces(suggestedVenues)}
+            label={t('unlocated.confirmLikely', {count: likelyVenues.length})}
+            onPress={() => unlocatedVenues.confirmPlaces(likelyVenues)}
           />
         ) : undefined
       }>

@@ -7,11 +7,13 @@ import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Venue} from '@stublight/domain/records/recordTypes';
 
 /** The server's last answer about a venue. */
-interface LocateCacheEntry {
+export interface LocateCacheEntry {
   requestKey: string;
   answeredAt: number;
   /** The places that were not applied, the best first. */
   suggestions: Place[];
+  /** True if the suggestion may be confirmed in bulk. */
+  isConfident?: boolean;
 }
 
 /** By venue id. It is stored on this device only. */

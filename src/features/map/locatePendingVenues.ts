@@ -90,6 +90,7 @@ function toCacheEntries(
           requestKey: getRequestKey(locatedVenue),
           answeredAt: nowMs,
           suggestions: isSettled ? [] : places,
+          isConfident: result.isConfident,
         },
       ];
     }),

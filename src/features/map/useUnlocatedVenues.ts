@@ -22,20 +22,36 @@ import {
 import {selectMapData, type MapVenue} from './queries/selectMapData';
 import {useLocateRun, type LocateRun} from './useLocateRun';
 
-interface UnlocatedVenue {
+/** The list's sections, in order. Only the `likely` suggestions are confirmed in bulk. */
+const SECTIONS = ['likely', 'guesses', 'unknown'] as const;
+
+export interface UnlocatedVenue {
   venue: MapVenue;
+  section: (typeof SECTIONS)[number];
   /** The best suggestion. */
   place?: Place;
 }
 
-type SuggestedVenue = Required<UnlocatedVenue>;
+interface SuggestedVenue {
+  venue: MapVenue;
+  place: Place;
+}
 
 export interface UnlocatedVenues {
-  /** Those with a suggestion first. Undefined while loading. */
+  /** Sorted by section. Undefined while loading. */
   items?: UnlocatedVenue[];
   locateRun: LocateRun;
   confirmPlaces: (items: SuggestedVenue[]) => void;
   dismissPlace: (venueId: string) => void;
+}
+
+function toUnlocatedVenue(
+  venue: MapVenue,
+  suggestion: LocationSuggestion | undefined,
+): UnlocatedVenue {
+  if (suggestion === undefined) return {venue, section: 'unknown'};
+  const section = suggestion.isConfident ? 'likely' : 'guesses';
+  return {venue, section, place: suggestion.places[0]};
 }
 
 export function useUnlocatedVenues(): UnlocatedVenues {
@@ -79,14 +95,17 @@ export function useUnlocatedVenues(): UnlocatedVenues {
     incrementCacheVersion();
   }
 
-  const placesByVenueId = new Map(
-    suggestions?.map(({venue, places}) => [venue.id, places[0]]),
+  const suggestionsByVenueId = new Map(
+    suggestions?.map(suggestion => [suggestion.venue.id, suggestion]),
   );
   const items = data?.venues
     .filter(venue => venue.locationPrecision === 'none')
-    .map(venue => ({venue, place: placesByVenueId.get(venue.id)}));
+    .map(venue => toUnlocatedVenue(venue, suggestionsByVenueId.get(venue.id)));
   return {
-    items: suggestions && items && sortBy(items, [({place}) => !place]),
+    items:
+      suggestions &&
+      items &&
+      sortBy(items, [({section}) => SECTIONS.indexOf(section)]),
     locateRun,
     confirmPlaces,
     dismissPlace,

@@ -30,7 +30,7 @@ const COMMON_WORDS = new Set(
 const ROOM_SUFFIX_PATTERN =
   / (\d|basement|downstairs|upstairs|(main|small) (hall|room|stage))$/;
 
-function isCommonName(name: string): boolean {
+export function isCommonName(name: string): boolean {
   return toVenueWords(name).every(
     word => isGenericWord(word) || COMMON_WORDS.has(word),
   );
@@ -178,7 +178,7 @@ export async function suggestVenues(
   name: string,
   areaKeys: string[],
   context: LocateContext,
-): Promise<Place[]> {
+): Promise<VenueMatch[]> {
   const {visitedPlaces} = context;
   const matches = await matchWithoutRoom(name, nameKey =>
     matchWithTypoFallback(database, nameKey, terms =>

@@ -15,6 +15,7 @@ import {
 } from './cityCandidates';
 import {
   findUniqueVenue,
+  isCommonName,
   matchVenuesInCities,
   suggestVenues,
 } from './knownVenues';
@@ -158,10 +159,22 @@ export async function locateByName(
   const nearbyCities = readings
     .flatMap(reading => reading.plausibleCities)
     .filter(place => isNearVisitedPlace(place, context.visitedPlaces));
-  return suggestPlaces([
-    ...venues,
-    ...(await suggestVenues(database, name, nameAreaKeys, context)),
+  const similarVenues = await suggestVenues(
+    database,
+    name,
+    nameAreaKeys,
+    context,
+  );
+  const cities = [
     ...sortCities(evidentCities, context),
     ...sortCities(nearbyCities, context),
-  ]);
+  ];
+  // Many ordinary words name a small town: "Hill Country BBQ" is not in Hill.
+  const likelyPlaces = [
+    ...similarVenues.filter(venue => !venue.isCorrected && !isCommonName(name)),
+    ...cities.filter(
+      town => !town.isCounty && town.population >= MIN_TOWN_POPULATION,
+    ),
+  ].filter(place => !isAbroad(place, context));
+  return suggestPlaces([...venues, ...similarVenues, ...cities], likelyPlaces);
 }

@@ -4,11 +4,7 @@ import type {Queryable} from '../../database/createPool';
 import {isAreaKey} from '../areas';
 import {hasUnknownArea, matchCitiesWithTypos} from '../matchCities';
 import {chooseCity, listPlausibleCities} from './chooseCity';
-import {
-  MIN_CITY_POPULATION,
-  MIN_TOWN_POPULATION,
-  type CityCandidate,
-} from './cityCandidates';
+import {MIN_TOWN_POPULATION, type CityCandidate} from './cityCandidates';
 import {
   findUniqueVenue,
   matchVenuesInCities,
@@ -31,8 +27,8 @@ interface CityRow {
 
 const MAX_VILLAGE_POPULATION = 5_000;
 
-/** Applies a known venue in a corrected city, or the only correction if it is a large city at home. */
-async function locateInMisspeltCity(
+/** A correction is only a guess, since the dataset lacks many villages: Hunton is not Huyton. */
+async function suggestForMisspeltCity(
   database: Queryable,
   {name, parts}: CityRow,
   context: LocateContext,
@@ -42,12 +38,8 @@ async function locateInMisspeltCity(
     isCounty: false,
     isHome: parts.some(isAreaKey) || !isAbroad(city, context),
   }));
-  const [venue] = await matchVenuesInCities(database, name, cities, []);
-  if (venue) return applyPlace(venue);
-  const city = chooseCity(listPlausibleCities(cities, context), context);
-  if (city?.isHome && city.population >= MIN_CITY_POPULATION)
-    return applyPlace(city);
   return suggestPlaces([
+    ...(await matchVenuesInCities(database, name, cities, [])),
     ...sortCities(cities, context),
     ...(await suggestVenues(database, name, parts.filter(isAreaKey), context)),
   ]);
@@ -70,8 +62,11 @@ async function locateWithoutPlausibleCity(
   );
   if (venue && foreignTowns.length === 0) return applyPlace(venue);
   if (candidates.length === 0)
-    return locateInMisspeltCity(database, row, context);
-  return suggestPlaces(compact([...sortCities(candidates, context), venue]));
+    return suggestForMisspeltCity(database, row, context);
+  return suggestPlaces(
+    compact([...sortCities(candidates, context), venue]),
+    foreignTowns,
+  );
 }
 
 /**

@@ -6,18 +6,32 @@ import {isInVisitedCity} from '../visitedPlaces';
 import type {CityCandidate} from './cityCandidates';
 import type {LocateContext} from './locateContext';
 
-export type LocateOutcome = Pick<LocateResult, 'place' | 'suggestions'>;
+export type LocateOutcome = Pick<
+  LocateResult,
+  'place' | 'suggestions' | 'isConfident'
+>;
 
 const MAX_SUGGESTION_COUNT = 3;
 
 export function applyPlace(place: Place): LocateOutcome {
-  return {place, suggestions: []};
+  return {place, suggestions: [], isConfident: false};
 }
 
-export function suggestPlaces(places: Place[]): LocateOutcome {
+/** The outcome is confident if its only suggestion is among `likelyPlaces`. */
+export function suggestPlaces(
+  places: Place[],
+  likelyPlaces: Place[] = [],
+): LocateOutcome {
+  const suggestions = uniqBy(places, getPlaceKey).slice(
+    0,
+    MAX_SUGGESTION_COUNT,
+  );
   return {
     place: null,
-    suggestions: uniqBy(places, getPlaceKey).slice(0, MAX_SUGGESTION_COUNT),
+    suggestions,
+    isConfident:
+      suggestions.length === 1 &&
+      likelyPlaces.some(place => suggestions.includes(place)),
   };
 }
 

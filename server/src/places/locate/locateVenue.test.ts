@@ -82,6 +82,13 @@ test.each([
     {name: 'Irving Plasa'},
     'Irving Plaza',
   ],
+  ['a misspelt city', LONDON, {city: 'Glasgwo'}, 'Glasgow'],
+  [
+    'a known venue in a misspelt city',
+    LONDON,
+    {name: 'O2 Academy', city: 'Glasgwo'},
+    'O2 Academy Glasgow',
+  ],
   [
     'one word of a known name',
     NEW_YORK,
@@ -98,6 +105,47 @@ test.each([
   const {place, suggestions} = await locateFrom(timezone, venue);
 
   expect([place, suggestions[0]?.name]).toEqual([null, name]);
+});
+
+describe('a suggestion', () => {
+  const HOME_VENUES = {
+    [LONDON]: ['London', 'Leicester', 'Exeter'],
+    [NEW_YORK]: ['New York, NY', 'Boston, MA'],
+  };
+  const locateFromHome = (timezone, venue) =>
+    locateFrom(timezone, venue, ...HOME_VENUES[timezone].map(city => ({city})));
+
+  test.each([
+    [LONDON, {city: 'Hunton'}, 'Huyton'],
+    [LONDON, {name: 'Kenton The Plough'}, 'Kenton'],
+    [LONDON, {name: 'Melkweg'}, 'Melkweg'],
+    [NEW_YORK, {name: 'Jones Beacj'}, 'Jones Beach Theater'],
+    [NEW_YORK, {name: 'Hill Country BBQ'}, 'Hill'],
+    [NEW_YORK, {name: 'Lincoln Financial'}, 'Lincoln'],
+    [NEW_YORK, {name: 'Thunder Ridge'}, 'Ridge'],
+    [NEW_YORK, {name: 'Chelsea Piers'}, 'Chelsea'],
+    [NEW_YORK, {name: 'Melrose Ballroom'}, 'Melrose'],
+    [NEW_YORK, {name: 'Irvington Town Hall'}, 'Irvington'],
+    [NEW_YORK, {name: 'Town Hall'}, 'The Town Hall'],
+    [NEW_YORK, {name: 'Wells Fargo Arena'}, 'Desert Financial Arena'],
+    [NEW_YORK, {city: 'Oakdale', region: 'NY'}, 'Oakdale'],
+  ])('in %s for %j is only a guess: %s', async (timezone, venue, name) => {
+    const {suggestions, isConfident} = await locateFromHome(timezone, venue);
+
+    expect([suggestions[0]?.name, isConfident]).toEqual([name, false]);
+  });
+
+  test.each([
+    [LONDON, {name: 'Loughborough University'}, 'Loughborough'],
+    [LONDON, {city: 'Tromsø'}, 'Tromsø'],
+    [NEW_YORK, {name: 'Fenway'}, 'Fenway Park'],
+    [NEW_YORK, {name: 'Paramount Asbury'}, 'Paramount Theatre'],
+  ])('in %s for %j is confident: %s', async (timezone, venue, name) => {
+    expect(await locateFromHome(timezone, venue)).toMatchObject({
+      suggestions: [{name}],
+      isConfident: true,
+    });
+  });
 });
 
 test.each([

@@ -17,7 +17,7 @@ import {
   type DiaryEvidence,
   type LocateContext,
 } from './locateContext';
-import type {LocateOutcome} from './locateOutcome';
+import {suggestPlaces, type LocateOutcome} from './locateOutcome';
 import {locateVenue} from './locateVenue';
 
 interface BatchEntry extends LocateOutcome {
@@ -67,8 +67,7 @@ export async function locateVenues(
   const entries = venues.map(({concertCount = 1, ...venue}): BatchEntry => ({
     venue,
     concertCount,
-    place: null,
-    suggestions: [],
+    ...suggestPlaces([]),
   }));
   const storedContext = buildLocateContext(evidence);
   await locateEntries(database, entries, storedContext);
@@ -94,9 +93,10 @@ export async function locateVenues(
     entries.filter(entry => entry.place === null),
     {...addBatchEvidence(evidence, entries), homeCountries},
   );
-  const results = entries.map(({venue, place, suggestions}) => ({
+  const results = entries.map(({venue, place, suggestions, isConfident}) => ({
     place,
     suggestions,
+    isConfident,
     country: findCountryName(venue.country),
   }));
   return {results};

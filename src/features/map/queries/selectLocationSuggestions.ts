@@ -6,7 +6,11 @@ import type {Place} from '@stublight/domain/places/placeSchemas';
 import {getCoordinates} from '@stublight/domain/places/venueLocation';
 import type {Venue} from '@stublight/domain/records/recordTypes';
 import type {Counted} from '@stublight/domain/stats/rankings';
-import {getCacheEntry, loadLocateCache} from '../locateCache';
+import {
+  getCacheEntry,
+  loadLocateCache,
+  type LocateCacheEntry,
+} from '../locateCache';
 import {selectConcertCounts, selectPendingVenues} from './locationQueries';
 
 export interface LocationSuggestion {
@@ -15,20 +19,25 @@ export interface LocationSuggestion {
   venue: Counted<Venue>;
   /** The best first. For a doubtful pin these are the places elsewhere, and there can be none. */
   places: Place[];
+  /** True if the only place may be confirmed in bulk. */
+  isConfident: boolean;
 }
 
 function toSuggestion(
   venue: Counted<Venue>,
-  places: Place[],
+  {suggestions: places, isConfident = false}: LocateCacheEntry,
 ): LocationSuggestion | null {
   const pin = getCoordinates(venue);
   if (pin === null)
-    return places.length > 0 ? {kind: 'unlocated', venue, places} : null;
+    return places.length > 0
+      ? {kind: 'unlocated', venue, places, isConfident}
+      : null;
   if (getLocateTask(venue) !== 'check') return null;
   return {
     kind: 'doubtfulPin',
     venue,
     places: places.filter(place => !isInSameMetro(place, pin)),
+    isConfident: false,
   };
 }
 
@@ -42,7 +51,7 @@ export async function selectLocationSuggestions(
     const entry = getCacheEntry(cache, venue);
     const concertCount = concertCounts.get(venue.id);
     if (entry === undefined || concertCount === undefined) return [];
-    return toSuggestion({...venue, concertCount}, entry.suggestions) ?? [];
+    return toSuggestion({...venue, concertCount}, entry) ?? [];
   });
   return orderBy(suggestions, [({venue}) => venue.concertCount], ['desc']);
 }
