@@ -34,6 +34,10 @@ import {getFutureTimestamp, lowerFutureTimestamps} from './futureTimestamps';
 import {insertNewRecords} from './insertNewRecords';
 import {pushQueuedRecords} from './pushQueuedRecords';
 import {rescuePurgedConcerts, type FileCheck} from './rescuePurgedConcerts';
+import {
+  rescueStrandedSongs,
+  selectConcurrentSongIds,
+} from './rescueStrandedSongs';
 import {restoreChangedImports} from './restoreChangedImports';
 import type {SyncTransport} from './SyncTransport';
 
@@ -122,6 +126,7 @@ async function pullAllPages(
   const pageReader = createPageReader(transport);
   let serverTime: number | undefined;
   let hasPulledChanges = false;
+  let concurrentSongIds: string[] = [];
 
   async function pullChanges(pullArgs: SyncPullArgs): Promise<SyncPullResult> {
     const since = await getPullCursor(database, pullArgs);
@@ -149,6 +154,8 @@ async function pullAllPages(
           throw new Error('The database was reset during the pull');
         return insertNewRecords(database, page);
       });
+    } else {
+      concurrentSongIds = await selectConcurrentSongIds(database, page);
     }
     return {changes: await toChangeSet(database, page), timestamp: page.cursor};
   }
@@ -163,6 +170,7 @@ async function pullAllPages(
       pullChanges,
       onDidPullChanges: () => finishFullSyncRequest(database),
     });
+    await rescueStrandedSongs(database, concurrentSongIds, Date.now());
   } while (pageReader.hasNextPage());
   await markPullCompleted(database);
   if (hasPulledChanges) await restoreChangedImports(database, Date.now());

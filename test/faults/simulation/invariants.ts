@@ -54,6 +54,20 @@ export function applyLoweredTimestamps(deviceEdits, recordsById) {
   }
 }
 
+/** True for a lineup entry that a song restored, with an automatic write just after its removal. */
+function isRestoredBySong({id, field, timestamp}, recordsById) {
+  const entry = recordsById.get(id);
+  return (
+    field === 'deletedAt' &&
+    entry?.role !== undefined &&
+    entry.deletedAt === null &&
+    entry.fieldTimestamps.deletedAt === timestamp + 1 &&
+    [...recordsById.values()].some(
+      record => 'isEncore' in record && record.concertId === entry.concertId,
+    )
+  );
+}
+
 /** Returns the fields that do not hold a user edit with their highest timestamp. */
 export function findLostEdits(userEdits, recordsById, purgedIds) {
   const remainingEdits = userEdits.filter(
@@ -70,7 +84,7 @@ export function findLostEdits(userEdits, recordsById, purgedIds) {
         isEqual(getUserValue(record, field), value),
       )
       ? []
-      : latestEdits;
+      : latestEdits.filter(edit => !isRestoredBySong(edit, recordsById));
   });
 }
 
