@@ -21,8 +21,12 @@ export async function locateLog(
   const userId = createRandomId();
   await locatePendingVenues(
     database,
-    venues =>
-      locateVenues(pool, userId, {venues, timezone: getDeviceTimezone()}),
+    (venues, diary) =>
+      locateVenues(pool, userId, {
+        venues,
+        diary,
+        timezone: getDeviceTimezone(),
+      }),
     nowMs,
     new AbortController().signal,
   );

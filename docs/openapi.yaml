@@ -1067,6 +1067,50 @@ paths:
                 timezone:
                   type: string
                   maxLength: 200
+                diary:
+                  type: object
+                  properties:
+                    cities:
+                      maxItems: 500
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          lat:
+                            type: number
+                            minimum: -90
+                            maximum: 90
+                          lng:
+                            type: number
+                            minimum: -180
+                            maximum: 180
+                          city:
+                            type: string
+                            maxLength: 200
+                          region:
+                            type: string
+                            maxLength: 200
+                          country:
+                            type: string
+                            maxLength: 200
+                          concertCount:
+                            type: integer
+                            minimum: 0
+                            maximum: 9007199254740991
+                        required:
+                          - lat
+                          - lng
+                          - city
+                          - region
+                          - country
+                          - concertCount
+                    unlocatedConcertCount:
+                      type: integer
+                      minimum: 0
+                      maximum: 9007199254740991
+                  required:
+                    - cities
+                    - unlocatedConcertCount
               required:
                 - venues
       security:

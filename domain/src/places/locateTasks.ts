@@ -43,6 +43,12 @@ export function getLocateTask(venue: Venue): LocateTask | null {
     : null;
 }
 
+/** True if locating can at most refine the pin, which is therefore evidence for other venues. */
+export function isLocationSettled(venue: Venue): boolean {
+  const task = getLocateTask(venue);
+  return task === null || task === 'refine';
+}
+
 /** Leaves out the fields that the guess filled in, which would only confirm it. */
 function toUnguessedVenue(venue: Venue): TypedVenue {
   const getTypedText = (field: 'city' | 'region' | 'country'): string =>

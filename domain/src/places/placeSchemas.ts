@@ -5,6 +5,7 @@ import {coordinatesSchema} from './coordinates';
 
 export const MIN_PLACE_SEARCH_LENGTH = 2;
 export const MAX_LOCATE_BATCH_SIZE = 200;
+export const MAX_DIARY_CITY_COUNT = 500;
 
 const textSchema = createTextSchema(MAX_NAME_LENGTH);
 
@@ -41,6 +42,18 @@ const typedVenueSchema = z.object({
   coordinates: coordinatesSchema.optional(),
 });
 
+const diaryCitySchema = coordinatesSchema.extend({
+  city: textSchema,
+  region: textSchema,
+  country: textSchema,
+  concertCount: z.int().nonnegative(),
+});
+const locateDiarySchema = z.object({
+  cities: z.array(diaryCitySchema).max(MAX_DIARY_CITY_COUNT),
+  /** The number of concerts whose venue has no checked pin. */
+  unlocatedConcertCount: z.int().nonnegative(),
+});
+
 export const locateRequestSchema = z.object({
   venues: z
     .array(
@@ -52,6 +65,8 @@ export const locateRequestSchema = z.object({
     .max(MAX_LOCATE_BATCH_SIZE),
   /** The device's IANA timezone, whose country counts as home. An unknown name is ignored. */
   timezone: textSchema.optional(),
+  /** The device's diary. It replaces the stored one, which depends on how far sync has got. */
+  diary: locateDiarySchema.optional(),
 });
 const locateResultSchema = z.object({
   /** Null for an unknown or ambiguous place. */
@@ -72,6 +87,8 @@ export type Place = z.infer<typeof placeSchema>;
 export type PlaceSearchQuery = z.infer<typeof placeSearchQuerySchema>;
 export type PlaceSearchResponse = z.infer<typeof placeSearchResponseSchema>;
 export type TypedVenue = z.infer<typeof typedVenueSchema>;
+export type DiaryCity = z.infer<typeof diaryCitySchema>;
+export type LocateDiary = z.infer<typeof locateDiarySchema>;
 export type LocateRequest = z.infer<typeof locateRequestSchema>;
 export type LocateResult = z.infer<typeof locateResultSchema>;
 export type LocateResponse = z.infer<typeof locateResponseSchema>;

@@ -1,8 +1,10 @@
+import {orderBy, uniqBy} from 'es-toolkit';
 import {
   getDistanceKm,
   isInSameMetro,
   type Coordinates,
 } from '@stublight/domain/places/coordinates';
+import type {DiaryCity} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../database/createPool';
 
 /** A city in which the user goes to concerts. */
@@ -13,7 +15,14 @@ export interface VisitedPlace extends Coordinates {
 /** The distance that users travel for one evening. */
 export const TRAVEL_RADIUS_KM = 200;
 
-export const MAX_VISITED_PLACE_COUNT = 10;
+const MAX_VISITED_PLACE_COUNT = 10;
+
+export function listVisitedPlaces(cities: DiaryCity[]): VisitedPlace[] {
+  return uniqBy(
+    orderBy(cities, ['concertCount'], ['desc']),
+    ({city}) => city,
+  ).slice(0, MAX_VISITED_PLACE_COUNT);
+}
 
 export async function selectVisitedPlaces(
   database: Queryable,

@@ -148,3 +148,52 @@ test('splits many venues into even batches', async () => {
     101, 101,
   ]);
 });
+
+test('sends the located venues as the diary', async () => {
+  await addVenue(LEEDS_VENUE);
+  await addVenue({name: 'The Barn', city: 'Wroot'});
+  const sendRequest = createFakeRequest(null);
+
+  await runLocator(sendRequest);
+
+  expect(sendRequest.mock.lastCall[1]).toMatchObject({
+    cities: [{city: 'Leeds', country: 'United Kingdom', concertCount: 1}],
+    unlocatedConcertCount: 1,
+  });
+});
+
+test('asks again about the rest until a round locates nothing', async () => {
+  await addVenue();
+  await addVenue({name: 'The Barn'});
+  const sendRequest = vi.fn(async venues => ({
+    results: venues.map(({name}) => ({
+      place: name === 'The Shed' ? LEEDS : null,
+      suggestions: [],
+    })),
+  }));
+
+  await runLocator(sendRequest);
+
+  expect(sendRequest.mock.calls.map(([venues]) => venues.length)).toEqual([
+    2, 1,
+  ]);
+});
+
+test('does not ask again about a venue that the user pinned during a request', async () => {
+  await addVenue();
+  const readVenue = await addVenue({name: 'The Barn'});
+  const sentNames = [];
+
+  await runLocator(async venues => {
+    sentNames.push(...venues.map(venue => venue.name));
+    await setVenueLocation(database, (await readVenue()).id, LEEDS, Date.now());
+    return {
+      results: venues.map(({name}) => ({
+        place: name === 'The Shed' ? LEEDS : null,
+        suggestions: [],
+      })),
+    };
+  });
+
+  expect(sentNames.sort()).toEqual(['The Barn', 'The Shed']);
+});

@@ -1,13 +1,16 @@
 import type {Database} from '@nozbe/watermelondb';
 import {subDays} from 'date-fns/subDays';
 import {chunk, zip} from 'es-toolkit';
+import {buildLocateDiary} from '@stublight/domain/places/buildLocateDiary';
 import {
   buildLocatedFields,
   getLocateTask,
+  isLocationSettled,
   toTypedVenue,
 } from '@stublight/domain/places/locateTasks';
 import {
   MAX_LOCATE_BATCH_SIZE,
+  type LocateDiary,
   type LocateRequest,
   type LocateResponse,
   type LocateResult,
@@ -24,12 +27,13 @@ import {
   type LocateCache,
 } from './locateCache';
 import {
-  selectConcertCounts,
+  selectCountedVenues,
   selectPendingVenues,
 } from './queries/locationQueries';
 
 type SendLocateRequest = (
   venues: LocateRequest['venues'],
+  diary: LocateDiary,
 ) => Promise<LocateResponse>;
 
 /** The server's dataset and the user's diary change slowly. */
@@ -97,33 +101,57 @@ function toCacheEntries(
   );
 }
 
-/** Asks the server about each venue that has a `LocateTask`, unless it recently answered the same question. */
+/** Sends the diary as the device has it, so that no answer depends on what has synced. */
+async function requestAnswers(
+  database: Database,
+  sendRequest: SendLocateRequest,
+  venueIds: string[],
+): Promise<[Venue, LocateResult][]> {
+  const venues = await selectCountedVenues(database);
+  // The user can have pinned a venue during an earlier request.
+  const batch = venues.filter(
+    venue => venueIds.includes(venue.id) && getLocateTask(venue) !== null,
+  );
+  const {results} = await sendRequest(
+    batch.map(venue => ({
+      ...toTypedVenue(venue),
+      // The diary already counts the concerts of a venue whose pin is only refined.
+      concertCount: isLocationSettled(venue) ? 0 : venue.concertCount,
+    })),
+    buildLocateDiary(venues),
+  );
+  return zip(batch, results);
+}
+
+/** The server reads each venue beside the rest of its batch, so no batch should be small. */
+function splitIntoBatches(venueIds: string[]): string[][] {
+  const batchCount = Math.ceil(venueIds.length / MAX_LOCATE_BATCH_SIZE);
+  return chunk(venueIds, Math.ceil(venueIds.length / batchCount));
+}
+
+/**
+ * Asks the server about each venue that has a `LocateTask`, unless it recently answered the same
+ * question. A located venue is evidence for the rest, so it asks about those until a round locates none.
+ */
 export async function locatePendingVenues(
   database: Database,
   sendRequest: SendLocateRequest,
   nowMs: number,
   signal: AbortSignal,
 ): Promise<void> {
-  const venues = await selectDueVenues(database, nowMs);
-  if (venues.length === 0) return;
-
-  const concertCounts = await selectConcertCounts(database);
-  // The server already counts the concerts of a venue whose pin is only refined.
-  const getConcertCount = (venue: Venue): number =>
-    getLocateTask(venue) === 'refine' ? 0 : (concertCounts.get(venue.id) ?? 0);
-
-  // The server reads each venue beside the rest of its batch, so no batch should be small.
-  const batchCount = Math.ceil(venues.length / MAX_LOCATE_BATCH_SIZE);
-  for (const batch of chunk(venues, Math.ceil(venues.length / batchCount))) {
-    const {results} = await sendRequest(
-      batch.map(venue => ({
-        ...toTypedVenue(venue),
-        concertCount: getConcertCount(venue),
-      })),
-    );
-    if (signal.aborted) return;
-    const answers = zip(batch, results);
-    await applyResults(database, answers, nowMs);
-    await storeCacheEntries(database, toCacheEntries(answers, nowMs));
+  let venueIds = (await selectDueVenues(database, nowMs)).map(({id}) => id);
+  while (venueIds.length > 0) {
+    const unlocatedIds: string[] = [];
+    for (const batchIds of splitIntoBatches(venueIds)) {
+      const answers = await requestAnswers(database, sendRequest, batchIds);
+      if (signal.aborted) return;
+      await applyResults(database, answers, nowMs);
+      await storeCacheEntries(database, toCacheEntries(answers, nowMs));
+      unlocatedIds.push(
+        ...answers.flatMap(([{id}, {place}]) => (place ? [] : id)),
+      );
+    }
+    if (unlocatedIds.length === venueIds.length) return;
+    venueIds = unlocatedIds;
   }
 }

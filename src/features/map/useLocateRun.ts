@@ -26,8 +26,8 @@ export function useLocateRun(onSuccess?: () => void): LocateRun {
     async signal => {
       await locatePendingVenues(
         database,
-        venues =>
-          locateVenues({venues, timezone: getDeviceTimezone()}).unwrap(),
+        (venues, diary) =>
+          locateVenues({venues, diary, timezone: getDeviceTimezone()}).unwrap(),
         Date.now(),
         signal,
       );

@@ -1,20 +1,21 @@
 import {union} from 'es-toolkit';
 import {MAX_AUTOMATIC_TIMESTAMP} from '@stublight/domain/places/locateTasks';
-import type {Place} from '@stublight/domain/places/placeSchemas';
+import type {
+  DiaryCity,
+  LocateDiary,
+  Place,
+} from '@stublight/domain/places/placeSchemas';
 import {
   rankCountries,
   sumConcertCounts,
 } from '@stublight/domain/stats/rankings';
 import type {Queryable} from '../../database/createPool';
 import {toCanonicalTimezone} from '../toCanonicalTimezone';
-import {selectVisitedPlaces, type VisitedPlace} from '../visitedPlaces';
-
-export interface DiaryCity extends Pick<
-  Place,
-  'city' | 'region' | 'country' | 'lat' | 'lng'
-> {
-  concertCount: number;
-}
+import {
+  listVisitedPlaces,
+  selectVisitedPlaces,
+  type VisitedPlace,
+} from '../visitedPlaces';
 
 export interface DiaryEvidence {
   /** Empty if the device's timezone names no country. */
@@ -73,6 +74,20 @@ export async function selectDiaryEvidence(
     diaryCities: rows.filter(row => row.isLocated),
     unlocatedConcertCount: sumConcertCounts(rows.filter(row => !row.isLocated)),
     visitedPlaces: await selectVisitedPlaces(database, userId),
+  };
+}
+
+/** Returns the evidence of a diary that the device sent. */
+export async function buildDiaryEvidence(
+  database: Queryable,
+  {cities, unlocatedConcertCount}: LocateDiary,
+  timezone: string | undefined,
+): Promise<DiaryEvidence> {
+  return {
+    deviceCountries: await selectDeviceCountries(database, timezone),
+    diaryCities: cities,
+    unlocatedConcertCount,
+    visitedPlaces: listVisitedPlaces(cities),
   };
 }
 

@@ -1,4 +1,4 @@
-import {isEqual, orderBy, uniqBy} from 'es-toolkit';
+import {isEqual} from 'es-toolkit';
 import type {
   LocateRequest,
   LocateResponse,
@@ -10,8 +10,9 @@ import {
 } from '@stublight/domain/stats/rankings';
 import type {Queryable} from '../../database/createPool';
 import {findCountryName} from '../areas';
-import {MAX_VISITED_PLACE_COUNT} from '../visitedPlaces';
+import {listVisitedPlaces} from '../visitedPlaces';
 import {
+  buildDiaryEvidence,
   buildLocateContext,
   selectDiaryEvidence,
   type DiaryEvidence,
@@ -30,8 +31,8 @@ function addBatchEvidence(
   evidence: DiaryEvidence,
   entries: BatchEntry[],
 ): DiaryEvidence {
-  const places = orderBy(entries, ['concertCount'], ['desc']).flatMap(
-    ({place, concertCount}) => (place ? {...place, concertCount} : []),
+  const places = entries.flatMap(({place, concertCount}) =>
+    place ? {...place, concertCount} : [],
   );
   const pendingCount = Math.max(
     evidence.unlocatedConcertCount,
@@ -41,10 +42,7 @@ function addBatchEvidence(
     ...evidence,
     diaryCities: [...evidence.diaryCities, ...places],
     unlocatedConcertCount: pendingCount - sumConcertCounts(places),
-    visitedPlaces: [
-      ...evidence.visitedPlaces,
-      ...uniqBy(places, place => place.city).slice(0, MAX_VISITED_PLACE_COUNT),
-    ],
+    visitedPlaces: [...evidence.visitedPlaces, ...listVisitedPlaces(places)],
   };
 }
 
@@ -61,38 +59,42 @@ async function locateEntries(
 export async function locateVenues(
   database: Queryable,
   userId: string,
-  {venues, timezone}: LocateRequest,
+  {venues, timezone, diary}: LocateRequest,
 ): Promise<LocateResponse> {
-  const evidence = await selectDiaryEvidence(database, userId, timezone);
+  const evidence = diary
+    ? await buildDiaryEvidence(database, diary, timezone)
+    : await selectDiaryEvidence(database, userId, timezone);
   const entries = venues.map(({concertCount = 1, ...venue}): BatchEntry => ({
     venue,
     concertCount,
     ...suggestPlaces([]),
   }));
-  const storedContext = buildLocateContext(evidence);
-  await locateEntries(database, entries, storedContext);
+  const diaryContext = buildLocateContext(evidence);
+  await locateEntries(database, entries, diaryContext);
 
   // Another home adds candidates, which reopen every place outside the diary's main home.
   const {homeCountries, diaryCities} = buildLocateContext(
     addBatchEvidence(evidence, entries),
   );
-  if (!isEqual(homeCountries, storedContext.homeCountries)) {
+  if (!isEqual(homeCountries, diaryContext.homeCountries)) {
     const [mainCountry] = rankCountries(diaryCities);
-    const mainHome = storedContext.homeCountries.find(
+    const mainHome = diaryContext.homeCountries.find(
       country => country === mainCountry?.name,
     );
     await locateEntries(
       database,
       entries.filter(({place}) => place === null || place.country !== mainHome),
-      {...storedContext, homeCountries},
+      {...diaryContext, homeCountries},
     );
   }
 
-  await locateEntries(
-    database,
-    entries.filter(entry => entry.place === null),
-    {...addBatchEvidence(evidence, entries), homeCountries},
-  );
+  const unlocatedEntries = entries.filter(entry => entry.place === null);
+  if (unlocatedEntries.length < entries.length) {
+    await locateEntries(database, unlocatedEntries, {
+      ...addBatchEvidence(evidence, entries),
+      homeCountries,
+    });
+  }
   const results = entries.map(({venue, place, suggestions, isConfident}) => ({
     place,
     suggestions,

@@ -3,6 +3,7 @@ import sql, {empty} from 'sql-template-tag';
 import type {ConcertSchedule} from '@stublight/domain/concerts/concertSchedule';
 import {getLocateTask} from '@stublight/domain/places/locateTasks';
 import type {Venue} from '@stublight/domain/records/recordTypes';
+import type {Counted} from '@stublight/domain/stats/rankings';
 import {buildAliasesSql} from '../../../database/queries/mergeSql';
 import {
   selectRecords,
@@ -11,15 +12,20 @@ import {
   excludeDeleted,
 } from '../../../database/selectRows';
 
+/** Ordered by id, which is the same on every device. */
+function selectVenueRecords(database: Database): Promise<Venue[]> {
+  return selectRecords(
+    database,
+    'venues',
+    sql`${excludeDeleted('venues')} order by id`,
+  );
+}
+
 /** Returns the venues that have a `LocateTask`. */
 export async function selectPendingVenues(
   database: Database,
 ): Promise<Venue[]> {
-  const venues = await selectRecords(
-    database,
-    'venues',
-    excludeDeleted('venues'),
-  );
+  const venues = await selectVenueRecords(database);
   return venues.filter(venue => getLocateTask(venue) !== null);
 }
 
@@ -37,6 +43,18 @@ export async function selectConcertCounts(
         where ${excludeDeleted('concerts')} group by canonicalVenueId`,
   );
   return new Map(rows.map(row => [row.canonicalVenueId, row.concertCount]));
+}
+
+/** A merged venue has no concerts. */
+export async function selectCountedVenues(
+  database: Database,
+): Promise<Counted<Venue>[]> {
+  const concertCounts = await selectConcertCounts(database);
+  const venues = await selectVenueRecords(database);
+  return venues.map(venue => ({
+    ...venue,
+    concertCount: concertCounts.get(venue.id) ?? 0,
+  }));
 }
 
 type MisalignedConcert = ConcertSchedule & {id: string; venueTimezone: string};
