@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -60,6 +61,7 @@ interface ConcertRowProps {
   onPress?: (concert: ResolvedConcert) => void;
 }
 
+/** Each query returns new objects, so the row compares its props by value. */
 export const ConcertRow = memo(function ConcertRow({
   concert,
   locationText,
@@ -120,7 +122,7 @@ export const ConcertRow = memo(function ConcertRow({
       </View>
     </Card>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: 14, padding: 12},

@@ -5,7 +5,7 @@ import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {Chip} from '../primitives/Chip';
 import {ChipGroup} from '../primitives/ChipRow';
 import {Sheet, type SheetState} from '../sheets/Sheet';
-import {useCurrentMinute} from '../useCurrentMinute';
+import {useClockValue} from '../useClockValue';
 import {Calendar} from './Calendar';
 import {PartialDatePicker} from './PartialDatePicker';
 
@@ -24,7 +24,7 @@ function DatePicker({
   onSelect,
 }: DatePickerProps): ReactElement {
   const {t} = useTranslation();
-  const today = getDeviceLocalDate(useCurrentMinute());
+  const today = useClockValue(getDeviceLocalDate);
   const {localDate, datePrecision} = parsePartialDate(date);
   const [precision, setPrecision] = useState(datePrecision);
   return (

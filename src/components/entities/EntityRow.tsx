@@ -1,5 +1,5 @@
-import {compact} from 'es-toolkit';
-import type {ReactElement} from 'react';
+import {compact, isEqual} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CountedEntity} from '../../database/queries/entityQueries';
 import type {MergeableTable} from '../../database/queries/mergeSql';
@@ -14,10 +14,11 @@ interface EntityRowProps {
   entity: CountedEntity;
   /** Ends the subtitle. */
   detail?: string;
-  onPress: () => void;
+  onPress: (entity: CountedEntity) => void;
 }
 
-export function EntityRow({
+/** Each query returns new objects, so the row compares its props by value. */
+export const EntityRow = memo(function EntityRow({
   table,
   entity,
   detail,
@@ -39,7 +40,7 @@ export function EntityRow({
           <IconTile icon="map-marker" size={IMAGE_SIZE} />
         )
       }
-      onPress={onPress}
+      onPress={() => onPress(entity)}
     />
   );
-}
+}, isEqual);

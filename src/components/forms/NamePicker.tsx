@@ -13,6 +13,7 @@ import type {IconName} from '../primitives/Icon';
 import {ListCard} from '../primitives/ListCard';
 import {ListRow} from '../primitives/ListRow';
 import {SearchField} from './SearchField';
+import {SuggestionRow} from './SuggestionRow';
 
 const MAX_ROW_COUNT = 12;
 
@@ -69,14 +70,14 @@ export function NamePicker({
             />
           )}
           {matches.map(({name, concertCount}) => (
-            <ListRow
+            <SuggestionRow
               key={name}
               icon={NAME_FIELD_ICONS[field]}
               tone="neutral"
               title={name}
               subtitle={t('count.concerts', {count: concertCount})}
-              trailing={null}
-              onPress={() => onSelect(name)}
+              value={name}
+              onSelect={onSelect}
             />
           ))}
         </ListCard>

@@ -7,7 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
 import {useToneStyle} from './useToneStyle';
 
-interface ChipProps extends Omit<TouchableProps, 'children'> {
+export interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   trailingIcon?: IconName;

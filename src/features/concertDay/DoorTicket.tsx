@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {isConcertDay} from '@stublight/domain/concerts/concertDay';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {useClockValue} from '../../components/useClockValue';
 import {RADII} from '../../theme/metrics';
 import {TicketStub} from './components/TicketStub';
 
@@ -12,8 +12,8 @@ export function DoorTicket({
 }: {
   concert: ResolvedConcert;
 }): ReactElement | null {
-  const nowMs = useCurrentMinute();
-  if (!isConcertDay(concert, nowMs)) return null;
+  const isToday = useClockValue(nowMs => isConcertDay(concert, nowMs));
+  if (!isToday) return null;
   return <TicketStub concert={concert} style={styles.stub} />;
 }
 

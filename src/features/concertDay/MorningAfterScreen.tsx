@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {memo, useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
@@ -21,6 +21,20 @@ import {SetlistSection} from '../setlists/SetlistSection';
 import {RatingTicket} from './components/RatingTicket';
 
 type ConcertEdit = Partial<Pick<Concert, 'rating' | 'notes' | 'status'>>;
+
+/** Memoized, so that a keystroke in the note re-renders no photo or song. */
+const PhotosAndSetlist = memo(function PhotosAndSetlist({
+  concert,
+}: {
+  concert: ResolvedConcert;
+}): ReactElement {
+  return (
+    <>
+      <AttachmentsSection concert={concert} />
+      <SetlistSection concert={concert} />
+    </>
+  );
+});
 
 function MorningAfterForm({concert}: {concert: ResolvedConcert}): ReactElement {
   const {t} = useTranslation(['concertDay', 'common']);
@@ -88,8 +102,7 @@ function MorningAfterForm({concert}: {concert: ResolvedConcert}): ReactElement {
         onChangeRating={value => setDraft({...draft, rating: value})}
       />
       <View style={styles.sections}>
-        <AttachmentsSection concert={concert} />
-        <SetlistSection concert={concert} />
+        <PhotosAndSetlist concert={concert} />
         <Section icon="text" title={t('morningAfter.note')}>
           <TextField
             multiline

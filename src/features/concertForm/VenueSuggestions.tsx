@@ -4,8 +4,9 @@ import type {VenueInput} from '@stublight/domain/concerts/concertInput';
 import {toNameKey} from '@stublight/domain/text/nameKey';
 import {formatVenueLocation} from '../../components/concerts/formatVenueLocation';
 import {SuggestionNotice} from '../../components/forms/SuggestionNotice';
+import {SuggestionRow} from '../../components/forms/SuggestionRow';
 import {ListCard} from '../../components/primitives/ListCard';
-import {ListRow} from '../../components/primitives/ListRow';
+import {useStableCallback} from '../../components/useStableCallback';
 import {selectVenueSuggestions} from '../../database/queries/suggestionQueries';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {usePlaceSearch} from '../map/usePlaceSearch';
@@ -20,6 +21,7 @@ export function VenueSuggestions({
   text: string;
   onSelect: (venue: VenueInput) => void;
 }): ReactElement {
+  const selectVenue = useStableCallback(onSelect);
   const ownVenues = useDatabaseQuery(selectVenueSuggestions, text) ?? [];
   const {venues: places, notice} = usePlaceSearch(text);
   const venues = uniqBy<VenueInput, string>([...ownVenues, ...places], venue =>
@@ -30,14 +32,14 @@ export function VenueSuggestions({
       {venues.length > 0 && (
         <ListCard>
           {venues.map(venue => (
-            <ListRow
+            <SuggestionRow
               key={venue.id ?? venue.placeId}
               icon={venue.id ? 'history' : 'map-marker-outline'}
               tone={venue.id ? 'accent' : 'neutral'}
               title={venue.name}
               subtitle={formatVenueLocation(venue)}
-              trailing={null}
-              onPress={() => onSelect(venue)}
+              value={venue}
+              onSelect={selectVenue}
             />
           ))}
         </ListCard>

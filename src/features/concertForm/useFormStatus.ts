@@ -1,6 +1,6 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import type {ConcertStatus} from '@stublight/domain/records/recordTypes';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {useClockValue} from '../../components/useClockValue';
 import {getFormStatus, type ConcertFormValues} from './concertFormValues';
 
 /** Returns the status that the form's values would show, or that they would with `assumedStatus` chosen. */
@@ -17,8 +17,7 @@ export function useFormStatus(assumedStatus?: ConcertStatus): ConcertStatus {
       status,
     }),
   });
-  return getFormStatus(
-    {...values, status: assumedStatus ?? values.status},
-    useCurrentMinute(),
+  return useClockValue(nowMs =>
+    getFormStatus({...values, status: assumedStatus ?? values.status}, nowMs),
   );
 }

@@ -3,7 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {startOfHour} from 'date-fns/startOfHour';
 import {noop} from 'es-toolkit';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {useClockValue} from '../../components/useClockValue';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useCapabilities} from '../../store/capabilitiesApi';
 import {useAppDispatch, useCanReachApi, useIsPremium} from '../../store/hooks';
@@ -33,7 +33,7 @@ export function useRecommendationFeed(): RecommendationFeed | undefined {
   const canReachApi = useCanReachApi();
   const hasCatalog = useCapabilities()?.music;
   const [cacheVersion, setCacheVersion] = useState(0);
-  const currentHourMs = startOfHour(useCurrentMinute()).getTime();
+  const currentHourMs = useClockValue(nowMs => startOfHour(nowMs).getTime());
   const feed = useDatabaseQuery(loadFeed, currentHourMs, cacheVersion);
 
   const canRefresh = isPremium && isFocused && canReachApi && hasCatalog;

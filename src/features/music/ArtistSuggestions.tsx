@@ -8,6 +8,7 @@ import {ArtistImage} from '../../components/artwork/ArtistImage';
 import {SuggestionNotice} from '../../components/forms/SuggestionNotice';
 import {IconTile} from '../../components/primitives/IconTile';
 import {ListRow} from '../../components/primitives/ListRow';
+import {useStableCallback} from '../../components/useStableCallback';
 import {selectArtistSuggestions} from '../../database/queries/suggestionQueries';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useCatalogArtistSearch} from './useCatalogArtistSearch';
@@ -46,6 +47,7 @@ export function ArtistSuggestions({
   onSelect,
 }: ArtistSuggestionsProps): ReactElement {
   const {t} = useTranslation('concertForm');
+  const selectArtist = useStableCallback(onSelect);
   const ownArtists = useDatabaseQuery(selectArtistSuggestions, text) ?? [];
   const {artists, notice} = useCatalogArtistSearch(text);
   const catalogArtists = artists
@@ -62,7 +64,7 @@ export function ArtistSuggestions({
       <ArtistSuggestionRow
         key={artist.id ?? artist.catalogId}
         artist={artist}
-        onSelect={onSelect}
+        onSelect={selectArtist}
       />
     );
   }

@@ -1,24 +1,19 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
-import {
-  listAvailableReminders,
-  listConcertReminders,
-} from '@stublight/domain/reminders/concertReminders';
 import {toWallClock} from '@stublight/domain/time/timezones';
 import {Section} from '../../components/layout/Section';
 import {AppText} from '../../components/primitives/AppText';
 import {ListCard} from '../../components/primitives/ListCard';
 import {ListRow} from '../../components/primitives/ListRow';
 import {useSheet} from '../../components/sheets/useSheet';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
-import {useDatabaseQuery} from '../../database/useDatabaseQuery';
+import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {useFormatters} from '../../i18n/useFormatters';
 import {AddReminderSheet} from './components/AddReminderSheet';
 import {AddToCalendarRow} from './components/AddToCalendarRow';
 import {PermissionNotice} from './components/PermissionNotice';
 import {ReminderRow} from './components/ReminderRow';
-import {selectReminderSettings} from './queries/reminderQueries';
+import {selectReminderSchedule} from './queries/reminderQueries';
 
 export function RemindersSection({
   concert,
@@ -27,15 +22,11 @@ export function RemindersSection({
 }): ReactElement | null {
   const {t} = useTranslation(['reminders', 'common']);
   const {formatTime} = useFormatters();
-  const nowMs = useCurrentMinute();
   const [addSheet, openAddSheet] = useSheet();
-  const settings = useDatabaseQuery(selectReminderSettings, [concert.id]);
-  if (concert.status !== 'upcoming' || settings === undefined) return null;
+  const schedule = useTimeDependentQuery(selectReminderSchedule, concert);
+  if (concert.status !== 'upcoming' || schedule === undefined) return null;
 
-  const reminders = listConcertReminders(concert, settings).filter(
-    reminder => reminder.fireAt > nowMs,
-  );
-  const options = listAvailableReminders(concert, settings, nowMs);
+  const {reminders, options} = schedule;
   const addAction = {
     label: t('common:add'),
     accessibilityLabel: t('addReminder'),

@@ -6,7 +6,7 @@ import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Section} from '../../components/layout/Section';
 import {useAppNavigation} from '../../components/useAppNavigation';
-import {useCurrentMinute} from '../../components/useCurrentMinute';
+import {useClockValue} from '../../components/useClockValue';
 import {getErrorMessage} from '../../i18n/getErrorMessage';
 import {useCapabilities} from '../../store/capabilitiesApi';
 import {useIsOnline} from '../../store/hooks';
@@ -21,9 +21,8 @@ export function WeatherSection({
 }): ReactElement | null {
   const {t} = useTranslation('weather');
   const capabilities = useCapabilities();
-  const nowMs = useCurrentMinute();
-  if (capabilities?.weather === false || !isInForecastRange(concert, nowMs))
-    return null;
+  const isInRange = useClockValue(nowMs => isInForecastRange(concert, nowMs));
+  if (capabilities?.weather === false || !isInRange) return null;
   return (
     <Section icon="weather-partly-cloudy" title={t('title')}>
       <ConcertForecast concert={concert} />

@@ -38,6 +38,13 @@ export function MergeTargetScreen({
 
   const sourceName = source ? formatEntityName(source) : '';
 
+  const selectTarget = useCallback(
+    (entity: Entity) => {
+      setTarget(entity);
+      openMergeSheet();
+    },
+    [openMergeSheet],
+  );
   const renderHeader = useCallback(
     () => (
       <AppText color="textSubtle">
@@ -48,16 +55,9 @@ export function MergeTargetScreen({
   );
   const renderItem = useCallback(
     ({entity}: {entity: CountedEntity}) => (
-      <EntityRow
-        table={table}
-        entity={entity}
-        onPress={() => {
-          setTarget(entity);
-          openMergeSheet();
-        }}
-      />
+      <EntityRow table={table} entity={entity} onPress={selectTarget} />
     ),
-    [table, openMergeSheet],
+    [table, selectTarget],
   );
 
   if (!source)

@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
@@ -27,13 +27,11 @@ export function AddArtistRow({
   const {colors} = useTheme();
   const {value: text, setValue: setText} = useFormField('artistText');
   const typedName = text.trim();
-  const addArtist = useCallback(
-    (artist: ArtistInput) => {
-      onAdd(artist);
-      setText('');
-    },
-    [onAdd, setText],
-  );
+
+  function addArtist(artist: ArtistInput): void {
+    onAdd(artist);
+    setText('');
+  }
 
   return (
     <>

@@ -3,9 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH} from '@stublight/domain/limits';
 import {Field} from '../../../components/forms/Field';
+import {SuggestionChip} from '../../../components/forms/SuggestionChip';
 import {TextField} from '../../../components/forms/TextField';
-import {Chip} from '../../../components/primitives/Chip';
 import {ChipGroup} from '../../../components/primitives/ChipRow';
+import {useStableCallback} from '../../../components/useStableCallback';
 import {selectRecentCompanions} from '../../../database/queries/suggestionQueries';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {appendCompanions} from '../concertFormValues';
@@ -19,6 +20,9 @@ export function CompanionsField({autoFocus}: SectionProps): ReactElement {
   const companions = useFormField('companions');
   const companionText = useFormField('companionText');
   const recentCompanions = useDatabaseQuery(selectRecentCompanions) ?? [];
+  const toggleCompanion = useStableCallback((name: string) =>
+    companions.setValue(xor(companions.value, [name])),
+  );
 
   function addTypedCompanions(): void {
     companions.setValue(
@@ -49,13 +53,13 @@ export function CompanionsField({autoFocus}: SectionProps): ReactElement {
         ).map(name => {
           const isSelected = companions.value.includes(name);
           return (
-            <Chip
+            <SuggestionChip
               key={name}
               role="checkbox"
               icon={isSelected ? 'check' : 'plus'}
               label={name}
               isSelected={isSelected}
-              onPress={() => companions.setValue(xor(companions.value, [name]))}
+              onSelect={toggleCompanion}
             />
           );
         })}

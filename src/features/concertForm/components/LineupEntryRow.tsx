@@ -11,7 +11,6 @@ import {Touchable} from '../../../components/primitives/Touchable';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {hasHeadliner} from '../lineupEdits';
-import {useFormField} from '../useFormField';
 import {LineupEntrySheet} from './LineupEntrySheet';
 import {RemoveArtistButton} from './RemoveArtistButton';
 
@@ -20,6 +19,7 @@ interface LineupEntryRowProps {
   entry: LineupEntryInput;
   otherEntries: LineupEntryInput[];
   canBeMissed: boolean;
+  isFestival: boolean;
   onChange: (entry: LineupEntryInput) => void;
   onMakeHeadliner: () => void;
   onRemove: () => void;
@@ -30,6 +30,7 @@ export function LineupEntryRow({
   entry,
   otherEntries,
   canBeMissed,
+  isFestival,
   onChange,
   onMakeHeadliner,
   onRemove,
@@ -39,7 +40,6 @@ export function LineupEntryRow({
   const [entrySheet, openEntrySheet] = useSheet();
   const {artist, role, wasSeen} = entry;
   const isHeadliner = role === 'headliner';
-  const isFestival = useFormField('festivalName').value.trim() !== '';
   const roleKey = isFestival && !isHeadliner ? 'festivalArtist' : role;
   const hasSeenToggle = canBeMissed || !wasSeen;
 

@@ -35,6 +35,11 @@ export function LineupField({
     name: ['lineup', 'artistText'],
     compute: ([entries, text]) => entries.length === 0 && text.trim() !== '',
   });
+  const isFestival = useWatch({
+    control,
+    name: 'festivalName',
+    compute: festivalName => festivalName.trim() !== '',
+  });
   const [pasteSheet, openPasteSheet] = useSheet();
   // A saved festival's lineup would push the other fields off the screen.
   const [isExpanded, setIsExpanded] = useState(concertId === undefined);
@@ -80,6 +85,7 @@ export function LineupField({
             entry={entry}
             otherEntries={lineup.value.filter(other => other !== entry)}
             canBeMissed={canMissArtists}
+            isFestival={isFestival}
             onChange={replacement => replaceEntry(index, replacement)}
             onMakeHeadliner={() =>
               lineup.setValue(setOnlyHeadliner(lineup.value, index))

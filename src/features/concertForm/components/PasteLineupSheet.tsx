@@ -5,11 +5,12 @@ import {StyleSheet} from 'react-native';
 import {parseLineupText} from '@stublight/domain/concerts/parseLineupText';
 import {MAX_LINEUP_SIZE} from '@stublight/domain/limits';
 import {Field} from '../../../components/forms/Field';
+import {SuggestionChip} from '../../../components/forms/SuggestionChip';
 import {TextField} from '../../../components/forms/TextField';
 import {Button} from '../../../components/primitives/Button';
-import {Chip} from '../../../components/primitives/Chip';
 import {ChipGroup} from '../../../components/primitives/ChipRow';
 import {Sheet, type SheetState} from '../../../components/sheets/Sheet';
+import {useStableCallback} from '../../../components/useStableCallback';
 
 export function PasteLineupSheet({
   onAdd,
@@ -20,6 +21,9 @@ export function PasteLineupSheet({
   const [excludedNames, setExcludedNames] = useState<string[]>([]);
   const readNames = parseLineupText(text);
   const names = difference(readNames, excludedNames);
+  const toggleName = useStableCallback((name: string) =>
+    setExcludedNames(xor(excludedNames, [name])),
+  );
 
   function addNames(): void {
     onAdd(names);
@@ -54,13 +58,13 @@ export function PasteLineupSheet({
         <Field label={t('lineupPreview')}>
           <ChipGroup>
             {readNames.slice(0, MAX_LINEUP_SIZE).map(name => (
-              <Chip
+              <SuggestionChip
                 key={name}
                 role="checkbox"
                 icon={names.includes(name) ? 'check' : 'plus'}
                 label={name}
                 isSelected={names.includes(name)}
-                onPress={() => setExcludedNames(xor(excludedNames, [name]))}
+                onSelect={toggleName}
               />
             ))}
           </ChipGroup>

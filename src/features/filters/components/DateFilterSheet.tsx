@@ -8,7 +8,7 @@ import {Field} from '../../../components/forms/Field';
 import {SelectButton} from '../../../components/forms/SelectButton';
 import {Button} from '../../../components/primitives/Button';
 import {Sheet} from '../../../components/sheets/Sheet';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import {useClockValue} from '../../../components/useClockValue';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {includesFilter} from '../filterChips';
@@ -24,7 +24,7 @@ function DateRangePicker({
 }: Pick<FilterSheetProps, 'filter' | 'onChange'>): ReactElement {
   const {t} = useTranslation(['search', 'common']);
   const {formatDate} = useFormatters();
-  const today = getDeviceLocalDate(useCurrentMinute());
+  const today = useClockValue(getDeviceLocalDate);
   const years = useDatabaseQuery(selectConcertYears) ?? [];
   const [editedBound, setEditedBound] = useState<Bound>();
   const {fromDate, toDate} = filter;

@@ -5,6 +5,7 @@ import {Notice} from '../../../components/feedback/Notice';
 import {SearchField} from '../../../components/forms/SearchField';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {buildEntityFilter} from '../../../database/queries/buildEntityFilter';
+import type {Entity} from '../../../database/queries/entityQueries';
 import type {MergeableTable} from '../../../database/queries/mergeSql';
 import {selectEntityMatchPage} from '../../../database/search/searchPages';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
@@ -14,7 +15,7 @@ const SUGGESTION_RANGE = {offset: 0, limit: 12};
 
 interface EntityPickerProps {
   table: MergeableTable;
-  onSelect: (id: string) => void;
+  onSelect: (entity: Entity) => void;
 }
 
 function EntityPicker({table, onSelect}: EntityPickerProps): ReactElement {
@@ -37,7 +38,7 @@ function EntityPicker({table, onSelect}: EntityPickerProps): ReactElement {
           key={entity.id}
           table={table}
           entity={entity}
-          onPress={() => onSelect(entity.id)}
+          onPress={onSelect}
         />
       ))}
       {page?.totalCount === 0 && (
@@ -54,7 +55,7 @@ export function EntityFilterSheet({
   onClose,
   onChange,
 }: FilterSheetProps & {table: MergeableTable}): ReactElement {
-  function selectEntity(id: string): void {
+  function selectEntity({id}: Entity): void {
     onChange(buildEntityFilter(table, id));
     onClose();
   }

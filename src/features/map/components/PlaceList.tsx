@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {getPlaceKey} from '@stublight/domain/places/placeConversions';
 import type {Place} from '@stublight/domain/places/placeSchemas';
+import {SuggestionRow} from '../../../components/forms/SuggestionRow';
 import {ListCard} from '../../../components/primitives/ListCard';
-import {ListRow} from '../../../components/primitives/ListRow';
+import {useStableCallback} from '../../../components/useStableCallback';
 import {formatFullLocation} from '../formatFullLocation';
 
 interface PlaceListProps {
@@ -11,10 +12,11 @@ interface PlaceListProps {
 }
 
 export function PlaceList({places, onSelect}: PlaceListProps): ReactElement {
+  const selectPlace = useStableCallback(onSelect);
   return (
     <ListCard>
       {places.map(place => (
-        <ListRow
+        <SuggestionRow
           key={getPlaceKey(place)}
           icon={place.placeId ? 'map-marker-outline' : 'city-variant-outline'}
           tone="neutral"
@@ -22,8 +24,8 @@ export function PlaceList({places, onSelect}: PlaceListProps): ReactElement {
           subtitle={formatFullLocation(
             place.placeId ? place : {...place, city: ''},
           )}
-          trailing={null}
-          onPress={() => onSelect(place)}
+          value={place}
+          onSelect={selectPlace}
         />
       ))}
     </ListCard>

@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {isEqual} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CatalogArtist} from '@stublight/domain/music/catalogSchemas';
 import {ArtistImage} from '../../../components/artwork/ArtistImage';
@@ -9,6 +10,7 @@ import {ListSkeleton} from '../../../components/feedback/Skeleton';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {ListRow} from '../../../components/primitives/ListRow';
 import {RadioIcon} from '../../../components/primitives/RadioIcon';
+import {useStableCallback} from '../../../components/useStableCallback';
 import {useCatalogArtistSearch} from '../useCatalogArtistSearch';
 
 interface ArtistMatchResultsProps {
@@ -17,27 +19,45 @@ interface ArtistMatchResultsProps {
   onSelect: (artist: CatalogArtist) => void;
 }
 
+const ArtistMatchRow = memo(function ArtistMatchRow({
+  artist,
+  isCurrent,
+  onSelect,
+}: {
+  artist: CatalogArtist;
+  isCurrent: boolean;
+  onSelect: (artist: CatalogArtist) => void;
+}): ReactElement {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isCurrent}
+      title={artist.name}
+      subtitle={artist.genre ?? undefined}
+      leading={<ArtistImage artist={artist} size={52} isRound />}
+      trailing={<RadioIcon isSelected={isCurrent} />}
+      onPress={() => onSelect(artist)}
+    />
+  );
+}, isEqual);
+
 export function ArtistMatchResults({
   text,
   currentCatalogId,
   onSelect,
 }: ArtistMatchResultsProps): ReactElement {
   const {t} = useTranslation('music');
+  const selectArtist = useStableCallback(onSelect);
   const {artists, isSearching, notice, retrySearch} =
     useCatalogArtistSearch(text);
 
   function renderArtist(artist: CatalogArtist): ReactElement {
-    const isCurrent = artist.catalogId === currentCatalogId;
     return (
-      <ListRow
+      <ArtistMatchRow
         key={artist.catalogId}
-        role="radio"
-        aria-checked={isCurrent}
-        title={artist.name}
-        subtitle={artist.genre ?? undefined}
-        leading={<ArtistImage artist={artist} size={52} isRound />}
-        trailing={<RadioIcon isSelected={isCurrent} />}
-        onPress={() => onSelect(artist)}
+        artist={artist}
+        isCurrent={artist.catalogId === currentCatalogId}
+        onSelect={selectArtist}
       />
     );
   }

@@ -1,9 +1,13 @@
 import type {Database} from '@nozbe/watermelondb';
 import {groupBy, mapValues} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import type {ResolvedConcert} from '@stublight/domain/concerts/resolvedConcert';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import {
   DEFAULT_REMINDER_HOURS,
+  listAvailableReminders,
+  listConcertReminders,
+  type ConcertReminder,
   type ReminderSettings,
 } from '@stublight/domain/reminders/concertReminders';
 import {
@@ -35,5 +39,26 @@ export async function selectReminderSettings(
       groupBy(reminders, reminder => reminder.concertId),
       group => group.map(reminder => reminder.offsetMinutes),
     ),
+  };
+}
+
+interface ReminderSchedule {
+  /** Those that have yet to fire. */
+  reminders: ConcertReminder[];
+  /** Those that the user can add. */
+  options: ConcertReminder[];
+}
+
+export async function selectReminderSchedule(
+  database: Database,
+  concert: ResolvedConcert,
+  nowMs: number,
+): Promise<ReminderSchedule> {
+  const settings = await selectReminderSettings(database, [concert.id]);
+  return {
+    reminders: listConcertReminders(concert, settings).filter(
+      reminder => reminder.fireAt > nowMs,
+    ),
+    options: listAvailableReminders(concert, settings, nowMs),
   };
 }

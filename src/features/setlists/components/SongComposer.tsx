@@ -4,11 +4,12 @@ import {StyleSheet} from 'react-native';
 import {findSetlistProblem} from '@stublight/domain/setlists/findSetlistProblem';
 import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
+import {SuggestionChip} from '../../../components/forms/SuggestionChip';
 import {TextField} from '../../../components/forms/TextField';
-import {Chip} from '../../../components/primitives/Chip';
 import {ChipRow} from '../../../components/primitives/ChipRow';
 import {IconButton} from '../../../components/primitives/IconButton';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {useStableCallback} from '../../../components/useStableCallback';
 import {useDatabaseQuery} from '../../../database/useDatabaseQuery';
 import {
   selectSongSuggestions,
@@ -51,6 +52,8 @@ export function SongComposer({
     if (!isSaved) setText(text);
   }
 
+  const addSuggestion = useStableCallback(addSong);
+
   /** The input is multiline, so that a pasted setlist keeps its line breaks. */
   function changeText(newText: string): void {
     if (newText.trim().includes('\n')) {
@@ -65,12 +68,12 @@ export function SongComposer({
       {suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map(title => (
-            <Chip
+            <SuggestionChip
               key={title}
               icon="plus"
               label={title}
               aria-label={t('addSuggestion', {title})}
-              onPress={() => addSong(title)}
+              onSelect={addSuggestion}
             />
           ))}
         </ChipRow>

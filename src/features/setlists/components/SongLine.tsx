@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {isEqual} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {SetlistSong} from '@stublight/domain/setlists/parseSetlistText';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
@@ -11,7 +12,12 @@ interface SongLineProps {
   tag?: {label: string; color: ColorName};
 }
 
-export function SongLine({song, index, tag}: SongLineProps): ReactElement {
+/** A preview parses its text at each keystroke, so the line compares its props by value. */
+export const SongLine = memo(function SongLine({
+  song,
+  index,
+  tag,
+}: SongLineProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
   const tagText = tag && (
     <AppText variant="caption" color={tag.color}>
@@ -35,7 +41,7 @@ export function SongLine({song, index, tag}: SongLineProps): ReactElement {
       {!isNarrow && tagText}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'baseline', gap: 10},

@@ -23,18 +23,39 @@ const COMMON_CURRENCIES = [
   'SEK',
 ];
 
-export function CurrencyPicker(): ReactElement {
+function CurrencyCodeField({
+  onSelect,
+}: {
+  onSelect: (currency: string) => void;
+}): ReactElement {
   const {t} = useTranslation('settings', {keyPrefix: 'units'});
-  const {deviceInfo} = usePlatform();
-  const [currency, setCurrency] = useSetting('currency');
   const [codeText, setCodeText] = useState('');
 
   function changeCodeText(text: string): void {
     if (!isCurrencyCode(text.toUpperCase())) return setCodeText(text);
-    setCurrency(text.toUpperCase());
+    onSelect(text.toUpperCase());
     setCodeText('');
     Keyboard.dismiss();
   }
+
+  return (
+    <TextField
+      label={t('otherCurrency')}
+      placeholder={t('otherCurrencyPlaceholder')}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      maxLength={3}
+      value={codeText}
+      error={codeText.length === 3 ? t('unknownCurrency') : undefined}
+      onChangeText={changeCodeText}
+    />
+  );
+}
+
+export function CurrencyPicker(): ReactElement {
+  const {t} = useTranslation('settings', {keyPrefix: 'units'});
+  const {deviceInfo} = usePlatform();
+  const [currency, setCurrency] = useSetting('currency');
 
   return (
     <>
@@ -60,16 +81,7 @@ export function CurrencyPicker(): ReactElement {
           ))}
         </ChipGroup>
       </View>
-      <TextField
-        label={t('otherCurrency')}
-        placeholder={t('otherCurrencyPlaceholder')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={3}
-        value={codeText}
-        error={codeText.length === 3 ? t('unknownCurrency') : undefined}
-        onChangeText={changeCodeText}
-      />
+      <CurrencyCodeField onSelect={setCurrency} />
     </>
   );
 }

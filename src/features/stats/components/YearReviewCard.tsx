@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
 import {TicketFanRow} from '../../../components/lists/TicketFanRow';
 import {useAppNavigation} from '../../../components/useAppNavigation';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import {useClockValue} from '../../../components/useClockValue';
 import type {PeriodCount} from '../../../database/queries/periodQueries';
 
 /** Until this month, the review on offer is that of the year before. */
@@ -29,7 +29,7 @@ export function YearReviewCard({
 }: YearReviewCardProps): ReactElement {
   const {t} = useTranslation('stats', {keyPrefix: 'review'});
   const navigation = useAppNavigation();
-  const today = getDeviceLocalDate(useCurrentMinute());
+  const today = useClockValue(getDeviceLocalDate);
   const year = selectedYear ?? getDefaultYear(yearCounts, today);
   return (
     <TicketFanRow
