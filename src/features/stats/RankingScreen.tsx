@@ -11,6 +11,7 @@ import type {ScreenProps} from '../../routes';
 import {FirstSyncGuard} from '../../sync/FirstSyncGuard';
 import {RankingRow} from './components/RankingRow';
 import {selectRanking} from './queries/selectRanking';
+import {getRank} from './rankingItems';
 
 export function RankingScreen({route}: ScreenProps<'Ranking'>): ReactElement {
   const {kind, year} = route.params;
@@ -47,11 +48,11 @@ export function RankingScreen({route}: ScreenProps<'Ranking'>): ReactElement {
             />
           </FirstSyncGuard>
         }
-        renderItem={({item, index}) => (
+        renderItem={({item}) => (
           <Card style={styles.card}>
             <RankingRow
               item={item}
-              rank={index + 1}
+              rank={getRank(item, items)}
               maxCount={items[0]?.concertCount ?? 1}
               year={year}
             />

@@ -36,6 +36,13 @@ export interface Ranking {
   items: RankingItem[];
 }
 
+/** Equal counts share a rank, and the next rank skips their number: 1, 2, 2, 4. */
+export function getRank(item: NameCount, items: NameCount[]): number {
+  return (
+    items.filter(other => other.concertCount > item.concertCount).length + 1
+  );
+}
+
 export function toArtistItem({
   id,
   name,

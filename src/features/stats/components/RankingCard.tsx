@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import type {RankingKind} from '../../../routes';
-import type {RankingItem} from '../rankingItems';
+import {getRank, type RankingItem} from '../rankingItems';
 import {RankingRow} from './RankingRow';
 import {TitledCard} from './TitledCard';
 
@@ -34,7 +34,7 @@ export function RankingCard({
         <RankingRow
           key={index}
           item={hasRedundantDetails ? {...item, detail: undefined} : item}
-          rank={index + 1}
+          rank={getRank(item, items)}
           maxCount={maxCount}
           year={year}
         />
