@@ -6,15 +6,13 @@ import {useShowToast} from '../../components/feedback/ToastProvider';
 import {AppText} from '../../components/primitives/AppText';
 import {Button} from '../../components/primitives/Button';
 import {IconButton} from '../../components/primitives/IconButton';
-import {Sheet} from '../../components/sheets/Sheet';
-import {useDeferredSheetAction} from '../../components/sheets/useDeferredSheetAction';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useDatabaseMutation} from '../../components/useDatabaseMutation';
 import {undoChanges} from '../../database/mutations/undoableChanges';
 import {useTimeDependentQuery} from '../../database/useDatabaseQuery';
 import {applyBulkEdit, type BulkEdit} from './applyBulkEdit';
 import {EditButtons} from './components/EditButtons';
-import {EditOptions} from './components/EditOptions';
+import {EditSheet} from './components/EditSheet';
 import {selectConcertIds} from './queries/selectConcertIds';
 import type {ConcertSelection} from './useConcertSelection';
 
@@ -33,7 +31,6 @@ export function BulkEditBar({
   const runMutation = useDatabaseMutation();
   const showToast = useShowToast();
   const [sheet, openSheet] = useSheet();
-  const {closeThenRun, onHidden} = useDeferredSheetAction(sheet.onClose);
   const [editKind, setEditKind] = useState<BulkEdit['kind']>('status');
   const listedIds = useTimeDependentQuery(selectConcertIds, filter) ?? [];
   const selectedCount = selection.ids.size;
@@ -79,15 +76,12 @@ export function BulkEditBar({
         )}
       </View>
       <EditButtons onPress={startEdit} />
-      <Sheet
+      <EditSheet
         {...sheet}
-        title={t(`title.${editKind}`, {count: selectedCount})}
-        onHidden={onHidden}>
-        <EditOptions
-          kind={editKind}
-          onSelect={edit => closeThenRun(() => applyWithUndo(edit))}
-        />
-      </Sheet>
+        kind={editKind}
+        selectedCount={selectedCount}
+        onApply={applyWithUndo}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {NAME_FIELD_ICONS} from '../../../components/forms/NamePicker';
+import {useHasLargeText} from '../../../components/layout/useHasLargeText';
 import {AppText} from '../../../components/primitives/AppText';
 import type {IconName} from '../../../components/primitives/Icon';
 import {IconTile} from '../../../components/primitives/IconTile';
@@ -24,6 +25,7 @@ export function EditButtons({
   onPress: (kind: BulkEdit['kind']) => void;
 }): ReactElement {
   const {t} = useTranslation('bulkEdit');
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView
       horizontal
@@ -32,7 +34,7 @@ export function EditButtons({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.row}>
+      contentContainerStyle={[styles.row, hasLargeText && styles.spacedRow]}>
       {BUTTONS.map(({kind, icon}) => (
         <Touchable
           key={kind}
@@ -40,7 +42,6 @@ export function EditButtons({
           style={styles.button}>
           <IconTile
             icon={icon}
-            size={MIN_TOUCH_SIZE}
             tone={kind === 'deletion' ? 'error' : 'accent'}
           />
           <AppText variant="caption">{t(`button.${kind}`)}</AppText>
@@ -55,8 +56,8 @@ const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: 10,
     paddingHorizontal: SCREEN_GUTTER,
   },
-  button: {alignItems: 'center', gap: 4},
+  spacedRow: {gap: 10},
+  button: {minWidth: MIN_TOUCH_SIZE, alignItems: 'center', gap: 4},
 });
