@@ -1,13 +1,11 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import {SCREEN_GUTTER} from '../../theme/metrics';
-import {DarkThemeScope} from '../../theme/ThemeContext';
 import {HeroToolbar} from './HeroToolbar';
 import {ScreenFooter} from './ScreenFooter';
 
@@ -15,7 +13,6 @@ export interface HeroLayoutProps extends PropsWithChildren {
   /** Appears in the toolbar once the hero has scrolled away. */
   title: string;
   renderHero: (scrollY: SharedValue<number>) => ReactNode;
-  /** `IconButton`s of the overlay variant. */
   toolbarActions?: ReactNode;
   footer?: ReactNode;
 }
@@ -28,19 +25,15 @@ export function HeroLayout({
   footer,
   children,
 }: HeroLayoutProps): ReactElement {
-  const isFocused = useIsFocused();
   const scrollY = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event =>
     scrollY.set(event.contentOffset.y),
   );
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
-      <DarkThemeScope>
-        <HeroToolbar title={title} scrollY={scrollY}>
-          {toolbarActions}
-        </HeroToolbar>
-      </DarkThemeScope>
+      <HeroToolbar title={title} scrollY={scrollY}>
+        {toolbarActions}
+      </HeroToolbar>
       <Animated.ScrollView
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}

@@ -8,7 +8,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
-  variant?: 'outlined' | 'primary' | 'overlay' | 'plain';
+  variant?: 'outlined' | 'primary' | 'plain';
   color?: ColorName;
 }
 
@@ -50,6 +50,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.outline,
   },
   primary: {width: 48, height: 48, backgroundColor: colors.accentFill},
-  overlay: {backgroundColor: colors.overlay},
   plain: {},
 }));

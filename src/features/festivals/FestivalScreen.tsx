@@ -43,7 +43,6 @@ export function FestivalScreen({route}: ScreenProps<'Festival'>): ReactElement {
       renderHero={() => hero}
       toolbarActions={
         <IconButton
-          variant="overlay"
           icon="export-variant"
           label={t('share')}
           onPress={openShareSheet}

@@ -63,7 +63,6 @@ export function EntityScreen({
       }
       toolbarActions={
         <IconButton
-          variant="overlay"
           icon="dots-horizontal"
           label={t('common:more')}
           onPress={openMenuSheet}

@@ -32,20 +32,17 @@ export function ConcertToolbarActions({
       <IconButton
         role="checkbox"
         aria-checked={favourite}
-        variant="overlay"
         icon={favourite ? 'heart' : 'heart-outline'}
         color={favourite ? 'warning' : 'text'}
         label={t('favourite')}
         onPress={toggleFavourite}
       />
       <IconButton
-        variant="overlay"
         icon="pencil-outline"
         label={t('edit')}
         onPress={() => navigation.navigate('EditConcert', {concertId})}
       />
       <IconButton
-        variant="overlay"
         icon="dots-horizontal"
         label={t('more')}
         onPress={onOpenMenu}
