@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {selectConcert} from '../../src/database/queries/concertQueries';
 import {buildCapturedPhoto} from '../builders/buildFiles';
 import {getButton, getVisibleText, pressButton} from './support/actions';
+import {triggerSync} from './support/conflictActions';
 import {readSharedFile} from './support/fileActions';
 import {expect, test} from './support/fixtures';
 import {addConcertWithSetlists, chooseFiles} from './support/mediaActions';
@@ -35,6 +36,45 @@ test('one drag of the scrubber reaches a distant year', async ({
 
   await expect(getButton(page, /24 May 2014/)).toBeInViewport();
   await expect(scrubber).toHaveAttribute('aria-valuenow', '2014');
+});
+
+test('the Diary stays at its top when a sync adds a newer year', async ({
+  page,
+  context,
+  user,
+  openApp,
+}) => {
+  const buildYear = year =>
+    range(10, 30).map(day => ({date: `${year}-05-${day}`}));
+  await user.addConcerts(...buildYear(2004));
+  await openApp('/diary');
+  await getButton(page, /29 May 2004/).waitFor();
+
+  await user.addConcerts(...buildYear(2024));
+  await triggerSync({page, context});
+
+  await expect(getButton(page, /29 May 2024/)).toBeInViewport();
+  await expect(page.getByRole('slider', {name: 'Year'})).toHaveAttribute(
+    'aria-valuenow',
+    '2024',
+  );
+});
+
+test("a concert's toolbar takes the light theme once the hero scrolls away", async ({
+  page,
+  user,
+  openApp,
+}) => {
+  const [concertId] = await user.addConcerts({});
+  await page.emulateMedia({colorScheme: 'light'});
+  await openApp(`/concert/${concertId}`);
+
+  await getButton(page, /^Get directions/).scrollIntoViewIfNeeded();
+
+  await expect(getButton(page, 'Back')).toHaveCSS(
+    'background-color',
+    'rgb(255, 255, 255)',
+  );
 });
 
 test('renaming a festival renames every day', async ({page, user, openApp}) => {

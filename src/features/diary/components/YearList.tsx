@@ -3,7 +3,14 @@ import {
   type FlashListRef,
   type ViewToken,
 } from '@shopify/flash-list';
-import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectNewArtistCounts} from '../../../database/queries/firstSeenQueries';
 import {useTimeDependentQuery} from '../../../database/useDatabaseQuery';
@@ -53,6 +60,7 @@ export function YearList({
   const findYearIndex = (year = Infinity): number =>
     items.findIndex(({diaryYear}) => diaryYear.year <= year);
   const [initialIndex] = useState(() => findYearIndex(topYear));
+  const [hasScrolled, setHasScrolled] = useState(initialIndex > 0);
   const hasScrubber = years.length > 1;
 
   const renderItem = useCallback(
@@ -101,6 +109,8 @@ export function YearList({
     },
     [onTopYearChange],
   );
+  // FlashList reports no change if new items take the visible indexes.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [items]);
   const clearScrubbedYear = useCallback(() => {
     scrubbedYearRef.current = undefined;
   }, []);
@@ -119,6 +129,9 @@ export function YearList({
         showsVerticalScrollIndicator={!hasScrubber}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={trackTopYear}
+        // Until the user scrolls, the list stays at its top while a sync adds newer years.
+        maintainVisibleContentPosition={{disabled: !hasScrolled}}
+        onScroll={() => setHasScrolled(true)}
         onScrollBeginDrag={clearScrubbedYear}
         ListHeaderComponent={view === 'list' ? CollectionLinks : null}
         ListHeaderComponentStyle={styles.links}
