@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {TONES, type Tone} from '../../theme/colors';
+import {createThemedStyles} from '../../theme/createThemedStyles';
 import {Icon, type IconName} from './Icon';
 import {useToneStyle} from './useToneStyle';
 
@@ -8,30 +9,37 @@ interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   size?: number;
+  /** Takes the main action's solid blue. */
+  isFilled?: boolean;
 }
 
 export function IconTile({
   icon,
   tone = 'accent',
   size = 40,
+  isFilled = false,
 }: IconTileProps): ReactElement {
+  const styles = useStyles();
   const toneStyle = useToneStyle(tone);
+  const toneColor = tone === 'neutral' ? 'text' : TONES[tone].content;
   return (
     <View
       style={[
         styles.tile,
         toneStyle,
+        isFilled && styles.filled,
         {width: size, height: size, borderRadius: size * 0.3},
       ]}>
       <Icon
         name={icon}
         size={size * 0.52}
-        color={tone === 'neutral' ? 'text' : TONES[tone].content}
+        color={isFilled ? 'onAccentFill' : toneColor}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   tile: {alignItems: 'center', justifyContent: 'center', borderWidth: 1},
-});
+  filled: {backgroundColor: colors.accentFill},
+}));

@@ -121,7 +121,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: 12,
   },
   venue: {flexShrink: 1},
-  details: {paddingHorizontal: 18, paddingVertical: 2},
+  details: {paddingHorizontal: 18, paddingTop: 2, paddingBottom: 6},
   columns: {flexDirection: 'row', alignItems: 'center', gap: 4},
   column: {flexGrow: 1, flexShrink: 1},
 }));

@@ -39,6 +39,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  image: {flexGrow: 1, minHeight: 112},
-  text: {paddingHorizontal: 12, paddingVertical: 9},
+  image: {height: 124},
+  text: {flexGrow: 1, paddingHorizontal: 12, paddingVertical: 9},
 }));

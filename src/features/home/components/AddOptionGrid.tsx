@@ -17,8 +17,11 @@ const ADD_OPTIONS = [
 type AddRoute = (typeof ADD_OPTIONS)[number]['route'];
 
 export function AddOptionGrid({
+  isTall = false,
   onSelect,
 }: {
+  /** Puts each icon above its text, for a screen that holds little else. */
+  isTall?: boolean;
   onSelect: (route: AddRoute) => void;
 }): ReactElement {
   const {t} = useTranslation('home');
@@ -32,9 +35,10 @@ export function AddOptionGrid({
           onPress={() => onSelect(route)}
           style={[
             styles.option,
+            isTall ? styles.tallOption : styles.wideOption,
             {minWidth: MIN_OPTION_WIDTH * Math.min(fontScale, 2)},
           ]}>
-          <IconTile icon={icon} tone={tone} size={40} />
+          <IconTile icon={icon} tone={tone} isFilled={tone === 'accent'} />
           <View style={styles.text}>
             <AppText variant="cardTitle">
               {t(`addOptions.${route}.title`)}
@@ -51,14 +55,14 @@ export function AddOptionGrid({
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
-  option: {
-    flexGrow: 1,
-    flexBasis: '40%',
+  option: {flexGrow: 1, flexBasis: '40%'},
+  tallOption: {gap: 16, padding: 16},
+  wideOption: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     padding: 11,
     paddingRight: 4,
   },
-  text: {flex: 1},
+  text: {flexShrink: 1},
 });

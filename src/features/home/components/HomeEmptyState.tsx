@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {TicketFan} from '../../../components/artwork/TicketFan';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {AppText} from '../../../components/primitives/AppText';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {AddOptionGrid} from './AddOptionGrid';
@@ -9,6 +10,7 @@ import {AddOptionGrid} from './AddOptionGrid';
 export function HomeEmptyState(): ReactElement {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <>
       <TicketFan />
@@ -18,7 +20,10 @@ export function HomeEmptyState(): ReactElement {
       <AppText color="textSubtle" align="center" style={styles.message}>
         {t('emptyMessage')}
       </AppText>
-      <AddOptionGrid onSelect={route => navigation.navigate(route)} />
+      <AddOptionGrid
+        isTall={!isNarrow}
+        onSelect={route => navigation.navigate(route)}
+      />
     </>
   );
 }

@@ -43,7 +43,7 @@ function StampText({place, maxWidth, color}: StampTextProps): ReactElement {
 
 function SealStamp({place}: {place: NameCount}): ReactElement {
   return (
-    <Starburst size={88} palette={yolk} fill="primary">
+    <Starburst size={86} palette={yolk} fill="primary">
       <StampText place={place} maxWidth={66} color={yolk.dark} />
     </Starburst>
   );
@@ -73,7 +73,7 @@ const STAMPS = [
   {Stamp: SealStamp, style: {top: 0, right: 0, transform: [{rotate: '11deg'}]}},
   {
     Stamp: RectangularStamp,
-    style: {bottom: 0, right: 24, transform: [{rotate: '-6deg'}]},
+    style: {bottom: 0, right: 30, transform: [{rotate: '-6deg'}]},
   },
   {
     Stamp: RoundStamp,
@@ -141,7 +141,7 @@ export function PlaceStamps({
 }
 
 const styles = StyleSheet.create({
-  stamps: {width: 168, height: 148},
+  stamps: {width: 168, height: 152},
   stamp: {position: 'absolute'},
   outerBorder: {padding: 2, borderWidth: 2},
   innerBorder: {
