@@ -5,7 +5,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Card} from '../../../components/primitives/Card';
 import {IconTile} from '../../../components/primitives/IconTile';
 
-const MIN_OPTION_WIDTH = 160;
+const MIN_WIDE_OPTION_WIDTH = 160;
 
 const ADD_OPTIONS = [
   {route: 'AddConcert', icon: 'plus', tone: 'accent'},
@@ -26,6 +26,7 @@ export function AddOptionGrid({
 }): ReactElement {
   const {t} = useTranslation('home');
   const {fontScale} = useWindowDimensions();
+  const minWidth = MIN_WIDE_OPTION_WIDTH * Math.min(fontScale, 2);
   return (
     <View style={styles.grid}>
       {ADD_OPTIONS.map(({route, icon, tone}) => (
@@ -35,8 +36,7 @@ export function AddOptionGrid({
           onPress={() => onSelect(route)}
           style={[
             styles.option,
-            isTall ? styles.tallOption : styles.wideOption,
-            {minWidth: MIN_OPTION_WIDTH * Math.min(fontScale, 2)},
+            isTall ? styles.tallOption : [styles.wideOption, {minWidth}],
           ]}>
           <IconTile icon={icon} tone={tone} isFilled={tone === 'accent'} />
           <View style={styles.text}>
