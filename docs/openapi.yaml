@@ -2833,6 +2833,11 @@ paths:
                                 minimum: 1
                                 maximum: 12
                               - type: 'null'
+                          monthDay:
+                            anyOf:
+                              - type: string
+                                pattern: ^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$
+                              - type: 'null'
                           weekday:
                             anyOf:
                               - type: integer
@@ -2871,6 +2876,7 @@ paths:
                           - toDate
                           - otherPeriods
                           - month
+                          - monthDay
                           - weekday
                           - minRating
                           - maxRating

@@ -4,7 +4,7 @@ import {createTextSchema} from '../text/storableText';
 import {assistantOptionsSchema} from './assistantOptions';
 
 /** Raised when `HistoryQuery` gains a field or a value. */
-export const HISTORY_QUERY_VERSION = 2;
+export const HISTORY_QUERY_VERSION = 3;
 export const MAX_QUESTION_LENGTH = 300;
 export const MAX_PREVIOUS_QUESTION_COUNT = 3;
 export const MAX_DIARY_NAME_COUNT = 100;
@@ -110,6 +110,11 @@ export const historyQuerySchema = z.object({
     .max(5),
   /** In any year. */
   month: z.int().min(1).max(12).nullable(),
+  /** `MM-DD`, in any year. */
+  monthDay: z
+    .string()
+    .regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/)
+    .nullable(),
   /** 0 is Sunday. */
   weekday: z.int().min(0).max(6).nullable(),
   minRating: ratingSchema.nullable(),

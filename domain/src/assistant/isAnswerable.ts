@@ -21,7 +21,7 @@ function fitsIntent(query: HistoryQuery): boolean {
     case 'averagePerMonth':
       return (
         subject === 'concerts' &&
-        query.month === null &&
+        (query.month ?? query.monthDay) === null &&
         query.otherPeriods.length === 0
       );
     default:

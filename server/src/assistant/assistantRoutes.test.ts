@@ -64,12 +64,14 @@ describe('questions', () => {
   });
 
   test.each([
-    [undefined, null],
-    [2, expect.objectContaining({position: 3})],
+    ['my 3rd show', undefined, null],
+    ['my 3rd show', 2, expect.objectContaining({position: 3})],
+    ['shows on 4 May', 2, null],
+    ['shows on 4 May', 3, expect.objectContaining({monthDay: '05-04'})],
   ])(
-    'sends an added field only if queryVersion %s has it',
-    async (queryVersion, expectedQuery) => {
-      const {query} = await sendQuestion('my 3rd show', {queryVersion});
+    'sends the added field of "%s" only if queryVersion %s has it',
+    async (question, queryVersion, expectedQuery) => {
+      const {query} = await sendQuestion(question, {queryVersion});
 
       expect(query).toEqual(expectedQuery);
     },

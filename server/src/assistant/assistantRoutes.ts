@@ -14,9 +14,9 @@ import {requirePremium} from '../users/premiumStatus';
 import {getOrGenerateBio} from './artistBios';
 import {isModelTask} from './assistantConfig';
 import {createAssistantProvider} from './createAssistantProvider';
+import {downgradeQuery} from './downgradeQuery';
 import {extractionRoutes} from './extraction/extractionRoutes';
 import {generateBioText} from './languageModel/generateBioText';
-import {toFirstVersionQuery} from './toFirstVersionQuery';
 
 /** Bounds the model cost and OCR time of premium and failed requests, which no quota counts. */
 const MAX_REQUESTS_PER_HOUR = 300;
@@ -51,10 +51,7 @@ export const assistantRoutes: FastifyPluginAsyncZod = async server => {
         request,
         body.hasModelConsent,
       ).readQuestion(body);
-      const isFirstVersion = (body.queryVersion ?? 1) === 1;
-      return {
-        query: query && isFirstVersion ? toFirstVersionQuery(query) : query,
-      };
+      return {query: query && downgradeQuery(query, body.queryVersion ?? 1)};
     },
   );
 

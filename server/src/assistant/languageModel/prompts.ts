@@ -57,7 +57,7 @@ Reply {"query": null} unless the fields below express every condition of the que
 - names: conditions that must all hold, each {spellings, kinds, isGuess, isExcluded, isAlternative, role}. spellings is the name, then exact synonyms such as "UK" and "United Kingdom". kinds lists what it can be, most likely first: artist, city, country, region, festival, venue, companion, song. isGuess is false. isExcluded is true for "outside X" or "without X". isAlternative is true if "or" joins the name to the one before it. role is the artist's required role, headliner or support, or null.
 - fromDate, toDate: inclusive YYYY-MM-DD, or null.
 - otherPeriods: further {fromDate, toDate} periods that "or" joins to that one.
-- month (1 to 12, in any year) and weekday (0 is Sunday): or null.
+- month (1 to 12, in any year), monthDay (MM-DD, for a day without a year) and weekday (0 is Sunday): or null.
 - minRating, maxRating: 1 to 5, or null.
 - isFavouriteOnly: true for concerts marked as favourites.
 - isFestivalOnly: true for concerts at any festival.`;

@@ -8,6 +8,7 @@ import {i18n} from '../../../i18n/i18n';
 import {
   getMonthReferenceDate,
   getWeekdayReferenceDate,
+  REFERENCE_YEAR,
 } from '../../../i18n/referenceDates';
 import {isPlainName, type NameGroup} from '../queries/resolveNames';
 import type {AnswerContext, ResolvedQuery} from './AnswerScope';
@@ -113,8 +114,8 @@ function formatNameGroup({names, isExcluded}: NameGroup): string {
 
 /** Restates every condition on the concerts, as in " by Blur in Leeds in 2019", so that the user sees what was counted. */
 export function formatConditions(scope: ResolvedQuery): string {
-  const {query, nameGroups} = scope;
-  const {month, weekday} = query;
+  const {query, nameGroups, formatters} = scope;
+  const {month, monthDay, weekday} = query;
   return compact([
     ...sortBy(nameGroups, [({names}) => NAME_ORDER.indexOf(names[0].kind)]).map(
       formatNameGroup,
@@ -123,6 +124,13 @@ export function formatConditions(scope: ResolvedQuery): string {
       !listsFestivals(query) &&
       t('conditions.atFestival'),
     month !== null && t('conditions.period', {date: formatMonth(scope, month)}),
+    monthDay !== null &&
+      t('conditions.day', {
+        date: formatters.formatDate(
+          `${REFERENCE_YEAR}-${monthDay}`,
+          'dayMonth',
+        ),
+      }),
     weekday !== null &&
       t('conditions.weekday', {weekday: formatWeekday(scope, weekday)}),
     // With `periodRule`, the period is a condition on the items.

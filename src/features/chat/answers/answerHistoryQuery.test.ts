@@ -189,6 +189,7 @@ test.each([
     'Have I seen Thief in 2023?',
     "You've seen Big Thief 1 time in 2023. It was at Paradiso, Amsterdam on 11 April 2023.",
   ],
+  ['how many shows on 29 March', "You've been to 1 show on 29 Mar."],
   ['how many shows with sam', "You've been to 1 show with Sam Jones."],
   ['how many shows at glastonbury', "You've been to 1 show at Glastonbury."],
   [

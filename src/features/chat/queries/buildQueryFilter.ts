@@ -103,6 +103,7 @@ export async function buildQueryFilter(
     ...getDateFilter(query),
     ...(await buildNameFilter(resolvedQuery)),
     month: query.month ?? undefined,
+    monthDay: query.monthDay ?? undefined,
     weekday: query.weekday ?? undefined,
     minRating: query.minRating ?? undefined,
     maxRating: query.maxRating ?? undefined,

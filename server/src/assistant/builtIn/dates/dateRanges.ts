@@ -209,7 +209,7 @@ export function resolveAnnualPeriod(
   return (
     period && {
       ...period,
-      isYearImplied: modifier === undefined,
+      isYearImplied: (modifier ?? weekday) === undefined,
       isUncertain: !hasYearConstraint || !matchesWeekday(period),
     }
   );

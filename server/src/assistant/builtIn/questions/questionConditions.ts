@@ -13,7 +13,13 @@ type Conditions = Required<DateCondition> &
   Pick<HistoryQuery, 'minTimes' | 'maxTimes' | 'minRating' | 'maxRating'>;
 type Bounds = [min: number | null, max: number | null];
 
-const ANY_DATE = {fromDate: null, toDate: null, month: null, otherPeriods: []};
+const ANY_DATE = {
+  fromDate: null,
+  toDate: null,
+  month: null,
+  monthDay: null,
+  otherPeriods: [],
+};
 
 const ORDINAL_WORDS = splitWords(
   'second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth',

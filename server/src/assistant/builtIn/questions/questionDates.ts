@@ -12,13 +12,16 @@ import {
 import {wordPattern} from '../text/words';
 
 export type DateCondition = Partial<
-  Pick<HistoryQuery, 'fromDate' | 'toDate' | 'month' | 'otherPeriods'>
+  Pick<
+    HistoryQuery,
+    'fromDate' | 'toDate' | 'month' | 'monthDay' | 'otherPeriods'
+  >
 >;
 
 export interface QuestionDateContext extends DateContext {
   /** "Not seen since 2019" allows 2019, whereas "shows since 2019" counts it. */
   isSinceExclusive: boolean;
-  /** With "ever" or "how many gigs", "on Halloween" means every Halloween. */
+  /** With "ever" or "how many gigs", "on Friday" means every Friday. */
   coversAllYears: boolean;
 }
 
@@ -73,9 +76,11 @@ function readPeriod(
       toDate: addLocalDays(toDate, APPROXIMATE_DAY_COUNT),
     };
   }
+  if (period.isYearImplied && fromDate === toDate)
+    return {monthDay: fromDate.slice('YYYY-'.length)};
   const isRecurring = period.isYearImplied || period.isQualifier;
   if (!isRecurring || tense === 'future') return {fromDate, toDate};
-  // "In March" means every March. No condition expresses every summer or every 4 May.
+  // "In March" means every March. No condition expresses every summer or every 4-6 May.
   if (fromDate === toDate || period.isDayRange)
     return coversAllYears ? null : {fromDate, toDate};
   const isOneMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);

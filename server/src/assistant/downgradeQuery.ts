@@ -12,8 +12,7 @@ const FIRST_VERSION_INTENTS = [
 ];
 const ADDED_SUBJECTS = ['festivals', 'months', 'weekdays'];
 
-/** Returns null for a query that version 1 cannot express, since its reader would ignore a condition and answer wrongly. */
-export function toFirstVersionQuery(query: HistoryQuery): HistoryQuery | null {
+function toFirstVersionQuery(query: HistoryQuery): HistoryQuery | null {
   const usesAddedField =
     !FIRST_VERSION_INTENTS.includes(query.intent) ||
     ADDED_SUBJECTS.includes(query.subject) ||
@@ -28,4 +27,13 @@ export function toFirstVersionQuery(query: HistoryQuery): HistoryQuery | null {
   return query.status === 'attendedOrUpcoming'
     ? {...query, status: 'attended'}
     : query;
+}
+
+/** Returns null for a query that `queryVersion` cannot express, since its reader would ignore a condition and answer wrongly. */
+export function downgradeQuery(
+  query: HistoryQuery,
+  queryVersion: number,
+): HistoryQuery | null {
+  if (queryVersion < 3 && query.monthDay !== null) return null;
+  return queryVersion < 2 ? toFirstVersionQuery(query) : query;
 }
