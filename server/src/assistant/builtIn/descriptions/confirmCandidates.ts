@@ -4,7 +4,7 @@ import {dropArticle, type NamePhrase} from '../text/phrases';
 import {isSentenceStart, listTokensAfter, type Token} from '../text/sentence';
 import {createWordSet} from '../text/words';
 import {isAside, type Outline} from './outline';
-import {hasPerformerSuffix} from './phraseCues';
+import {hasPerformerSuffix, type Cue} from './phraseCues';
 import {areAdjacent, type Candidate} from './readCandidates';
 
 interface ConfirmationContext extends ParseContext {
@@ -14,6 +14,7 @@ interface ConfirmationContext extends ParseContext {
 }
 
 const INNER_WORDS = createWordSet('of the de la');
+const FESTIVAL_CUES: Cue[] = ['venue', 'location', 'destination', 'artist'];
 
 function isCapitalized(tokens: Token[]): boolean {
   return dropArticle(tokens).every(
@@ -68,6 +69,12 @@ function hasEvidence(
         !touchesUnreadName(phrase, context) &&
         (isVenueLike(phrase.tokens, context) ||
           (cue === 'venue' && isCapitalized(phrase.tokens)))
+      );
+    case 'festival':
+      // "During Glastonbury" and "Glastonbury weekend" may only give the time.
+      return (
+        (phrase.prefix === '' || FESTIVAL_CUES.includes(cue)) &&
+        !phrase.suffix.startsWith('week')
       );
     case 'tour':
       // The year of "1989 World Tour" is read as a date.

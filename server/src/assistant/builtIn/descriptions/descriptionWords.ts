@@ -22,7 +22,7 @@ const OTHER_GRAMMAR_WORDS = splitWords(`
   finally once twice here over down off into onto near outside inside after before during around back ago since until
   early late mid earlier later last next first second third other all both every most much more such
   maybe probably sometime somewhere someone something like plus ft feat featuring alongside aka
-  although though afterwards instead without either
+  although though afterwards instead without either same ahead compared way wanted
 `);
 
 const EVENT_WORDS = splitWords(`
@@ -31,8 +31,8 @@ const EVENT_WORDS = splitWords(`
   play plays played playing perform performs performed performing sang headline headlines headlined headlining headliner
   support supports supported supporting open opens opened opening opener openers special guest guests
   called named add log please gave give rated start started starts stage stood sat met
-  live ticket tickets tix tour doors night evening afternoon day weekend time
-  band bands act acts group singer artist artists lineup bill seats each sold reunion half bit end
+  live ticket tickets tix tour doors night nights evening afternoon day days week weeks weekend month months year years time
+  band bands act acts group singer artist artists lineup bill seats each sold reunion warm warmup half bit end
   present presents presented promoted venue location date
   omg lol wow yay tbh btw ok okay yeah um
 `);

@@ -128,8 +128,29 @@ test.each([
   ['Saw Blur in 2005 I think', ['date']],
   ['Saw Blur on 4 or 5 May 2019', ['date']],
   ['Saw Blur on 31 June 2019', ['date']],
+  ['Saw Pulp at Glastonbury', []],
+  ['Saw Pulp during Glastonbury', ['venue', 'festivalName']],
 ])('highlights in "%s" the fields %j', async (text, expectedFields) => {
   expect((await readDescription(text)).uncertainFields).toEqual(expectedFields);
+});
+
+test.each([
+  'The day after Glastonbury I saw Pulp in Leeds',
+  'The day after Glastonbury Pulp played in Leeds',
+  'The night before Oasis we saw Pulp in Leeds',
+  'Saw Pulp in Leeds, two weeks after their Glastonbury set',
+  'Saw Pulp in Leeds on the way to Glastonbury',
+  'Saw Pulp in Leeds, same weekend as Glastonbury',
+  'Saw Pulp in Leeds, as good as Glastonbury',
+  'Saw Pulp in Leeds, a warm-up for Glastonbury',
+  "Couldn't get Glastonbury tickets so saw Pulp in Leeds",
+])('fills no field from the other event in "%s"', async text => {
+  expect(await readDescription(text)).toMatchObject({
+    artists: ['Pulp'],
+    venue: null,
+    city: 'Leeds',
+    festivalName: null,
+  });
 });
 
 test('reads a numeric date month first in a US city', async () => {

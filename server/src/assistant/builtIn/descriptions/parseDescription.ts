@@ -17,6 +17,7 @@ import {buildOutline} from './outline';
 import {readCandidates} from './readCandidates';
 import {readNotes} from './readNotes';
 import {readStatus} from './readStatus';
+import {removeReferences} from './removeReferences';
 import {splitSegments} from './segments';
 
 const ATTENDED_PATTERN = wordPattern`saw|went|caught|watched|attended|missed|had (?:a )?tickets?`;
@@ -50,11 +51,12 @@ export function parseDescription(context: ParseContext): DescriptionFacts {
   };
   const details = claimDetails(sentence, dateContext, country);
 
-  const phrases = joinCompoundNames(
+  const allPhrases = joinCompoundNames(
     findNamePhrases(sentence, DESCRIPTION_WORDS),
     knownNames,
   ).filter(phrase => !isBareNumber(phrase));
-  const segments = splitSegments(sentence, phrases);
+  const segments = splitSegments(sentence, allPhrases);
+  const phrases = removeReferences(allPhrases, context);
   const allCandidates = readCandidates(phrases, segments, context);
   const candidates = chooseCandidates(allCandidates);
 

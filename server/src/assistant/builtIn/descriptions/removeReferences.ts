@@ -1,0 +1,32 @@
+import type {ParseContext} from '../concerts/mentions';
+import {isFestival} from '../concerts/placeMentions';
+import {findPrefix, type NamePhrase} from '../text/phrases';
+import {wordPattern} from '../text/words';
+
+const POSSESSIVE = '(?: their| his| her)?';
+const OTHER_EVENT_PATTERN = wordPattern`(?:(?:day|night|week|weekend|month|year)s? (?:after|before)|same \w+ as|compared (?:to|with)|wanted|(?:couldnt|didnt) get)${POSSESSIVE}$`;
+/** Before an artist or a venue, these can be about this concert: "on before Blur", "on the way to Paradiso". */
+const OTHER_FESTIVAL_PATTERN = wordPattern`(?:after|before|ahead of|as|like|way(?: back)? to|warm ?up(?: gig| show)? for)${POSSESSIVE}$`;
+
+/** Removes the names that only date the concert or compare it with another event: "the day after Glastonbury". */
+export function removeReferences(
+  phrases: NamePhrase[],
+  context: ParseContext,
+): NamePhrase[] {
+  const {knownNames} = context;
+  return phrases.flatMap(phrase => {
+    const {tokens, prefix, suffix} = phrase;
+    const isReference =
+      OTHER_EVENT_PATTERN.test(prefix) ||
+      (OTHER_FESTIVAL_PATTERN.test(prefix) && isFestival(tokens, context));
+    if (!isReference) return [phrase];
+    // No grammar divides the two names of "the day after Glastonbury Pulp played".
+    const rest = tokens.slice(
+      findPrefix(tokens, knownNames.isVenueOrFestival).length || tokens.length,
+    );
+    const [firstToken] = rest;
+    return firstToken && knownNames.isArtist(rest)
+      ? [{tokens: rest, prefix: '', suffix, firstToken}]
+      : [];
+  });
+}
