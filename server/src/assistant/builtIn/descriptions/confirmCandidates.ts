@@ -11,6 +11,8 @@ interface ConfirmationContext extends ParseContext {
   /** The phrases that no rule could read. */
   unreadPhrases: NamePhrase[];
   outline: Outline;
+  /** The description names a known venue or festival, or one with a noun such as "Hall". */
+  hasVenue: boolean;
 }
 
 const INNER_WORDS = createWordSet('of the de la');
@@ -30,6 +32,18 @@ function hasClearEnd(phrase: NamePhrase, {sentence}: ParseContext): boolean {
     next.separator !== '' ||
     [next, afterNext].some(token => token?.label === 'date') ||
     hasPerformerSuffix(phrase)
+  );
+}
+
+/** False for "Dentist at 3pm" and "Football at Wembley Stadium", since any sentence starts with a capital. */
+function opensBilling(
+  {tokens, prefix, suffix}: NamePhrase,
+  {hasVenue}: ConfirmationContext,
+): boolean {
+  return (
+    hasVenue &&
+    prefix === '' &&
+    (tokens.some(token => token.isProperNoun) || !/^at\b/.test(suffix))
   );
 }
 
@@ -54,7 +68,7 @@ function hasEvidence(
   context: ConfirmationContext,
 ): boolean {
   const hasClearStart =
-    phrase.prefix === '' || (cue !== 'none' && cue !== 'commonNoun');
+    cue === 'none' ? opensBilling(phrase, context) : cue !== 'commonNoun';
   const looksLikeArtist =
     isCapitalized(phrase.tokens) &&
     !context.knownNames.findPerson(phrase.tokens) &&
@@ -91,8 +105,11 @@ function hasEvidence(
 /** Marks every candidate as uncertain unless something confirms it. */
 export function confirmCandidates(
   candidates: Candidate[],
-  context: ConfirmationContext,
+  context: Omit<ConfirmationContext, 'hasVenue'>,
 ): Candidate[] {
+  const hasVenue = candidates.some(({phrase}) =>
+    isVenueLike(phrase.tokens, context),
+  );
   // An unknown name after "with" can be a support artist too.
   const hasDoubtfulCompanion = candidates.some(
     ({role, isUncertain}) => role === 'companion' && isUncertain,
@@ -101,7 +118,7 @@ export function confirmCandidates(
     ...candidate,
     isUncertain:
       candidate.isUncertain ||
-      !hasEvidence(candidate, context) ||
+      !hasEvidence(candidate, {...context, hasVenue}) ||
       (hasDoubtfulCompanion && ARTIST_ROLES.includes(candidate.role)),
   }));
 }

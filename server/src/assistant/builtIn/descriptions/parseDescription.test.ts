@@ -130,6 +130,10 @@ test.each([
   ['Saw Blur on 31 June 2019', ['date']],
   ['Saw Pulp at Glastonbury', []],
   ['Saw Pulp during Glastonbury', ['venue', 'festivalName']],
+  ['Dentist at 3pm', ['lineup']],
+  ['Team Meeting at Head Office', ['lineup']],
+  ['Football at Wembley Stadium', ['lineup']],
+  ['Glass Harbour at Paradiso', []],
 ])('highlights in "%s" the fields %j', async (text, expectedFields) => {
   expect((await readDescription(text)).uncertainFields).toEqual(expectedFields);
 });
@@ -152,6 +156,23 @@ test.each([
     festivalName: null,
   });
 });
+
+test.each([
+  ['Parking - Hozier', 'Hozier', ['lineup']],
+  ['VIP Upgrade: Glass Harbour', 'Glass Harbour', ['lineup']],
+  ['Summer Nights - Blur', 'Blur', ['lineup']],
+  ['Glass Harbour - Long Way Home', 'Glass Harbour', ['lineup']],
+  ['Blur - Long Way Home', 'Blur', []],
+])(
+  'reads the event "%s" of an email as %s',
+  async (title, artist, uncertainFields) => {
+    const facts = await readDescription(
+      `From: Box Office\nSubject: Your order\nEvent: ${title}\nVenue: Paradiso\nDate: 7 July 2025`,
+    );
+
+    expect(facts).toMatchObject({artists: [artist], uncertainFields});
+  },
+);
 
 test('reads a numeric date month first in a US city', async () => {
   expect(

@@ -10,6 +10,7 @@ import {
   type PrintedLine,
 } from './printedLines';
 import type {PrintedName} from './printedNames';
+import {ADD_ON_PATTERN} from './ticketVocabulary';
 
 /** Everything that the layout rules know of a ticket, poster or booking. */
 export interface Page extends ParseContext {
@@ -199,6 +200,24 @@ function toChoice(
   };
 }
 
+/** Any part of a title such as "Parking - Hozier" can be the artist, so an unknown first part is a guess. */
+function chooseTitlePart(headliner: Choice, page: Page): Choice {
+  const {name} = headliner;
+  const {isArtist} = page.knownNames;
+  if (isRecognized(name.line) || isArtist(name.tokens)) return headliner;
+  const otherParts = listFollowingNames(name, page).filter(
+    ({line, kind, separator = '', tokens}) =>
+      line === name.line &&
+      kind === 'unknown' &&
+      /[:|–—-]/.test(separator) &&
+      !isVenueLike(tokens, page),
+  );
+  const isAddOn = ADD_ON_PATTERN.test(name.text);
+  if (otherParts.length === 0 && !isAddOn) return headliner;
+  const artistPart = otherParts.find(({tokens}) => isAddOn || isArtist(tokens));
+  return {name: artistPart ?? name, isEvident: false};
+}
+
 /** Scores each name for both roles, and takes the pair of different names with the highest total. */
 export function chooseHeadlinerAndVenue(page: Page): {
   headliner?: Choice;
@@ -225,8 +244,9 @@ export function chooseHeadlinerAndVenue(page: Page): {
     pairs,
     ({headliner, venue}) => (headliner?.score ?? 0) + (venue?.score ?? 0),
   );
+  const title = toChoice(best?.headliner, headliners, best?.venue, page);
   return {
-    headliner: toChoice(best?.headliner, headliners, best?.venue, page),
+    headliner: title && chooseTitlePart(title, page),
     venue: toChoice(best?.venue, venues, best?.headliner, page),
   };
 }

@@ -33,6 +33,9 @@ export const TRANSACTION_PATTERN = wordPattern`${TRANSACTION_LABEL}|on ?sale|pre
 /** Names a promoter, a broadcaster or a seller. */
 export const COMPANY_PATTERN = wordPattern`concerts|promotions?|produ[ck]tio\w*|producciones|entertainment|events|touring|konzerte|\w*agentur|concert serie\w*|\d{2,3}\.\d|fm|live nation|goldenvoice|aeg|sjm|axs|eventbrite|eventim|stubhub|seatgeek|viagogo|skiddle|gigantic|songkick|fnac|^dice$|\w+tix`;
 
+/** Names something that is sold beside a concert, as an event of its own. */
+export const ADD_ON_PATTERN = wordPattern`parking|car park|upgrade|hospitality|shuttle|camping|fast (?:track|lane)`;
+
 /** Keeps every offset, so that a match in the result locates the original text. */
 export function removeAccents(text: string): string {
   return text.replace(/[À-ſ]/g, letter => letter.normalize('NFD').charAt(0));
