@@ -110,6 +110,15 @@ test.each([
   ["Blur at Paradiso. Dad was keen but couldn't go.", null],
   ["Blur at Paradiso. Sam and I couldn't go.", 'missed'],
   ['Saw Blur in 2019 after the 2018 show was cancelled', null],
+  ['Blur at Paradiso, had tickets but had flu', 'missed'],
+  ['Bought tickets for Blur in 2019 but had to work', 'missed'],
+  ['Was going to see Blur in 2019 but the car broke down', 'missed'],
+  ['Blur in 2019, too ill to go', 'missed'],
+  ['Had tickets for Blur in 2019 but Sam had flu', null],
+  ['Had tickets for Blur in 2019 but had flu, went anyway', null],
+  ['Had tickets for Blur in 2019, had flu but it was amazing', null],
+  ['Had tickets for Blur in 2019 but got upgraded', null],
+  ['Blur at Paradiso, had flu', null],
 ])('reads the status of "%s" as %s', async (text, expectedStatus) => {
   expect((await readDescription(text)).status).toBe(expectedStatus);
 });

@@ -1,14 +1,16 @@
 import type {DescriptionFacts} from '../../AssistantProvider';
 import type {KnownNames} from '../concerts/loadKnownNames';
 import {createPhraseTable, matchPhrases} from '../text/phraseTable';
-import type {Token} from '../text/sentence';
-import {CONCERT_NOUNS, createWordSet} from '../text/words';
+import {joinKeys, type Token} from '../text/sentence';
+import {CONCERT_NOUNS, createWordSet, wordPattern} from '../text/words';
 import {RELATION_NOUNS} from './descriptionWords';
 import {fillsField, type Outline} from './outline';
 import type {Candidate} from './readCandidates';
 
 const EVENT = `${CONCERT_NOUNS.join('|')}|tour|festival|date|thing`;
 const NOT = 'cant|couldnt|didnt|never|not|unable|wasnt';
+const ILLNESS =
+  'flu|covid|cold|fever|migraine|tonsillitis|norovirus|ill|sick|unwell|poorly';
 
 /**
  * `.` starts a clause, ARTIST is a headliner, PERSON somebody else, and FIELD any other word that fills a field.
@@ -21,7 +23,8 @@ const STATUS_PHRASES = createPhraseTable<'attended' | 'missed' | 'cancelled'>([
     `missed|skipped|skip it|them|out .|as|due|with|thanks, missed|miss|skipped|skip ARTIST|${EVENT}, miss it .|as|due,
      . missed|skipped ., ${NOT} go|going|went|attend .|as|due|ARTIST, ${NOT} go in ., ${NOT} make ARTIST,
      didnt|never|not see|saw ARTIST .|at|in|on|as|FIELD,
-     ${NOT} make|made it .|as|due|there|ARTIST, supposed|meant see ARTIST, sold ticket|tickets, gave ticket|tickets away`,
+     ${NOT} make|made it .|as|due|there|ARTIST, supposed|meant see|go ARTIST, sold ticket|tickets, gave ticket|tickets away,
+     too ${ILLNESS}|tired go, stayed home, stayed at home`,
   ],
   [
     'cancelled',
@@ -29,6 +32,19 @@ const STATUS_PHRASES = createPhraseTable<'attended' | 'missed' | 'cancelled'>([
      .|it|which|ARTIST|FIELD|${EVENT} called|rained off, called it off`,
   ],
 ]);
+
+const PAST_PLAN_PATTERN = wordPattern`(?:had|bought|booked)(?: \w+){0,2} (?:tickets?|tix)|(?:was|were) (?:going|supposed|meant|due) to`;
+const OBSTACLE_PHRASES = createPhraseTable([
+  [
+    'obstacle',
+    `. ${ILLNESS}|work|working|stuck|forgot|overslept, . a|too|really|so|caught|fell ${ILLNESS}, . came down with,
+     . food poisoning, . tested positive, . in hospital, . broke leg|ankle, car|train broke down, train|trains|flight cancelled|canceled`,
+  ],
+]);
+/** After an obstacle, these show that it did not stop the writer: "had flu, went anyway". */
+const CONCESSIONS = createWordSet(
+  'but though anyway still went made managed late after afterwards',
+);
 
 /** Reverses the phrase after it: "nearly missed it", "I'm meant to see". */
 const NEGATIONS = createWordSet(
@@ -40,8 +56,18 @@ const OTHER_SUBJECT_PATTERN = /\. PERSON(?: (?!WRITER|ARTIST)\S+)*/g;
 
 const SKIPPED_WORDS = createWordSet(`
   the my our their his her whole was were is got get has had have been able to end ended up
-  but then and again sadly unfortunately later
+  then and again sadly unfortunately later
 `);
+
+/** True for "had tickets but had flu", which only implies that the concert was missed. */
+function isPrevented({segments}: Outline, keywords: string[]): boolean {
+  return (
+    PAST_PLAN_PATTERN.test(joinKeys(segments.flatMap(({tokens}) => tokens))) &&
+    matchPhrases(OBSTACLE_PHRASES, keywords).some(
+      ({end}) => !keywords.slice(end).some(keyword => CONCESSIONS.has(keyword)),
+    )
+  );
+}
 
 /** A concert that the text says was seen has no other status. */
 export function readStatus(
@@ -57,6 +83,7 @@ export function readStatus(
       return 'ARTIST';
     if (fillsField(token, outline) && source?.role !== 'artist') return 'FIELD';
     if (token.key === 'i' || token.key === 'we') return 'WRITER';
+    if (token.key === 'but') return 'but .';
     const isPerson =
       token.label === 'name' ||
       RELATION_NOUNS.includes(token.key) ||
@@ -73,6 +100,9 @@ export function readStatus(
   const statuses = matchPhrases(STATUS_PHRASES, [...keywords, '.'])
     .filter(({start}) => !NEGATIONS.has(keywords[start - 1] ?? ''))
     .map(({meaning}) => meaning);
-  const status = statuses.findLast(meaning => meaning !== 'attended');
-  return status && !statuses.includes('attended') ? status : null;
+  if (statuses.includes('attended')) return null;
+  return (
+    statuses.findLast(meaning => meaning !== 'attended') ??
+    (isPrevented(outline, keywords) ? 'missed' : null)
+  );
 }
