@@ -183,6 +183,29 @@ test.each([
   },
 );
 
+test.each([
+  'Blur at Paradiso was amazing',
+  'Saw Blur at Paradiso in the pouring rain',
+  'Saw Blur at Paradiso with Sam, who lost a shoe',
+  'Saw Blur at Paradiso and cried',
+  'After a long trip, we saw Blur at Paradiso',
+  'My best gig since school was Blur at Paradiso',
+])('keeps all of "%s" as the notes, not a fragment', async text => {
+  expect((await readDescription(text)).notes).toBe(text);
+});
+
+test.each([
+  ['Saw Blur at Paradiso and it was amazing', 'It was amazing'],
+  ['Saw Blur at Paradiso but the sound was awful', 'The sound was awful'],
+  ['Saw Blur on Friday night, so loud', 'So loud'],
+  ['Amazing night, Blur at Paradiso', 'Amazing night'],
+])(
+  'keeps the independent clause of "%s" as the notes',
+  async (text, expectedNotes) => {
+    expect((await readDescription(text)).notes).toBe(expectedNotes);
+  },
+);
+
 test('reads a numeric date month first in a US city', async () => {
   expect(
     (await readDescription('Saw Wilco in Chicago on 03/04/2019')).date,

@@ -1,25 +1,49 @@
+import {groupBy, takeRightWhile, takeWhile, upperFirst} from 'es-toolkit';
 import {
-  dropWhile,
-  groupBy,
-  takeRightWhile,
-  takeWhile,
-  upperFirst,
-} from 'es-toolkit';
-import {listTokensAfter, type Sentence, type Token} from '../text/sentence';
+  joinKeys,
+  listTokensAfter,
+  type Sentence,
+  type Token,
+} from '../text/sentence';
+import {wordPattern} from '../text/words';
 import {fillsField, isNarrative, type Outline} from './outline';
 import type {Segment} from './segments';
 
-/** Returns the parts of a sentence before and after the words that fill fields. */
+/** The start of a passage that needs the rest of its sentence: "which was amazing", "in the rain". */
+const DEPENDENT_START_PATTERN = wordPattern`^(?:and|but|then|which|who|where|when|while|because|although|though|after|before|since|until|than|as|like|with|for|from|to|of|in|on|at|during|was|were|is|are)`;
+/** A conjunction and a clause with its own subject: "and it rained", "but the sound was poor". */
+const COORDINATE_CLAUSE_PATTERN = wordPattern`^(?:and|but) (?:i|we|it|they|he|she|(?:\w+ ){1,3}(?:was|were))`;
+
+/** Returns the parts of a sentence before and after the words that fill fields, or all of it if either part would be a fragment. */
 function listOuterPassages(segments: Segment[], outline: Outline): Token[][] {
   const isUnused = (token: Token): boolean => !fillsField(token, outline);
+  const allTokens = segments.flatMap(({tokens}) => tokens);
   const head = takeWhile(segments, ({tokens}) =>
     tokens.every(isUnused),
   ).flatMap(({tokens}) => tokens);
-  const tail = takeRightWhile(
-    segments.flatMap(({tokens}) => tokens),
-    isUnused,
+  const rest = takeRightWhile(allTokens, isUnused);
+  // These words continue the clause of the last field.
+  const remainder = takeWhile(
+    rest,
+    token =>
+      token.key !== 'and' && !segments.some(({tokens}) => tokens[0] === token),
   );
-  return [head, dropWhile(tail, ({key}) => key === 'and' || key === 'but')];
+  const clause = rest.slice(remainder.length);
+  const tail = clause.slice(
+    COORDINATE_CLAUSE_PATTERN.test(joinKeys(clause)) ? 1 : 0,
+  );
+
+  const isHeadCut = allTokens[head.length]?.separator === '';
+  const fragments = [
+    remainder,
+    isHeadCut ? head : [],
+    ...[head, tail].filter(tokens =>
+      DEPENDENT_START_PATTERN.test(joinKeys(tokens)),
+    ),
+  ];
+  return fragments.some(tokens => isNarrative(tokens, outline))
+    ? [allTokens]
+    : [head, tail];
 }
 
 /** Includes the punctuation that closes the passage. */
