@@ -33,7 +33,7 @@ function endsWithCityPhrase(
 ): boolean {
   return tokens.some(
     ({key}, index) =>
-      key === 'in' && knownNames.findCity(tokens.slice(index + 1))?.hasVenues,
+      key === 'in' && knownNames.findCity(tokens.slice(index + 1)),
   );
 }
 

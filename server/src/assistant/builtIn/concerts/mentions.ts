@@ -48,7 +48,7 @@ export function markUncertain(
 function isAcronym({text}: Sentence, [token, ...others]: Token[]): boolean {
   if (!token || others.length > 0 || !/\p{Lu}/u.test(token.text)) return false;
   return (
-    /\p{Ll} $/u.test(text.slice(0, token.start)) ||
+    /\p{Ll}\/? $/u.test(text.slice(0, token.start)) ||
     /^ \p{Ll}/u.test(text.slice(token.end))
   );
 }

@@ -110,8 +110,13 @@ const dayMonthRule: DateRule = {
 /** Friday, March 14th, 2019, March 14-16 */
 const monthDayRule: DateRule = {
   pattern: wordPattern`${WEEKDAY_PREFIX}(${MONTH})\.? ?(?:the )?(${DAY})(?!\d| time)(?:${LAST_DAY}(?! ${MONTH}))?${YEAR_SUFFIX}`,
-  resolve: ([, weekday, month, day, lastDay, year], context) =>
-    resolveDay({weekday, day, lastDay, month, year}, context),
+  resolve([, weekday, month, day = '', lastDay, year], context) {
+    const period = resolveDay({weekday, day, lastDay, month, year}, context);
+    // Where the day comes first, "July 24" can be July 2024.
+    const mayBeYear =
+      !context.isMonthFirst && !weekday && !year && /^\d\d$/.test(day);
+    return period && mayBeYear ? {...period, isUncertain: true} : period;
+  },
 };
 
 /** Halloween 2019, last New Year's Eve */
@@ -127,13 +132,16 @@ const holidayRules = HOLIDAYS.map(([name, month, day]): DateRule => ({
 
 /** last night, tomorrow, three days ago, in two weeks */
 const relativeDayRule: DateRule = {
-  pattern: wordPattern`yesterday|today|tonight|tomorrow|tmrw?|last (?:night|nite)|(?:${COUNT}|a|a couple of|a few) (?:day|week)s? ago|in (?:${COUNT}|a) (?:day|week)s?`,
+  pattern: wordPattern`yesterday|today|tonight|tomorrow|tmrw?|last (?:night|nite)|(?:${COUNT}|a|a couple of|a few) (?:day|night|week)s? ago|in (?:${COUNT}|a) (?:day|week)s?`,
   resolve([phrase = ''], {today, tense}) {
     // In "saw ten bands in two days", it is a duration.
     if (phrase.startsWith('in ') && (tense === 'past' || tense === 'none'))
       return undefined;
     const now = new Date(`${today}T12:00`);
-    const date = chrono.casual.parseDate(phrase.replace('nite', 'night'), now);
+    const date = chrono.casual.parseDate(
+      phrase.replace('nite', 'night').replace(/night(?=s? ago)/, 'day'),
+      now,
+    );
     if (date === null) return undefined;
     return {
       ...toDayRange(format(date, 'yyyy-MM-dd')),

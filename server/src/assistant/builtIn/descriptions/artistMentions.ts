@@ -21,6 +21,14 @@ export interface DescriptionContext extends ParseContext {
 }
 
 const POSSESSIVE_PATTERN = /'s$/i;
+const BILLING_SUFFIX_PATTERN = / (?:live|dj(?: set)?|tickets)$/i;
+
+export function startsWithArtist(
+  tokens: Token[],
+  {knownNames}: ParseContext,
+): boolean {
+  return findPrefix(tokens, knownNames.isArtist).length > 0;
+}
 
 function toArtistMention(
   tokens: Token[],
@@ -29,10 +37,13 @@ function toArtistMention(
 ): Mention {
   const knownName = knownNames.findArtist(tokens);
   if (knownName) return {role, name: knownName, isKnown: true};
+  const name = formatName(sentence, tokens).replace(POSSESSIVE_PATTERN, '');
   return {
     role,
-    name: formatName(sentence, tokens).replace(POSSESSIVE_PATTERN, ''),
-    isUncertain: tokens.some(({key}) => key === 'and'),
+    name: name.replace(BILLING_SUFFIX_PATTERN, ''),
+    isUncertain:
+      BILLING_SUFFIX_PATTERN.test(name) ||
+      tokens.some(({key}) => key === 'and'),
   };
 }
 
@@ -62,8 +73,9 @@ export function readArtist(
   const wholeName = [toArtistMention(tokens, role, context)];
   if (knownNames.isArtist(tokens)) return wholeName;
   // In "Blur Reunion", the words after the known name may be no part of it.
-  const startsWithArtist = findPrefix(tokens, knownNames.isArtist).length > 0;
-  const unsplit = startsWithArtist ? markUncertain(wholeName) : wholeName;
+  const unsplit = startsWithArtist(tokens, context)
+    ? markUncertain(wholeName)
+    : wholeName;
   if (cues.includes('venue')) return unsplit;
 
   const [nameTokens, cityTokens] = cues.includes('location')

@@ -4,7 +4,7 @@ import {dropArticle, type NamePhrase} from '../text/phrases';
 import {isSentenceStart, listTokensAfter, type Token} from '../text/sentence';
 import {createWordSet} from '../text/words';
 import {isAside, type Outline} from './outline';
-import {hasPerformerSuffix, type Cue} from './phraseCues';
+import {hasPerformerSuffix, readCue, type Cue} from './phraseCues';
 import {areAdjacent, type Candidate} from './readCandidates';
 
 interface ConfirmationContext extends ParseContext {
@@ -111,9 +111,10 @@ export function confirmCandidates(
     isVenueLike(phrase.tokens, context),
   );
   // An unknown name after "with" can be a support artist too.
-  const hasDoubtfulCompanion = candidates.some(
-    ({role, isUncertain}) => role === 'companion' && isUncertain,
-  );
+  const hasDoubtfulCompanion =
+    candidates.some(
+      ({role, isUncertain}) => role === 'companion' && isUncertain,
+    ) || context.unreadPhrases.some(phrase => readCue(phrase) === 'with');
   return candidates.map(candidate => ({
     ...candidate,
     isUncertain:

@@ -1,6 +1,6 @@
 import {ARTIST_ROLES} from '../concerts/mentions';
 import type {TextSpan, Token} from '../text/sentence';
-import {wordPattern} from '../text/words';
+import {createWordSet, wordPattern} from '../text/words';
 import {DESCRIPTION_WORDS, NARRATIVE_WORDS} from './descriptionWords';
 import type {Candidate} from './readCandidates';
 import type {Segment} from './segments';
@@ -16,6 +16,8 @@ export interface Outline {
 // UNREAD stands for a word that is not grammar, a name or part of a field.
 const PRECEDING_QUALIFIER_PATTERN = wordPattern`(?:UNREAD|dinner|lunch|drinks|pints|parked|before|after|around|about|half|maybe|probably|think|or|not|than|with)(?: (?:on|at|in|into|from|the|a|of|it|was|were|cost))*$`;
 const FOLLOWING_QUALIFIER_PATTERN = wordPattern`^(?:(?:(?:on|for|a|other) )*UNREAD|or|maybe|i think|of us)`;
+
+const OTHER_TIME_OPENERS = createWordSet('after before since until');
 
 export function buildOutline(
   segments: Segment[],
@@ -43,13 +45,16 @@ export function isNarrative(tokens: Token[], outline: Outline): boolean {
     .some(({key}) => NARRATIVE_WORDS.has(key) || !DESCRIPTION_WORDS.has(key));
 }
 
-/** True inside a segment that names no artist and says more than a field holds: "had dinner at Nando's". */
+/** True inside a segment that names no artist and tells of something else: "had dinner at Nando's", "after I saw them in 2013". */
 export function isAside({start}: TextSpan, outline: Outline): boolean {
   const segment = outline.segments.find(({tokens}) =>
     tokens.some(({end}) => start < end),
   );
   if (!segment || outline.mainSegments.includes(segment)) return false;
-  return isNarrative(segment.tokens, outline);
+  return (
+    OTHER_TIME_OPENERS.has(segment.tokens[0]?.key ?? '') ||
+    isNarrative(segment.tokens, outline)
+  );
 }
 
 /** True if an adjacent word hedges the value in `span`, or ties it to something else: "maybe 2005", "a £30 taxi". */

@@ -35,6 +35,12 @@ test.each([
   ['Saw Blur in 2019 with Pulp & Tin Foil', ['Blur', 'Pulp', 'Tin Foil']],
   ['Saw Blur in Leeds. Louder than Oasis.', ['Blur']],
   ['Tin Foil at the Granary. Best night since I saw Oasis.', ['Tin Foil']],
+  ['Blur at Paradiso w/ QXO', ['Blur', 'QXO']],
+  ['Glass Harbour Live at Paradiso', ['Glass Harbour']],
+  ['Blur Granary Park', ['Blur']],
+  ['Wanted Oasis tickets, ended up at Blur at Paradiso', ['Blur']],
+  ['Blur at Paradiso, Tin Foil also played', ['Blur', 'Tin Foil']],
+  ['A present from Mum: Blur, Paradiso', ['Blur']],
 ])('reads the artists of "%s"', async (text, expectedArtists) => {
   expect((await readDescription(text)).artists).toEqual(expectedArtists);
 });
@@ -60,6 +66,7 @@ test.each([
   ['Saw Blur in Germany', null, null],
   ['Saw Blur in Wales', null, null],
   ['Saw Blur in the rain', null, null],
+  ['Leeds band Tin Foil at the Granary', 'The Granary', null],
 ])('reads the venue and city of "%s"', async (text, venue, city) => {
   expect(await readDescription(text)).toMatchObject({venue, city});
 });
@@ -95,6 +102,7 @@ test.each([
   ['Saw Blur, best seats I ever had', {seat: null}],
   ['Saw Blur, not with Sam this time', {companions: []}],
   ['Saw Blur and they closed with Sara', {companions: []}],
+  ['Saw Blur two nights ago', {date: '2025-06-09'}],
 ])('reads "%s"', async (text, expectedFacts) => {
   expect(await readDescription(text)).toMatchObject(expectedFacts);
 });
@@ -143,6 +151,10 @@ test.each([
   ['Team Meeting at Head Office', ['lineup']],
   ['Football at Wembley Stadium', ['lineup']],
   ['Glass Harbour at Paradiso', []],
+  ['saw blur at paradiso with qxo', ['lineup']],
+  ['Saw Blur, July 24', ['date']],
+  ['Saw Blur, July 24th', []],
+  ['Blur at Paradiso, long after I first saw them in 2013', ['date']],
 ])('highlights in "%s" the fields %j', async (text, expectedFields) => {
   expect((await readDescription(text)).uncertainFields).toEqual(expectedFields);
 });

@@ -46,7 +46,7 @@ const CUE_RULES: CueRule[] = [
   },
   {
     cue: 'support',
-    suffix: wordPattern`^(?:open(?:ed|ing)|support(?:ed|ing)(?! by)|(?:as|in|were|was)(?: the)? (?:support|opener|opening|supporting))`,
+    suffix: wordPattern`^(?:also (?:played|performed)|open(?:ed|ing)|support(?:ed|ing)(?! by)|(?:as|in|were|was)(?: the)? (?:support|opener|opening|supporting))`,
   },
   {
     cue: 'artist',

@@ -12,9 +12,14 @@ import {
   readLocation,
   readVenue,
 } from '../concerts/placeMentions';
-import {dropArticle, findPrefix, type NamePhrase} from '../text/phrases';
+import {dropArticle, type NamePhrase} from '../text/phrases';
 import {isProperName, isSentenceStart, type Token} from '../text/sentence';
-import {readArtist, readTour, type DescriptionContext} from './artistMentions';
+import {
+  readArtist,
+  readTour,
+  startsWithArtist,
+  type DescriptionContext,
+} from './artistMentions';
 import {hasPerformerSuffix, readCue} from './phraseCues';
 
 interface PhraseContext extends DescriptionContext {
@@ -25,6 +30,9 @@ interface PhraseContext extends DescriptionContext {
   /** The role of the phrase that ends where this one, with its prefix, begins. */
   adjacentRole: MentionRole | undefined;
 }
+
+/** The city of "Leeds band Tin Foil" is not the concert's. */
+const ORIGIN_SUFFIX_PATTERN = /^(?:band|singer|group|act|artist)s?\b/;
 
 function isArtistRole(role: MentionRole | undefined): role is MentionRole {
   return role !== undefined && ARTIST_ROLES.includes(role);
@@ -71,7 +79,9 @@ function readAfterWith(phrase: NamePhrase, context: PhraseContext): Mention[] {
     return readArtist(tokens, 'support', context);
   if (knownNames.findPerson(tokens.slice(0, 1)))
     return readCompanion(phrase, context);
-  const isBandLike = tokens.length > 1 && isProperName(dropArticle(tokens));
+  const isBandLike =
+    (tokens.length > 1 && isProperName(dropArticle(tokens))) ||
+    tokens.every(({text}) => /^\p{Lu}{3,}$/u.test(text));
   return isArtistRole(adjacentRole) || isBandLike
     ? guessArtist(phrase, 'support', context)
     : markUncertain(readCompanion(phrase, context));
@@ -108,9 +118,7 @@ function readFirstArtist(
   const hasNounArticle =
     phrase.tokens[0]?.text === 'the' && hasConcertNoun(phrase);
   const tokens = phrase.tokens.slice(hasNounArticle ? 1 : 0);
-  const startsWithArtist =
-    findPrefix(tokens, context.knownNames.isArtist).length > 0;
-  return hasPerformerSuffix(phrase) || startsWithArtist
+  return hasPerformerSuffix(phrase) || startsWithArtist(tokens, context)
     ? readArtist(tokens, 'artist', context)
     : guessArtist(phrase, 'artist', context);
 }
@@ -179,7 +187,9 @@ function readUncuedPhrase(
   const isCityNamedArtist =
     needsArtist && hasPerformerSuffix(phrase) && cues.includes('location');
   if (isLargeCity(tokens, context) && !isCityNamedArtist)
-    return readLocation(tokens, context);
+    return ORIGIN_SUFFIX_PATTERN.test(phrase.suffix)
+      ? []
+      : readLocation(tokens, context);
   if (
     needsArtist &&
     (hasPerformerSuffix(phrase) ||
@@ -187,6 +197,8 @@ function readUncuedPhrase(
       tokens.length > 3)
   )
     return readFirstArtist(phrase, context);
+  if (needsArtist && startsWithArtist(tokens, context))
+    return markUncertain(readFirstArtist(phrase, context));
   if (isVenueLike(tokens, context) && !cues.includes('venue'))
     return readVenue(tokens, context);
   if (!isListItem) return [];
@@ -222,8 +234,10 @@ export function readPhrase(
     case 'support':
       return readArtist(tokens, cue, context);
     case 'venue':
-      // "At the Blur gig" names the artist.
-      return hasConcertNoun(phrase) && knownNames.isArtist(tokens)
+      // "At the Blur gig" and "at Blur at Paradiso" name the artist.
+      return hasPerformerSuffix(phrase) &&
+        knownNames.isArtist(tokens) &&
+        !knownNames.isVenue(tokens)
         ? readFirstArtist(phrase, context)
         : readVenue(tokens, context);
     case 'location':
@@ -235,7 +249,10 @@ export function readPhrase(
     case 'tour':
       return readTour(tokens, hasArtist, context);
     case 'companion':
-      return readCompanion(phrase, context);
+      // "A present from Mum: Blur" names no companion.
+      return knownNames.isArtist(tokens) && !knownNames.findPerson(tokens)
+        ? readUncuedPhrase(phrase, context)
+        : readCompanion(phrase, context);
     case 'with':
       return readAfterWith(phrase, context);
     case 'conjunction':

@@ -45,6 +45,8 @@ test.each([
   ['gigs two weeks ago', {fromDate: '2025-05-25', toDate: '2025-05-31'}],
   ['Have I been to a gig recently?', {selection: 'last'}],
   ['Did I rate any gigs?', {minRating: 1}],
+  ['whats left this year', {status: 'upcoming'}],
+  ['what was I doing on 3 June 2023', {fromDate: '2023-06-03'}],
   ['total spent', {intent: 'spending'}],
   ['my second to last show', {selection: 'last', position: 2}],
 ])('reads "%s"', (question, expectedQuery) => {

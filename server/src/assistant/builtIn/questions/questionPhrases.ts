@@ -173,12 +173,12 @@ export const QUESTION_PHRASES = createPhraseTable<Meaning>([
   [
     {tense: 'future'},
     `upcoming|booked|planned|scheduled|future|will|soon|im, coming|lined up, am i, i am, are we,
-     have|got ticket|tickets|left, have|got a|any ticket|tickets`,
+     whats left, have|got ticket|tickets|left, have|got a|any ticket|tickets`,
   ],
   [
     {tense: 'past'},
     `did|was|were|had|saw|seen|been|went|gone|attended|caught|watched|heard|played|visited|logged|ever|spent|paid,
-     opened|supported|headlined, so far, my diary|history, do i go|visit|spend|usually, did i have tickets,
+     opened|supported|headlined, so far, my diary|history, do i go|visit|spend|usually, did i have tickets, what was i doing,
      did NAME support, NAME opened|supported|headlined`,
   ],
   [{tense: 'past', subject: 'concerts'}, `past ${CONCERT}`],
