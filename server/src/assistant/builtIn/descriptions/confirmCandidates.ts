@@ -11,8 +11,8 @@ interface ConfirmationContext extends ParseContext {
   /** The phrases that no rule could read. */
   unreadPhrases: NamePhrase[];
   outline: Outline;
-  /** The description names a known venue or festival, or one with a noun such as "Hall". */
-  hasVenue: boolean;
+  /** The description names a city, a known venue or festival, or one with a noun such as "Hall". */
+  hasPlace: boolean;
 }
 
 const INNER_WORDS = createWordSet('of the de la');
@@ -38,10 +38,10 @@ function hasClearEnd(phrase: NamePhrase, {sentence}: ParseContext): boolean {
 /** False for "Dentist at 3pm" and "Football at Wembley Stadium", since any sentence starts with a capital. */
 function opensBilling(
   {tokens, prefix, suffix}: NamePhrase,
-  {hasVenue}: ConfirmationContext,
+  {hasPlace}: ConfirmationContext,
 ): boolean {
   return (
-    hasVenue &&
+    hasPlace &&
     prefix === '' &&
     (tokens.some(token => token.isProperNoun) || !/^at\b/.test(suffix))
   );
@@ -105,10 +105,10 @@ function hasEvidence(
 /** Marks every candidate as uncertain unless something confirms it. */
 export function confirmCandidates(
   candidates: Candidate[],
-  context: Omit<ConfirmationContext, 'hasVenue'>,
+  context: Omit<ConfirmationContext, 'hasPlace'>,
 ): Candidate[] {
-  const hasVenue = candidates.some(({phrase}) =>
-    isVenueLike(phrase.tokens, context),
+  const hasPlace = candidates.some(
+    ({role, phrase}) => role === 'city' || isVenueLike(phrase.tokens, context),
   );
   // An unknown name after "with" can be a support artist too.
   const hasDoubtfulCompanion =
@@ -119,7 +119,7 @@ export function confirmCandidates(
     ...candidate,
     isUncertain:
       candidate.isUncertain ||
-      !hasEvidence(candidate, {...context, hasVenue}) ||
+      !hasEvidence(candidate, {...context, hasPlace}) ||
       (hasDoubtfulCompanion && ARTIST_ROLES.includes(candidate.role)),
   }));
 }

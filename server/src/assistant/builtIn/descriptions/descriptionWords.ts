@@ -32,7 +32,7 @@ const EVENT_WORDS = splitWords(`
   support supports supported supporting open opens opened opening opener openers special guest guests
   called named add log please gave give rated start started starts stage stood sat met
   live ticket tickets tix tour doors night nights evening afternoon day days week weeks weekend month months year years time
-  band bands act acts group singer artist artists lineup bill seats each sold reunion warm warmup half bit end
+  band bands act acts group singer artist artists lineup bill seats each sold reunion warmup half bit end
   present presents presented promoted venue location date
   omg lol wow yay tbh btw ok okay yeah um
 `);

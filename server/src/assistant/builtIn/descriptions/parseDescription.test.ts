@@ -63,6 +63,8 @@ test.each([
   ],
   ['Had lunch at the Crown then saw Blur at the Granary', 'The Granary', null],
   ['Blur at ICA [Setlist](https://example.com/2002/leeds)', 'ICA', null],
+  ['Drove all the way to Glastonbury to see Blur', 'Glastonbury', null],
+  ['Saw Blur at the Windmill in Brixton', 'The Windmill', 'Brixton'],
   ['Saw Blur in Germany', null, null],
   ['Saw Blur in Wales', null, null],
   ['Saw Blur in the rain', null, null],
@@ -127,6 +129,9 @@ test.each([
   ['Had tickets for Blur in 2019, had flu but it was amazing', null],
   ['Had tickets for Blur in 2019 but got upgraded', null],
   ['Blur at Paradiso, had flu', null],
+  ['Had tickets for Blur in 2019 but forgot my earplugs', null],
+  ['Bought tickets for Blur in 2019, sick gig', null],
+  ['Blur at Paradiso, should have stayed home', null],
 ])('reads the status of "%s" as %s', async (text, expectedStatus) => {
   expect((await readDescription(text)).status).toBe(expectedStatus);
 });
@@ -151,6 +156,7 @@ test.each([
   ['Team Meeting at Head Office', ['lineup']],
   ['Football at Wembley Stadium', ['lineup']],
   ['Glass Harbour at Paradiso', []],
+  ['Glass Harbour at the Granary in Leeds', []],
   ['saw blur at paradiso with qxo', ['lineup']],
   ['Saw Blur, July 24', ['date']],
   ['Saw Blur, July 24th', []],
@@ -162,6 +168,7 @@ test.each([
 test.each([
   'The day after Glastonbury I saw Pulp in Leeds',
   'The day after Glastonbury Pulp played in Leeds',
+  'The day after we got back from Glastonbury we saw Pulp in Leeds',
   'The night before Oasis we saw Pulp in Leeds',
   'Saw Pulp in Leeds, two weeks after their Glastonbury set',
   'Saw Pulp in Leeds on the way to Glastonbury',

@@ -9,8 +9,7 @@ import type {Candidate} from './readCandidates';
 
 const EVENT = `${CONCERT_NOUNS.join('|')}|tour|festival|date|thing`;
 const NOT = 'cant|couldnt|didnt|never|not|unable|wasnt';
-const ILLNESS =
-  'flu|covid|cold|fever|migraine|tonsillitis|norovirus|ill|sick|unwell|poorly';
+const ILLNESS = 'flu|covid|tonsillitis|norovirus|ill|sick|unwell|poorly';
 
 /**
  * `.` starts a clause, ARTIST is a headliner, PERSON somebody else, and FIELD any other word that fills a field.
@@ -24,7 +23,7 @@ const STATUS_PHRASES = createPhraseTable<'attended' | 'missed' | 'cancelled'>([
      . missed|skipped ., ${NOT} go|going|went|attend .|as|due|ARTIST, ${NOT} go in ., ${NOT} make ARTIST,
      didnt|never|not see|saw ARTIST .|at|in|on|as|FIELD,
      ${NOT} make|made it .|as|due|there|ARTIST, supposed|meant see|go ARTIST, sold ticket|tickets, gave ticket|tickets away,
-     too ${ILLNESS}|tired go, stayed home, stayed at home`,
+     too ${ILLNESS}|tired go, . stayed home, . stayed at home`,
   ],
   [
     'cancelled',
@@ -37,8 +36,9 @@ const PAST_PLAN_PATTERN = wordPattern`(?:had|bought|booked)(?: \w+){0,2} (?:tick
 const OBSTACLE_PHRASES = createPhraseTable([
   [
     'obstacle',
-    `. ${ILLNESS}|work|working|stuck|forgot|overslept, . a|too|really|so|caught|fell ${ILLNESS}, . came down with,
-     . food poisoning, . tested positive, . in hospital, . broke leg|ankle, car|train broke down, train|trains|flight cancelled|canceled`,
+    `. ${ILLNESS} .|so|that|with|on|stayed|sold, . too|really|caught|fell ${ILLNESS}, . a cold|fever|migraine, . came down with,
+     . food poisoning, . tested positive, . in hospital, . broke leg|ankle, . work|working|forgot|overslept .|that,
+     . stuck at work, car|train broke down ., train|trains|flight cancelled|canceled .`,
   ],
 ]);
 /** After an obstacle, these show that it did not stop the writer: "had flu, went anyway". */
@@ -96,8 +96,9 @@ export function readStatus(
     .join(' ')
     .replace(OTHER_SUBJECT_PATTERN, '.')
     .replaceAll('WRITER', '.')
-    .split(' ');
-  const statuses = matchPhrases(STATUS_PHRASES, [...keywords, '.'])
+    .split(' ')
+    .concat('.');
+  const statuses = matchPhrases(STATUS_PHRASES, keywords)
     .filter(({start}) => !NEGATIONS.has(keywords[start - 1] ?? ''))
     .map(({meaning}) => meaning);
   if (statuses.includes('attended')) return null;

@@ -6,7 +6,7 @@ import {wordPattern} from '../text/words';
 const POSSESSIVE = '(?: their| his| her)?';
 const OTHER_EVENT_PATTERN = wordPattern`(?:(?:day|night|week|weekend|month|year)s? (?:after|before)|same \w+ as|compared (?:to|with)|wanted|(?:couldnt|didnt) get)${POSSESSIVE}$`;
 /** Before an artist or a venue, these can be about this concert: "on before Blur", "on the way to Paradiso". */
-const OTHER_FESTIVAL_PATTERN = wordPattern`(?:after|before|ahead of|as|like|way(?: back)? to|warm ?up(?: gig| show)? for)${POSSESSIVE}$`;
+const OTHER_FESTIVAL_PATTERN = wordPattern`(?:after(?:(?: \w+){0,3} from)?|before|ahead of|as|like|(?<!all the )way(?: back)? to|(?:warm)?up(?: gig| show)? for)${POSSESSIVE}$`;
 
 /** Removes the names that only date the concert or compare it with another event: "the day after Glastonbury". */
 export function removeReferences(
