@@ -8,6 +8,8 @@ interface StatCardProps {
   value: string;
   valueColor: ColorName;
   caption: string;
+  /** Makes the value smaller, so that a long one fits. */
+  isCompact?: boolean;
 }
 
 /** Grows to share a row with its siblings. */
@@ -15,10 +17,13 @@ export function StatCard({
   value,
   valueColor,
   caption,
+  isCompact = false,
 }: StatCardProps): ReactElement {
   return (
     <Card accessible style={styles.card}>
-      <AppText variant="heading" color={valueColor}>
+      <AppText
+        variant={isCompact ? 'subheading' : 'heading'}
+        color={valueColor}>
         {value}
       </AppText>
       <AppText variant="caption" color="textSubtle">

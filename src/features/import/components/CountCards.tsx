@@ -14,25 +14,26 @@ interface Count {
   color: ColorName;
 }
 
-/** The largest count that fits on one line when three cards share a row. */
+const MIN_CARD_ROW_WIDTH = 360;
+/** The largest count that fits at full size when three cards share a row. */
 const MAX_THREE_CARD_COUNT = 999;
 
-/** Totals side by side, or as a list where they do not fit. */
+/** Totals side by side, or as a list on a narrow screen. */
 export function CountCards({counts}: {counts: Count[]}): ReactElement {
   const {formatNumber} = useFormatters();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_CARD_ROW_WIDTH);
   const cards = counts.map(({caption, count, color}) => ({
     caption,
     value: formatNumber(count),
     valueColor: count === 0 ? 'textSubtle' : color,
   }));
-  const exceedsCardWidth =
+  const isCompact =
     counts.length > 2 && counts.some(({count}) => count > MAX_THREE_CARD_COUNT);
-  if (!isNarrow && !exceedsCardWidth)
+  if (!isNarrow)
     return (
       <View style={styles.row}>
         {cards.map(card => (
-          <StatCard key={card.caption} {...card} />
+          <StatCard key={card.caption} {...card} isCompact={isCompact} />
         ))}
       </View>
     );
