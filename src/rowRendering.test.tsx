@@ -2,6 +2,8 @@
 import '@shopify/flash-list/jestSetup';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {delay, noop} from 'es-toolkit';
+import {useState} from 'react';
+import {parseLogText} from '@stublight/domain/csvImport/formats/parseLogText';
 import {createTestServices, renderScreen} from '../test/app/renderScreen';
 import {addConcerts} from '../test/builders/addConcerts';
 import {addSetlist} from '../test/builders/addSetlist';
@@ -15,6 +17,7 @@ import {DateSheet} from './components/dates/DateSheet';
 import {NamePicker} from './components/forms/NamePicker';
 import {MergeArtistScreen} from './features/artistsAndVenues/MergeArtistScreen';
 import {VenuePicker} from './features/bulkEdit/components/VenuePicker';
+import {AskHistoryScreen} from './features/chat/AskHistoryScreen';
 import {MorningAfterScreen} from './features/concertDay/MorningAfterScreen';
 import {ConcertDetailScreen} from './features/concertDetail/ConcertDetailScreen';
 import {AddConcertScreen} from './features/concertForm/AddConcertScreen';
@@ -22,6 +25,8 @@ import {PasteLineupSheet} from './features/concertForm/components/PasteLineupShe
 import {Recommendations} from './features/discover/components/Recommendations';
 import {ConcertPickerSheet} from './features/extraction/components/ConcertPickerSheet';
 import {EntityFilterSheet} from './features/filters/components/EntityFilterSheet';
+import {MappingStep} from './features/import/components/MappingStep';
+import {createImportDraft} from './features/import/importDraft';
 import {ArtistMatchScreen} from './features/music/ArtistMatchScreen';
 import {PasteSetlistSheet} from './features/setlists/components/PasteSetlistSheet';
 import {SetlistEditorScreen} from './features/setlists/SetlistEditorScreen';
@@ -237,6 +242,35 @@ describe('a keystroke re-renders', () => {
     await typeText('Note', 'Loud');
 
     expect((await findProps('Silk')) === initialProps).toBe(true);
+  });
+
+  test('no suggested question', async () => {
+    await addConcerts(services.database, {});
+    await renderScreen(AskHistoryScreen, services);
+    await screen.findByText('When did I last see Wolf Alice?');
+    const initialProps = await findProps('Who have I seen most?');
+
+    await typeText('Ask about your shows', 'Who');
+
+    expect((await findProps('Who have I seen most?')) === initialProps).toBe(
+      true,
+    );
+  });
+
+  test('no column of an imported file', async () => {
+    const sheets = [parseLogText('Date,Band\n2019-03-14,Low')];
+    function MappingScreen() {
+      const [draft, setDraft] = useState(() =>
+        createImportDraft({fileName: 'shows.csv', sheets}, 'GBP'),
+      );
+      return <MappingStep draft={draft} onDraftChange={setDraft} />;
+    }
+    await renderScreen(MappingScreen, services);
+    const initialProps = await findProps('Band');
+
+    await typeText('Venue for every show', 'Koko');
+
+    expect((await findProps('Band')) === initialProps).toBe(true);
   });
 
   test('no common currency', async () => {

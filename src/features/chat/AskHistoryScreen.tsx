@@ -5,6 +5,7 @@ import type {ChatMessage} from '@stublight/domain/records/recordTypes';
 import {Notice, OfflineNotice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {useStableCallback} from '../../components/useStableCallback';
 import {useDatabaseQuery} from '../../database/useDatabaseQuery';
 import {useIsOnline, useIsPremium} from '../../store/hooks';
 import {ModelConsentGate} from '../modelConsent/ModelConsentGate';
@@ -29,12 +30,12 @@ function Chat({messages}: {messages: ChatMessage[]}): ReactElement {
   const canAsk = isOnline && pendingQuestion === undefined;
   const isEmpty = messages.length === 0 && pendingQuestion === undefined;
 
-  async function askQuestion(question: string): Promise<void> {
+  const askQuestion = useStableCallback(async (question: string) => {
     Keyboard.dismiss();
     if (question === text.trim()) setText('');
     if (!(await submitQuestion(question)))
       setText(newerText => newerText || question);
-  }
+  });
 
   return (
     <Screen

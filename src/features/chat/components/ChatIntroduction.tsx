@@ -1,4 +1,5 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {isEqual} from 'es-toolkit';
+import {memo, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../../components/feedback/EmptyState';
@@ -32,7 +33,8 @@ interface ChatIntroductionProps {
   onAsk: (question: string) => void;
 }
 
-export function ChatIntroduction({
+/** Compares its props by value, so that a keystroke in the composer re-renders no row. */
+export const ChatIntroduction = memo(function ChatIntroduction({
   suggestions,
   canAsk,
   onAsk,
@@ -51,7 +53,7 @@ export function ChatIntroduction({
       </ListCard>
     </IntroductionLayout>
   );
-}
+}, isEqual);
 
 export function LockedChatIntroduction(): ReactElement {
   const {t} = useTranslation('chat');

@@ -1,7 +1,8 @@
 import {uniq} from 'es-toolkit';
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ImportField} from '@stublight/domain/csvImport/mapping/importFields';
 import {
   getColumnValues,
   type CsvTable,
@@ -12,6 +13,7 @@ import {Icon} from '../../../components/primitives/Icon';
 import {ListCard} from '../../../components/primitives/ListCard';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {useStableCallback} from '../../../components/useStableCallback';
 import type {MappingProps} from '../importDraft';
 import {abbreviateCell, getColumnLabel} from '../importMessages';
 import {ColumnSheet} from './ColumnSheet';
@@ -27,42 +29,64 @@ function formatSampleCells(table: CsvTable): string[] {
   );
 }
 
-export function ColumnList(mappingProps: MappingProps): ReactElement {
+interface ColumnRowProps {
+  columnIndex: number;
+  label: string;
+  field: ImportField | null;
+  sampleText: string | undefined;
+  onEdit: (columnIndex: number) => void;
+}
+
+const ColumnRow = memo(function ColumnRow({
+  columnIndex,
+  label,
+  field,
+  sampleText,
+  onEdit,
+}: ColumnRowProps): ReactElement {
   const {t} = useTranslation('csvImport');
+  return (
+    <Touchable onPress={() => onEdit(columnIndex)} style={styles.row}>
+      <View style={styles.text}>
+        <View style={styles.heading}>
+          <AppText variant="cardTitle">{label}</AppText>
+          <Badge
+            label={t(`fields.${field ?? 'none'}`)}
+            tone={field ? 'accent' : 'neutral'}
+          />
+        </View>
+        <AppText variant="caption" color="textSubtle" numberOfLines={1}>
+          {sampleText || t('mapping.emptyColumn')}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="textSubtle" />
+    </Touchable>
+  );
+});
+
+export function ColumnList(mappingProps: MappingProps): ReactElement {
   const {table, mapping} = mappingProps;
   const sampleTexts = useMemo(() => formatSampleCells(table), [table]);
   const [sheet, openSheet] = useSheet();
   const [editedIndex, setEditedIndex] = useState(0);
 
-  function editColumn(columnIndex: number): void {
+  const editColumn = useStableCallback((columnIndex: number) => {
     setEditedIndex(columnIndex);
     openSheet();
-  }
+  });
 
   return (
     <>
       <ListCard>
         {mapping.columns.map(({field}, index) => (
-          <Touchable
+          <ColumnRow
             key={index}
-            onPress={() => editColumn(index)}
-            style={styles.row}>
-            <View style={styles.text}>
-              <View style={styles.heading}>
-                <AppText variant="cardTitle">
-                  {getColumnLabel(table, index)}
-                </AppText>
-                <Badge
-                  label={t(`fields.${field ?? 'none'}`)}
-                  tone={field ? 'accent' : 'neutral'}
-                />
-              </View>
-              <AppText variant="caption" color="textSubtle" numberOfLines={1}>
-                {sampleTexts[index] || t('mapping.emptyColumn')}
-              </AppText>
-            </View>
-            <Icon name="chevron-right" color="textSubtle" />
-          </Touchable>
+            columnIndex={index}
+            label={getColumnLabel(table, index)}
+            field={field}
+            sampleText={sampleTexts[index]}
+            onEdit={editColumn}
+          />
         ))}
       </ListCard>
       <ColumnSheet

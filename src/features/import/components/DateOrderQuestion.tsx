@@ -8,7 +8,7 @@ import {createConcertDateParser} from '@stublight/domain/csvImport/rows/readDate
 import {getColumnValues} from '@stublight/domain/csvImport/table/readCsvTable';
 import {getLocalYear} from '@stublight/domain/time/localDates';
 import {getDeviceLocalDate} from '@stublight/domain/time/timezones';
-import {useCurrentMinute} from '../../../components/useCurrentMinute';
+import {useClockValue} from '../../../components/useClockValue';
 import {useFormatters} from '../../../i18n/useFormatters';
 import type {MappingProps} from '../importDraft';
 import {QuestionCard, RadioChips} from './QuestionCard';
@@ -21,7 +21,7 @@ export function DateOrderQuestion({
 }: MappingProps): ReactElement | null {
   const {t} = useTranslation('csvImport', {keyPrefix: 'dateOrder'});
   const {formatConcertDate} = useFormatters();
-  const today = getDeviceLocalDate(useCurrentMinute());
+  const today = useClockValue(getDeviceLocalDate);
   const columnIndex = findColumnIndex(mapping.columns, 'date');
   const sampleText = useMemo(
     () => findOrderedDate(getColumnValues(table, columnIndex)),
