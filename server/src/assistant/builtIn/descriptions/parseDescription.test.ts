@@ -19,6 +19,8 @@ test.each([
   ['Saw two bands in Leeds', []],
   ['saw a jazz trio in leeds', []],
   ['saw the 1975 in leeds', ['The 1975']],
+  ['saw gerard way in leeds', ['Gerard Way']],
+  ['saw the wanted in leeds', ['The Wanted']],
   ['saw glass harbour and tin foil in leeds', ['Glass Harbour', 'Tin Foil']],
   ['Saw Nina and the Night Owls in Leeds', ['Nina and the Night Owls']],
   ['saw panic at the disco in leeds', ['Panic! at the Disco']],
