@@ -6,6 +6,7 @@ import {AppProviders} from '../../src/AppProviders';
 import {createAppServices} from '../../src/createAppServices';
 import {setDatabaseOwner} from '../../src/database/databaseOwner';
 import {markPullCompleted} from '../../src/database/replication/completedPull';
+import {api} from '../../src/store/api';
 import {sessionStarted} from '../../src/store/sessionSlice';
 import {connectivityChanged} from '../../src/store/syncSlice';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
@@ -13,6 +14,13 @@ import {createFakeAdapters} from '../fakes/createFakeAdapters';
 configure({asyncUtilTimeout: 15_000});
 
 const Stack = createNativeStackNavigator();
+const stores = [];
+
+// A cached response has a 60-second timer, which would keep Jest from exiting.
+afterEach(() => {
+  for (const store of stores.splice(0))
+    store.dispatch(api.util.resetApiState());
+});
 
 /**
  * Returns signed-in `{database, store, platform}` over real SQLite. There is no
@@ -30,6 +38,7 @@ export async function createTestServices({
     await createFakeAdapters(),
     'http://127.0.0.1',
   );
+  stores.push(services.store);
   const account = {
     id: createRandomId(),
     email: 'user@example.com',
