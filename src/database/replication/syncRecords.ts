@@ -35,9 +35,9 @@ import {insertNewRecords} from './insertNewRecords';
 import {pushQueuedRecords} from './pushQueuedRecords';
 import {rescuePurgedConcerts, type FileCheck} from './rescuePurgedConcerts';
 import {
-  rescueStrandedSongs,
+  rescueOrphanedSongs,
   selectConcurrentSongIds,
-} from './rescueStrandedSongs';
+} from './rescueOrphanedSongs';
 import {restoreChangedImports} from './restoreChangedImports';
 import type {SyncTransport} from './SyncTransport';
 
@@ -170,7 +170,7 @@ async function pullAllPages(
       pullChanges,
       onDidPullChanges: () => finishFullSyncRequest(database),
     });
-    await rescueStrandedSongs(database, concurrentSongIds, Date.now());
+    await rescueOrphanedSongs(database, concurrentSongIds, Date.now());
   } while (pageReader.hasNextPage());
   await markPullCompleted(database);
   if (hasPulledChanges) await restoreChangedImports(database, Date.now());

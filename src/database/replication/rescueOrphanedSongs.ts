@@ -1,5 +1,5 @@
 // Removing an artist from a lineup hides their songs, without deleting them. A song is
-// stranded if that happened on a device that did not have it yet.
+// orphaned if that happened on a device that did not have it yet.
 import type {Database} from '@nozbe/watermelondb';
 import {difference, differenceBy, groupBy, uniq, without} from 'es-toolkit';
 import sql from 'sql-template-tag';
@@ -115,7 +115,7 @@ async function selectUnseenSongs(
     .map(({song}) => song);
 }
 
-/** Returns the ids of the songs that are stranded if they are hidden once `page` is applied. */
+/** Returns the ids of the songs that are orphaned if they are hidden once `page` is applied. */
 export async function selectConcurrentSongIds(
   database: Database,
   page: PullResponse,
@@ -160,7 +160,7 @@ async function planRescue(
 }
 
 /** Moves each hidden song of `songIds` to its corrected artist or, without one, restores its artist. */
-export async function rescueStrandedSongs(
+export async function rescueOrphanedSongs(
   database: Database,
   songIds: string[],
   nowMs: number,
