@@ -22,14 +22,19 @@ export function deriveSetlistItemId(
   );
 }
 
+/** Returns the `occurrence` that the item's id derives from, or undefined for any other id. */
+export function findOccurrence(item: SetlistItem): number | undefined {
+  return range(MAX_SEARCHED_OCCURRENCE_COUNT).find(
+    candidate => deriveSetlistItemId(item, candidate) === item.id,
+  );
+}
+
 /** Returns the id that the song would have had in `concertId`, if its own id derives from its title. */
 export function deriveMovedSetlistItemId(
   item: SetlistItem,
   concertId: string,
 ): string {
-  const occurrence = range(MAX_SEARCHED_OCCURRENCE_COUNT).find(
-    candidate => deriveSetlistItemId(item, candidate) === item.id,
-  );
+  const occurrence = findOccurrence(item);
   return occurrence === undefined
     ? deriveId(concertId, item.id)
     : deriveSetlistItemId({...item, concertId}, occurrence);

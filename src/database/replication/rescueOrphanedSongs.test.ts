@@ -140,6 +140,17 @@ describe.each([
     await expectSetlists({Radiohead: ['Airbag', 'Lucky']});
   });
 
+  test('shows once if it was moved to the corrected artist too', async () => {
+    await addSong();
+    await correctHeadliner('Radiohaed');
+    await addSetlist(phone.database, concertId, 'Lucky');
+    await correctHeadliner();
+
+    await syncBothDevices();
+
+    await expectSetlists({Radiohead: ['Airbag', 'Lucky']});
+  });
+
   test('stays a reprise', async () => {
     await addSong('Airbag');
     await correctHeadliner();

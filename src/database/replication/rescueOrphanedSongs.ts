@@ -7,13 +7,15 @@ import type {
   ConcertArtist,
   SetlistItem,
 } from '@stublight/domain/records/recordTypes';
-import {deriveSetlistItemId} from '@stublight/domain/records/setlistItemIds';
+import {findOccurrence} from '@stublight/domain/records/setlistItemIds';
 import type {PullResponse} from '@stublight/domain/records/syncSchemas';
+import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {planAutomaticEdit, type RecordChange} from '../mutations/recordChanges';
 import {writeChanges} from '../mutations/writeChanges';
 import {buildAliasesSql} from '../queries/mergeSql';
 import {
   excludeDeleted,
+  selectCount,
   selectRecords,
   selectRecordsByIds,
   selectRows,
@@ -151,10 +153,14 @@ async function planRescue(
     return [
       planAutomaticEdit('concert_artists', removedEntry.id, {deletedAt: null}),
     ];
-  const [duplicate] = await selectRecordsByIds(database, 'setlist_items', [
-    deriveSetlistItemId({...song, artistId}, 0),
-  ]);
-  return duplicate?.deletedAt === null
+  const sameTitleCount = await selectCount(
+    database,
+    sql`select count(*) as count from setlist_items
+        where concertId = ${song.concertId} and artistId = ${artistId}
+          and normalizedTitle = ${normalizeText(song.title)} and ${excludeDeleted('setlist_items')}`,
+  );
+  // A reprise is a duplicate only if the corrected artist has the reprise too.
+  return sameTitleCount > (findOccurrence(song) ?? 0)
     ? []
     : [planAutomaticEdit('setlist_items', song.id, {artistId})];
 }

@@ -54,14 +54,14 @@ export function applyLoweredTimestamps(deviceEdits, recordsById) {
   }
 }
 
-/** True for a lineup entry that a song restored, with an automatic write just after its removal. */
+/** True for a lineup entry that a song restored, with an automatic write just after its removal. Correcting a fast clock lowers both to one timestamp. */
 function isRestoredBySong({id, field, timestamp}, recordsById) {
   const entry = recordsById.get(id);
   return (
     field === 'deletedAt' &&
     entry?.role !== undefined &&
     entry.deletedAt === null &&
-    entry.fieldTimestamps.deletedAt === timestamp + 1 &&
+    [timestamp, timestamp + 1].includes(entry.fieldTimestamps.deletedAt) &&
     [...recordsById.values()].some(
       record => 'isEncore' in record && record.concertId === entry.concertId,
     )
