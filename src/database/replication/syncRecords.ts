@@ -33,11 +33,11 @@ import {
 import {getFutureTimestamp, lowerFutureTimestamps} from './futureTimestamps';
 import {insertNewRecords} from './insertNewRecords';
 import {pushQueuedRecords} from './pushQueuedRecords';
-import {rescuePurgedConcerts, type FileCheck} from './rescuePurgedConcerts';
 import {
   rescueOrphanedSongs,
   selectConcurrentSongIds,
 } from './rescueOrphanedSongs';
+import {rescuePurgedConcerts, type FileCheck} from './rescuePurgedConcerts';
 import {restoreChangedImports} from './restoreChangedImports';
 import type {SyncTransport} from './SyncTransport';
 
