@@ -67,19 +67,22 @@ export function resolveLineup(
  * Restores an artist's earlier entry or else derives its id, so two devices that add
  * one artist write one record. Only the entries of a new concert have random ids.
  */
-async function planLineupAddition(
+async function planLineupAdditions(
   database: Database,
-  entry: LineupFields,
-): Promise<RecordChange> {
-  const {concertId, artistId} = entry;
+  concertId: string,
+  entries: LineupFields[],
+): Promise<RecordChange[]> {
+  if (entries.length === 0) return [];
   const storedRows = await selectRows<{id: string; artistId: string}>(
     database,
     sql`select id, artistId from concert_artists where concertId = ${concertId}
         order by deletedAt is not null, id`,
   );
-  const storedRow = storedRows.find(row => row.artistId === artistId);
-  const id = storedRow?.id ?? deriveId(concertId, artistId);
-  return planCreation('concert_artists', id, entry);
+  return entries.map(entry => {
+    const storedRow = storedRows.find(row => row.artistId === entry.artistId);
+    const id = storedRow?.id ?? deriveId(concertId, entry.artistId);
+    return planCreation('concert_artists', id, entry);
+  });
 }
 
 /** An artist who was removed and then typed again counts as corrected. */
@@ -149,13 +152,10 @@ async function planLineupUpdate(
     sql`select id, artistId from ${LINEUP_SQL} where concertId = ${concertId}`,
   );
 
-  const addedEntries = differenceBy(
-    entries,
-    initialEntries,
-    entry => entry.artistId,
-  );
-  const additions = await Promise.all(
-    addedEntries.map(entry => planLineupAddition(database, entry)),
+  const additions = await planLineupAdditions(
+    database,
+    concertId,
+    differenceBy(entries, initialEntries, entry => entry.artistId),
   );
   const updates = storedRows.flatMap(({id, artistId}) => {
     const initialEntry = initialEntries.find(

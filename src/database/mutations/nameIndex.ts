@@ -3,7 +3,8 @@ import {compact, memoize, uniq} from 'es-toolkit';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import {sortBySpelling, toNameKey} from '@stublight/domain/text/nameKey';
-import {buildAliasesSql, type MergeableTable} from '../queries/mergeSql';
+import type {MergeableTable} from '../queries/mergeSql';
+import {selectCanonicalIds} from '../queries/selectCanonicalIds';
 import {selectRows, toSqlList} from '../selectRows';
 
 interface NamedRecord {
@@ -28,13 +29,7 @@ export async function loadNameIndex<Summary extends NamedRecord>(
   summaryColumns: Sql,
   inputs: {id?: string; name: string}[],
 ): Promise<NameIndex<Summary>> {
-  const aliases = await selectRows<{id: string; canonicalId: string}>(
-    database,
-    sql`select * from ${buildAliasesSql(table)}`,
-  );
-  const canonicalIds = new Map(
-    aliases.map(alias => [alias.id, alias.canonicalId]),
-  );
+  const canonicalIds = await selectCanonicalIds(database, table);
   const ids = uniq([
     ...compact(inputs.map(input => input.id)),
     ...canonicalIds.values(),

@@ -12,13 +12,12 @@ import type {PullResponse} from '@stublight/domain/records/syncSchemas';
 import {normalizeText} from '@stublight/domain/text/normalizeText';
 import {planAutomaticEdit, type RecordChange} from '../mutations/recordChanges';
 import {writeChanges} from '../mutations/writeChanges';
-import {buildAliasesSql} from '../queries/mergeSql';
+import {selectCanonicalIds} from '../queries/selectCanonicalIds';
 import {
   excludeDeleted,
   selectCount,
   selectRecords,
   selectRecordsByIds,
-  selectRows,
   toSqlList,
 } from '../selectRows';
 
@@ -35,13 +34,7 @@ async function selectHiddenSongs(
   songs: SetlistItem[],
 ): Promise<HiddenSong[]> {
   if (songs.length === 0) return [];
-  const aliases = await selectRows<{id: string; canonicalId: string}>(
-    database,
-    sql`select id, canonicalId from ${buildAliasesSql('artists')}`,
-  );
-  const canonicalIds = new Map(
-    aliases.map(alias => [alias.id, alias.canonicalId]),
-  );
+  const canonicalIds = await selectCanonicalIds(database, 'artists');
   const getArtistId = ({artistId}: {artistId: string}): string =>
     canonicalIds.get(artistId) ?? artistId;
   const entriesByConcertId = groupBy(
@@ -86,6 +79,7 @@ async function selectUnseenSongs(
   {records}: PullResponse,
 ): Promise<SetlistItem[]> {
   const pulledSongs = (records.setlist_items ?? []) as SetlistItem[];
+  if (pulledSongs.length === 0) return [];
   const storedSongs = await selectRecordsByIds(
     database,
     'setlist_items',
