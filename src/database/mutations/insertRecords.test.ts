@@ -3,21 +3,27 @@ import sql from 'sql-template-tag';
 import {createMemoryDatabase} from '../../../dev/database/createMemoryDatabase';
 import {runCachedQuery} from '../queryCache';
 import {selectRows} from '../selectRows';
-import {planCreation, planUserEdit} from './recordChanges';
+import {planCreation, planInsertion, planUserEdit} from './recordChanges';
 import {writeChanges} from './writeChanges';
 
 const BULK_COUNT = 300;
 
+const buildArtistFields = name => ({
+  name,
+  catalogId: null,
+  imageUrl: null,
+  isDismissed: false,
+  mergedIntoId: null,
+});
+
 function createArtists(database, count) {
   return writeChanges(database, 1000, () =>
     range(count).map(index =>
-      planCreation('artists', `id-${index}`, {
-        name: `The Béaks ${index}`,
-        catalogId: null,
-        imageUrl: null,
-        isDismissed: false,
-        mergedIntoId: null,
-      }),
+      planCreation(
+        'artists',
+        `id-${index}`,
+        buildArtistFields(`The Béaks ${index}`),
+      ),
     ),
   );
 }
@@ -48,6 +54,22 @@ test('a bulk insert of several statements gives the last row its own values', as
       sql`select name, nameKey, createdAt from artists where id = 'id-299'`,
     ),
   ).toEqual([{name: 'The Béaks 299', nameKey: 'beaks299', createdAt: 1000}]);
+});
+
+test('a bulk insert that fails at its last row stores no row', async () => {
+  const database = await createMemoryDatabase();
+  await createArtists(database, 1);
+  const ids = range(BULK_COUNT - 1, -1, -1).map(index => `id-${index}`);
+
+  await expect(
+    writeChanges(database, 2000, () =>
+      ids.map(id => planInsertion('artists', id, buildArtistFields(id))),
+    ),
+  ).rejects.toThrow('UNIQUE');
+
+  expect(await selectRows(database, sql`select id from artists`)).toEqual([
+    {id: 'id-0'},
+  ]);
 });
 
 test('a bulk insert notifies observers', async () => {

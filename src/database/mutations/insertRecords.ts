@@ -58,7 +58,10 @@ function joinPlaceholders(columns: Column[]): string {
   return columns.map(() => '?').join();
 }
 
-/** Most columns have one value in all rows, which a statement binds once. */
+/**
+ * Most columns have one value in all rows, which a statement binds once. `or fail` spares
+ * SQLite a journal for each statement: after an error, the whole transaction rolls back.
+ */
 function buildInsertQueries(
   {table, records}: TableRecords,
   columns: Column[],
@@ -81,7 +84,7 @@ function buildInsertQueries(
         parameters.push(values[rowIndex] ?? null),
       );
     return [
-      `insert into "${table}" (${columnNames})
+      `insert or fail into "${table}" (${columnNames})
        select ${joinPlaceholders(constantColumns)}, * from (values ${rowIndexes.map(() => rowSql).join()})`,
       parameters,
     ];
