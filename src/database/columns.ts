@@ -10,12 +10,14 @@ interface FieldColumn {
   isOptional: boolean;
 }
 
+/** Returns the schema inside any `nullable` and `default`. */
+export function unwrapSchema(schema: z.core.SomeType): z.core.SomeType {
+  return schema instanceof z.ZodNullable || schema instanceof z.ZodDefault
+    ? unwrapSchema(schema.unwrap())
+    : schema;
+}
+
 function getColumnType(fieldSchema: z.core.SomeType): FieldColumn['type'] {
-  if (
-    fieldSchema instanceof z.ZodNullable ||
-    fieldSchema instanceof z.ZodDefault
-  )
-    return getColumnType(fieldSchema.unwrap());
   if (fieldSchema instanceof z.ZodNumber) return 'number';
   if (fieldSchema instanceof z.ZodBoolean) return 'boolean';
   if (
@@ -38,7 +40,7 @@ function getColumnType(fieldSchema: z.core.SomeType): FieldColumn['type'] {
 export const getFieldColumns = memoize((table: TableName): FieldColumn[] =>
   Object.entries(recordSchemas[table].shape).map(([name, fieldSchema]) => ({
     name,
-    type: getColumnType(fieldSchema),
+    type: getColumnType(unwrapSchema(fieldSchema)),
     isOptional: z.safeParse(fieldSchema, null).success,
   })),
 );

@@ -6,11 +6,11 @@ import {
   isStorableText,
   removeUnstorableCharacters,
 } from '@stublight/domain/text/storableText';
+import {unwrapSchema} from '../columns';
 
 /** Ids, dates and enums have schema classes of their own. */
-function canHoldFreeText(schema: z.core.SomeType): boolean {
-  if (schema instanceof z.ZodNullable || schema instanceof z.ZodDefault)
-    return canHoldFreeText(schema.unwrap());
+function canHoldFreeText(fieldSchema: z.core.SomeType): boolean {
+  const schema = unwrapSchema(fieldSchema);
   return schema instanceof z.ZodString || schema instanceof z.ZodArray;
 }
 
