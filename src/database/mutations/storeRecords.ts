@@ -1,10 +1,23 @@
 import {Q, type Database, type Model} from '@nozbe/watermelondb';
+import type {TableName} from '@stublight/domain/records/recordTypes';
 import type {RecordsByTable} from '@stublight/domain/records/syncSchemas';
 import {TABLE_NAMES} from '@stublight/domain/records/tables';
 import {toDatabaseRow, type DatabaseRow} from '../rowMapping';
 import {insertRecords} from './insertRecords';
 
 const MIN_BULK_RECORD_COUNT = 200;
+
+async function fetchModels(
+  database: Database,
+  table: TableName,
+  ids: string[],
+): Promise<Model[]> {
+  if (ids.length === 0) return [];
+  return database
+    .get(table)
+    .query(Q.where('id', Q.oneOf(ids)))
+    .fetch();
+}
 
 function prepareRowUpdate(
   model: Model,
@@ -30,10 +43,7 @@ export async function storeRecords(
     const records = recordsByTable[table] ?? [];
     if (records.length === 0) continue;
     const ids = records.map(record => record.id).filter(canExist);
-    const models = await database
-      .get(table)
-      .query(Q.where('id', Q.oneOf(ids)))
-      .fetch();
+    const models = await fetchModels(database, table, ids);
     tableWrites.push({
       table,
       records,
