@@ -1,4 +1,3 @@
-import {compact} from 'es-toolkit';
 import type {Concert} from '../records/recordTypes';
 import {foldPunctuation} from '../text/nameKey';
 import {normalizeText} from '../text/normalizeText';
@@ -8,9 +7,11 @@ const INNER_PART_PATTERN = /\b[&+,./:\u2010-\u2015-]\w+/g;
 
 /** Returns the folded words of `values`, each between spaces. "AC/DC" gives " acdc dc ". */
 export function toSearchText(...values: (string | null)[]): string {
-  const text = normalizeText(compact(values).join(' '));
-  const innerParts = text.match(INNER_PART_PATTERN) ?? [];
-  const words = [text, ...innerParts.map(part => part.slice(1))].join(' ');
+  const text = normalizeText(values.filter(Boolean).join(' '));
+  const innerParts = text.match(INNER_PART_PATTERN);
+  const words = innerParts
+    ? `${text} ${innerParts.map(part => part.slice(1)).join(' ')}`
+    : text;
   return ` ${foldPunctuation(words) || words} `;
 }
 
