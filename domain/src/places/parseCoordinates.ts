@@ -55,6 +55,7 @@ export function parseLongitude(text: string): number | null {
 
 /** Reads "53.81, -1.57", 53°48'36"N 1°34'12"W or a maps link. Returns null for other text, and for 0, 0. */
 export function parseCoordinates(text: string): Coordinates | null {
+  if (!/\d/.test(text)) return null;
   const plainText = normalizeSigns(text);
   const match = [PAIR_PATTERN, ...LINK_PATTERNS]
     .map(pattern => pattern.exec(plainText))

@@ -1,3 +1,4 @@
+import {at, range} from 'es-toolkit';
 import {getColumnValues, type CsvTable} from '../table/readCsvTable';
 import {isRegion} from '../values/parseLocation';
 import {isBlankPlaceholder} from '../values/placeholders';
@@ -17,11 +18,11 @@ const SAMPLE_COUNT = 100;
 export function buildColumnSummaries(table: CsvTable): ColumnSummary[] {
   return table.headers.map((header, columnIndex) => {
     const values = getColumnValues(table, columnIndex);
-    const stride = Math.ceil(values.length / SAMPLE_COUNT);
+    const stride = Math.max(1, Math.ceil(values.length / SAMPLE_COUNT));
     return {
       header,
-      samples: values.filter(
-        (value, index) => index % stride === 0 && !isBlankPlaceholder(value),
+      samples: at(values, range(0, values.length, stride)).filter(
+        value => !isBlankPlaceholder(value),
       ),
       field: matchHeader(header),
     };

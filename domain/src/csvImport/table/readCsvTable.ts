@@ -1,4 +1,3 @@
-import {decodeHTMLStrict} from 'entities/decode';
 import {partition, range} from 'es-toolkit';
 import {unescapeFormula} from '../../csvExport/formatCsv';
 import {DIARY_CSV_HEADERS} from '../../csvExport/formatDiaryCsv';
@@ -9,6 +8,7 @@ import {
   type CsvRow,
   type LogSheet,
 } from '../formats/logSheet';
+import {cleanCell, cleanRows} from './cleanRows';
 import {findHeaderRow} from './findHeaderRow';
 
 export interface CsvTable {
@@ -20,41 +20,12 @@ export interface CsvTable {
   /** The number of cells in the header row. A longer row may have a stray delimiter. */
   expectedCellCount: number;
   rows: CsvRow[];
+  /** The non-blank cells of each column. */
+  valuesByColumn: string[][];
   /** The titles above the header, and repeats of the header. */
   titleRowNumbers: number[];
   /** True for the app's own export, whose values need no interpretation. */
   isDiaryExport: boolean;
-}
-
-const DITTO_PATTERN =
-  /^(-? ?(["“”„〃″]{1,2}|''|’’) ?-?|ditto|idem|same as above)$/i;
-/** Most rows have none of these, and need no work on their cells. */
-const UNCLEAN_TEXT_PATTERN =
-  /['’"“”„〃″&=\u00a0\u200b\ufeff]|[\u0300-\u036f]| {2}|ditto|idem|same as/i;
-
-function cleanCell(cell: string): string {
-  if (!UNCLEAN_TEXT_PATTERN.test(cell)) return cell;
-  return decodeHTMLStrict(unescapeFormula(cell))
-    .normalize()
-    .replace(/^="(.*)"$/, '$1')
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[ \u00a0]+/g, ' ')
-    .trim();
-}
-
-/** Cleans each cell, and gives a ditto mark the value above it. */
-function cleanRows(rows: CsvRow[]): CsvRow[] {
-  let previousCells: string[] = [];
-  return rows.map(({rowNumber, cells}) => {
-    previousCells = UNCLEAN_TEXT_PATTERN.test(cells.join())
-      ? cells.map((cell, index) =>
-          DITTO_PATTERN.test(cell)
-            ? (previousCells[index] ?? '')
-            : cleanCell(cell),
-        )
-      : cells;
-    return {rowNumber, cells: previousCells};
-  });
 }
 
 /** Ignores the blank cells at the end of a row. */
@@ -105,14 +76,18 @@ export function readCsvTable(sheet: LogSheet, hasHeader?: boolean): CsvTable {
   const isDiaryExport = DIARY_CSV_HEADERS.every(header =>
     headers.includes(header),
   );
+  const cleanedRows = isDiaryExport
+    ? rows.map(row => ({...row, cells: row.cells.map(unescapeFormula)}))
+    : cleanRows(rows);
   return {
     hasHeader: headerCells !== undefined,
     headers,
     hasGuessedHeaders: sheet.hasGuessedHeaders ?? false,
     expectedCellCount: headerCells?.length ?? columnCount,
-    rows: isDiaryExport
-      ? rows.map(row => ({...row, cells: row.cells.map(unescapeFormula)}))
-      : cleanRows(rows),
+    rows: cleanedRows,
+    valuesByColumn: headers.map((_header, index) =>
+      cleanedRows.map(row => row.cells[index] ?? '').filter(Boolean),
+    ),
     titleRowNumbers: titleRows
       .map(row => row.rowNumber)
       .concat(sheet.titleRowNumbers ?? [])
@@ -126,5 +101,5 @@ export function getColumnValues(
   table: CsvTable,
   columnIndex: number,
 ): string[] {
-  return table.rows.map(row => row.cells[columnIndex] ?? '').filter(Boolean);
+  return table.valuesByColumn[columnIndex] ?? [];
 }
