@@ -42,6 +42,11 @@ export function toPartialDate({localDate, datePrecision}: ConcertDate): string {
   return localDate.slice(0, PARTIAL_DATE_LENGTHS[datePrecision]);
 }
 
+/** True for `YYYY-MM-DD`, and false for `YYYY` and `YYYY-MM`. */
+export function isFullDate(date: string): boolean {
+  return date.length === PARTIAL_DATE_LENGTHS.day;
+}
+
 export function hasKnownDay({datePrecision}: ConcertDate): boolean {
   return datePrecision === 'time' || datePrecision === 'day';
 }

@@ -5,8 +5,7 @@ import {
 } from '@stublight/domain/concerts/concertInput';
 import {
   buildConcertSchedule,
-  hasKnownDay,
-  parsePartialDate,
+  isFullDate,
 } from '@stublight/domain/concerts/concertSchedule';
 import {getConcertStatus} from '@stublight/domain/concerts/concertStatus';
 import {
@@ -107,9 +106,7 @@ export function hasStartTime({
   date,
   startTime,
 }: Pick<ConcertFormValues, 'date' | 'startTime'>): boolean {
-  return (
-    startTime !== null && (date === '' || hasKnownDay(parsePartialDate(date)))
-  );
+  return startTime !== null && (date === '' || isFullDate(date));
 }
 
 /** Returns the status that a concert with these values would show. */

@@ -1,6 +1,5 @@
-import {memoize, partition} from 'es-toolkit';
-import {hasKnownDay, parsePartialDate} from '../../concerts/concertSchedule';
-import {toNameKey} from '../../text/nameKey';
+import {partition} from 'es-toolkit';
+import {isFullDate} from '../../concerts/concertSchedule';
 import type {ImportMapping} from '../mapping/importMapping';
 import type {InvalidRow, RowFix} from '../rows/parsedRow';
 import {parseRow} from '../rows/parseRow';
@@ -40,11 +39,9 @@ export function buildFileConcerts(
   {today, diary, fixesByRowNumber}: FileOptions,
 ): FileContents {
   const {isDiaryExport} = table;
-  const getNameKey = memoize(toNameKey);
   const context = buildRowContext(table, mapping, {
     today,
     diaryArtistNames: diary.artistNames,
-    getNameKey,
   });
   const rows = table.rows.map(row =>
     parseRow(row, context, fixesByRowNumber?.get(row.rowNumber)),
@@ -52,23 +49,19 @@ export function buildFileConcerts(
   const parsedRows = rows.filter(row => row.input !== null);
   const validRows = isDiaryExport ? parsedRows : inferFestivals(parsedRows);
   const groups = mapping.shouldGroupRows
-    ? groupRows(validRows, getNameKey)
+    ? groupRows(validRows)
     : validRows.map(toSingleRowGroup);
   const concerts = groups.map((group): FileConcert => ({
     duplicateSource: group.repeatedRowNumber,
-    ...finalizeConcert(
-      mergeRows(group, mapping.headlinerRow),
-      getNameKey,
-      !isDiaryExport,
-    ),
+    ...finalizeConcert(mergeRows(group, mapping.headlinerRow), !isDiaryExport),
   }));
 
   if (mapping.isGuessed) concerts[0]?.warnings.push({code: 'guessed_mapping'});
 
   // Of a month and its exact day, the month is the duplicate.
-  const findDuplicate = createDuplicateFinder(diary, getNameKey);
+  const findDuplicate = createDuplicateFinder(diary);
   const exactDaysFirst = partition(concerts, ({input}) =>
-    hasKnownDay(parsePartialDate(input.date)),
+    isFullDate(input.date),
   ).flat();
   for (const concert of exactDaysFirst) {
     const source = findDuplicate(concert.input, concert.rows[0].rowNumber);

@@ -2,8 +2,8 @@ import {compact} from 'es-toolkit';
 import type {ConcertInput} from '../../concerts/concertInput';
 import {getHeadlinerName} from '../../concerts/duplicateKey';
 import {deriveArtistId, deriveVenueId} from '../../concerts/nameIds';
+import {toNameKey} from '../../text/nameKey';
 import {countMinutesApart} from '../../time/parseTimes';
-import type {NameKeyGetter} from '../rows/rowContext';
 
 /** The name key of a merged artist or venue, and of the record that it is merged into. */
 type NameAlias = [key: string, canonicalKey: string];
@@ -60,7 +60,6 @@ export function areSeparateStartTimes(
  */
 export function createDuplicateFinder(
   diary: DiaryIndex,
-  getNameKey: NameKeyGetter,
 ): (input: ConcertInput, rowNumber: number) => DuplicateSource | null {
   const artistAliases = new Map(diary.artistAliases);
   const venueAliases = new Map(diary.venueAliases);
@@ -83,8 +82,8 @@ export function createDuplicateFinder(
   }
 
   function isSameCity(known: ConcertIdentity, {venue}: ConcertInput): boolean {
-    const knownKey = getNameKey(known.city);
-    const key = getNameKey(venue.city ?? '');
+    const knownKey = toNameKey(known.city);
+    const key = toNameKey(venue.city ?? '');
     return (
       knownKey.includes(key) ||
       key.includes(knownKey) ||
@@ -125,7 +124,7 @@ export function createDuplicateFinder(
       },
       input.festivalName !== null && {
         ...identity,
-        headlinerKey: getNameKey(input.festivalName),
+        headlinerKey: toNameKey(input.festivalName),
       },
     ]);
   }
@@ -136,8 +135,8 @@ export function createDuplicateFinder(
     const identity: ConcertIdentity = {
       date: input.date,
       startTime: input.startTime,
-      headlinerKey: getNameKey(getHeadlinerName(input)),
-      venueKey: getNameKey(input.venue.name),
+      headlinerKey: toNameKey(getHeadlinerName(input)),
+      venueKey: toNameKey(input.venue.name),
       city: input.venue.city ?? '',
     };
     const isInDiary = listDiaryIdentities(identity, input).some(

@@ -1,5 +1,9 @@
-import {compact, difference, uniq, uniqBy} from 'es-toolkit';
-import type {ConcertInput, LineupEntryInput} from '../../concerts/concertInput';
+import {compact, uniq, uniqBy} from 'es-toolkit';
+import type {
+  ConcertInput,
+  LineupEntryInput,
+  VenueInput,
+} from '../../concerts/concertInput';
 import type {ImportMapping} from '../mapping/importMapping';
 import type {ValidRow} from '../rows/parsedRow';
 import {findDroppedValues} from './findDroppedValues';
@@ -26,7 +30,7 @@ function findHeadlinerRows(
 
 /** At a concert that was attended, a missed or cancelled row is an artist who was not seen. */
 function getRowLineup(
-  {input}: ValidRow,
+  input: ConcertInput,
   isHeadlinerRow: boolean,
   isAttended: boolean,
 ): LineupEntryInput[] {
@@ -35,6 +39,13 @@ function getRowLineup(
     role: isHeadlinerRow ? role : 'support',
     wasSeen: wasSeen && (!isAttended || input.status === 'attended'),
   }));
+}
+
+/** Returns the first venue with coordinates, or else with a city. */
+function chooseVenue(inputs: ConcertInput[]): VenueInput | undefined {
+  const input =
+    inputs.find(({venue}) => venue.lat) ?? inputs.find(({venue}) => venue.city);
+  return input?.venue;
 }
 
 /** Returns the headliner's price, or else the only one given. A sum would count one ticket twice. */
@@ -50,6 +61,21 @@ function choosePrice(
   return pricedInputs.length > 1 ? null : (pricedInputs[0] ?? headliner);
 }
 
+/** Gives `concert` each single value that it lacks and `input` has. */
+function fillMissingValues(concert: ConcertInput, input: ConcertInput): void {
+  if (input.status === 'attended') concert.status = 'attended';
+  if (concert.startTime === null) {
+    concert.startTime = input.startTime;
+    concert.endTime = input.endTime;
+  }
+  concert.doorsTime ??= input.doorsTime;
+  concert.rating ||= input.rating;
+  concert.favourite ||= input.favourite;
+  concert.tourName ??= input.tourName;
+  concert.festivalName ??= input.festivalName;
+  concert.seat ??= input.seat;
+}
+
 /** Makes one concert of a group's rows. A single value comes from the headliner's row, or else the first that has it, and the other rows get a warning. */
 export function mergeRows(
   {rows}: RowGroup,
@@ -58,39 +84,27 @@ export function mergeRows(
   if (rows.length === 1) return {input: rows[0].input, rows};
 
   const headlinerRows = findHeadlinerRows(rows, headlinerRow);
-  const rankedRows = [...headlinerRows, ...difference(rows, headlinerRows)];
-  const inputs = rankedRows.map(row => row.input);
+  const inputs = headlinerRows
+    .concat(rows.filter(row => !headlinerRows.includes(row)))
+    .map(row => row.input);
   const headliner = inputs[0] ?? rows[0].input;
-  const findInput = (
-    getValue: (input: ConcertInput) => unknown,
-  ): ConcertInput => inputs.find(getValue) ?? headliner;
-
-  const {status} = findInput(input => input.status === 'attended');
-  const {startTime, endTime} = findInput(input => input.startTime);
   const price = choosePrice(headliner, inputs);
   const mergedInput: ConcertInput = {
-    date: headliner.date,
-    doorsTime: findInput(input => input.doorsTime).doorsTime,
-    startTime,
-    endTime,
-    lineup: rankedRows.flatMap((row, index) =>
-      getRowLineup(row, index < headlinerRows.length, status === 'attended'),
-    ),
-    venue: (
-      inputs.find(input => input.venue.lat) ??
-      findInput(input => input.venue.city)
-    ).venue,
-    status,
-    rating: findInput(input => input.rating).rating,
-    favourite: inputs.some(input => input.favourite),
-    tourName: findInput(input => input.tourName).tourName,
-    festivalName: findInput(input => input.festivalName).festivalName,
-    seat: findInput(input => input.seat).seat,
+    ...headliner,
+    lineup: [],
+    venue: chooseVenue(inputs) ?? headliner.venue,
     priceMinorUnits: price?.priceMinorUnits ?? null,
     currency: price?.currency ?? null,
     notes: uniq(compact(rows.map(row => row.input.notes))).join('\n'),
-    companions: rows.flatMap(row => row.input.companions),
+    companions: uniq(rows.map(row => row.input.companions)).flat(),
   };
+  inputs.forEach(input => fillMissingValues(mergedInput, input));
+  const isAttended = mergedInput.status === 'attended';
+  inputs.forEach((input, index) =>
+    mergedInput.lineup.push(
+      ...getRowLineup(input, index < headlinerRows.length, isAttended),
+    ),
+  );
   const addWarnings = (row: ValidRow): ValidRow => {
     const warnings = findDroppedValues(row.input, mergedInput);
     return warnings.length === 0

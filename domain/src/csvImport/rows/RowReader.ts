@@ -25,7 +25,7 @@ export class RowReader {
   readonly warnings: RowWarning[] = [];
 
   constructor(
-    private readonly cells: string[],
+    readonly cells: string[],
     private readonly columnsByField: ColumnsByField,
   ) {}
 

@@ -1,22 +1,12 @@
 import type {ConcertInput, LineupEntryInput} from '../../concerts/concertInput';
-import {removeFestivalEdition} from '../../concerts/festivalNames';
+import {isFullDate} from '../../concerts/concertSchedule';
 import {MAX_NAME_LENGTH} from '../../limits';
 import type {ParsedDate} from '../dates/parseDate';
 import type {CsvRow} from '../formats/logSheet';
-import {parseFlag} from '../values/parseFlag';
 import type {ParsedRow, RowError, RowFix} from './parsedRow';
-import {readDateText} from './readDate';
-import {
-  readPrice,
-  readRating,
-  readRole,
-  readSeat,
-  readStatus,
-} from './readDetails';
 import {readLineup} from './readLineup';
-import {readSchedule} from './readSchedule';
-import {readTitles, type RowTitles} from './readTitles';
-import {readVenue, readVenueName} from './readVenue';
+import {toVenueDate} from './readSchedule';
+import {resolveTitles, type RowTitles} from './resolveTitles';
 import type {RowContext} from './rowContext';
 import {RowReader} from './RowReader';
 
@@ -45,36 +35,35 @@ function readConcertInput(
   parsedDate: ParsedDate,
   {lineup, venueName, titles}: RowNames,
 ): ConcertInput {
-  const {mapping, today, parseLocation} = context;
-  const venue = readVenue(reader, venueName, parseLocation);
-  const {date, doorsTime, startTime, endTime} = readSchedule(
+  const venue = context.readVenue(reader, venueName);
+  const {date, times} = toVenueDate(reader, parsedDate, venue);
+  const {doorsTime, startTime, endTime} = context.readTimes(
     reader,
-    parsedDate,
-    venue,
+    times.join(', '),
   );
-  const status = readStatus(reader, mapping, date > today);
-  const price = readPrice(reader, context);
-  for (const {artist} of lineup)
+  const hasTimes = startTime !== null && isFullDate(date);
+  const details = context.readDetails(reader, date > context.today);
+  const price = context.readPrice(reader);
+  lineup.forEach(({artist}) => {
     artist.name = reader.limitName('support', artist.name);
+  });
   return {
     date,
     doorsTime,
-    startTime,
-    endTime,
+    startTime: hasTimes ? startTime : null,
+    endTime: hasTimes ? endTime : null,
     lineup,
     venue,
-    status,
-    rating: readRating(reader, context, status),
-    favourite: reader.parseOptional('favourite', parseFlag) ?? false,
+    status: details.status,
+    rating: details.rating,
+    favourite: details.favourite,
     tourName: reader.limitName('tour', titles.tourName) || null,
     festivalName: reader.limitName('festival', titles.festivalName) || null,
     notes: titles.notes,
-    seat: readSeat(reader),
+    seat: details.seat,
     priceMinorUnits: price?.priceMinorUnits ?? null,
     currency: price?.currency ?? null,
-    companions: reader
-      .getNames('companions')
-      .map(name => reader.limitName('companions', name)),
+    companions: details.companions,
   };
 }
 
@@ -95,38 +84,38 @@ function findExtraCell(
 export function parseRow(
   {rowNumber, cells}: CsvRow,
   context: RowContext,
-  fix: RowFix = {},
+  fix?: RowFix,
 ): ParsedRow {
-  const reader = new RowReader(cells, context.columnsByField);
-  const venueText =
-    fix.venue ?? context.fixedValues.venue ?? readVenueName(reader);
-  const isFestivalVenue = context.findFestivalName(venueText) !== null;
-  const hasFestivalFlag =
-    reader.parseOptional('festivalFlag', parseFlag) ?? false;
-  const rowLineup = readLineup(reader, {
-    venueText,
-    fixedText: fix.artist ?? context.fixedValues.artist,
-    // Without a support column, a flagged row is one artist's set at a festival.
-    isFestivalCell:
-      hasFestivalFlag &&
-      reader.hasColumn('support') &&
-      !isFestivalVenue &&
-      reader.getText('festival') === '',
-  });
-  const dateText = fix.date ?? readDateText(reader);
-  const dateResult = context.parseConcertDate(dateText, reader.getText('year'));
-  const note = context.parseNote(reader.joinTexts('notes', '\n'));
-  const titles = readTitles(reader, context, {
+  const {columnsByField, fixedValues} = context;
+  const reader = new RowReader(cells, columnsByField);
+  const venue = context.readVenueName(reader, fix?.venue ?? fixedValues.venue);
+  const labels = context.readLabels(reader);
+  const rowLineup = readLineup(
+    reader,
+    {
+      venueText: venue.text,
+      fixedText: fix?.artist ?? fixedValues.artist,
+      // Without a support column, a flagged row is one artist's set at a festival.
+      isFestivalCell:
+        labels.hasFestivalFlag &&
+        reader.hasColumn('support') &&
+        venue.festivalName === null &&
+        labels.festivalText === '',
+    },
+    context.hasSecondaryArtistColumn,
+  );
+  const {text: dateText, result: dateResult} = context.readDate(
+    reader,
+    fix?.date,
+  );
+  const titles = resolveTitles(labels, context, {
     rowLineup,
-    note,
-    venueText,
+    venueFestivalName: venue.festivalName,
     isDateRange: typeof dateResult !== 'string' && dateResult.isRange,
   });
   const names: RowNames = {
     lineup: rowLineup.lineup,
-    venueName: isFestivalVenue
-      ? removeFestivalEdition(venueText)
-      : venueText || titles.festivalName,
+    venueName: venue.name || titles.festivalName,
     titles,
   };
 
@@ -149,9 +138,10 @@ export function parseRow(
     rowNumber,
     input: readConcertInput(reader, context, dateResult, names),
     artistNames: rowLineup.artistNames,
-    role: readRole(reader, context) ?? note.role,
+    role: labels.role,
     isUnnamedFestival:
-      (hasFestivalFlag || note.isFestival) && titles.festivalName === '',
+      (labels.hasFestivalFlag || labels.note.isFestival) &&
+      titles.festivalName === '',
     warnings: reader.warnings,
   };
 }

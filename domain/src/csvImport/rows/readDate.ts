@@ -1,4 +1,3 @@
-import {memoize} from 'es-toolkit';
 import {
   getMaxConcertDate,
   isConcertDateInRange,
@@ -7,10 +6,18 @@ import {
 import {getLocalYear} from '../../time/localDates';
 import {parseDate, type ParsedDate} from '../dates/parseDate';
 import type {DateOrder} from '../dates/resolveDate';
+import type {ImportField} from '../mapping/importFields';
 import type {RowErrorReason} from './parsedRow';
 import type {RowReader} from './RowReader';
 
-export type ConcertDateParser = (
+export const DATE_FIELDS: ImportField[] = ['date', 'year', 'month', 'day'];
+
+export interface RowDate {
+  text: string;
+  result: ParsedDate | RowErrorReason;
+}
+
+type ConcertDateParser = (
   text: string,
   yearText?: string,
 ) => ParsedDate | RowErrorReason;
@@ -20,17 +27,15 @@ function parseYear(text: string): number | undefined {
   return digits === undefined ? undefined : Number(digits);
 }
 
-/** Returns a memoized parser that accepts only the dates that a concert can have. */
+/** Returns a parser that accepts only the dates that a concert can have. */
 export function createConcertDateParser(
   order: DateOrder,
   today: string,
 ): ConcertDateParser {
   const maxYear = getLocalYear(getMaxConcertDate(today));
-  function parseConcertDate(
-    text: string,
-    year?: number,
-  ): ParsedDate | RowErrorReason {
+  return (text, yearText = '') => {
     if (text === '') return 'missing_date';
+    const year = parseYear(yearText);
     const parsedDate = parseDate(text, {order, maxYear, year});
     if (parsedDate === null) return 'invalid_date';
     const {localDate, datePrecision} = parsePartialDate(parsedDate.date);
@@ -39,16 +44,11 @@ export function createConcertDateParser(
     return datePrecision !== 'day' && localDate > today
       ? 'invalid_date'
       : parsedDate;
-  }
-  const getYearParser = memoize((yearText: string) => {
-    const year = parseYear(yearText);
-    return memoize((text: string) => parseConcertDate(text, year));
-  });
-  return (text, yearText = '') => getYearParser(yearText)(text);
+  };
 }
 
 /** Returns the date cell, or else what the year, month and day columns hold. */
-export function readDateText(reader: RowReader): string {
+function readDateText(reader: RowReader): string {
   const dateText = reader.getText('date');
   if (dateText !== '') return dateText;
   const year = reader.getText('year').replace(/^(\d{4})\.0$/, '$1');
@@ -56,4 +56,14 @@ export function readDateText(reader: RowReader): string {
   if (year === '' || month === '') return year;
   // The apostrophe marks two digits as the year.
   return `${year.replace(/^\d\d$/, "'$&")} ${month} ${reader.getText('day')}`.trim();
+}
+
+/** `fixedText` is what the user typed in place of the cells. */
+export function readDate(
+  reader: RowReader,
+  fixedText: string | undefined,
+  parseConcertDate: ConcertDateParser,
+): RowDate {
+  const text = fixedText ?? readDateText(reader);
+  return {text, result: parseConcertDate(text, reader.getText('year'))};
 }

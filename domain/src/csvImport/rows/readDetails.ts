@@ -1,20 +1,25 @@
-import {parseCurrency, type Price} from '../../money/parsePrice';
-import type {ConcertStatus, LineupRole} from '../../records/recordTypes';
+import type {ConcertInput} from '../../concerts/concertInput';
+import {parseCurrency, parsePrice, type Price} from '../../money/parsePrice';
+import type {ConcertStatus} from '../../records/recordTypes';
+import type {ImportField} from '../mapping/importFields';
 import type {ImportMapping} from '../mapping/importMapping';
 import {parseFlag} from '../values/parseFlag';
-import type {RowContext} from './rowContext';
+import {parseRating} from '../values/parseRating';
 import type {RowReader} from './RowReader';
 
-export function readRole(
-  reader: RowReader,
-  {parseRole}: RowContext,
-): LineupRole | null {
-  if (!reader.hasColumn('supportFlag'))
-    return reader.parseOptional('role', parseRole);
-  return reader.parseOptional('supportFlag', parseFlag) ? 'support' : null;
-}
+export const DETAIL_FIELDS = [
+  'status',
+  'rating',
+  'favourite',
+  'seat',
+  'companions',
+] as const satisfies ImportField[];
 
-export function readStatus(
+export const PRICE_FIELDS: ImportField[] = ['price', 'currency'];
+
+export type RowDetails = Pick<ConcertInput, (typeof DETAIL_FIELDS)[number]>;
+
+function readStatus(
   reader: RowReader,
   {statusesByValue}: ImportMapping,
   isFuture: boolean,
@@ -27,34 +32,51 @@ export function readStatus(
   return isFuture && statedStatus !== 'cancelled' ? 'upcoming' : statedStatus;
 }
 
-export function readRating(
+function readRating(
   reader: RowReader,
-  {parseRating}: RowContext,
+  {ratingScale}: ImportMapping,
   status: ConcertStatus,
 ): number {
-  const rating = reader.parseOptional('rating', parseRating) ?? 0;
+  const rating =
+    reader.parseOptional('rating', text => parseRating(text, ratingScale)) ?? 0;
   if (rating === 0 || status === 'attended') return rating;
   reader.warnings.push({code: 'unattended_rating'});
   return 0;
 }
 
-export function readPrice(
-  reader: RowReader,
-  {mapping, getPriceParser}: RowContext,
-): Price | null {
-  const currency = reader.parseOptional('currency', text =>
-    parseCurrency(text.toUpperCase(), mapping.currency),
-  );
-  return reader.parseOptional(
-    'price',
-    getPriceParser(currency ?? mapping.currency),
-  );
-}
-
 /** Section, row and seat columns give "Section 102, Row F, Seat 12". */
-export function readSeat(reader: RowReader): string | null {
+function readSeat(reader: RowReader): string | null {
   const seat = reader.joinTexts('seat', ', ', (cell, header) =>
     `${header} ${cell}`.trim(),
   );
   return reader.limitName('seat', seat) || null;
+}
+
+export function readDetails(
+  reader: RowReader,
+  mapping: ImportMapping,
+  isFuture: boolean,
+): RowDetails {
+  const status = readStatus(reader, mapping, isFuture);
+  return {
+    status,
+    rating: readRating(reader, mapping, status),
+    favourite: reader.parseOptional('favourite', parseFlag) ?? false,
+    seat: readSeat(reader),
+    companions: reader
+      .getNames('companions')
+      .map(name => reader.limitName('companions', name)),
+  };
+}
+
+export function readPrice(
+  reader: RowReader,
+  defaultCurrency: string,
+): Price | null {
+  const currency = reader.parseOptional('currency', text =>
+    parseCurrency(text.toUpperCase(), defaultCurrency),
+  );
+  return reader.parseOptional('price', text =>
+    parsePrice(text, currency ?? defaultCurrency),
+  );
 }

@@ -2,7 +2,6 @@ import {without} from 'es-toolkit';
 import type {LineupEntryInput} from '../../concerts/concertInput';
 import {removeFestivalEdition} from '../../concerts/festivalNames';
 import {parseNameList} from '../../csvExport/nameList';
-import type {LineupRole} from '../../records/recordTypes';
 import {toNameKey} from '../../text/nameKey';
 import {ARTIST_FIELDS} from '../mapping/importFields';
 import {
@@ -10,7 +9,7 @@ import {
   toPlainBilling,
   type Billing,
 } from '../names/parseBilling';
-import type {RowReader} from './RowReader';
+import type {ColumnsByField, RowReader} from './RowReader';
 
 export interface RowLineup extends Omit<Billing, 'artists'> {
   /** Headliners first. It can repeat an artist. */
@@ -20,6 +19,10 @@ export interface RowLineup extends Omit<Billing, 'artists'> {
 }
 
 const SECONDARY_FIELDS = without(ARTIST_FIELDS, 'artist');
+
+export function hasSecondaryArtistColumn(columns: ColumnsByField): boolean {
+  return SECONDARY_FIELDS.some(field => field in columns);
+}
 
 /** Returns the artist of an event title such as "Nils Frahm at Funkhaus". */
 function removeVenueSuffix(title: string, venueName: string): string {
@@ -60,11 +63,9 @@ function toEntries(
   {artists}: Billing,
   headlinerCount: number,
 ): LineupEntryInput[] {
-  const getDefaultRole = (index: number): LineupRole =>
-    index < headlinerCount ? 'headliner' : 'support';
   return artists.map(({name, role}, index) => ({
     artist: {name},
-    role: role ?? getDefaultRole(index),
+    role: role ?? (index < headlinerCount ? 'headliner' : 'support'),
     wasSeen: true,
   }));
 }
@@ -108,10 +109,10 @@ function toRowLineup(
 export function readLineup(
   reader: RowReader,
   sources: MainBillingSources,
+  hasSecondaryColumn: boolean,
 ): RowLineup {
   const main = readMainBilling(reader, sources);
-  if (!SECONDARY_FIELDS.some(field => reader.hasColumn(field)))
-    return toRowLineup(main, toEntries(main, 1));
+  if (!hasSecondaryColumn) return toRowLineup(main, toEntries(main, 1));
 
   const headliners = reader.getBilling('headliner');
   const support = reader.getBilling('support');

@@ -1,24 +1,27 @@
 import type {ConcertInput, VenueInput} from '../../concerts/concertInput';
-import {hasKnownDay, parsePartialDate} from '../../concerts/concertSchedule';
 import {parseTimes} from '../../time/parseTimes';
 import {toEpochMs, toWallClock} from '../../time/timezones';
 import type {ParsedDate} from '../dates/parseDate';
+import type {ImportField} from '../mapping/importFields';
 import {findTimezone} from '../values/findTimezone';
 import type {RowReader} from './RowReader';
 
-type RowSchedule = Pick<
-  ConcertInput,
-  'date' | 'doorsTime' | 'startTime' | 'endTime'
->;
+export const TIME_FIELDS = [
+  'doorsTime',
+  'startTime',
+  'endTime',
+] as const satisfies ImportField[];
+
+export type RowTimes = Pick<ConcertInput, (typeof TIME_FIELDS)[number]>;
 
 /** Converts a UTC timestamp to the venue's clock. Without a timezone it stays as written, with a warning. */
-function toVenueDate(
+export function toVenueDate(
   reader: RowReader,
   parsedDate: ParsedDate,
   venue: VenueInput,
 ): Pick<ParsedDate, 'date' | 'times'> {
-  const [utcTime] = parsedDate.times;
-  if (!parsedDate.isUtc || utcTime === undefined) return parsedDate;
+  const utcTime = parsedDate.isUtc ? parsedDate.times[0] : undefined;
+  if (utcTime === undefined) return parsedDate;
   const timezone = findTimezone(venue);
   if (timezone === null) {
     reader.warnings.push({
@@ -38,18 +41,16 @@ function keepTimeText(text: string): string | null {
   return parseTimes(text) ? text : null;
 }
 
-export function readSchedule(
+/** `defaultStartText` has the times that the date cell states. */
+export function readTimes(
   reader: RowReader,
-  parsedDate: ParsedDate,
-  venue: VenueInput,
-): RowSchedule {
-  const {date, times} = toVenueDate(reader, parsedDate, venue);
+  defaultStartText: string,
+): RowTimes {
   const doorsTime = reader.parseOptional('doorsTime', parseTimes)?.[0] ?? null;
   const startText =
-    reader.parseOptional('startTime', keepTimeText) ?? times.join(', ');
+    reader.parseOptional('startTime', keepTimeText) ?? defaultStartText;
   const endText = reader.parseOptional('endTime', keepTimeText) ?? '';
-  if (startText === '' || !hasKnownDay(parsePartialDate(date)))
-    return {date, doorsTime, startTime: null, endTime: null};
+  if (startText === '') return {doorsTime, startTime: null, endTime: null};
   const [startTime = null, ...endTimes] = parseTimes(startText, endText) ?? [];
-  return {date, doorsTime, startTime, endTime: endTimes.at(-1) ?? null};
+  return {doorsTime, startTime, endTime: endTimes.at(-1) ?? null};
 }

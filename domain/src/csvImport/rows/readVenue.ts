@@ -1,12 +1,37 @@
 import type {VenueInput} from '../../concerts/concertInput';
+import {removeFestivalEdition} from '../../concerts/festivalNames';
 import {
   parseCoordinates,
   parseLatitude,
   parseLongitude,
 } from '../../places/parseCoordinates';
 import {isKnownTimezone} from '../../time/timezones';
+import type {ImportField} from '../mapping/importFields';
 import type {Location} from '../values/parseLocation';
 import type {RowReader} from './RowReader';
+
+export const VENUE_NAME_FIELDS: ImportField[] = ['venue', 'venueWithLocation'];
+
+export const VENUE_FIELDS: ImportField[] = [
+  'venueWithLocation',
+  'location',
+  'city',
+  'region',
+  'country',
+  'timezone',
+  'coordinates',
+  'latitude',
+  'longitude',
+  'locationPrecision',
+];
+
+export interface RowVenueName {
+  /** As it was written. */
+  text: string;
+  /** Without a festival's year and day. */
+  name: string;
+  festivalName: string | null;
+}
 
 function readCoordinates(
   reader: RowReader,
@@ -26,11 +51,22 @@ function readCoordinates(
   };
 }
 
-export function readVenueName(reader: RowReader): string {
-  return (
-    reader.getText('venue') ||
-    reader.getText('venueWithLocation').replace(/,.*/s, '').trim()
-  );
+/** `fixedText` is what the user typed in place of the cells. */
+export function readVenueName(
+  reader: RowReader,
+  fixedText: string | undefined,
+  findFestivalName: (text: string) => string | null,
+): RowVenueName {
+  const text =
+    fixedText ??
+    (reader.getText('venue') ||
+      reader.getText('venueWithLocation').replace(/,.*/s, '').trim());
+  const festivalName = findFestivalName(text);
+  return {
+    text,
+    name: festivalName === null ? text : removeFestivalEdition(text),
+    festivalName,
+  };
 }
 
 export function readVenue(

@@ -1,33 +1,46 @@
 import {memoize} from 'es-toolkit';
+import type {VenueInput} from '../../concerts/concertInput';
 import {findFestivalName} from '../../concerts/festivalNames';
-import {parseNameList} from '../../csvExport/nameList';
-import {parsePrice, type Price} from '../../money/parsePrice';
+import type {Price} from '../../money/parsePrice';
 import {getFixedValues, type ImportMapping} from '../mapping/importMapping';
-import {collectFileNames} from '../names/collectFileNames';
-import {createNameEvidence} from '../names/nameEvidence';
-import {createBillingParser, toPlainBilling} from '../names/parseBilling';
-import {createNameSplitter} from '../names/splitNames';
 import type {CsvTable} from '../table/readCsvTable';
-import {parseRole} from '../values/parseFlag';
-import {parseLocation, type Location} from '../values/parseLocation';
-import {parseNote, toPlainNote, type ParsedNote} from '../values/parseNote';
-import {parseRating} from '../values/parseRating';
+import {parseLocation, toPlainLocation} from '../values/parseLocation';
+import {groupColumnsByField} from './groupColumnsByField';
+import {memoizeReader, type ValueReader} from './memoizeReader';
 import type {RowFix} from './parsedRow';
-import {createConcertDateParser, type ConcertDateParser} from './readDate';
+import {
+  createConcertDateParser,
+  DATE_FIELDS,
+  readDate,
+  type RowDate,
+} from './readDate';
+import {
+  DETAIL_FIELDS,
+  PRICE_FIELDS,
+  readDetails,
+  readPrice,
+  type RowDetails,
+} from './readDetails';
+import {LABEL_FIELDS, readLabels, type RowLabels} from './readLabels';
+import {hasSecondaryArtistColumn} from './readLineup';
+import {readTimes, TIME_FIELDS, type RowTimes} from './readSchedule';
+import {
+  readVenue,
+  readVenueName,
+  VENUE_FIELDS,
+  VENUE_NAME_FIELDS,
+  type RowVenueName,
+} from './readVenue';
 import type {ColumnsByField} from './RowReader';
-
-/** A memoized `toNameKey`. */
-export type NameKeyGetter = (name: string) => string;
 
 interface RowOptions {
   /** `YYYY-MM-DD` */
   today: string;
   /** No separator splits these. */
   diaryArtistNames: string[];
-  getNameKey: NameKeyGetter;
 }
 
-/** What all rows of a table share. The parsers are memoized, since a log repeats most values. */
+/** What all rows of a table share. Its functions are memoized. */
 export interface RowContext extends Pick<
   CsvTable,
   'expectedCellCount' | 'isDiaryExport'
@@ -35,76 +48,59 @@ export interface RowContext extends Pick<
   mapping: ImportMapping;
   today: string;
   columnsByField: ColumnsByField;
+  hasSecondaryArtistColumn: boolean;
   fixedValues: RowFix;
-  parseConcertDate: ConcertDateParser;
-  parseLocation: (text: string) => Location;
-  parseNote: (text: string) => ParsedNote;
   findFestivalName: (text: string) => string | null;
-  parseRole: typeof parseRole;
-  parseRating: (text: string) => number | null;
-  getPriceParser: (currency: string) => (text: string) => Price | null;
-}
-
-const LITERAL_PARSERS = {
-  splitNames: parseNameList,
-  parseBilling: (cell: string) => toPlainBilling(parseNameList(cell)),
-};
-
-function groupColumnsByField(
-  table: CsvTable,
-  {columns}: ImportMapping,
-  {diaryArtistNames, getNameKey}: RowOptions,
-): ColumnsByField {
-  const {artistNames, wholeNames} = collectFileNames(table, columns);
-  const evidence = createNameEvidence(
-    diaryArtistNames.concat(artistNames),
-    diaryArtistNames.concat(wholeNames),
-    getNameKey,
-  );
-  const columnsByField: ColumnsByField = {};
-  columns.forEach(({field, separators, blankValues}, index) => {
-    if (field === null) return;
-    const parsers = table.isDiaryExport
-      ? LITERAL_PARSERS
-      : {
-          splitNames: memoize(createNameSplitter(separators, () => false)),
-          parseBilling: createBillingParser(separators, evidence),
-        };
-    (columnsByField[field] ??= []).push({
-      index,
-      header: table.headers[index] ?? '',
-      blankValues,
-      ...parsers,
-    });
-  });
-  return columnsByField;
+  readVenueName: ValueReader<RowVenueName, RowFix['venue']>;
+  readVenue: ValueReader<VenueInput, string>;
+  readDate: ValueReader<RowDate, RowFix['date']>;
+  readTimes: ValueReader<RowTimes, string>;
+  readLabels: ValueReader<RowLabels>;
+  readDetails: ValueReader<RowDetails, boolean>;
+  readPrice: ValueReader<Price | null>;
 }
 
 export function buildRowContext(
   table: CsvTable,
   mapping: ImportMapping,
-  options: RowOptions,
+  {today, diaryArtistNames}: RowOptions,
 ): RowContext {
   if (mapping.dateOrder === null)
     throw new RangeError('mapping.dateOrder is null');
   const {expectedCellCount, isDiaryExport} = table;
+  const columns = groupColumnsByField(table, mapping, diaryArtistNames);
+  const parseConcertDate = createConcertDateParser(mapping.dateOrder, today);
+  const toLocation = isDiaryExport ? toPlainLocation : memoize(parseLocation);
+  const findFestival = isDiaryExport ? () => null : memoize(findFestivalName);
   return {
     mapping,
-    today: options.today,
+    today,
     expectedCellCount,
     isDiaryExport,
-    columnsByField: groupColumnsByField(table, mapping, options),
+    columnsByField: columns,
+    hasSecondaryArtistColumn: hasSecondaryArtistColumn(columns),
     fixedValues: getFixedValues(mapping),
-    parseConcertDate: createConcertDateParser(mapping.dateOrder, options.today),
-    parseLocation: isDiaryExport
-      ? city => ({city, region: '', country: ''})
-      : memoize(parseLocation),
-    parseNote: isDiaryExport ? toPlainNote : memoize(parseNote),
-    findFestivalName: isDiaryExport ? () => null : memoize(findFestivalName),
-    parseRole: memoize(parseRole),
-    parseRating: memoize(text => parseRating(text, mapping.ratingScale)),
-    getPriceParser: memoize(currency =>
-      memoize(text => parsePrice(text, currency)),
+    findFestivalName: findFestival,
+    readVenueName: memoizeReader(
+      columns,
+      VENUE_NAME_FIELDS,
+      (reader, fixedText) => readVenueName(reader, fixedText, findFestival),
+    ),
+    readVenue: memoizeReader(columns, VENUE_FIELDS, (reader, name) =>
+      readVenue(reader, name, toLocation),
+    ),
+    readDate: memoizeReader(columns, DATE_FIELDS, (reader, fixedText) =>
+      readDate(reader, fixedText, parseConcertDate),
+    ),
+    readTimes: memoizeReader(columns, TIME_FIELDS, readTimes),
+    readLabels: memoizeReader(columns, LABEL_FIELDS, reader =>
+      readLabels(reader, isDiaryExport),
+    ),
+    readDetails: memoizeReader(columns, DETAIL_FIELDS, (reader, isFuture) =>
+      readDetails(reader, mapping, isFuture),
+    ),
+    readPrice: memoizeReader(columns, PRICE_FIELDS, reader =>
+      readPrice(reader, mapping.currency),
     ),
   };
 }

@@ -47,6 +47,10 @@ export function isRegion(text: string): boolean {
   return REGIONS.has(normalizeText(text).replaceAll('.', ''));
 }
 
+export function toPlainLocation(city: string): Location {
+  return {city, region: '', country: ''};
+}
+
 /** Splits "Portland, ME", "Portland ME", "Lyon, France" or "Orlando, Florida, United States". A street or venue in front is dropped. */
 export function parseLocation(text: string): Location {
   const parts = compact(

@@ -22,6 +22,7 @@ export function toPlainNote(text: string): ParsedNote {
 
 /** Reads a leading "Support", "Festival" or festival's name. */
 export function parseNote(text: string): ParsedNote {
+  if (text === '') return toPlainNote(text);
   const [match = '', label = ''] = LABEL_PATTERN.exec(text) ?? [];
   const role = parseRoleName(label);
   const isFestival = /^(music )?festival$/i.test(label);

@@ -1,9 +1,8 @@
 import {compact, uniq} from 'es-toolkit';
 import {removeFestivalEdition} from '../../concerts/festivalNames';
-import type {ParsedNote} from '../values/parseNote';
+import type {RowLabels} from './readLabels';
 import type {RowLineup} from './readLineup';
 import type {RowContext} from './rowContext';
-import type {RowReader} from './RowReader';
 
 /** A name that the row lacks is blank. */
 export interface RowTitles {
@@ -14,8 +13,7 @@ export interface RowTitles {
 
 interface TitleSources {
   rowLineup: RowLineup;
-  note: ParsedNote;
-  venueText: string;
+  venueFestivalName: string | null;
   isDateRange: boolean;
 }
 
@@ -24,28 +22,25 @@ function includesText(text: string, part: string): boolean {
 }
 
 /** Returns the event's name, unless it only repeats the lineup. */
-function readEventName(reader: RowReader, {lineup}: RowLineup): string {
-  const eventName = reader.getText('eventName');
+function getEventName(eventText: string, {lineup}: RowLineup): string {
   const artistName = lineup[0]?.artist.name;
   const isLineup =
-    eventName !== '' &&
+    eventText !== '' &&
     artistName !== undefined &&
-    includesText(eventName, artistName) &&
-    !/\btour\b/i.test(eventName);
-  return isLineup ? '' : eventName;
+    includesText(eventText, artistName) &&
+    !/\btour\b/i.test(eventText);
+  return isLineup ? '' : eventText;
 }
 
 /**
  * Finds the festival's name in any column. An event that spans days is a festival.
  * The first other title is the tour, and the rest join the notes.
  */
-export function readTitles(
-  reader: RowReader,
+export function resolveTitles(
+  {festivalText, tourText, eventText, note}: RowLabels,
   {findFestivalName, isDiaryExport}: RowContext,
-  {rowLineup, note, venueText, isDateRange}: TitleSources,
+  {rowLineup, venueFestivalName, isDateRange}: TitleSources,
 ): RowTitles {
-  const festivalText = reader.getText('festival');
-  const tourText = reader.getText('tour');
   if (isDiaryExport)
     return {
       festivalName: festivalText,
@@ -53,16 +48,15 @@ export function readTitles(
       notes: note.remainder,
     };
 
-  const eventName = readEventName(reader, rowLineup);
-  const venueFestivalName = findFestivalName(venueText);
+  const eventName = getEventName(eventText, rowLineup);
   const isFestivalEvent =
     isDateRange || venueFestivalName?.startsWith(eventName);
   const statedName = festivalText || (isFestivalEvent ? eventName : '');
   const festivalName =
     (statedName && removeFestivalEdition(statedName)) ||
     rowLineup.festivalName ||
-    findFestivalName(reader.getText('eventName')) ||
-    findFestivalName(tourText) ||
+    (eventText && findFestivalName(eventText)) ||
+    (tourText && findFestivalName(tourText)) ||
     venueFestivalName ||
     note.festivalName;
 
