@@ -169,6 +169,41 @@ describe('descriptions', () => {
     expect(response.json().uncertainFields).toEqual(expectedFields);
   });
 
+  test.each([
+    ['Roundhuose', ['venue']],
+    ['Round House', []],
+  ])(
+    "locates the %s as the dataset's Roundhouse and highlights %j",
+    async (name, uncertainFields) => {
+      const response = await sendDescription(
+        await createTestUser(api),
+        `Saw Blur at the ${name} in London`,
+      );
+
+      expect(response.json()).toMatchObject({
+        values: {venue: {placeId: expect.any(String)}},
+        uncertainFields,
+      });
+    },
+  );
+
+  test.each([
+    ['Granary', []],
+    ['Gra-Nary Barn', []],
+    ['Granar', ['venue']],
+    ['Granery Barn', ['venue']],
+  ])(
+    "reads the %s as the user's Granary Barn and highlights %j",
+    async (name, uncertainFields) => {
+      const venue = {name: 'Granary Barn', city: 'Otley'};
+      const user = await createUserWithConcert({venue});
+
+      const response = await sendDescription(user, `Saw Blur at the ${name}`);
+
+      expect(response.json()).toMatchObject({values: {venue}, uncertainFields});
+    },
+  );
+
   test("takes the artist's id from the catalogue", async () => {
     const response = await sendDescription(
       await createTestUser(api),

@@ -4,6 +4,7 @@ import {
   toVenueLocation,
 } from '@stublight/domain/places/placeConversions';
 import type {Place} from '@stublight/domain/places/placeSchemas';
+import {toNameKey} from '@stublight/domain/text/nameKey';
 import type {Queryable} from '../../database/createPool';
 import {getAreaCodes} from '../../places/areas';
 import {
@@ -38,7 +39,7 @@ function isShortFormOf(name: string, fullName: string): boolean {
   );
 }
 
-/** A short form is certain only as the start of the name: "the Brudenell", but not "the Academy" or "Albert Hall". */
+/** A short form is certain only as the first words of the name: "the Brudenell", but not "the Academy" or "Albert Hall". */
 function findDiaryVenue(
   diaryVenues: VenueInput[],
   {name, city}: StatedPlace,
@@ -49,7 +50,7 @@ function findDiaryVenue(
     venue => city === '' || toSearchKey(venue.city ?? '') === toSearchKey(city),
   );
   const exactMatches = venues.filter(
-    venue => toVenueKey(venue.name) === nameKey,
+    venue => toNameKey(toVenueKey(venue.name)) === toNameKey(nameKey),
   );
   const [value, alternative] =
     exactMatches.length > 0
@@ -58,7 +59,8 @@ function findDiaryVenue(
   if (value === undefined) return undefined;
   const isDistinctive =
     exactMatches.length > 0 ||
-    (toVenueKey(value.name).startsWith(nameKey) && !VENUE_NOUNS.has(nameKey));
+    (toVenueKey(value.name).startsWith(`${nameKey} `) &&
+      !VENUE_NOUNS.has(nameKey));
   return {value, isUncertain: alternative !== undefined || !isDistinctive};
 }
 
@@ -79,6 +81,12 @@ async function matchesOtherCity(
     .some(venue => isShortFormOf(name, venue.name));
 }
 
+function toDraftVenue(name: string, place: Place): VenueInput {
+  return place.placeId !== null && isShortFormOf(name, place.name)
+    ? toVenueInput(place)
+    : {name, ...toVenueLocation(place)};
+}
+
 /** A city that only the dataset supplies is certain if the user has been near it, or lives in its timezone and no other city fits. */
 async function findDatasetVenue(
   database: Queryable,
@@ -89,18 +97,16 @@ async function findDatasetVenue(
   const context = buildLocateContext(
     await selectDiaryEvidence(database, userId, deviceTimezone),
   );
-  const {place} = await locateVenue(
+  const {place, correctedVenue} = await locateVenue(
     database,
     {name, city, region, country: ''},
     context,
   );
+  if (correctedVenue)
+    return {value: toDraftVenue(name, correctedVenue), isUncertain: true};
   if (place === null) return {value: {name, city}, isUncertain: false};
-  const usesPlaceName =
-    place.placeId !== null && isShortFormOf(name, place.name);
   return {
-    value: usesPlaceName
-      ? toVenueInput(place)
-      : {name, ...toVenueLocation(place)},
+    value: toDraftVenue(name, place),
     isUncertain:
       city === '' &&
       !isNearVisitedPlace(place, context.visitedPlaces) &&

@@ -66,7 +66,7 @@ function isListedInCity(venue: Place, city: CityCandidate): boolean {
 }
 
 /** A neighbour's venue stays in the city that the row names, unless that is only a district. */
-function assignToCity(venue: Place, city: CityCandidate): Place {
+function assignToCity(venue: VenueMatch, city: CityCandidate): VenueMatch {
   return city.hasVenues && city.country === venue.country
     ? {...venue, ...pick(city, ['city', 'region'])}
     : venue;
@@ -78,7 +78,7 @@ export async function matchVenuesInCities(
   name: string,
   cities: CityCandidate[],
   plausibleCities: CityCandidate[],
-): Promise<Place[]> {
+): Promise<VenueMatch[]> {
   if (cities.length === 0) return [];
   const isCommon = isCommonName(name);
   const wordCount = toVenueWords(name).length;
@@ -113,8 +113,9 @@ export async function matchVenuesInCities(
         radiusKm: COUNTY_RADIUS_KM,
         visitedPlaces: [],
       });
-      return nearbyVenues.filter(venue =>
-        cities.some(city => isMatchInCity(venue, city)),
+      return nearbyVenues.filter(
+        venue =>
+          isNamed(venue) && cities.some(city => isMatchInCity(venue, city)),
       );
     }),
   );

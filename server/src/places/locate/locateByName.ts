@@ -1,10 +1,10 @@
 import {uniqBy} from 'es-toolkit';
 import {getPlaceKey} from '@stublight/domain/places/placeConversions';
-import type {Place} from '@stublight/domain/places/placeSchemas';
 import type {Queryable} from '../../database/createPool';
 import {isAreaKey} from '../areas';
 import {OTHER_NAME_WEIGHT} from '../cityQueries';
 import {splitLocation} from '../matchCities';
+import type {VenueMatch} from '../searchVenues';
 import {isNearVisitedPlace} from '../visitedPlaces';
 import {chooseCity, listPlausibleCities} from './chooseCity';
 import {
@@ -26,6 +26,7 @@ import {
 } from './listNameReadings';
 import {isAbroad, isInDiary, type LocateContext} from './locateContext';
 import {
+  applyOrSuggestVenue,
   applyPlace,
   sortCities,
   suggestPlaces,
@@ -35,7 +36,7 @@ import {
 interface ReadingMatches extends NameReading {
   candidates: CityCandidate[];
   plausibleCities: CityCandidate[];
-  venues: Place[];
+  venues: VenueMatch[];
 }
 
 /** From the strongest evidence to the weakest. */
@@ -131,7 +132,13 @@ export async function locateByName(
     readings.flatMap(reading => reading.venues),
     getPlaceKey,
   );
-  if (venues[0] && venues.length === 1) return applyPlace(venues[0]);
+  if (venues[0] && venues.length === 1)
+    return applyOrSuggestVenue(
+      venues[0],
+      readings.flatMap(reading =>
+        reading.venues.length > 0 ? reading.plausibleCities : [],
+      ),
+    );
 
   // What follows the first separator can be a remark or a state: "Verizon Center (NH)".
   const [name = '', ...remarks] = splitAtSeparators(text);

@@ -12,6 +12,7 @@ import {
 } from './knownVenues';
 import {isAbroad, isInDiary, type LocateContext} from './locateContext';
 import {
+  applyOrSuggestVenue,
   applyPlace,
   sortCities,
   suggestPlaces,
@@ -110,14 +111,14 @@ export async function locateInCity(
     venues.length > 1
       ? venues.filter(({region}) => region === city?.region)
       : venues;
-  if (venue && !otherVenue) return applyPlace(venue);
-  if (venues.length === 0 && plausibleCities.length === 0)
-    return locateWithoutPlausibleCity(database, row, context);
-
   const cities = [
     ...sortCities(plausibleCities, context),
     ...sortCities(candidates, context),
   ];
+  if (venue && !otherVenue) return applyOrSuggestVenue(venue, cities);
+  if (venues.length === 0 && plausibleCities.length === 0)
+    return locateWithoutPlausibleCity(database, row, context);
+
   // An unknown area, as in "Melbourne, Derbys", may be what rules out the city abroad.
   const isDoubtful =
     hasUnknownArea(parts) &&

@@ -63,6 +63,14 @@ test.each([
   [LONDON, {name: 'Dublin Olympia'}, '3Olympia Theatre'],
   [LONDON, {name: 'The Cluny 2', city: 'Newcastle'}, 'The Cluny'],
   [LONDON, {name: 'Thekla (Top Deck)', city: 'Bristol'}, 'Thekla'],
+  [LONDON, {name: 'Round House', city: 'London'}, 'Roundhouse'],
+  [LONDON, {name: 'Rockcity', city: 'Nottingham'}, 'Rock City'],
+  [LONDON, {name: 'Coop Live', city: 'Manchester'}, 'Co-op Live'],
+  [
+    LONDON,
+    {name: 'Night and Day Cafe', city: 'Manchester'},
+    'Night & Day Café',
+  ],
   [NEW_YORK, {name: 'Blue Note'}, 'Blue Note Jazz Club'],
   ['America/Chicago', {name: 'Metro'}, 'Metro'],
 ])('a device in %s recognises %j as %s', async (timezone, venue, name) => {
@@ -81,6 +89,18 @@ test.each([
     NEW_YORK,
     {name: 'Irving Plasa'},
     'Irving Plaza',
+  ],
+  [
+    'a misspelt venue whose name holds its city',
+    LONDON,
+    {name: 'Leeds - Brudenel Social Club'},
+    'Brudenell Social Club',
+  ],
+  [
+    'a venue that lacks its last letter',
+    LONDON,
+    {name: 'The Leadmil', city: 'Sheffield'},
+    'The Leadmill',
   ],
   ['a misspelt city', LONDON, {city: 'Glasgwo'}, 'Glasgow'],
   [
@@ -105,6 +125,23 @@ test.each([
   const {place, suggestions} = await locateFrom(timezone, venue);
 
   expect([place, suggestions[0]?.name]).toEqual([null, name]);
+});
+
+test.each([
+  [{name: 'Roundhuose', city: 'London'}],
+  [{name: 'London Roundhuose'}],
+])('offers the correction of %j, then its city, as guesses', async venue => {
+  const {place, suggestions, isConfident} = await locateFrom(LONDON, venue);
+
+  expect({
+    place,
+    names: suggestions.slice(0, 2).map(({name}) => name),
+    isConfident,
+  }).toEqual({
+    place: null,
+    names: ['Roundhouse', 'London'],
+    isConfident: false,
+  });
 });
 
 describe('a suggestion', () => {
