@@ -26,14 +26,12 @@ function isInArtistPosition(
   );
 }
 
-/** A venue's key ignores "in", so "House of Blues in Boston" matches "House of Blues Boston". */
-function endsWithCityPhrase(
-  tokens: Token[],
-  {knownNames}: ParseContext,
-): boolean {
+/** A venue's key ignores "in" and "at", so "House of Blues in Boston" and "Leeds at the Town Hall" each match one. */
+function holdsCityPhrase(tokens: Token[], {knownNames}: ParseContext): boolean {
   return tokens.some(
     ({key}, index) =>
-      key === 'in' && knownNames.findCity(tokens.slice(index + 1)),
+      (key === 'in' && knownNames.findCity(tokens.slice(index + 1))) ||
+      (key === 'at' && knownNames.findCity(tokens.slice(0, index))),
   );
 }
 
@@ -51,7 +49,7 @@ export function claimKnownNames(
     const artistName = knownNames.findArtist(tokens);
     const isPlace =
       tokens.slice(1).every(token => token.separator === '') &&
-      ((knownNames.isVenue(tokens) && !endsWithCityPhrase(tokens, context)) ||
+      ((knownNames.isVenue(tokens) && !holdsCityPhrase(tokens, context)) ||
         knownNames.findFestival(tokens) !== undefined ||
         (tokens.length > 2 && knownNames.findCity(tokens) !== undefined));
     const isName = dropArticle(tokens).every(isOrdinary)

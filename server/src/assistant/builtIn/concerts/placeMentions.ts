@@ -69,7 +69,11 @@ export function splitTrailingCity(
     tokens,
     suffix => isLargeCity(suffix, context) && !endsWithVenueNoun(suffix),
   );
-  const isInsideName = LINKING_WORDS.has(tokens[index - 1]?.key ?? '');
+  const {key = '', text = ''} = tokens[index - 1] ?? {};
+  // "Sam's Wedding" is not in Berlin's Wedding, but "King Tut's Glasgow" is in Glasgow.
+  const isInsideName =
+    LINKING_WORDS.has(key) ||
+    (/'s$/i.test(text) && !isCityWithVenues(tokens.slice(index), context));
   return isInsideName
     ? [tokens, []]
     : [tokens.slice(0, index), tokens.slice(index)];

@@ -30,6 +30,14 @@ export function startsWithArtist(
   return findPrefix(tokens, knownNames.isArtist).length > 0;
 }
 
+/** True for "Jarvis Cocker of Pulp". */
+function endsWithBand(tokens: Token[], {knownNames}: ParseContext): boolean {
+  return tokens.some(
+    ({key}, index) =>
+      key === 'of' && knownNames.isArtist(tokens.slice(index + 1)),
+  );
+}
+
 function toArtistMention(
   tokens: Token[],
   role: MentionRole,
@@ -73,9 +81,10 @@ export function readArtist(
   const wholeName = [toArtistMention(tokens, role, context)];
   if (knownNames.isArtist(tokens)) return wholeName;
   // In "Blur Reunion", the words after the known name may be no part of it.
-  const unsplit = startsWithArtist(tokens, context)
-    ? markUncertain(wholeName)
-    : wholeName;
+  const unsplit =
+    startsWithArtist(tokens, context) || endsWithBand(tokens, context)
+      ? markUncertain(wholeName)
+      : wholeName;
   if (cues.includes('venue')) return unsplit;
 
   const [nameTokens, cityTokens] = cues.includes('location')

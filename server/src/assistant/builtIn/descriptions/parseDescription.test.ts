@@ -43,6 +43,16 @@ test.each([
   ['Wanted Oasis tickets, ended up at Blur at Paradiso', ['Blur']],
   ['Blur at Paradiso, Tin Foil also played', ['Blur', 'Tin Foil']],
   ['A present from Mum: Blur, Paradiso', ['Blur']],
+  ['saw nine days wander at paradiso', ['Nine Days Wander']],
+  ['saw three days tin at paradiso', ['Three Days Tin']],
+  ['saw 3 days tin at paradiso', ['3 Days Tin']],
+  ['saw the night ferry at paradiso', ['The Night Ferry']],
+  ['saw harbour girls in leeds', ['Harbour Girls']],
+  ['saw blur and bad herons at paradiso', ['Blur', 'Bad Herons']],
+  ['Bad Herons at Paradiso', ['Bad Herons']],
+  ['saw tin foil years ago at paradiso', ['Tin Foil']],
+  ['saw tin foil two nights running at paradiso', ['Tin Foil']],
+  ['saw two djs at paradiso', []],
 ])('reads the artists of "%s"', async (text, expectedArtists) => {
   expect((await readDescription(text)).artists).toEqual(expectedArtists);
 });
@@ -71,6 +81,12 @@ test.each([
   ['Saw Blur in Wales', null, null],
   ['Saw Blur in the rain', null, null],
   ['Leeds band Tin Foil at the Granary', 'The Granary', null],
+  ['saw blur at the night heron in leeds', 'Night Heron', 'Leeds'],
+  ['Saw Blur in Paris at La Défense Arena', 'La Défense Arena', 'Paris'],
+  ['Saw Blur at Christmas in Leeds', null, 'Leeds'],
+  ['Saw Blur at midnight at the Granary', 'The Granary', null],
+  ["Saw Blur at Sam's Wedding", "Sam's Wedding", null],
+  ["Saw Blur at Sam's Glasgow", "Sam's", 'Glasgow'],
 ])('reads the venue and city of "%s"', async (text, venue, city) => {
   expect(await readDescription(text)).toMatchObject({venue, city});
 });
@@ -107,6 +123,9 @@ test.each([
   ['Saw Blur, not with Sam this time', {companions: []}],
   ['Saw Blur and they closed with Sara', {companions: []}],
   ['Saw Blur two nights ago', {date: '2025-06-09'}],
+  ['Blur on Monday, sold his ticket for £30', {date: '2025-06-09'}],
+  ['Blur on Monday, tickets cost £30', {date: '2025-06-09'}],
+  ['Tickets for Blur on Monday', {date: '2025-06-16'}],
 ])('reads "%s"', async (text, expectedFacts) => {
   expect(await readDescription(text)).toMatchObject(expectedFacts);
 });
@@ -134,6 +153,8 @@ test.each([
   ['Had tickets for Blur in 2019 but forgot my earplugs', null],
   ['Bought tickets for Blur in 2019, sick gig', null],
   ['Blur at Paradiso, should have stayed home', null],
+  ['Blur at Paradiso. Tom was ill so I sold his ticket.', null],
+  ['Blur at Paradiso. I was ill so I sold my ticket.', 'missed'],
 ])('reads the status of "%s" as %s', async (text, expectedStatus) => {
   expect((await readDescription(text)).status).toBe(expectedStatus);
 });
@@ -160,6 +181,10 @@ test.each([
   ['Glass Harbour at Paradiso', []],
   ['Glass Harbour at the Granary in Leeds', []],
   ['saw blur at paradiso with qxo', ['lineup']],
+  ['Saw Nina Harbour (Pulp) at Paradiso', ['lineup']],
+  ['Saw Nina Harbour of Pulp at Paradiso', ['lineup']],
+  ['Saw Blur, Pulp were in the crowd', ['lineup']],
+  ['Saw Blur, Pulp, Suede at Paradiso', []],
   ['Saw Blur, July 24', ['date']],
   ['Saw Blur, July 24th', []],
   ['Blur at Paradiso, long after I first saw them in 2013', ['date']],

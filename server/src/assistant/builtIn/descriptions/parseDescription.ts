@@ -10,6 +10,7 @@ import {wordPattern} from '../text/words';
 import {chooseCandidates} from './chooseCandidates';
 import {chooseDetails} from './chooseDetails';
 import {claimDetails} from './claimDetails';
+import {claimUnknownNames} from './claimUnknownNames';
 import {confirmCandidates} from './confirmCandidates';
 import {DESCRIPTION_WORDS} from './descriptionWords';
 import {joinCompoundNames} from './joinCompoundNames';
@@ -20,10 +21,12 @@ import {readStatus} from './readStatus';
 import {removeReferences} from './removeReferences';
 import {splitSegments} from './segments';
 
+/** "Sold his ticket" and "tickets cost £40" are no sign of a concert to come. */
+const UNUSED_TICKET = String.raw`(?<!(?:sold|gave|lost)(?: \S+){0,2} )tickets?(?! cost)`;
 const ATTENDED_PATTERN = wordPattern`saw|went|caught|watched|attended|missed|had (?:a )?tickets?`;
-const FUTURE_PATTERN = wordPattern`going to|gonna|will|\w+'ll|(?:got|have|bought|booked)(?: \w+){0,2} (?:tickets?|tix)|tickets? (?:for|to)|booked|can'?t wait|off to|heading|upcoming|(?:is|are|am|i'?m|we'?re) \w+ing(?<!amazing)`;
+const FUTURE_PATTERN = wordPattern`going to|gonna|will|\w+'ll|(?:got|have|bought|booked)(?: \w+){0,2} (?:tickets?|tix)|${UNUSED_TICKET} (?:for|to)|booked|can'?t wait|off to|heading|upcoming|(?:is|are|am|i'?m|we'?re) \w+ing(?<!amazing)`;
 const PAST_PATTERN = wordPattern`was|were|had|took|seen|ago|back in|(?!excited)\w{3,}ed(?= (?:at|in|by|for|the|it|to)\b)|played`;
-const PLAN_PATTERN = wordPattern`seeing|catching|plays?|playing|taking|excited|tickets?`;
+const PLAN_PATTERN = wordPattern`seeing|catching|plays?|playing|taking|excited|${UNUSED_TICKET}`;
 
 function detectTense(text: string): DateContext['tense'] {
   if (ATTENDED_PATTERN.test(text)) return 'past';
@@ -50,6 +53,7 @@ export function parseDescription(context: ParseContext): DescriptionFacts {
     isMonthFirst: isMonthFirstLocale(locale) || country === 'United States',
   };
   const details = claimDetails(sentence, dateContext, country);
+  claimUnknownNames(sentence);
 
   const allPhrases = joinCompoundNames(
     findNamePhrases(sentence, DESCRIPTION_WORDS),

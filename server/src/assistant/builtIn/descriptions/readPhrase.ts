@@ -128,10 +128,15 @@ function readUncuedArtist(
   phrase: NamePhrase,
   context: PhraseContext,
 ): Mention[] {
-  const {tokens, prefix, suffix} = phrase;
+  const {tokens, prefix, suffix, firstToken} = phrase;
   const {adjacentRole} = context;
-  if (isArtistRole(adjacentRole) && prefix === '')
-    return readArtist(tokens, adjacentRole, context);
+  if (isArtistRole(adjacentRole) && prefix === '') {
+    const listedArtists = readArtist(tokens, adjacentRole, context);
+    // Pulp did not play in "Jarvis Cocker (Pulp)" or "Blur, Pulp were in the crowd".
+    const isRemark =
+      firstToken.separator === '(' || /^(was|were)\b/.test(suffix);
+    return isRemark ? markUncertain(listedArtists) : listedArtists;
+  }
   const mentions = readArtist(tokens, 'artist', context);
   if (!hasCertainArtist(context)) return mentions;
   return prefix + suffix === '' || hasPerformerSuffix(phrase)

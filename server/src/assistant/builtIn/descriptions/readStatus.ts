@@ -54,6 +54,9 @@ const NEGATIONS = createWordSet(
 /** Somebody else stays the subject until the writer or the artist is named: "Dad was ill and couldn't go". */
 const OTHER_SUBJECT_PATTERN = /\. PERSON(?: (?!WRITER|ARTIST)\S+)*/g;
 
+/** "Sold his ticket" says nothing of the writer's. */
+const OTHER_TICKET_PATTERN = /^(?:his|her|their) tickets?$/;
+
 const SKIPPED_WORDS = createWordSet(`
   the my our their his her whole was were is got get has had have been able to end ended up
   then and again sadly unfortunately later
@@ -75,7 +78,9 @@ export function readStatus(
   candidates: Candidate[],
   knownNames: KnownNames,
 ): DescriptionFacts['status'] {
-  function toKeyword(token: Token): string {
+  function toKeyword(token: Token, index: number, tokens: Token[]): string {
+    if (OTHER_TICKET_PATTERN.test(joinKeys(tokens.slice(index, index + 2))))
+      return 'PERSON';
     const source = candidates.find(({phrase}) => phrase.tokens.includes(token));
     if (source?.role === 'support' || source?.role === 'companion')
       return 'PERSON';
