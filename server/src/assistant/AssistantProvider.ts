@@ -41,7 +41,10 @@ export const descriptionFactsSchema = concertFactsSchema.extend({
 export type DescriptionFacts = z.infer<typeof descriptionFactsSchema>;
 export type ConcertFacts = z.infer<typeof concertFactsSchema> &
   Partial<DescriptionFacts> &
-  Pick<TicketExtraction, 'printedText'>;
+  Pick<TicketExtraction, 'printedText'> & {
+    /** The artists and the venue that are uncertain unless the catalogue, the diary or the places dataset has them. */
+    unconfirmedNames?: string[];
+  };
 
 export interface ExtractionContext {
   userId: string;

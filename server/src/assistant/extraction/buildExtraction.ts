@@ -1,4 +1,4 @@
-import {compact, omitBy, union} from 'es-toolkit';
+import {compact, omitBy} from 'es-toolkit';
 import {z} from 'zod';
 import {
   extractionSchema,
@@ -92,10 +92,12 @@ export async function buildExtraction(
   context: ExtractionContext,
   catalog?: CatalogContext,
 ): Promise<Extraction> {
+  const {unconfirmedNames = []} = facts;
   const statedPlace = {
     name: toName(facts.venue),
     city: toName(facts.city),
     area: toName(facts.area),
+    isUnconfirmed: unconfirmedNames.includes(facts.venue ?? ''),
   };
   const [artists, venue] = await Promise.all([
     resolveArtists(toNames(facts.artists, MAX_LINEUP_SIZE), catalog),
@@ -116,12 +118,18 @@ export async function buildExtraction(
     companions: toNames(facts.companions, MAX_COMPANION_COUNT),
   };
   const values = omitBy(allValues, isBlank);
+  // A venue of the dataset is a sign of a concert.
+  const hasUnconfirmedArtist =
+    !venue?.value.placeId &&
+    artists.some(
+      ({name, catalogId}) => !catalogId && unconfirmedNames.includes(name),
+    );
+  const uncertainFields = new Set(facts.uncertainFields);
+  if (hasUnconfirmedArtist) uncertainFields.add('lineup');
+  if (venue?.isUncertain) uncertainFields.add('venue');
   return {
     values,
-    uncertainFields: union(
-      facts.uncertainFields,
-      venue?.isUncertain ? ['venue' as const] : [],
-    ).filter(field => field in values),
+    uncertainFields: [...uncertainFields].filter(field => field in values),
   };
 }
 

@@ -161,6 +161,17 @@ describe('descriptions', () => {
   test.each([
     ['Saw Blur at the Leadmill', []],
     ['Saw Blur at the Albert Hall', ['venue']],
+    ['Seeing Dr Patel on Friday', ['lineup']],
+    ['Seeing Dr Hall on Friday', ['lineup']],
+    ['Seeing Dr Patel at the Health Centre', ['lineup', 'venue']],
+    ['Seeing Dr Patel live on Friday', []],
+    ['Seeing Dr Patel at the Brudenell in Leeds', []],
+    ['Saw Blur at the town hall', ['venue']],
+    ['Saw Blur at the Town Hall', ['venue']],
+    ['Saw Blur at the rugby club in Leeds', ['venue']],
+    ['Saw Blur at Uni', ['venue']],
+    ['Saw Blur at the town hall in Leeds', []],
+    ['Saw Blur at Granary Hall', []],
   ])('highlights in "%s" the fields %j', async (text, expectedFields) => {
     const user = await createTestUser(api);
 
@@ -201,6 +212,29 @@ describe('descriptions', () => {
       const response = await sendDescription(user, `Saw Blur at the ${name}`);
 
       expect(response.json()).toMatchObject({values: {venue}, uncertainFields});
+    },
+  );
+
+  test('does not highlight a name that only the catalogue has', async () => {
+    const response = await sendDescription(
+      await createTestUser(api),
+      'Seeing Sky Larkin on Friday',
+    );
+
+    expect(response.json().uncertainFields).toEqual([]);
+  });
+
+  test.each(['Seeing Dr Patel on Friday', 'Saw Blur at the town hall'])(
+    'does not highlight the name in "%s" if the diary has it',
+    async text => {
+      const user = await createUserWithConcert({
+        artists: ['Dr Patel'],
+        venue: {name: 'Town Hall', city: 'Otley'},
+      });
+
+      const response = await sendDescription(user, text);
+
+      expect(response.json().uncertainFields).toEqual([]);
     },
   );
 

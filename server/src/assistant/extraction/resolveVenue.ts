@@ -29,6 +29,8 @@ interface StatedPlace {
   name: string;
   city: string;
   area: string;
+  /** True if `name` is uncertain unless the diary or the dataset has the venue. */
+  isUnconfirmed: boolean;
 }
 
 /** True for "the brudenell", but not for a former name, which the user may prefer. */
@@ -90,7 +92,7 @@ function toDraftVenue(name: string, place: Place): VenueInput {
 /** A city that only the dataset supplies is certain if the user has been near it, or lives in its timezone and no other city fits. */
 async function findDatasetVenue(
   database: Queryable,
-  {name, city, area}: StatedPlace,
+  {name, city, area, isUnconfirmed}: StatedPlace,
   {userId, timezone: deviceTimezone}: ExtractionContext,
 ): Promise<Reading<VenueInput>> {
   const region = getAreaCodes(toSearchKey(area)).length > 0 ? area : '';
@@ -104,14 +106,15 @@ async function findDatasetVenue(
   );
   if (correctedVenue)
     return {value: toDraftVenue(name, correctedVenue), isUncertain: true};
-  if (place === null) return {value: {name, city}, isUncertain: false};
+  if (place === null) return {value: {name, city}, isUncertain: isUnconfirmed};
+  const isCityUncertain =
+    city === '' &&
+    !isNearVisitedPlace(place, context.visitedPlaces) &&
+    (place.timezone !== deviceTimezone ||
+      (await matchesOtherCity(database, name, place)));
   return {
     value: toDraftVenue(name, place),
-    isUncertain:
-      city === '' &&
-      !isNearVisitedPlace(place, context.visitedPlaces) &&
-      (place.timezone !== deviceTimezone ||
-        (await matchesOtherCity(database, name, place))),
+    isUncertain: isCityUncertain || (isUnconfirmed && place.placeId === null),
   };
 }
 

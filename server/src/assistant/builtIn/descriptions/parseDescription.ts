@@ -1,4 +1,4 @@
-import type {DescriptionFacts} from '../../AssistantProvider';
+import type {ConcertFacts} from '../../AssistantProvider';
 import {buildConcertFacts} from '../concerts/buildConcertFacts';
 import {claimKnownNames} from '../concerts/claimKnownNames';
 import type {ParseContext} from '../concerts/mentions';
@@ -14,6 +14,7 @@ import {claimUnknownNames} from './claimUnknownNames';
 import {confirmCandidates} from './confirmCandidates';
 import {DESCRIPTION_WORDS} from './descriptionWords';
 import {joinCompoundNames} from './joinCompoundNames';
+import {listUnconfirmedNames} from './listUnconfirmedNames';
 import {buildOutline} from './outline';
 import {readCandidates} from './readCandidates';
 import {readNotes} from './readNotes';
@@ -42,7 +43,7 @@ function isBareNumber({tokens}: NamePhrase): boolean {
   );
 }
 
-export function parseDescription(context: ParseContext): DescriptionFacts {
+export function parseDescription(context: ParseContext): ConcertFacts {
   const {sentence, knownNames, today, locale} = context;
   const country = knownNames.likelyCountry;
   claimKnownNames(context, DESCRIPTION_WORDS);
@@ -73,6 +74,7 @@ export function parseDescription(context: ParseContext): DescriptionFacts {
       confirmCandidates(candidates, {...context, outline, unreadPhrases}),
       chooseDetails(details, {...dateContext, outline}),
     ),
+    unconfirmedNames: listUnconfirmedNames(candidates, sentence),
     status: readStatus(outline, candidates, knownNames),
     notes: readNotes(sentence, outline),
   };
