@@ -118,8 +118,9 @@ export async function buildExtraction(
     companions: toNames(facts.companions, MAX_COMPANION_COUNT),
   };
   const values = omitBy(allValues, isBlank);
-  // A venue of the dataset is a sign of a concert.
+  // A lone artist is all that the user asked for, and a venue of the dataset is a sign of a concert.
   const hasUnconfirmedArtist =
+    ('venue' in values || 'date' in values) &&
     !venue?.value.placeId &&
     artists.some(
       ({name, catalogId}) => !catalogId && unconfirmedNames.includes(name),

@@ -164,6 +164,7 @@ describe('descriptions', () => {
     ['Seeing Dr Patel on Friday', ['lineup']],
     ['Seeing Dr Hall on Friday', ['lineup']],
     ['Seeing Dr Patel at the Health Centre', ['lineup', 'venue']],
+    ['Saw Glass Harbour', []],
     ['Seeing Dr Patel live on Friday', []],
     ['Seeing Dr Patel at the Brudenell in Leeds', []],
     ['Saw Blur at the town hall', ['venue']],
