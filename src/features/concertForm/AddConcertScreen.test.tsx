@@ -55,7 +55,7 @@ test('highlights an uncertain field of a draft', async () => {
   await renderDraft({uncertainFields: ['date']});
 
   expect(
-    screen.getByText('Check this date: it was hard to read.'),
+    screen.getByText("Check this date: it's a guess."),
   ).toBeOnTheScreen();
 });
 
