@@ -29,35 +29,43 @@ function buildCountsSql(
       from concerts left join ${buildAliasesSql('venues')} alias on alias.id = venueId
       where ${condition} group by 1`;
   return sql`select lineup.artistId as id, count(*) as concertCount,
-      count(distinct case when ${isAttended} and lineup.wasSeen then concerts.rowid end) as attendedCount
+      count(distinct case when lineup.wasSeen and ${isAttended} then concerts.rowid end) as attendedCount
     from concerts join ${LINEUP_SQL} lineup on lineup.concertId = concerts.id
     where ${condition} group by 1`;
 }
 
 /**
- * `buildCountsSql` for every artist, in a third of the time. It counts all lineup
- * entries from their index, and recounts only the concerts where that can be wrong.
- * An edited entry can have a duplicate, which app 1.0.0 added while it was deleted.
+ * Matches the seen entries that no edit has touched. No two of them have the same concert
+ * and artist: app 1.0.0 added a duplicate only while the first entry was deleted.
+ */
+const UNEDITED_ENTRY_CONDITION = sql`wasSeen and ${excludeDeleted('concert_artists')} and updatedAt = createdAt`;
+
+/**
+ * `buildCountsSql` for every artist, in a fraction of the time. It counts all lineup
+ * entries from their index, and recounts only the entries for which that can be wrong.
  */
 function buildAllArtistCountsSql(isAttended: Sql): Sql {
-  const isException = sql`concerts.id in exceptions and ${excludeDeleted('concerts')}`;
-  return sql`with exceptions as (
-      select id from concerts where not (${isAttended})
-      union select concertId from concert_artists
-        where not (wasSeen and ${excludeDeleted('concert_artists')} and updatedAt = createdAt)
-      union select concertId from concert_artists where artistId in (select id from ${buildAliasesSql('artists')})
-    )
-    select id, entryCount + coalesce(attendedCount, 0) as attendedCount
-    from (
-      select id, (select count(*) from concert_artists where artistId = artists.id) as entryCount
-      from artists limit ${NO_LIMIT}
-    ) left join (
-      select id, sum(concertCount) as concertCount, sum(attendedCount) as attendedCount from (
-        ${buildCountsSql('artists', isException, isAttended)}
-        union all select artistId, -1, -1 from concert_artists where concertId in exceptions
-      ) group by id
-    ) using (id)
-    where entryCount + coalesce(concertCount, 0) > 0`;
+  // `union` would read each table in index order. The offset makes SQLite 3.35 and later run this once.
+  const exceptionsSql = sql`select rowid from concert_artists where not (${UNEDITED_ENTRY_CONDITION})
+    union all select rowid from concert_artists
+      where concertId in (select id from concerts where not (${isAttended}))
+    union all select rowid from concert_artists
+      where artistId in (select id from ${buildAliasesSql('artists')} where id <> canonicalId)
+    limit ${NO_LIMIT} offset 0`;
+  // The unary plus leaves only the index on `concertId`, which has fewer entries for each key.
+  const isAlreadyCounted = sql`exists (select 1 from concert_artists
+    where concertId = lineup.concertId and +artistId = lineup.artistId and ${UNEDITED_ENTRY_CONDITION})`;
+  const recountSql = buildCountsSql(
+    'artists',
+    sql`lineup.entryRowid in exceptions and ${excludeDeleted('concerts')}`,
+    sql`${isAttended} and not ${isAlreadyCounted}`,
+  );
+  return sql`with exceptions as (${exceptionsSql})
+    select id, sum(attendedCount) as attendedCount from (
+      select artistId as id, count(*) as concertCount, count(*) as attendedCount from concert_artists group by artistId
+      union all select artistId, -1, -1 from concert_artists where rowid in exceptions
+      union all ${recountSql}
+    ) group by id having sum(concertCount) > 0`;
 }
 
 /** Selects the canonical `id` and the `attendedCount` of each entity. */

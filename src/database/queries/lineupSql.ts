@@ -9,8 +9,8 @@ import {buildAliasesSql} from './mergeSql';
  * artist can have two entries in one concert: count distinct concerts.
  */
 export const LINEUP_SQL = sql`(
-  select entry.id as id, entry.concertId as concertId, entry.role as role,
-    entry.position as position, entry.wasSeen as wasSeen,
+  select entry.id as id, entry.rowid as entryRowid, entry.concertId as concertId,
+    entry.role as role, entry.position as position, entry.wasSeen as wasSeen,
     entry.artistId as storedArtistId,
     coalesce(alias.canonicalId, entry.artistId) as artistId
   from concert_artists entry
