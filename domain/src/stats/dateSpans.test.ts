@@ -44,3 +44,9 @@ test('finds the most consecutive days, across the end of a month', () => {
 test('leaves a partial date out of a streak', () => {
   expect(findLongestStreak(['2024-02-29', '2024-03'])).toBeUndefined();
 });
+
+test('counts two concerts on one day as one day of a streak', () => {
+  expect(
+    findLongestStreak(['2024-06-28', '2024-06-29', '2024-06-29', '2024-06-30']),
+  ).toEqual({fromDate: '2024-06-28', toDate: '2024-06-30', dayCount: 3});
+});

@@ -39,12 +39,15 @@ export function findLongestGap(dates: string[]): Gap | undefined {
   let [fromDate = ''] = dates;
   let fromDayNumber = getLastDayNumber(fromDate);
   for (const toDate of dates) {
-    const dayCount = getFirstDayNumber(toDate) - fromDayNumber;
+    const firstDayNumber = getFirstDayNumber(toDate);
+    const dayCount = firstDayNumber - fromDayNumber;
     if (dayCount > (longestGap?.dayCount ?? 0)) {
       const isExact = hasDay(fromDate) && hasDay(toDate);
       longestGap = {fromDate, toDate, dayCount, isExact};
     }
-    const lastDayNumber = getLastDayNumber(toDate);
+    const lastDayNumber = hasDay(toDate)
+      ? firstDayNumber
+      : getLastDayNumber(toDate);
     if (lastDayNumber >= fromDayNumber) {
       fromDate = toDate;
       fromDayNumber = lastDayNumber;
@@ -53,7 +56,7 @@ export function findLongestGap(dates: string[]): Gap | undefined {
   return longestGap;
 }
 
-/** Returns the most consecutive days with a concert, if there are two or more. `dates` is distinct and in ascending order. */
+/** Returns the most consecutive days with a concert, if there are two or more. `dates` is in ascending order. */
 export function findLongestStreak(dates: string[]): DateSpan | undefined {
   let longestStreak: DateSpan | undefined;
   let fromDate = '';
@@ -61,6 +64,7 @@ export function findLongestStreak(dates: string[]): DateSpan | undefined {
   let previousDayNumber = -Infinity;
   for (const toDate of dates.filter(hasDay)) {
     const dayNumber = getFirstDayNumber(toDate);
+    if (dayNumber === previousDayNumber) continue;
     dayCount = dayNumber === previousDayNumber + 1 ? dayCount + 1 : 1;
     previousDayNumber = dayNumber;
     if (dayCount === 1) fromDate = toDate;

@@ -1,5 +1,6 @@
-import {groupBy, memoize, orderBy, sumBy} from 'es-toolkit';
+import {memoize, orderBy, sumBy} from 'es-toolkit';
 import type {VenueSummary} from '../concerts/resolvedConcert';
+import {groupByKey} from '../groupByKey';
 import {normalizeText} from '../text/normalizeText';
 
 export type Counted<Item> = Item & {concertCount: number};
@@ -19,11 +20,8 @@ function groupByNormalizedKey<Item>(
   items: Item[],
   getKey: (item: Item) => string,
 ): Group<Item>[] {
-  // The prefix keeps a name such as "constructor" clear of Object.prototype.
-  const normalizeKey = memoize((key: string) => `key:${normalizeText(key)}`);
-  return Object.values(
-    groupBy(items, item => normalizeKey(getKey(item))),
-  ) as Group<Item>[];
+  const normalizeKey = memoize(normalizeText);
+  return groupByKey(items, item => normalizeKey(getKey(item))) as Group<Item>[];
 }
 
 export function sumConcertCounts(items: Counted<unknown>[]): number {
@@ -46,9 +44,10 @@ function findFirstValue(
 }
 
 function splitByField(
-  venues: VenueCount[],
+  venues: Group<VenueCount>,
   field: 'country' | 'region',
 ): Group<VenueCount>[] {
+  if (venues.every(venue => venue[field] === venues[0][field])) return [venues];
   const defaultValue = findFirstValue(venues, field);
   return groupByNormalizedKey(venues, venue => venue[field] || defaultValue);
 }
@@ -58,9 +57,7 @@ function groupByCityName(venues: VenueCount[]): Group<VenueCount>[] {
   const centredVenues = venues.filter(
     venue => venue.locationPrecision === 'city',
   );
-  const centres = Object.values(
-    groupBy(centredVenues, ({lat, lng}) => `${lat} ${lng}`),
-  );
+  const centres = groupByKey(centredVenues, ({lat, lng}) => `${lat} ${lng}`);
   const synonyms = new Map(
     centres.flatMap(group => group.map(venue => [venue.city, group[0]?.city])),
   );

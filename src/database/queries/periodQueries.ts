@@ -14,9 +14,6 @@ const PERIOD_EXPRESSIONS = {
 
 export type PeriodCount = Counted<{period: number | null}>;
 
-/** `month` is null for the concerts that have only a year. */
-export type MonthCount = Counted<{year: number; month: number | null}>;
-
 export function selectPeriodCounts(
   database: Database,
   unit: keyof typeof PERIOD_EXPRESSIONS,
@@ -28,21 +25,6 @@ export function selectPeriodCounts(
     sql`select ${raw(PERIOD_EXPRESSIONS[unit])} as period, count(*) as concertCount
         from concerts where ${buildConcertCondition(filter, nowMs)}
         group by period order by period`,
-  );
-}
-
-/** Counts each month of each year, oldest first. */
-export function selectMonthCounts(
-  database: Database,
-  filter: ConcertFilter,
-  nowMs: number,
-): Promise<MonthCount[]> {
-  return selectRows(
-    database,
-    sql`select ${raw(PERIOD_EXPRESSIONS.year)} as year, ${raw(PERIOD_EXPRESSIONS.month)} as month,
-               count(*) as concertCount
-        from concerts where ${buildConcertCondition(filter, nowMs)}
-        group by year, month order by year, month`,
   );
 }
 
@@ -61,7 +43,7 @@ export async function selectTotalHours(
   return Math.round(minuteCount / minutesInTenthOfHour) / 10;
 }
 
-/** Returns the distinct dates of the matching concerts in ascending order: `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+/** Returns the date of each matching concert in ascending order: `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
 export async function selectConcertDates(
   database: Database,
   filter: ConcertFilter,
@@ -70,11 +52,8 @@ export async function selectConcertDates(
   // One text crosses the native boundary faster than a row for each date.
   const [row] = await selectRows<{dates: string | null}>(
     database,
-    sql`select group_concat(date) as dates from (
-          select distinct substr(localDate, 1, case datePrecision when 'year' then 4 when 'month' then 7 else 10 end) as date
-          from concerts where ${buildConcertCondition(filter, nowMs)} order by date
-        )`,
+    sql`select group_concat(substr(localDate, 1, case datePrecision when 'year' then 4 when 'month' then 7 else 10 end)) as dates
+        from concerts where ${buildConcertCondition(filter, nowMs)}`,
   );
-  // `group_concat` guarantees no order, and sorting a sorted array is cheap.
   return row?.dates?.split(',').sort() ?? [];
 }

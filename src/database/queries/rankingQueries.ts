@@ -72,14 +72,13 @@ export function selectTopVenues(
 ): Promise<VenueCount[]> {
   return selectRows(
     database,
-    sql`select ${VENUE_SUMMARY_COLUMNS}, canonicalCity, sum(visitCount) as concertCount
+    sql`select ${VENUE_SUMMARY_COLUMNS}, canonicalCity, concertCount
         from (
-          select venueId, count(*) as visitCount, total(rating) as totalRating from concerts
-          where ${buildConcertCondition(filter, nowMs)} group by venueId
-        ) visits
-        left join ${buildAliasesSql('venues')} alias on alias.id = venueId
-        join venues on venues.id = coalesce(alias.canonicalId, venueId)
-        group by venues.id order by concertCount desc, sum(totalRating) desc, normalizedName`,
+          select coalesce(alias.canonicalId, venueId) as canonicalId, count(*) as concertCount, total(rating) as totalRating
+          from concerts left join ${buildAliasesSql('venues')} alias on alias.id = venueId
+          where ${buildConcertCondition(filter, nowMs)} group by 1
+        ) join venues on venues.id = canonicalId
+        order by concertCount desc, totalRating desc, normalizedName`,
   );
 }
 

@@ -1,8 +1,6 @@
 import {compact, maxBy, range} from 'es-toolkit';
-import type {
-  MonthCount,
-  PeriodCount,
-} from '../../database/queries/periodQueries';
+import type {MonthCount} from '@stublight/domain/stats/countByMonth';
+import type {PeriodCount} from '../../database/queries/periodQueries';
 
 const MIN_CHARTED_YEAR_COUNT = 5;
 

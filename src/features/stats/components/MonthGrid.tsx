@@ -2,7 +2,7 @@ import {monthsInYear} from 'date-fns/constants';
 import {compact, range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Path, Svg, Text as SvgText} from 'react-native-svg';
-import type {MonthCount} from '../../../database/queries/periodQueries';
+import type {MonthCount} from '@stublight/domain/stats/countByMonth';
 import {getMonthReferenceDate} from '../../../i18n/referenceDates';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {useTheme} from '../../../theme/ThemeContext';

@@ -1,8 +1,9 @@
 import type {Database} from '@nozbe/watermelondb';
 import {sumBy, uniq} from 'es-toolkit';
+import {countByMonth} from '@stublight/domain/stats/countByMonth';
 import {selectNewArtistCounts} from '../../../database/queries/firstSeenQueries';
 import {
-  selectMonthCounts,
+  selectConcertDates,
   type PeriodCount,
 } from '../../../database/queries/periodQueries';
 import {sumMonthCounts} from '../periodCounts';
@@ -20,10 +21,11 @@ export async function selectCalendarYears(
   database: Database,
   nowMs: number,
 ): Promise<CalendarYear[]> {
-  const [allMonthCounts, newArtistCounts] = await Promise.all([
-    selectMonthCounts(database, ATTENDED_FILTER, nowMs),
+  const [dates, newArtistCounts] = await Promise.all([
+    selectConcertDates(database, ATTENDED_FILTER, nowMs),
     selectNewArtistCounts(database, nowMs),
   ]);
+  const allMonthCounts = countByMonth(dates);
   const years = uniq(allMonthCounts.map(count => count.year)).reverse();
   return years.map(year => {
     const monthCounts = allMonthCounts.filter(count => count.year === year);

@@ -1,9 +1,12 @@
 import type {Database} from '@nozbe/watermelondb';
-import {sumBy} from 'es-toolkit';
 import type {
   ResolvedConcert,
   VenueSummary,
 } from '@stublight/domain/concerts/resolvedConcert';
+import {
+  countByMonth,
+  type MonthCount,
+} from '@stublight/domain/stats/countByMonth';
 import {
   findLongestGap,
   findLongestStreak,
@@ -22,9 +25,7 @@ import {
 import {selectConcerts} from '../../../database/queries/concertQueries';
 import {
   selectConcertDates,
-  selectMonthCounts,
   selectTotalHours,
-  type MonthCount,
   type PeriodCount,
 } from '../../../database/queries/periodQueries';
 import {selectTopVenues} from '../../../database/queries/rankingQueries';
@@ -56,27 +57,25 @@ export async function selectStatsOverview(
   nowMs: number,
 ): Promise<StatsOverview> {
   const filter = buildStatsFilter(year);
-  const [
-    allMonthCounts,
-    artistStats,
-    venues,
-    dates,
-    totalHours,
-    [firstConcert],
-  ] = await Promise.all([
-    selectMonthCounts(database, ATTENDED_FILTER, nowMs),
-    selectArtistStats(database, year, nowMs),
-    selectTopVenues(database, filter, nowMs),
-    selectConcertDates(database, filter, nowMs),
-    selectTotalHours(database, filter, nowMs),
-    selectConcerts(database, {filter, order: 'oldest', limit: 1}, nowMs),
-  ]);
+  const [allDates, artistStats, venues, totalHours, [firstConcert]] =
+    await Promise.all([
+      selectConcertDates(database, ATTENDED_FILTER, nowMs),
+      selectArtistStats(database, year, nowMs),
+      selectTopVenues(database, filter, nowMs),
+      selectTotalHours(database, filter, nowMs),
+      selectConcerts(database, {filter, order: 'oldest', limit: 1}, nowMs),
+    ]);
+  const dates =
+    year === null
+      ? allDates
+      : allDates.filter(date => date.startsWith(String(year)));
+  const allMonthCounts = countByMonth(allDates);
   const monthCounts = allMonthCounts.filter(
     count => year === null || count.year === year,
   );
   return {
     year,
-    concertCount: sumBy(monthCounts, count => count.concertCount),
+    concertCount: dates.length,
     totalHours,
     yearCounts: sumMonthCounts(allMonthCounts, 'year'),
     monthCounts,
