@@ -1,4 +1,4 @@
-import {compact, uniq, uniqBy} from 'es-toolkit';
+import {compact, difference, uniq, uniqBy} from 'es-toolkit';
 import type {
   ConcertInput,
   LineupEntryInput,
@@ -63,7 +63,6 @@ function choosePrice(
 
 /** Gives `concert` each single value that it lacks and `input` has. */
 function fillMissingValues(concert: ConcertInput, input: ConcertInput): void {
-  if (input.status === 'attended') concert.status = 'attended';
   if (concert.startTime === null) {
     concert.startTime = input.startTime;
     concert.endTime = input.endTime;
@@ -85,26 +84,24 @@ export function mergeRows(
 
   const headlinerRows = findHeadlinerRows(rows, headlinerRow);
   const inputs = headlinerRows
-    .concat(rows.filter(row => !headlinerRows.includes(row)))
+    .concat(difference(rows, headlinerRows))
     .map(row => row.input);
   const headliner = inputs[0] ?? rows[0].input;
+  const isAttended = inputs.some(input => input.status === 'attended');
   const price = choosePrice(headliner, inputs);
   const mergedInput: ConcertInput = {
     ...headliner,
-    lineup: [],
+    lineup: inputs.flatMap((input, index) =>
+      getRowLineup(input, index < headlinerRows.length, isAttended),
+    ),
+    status: isAttended ? 'attended' : headliner.status,
     venue: chooseVenue(inputs) ?? headliner.venue,
     priceMinorUnits: price?.priceMinorUnits ?? null,
     currency: price?.currency ?? null,
     notes: uniq(compact(rows.map(row => row.input.notes))).join('\n'),
-    companions: uniq(rows.map(row => row.input.companions)).flat(),
+    companions: rows.flatMap(row => row.input.companions),
   };
   inputs.forEach(input => fillMissingValues(mergedInput, input));
-  const isAttended = mergedInput.status === 'attended';
-  inputs.forEach((input, index) =>
-    mergedInput.lineup.push(
-      ...getRowLineup(input, index < headlinerRows.length, isAttended),
-    ),
-  );
   const addWarnings = (row: ValidRow): ValidRow => {
     const warnings = findDroppedValues(row.input, mergedInput);
     return warnings.length === 0
