@@ -1,4 +1,3 @@
-import {memoizeText} from './memoizeText';
 import {normalizeName, normalizeText} from './normalizeText';
 
 // Listed, because Babel expands `\p{P}` into a class that is slow without a JIT.
@@ -17,10 +16,10 @@ export function foldPunctuation(normalizedText: string): string {
  * Returns the key that the spellings of one name share, such as "fontainesdc"
  * for "Fontaines D.C.". A name of only punctuation is its own key.
  */
-export const toNameKey = memoizeText(name => {
+export function toNameKey(name: string): string {
   const normalizedName = normalizeName(name).replace(/, the$/, '');
   return foldPunctuation(normalizedName).replaceAll(' ', '') || normalizedName;
-});
+}
 
 /** Returns the key of each word of `name`. A hyphen or a slash also ends a word. */
 export function toNameWords(name: string): string[] {

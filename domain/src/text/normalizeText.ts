@@ -1,5 +1,4 @@
 import {deburr} from 'es-toolkit';
-import {memoizeText} from './memoizeText';
 
 // `deburr` loops in JavaScript, which is slow without a JIT, so it sees only these.
 const NON_ASCII_PATTERN = /[^ -~]+/g;
@@ -19,6 +18,6 @@ export function normalizeText(text: string): string {
 }
 
 /** Ids derive from this form, so it never changes. To compare names, use `toNameKey`. */
-export const normalizeName = memoizeText(name =>
-  normalizeText(name).replace(/^the (?!the$)/, ''),
-);
+export function normalizeName(name: string): string {
+  return normalizeText(name).replace(/^the (?!the$)/, '');
+}

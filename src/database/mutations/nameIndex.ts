@@ -1,5 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
-import {compact, uniq} from 'es-toolkit';
+import {compact, memoize, uniq} from 'es-toolkit';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import {deriveId} from '@stublight/domain/records/recordIds';
 import {sortBySpelling, toNameKey} from '@stublight/domain/text/nameKey';
@@ -34,7 +34,8 @@ export async function loadNameIndex<Summary extends NamedRecord>(
     ...compact(inputs.map(input => input.id)),
     ...canonicalIds.values(),
   ]);
-  const keys = uniq(inputs.map(input => toNameKey(input.name)));
+  const getKey = memoize(toNameKey);
+  const keys = uniq(inputs.map(input => getKey(input.name)));
   // A record whose name or city was edited still holds the id of its first key.
   const records = await selectRows<Summary>(
     database,
@@ -48,7 +49,7 @@ export async function loadNameIndex<Summary extends NamedRecord>(
   const recordsByKey = new Map<string, Summary[]>();
 
   function addRecord(record: Summary): void {
-    const key = toNameKey(record.name);
+    const key = getKey(record.name);
     recordsById.set(record.id, record);
     recordsByKey.set(key, [...(recordsByKey.get(key) ?? []), record]);
   }
@@ -61,7 +62,7 @@ export async function loadNameIndex<Summary extends NamedRecord>(
   return {
     getCanonicalRecord: id => recordsById.get(canonicalIds.get(id) ?? id),
     getRecordsByName: name =>
-      sortBySpelling(recordsByKey.get(toNameKey(name)) ?? [], name),
+      sortBySpelling(recordsByKey.get(getKey(name)) ?? [], name),
     deriveUnusedId,
     addRecord,
   };

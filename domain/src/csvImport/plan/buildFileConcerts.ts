@@ -1,5 +1,6 @@
-import {partition} from 'es-toolkit';
+import {memoize, partition} from 'es-toolkit';
 import {isFullDate} from '../../concerts/concertSchedule';
+import {toNameKey} from '../../text/nameKey';
 import type {ImportMapping} from '../mapping/importMapping';
 import type {InvalidRow, RowFix} from '../rows/parsedRow';
 import {parseRow} from '../rows/parseRow';
@@ -39,9 +40,11 @@ export function buildFileConcerts(
   {today, diary, fixesByRowNumber}: FileOptions,
 ): FileContents {
   const {isDiaryExport} = table;
+  const getNameKey = memoize(toNameKey);
   const context = buildRowContext(table, mapping, {
     today,
     diaryArtistNames: diary.artistNames,
+    getNameKey,
   });
   const rows = table.rows.map(row =>
     parseRow(row, context, fixesByRowNumber?.get(row.rowNumber)),
@@ -49,17 +52,21 @@ export function buildFileConcerts(
   const parsedRows = rows.filter(row => row.input !== null);
   const validRows = isDiaryExport ? parsedRows : inferFestivals(parsedRows);
   const groups = mapping.shouldGroupRows
-    ? groupRows(validRows)
+    ? groupRows(validRows, getNameKey)
     : validRows.map(toSingleRowGroup);
   const concerts = groups.map((group): FileConcert => ({
     duplicateSource: group.repeatedRowNumber,
-    ...finalizeConcert(mergeRows(group, mapping.headlinerRow), !isDiaryExport),
+    ...finalizeConcert(
+      mergeRows(group, mapping.headlinerRow),
+      getNameKey,
+      !isDiaryExport,
+    ),
   }));
 
   if (mapping.isGuessed) concerts[0]?.warnings.push({code: 'guessed_mapping'});
 
   // Of a month and its exact day, the month is the duplicate.
-  const findDuplicate = createDuplicateFinder(diary);
+  const findDuplicate = createDuplicateFinder(diary, getNameKey);
   const exactDaysFirst = partition(concerts, ({input}) =>
     isFullDate(input.date),
   ).flat();

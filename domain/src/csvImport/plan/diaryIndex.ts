@@ -2,8 +2,8 @@ import {compact} from 'es-toolkit';
 import type {ConcertInput} from '../../concerts/concertInput';
 import {getHeadlinerName} from '../../concerts/duplicateKey';
 import {deriveArtistId, deriveVenueId} from '../../concerts/nameIds';
-import {toNameKey} from '../../text/nameKey';
 import {countMinutesApart} from '../../time/parseTimes';
+import type {NameKeyGetter} from '../rows/rowContext';
 
 /** The name key of a merged artist or venue, and of the record that it is merged into. */
 type NameAlias = [key: string, canonicalKey: string];
@@ -60,6 +60,7 @@ export function areSeparateStartTimes(
  */
 export function createDuplicateFinder(
   diary: DiaryIndex,
+  getNameKey: NameKeyGetter,
 ): (input: ConcertInput, rowNumber: number) => DuplicateSource | null {
   const artistAliases = new Map(diary.artistAliases);
   const venueAliases = new Map(diary.venueAliases);
@@ -82,8 +83,8 @@ export function createDuplicateFinder(
   }
 
   function isSameCity(known: ConcertIdentity, {venue}: ConcertInput): boolean {
-    const knownKey = toNameKey(known.city);
-    const key = toNameKey(venue.city ?? '');
+    const knownKey = getNameKey(known.city);
+    const key = getNameKey(venue.city ?? '');
     return (
       knownKey.includes(key) ||
       key.includes(knownKey) ||
@@ -124,7 +125,7 @@ export function createDuplicateFinder(
       },
       input.festivalName !== null && {
         ...identity,
-        headlinerKey: toNameKey(input.festivalName),
+        headlinerKey: getNameKey(input.festivalName),
       },
     ]);
   }
@@ -135,8 +136,8 @@ export function createDuplicateFinder(
     const identity: ConcertIdentity = {
       date: input.date,
       startTime: input.startTime,
-      headlinerKey: toNameKey(getHeadlinerName(input)),
-      venueKey: toNameKey(input.venue.name),
+      headlinerKey: getNameKey(getHeadlinerName(input)),
+      venueKey: getNameKey(input.venue.name),
       city: input.venue.city ?? '',
     };
     const isInDiary = listDiaryIdentities(identity, input).some(

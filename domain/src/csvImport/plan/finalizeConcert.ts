@@ -6,9 +6,9 @@ import {
   MAX_LINEUP_SIZE,
   MAX_NOTES_LENGTH,
 } from '../../limits';
-import {toNameKey} from '../../text/nameKey';
 import {normalizeText} from '../../text/normalizeText';
 import type {RowWarning} from '../rows/parsedRow';
+import type {NameKeyGetter} from '../rows/rowContext';
 import {truncateText} from '../values/truncateText';
 import type {MergedConcert} from './mergeRows';
 
@@ -29,12 +29,13 @@ function promoteFirstArtist(lineup: LineupEntryInput[]): LineupEntryInput[] {
 /** Removes repeated names. Supplies a missing headliner and cuts what exceeds a record's limits, each with a warning. */
 export function finalizeConcert(
   {input, rows}: MergedConcert,
+  getNameKey: NameKeyGetter,
   needsHeadliner: boolean,
 ): FinalConcert {
   const lineup =
     input.lineup.length === 0
       ? PLACEHOLDER_LINEUP
-      : uniqBy(input.lineup, entry => toNameKey(entry.artist.name));
+      : uniqBy(input.lineup, entry => getNameKey(entry.artist.name));
   const companions = uniqBy(input.companions, normalizeText);
   const hasLongNotes = input.notes.length > MAX_NOTES_LENGTH;
 

@@ -1,9 +1,9 @@
 import {minBy, sortBy} from 'es-toolkit';
 import {isFullDate} from '../../concerts/concertSchedule';
 import {groupByKey} from '../../groupByKey';
-import {toNameKey} from '../../text/nameKey';
 import {countMinutesApart} from '../../time/parseTimes';
 import type {ValidRow} from '../rows/parsedRow';
+import type {NameKeyGetter} from '../rows/rowContext';
 import {areSeparateStartTimes} from './diaryIndex';
 
 /** The rows of one concert. */
@@ -24,13 +24,16 @@ const MAX_SET_GAP_MINUTES = 300;
  * Returns the rows of each date, venue and city. A row without a city takes the
  * first that the file gives for that date and venue.
  */
-function groupByDateAndVenue(rows: ValidRow[]): ValidRow[][] {
+function groupByDateAndVenue(
+  rows: ValidRow[],
+  getNameKey: NameKeyGetter,
+): ValidRow[][] {
   const firstCities = new Map<string, string>();
   function getKey({rowNumber, input}: ValidRow): string {
     const {date, venue, festivalName} = input;
     if (festivalName === null && !isFullDate(date)) return String(rowNumber);
-    const key = `${date}\n${toNameKey(venue.name)}`;
-    const city = toNameKey(venue.city ?? '');
+    const key = `${date}\n${getNameKey(venue.name)}`;
+    const city = getNameKey(venue.city ?? '');
     if (city === '') return key;
     if (!firstCities.has(key)) firstCities.set(key, city);
     return firstCities.get(key) === city ? key : `${key}\n${city}`;
@@ -88,7 +91,10 @@ function splitByTicket(rows: ValidRow[]): ValidRow[][] {
  * A row that adds no artist to a group goes to the next one, so an early and a late
  * concert each get their whole lineup. An artist can play twice at a festival, or in two roles.
  */
-function splitRepeatedLineups(rows: ValidRow[]): RowGroup[] {
+function splitRepeatedLineups(
+  rows: ValidRow[],
+  getNameKey: NameKeyGetter,
+): RowGroup[] {
   if (rows.length === 1 && rows[0]) return [toSingleRowGroup(rows[0])];
   const groups: RowGroup[] = [];
   const groupCountsByArtist = new Map<string, number>();
@@ -97,7 +103,7 @@ function splitRepeatedLineups(rows: ValidRow[]): RowGroup[] {
   for (const row of rows) {
     const keys =
       row.input.festivalName === null && !row.isUnnamedFestival
-        ? row.artistNames.map(name => `${row.role} ${toNameKey(name)}`)
+        ? row.artistNames.map(name => `${row.role} ${getNameKey(name)}`)
         : [];
     const groupIndex = keys.reduce(
       (index, key) => Math.min(index, getGroupCount(key)),
@@ -126,9 +132,12 @@ function splitRepeatedLineups(rows: ValidRow[]): RowGroup[] {
 }
 
 /** Groups the rows of each concert, in the order of their first rows. */
-export function groupRows(rows: ValidRow[]): RowGroup[] {
-  return groupByDateAndVenue(rows)
+export function groupRows(
+  rows: ValidRow[],
+  getNameKey: NameKeyGetter,
+): RowGroup[] {
+  return groupByDateAndVenue(rows, getNameKey)
     .flatMap(splitByTicket)
-    .flatMap(splitRepeatedLineups)
+    .flatMap(ticketRows => splitRepeatedLineups(ticketRows, getNameKey))
     .sort((left, right) => left.rows[0].rowNumber - right.rows[0].rowNumber);
 }

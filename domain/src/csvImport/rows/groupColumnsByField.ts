@@ -18,11 +18,13 @@ export function groupColumnsByField(
   table: CsvTable,
   {columns}: ImportMapping,
   diaryArtistNames: string[],
+  getNameKey: (name: string) => string,
 ): ColumnsByField {
   const {artistNames, wholeNames} = collectFileNames(table, columns);
   const evidence = createNameEvidence(
     diaryArtistNames.concat(artistNames),
     diaryArtistNames.concat(wholeNames),
+    getNameKey,
   );
   const columnsByField: ColumnsByField = {};
   columns.forEach(({field, separators, blankValues}, index) => {

@@ -33,11 +33,15 @@ import {
 } from './readVenue';
 import type {ColumnsByField} from './RowReader';
 
+/** A memoized `toNameKey`. */
+export type NameKeyGetter = (name: string) => string;
+
 interface RowOptions {
   /** `YYYY-MM-DD` */
   today: string;
   /** No separator splits these. */
   diaryArtistNames: string[];
+  getNameKey: NameKeyGetter;
 }
 
 /** What all rows of a table share. Its functions are memoized. */
@@ -63,12 +67,17 @@ export interface RowContext extends Pick<
 export function buildRowContext(
   table: CsvTable,
   mapping: ImportMapping,
-  {today, diaryArtistNames}: RowOptions,
+  {today, diaryArtistNames, getNameKey}: RowOptions,
 ): RowContext {
   if (mapping.dateOrder === null)
     throw new RangeError('mapping.dateOrder is null');
   const {expectedCellCount, isDiaryExport} = table;
-  const columns = groupColumnsByField(table, mapping, diaryArtistNames);
+  const columns = groupColumnsByField(
+    table,
+    mapping,
+    diaryArtistNames,
+    getNameKey,
+  );
   const parseConcertDate = createConcertDateParser(mapping.dateOrder, today);
   const toLocation = isDiaryExport ? toPlainLocation : memoize(parseLocation);
   const findFestival = isDiaryExport ? () => null : memoize(findFestivalName);

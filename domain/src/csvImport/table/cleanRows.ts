@@ -1,6 +1,6 @@
 import {decodeHTMLStrict} from 'entities/decode';
+import {memoize} from 'es-toolkit';
 import {unescapeFormula} from '../../csvExport/formatCsv';
-import {memoizeText} from '../../text/memoizeText';
 import type {CsvRow} from '../formats/logSheet';
 
 const DITTO_MARK = '〃';
@@ -21,7 +21,7 @@ export function cleanCell(cell: string): string {
 
 /** Cleans each cell, and gives a ditto mark the value above it. */
 export function cleanRows(rows: CsvRow[]): CsvRow[] {
-  const getCleanCell = memoizeText(cell =>
+  const getCleanCell = memoize((cell: string) =>
     DITTO_PATTERN.test(cell) ? DITTO_MARK : cleanCell(cell),
   );
   let previousCells: string[] = [];
