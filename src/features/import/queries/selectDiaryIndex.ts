@@ -72,7 +72,7 @@ async function selectArtistNames(database: Database): Promise<string[]> {
           select entry.artistId from concert_artists entry
           join concerts on concerts.id = entry.concertId
           where ${excludeDeleted('entry')} and ${excludeDeleted('concerts')}
-          union select artistId from wishlist_items where ${excludeDeleted('wishlist_items')}
+          union all select artistId from wishlist_items where ${excludeDeleted('wishlist_items')}
         )`,
   );
   return rows.map(row => row.name);
