@@ -9,6 +9,7 @@ import {
 } from '../builders/buildFiles';
 import {getButton, getVisibleText, pressButton} from '../e2e/support/actions';
 import {getEntityPath} from '../e2e/support/entityActions';
+import {expect} from '../e2e/support/fixtures';
 import {chooseFiles, uploadAttachments} from '../e2e/support/mediaActions';
 import {defineLoadingScene} from './defineLoadingScene';
 
@@ -63,9 +64,15 @@ function defineTextScene(name, path, text, concerts = []) {
   };
 }
 
-async function openDemoArtist({user, openApp}) {
+/** Repeats the press, since a page of the first sync can move the button during it. */
+async function openFromDemoArtist({page, user, openApp}, buttonName, text) {
   await user.addDemoDiary();
   await openApp(await getEntityPath(user, 'artists', 'Fontaines D.C.'));
+  const button = getButton(page, buttonName).first();
+  await expect(async () => {
+    if (await button.isVisible()) await button.click();
+    await getVisibleText(page, text).waitFor({timeout: 2000});
+  }).toPass();
 }
 
 function buildNightPhotos(date, photoCount, coordinates) {
@@ -254,21 +261,13 @@ export const scenes = [
   {
     name: 'song',
     isMain: true,
-    async open(fixtures) {
-      await openDemoArtist(fixtures);
-      await getButton(fixtures.page, /, heard \d+ times$/)
-        .first()
-        .click();
-      await fixtures.page.getByText('Where you heard it').waitFor();
-    },
+    open: fixtures =>
+      openFromDemoArtist(fixtures, /, heard \d+ times$/, 'Where you heard it'),
   },
   {
     name: 'songs',
-    async open(fixtures) {
-      await openDemoArtist(fixtures);
-      await pressButton(fixtures.page, /^All \d+ songs$/);
-      await getVisibleText(fixtures.page, /^\d+ songs$/).waitFor();
-    },
+    open: fixtures =>
+      openFromDemoArtist(fixtures, /^All \d+ songs$/, /^\d+ songs$/),
   },
   defineTextScene('add-photos', '/photos', 'Each photo finds its show'),
   {
