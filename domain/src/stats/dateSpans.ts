@@ -1,4 +1,5 @@
 import {millisecondsInDay, monthsInYear} from 'date-fns/constants';
+import {isFullDate} from '../concerts/concertSchedule';
 import {addLocalDays} from '../time/localDates';
 
 /** The dates are `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
@@ -13,17 +14,13 @@ export interface Gap extends DateSpan {
   isExact: boolean;
 }
 
-function hasDay(date: string): boolean {
-  return date.length === 'YYYY-MM-DD'.length;
-}
-
 /** Returns the days from the epoch to the first day of `date`. */
 function getFirstDayNumber(date: string): number {
   return Date.parse(date) / millisecondsInDay;
 }
 
 function getLastDayNumber(date: string): number {
-  if (hasDay(date)) return getFirstDayNumber(date);
+  if (isFullDate(date)) return getFirstDayNumber(date);
   const [year = 0, month = monthsInYear] = date.split('-').map(Number);
   return Date.UTC(year, month, 0) / millisecondsInDay;
 }
@@ -42,10 +39,10 @@ export function findLongestGap(dates: string[]): Gap | undefined {
     const firstDayNumber = getFirstDayNumber(toDate);
     const dayCount = firstDayNumber - fromDayNumber;
     if (dayCount > (longestGap?.dayCount ?? 0)) {
-      const isExact = hasDay(fromDate) && hasDay(toDate);
+      const isExact = isFullDate(fromDate) && isFullDate(toDate);
       longestGap = {fromDate, toDate, dayCount, isExact};
     }
-    const lastDayNumber = hasDay(toDate)
+    const lastDayNumber = isFullDate(toDate)
       ? firstDayNumber
       : getLastDayNumber(toDate);
     if (lastDayNumber >= fromDayNumber) {
@@ -62,7 +59,7 @@ export function findLongestStreak(dates: string[]): DateSpan | undefined {
   let fromDate = '';
   let dayCount = 0;
   let previousDayNumber = -Infinity;
-  for (const toDate of dates.filter(hasDay)) {
+  for (const toDate of dates.filter(isFullDate)) {
     const dayNumber = getFirstDayNumber(toDate);
     if (dayNumber === previousDayNumber) continue;
     dayCount = dayNumber === previousDayNumber + 1 ? dayCount + 1 : 1;
