@@ -54,7 +54,9 @@ test('keeps the typed text when the save fails', async () => {
 test('highlights an uncertain field of a draft', async () => {
   await renderDraft({uncertainFields: ['date']});
 
-  expect(screen.getByText("Check this date: it's a guess.")).toBeOnTheScreen();
+  expect(
+    screen.getByText('Check this date: it was hard to read.'),
+  ).toBeOnTheScreen();
 });
 
 test.each(['Add artist', 'Venue', 'Notes'])(
